@@ -1,0 +1,88 @@
+import { adToDay } from './gregorian';
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from './types';
+
+export const NEPAL_ZONE = 'Asia/Kathmandu';
+
+/** The pack counts in +05:45 for all its years. */
+export const NEPAL_OFFSET = 345;
+
+/** Nepal's clocks moved from +05:30 to +05:45 as 1986 began. */
+const NEPAL_CLOCK_CHANGE = Date.UTC(1985, 11, 31, 18, 30);
+const NEPAL_EARLIER_OFFSET = 330;
+
+/** What a clock and a wall calendar show: the day, and minutes after its midnight. */
+export interface WallClock {
+  readonly day: DayNumber;
+  readonly minute: number;
+}
+
+export const isNepalZone = (zone: string) => zone === NEPAL_ZONE || zone === 'Asia/Katmandu';
+
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+function clockOf(timeZone: string): Intl.DateTimeFormat {
+  let clock = clocks.get(timeZone);
+  if (!clock) {
+    clock = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+    clocks.set(timeZone, clock);
+  }
+  return clock;
+}
+
+/** Minutes east of UTC. Throws a RangeError for a zone that the runtime does not know. */
+export function offsetAt(instant: Instant, zone: string): number {
+  if (isNepalZone(zone)) return instant < NEPAL_CLOCK_CHANGE ? NEPAL_EARLIER_OFFSET : NEPAL_OFFSET;
+  // The plain string is read because Hermes on iOS splits formatToParts wrongly.
+  const fields = clockOf(zone).format(instant).match(/\d+/g) ?? [];
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
+  const shown = adToDay({ year, month, day }) * DAY_MINUTES + (hour % 24) * 60 + minute;
+  return shown - Math.floor(instant / MINUTE_MS);
+}
+
+export function isUsableZone(zone: string): boolean {
+  try {
+    return Number.isFinite(offsetAt(0, zone));
+  } catch {
+    return false;
+  }
+}
+
+function clockAtOffset(instant: Instant, offset: number): WallClock {
+  const minutes = Math.floor(instant / MINUTE_MS) + offset;
+  const day = Math.floor(minutes / DAY_MINUTES);
+  return { day, minute: minutes - day * DAY_MINUTES };
+}
+
+export function wallClock(instant: Instant, zone: string): WallClock {
+  return clockAtOffset(instant, offsetAt(instant, zone));
+}
+
+/**
+ * The moment at which a zone's clocks show a time. A time that a clock change skips moves forward by
+ * the gap; one that it repeats is the first of the two.
+ */
+export function instantAt({ day, minute }: WallClock, zone: string): Instant {
+  const asUtc = day * DAY_MS + minute * MINUTE_MS;
+  const before = offsetAt(asUtc - DAY_MS, zone);
+  const after = offsetAt(asUtc + DAY_MS, zone);
+  const holds = (offset: number) => offsetAt(asUtc - offset * MINUTE_MS, zone) === offset;
+  const offset = before === after || holds(before) || !holds(after) ? before : after;
+  return asUtc - offset * MINUTE_MS;
+}
+
+/** A moment as the pack counts it: `minute` after the +05:45 midnight that begins `day`. */
+export function packInstant(day: DayNumber, minute: number): Instant {
+  return day * DAY_MS + (minute - NEPAL_OFFSET) * MINUTE_MS;
+}
+
+export function packClock(instant: Instant): WallClock {
+  return clockAtOffset(instant, NEPAL_OFFSET);
+}
