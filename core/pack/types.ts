@@ -47,14 +47,19 @@ export interface DayEntry {
   readonly karanaEnd: Instant;
 }
 
-/** An opened pack. A year is decoded when something first asks for it. */
-export interface Almanac {
-  readonly version: number;
+/** The part of a pack on which its festivals, holidays and muhurats stand. */
+export interface AlmanacBase {
   readonly calendar: Calendar;
   readonly panchanga: Panchanga;
+  /** Throws a `DateError` for a year that the pack lacks. */
+  status(bsYear: number): YearStatus;
+}
+
+/** An opened pack. A year is decoded when something first asks for it. */
+export interface Almanac extends AlmanacBase {
+  readonly version: number;
   readonly festivals: Festivals;
   readonly holidays: Holidays;
   readonly muhurats: Muhurats;
-  status(bsYear: number): YearStatus;
   entry(day: DayNumber): DayEntry;
 }

@@ -1,0 +1,2 @@
+/** `almanac muhurats YEAR CEREMONY` */
+export function muhurats(_args: string[]): void {}

@@ -1,0 +1,5 @@
+/** `almanac keygen` */
+export function keygen(_args: string[]): void {}
+
+/** `almanac sign` */
+export function sign(_args: string[]): void {}

@@ -1,0 +1,49 @@
+import type { Calendar } from '@/core/dates/calendar';
+import { adToDay } from '@/core/dates/gregorian';
+import { fromIsoDate } from '@/core/dates/iso';
+import type { DayNumber } from '@/core/dates/types';
+import { toLatinDigits } from '@/core/text/digits';
+import { InputError } from '../errors';
+import type { Cell } from './table';
+
+function expected(what: string): never {
+  throw new InputError(`Expected ${what}.`);
+}
+
+export const text: Cell<string> = (cell) => cell;
+
+/** A cell that may be empty, in a column that may be left out. */
+export function optional<T>(read: Cell<T>): Cell<T | undefined> {
+  return Object.assign((cell: string) => (cell ? read(cell) : undefined), { optional: true as const });
+}
+
+export function integer(least: number, most: number): Cell<number> {
+  return (cell) => {
+    const value = Number(/^([+-]?\d+)(?:[.,]00?)?$/.exec(toLatinDigits(cell))?.[1]);
+    return value >= least && value <= most ? value : expected(`a whole number from ${least} to ${most}`);
+  };
+}
+
+/** Case, spaces, hyphens and underscores make no difference to a name. */
+export const plainName = (name: string) => name.toLowerCase().replace(/[\s_-]+/g, '');
+
+export function choice<const T extends string>(choices: readonly T[]): Cell<T> {
+  const byName = new Map(choices.map((name) => [plainName(name), name]));
+  return (cell) => byName.get(plainName(cell)) ?? expected(`one of ${choices.join(', ')}`);
+}
+
+export function bsDay(calendar: Calendar): Cell<DayNumber> {
+  return (cell) => calendar.dayOfIso(toLatinDigits(cell));
+}
+
+export const adDay: Cell<DayNumber> = (cell) =>
+  adToDay(fromIsoDate('AD', toLatinDigits(cell)) ?? expected('a date as YYYY-MM-DD'));
+
+/** Minutes after midnight. Patros count on past 24:00 until sunrise, so 25:21 is 01:21 of the next morning. */
+export const time: Cell<number> = (cell) => {
+  const match = /^([0-3]?\d)[:.ः]([0-5]\d)(?::([0-5]\d))?\s*(?:([ap])\.?m\.?)?$/i.exec(toLatinDigits(cell));
+  const [, hour, minute, second = 0, half] = match ?? expected('a time such as 06:57 or 25:21');
+  if (half && Number(hour) > 12) expected('an hour up to 12 before AM or PM');
+  const hours = half ? (Number(hour) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
+  return hours * 60 + Number(minute) + Math.round(Number(second) / 60);
+};
