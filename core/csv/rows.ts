@@ -1,0 +1,97 @@
+import Papa from 'papaparse';
+import { CsvError } from './errors';
+
+export interface CsvRow {
+  /** The line of the file on which the row begins, from 1. */
+  readonly line: number;
+  /** Trimmed. */
+  readonly cells: readonly string[];
+  /** The line has a quotation mark that nothing closes, and was split as if it had none. */
+  readonly strayQuote: boolean;
+}
+
+/** On a tie the earlier wins, because commas also turn up inside names, numbers and dates. */
+const DELIMITERS = ['\t', ';', '|', ','] as const;
+export type Delimiter = (typeof DELIMITERS)[number];
+
+/** Characters parsed at a time: about what one Excel cell can hold. */
+const WINDOW = 32_768;
+const SAMPLE_ROWS = 60;
+
+export const isBlank = (row: CsvRow) => row.cells.every((cell) => cell === '');
+
+/** How many line breaks lie between two positions. */
+function breaksBetween(text: string, from: number, to: number): number {
+  let count = 0;
+  for (let at = text.indexOf('\n', from); at !== -1 && at < to; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
+/** The delimiter that splits most rows to one width. Papa's own guess is misled by a title row. */
+function findDelimiter(text: string): Delimiter {
+  let best: Delimiter = ',';
+  let mostRows = 0;
+  for (const delimiter of DELIMITERS) {
+    const sample = Papa.parse<string[]>(text.slice(0, WINDOW), {
+      delimiter,
+      newline: '\n',
+      preview: SAMPLE_ROWS,
+    });
+    const rowsOfWidth: number[] = [];
+    for (const { length } of sample.data) {
+      const rows = (rowsOfWidth[length] = (rowsOfWidth[length] ?? 0) + 1);
+      if (length > 1 && rows > mostRows) [best, mostRows] = [delimiter, rows];
+    }
+  }
+  return best;
+}
+
+const trimmed = (cells: string[]) => cells.map((cell) => cell.trim());
+
+function endOfLine(text: string, from: number): number {
+  const end = text.indexOf('\n', from);
+  return end === -1 ? text.length : end + 1;
+}
+
+/** The rows of `text` up to the first whose quotes are wrong, and where they end. */
+function parseWellQuoted(text: string, delimiter: string, firstLine: number) {
+  const read = { rows: [] as CsvRow[], length: 0, nextLine: firstLine };
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta }, parser) {
+      if (errors.length > 0 || read.length === text.length) return parser.abort();
+      read.rows.push({ line: read.nextLine, cells: trimmed(data), strayQuote: false });
+      read.nextLine += breaksBetween(text, read.length, meta.cursor);
+      read.length = meta.cursor;
+    },
+  });
+  return read;
+}
+
+/**
+ * Every row of a CSV file or of text pasted from a spreadsheet, blank ones included. It parses as it
+ * is asked for rows, so a caller can pause or stop. Throws a `CsvError` for text that was not UTF-8.
+ */
+export function* readRows(source: string, delimiter?: Delimiter): Generator<CsvRow, void> {
+  const text = source.replace(/\uFEFF/g, '').replace(/\r\n?/g, '\n');
+  const garbled = text.search(/[\0\uFFFD]/);
+  if (garbled !== -1) throw new CsvError({ kind: 'not-utf8' }, 1 + breaksBetween(text, 0, garbled));
+
+  const declared = /^"?sep=(.)"?[\t;, ]*\n/i.exec(text);
+  const separator = delimiter ?? declared?.[1] ?? findDelimiter(text);
+  let position = declared?.[0].length ?? 0;
+  let line = declared ? 2 : 1;
+
+  while (position < text.length) {
+    const read = parseWellQuoted(text.slice(position, endOfLine(text, position + WINDOW)), separator, line);
+    yield* read.rows;
+    position += read.length;
+    line = read.nextLine;
+    if (read.rows.length > 0) continue;
+    // A stray quote would swallow the rows below it, so its line is taken alone.
+    const end = endOfLine(text, position);
+    yield { line: line++, cells: trimmed(text.slice(position, end).split(separator)), strayQuote: true };
+    position = end;
+  }
+}
