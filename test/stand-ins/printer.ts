@@ -1,0 +1,16 @@
+import type { Printer, PrintJob } from '@/lib/services/printer';
+
+/** A phone's printer that keeps what it is given. Set `failure` to make it refuse. */
+export function createPrinterStandIn() {
+  const take = (action: 'print' | 'pdf') => async (job: PrintJob) => {
+    if (printer.failure) throw printer.failure;
+    printer.jobs.push({ ...job, action, html: job.html({ regular: 'regular.ttf', bold: 'bold.ttf' }) });
+  };
+  const printer = {
+    jobs: [] as { action: 'print' | 'pdf'; name: string; orientation: string; html: string }[],
+    failure: undefined as Error | undefined,
+    print: take('print'),
+    sharePdf: take('pdf'),
+  };
+  return printer satisfies Printer;
+}
