@@ -3,6 +3,7 @@ import { adToDay } from '@/core/dates/gregorian';
 import { fromIsoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import { toLatinDigits } from '@/core/text/digits';
+import type { Bilingual } from '@/core/text/language';
 import { InputError } from '../errors';
 import type { Cell } from './table';
 
@@ -25,7 +26,7 @@ export function integer(least: number, most: number): Cell<number> {
 }
 
 /** Case, spaces, hyphens and underscores make no difference to a name. */
-export const plainName = (name: string) => name.toLowerCase().replace(/[\s_-]+/g, '');
+const plainName = (name: string) => name.toLowerCase().replace(/[\s_-]+/g, '');
 
 export function choice<const T extends string>(choices: readonly T[]): Cell<T> {
   const byName = new Map(choices.map((name) => [plainName(name), name]));
@@ -47,3 +48,18 @@ export const time: Cell<number> = (cell) => {
   const hours = half ? (Number(hour) % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : Number(hour);
   return hours * 60 + Number(minute) + Math.round(Number(second) / 60);
 };
+
+/** A number from 1 to `count`, or a name in either language. Gives every number that bears the name. */
+export function numberOrName(count: number, nameOf: (number: number) => Bilingual): Cell<number[]> {
+  const byName = new Map<string, number[]>();
+  for (let number = 1; number <= count; number++) {
+    for (const name of Object.values(nameOf(number)).map(plainName))
+      byName.set(name, [...(byName.get(name) ?? []), number]);
+  }
+  const asNumber = integer(1, count);
+  return (cell) =>
+    /^[\d०-९]/.test(cell)
+      ? [asNumber(cell)]
+      : (byName.get(plainName(cell)) ??
+        expected(`a number from 1 to ${count}, or a name such as ${nameOf(2).en} or ${nameOf(2).ne}`));
+}

@@ -1,0 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { openPack } from '@/core/pack/open';
+import type { Almanac } from '@/core/pack/types';
+
+export const SOURCES = join(__dirname, 'sources');
+export const BUNDLED_PACK = join(__dirname, '../assets/pack.json');
+
+export function openPackFile(file = BUNDLED_PACK): Almanac {
+  return openPack(JSON.parse(readFileSync(file, 'utf8')));
+}
