@@ -1,7 +1,9 @@
 import type { Calendar } from '@/core/dates/calendar';
-import { adToDay } from '@/core/dates/gregorian';
-import { fromIsoDate } from '@/core/dates/iso';
-import type { DayNumber } from '@/core/dates/types';
+import { DateError } from '@/core/dates/errors';
+import { adToDay, dayToAd } from '@/core/dates/gregorian';
+import { isoDate } from '@/core/dates/iso';
+import { isDateProblem, parseDate } from '@/core/dates/parse';
+import type { CivilDate, DayNumber, Era } from '@/core/dates/types';
 import { toLatinDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';
 import { InputError } from '../errors';
@@ -33,12 +35,21 @@ export function choice<const T extends string>(choices: readonly T[]): Cell<T> {
   return (cell) => byName.get(plainName(cell)) ?? expected(`one of ${choices.join(', ')}`);
 }
 
-export function bsDay(calendar: Calendar): Cell<DayNumber> {
-  return (cell) => calendar.dayOfIso(toLatinDigits(cell));
+function dateIn(era: Era, cell: string): CivilDate {
+  const date = parseDate(cell, era);
+  if (isDateProblem(date)) throw new DateError(date);
+  return date;
 }
 
-export const adDay: Cell<DayNumber> = (cell) =>
-  adToDay(fromIsoDate('AD', toLatinDigits(cell)) ?? expected('a date as YYYY-MM-DD'));
+export function bsDay(calendar: Calendar): Cell<DayNumber> {
+  return (cell) => calendar.toDay(dateIn('BS', cell));
+}
+
+export const adDay: Cell<DayNumber> = (cell) => {
+  const date = dateIn('AD', cell);
+  const day = adToDay({ ...date, era: 'AD' });
+  return isoDate(dayToAd(day)) === isoDate(date) ? day : expected('a day that exists');
+};
 
 /** Minutes after midnight. Patros count on past 24:00 until sunrise, so 25:21 is 01:21 of the next morning. */
 export const time: Cell<number> = (cell) => {

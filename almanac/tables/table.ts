@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import Papa from 'papaparse';
+import { CsvError } from '@/core/csv/errors';
+import { readTable as readCsv } from '@/core/csv/table';
 import { DateError } from '@/core/dates/errors';
 import { InputError } from '../errors';
 
@@ -20,27 +21,42 @@ export function refuse({ file, line }: Place, cause: string): never {
   throw new InputError(`${file}, line ${line}: ${cause}`);
 }
 
+function readCells(file: string, columns: Columns) {
+  const headings = Object.keys(columns);
+  try {
+    return readCsv(readFileSync(file, 'utf8'), {
+      required: headings.filter((heading) => !columns[heading]!.optional),
+      optional: headings.filter((heading) => columns[heading]!.optional),
+    });
+  } catch (error) {
+    if (error instanceof CsvError) refuse({ file, line: error.line }, error.reason);
+    throw error;
+  }
+}
+
+function readCell<T>(place: Place, heading: string, read: Cell<T>, text: string): T {
+  if (!text && !read.optional) refuse(place, `${heading} is empty.`);
+  try {
+    return read(text);
+  } catch (error) {
+    if (error instanceof InputError || error instanceof DateError)
+      refuse(place, `${heading} is "${text}". ${error.message}`);
+    throw error;
+  }
+}
+
 /** Reads a table of the sources folder by its headings, in any order. */
 export function readTable<C extends Columns>(sources: string, name: string, columns: C): Row<C>[] {
   const file = join(sources, name);
   if (!existsSync(file)) throw new InputError(`${file} is missing.`);
-  const [header = [], ...rows] = Papa.parse<string[]>(readFileSync(file, 'utf8'), { delimiter: ',' }).data;
-  return rows.flatMap((cells, index) => {
-    if (cells.every((cell) => !cell.trim())) return [];
-    const place = { file, line: index + 2 };
-    const row: Record<string, unknown> = { ...place };
-    for (const [column, read] of Object.entries(columns)) {
-      const text = cells[header.indexOf(column)]?.trim() ?? '';
-      if (!text && !read.optional) refuse(place, `${column} is empty.`);
-      try {
-        row[column] = read(text);
-      } catch (error) {
-        if (error instanceof InputError || error instanceof DateError)
-          refuse(place, `${column}: ${error.message}`);
-        throw error;
-      }
-    }
-    return [row as Row<C>];
+  const readers = Object.entries(columns);
+  return readCells(file, columns).rows.map(({ line, values }) => {
+    const place = { file, line };
+    const cells = readers.map(([heading, read]) => [
+      heading,
+      readCell(place, heading, read, values[heading] ?? ''),
+    ]);
+    return { ...Object.fromEntries(cells), ...place } as Row<C>;
   });
 }
 
