@@ -1,0 +1,67 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import fastify, { type FastifyInstance } from 'fastify';
+import type { ServerContext } from './context';
+import { forexRoutes } from './forex/routes';
+import { AnonymousLog } from './http/anonymous-log';
+import { HttpError, sendError } from './http/errors';
+import { packRoutes } from './packs/routes';
+import { palmRoutes } from './palm/routes';
+import { rashifalRoutes } from './rashifal/routes';
+import type { Settings } from './settings';
+
+/** No route takes a JSON or text body. The palm route limits its own upload. */
+const BODY_LIMIT = 1024;
+
+/** Twice as long as the app waits for an answer. */
+const REQUEST_TIMEOUT_MS = 60_000;
+
+export interface Surroundings {
+  now?: ServerContext['now'];
+  logTo?: { write(line: string): void };
+}
+
+export async function buildServer(
+  settings: Settings,
+  { now = Date.now, logTo }: Surroundings = {},
+): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: { level: settings.LOG_LEVEL, stream: logTo },
+    logController: new AnonymousLog(),
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new HttpError(404, 'not-found', 'There is no such route.');
+  });
+
+  // Every answer is public and no call carries credentials, so any site may ask.
+  await app.register(cors, { origin: '*', exposedHeaders: 'ETag, Retry-After', maxAge: 86_400 });
+  await app.register(rateLimit, {
+    max: settings.RATE_LIMIT,
+    timeWindow: 60_000,
+    // A CDN would hand one caller's count to all the others.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: (_request, { after }) =>
+      new HttpError(429, 'rate-limited', `Too many requests from this address. Try again in ${after}.`),
+  });
+
+  app.get('/health', { config: { rateLimit: false } }, (_request, reply) => {
+    void reply.header('cache-control', 'no-store').send({ status: 'ok' });
+  });
+
+  const context: ServerContext = { dataDir: settings.DATA_DIR, now };
+  await app.register(rashifalRoutes, context);
+  await app.register(forexRoutes, { ...context, feedUrl: settings.FOREX_FEED_URL });
+  await app.register(packRoutes, context);
+  await app.register(palmRoutes, { workers: settings.PALM_WORKERS });
+  return app;
+}

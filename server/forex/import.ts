@@ -1,0 +1,70 @@
+import { readFile, stat } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+import { formatAmount } from '@/core/forex/amount';
+import { readSettings } from '../settings';
+import { readBankJson } from './bank-json';
+import { nepalDate } from './nepal-date';
+import { RatesError } from './rate-fields';
+import { readSpreadsheet } from './spreadsheet';
+import { loadRates, saveRates } from './store';
+
+const MAX_FILE_MB = 5;
+
+const USAGE = `Usage: npm run forex -- FILE [--date YYYY-MM-DD] [--order day-first|month-first] [--older]
+
+Imports exchange rates into DATA_DIR from Nepal Rastra Bank's JSON, or from a CSV
+with the columns date, currency, unit, buy and sell.
+
+  --date   the AD day of a CSV that has no date column
+  --order  how to read a CSV's dates such as 01/04/2026
+  --older  replace the stored table even though its day is later`;
+
+async function main() {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: {
+      date: { type: 'string' },
+      order: { type: 'string' },
+      older: { type: 'boolean' },
+      help: { type: 'boolean' },
+    },
+  });
+  const { date, order, older, help } = values;
+  const [file, ...others] = positionals;
+  if (help) return console.log(USAGE);
+  if (!file || others.length > 0) throw new RatesError(`Name one file.\n\n${USAGE}`);
+  if (order !== undefined && order !== 'day-first' && order !== 'month-first') {
+    throw new RatesError('--order must be day-first or month-first.');
+  }
+  const { DATA_DIR } = readSettings(process.env);
+
+  if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20)
+    throw new RatesError(`${file} is over ${MAX_FILE_MB} MB.`);
+  const text = new TextDecoder().decode(await readFile(file));
+  const today = nepalDate(Date.now());
+  const isJson = /^\s*[{[]/.test(text);
+  if (isJson && date) throw new RatesError('The file has its own dates. Leave out --date.');
+  const { table, passedOver } = isJson
+    ? readBankJson(text, today)
+    : readSpreadsheet(text, today, { date, order });
+
+  const stored = await loadRates(DATA_DIR);
+  if (stored && stored.publishedOn > table.publishedOn && !older) {
+    throw new RatesError(
+      `These rates are for ${table.publishedOn}, and the stored ones for ${stored.publishedOn}. Add --older to go back.`,
+    );
+  }
+  await saveRates(DATA_DIR, table);
+
+  for (const cause of passedOver) console.warn(`Passed over. ${cause}`);
+  const price = (value: number) => formatAmount(String(value), 2).padStart(10);
+  for (const { currency, unit, buy, sell } of table.rates) {
+    console.log(`${currency} ${String(unit).padStart(5)} ${price(buy)} ${price(sell)}`);
+  }
+  console.log(`Imported these rates for ${table.publishedOn}.`);
+}
+
+main().catch((error: Error) => {
+  console.error(`Nothing was imported. ${error.message}`);
+  process.exitCode = 1;
+});

@@ -1,0 +1,82 @@
+import { rateSchema, type Rate } from '@/core/api/forex';
+import { parseAmount } from '@/core/forex/amount';
+import { CURRENCY_NAMES, RUPEE } from '@/core/forex/currencies';
+
+/** What is wrong with a file or a feed's answer, in words for the operator. */
+export class RatesError extends Error {
+  override name = 'RatesError';
+}
+
+export type RateFields = Readonly<Record<keyof Rate, string>>;
+
+/** Where the bank's name differs from ours. */
+const BANK_NAMES = {
+  EUR: 'European Euro',
+  GBP: 'UK Pound Sterling',
+  SAR: 'Saudi Arabian Riyal',
+  SEK: 'Swedish Kroner',
+  DKK: 'Danish Kroner',
+  KWD: 'Kuwaity Dinar',
+  BHD: 'Bahrain Dinar',
+};
+
+const nameKey = (name: string) => name.toLowerCase().replace(/[\s.]/g, '');
+
+const CODE_BY_NAME = new Map([
+  ...Object.entries(CURRENCY_NAMES).flatMap(([code, names]) =>
+    Object.values(names).map((name) => [nameKey(name), code] as const),
+  ),
+  ...Object.entries(BANK_NAMES).map(([code, name]) => [nameKey(name), code] as const),
+]);
+
+/** Reads "USD", "usd", "USD (U.S. Dollar)", "US dollar (USD)" or a name alone. */
+export function currencyCode(text: string): string | undefined {
+  const code = /^([a-z]{3})\s*(?:\(.*\))?$/i.exec(text) ?? /\(([a-z]{3})\)$/i.exec(text);
+  return code?.[1]?.toUpperCase() ?? CODE_BY_NAME.get(nameKey(text));
+}
+
+function readNumber(field: keyof Rate, text: string): number {
+  if (/^[1-9१-९][\d०-९]{0,2},[\d०-९]{3}$/.test(text) && field !== 'unit') {
+    throw new RatesError(
+      `${field} "${text}" could hold decimals or thousands. Write it with a decimal point.`,
+    );
+  }
+  const amount = parseAmount(text);
+  if (amount.kind === 'empty') throw new RatesError(`${field} is missing.`);
+  if (amount.kind !== 'amount' || amount.value === '0') {
+    throw new RatesError(`${field} "${text}" is not a number above zero.`);
+  }
+  return Number(amount.value);
+}
+
+/** Checks one currency's row and adds it to its day's `rates`. */
+export function addRate(rates: Rate[], fields: RateFields): void {
+  const currency = currencyCode(fields.currency);
+  if (!currency || currency === RUPEE) {
+    throw new RatesError(`"${fields.currency}" is not a foreign currency. Use its code, such as USD.`);
+  }
+  if (rates.some((rate) => rate.currency === currency)) {
+    throw new RatesError(`${currency} is listed twice for one day.`);
+  }
+  const rate = {
+    currency,
+    unit: readNumber('unit', fields.unit),
+    buy: readNumber('buy', fields.buy),
+    sell: readNumber('sell', fields.sell),
+  };
+  const [issue] = rateSchema.safeParse(rate).error?.issues ?? [];
+  if (issue) {
+    const field = issue.path[0] as keyof Rate;
+    throw new RatesError(`${field} "${fields[field]}" ${issue.message}.`);
+  }
+  rates.push(rate);
+}
+
+/** Runs `read`, and puts `place` before the cause if it refuses. */
+export function at<T>(place: string, read: () => T): T {
+  try {
+    return read();
+  } catch (error) {
+    throw error instanceof RatesError ? new RatesError(`${place}: ${error.message}`) : error;
+  }
+}

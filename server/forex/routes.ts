@@ -1,0 +1,31 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+import { watchFile } from '../files/watched-file';
+import { HttpError } from '../http/errors';
+import { prepareJson, sendPrepared } from '../http/prepared';
+import { followFeed } from './feed';
+import { ratesFile, readStoredRates } from './store';
+
+/** The app keeps its own copy, so it always asks again; a CDN asks every five minutes. */
+const CACHING = 'public, max-age=0, s-maxage=300';
+
+export async function forexRoutes(
+  app: FastifyInstance,
+  { dataDir, now, feedUrl }: ServerContext & { feedUrl?: string },
+): Promise<void> {
+  const stored = watchFile(ratesFile(dataDir), (text) => prepareJson(readStoredRates(text)), app.log);
+
+  app.get('/forex', async (request, reply) => {
+    const table = await stored();
+    if (!table) throw new HttpError(503, 'no-rates', 'No exchange rates have been imported yet.');
+    return sendPrepared(request, reply, table, CACHING);
+  });
+
+  if (feedUrl) {
+    let stop: (() => Promise<void>) | undefined;
+    app.addHook('onReady', async () => {
+      stop = followFeed({ url: feedUrl, dataDir, now, log: app.log });
+    });
+    app.addHook('onClose', async () => stop?.());
+  }
+}

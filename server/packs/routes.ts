@@ -1,0 +1,37 @@
+import { createHash } from 'node:crypto';
+import { join } from 'node:path';
+import type { FastifyInstance } from 'fastify';
+import { packQuerySchema, signedPackSchema } from '@/core/api/packs';
+import type { ServerContext } from '../context';
+import { watchFile } from '../files/watched-file';
+import { HttpError, readQuery } from '../http/errors';
+import { prepareJson, sendPrepared } from '../http/prepared';
+
+export const SIGNED_PACK_FILE = 'signed-pack.json';
+
+/** A phone always asks again, so that "Check for updates" is true; a CDN asks once a minute. */
+const CACHING = 'public, max-age=0, s-maxage=60';
+
+async function readSignedPack(text: string) {
+  const { data: signed } = signedPackSchema.safeParse(JSON.parse(text));
+  if (!signed) throw new Error('It is not a signed pack. Publish the file that "almanac sign" writes.');
+  if (createHash('sha256').update(signed.pack).digest('hex') !== signed.digest) {
+    throw new Error('It was changed after it was signed.');
+  }
+  return { version: signed.version, answer: await prepareJson(signed) };
+}
+
+/** Serves the pack that the operator signed elsewhere. The server holds no key. */
+export async function packRoutes(app: FastifyInstance, { dataDir }: ServerContext): Promise<void> {
+  const published = watchFile(join(dataDir, SIGNED_PACK_FILE), readSignedPack, app.log);
+
+  app.get('/packs/latest', async (request, reply) => {
+    const { after } = readQuery(packQuerySchema, request);
+    const pack = await published();
+    if (after !== undefined && (pack?.version ?? 0) <= after) {
+      return reply.code(204).header('cache-control', CACHING).send();
+    }
+    if (!pack) throw new HttpError(404, 'no-pack', 'No pack has been published.');
+    return sendPrepared(request, reply, pack.answer, CACHING);
+  });
+}

@@ -1,0 +1,32 @@
+import * as z from 'zod/mini';
+import { describeIssues } from './http/errors';
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
+
+function wholeNumber(least: number, most: number) {
+  const rule = `must be a whole number from ${least} to ${most}`;
+  return z.pipe(z.coerce.number(rule), z.int(rule).check(z.gte(least, rule), z.lte(most, rule)));
+}
+
+const settingsSchema = z.object({
+  HOST: z._default(z.string(), '127.0.0.1'),
+  PORT: z._default(wholeNumber(0, 65_535), 8787),
+  DATA_DIR: z._default(z.string(), 'data'),
+  FOREX_FEED_URL: z.optional(z.url({ protocol: /^https?$/, error: 'must be an http or https address' })),
+  /** The proxies whose X-Forwarded-For is believed. The default is any on a private network. */
+  TRUST_PROXY: z._default(z.string(), 'loopback,linklocal,uniquelocal'),
+  /** Requests a minute from one address. A mobile carrier puts thousands of phones behind each. */
+  RATE_LIMIT: z._default(wholeNumber(1, 1e9), 6000),
+  PALM_WORKERS: z.optional(wholeNumber(1, 64)),
+  LOG_LEVEL: z._default(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** An empty variable counts as unset. Throws an error that names each wrong one. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const set = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const result = settingsSchema.safeParse(Object.fromEntries(set));
+  if (!result.success) throw new Error(describeIssues(result.error));
+  return result.data;
+}
