@@ -15,8 +15,8 @@ const USAGE = `Usage: npm run -s almanac -- COMMAND
   build [--sources FOLDER] [--out FILE]   Build a pack from the source tables
   days FROM TO [--pack FILE]              Print each day between two BS dates, as JSON lines
   muhurats YEAR CEREMONY                  Print the days that the rules alone find, as JSON lines
-  keygen                                  Make a key for signing packs
-  sign                                    Sign a pack for the backend to serve`;
+  keygen --out FILE                       Make a key for signing packs
+  sign --key FILE [--pack F] [--out F]    Sign a pack for the backend to serve`;
 
 /** The user's mistake, a bad option or a file that cannot be read; anything else is ours, and keeps its stack. */
 const isRefusal = (error: unknown): error is Error =>
