@@ -1,6 +1,28 @@
-import type { MuhuratsSection } from '@/core/muhurat/schema';
+import { encodeList } from '@/core/muhurat/columns';
+import type { MuhuratsSection, PackedList } from '@/core/muhurat/schema';
+import { NAMED_CEREMONIES, RITES } from '@/core/muhurat/types';
 import type { BuildContext } from '../context';
+import * as cell from '../tables/cells';
+import { readTable } from '../tables/table';
+import { possibleDays } from './possible';
+import { readPublishedLists } from './published';
+import { bestWindows, judgeDay } from './windows';
 
-export function buildMuhurats(_context: BuildContext): MuhuratsSection {
-  return {};
+export function buildMuhurats(context: BuildContext): MuhuratsSection {
+  const { sources, calendar, panchanga } = context;
+  const lists = readPublishedLists(sources, calendar).map(({ year, rite, source, days }): PackedList => {
+    const found = days.map((day) => bestWindows(day, judgeDay(panchanga, rite, day)));
+    return { year, rite, source, ...encodeList(found, calendar.year(year).firstDay) };
+  });
+
+  const years = readTable(sources, 'muhurat-possible-years.csv', {
+    year: cell.integer(calendar.firstYear, calendar.lastYear),
+  });
+  for (const { year } of years) {
+    for (const rite of NAMED_CEREMONIES) {
+      if (lists.some((list) => list.year === year && list.rite === rite)) continue;
+      lists.push({ year, rite, ...encodeList(possibleDays(context, year, rite), calendar.year(year).firstDay) });
+    }
+  }
+  return { lists: lists.sort((a, b) => a.year - b.year || RITES.indexOf(a.rite) - RITES.indexOf(b.rite)) };
 }

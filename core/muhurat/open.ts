@@ -1,7 +1,67 @@
+import { isoDate, isoTime } from '../dates/iso';
+import type { DayNumber, Interval } from '../dates/types';
+import { packClock } from '../dates/zone';
 import type { AlmanacBase } from '../pack/types';
-import type { MuhuratsSection } from './schema';
-import type { Muhurats } from './types';
+import { decodeDays, decodeList } from './columns';
+import { CEREMONY_NAMES, windowReason } from './names';
+import type { MuhuratsSection, PackedList } from './schema';
+import { ceremonyOf, type Ceremony, type Muhurat, type MuhuratDay, type Muhurats, type Rite } from './types';
 
-export function openMuhurats(_section: MuhuratsSection, _base: AlmanacBase): Muhurats {
-  return { on: () => [], published: () => [], isMarked: () => false };
+/** Rudri and hom fall on most days, and business and mundan days on many: their dots would drown the grid. */
+const MARKED_RITES: readonly Rite[] = ['bibaha', 'pasni', 'bratabandha', 'griha-pravesh', 'griha-arambha'];
+
+function toMuhurat({ calendar, panchanga }: AlmanacBase, { rite, source }: PackedList, found: MuhuratDay): Muhurat {
+  const during = (series: 'nakshatra' | 'tithi', window: Interval) =>
+    panchanga.during(series, window).map(({ number }) => number);
+  const windows = found.windows.map((window) => ({
+    ...window,
+    nakshatras: during('nakshatra', window),
+    tithis: during('tithi', window),
+  }));
+  const first = windows[0]!;
+  const bsDate = isoDate(calendar.toBs(found.day));
+  return {
+    ...found,
+    id: `${bsDate}-${rite}`,
+    bsDate,
+    ceremony: ceremonyOf(rite),
+    startTime: isoTime(packClock(first.start).minute),
+    endTime: isoTime(packClock(first.end).minute),
+    note: `${CEREMONY_NAMES[rite].en}: ${windowReason(rite, first, 'en')}`,
+    rite,
+    standing: source ? 'published' : 'possible',
+    windows,
+  };
+}
+
+function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => made.get(key) ?? made.set(key, make(key)).get(key)!;
+}
+
+export function openMuhurats({ lists }: MuhuratsSection, base: AlmanacBase): Muhurats {
+  const { calendar } = base;
+  const firstDayOf = (list: PackedList) => calendar.year(list.year).firstDay;
+  const publishedIn = remembered((year: number) => lists.filter((list) => list.year === year && list.source));
+  const daysOf = remembered((list: PackedList) => decodeDays(list, firstDayOf(list)));
+  const foundIn = remembered((list: PackedList) => decodeList(list, firstDayOf(list)));
+  const muhuratsOf = remembered((list: PackedList) => foundIn(list).map((found) => toMuhurat(base, list, found)));
+
+  const publishedAround = (day: DayNumber) => (calendar.hasDay(day) ? publishedIn(calendar.toBs(day).year) : []);
+  const listsOf = (year: number, ceremony: Ceremony) =>
+    lists.filter((list) => list.year === year && ceremonyOf(list.rite) === ceremony);
+  const inOrder = (chosen: readonly PackedList[]) => chosen.flatMap(muhuratsOf).sort((a, b) => a.day - b.day);
+
+  return {
+    on: (day) =>
+      publishedAround(day).flatMap((list) => {
+        const index = daysOf(list).indexOf(day);
+        return index < 0 ? [] : [toMuhurat(base, list, foundIn(list)[index]!)];
+      }),
+    published: (year, ceremony) => inOrder(listsOf(year, ceremony).filter((list) => list.source)),
+    possible: (year, ceremony) => inOrder(listsOf(year, ceremony).filter((list) => !list.source)),
+    sources: (year, ceremony) => listsOf(year, ceremony).flatMap((list) => list.source ?? []),
+    isMarked: (day) =>
+      publishedAround(day).some((list) => MARKED_RITES.includes(list.rite) && daysOf(list).includes(day)),
+  };
 }

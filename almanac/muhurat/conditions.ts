@@ -1,0 +1,49 @@
+import { karanaName } from '@/core/names/panchanga';
+import { GRAHAS, type Graha } from '../sky/planets';
+import type { Moment } from './moments';
+
+/** Something that a good moment has to meet. */
+export type Condition = (moment: Moment) => boolean;
+
+export const MALEFICS = ['sun', 'mars', 'saturn', 'rahu', 'ketu'] as const;
+
+export const all =
+  (...conditions: Condition[]): Condition =>
+  (moment) =>
+    conditions.every((holds) => holds(moment));
+
+export const oneOf =
+  (element: 'tithi' | 'nakshatra' | 'yoga' | 'lagna', numbers: readonly number[]): Condition =>
+  (moment) =>
+    numbers.includes(moment[element]);
+
+export const noneOf: typeof oneOf = (element, numbers) => (moment) => !numbers.includes(moment[element]);
+
+export const keptOut =
+  (grahas: readonly Graha[], houses: readonly number[]): Condition =>
+  (moment) =>
+    grahas.every((graha) => !houses.includes(moment.house(graha)));
+
+export const emptyHouse = (house: number) => keptOut(GRAHAS, [house]);
+
+export const noBhadra: Condition = ({ karana }) => karanaName(karana).en !== 'Vishti';
+
+/** Agni vasa: offerings are made while the fire dwells on earth. The count takes Sunday as 1. */
+export const fireOnEarth: Condition = ({ tithi, weekday }) => [0, 3].includes((tithi + 1 + weekday + 1) % 4);
+
+/** The 28th nakshatra, which overlaps the end of Uttara Ashadha and the start of Shravana. */
+const ABHIJIT = { number: 28, from: 276 + 40 / 60, to: 280 + 53 / 60 };
+
+/** The nakshatra that faces each wedding nakshatra in the panchashalaka diagram. */
+const FACING: Readonly<Record<number, number>> = {
+  4: ABHIJIT.number, 5: 21, 10: 22, 12: 27, 13: 26, 15: 24, 17: 2, 19: 7, 21: 5, 26: 13, 27: 12,
+};
+
+/** No malefic stands in the Moon's nakshatra (yuti) or in the one that faces it (vedha). */
+export const unafflicted: Condition = (moment) =>
+  MALEFICS.every((graha) => {
+    const longitude = moment.longitude(graha);
+    const own = Math.floor((longitude * 27) / 360) + 1;
+    const inDiagram = longitude >= ABHIJIT.from && longitude < ABHIJIT.to ? ABHIJIT.number : own;
+    return own !== moment.nakshatra && inDiagram !== FACING[moment.nakshatra];
+  });

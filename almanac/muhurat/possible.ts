@@ -1,0 +1,34 @@
+import { weekdayOf } from '@/core/dates/gregorian';
+import { MINUTE_MS } from '@/core/dates/types';
+import type { MuhuratDay, Rite, WindowRule } from '@/core/muhurat/types';
+import type { AlmanacBase } from '@/core/pack/types';
+import { RULES } from './rules';
+import { THRESHOLDS } from './seasons';
+import { bestWindows, judgeDay, windowsWith } from './windows';
+
+/** These choose the hour but not the day: published lists are full of days on which they cannot be kept. */
+const FORGIVEN: readonly WindowRule[] = ['houses', 'yoga'];
+
+/** The days of a year that the rules alone find for a rite. */
+export function possibleDays(
+  { calendar, panchanga }: Pick<AlmanacBase, 'calendar' | 'panchanga'>,
+  year: number,
+  rite: Rite,
+  thresholds = THRESHOLDS,
+): MuhuratDay[] {
+  const { months, weekdays, closed, fromSunrise } = RULES[rite];
+  const leastMinutes = rite === 'bibaha' ? thresholds.weddingMinutes : 1;
+  const { firstDay, lastDay } = calendar.year(year);
+  const found: MuhuratDay[] = [];
+  for (let day = firstDay; day <= lastDay; day++) {
+    if (months && !months.includes(calendar.toBs(day).month)) continue;
+    if (weekdays && !weekdays.includes(weekdayOf(day))) continue;
+    if (closed.some((season) => season(panchanga, day, thresholds))) continue;
+    const moments = judgeDay(panchanga, rite, day);
+    const windows = windowsWith(moments, FORGIVEN);
+    if (fromSunrise && windows[0]?.start !== panchanga.sunrise(day)) continue;
+    const minutes = windows.reduce((sum, { start, end }) => sum + (end - start) / MINUTE_MS, 0);
+    if (minutes >= leastMinutes) found.push(bestWindows(day, moments));
+  }
+  return found;
+}

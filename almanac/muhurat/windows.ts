@@ -1,0 +1,61 @@
+import { MINUTE_MS, type DayNumber, type Interval } from '@/core/dates/types';
+import { bitsOfRules, rulesOfBits } from '@/core/muhurat/columns';
+import { WINDOW_RULES, type MuhuratDay, type Rite, type TimeWindow, type WindowRule } from '@/core/muhurat/types';
+import type { Panchanga } from '@/core/panchanga/types';
+import { momentsOf, nearestMinute } from './moments';
+import { RULES } from './rules';
+
+/** One ghadi: nothing shorter is of use to a ceremony. */
+const SHORTEST_WINDOW = 24 * MINUTE_MS;
+
+interface JudgedMoment extends Interval {
+  readonly lagna: number;
+  /** The rules that it breaks, as bits. */
+  readonly broken: number;
+}
+
+function hoursOf(panchanga: Panchanga, rite: Rite, day: DayNumber): Interval {
+  const start = panchanga.sunrise(day);
+  const sunset = panchanga.sunset(day);
+  const ends = { noon: nearestMinute((start + sunset) / 2), sunset, 'next-sunrise': panchanga.sunrise(day + 1) };
+  return { start, end: ends[RULES[rite].until] };
+}
+
+/** The hours of a day that are open to a rite, with what speaks against each part of them. */
+export function judgeDay(panchanga: Panchanga, rite: Rite, day: DayNumber): JudgedMoment[] {
+  const conditions = RULES[rite].window;
+  return momentsOf(panchanga, day, hoursOf(panchanga, rite, day)).map((moment) => ({
+    start: moment.start,
+    end: moment.end,
+    lagna: moment.lagna,
+    broken: bitsOfRules(WINDOW_RULES.filter((rule) => conditions[rule]?.(moment) === false)),
+  }));
+}
+
+/** The windows that break no rule but the relaxed ones. */
+export function windowsWith(moments: readonly JudgedMoment[], relaxed: readonly WindowRule[]): TimeWindow[] {
+  const kept = ~bitsOfRules(relaxed);
+  const windows: { start: number; end: number; lagnas: number[] }[] = [];
+  for (const { start, end, lagna, broken } of moments) {
+    if (broken & kept) continue;
+    const last = windows.at(-1);
+    if (last?.end === start) {
+      last.end = end;
+      if (last.lagnas.at(-1) !== lagna) last.lagnas.push(lagna);
+    } else windows.push({ start, end, lagnas: [lagna] });
+  }
+  return windows.filter(({ start, end }) => end - start >= SHORTEST_WINDOW);
+}
+
+/**
+ * A day's best windows. Counting up through the bits tries every mix of lighter rules before it gives up a
+ * weightier one, and then takes back the lighter ones that can be kept after all.
+ */
+export function bestWindows(day: DayNumber, moments: readonly JudgedMoment[]): MuhuratDay {
+  for (let bits = 0; bits < 2 ** WINDOW_RULES.length; bits++) {
+    const relaxed = rulesOfBits(bits);
+    const windows = windowsWith(moments, relaxed);
+    if (windows.length > 0) return { day, windows, relaxed };
+  }
+  throw new RangeError('The day is shorter than the shortest window.');
+}
