@@ -21,7 +21,11 @@ export function buildMuhurats(context: BuildContext): MuhuratsSection {
   for (const { year } of years) {
     for (const rite of NAMED_CEREMONIES) {
       if (lists.some((list) => list.year === year && list.rite === rite)) continue;
-      lists.push({ year, rite, ...encodeList(possibleDays(context, year, rite), calendar.year(year).firstDay) });
+      lists.push({
+        year,
+        rite,
+        ...encodeList(possibleDays(context, year, rite), calendar.year(year).firstDay),
+      });
     }
   }
   return { lists: lists.sort((a, b) => a.year - b.year || RITES.indexOf(a.rite) - RITES.indexOf(b.rite)) };

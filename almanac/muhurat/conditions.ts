@@ -36,7 +36,17 @@ const ABHIJIT = { number: 28, from: 276 + 40 / 60, to: 280 + 53 / 60 };
 
 /** The nakshatra that faces each wedding nakshatra in the panchashalaka diagram. */
 const FACING: Readonly<Record<number, number>> = {
-  4: ABHIJIT.number, 5: 21, 10: 22, 12: 27, 13: 26, 15: 24, 17: 2, 19: 7, 21: 5, 26: 13, 27: 12,
+  4: ABHIJIT.number,
+  5: 21,
+  10: 22,
+  12: 27,
+  13: 26,
+  15: 24,
+  17: 2,
+  19: 7,
+  21: 5,
+  26: 13,
+  27: 12,
 };
 
 /** No malefic stands in the Moon's nakshatra (yuti) or in the one that faces it (vedha). */

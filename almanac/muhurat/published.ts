@@ -1,6 +1,7 @@
 import type { Calendar } from '@/core/dates/calendar';
 import type { DayNumber } from '@/core/dates/types';
 import { RITES, type MuhuratSource, type Rite } from '@/core/muhurat/types';
+import { bsMonthName } from '@/core/names/calendar';
 import { InputError } from '../errors';
 import * as cell from '../tables/cells';
 import { readTable, refuse, refuseRepeats, type Cell } from '../tables/table';
@@ -12,45 +13,52 @@ export interface PublishedList {
   readonly days: readonly DayNumber[];
 }
 
-// prettier-ignore
-const MONTHS = [
-  'baisakh', 'jestha', 'asar', 'shrawan', 'bhadra', 'ashwin',
-  'kartik', 'mangsir', 'poush', 'magh', 'falgun', 'chaitra',
-] as const;
-
 /** Days of one month as a patro lists them: "7 8 22" or "७, ८, २२". */
 const dayList: Cell<number[]> = (text) => {
-  const days = text.split(/[\s,;]+/).filter(Boolean).map((day) => cell.integer(1, 32)(day));
+  const days = text
+    .split(/[\s,;]+/)
+    .filter(Boolean)
+    .map((day) => cell.integer(1, 32)(day));
   const repeated = days.find((day, index) => days.indexOf(day) < index);
   if (repeated) throw new InputError(`Day ${repeated} is given twice.`);
-  return days.sort((a, b) => a - b);
+  return days;
 };
 
-const monthColumns = Object.fromEntries(MONTHS.map((month) => [month, cell.optional(dayList)])) as Record<
-  (typeof MONTHS)[number],
-  Cell<number[] | undefined>
->;
+const titleOf = ({ year, rite }: { year: number; rite: Rite }) => `The ${rite} list of ${year}`;
 
-/** Reads muhurats.csv: a row for each published list, with a column for each month. */
+/** muhurat-lists.csv has a row for each published list, and muhurat-days.csv one for each of its months. */
 export function readPublishedLists(sources: string, calendar: Calendar): PublishedList[] {
-  const rows = readTable(sources, 'muhurats.csv', {
-    year: cell.integer(calendar.firstYear, calendar.lastYear),
-    rite: cell.choice(RITES),
-    ...monthColumns,
+  const key = { year: cell.integer(calendar.firstYear, calendar.lastYear), rite: cell.choice(RITES) };
+  const lists = readTable(sources, 'muhurat-lists.csv', {
+    ...key,
     extent: cell.choice(['whole', 'partial']),
     publisher_ne: cell.text,
     publisher_en: cell.text,
   });
-  refuseRepeats(rows, ({ year, rite }) => `The ${rite} list of ${year}`);
-  return rows.map((row) => ({
-    year: row.year,
-    rite: row.rite,
-    source: { publisher: { ne: row.publisher_ne, en: row.publisher_en }, partial: row.extent === 'partial' },
-    days: MONTHS.flatMap((name, index) => {
-      const { firstDay, days } = calendar.month(row.year, index + 1);
-      return (row[name] ?? []).map((day) =>
-        day <= days ? firstDay + day - 1 : refuse(row, `${name}: The month has ${days} days, so no day ${day}.`),
-      );
-    }),
+  const months = readTable(sources, 'muhurat-days.csv', {
+    ...key,
+    month: cell.numberOrName(12, bsMonthName),
+    days: dayList,
+  });
+  refuseRepeats(lists, titleOf);
+  refuseRepeats(months, (row) => `${titleOf(row)} for ${bsMonthName(row.month[0]!).en}`);
+
+  const daysByList = new Map(lists.map((list) => [titleOf(list), [] as DayNumber[]]));
+  for (const row of months) {
+    const days = daysByList.get(titleOf(row)) ?? refuse(row, `${titleOf(row)} is not in muhurat-lists.csv.`);
+    const month = calendar.month(row.year, row.month[0]!);
+    for (const day of row.days) {
+      if (day > month.days) refuse(row, `The month has ${month.days} days, so it has no day ${day}.`);
+      days.push(month.firstDay + day - 1);
+    }
+  }
+  return lists.map((list) => ({
+    year: list.year,
+    rite: list.rite,
+    source: {
+      publisher: { ne: list.publisher_ne, en: list.publisher_en },
+      partial: list.extent === 'partial',
+    },
+    days: daysByList.get(titleOf(list))!.sort((a, b) => a - b),
   }));
 }

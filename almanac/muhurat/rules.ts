@@ -1,5 +1,16 @@
 import type { Rite, WindowRule } from '@/core/muhurat/types';
-import { MALEFICS, all, emptyHouse, fireOnEarth, keptOut, noBhadra, noneOf, oneOf, unafflicted, type Condition } from './conditions';
+import {
+  MALEFICS,
+  all,
+  emptyHouse,
+  fireOnEarth,
+  keptOut,
+  noBhadra,
+  noneOf,
+  oneOf,
+  unafflicted,
+  type Condition,
+} from './conditions';
 import { adhikMonth, chaturmas, kshayaMonth, planetSet, sorhaShraddha, type Season } from './seasons';
 
 export interface RiteRules {
@@ -57,7 +68,12 @@ export const RULES: Record<Rite, RiteRules> = {
       tithi: noneOf('tithi', DARK_MOON),
       affliction: unafflicted,
       lagna: keptOut(MALEFICS, [1, 7]),
-      houses: all(emptyHouse(7), keptOut(['moon'], [6, 8, 12]), keptOut(['mars'], [8]), keptOut(['venus'], [6])),
+      houses: all(
+        emptyHouse(7),
+        keptOut(['moon'], [6, 8, 12]),
+        keptOut(['mars'], [8]),
+        keptOut(['venus'], [6]),
+      ),
     },
   },
   pasni: {

@@ -39,4 +39,6 @@ export const kshayaMonth: Season = (panchanga, day) => panchanga.lunarMonthAt(pa
 
 /** Guru or Shukra asta: the planet is lost in the Sun's light. */
 export const planetSet: Season = (panchanga, day, thresholds) =>
-  (['jupiter', 'venus'] as const).some((planet) => kalamsha(planet, panchanga.sunset(day)) < thresholds[planet]);
+  (['jupiter', 'venus'] as const).some(
+    (planet) => kalamsha(planet, panchanga.sunset(day)) < thresholds[planet],
+  );

@@ -1,6 +1,12 @@
 import { MINUTE_MS, type DayNumber, type Interval } from '@/core/dates/types';
 import { bitsOfRules, rulesOfBits } from '@/core/muhurat/columns';
-import { WINDOW_RULES, type MuhuratDay, type Rite, type TimeWindow, type WindowRule } from '@/core/muhurat/types';
+import {
+  WINDOW_RULES,
+  type MuhuratDay,
+  type Rite,
+  type TimeWindow,
+  type WindowRule,
+} from '@/core/muhurat/types';
 import type { Panchanga } from '@/core/panchanga/types';
 import { momentsOf, nearestMinute } from './moments';
 import { RULES } from './rules';
@@ -17,7 +23,11 @@ interface JudgedMoment extends Interval {
 function hoursOf(panchanga: Panchanga, rite: Rite, day: DayNumber): Interval {
   const start = panchanga.sunrise(day);
   const sunset = panchanga.sunset(day);
-  const ends = { noon: nearestMinute((start + sunset) / 2), sunset, 'next-sunrise': panchanga.sunrise(day + 1) };
+  const ends = {
+    noon: nearestMinute((start + sunset) / 2),
+    sunset,
+    'next-sunrise': panchanga.sunrise(day + 1),
+  };
   return { start, end: ends[RULES[rite].until] };
 }
 

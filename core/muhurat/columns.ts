@@ -59,7 +59,11 @@ export function decodeList(columns: ListColumns, firstDay: DayNumber): MuhuratDa
       const start = packInstant(day, (minute += next(0, 2000)));
       const end = packInstant(day, (minute += next(1, 1500)));
       const first = next(1, 12);
-      return { start, end, lagnas: Array.from({ length: next(1, 14) }, (_, step) => ((first + step - 1) % 12) + 1) };
+      return {
+        start,
+        end,
+        lagnas: Array.from({ length: next(1, 14) }, (_, step) => ((first + step - 1) % 12) + 1),
+      };
     });
     return { day, relaxed, windows };
   });

@@ -10,7 +10,11 @@ import { ceremonyOf, type Ceremony, type Muhurat, type MuhuratDay, type Muhurats
 /** Rudri and hom fall on most days, and business and mundan days on many: their dots would drown the grid. */
 const MARKED_RITES: readonly Rite[] = ['bibaha', 'pasni', 'bratabandha', 'griha-pravesh', 'griha-arambha'];
 
-function toMuhurat({ calendar, panchanga }: AlmanacBase, { rite, source }: PackedList, found: MuhuratDay): Muhurat {
+function toMuhurat(
+  { calendar, panchanga }: AlmanacBase,
+  { rite, source }: PackedList,
+  found: MuhuratDay,
+): Muhurat {
   const during = (series: 'nakshatra' | 'tithi', window: Interval) =>
     panchanga.during(series, window).map(({ number }) => number);
   const windows = found.windows.map((window) => ({
@@ -45,9 +49,12 @@ export function openMuhurats({ lists }: MuhuratsSection, base: AlmanacBase): Muh
   const publishedIn = remembered((year: number) => lists.filter((list) => list.year === year && list.source));
   const daysOf = remembered((list: PackedList) => decodeDays(list, firstDayOf(list)));
   const foundIn = remembered((list: PackedList) => decodeList(list, firstDayOf(list)));
-  const muhuratsOf = remembered((list: PackedList) => foundIn(list).map((found) => toMuhurat(base, list, found)));
+  const muhuratsOf = remembered((list: PackedList) =>
+    foundIn(list).map((found) => toMuhurat(base, list, found)),
+  );
 
-  const publishedAround = (day: DayNumber) => (calendar.hasDay(day) ? publishedIn(calendar.toBs(day).year) : []);
+  const publishedAround = (day: DayNumber) =>
+    calendar.hasDay(day) ? publishedIn(calendar.toBs(day).year) : [];
   const listsOf = (year: number, ceremony: Ceremony) =>
     lists.filter((list) => list.year === year && ceremonyOf(list.rite) === ceremony);
   const inOrder = (chosen: readonly PackedList[]) => chosen.flatMap(muhuratsOf).sort((a, b) => a.day - b.day);

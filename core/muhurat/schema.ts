@@ -31,7 +31,8 @@ export function checkMuhurats({ lists }: MuhuratsSection, { calendar }: AlmanacB
     const { firstDay, lastDay } = calendar.year(list.year);
     let previous = firstDay - 1;
     for (const { day } of decodeList(list, firstDay)) {
-      if (day <= previous || day > lastDay) throw new RangeError(`${subject} has a day out of order or outside the year.`);
+      if (day <= previous || day > lastDay)
+        throw new RangeError(`${subject} has a day out of order or outside the year.`);
       previous = day;
     }
   }

@@ -12,13 +12,22 @@ export const RITES = [...NAMED_CEREMONIES, ...OTHER_RITES] as const;
 /** A ceremony, with "other" told apart. */
 export type Rite = (typeof RITES)[number];
 
-export const ceremonyOf = (rite: Rite): Ceremony => NAMED_CEREMONIES.find((named) => named === rite) ?? 'other';
+export const ceremonyOf = (rite: Rite): Ceremony =>
+  NAMED_CEREMONIES.find((named) => named === rite) ?? 'other';
 
 export const ritesOf = (ceremony: Ceremony | Rite): readonly Rite[] =>
   ceremony === 'other' ? OTHER_RITES : [ceremony];
 
 /** What a window has to pass, in the order in which they are relaxed. The pack stores them by position. */
-export const WINDOW_RULES = ['houses', 'yoga', 'lagna', 'affliction', 'tithi', 'nakshatra', 'bhadra'] as const;
+export const WINDOW_RULES = [
+  'houses',
+  'yoga',
+  'lagna',
+  'affliction',
+  'tithi',
+  'nakshatra',
+  'bhadra',
+] as const;
 export type WindowRule = (typeof WINDOW_RULES)[number];
 
 /** An unbroken stretch of good time. */
