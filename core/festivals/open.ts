@@ -1,18 +1,122 @@
+import type { Calendar } from '../dates/calendar';
 import { weekdayOf } from '../dates/gregorian';
+import type { DayNumber } from '../dates/types';
+import { packInstant } from '../dates/zone';
+import { decodeIntegers } from '../pack/column';
 import type { AlmanacBase } from '../pack/types';
 import type { FestivalsSection, HolidaysSection } from './schema';
-import type { Festivals, Holidays } from './types';
+import {
+  HOLIDAY_BASES,
+  type Festival,
+  type FestivalDay,
+  type Festivals,
+  type Holiday,
+  type Holidays,
+} from './types';
 
-export function openFestivals(_section: FestivalsSection, _base: AlmanacBase): Festivals {
-  return { all: () => [], byId: () => undefined, on: () => [], inYear: () => [], next: () => undefined };
+const NONE: readonly never[] = [];
+
+function cached<K, V>(compute: (key: K) => V): (key: K) => V {
+  const values = new Map<K, V>();
+  return (key) => {
+    let value = values.get(key);
+    if (value === undefined) values.set(key, (value = compute(key)));
+    return value;
+  };
 }
 
-export function openHolidays(_section: HolidaysSection, _base: AlmanacBase, _festivals: Festivals): Holidays {
+function grouped<K, T>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
+/** Look-ups that decode a year when it is first asked for. Outside the calendar there is nothing. */
+function byYearAndDay<T extends { day?: DayNumber }>(calendar: Calendar, decode: (bsYear: number) => T[]) {
+  const inYear = cached((bsYear: number): readonly T[] => (calendar.hasYear(bsYear) ? decode(bsYear) : NONE));
+  const byDay = cached((bsYear: number) => grouped(inYear(bsYear), ({ day }) => day));
+  const on = (day: DayNumber) => (calendar.hasDay(day) && byDay(calendar.toBs(day).year).get(day)) || NONE;
+  return { inYear, on };
+}
+
+export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBase): Festivals {
+  const { inYear, on } = byYearAndDay(calendar, (bsYear) => {
+    const { firstDay, lastDay } = calendar.year(bsYear);
+    const saits = section.saits.filter(({ day }) => day >= firstDay && day <= lastDay);
+    const open = section.unsettled.find(({ from, to }) => from <= lastDay && to >= firstDay);
+    const column = decodeIntegers(section.years[bsYear - calendar.firstYear]!);
+    const days: FestivalDay[] = [];
+    for (let at = 0, day = firstDay; at < column.length; at += 2) {
+      day += column[at]!;
+      const festival = section.list[column[at + 1]!]!;
+      const unsettled = open && day >= open.from && day <= open.to && festival.dating === 'lunar';
+      days.push(unsettled ? { festival, day, unsettled } : { festival, day });
+    }
+    for (const { id, day, minute } of saits) {
+      const at = days.findIndex((each) => each.day === day && each.festival.id === id);
+      if (at >= 0) days[at] = { ...days[at]!, sait: packInstant(day, minute) };
+    }
+    return days;
+  });
+  const byFestival = cached((bsYear: number) => grouped(inYear(bsYear), ({ festival }) => festival.id));
+  const byId = cached((id: string): Festival | undefined => section.list.find((each) => each.id === id));
+
   return {
-    scopes: () => [],
-    hasNotice: () => false,
-    on: () => [],
-    inYear: () => [],
-    isWeeklyDayOff: (day) => weekdayOf(day) === 6,
+    all: () => section.list,
+    byId,
+    on,
+    inYear,
+    next(id, from) {
+      if (from > calendar.lastDay || !byId(id)) return undefined;
+      const first = from < calendar.firstDay ? calendar.firstYear : calendar.toBs(from).year;
+      for (let year = first; year <= calendar.lastYear; year++) {
+        const found = byFestival(year)
+          .get(id)
+          ?.find(({ day }) => day >= from);
+        if (found) return found;
+      }
+      return undefined;
+    },
+  };
+}
+
+export function openHolidays(
+  section: HolidaysSection,
+  { calendar }: AlmanacBase,
+  _festivals?: Festivals,
+): Holidays {
+  const yearOf = (bsYear: number) => section.years.find(({ year }) => year === bsYear);
+  const { inYear, on } = byYearAndDay(calendar, (bsYear) => {
+    const dayBefore = calendar.year(bsYear).firstDay - 1;
+    const column = decodeIntegers(yearOf(bsYear)?.days ?? '');
+    const days: Holiday[] = [];
+    for (let at = 0; at < column.length; at += 3) {
+      const holiday = section.list[column[at + 1]!]!;
+      days.push({
+        ...holiday,
+        scope: section.scopes.find(({ id }) => id === holiday.scope)!,
+        day: column[at] ? dayBefore + column[at]! : undefined,
+        basis: HOLIDAY_BASES[column[at + 2]!]!,
+      });
+    }
+    return days;
+  });
+
+  return {
+    scopes: () => section.scopes,
+    hasNotice: (bsYear) => yearOf(bsYear)?.source !== undefined,
+    source: (bsYear) => yearOf(bsYear)?.source,
+    firstYear: section.years[0]?.year ?? calendar.firstYear,
+    on: (day) => (on(day)[0]?.basis === 'expected' ? NONE : on(day)),
+    inYear,
+    isWeeklyDayOff(day) {
+      let weekdays: readonly number[] = NONE;
+      for (const weekend of section.weekends) if (weekend.from <= day) weekdays = weekend.weekdays;
+      return weekdays.includes(weekdayOf(day));
+    },
   };
 }

@@ -1,10 +1,20 @@
-import type { DayNumber, Interval } from '../dates/types';
+import type { DayNumber, Instant, Interval } from '../dates/types';
 import { packClock } from '../dates/zone';
 import type { Almanac } from '../pack/types';
-import type { LunarMonth, Panchanga, Span } from '../panchanga/types';
+import { daylightOf, partOf } from '../panchanga/day-parts';
+import type { LunarMonth, Panchanga } from '../panchanga/types';
 
 /** The part of the day that a tithi must cover for that day to keep it. */
-export const DAY_PARTS = ['sunrise', 'midday', 'afternoon', 'evening', 'midnight'] as const;
+export const DAY_PARTS = [
+  'sunrise',
+  'forenoon',
+  'midday',
+  'afternoon',
+  'sunset',
+  'evening',
+  'night',
+  'midnight',
+] as const;
 export type DayPart = (typeof DAY_PARTS)[number];
 
 /** All that these rules need of an almanac. */
@@ -20,27 +30,19 @@ export interface YearlyTithi {
   readonly adhik?: boolean;
 }
 
-function fraction(start: number, end: number, nth: number, of: number): Interval {
-  const length = (end - start) / of;
-  return { start: start + (nth - 1) * length, end: start + nth * length };
-}
+const moment = (start: Instant): Interval => ({ start, end: start + 1 });
 
 /** When a part of the day falls in Kathmandu. The night belongs to the day before it. */
 export function partOfDay(panchanga: Panchanga, day: DayNumber, part: DayPart): Interval {
-  switch (part) {
-    case 'sunrise': {
-      const start = panchanga.sunrise(day);
-      return { start, end: start + 1 };
-    }
-    case 'midday':
-      return fraction(panchanga.sunrise(day), panchanga.sunset(day), 3, 5);
-    case 'afternoon':
-      return fraction(panchanga.sunrise(day), panchanga.sunset(day), 4, 5);
-    case 'evening':
-      return fraction(panchanga.sunset(day), panchanga.sunrise(day + 1), 1, 5);
-    case 'midnight':
-      return fraction(panchanga.sunset(day), panchanga.sunrise(day + 1), 8, 15);
-  }
+  if (part === 'sunrise') return moment(panchanga.sunrise(day));
+  const daylight = daylightOf(panchanga, day);
+  if (part === 'forenoon') return partOf(daylight, 1, 2);
+  if (part === 'midday') return partOf(daylight, 3, 5);
+  if (part === 'afternoon') return partOf(daylight, 4, 5);
+  if (part === 'sunset') return moment(daylight.end);
+  const dark = { start: daylight.end, end: panchanga.sunrise(day + 1) };
+  if (part === 'evening') return partOf(dark, 1, 5);
+  return part === 'night' ? partOf(dark, 1, 2) : partOf(dark, 8, 15);
 }
 
 /**
@@ -52,10 +54,10 @@ export function dayKeeping(almanac: LunarCalendar, tithi: Interval, part: DayPar
   const { calendar, panchanga } = almanac;
   const startsOn = packClock(tithi.start).day;
   const endsOn = packClock(tithi.end).day;
-  const first = Math.max(part === 'midnight' ? startsOn - 1 : startsOn, calendar.firstDay);
-  let kept: DayNumber | undefined;
+  if (endsOn < calendar.firstDay || startsOn > calendar.lastDay + 1) return undefined;
+  let kept: DayNumber = startsOn;
   let most = 0;
-  for (let day = first; day <= endsOn && day <= calendar.lastDay; day++) {
+  for (let day = part === 'midnight' ? startsOn - 1 : startsOn; day <= endsOn; day++) {
     const { start, end } = partOfDay(panchanga, day, part);
     const cover = (Math.min(end, tithi.end) - Math.max(start, tithi.start)) / (end - start);
     if (cover > most) {
@@ -63,22 +65,8 @@ export function dayKeeping(almanac: LunarCalendar, tithi: Interval, part: DayPar
       kept = day;
     }
   }
-  if (kept !== undefined || !calendar.hasDay(startsOn) || !calendar.hasDay(endsOn)) return kept;
-  return part === 'sunrise' ? startsOn : dayKeeping(almanac, tithi, 'sunrise');
-}
-
-/** A month's tithi, or undefined where the calendar begins or ends inside the month and lacks it. */
-export function tithiIn(
-  { calendar, panchanga }: LunarCalendar,
-  month: LunarMonth,
-  tithi: number,
-): Span | undefined {
-  const startsInside = calendar.hasDay(packClock(month.start).day);
-  const endsInside = calendar.hasDay(packClock(month.end).day);
-  if (startsInside && endsInside) return panchanga.tithiOf(month, tithi);
-  const start = startsInside ? month.start : panchanga.sunrise(calendar.firstDay);
-  const end = endsInside ? month.end : panchanga.sunrise(calendar.lastDay + 1);
-  return panchanga.during('tithi', { start, end }).find((span) => span.number === tithi);
+  if (most === 0 && part !== 'sunrise') return dayKeeping(almanac, tithi, 'sunrise');
+  return calendar.hasDay(kept) ? kept : undefined;
 }
 
 /** The day that keeps a tithi of one given month, as for "every Purnima". */
@@ -88,8 +76,7 @@ export function observanceIn(
   tithi: number,
   part: DayPart,
 ): DayNumber | undefined {
-  const span = tithiIn(almanac, month, tithi);
-  return span && dayKeeping(almanac, span, part);
+  return dayKeeping(almanac, almanac.panchanga.tithiOf(month, tithi), part);
 }
 
 /** The month that holds a named month's rites. A kshaya month holds those of both its names. */

@@ -1,0 +1,95 @@
+import type { DayNumber } from '@/core/dates/types';
+import type { HolidaysSection } from '@/core/festivals/schema';
+import { HOLIDAY_BASES, NATIONAL, type HolidayBasis } from '@/core/festivals/types';
+import { encodeIntegers } from '@/core/pack/column';
+import type { BuildContext } from '../context';
+import {
+  LONGEST_HOLIDAY,
+  readDaysOff,
+  readHolidays,
+  readNotices,
+  readScopes,
+  readWeekends,
+  type HolidayRow,
+} from './holiday-tables';
+import { ruleDays } from './rule-days';
+import type { FestivalRow } from './tables';
+
+interface DayOff {
+  readonly year: number;
+  readonly holiday: HolidayRow;
+  readonly day?: DayNumber;
+  readonly basis: HolidayBasis;
+}
+
+/** The days that a holiday usually takes. One whose festival is only ever announced gets no date. */
+function expectedDays(
+  context: BuildContext,
+  holiday: HolidayRow,
+  years: readonly number[],
+  daysOf: (id: string) => readonly DayNumber[],
+): DayOff[] {
+  if (!holiday.usually_from) return [];
+  const ends = holiday.usually_to ? ruleDays(context, holiday.usually_to, daysOf) : [];
+  const days = ruleDays(context, holiday.usually_from, daysOf).flatMap((from) => {
+    const to = ends.find((end) => end >= from && end - from < LONGEST_HOLIDAY) ?? from;
+    return Array.from({ length: to - from + 1 }, (_, at) => from + at);
+  });
+  return years.flatMap((year) => {
+    const own = days.filter((day) => context.calendar.toBs(day).year === year);
+    const awaited = own.length === 0 && holiday.festival?.root.kind === 'announced';
+    return (awaited ? [undefined] : own).map((day) => ({ year, holiday, day, basis: 'expected' }));
+  });
+}
+
+export function buildHolidays(
+  context: BuildContext,
+  festivals: readonly FestivalRow[],
+  daysOf: (id: string) => readonly DayNumber[],
+): HolidaysSection {
+  const { calendar } = context;
+  const scopes = readScopes(context);
+  const holidays = readHolidays(context, scopes, festivals).sort(
+    (a, b) => Number(b.scope.id === NATIONAL) - Number(a.scope.id === NATIONAL),
+  );
+  const notices = readNotices(context);
+  const noticeOf = (year: number) => notices.find((notice) => notice.year === year);
+  const firstYear = Math.min(...notices.map(({ year }) => year));
+  const years = Array.from({ length: calendar.lastYear - firstYear + 1 }, (_, at) => firstYear + at);
+  const unannounced = years.filter((year) => !noticeOf(year));
+  const daysOff: DayOff[] = [
+    ...readDaysOff(context, holidays, notices),
+    ...holidays.flatMap((holiday) => expectedDays(context, holiday, unannounced, daysOf)),
+  ];
+
+  function column(year: number): string {
+    const { firstDay, lastDay } = calendar.year(year);
+    const order = ({ day = lastDay + 1, holiday }: DayOff) =>
+      day * holidays.length + holidays.indexOf(holiday);
+    return encodeIntegers(
+      daysOff
+        .filter((dayOff) => dayOff.year === year)
+        .sort((a, b) => order(a) - order(b))
+        .flatMap(({ day = firstDay - 1, holiday, basis }) => [
+          day - firstDay + 1,
+          holidays.indexOf(holiday),
+          HOLIDAY_BASES.indexOf(basis),
+        ]),
+    );
+  }
+
+  return {
+    scopes: scopes.map((row) => ({ id: row.id, name: { ne: row.name_ne, en: row.name_en } })),
+    list: holidays.map(({ id, name, scope, festival }) => ({
+      id,
+      name,
+      scope: scope.id,
+      festivalId: festival?.id,
+    })),
+    years: years.map((year) => {
+      const notice = noticeOf(year);
+      return { year, source: notice && { ne: notice.source_ne, en: notice.source_en }, days: column(year) };
+    }),
+    weekends: readWeekends(context),
+  };
+}
