@@ -1,6 +1,9 @@
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/build', '<rootDir>/dist'];
 
+/** Jest runs CommonJS, so `import` in both its forms becomes `require`. */
+const plugins = ['@babel/plugin-transform-dynamic-import', '@babel/plugin-transform-modules-commonjs'];
+
 /** Libraries that ship JSX, Flow or ES modules, which Babel has to compile for Jest. */
 const uncompiled = [
   '(jest-)?react-native',
@@ -27,7 +30,7 @@ module.exports = {
           {
             configFile: false,
             presets: ['@babel/preset-typescript'],
-            plugins: ['@babel/plugin-transform-modules-commonjs'],
+            plugins,
           },
         ],
       },
@@ -36,6 +39,12 @@ module.exports = {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'metro', platform: 'ios' }, plugins: [plugins[0]] },
+        ],
+      },
       testMatch: ['<rootDir>/{components,lib,device,test/screens}/**/*.test.{ts,tsx}'],
       moduleNameMapper: { '\\.css$': '<rootDir>/test/support/empty.js', ...alias },
       modulePathIgnorePatterns,

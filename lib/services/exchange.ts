@@ -16,6 +16,8 @@ export interface Exchange {
   shareText(text: string): Promise<'shared' | 'copied'>;
   /** The share sheet on a phone, a download in a browser. */
   saveFile(file: TextFile): Promise<void>;
+  /** Deletes the copy that `saveFile` leaves in the app's cache. */
+  forgetSavedFiles(): Promise<void>;
   /** Lets the user choose a file, and reads it as UTF-8 unless it is over `maxBytes`. */
   pickFile(options: { mimeTypes: string[]; maxBytes: number }): Promise<PickedFile>;
 }

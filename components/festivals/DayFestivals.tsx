@@ -1,0 +1,5 @@
+import type { DayNumber } from '@/core/dates/types';
+
+export function DayFestivals(_: { day: DayNumber }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { DayNumber } from '@/core/dates/types';
+
+export function DayMuhurats(_: { day: DayNumber }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PackSettings() {
+  return null;
+}

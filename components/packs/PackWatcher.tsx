@@ -1,0 +1,3 @@
+export function PackWatcher() {
+  return null;
+}

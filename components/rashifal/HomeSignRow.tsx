@@ -1,0 +1,3 @@
+export function HomeSignRow() {
+  return null;
+}

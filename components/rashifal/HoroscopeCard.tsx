@@ -1,0 +1,3 @@
+export function HoroscopeCard() {
+  return null;
+}

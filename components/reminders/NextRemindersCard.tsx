@@ -1,0 +1,3 @@
+export function NextRemindersCard() {
+  return null;
+}

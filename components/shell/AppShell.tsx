@@ -1,0 +1,49 @@
+import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
+import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
+import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { PackWatcher } from '@/components/packs/PackWatcher';
+import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
+import { QueryProvider } from '@/lib/query/QueryProvider';
+import { RuntimeContext } from '@/lib/runtime/runtime';
+import { useStartedRuntime } from '@/lib/runtime/use-started-runtime';
+import { TabBar } from './TabBar';
+import { Themed } from './Themed';
+import { ToastHost } from './ToastHost';
+
+/** Holds the splash screen until the settings, the pack and the fonts are in, then frames every route. */
+export function AppShell() {
+  const [fontsLoaded, fontError] = useFonts({
+    NotoSansDevanagari_400Regular,
+    NotoSansDevanagari_600SemiBold,
+    NotoSansDevanagari_700Bold,
+    ...Ionicons.font,
+  });
+  const started = useStartedRuntime();
+  const ready = started !== undefined && (fontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+  if (!ready) return null;
+
+  return (
+    <RuntimeContext key={started.generation} value={started.runtime}>
+      <Themed>
+        <QueryProvider>
+          <View className="flex-1 bg-page">
+            <Stack screenOptions={{ headerShown: false }} />
+            <TabBar />
+            <ToastHost />
+          </View>
+          <ReminderScheduler />
+          <PackWatcher />
+        </QueryProvider>
+      </Themed>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,43 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { colorScheme } from 'nativewind';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+import { useSetting } from '@/lib/settings/use-settings';
+import palette from '@/lib/theme/palette.json';
+import { SchemeContext } from '@/lib/theme/use-theme';
+
+const inBrowser = Platform.OS === 'web';
+
+/** Applies the chosen theme to classes, navigation, the status bar and, in a browser, the page. */
+export function Themed({ children }: { children: ReactNode }) {
+  const theme = useSetting('theme');
+  const language = useSetting('language');
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? system : theme;
+
+  useLayoutEffect(() => {
+    // In a browser NativeWind cannot follow the system by itself; on a phone it must be left to.
+    colorScheme.set(inBrowser ? scheme : theme);
+    void setBackgroundColorAsync(palette[scheme].page);
+    if (!inBrowser) return;
+    document.documentElement.style.colorScheme = scheme;
+    document.documentElement.lang = language;
+  }, [language, scheme, theme]);
+
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: palette[scheme].page },
+    }),
+    [scheme],
+  );
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+    </SchemeContext>
+  );
+}

@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Screen } from '@/components/shell/Screen';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { TOOLS } from './tools';
+
+export function ToolsScreen() {
+  const { screens } = useStrings(commonStrings);
+  return (
+    <Screen kind="tab" title={screens.tools}>
+      <View className="flex-row flex-wrap gap-3">
+        {TOOLS.map(({ key, href, icon }) => (
+          <Card
+            key={key}
+            onPress={() => router.navigate(href)}
+            className="min-h-28 min-w-[5.5rem] grow basis-1/4 items-center justify-center gap-2 rounded-2xl px-0 py-2 md:min-h-40"
+          >
+            <View className="h-11 w-11 items-center justify-center rounded-full bg-brand-wash">
+              <Icon name={icon} tone="brand" size={22} />
+            </View>
+            <Text variant="label" className="text-center">
+              {screens[key]}
+            </Text>
+          </Card>
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import type { Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { classes } from '@/lib/theme/classes';
+import { useColours } from '@/lib/theme/use-theme';
+import { IconButton } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+const BOX = 'min-h-11 rounded-lg border border-outline bg-card px-3 py-2';
+
+type InputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
+
+function Input({ label, className, ...props }: InputProps) {
+  const colours = useColours();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colours.soft}
+      cursorColor={colours.brand}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      className={classes(BOX, 'w-full font-normal text-heading text-ink', className)}
+      {...props}
+    />
+  );
+}
+
+/** A text input under its label, with its hint or error beneath. */
+export function Field({
+  error,
+  hint,
+  className,
+  inputClassName,
+  ...props
+}: InputProps & { error?: string; hint?: string; inputClassName?: string }) {
+  return (
+    <View className={classes('gap-1', className)}>
+      <Text variant="caption" tone="soft">
+        {props.label}
+      </Text>
+      <Input aria-invalid={!!error} className={classes(error && 'border-red', inputClassName)} {...props} />
+      {!!(error || hint) && (
+        <Text variant="caption" tone={error ? 'red' : 'soft'} role={error ? 'alert' : undefined}>
+          {error || hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function SearchField(props: InputProps & { value: string; onChangeText(text: string): void }) {
+  const t = useStrings(commonStrings);
+  return (
+    <View className="justify-center">
+      <Input
+        role="searchbox"
+        placeholder={props.label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={80}
+        className="pl-10 pr-11"
+        {...props}
+      />
+      <View className="pointer-events-none absolute left-3">
+        <Icon name="search-outline" tone="soft" />
+      </View>
+      {props.value !== '' && (
+        <IconButton
+          label={t.clear}
+          icon="close-outline"
+          className="absolute right-0"
+          onPress={() => props.onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+interface PickerFieldProps {
+  label: string;
+  value: string;
+  icon?: IconName;
+  className?: string;
+  onPress(): void;
+}
+
+/** Looks like a field, and opens a sheet. */
+export function PickerField({
+  label,
+  value,
+  icon = 'chevron-down-outline',
+  className,
+  onPress,
+}: PickerFieldProps) {
+  return (
+    <View className={classes('gap-1', className)}>
+      <Text variant="caption" tone="soft" aria-hidden>
+        {label}
+      </Text>
+      <Touch
+        aria-label={`${label}: ${value}`}
+        onPress={onPress}
+        className={classes(BOX, 'flex-row items-center justify-between gap-1')}
+      >
+        <Text variant="heading" className="shrink">
+          {value}
+        </Text>
+        <Icon name={icon} tone="soft" size={16} />
+      </Touch>
+    </View>
+  );
+}

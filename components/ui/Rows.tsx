@@ -1,0 +1,143 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { classes } from '@/lib/theme/classes';
+import { Icon, type IconName } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touch, type TouchProps } from './Touch';
+
+interface RowProps extends Pick<
+  TouchProps,
+  'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'className'
+> {
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Shown at the end in place of the chevron. Nothing pressable: put a second button beside the row. */
+  trailing?: ReactNode;
+  /** Shown under the title and detail. */
+  children?: ReactNode;
+}
+
+/** A row of a RowsCard. */
+export function Row({
+  title,
+  detail,
+  tone,
+  icon,
+  leading,
+  trailing,
+  children,
+  className,
+  ...props
+}: RowProps) {
+  const layout = classes('min-h-14 flex-row items-center gap-3 px-4 py-2.5', className);
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={tone ?? 'brand'} /> : leading}
+      <View className="flex-1">
+        <Text variant="label" tone={tone}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="soft">
+            {detail}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing ?? (props.onPress && <Icon name="chevron-forward-outline" tone="soft" size={16} />)}
+    </>
+  );
+  return props.onPress ? (
+    <Touch className={layout} {...props}>
+      {content}
+    </Touch>
+  ) : (
+    <View className={layout}>{content}</View>
+  );
+}
+
+/** The whole row is the switch, so that it is easy to hit. */
+export function SwitchRow({
+  value,
+  onChange,
+  ...props
+}: Omit<RowProps, 'onPress' | 'trailing'> & { value: boolean; onChange(value: boolean): void }) {
+  return (
+    <Row
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View
+          className={classes(
+            'h-7 w-12 justify-center rounded-full border-2 px-0.5',
+            value ? 'items-end border-brand bg-brand' : 'border-outline bg-well',
+          )}
+        >
+          <View className={classes('h-5 w-5 rounded-full', value ? 'bg-on-brand' : 'bg-outline')} />
+        </View>
+      }
+      {...props}
+    />
+  );
+}
+
+/** One option of a list in which one is chosen. */
+export function OptionRow({ selected, ...props }: Omit<RowProps, 'trailing'> & { selected: boolean }) {
+  return (
+    <Row
+      role="radio"
+      aria-checked={selected}
+      trailing={
+        <Icon
+          name={selected ? 'radio-button-on' : 'radio-button-off'}
+          tone={selected ? 'brand' : 'outline'}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+/** A soft label on the left; a value and its hint, or any children, on the right. */
+export function DetailRow({
+  label,
+  value,
+  hint,
+  children,
+}: {
+  label: string;
+  value?: string;
+  hint?: string;
+  children?: ReactNode;
+}) {
+  return (
+    <View className="min-h-11 flex-row justify-between gap-4 px-4 py-2.5">
+      <Text tone="soft" className="max-w-[45%] pt-px">
+        {label}
+      </Text>
+      <View className="flex-1 gap-1.5">
+        {value !== undefined && <DetailValue value={value} hint={hint} />}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function DetailValue({ value, hint }: { value: string; hint?: string }) {
+  return (
+    <View>
+      <Text variant="heading" className="text-right">
+        {value}
+      </Text>
+      {!!hint && (
+        <Text variant="caption" tone="soft" className="text-right">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}

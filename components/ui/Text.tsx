@@ -1,0 +1,48 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { classes } from '@/lib/theme/classes';
+
+const VARIANTS = {
+  hero: 'text-hero font-bold',
+  result: 'text-result font-bold',
+  title: 'text-title font-bold',
+  heading: 'text-heading font-semibold',
+  body: 'text-body font-normal',
+  label: 'text-body font-semibold',
+  caption: 'text-caption font-normal',
+  numeral: 'text-numeral font-bold',
+  cell: 'text-cell font-normal',
+};
+
+const TONES = {
+  ink: 'text-ink',
+  soft: 'text-soft',
+  brand: 'text-brand',
+  saffron: 'text-saffron',
+  red: 'text-red',
+  'on-brand': 'text-on-brand',
+  white: 'text-white',
+  gold: 'text-gold',
+  'hero-soft': 'text-hero-soft',
+  'hero-red': 'text-hero-red',
+};
+
+export type Tone = keyof typeof TONES;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  /** Makes it a heading of that level for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+/** All the app's text. It follows the system's text size, to at most 1.2× in the grid and tab bar. */
+export function Text({ variant = 'body', tone = 'ink', level, className, ...props }: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'cell' || variant === 'numeral' ? 1.2 : undefined}
+      className={classes('max-w-full', VARIANTS[variant], TONES[tone], className)}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+const { name, slug, scheme, version, userInterfaceStyle } = require('../app.config');
+
+module.exports = { name, slug, scheme, version, userInterfaceStyle, web: { output: 'single' } };

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Services } from '@/lib/services/services';
+import { createApi } from './api';
+import { exchange } from './exchange';
+import { createFiles } from './files';
+import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { createPackTrust } from './pack-trust';
+import { createPhotos } from './photos';
+import { createPrinter } from './printer';
+import { clock, system } from './system';
+
+/** The real services, given the backend's address and the keys that may sign a pack. */
+export function deviceServices({ apiUrl, packKeys }: { apiUrl?: string; packKeys?: string }): Services {
+  return {
+    clock,
+    system,
+    storage: AsyncStorage,
+    files: createFiles(),
+    exchange,
+    notifications: createNotifications(),
+    photos: createPhotos(),
+    printer: createPrinter(),
+    network: createNetwork(),
+    api: createApi(apiUrl),
+    packTrust: createPackTrust(packKeys),
+  };
+}

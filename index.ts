@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+import { deviceServices } from './device/services';
+import { startApp } from './start';
+
+startApp(
+  deviceServices({ apiUrl: process.env.EXPO_PUBLIC_API_URL, packKeys: process.env.EXPO_PUBLIC_PACK_KEYS }),
+);

@@ -1,0 +1,104 @@
+import type { Calendar } from '@/core/dates/calendar';
+import type { DateProblem } from '@/core/dates/errors';
+import { dayToAd, weekdayOf } from '@/core/dates/gregorian';
+import { isoTime } from '@/core/dates/iso';
+import type { CivilDate, DayNumber, Era, Instant, Interval } from '@/core/dates/types';
+import { isNepalZone, wallClock } from '@/core/dates/zone';
+import {
+  adMonthName,
+  adMonthShortName,
+  bsMonthName,
+  weekdayName,
+  weekdayShortName,
+} from '@/core/names/calendar';
+import { toDevanagariDigits, toLatinDigits, type NumeralStyle } from '@/core/text/digits';
+import type { Bilingual, Language } from '@/core/text/language';
+import { dateStrings } from './date-strings';
+
+export interface FormatOptions {
+  language: Language;
+  numerals: NumeralStyle;
+  zone: string;
+  calendar: Calendar;
+}
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+export const digitsIn = (numerals: NumeralStyle) =>
+  numerals === 'devanagari' ? toDevanagariDigits : toLatinDigits;
+
+/** "America/Argentina/Buenos_Aires" is "Buenos Aires". */
+export const zoneCity = (zone: string) => zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+
+/** Puts numbers, dates and times into one language, one style of numerals and one zone. */
+export function createFormatter({ language, numerals, zone, calendar }: FormatOptions) {
+  const words = dateStrings[language];
+  const digits = digitsIn(numerals);
+  const month = (era: Era, number: number) => (era === 'BS' ? bsMonthName : adMonthName)(number)[language];
+  const dayAndMonth = (value: CivilDate) => digits(`${value.day} ${month(value.era, value.month)}`);
+  const date = (value: CivilDate) => `${dayAndMonth(value)} ${digits(`${value.year}`)}`;
+  const bsOrAd = (day: DayNumber) => (calendar.hasDay(day) ? calendar.toBs(day) : dayToAd(day));
+  const clock = (minute: number) => digits(isoTime(minute));
+
+  /** A time on the zone's clock, with its date where that is not `day`. */
+  function time(instant: Instant, day?: DayNumber): string {
+    const shown = wallClock(instant, zone);
+    if (day === undefined || shown.day === day) return clock(shown.minute);
+    return `${dayAndMonth(bsOrAd(shown.day))}, ${clock(shown.minute)}`;
+  }
+
+  function explain(problem: DateProblem): string {
+    switch (problem.kind) {
+      case 'out-of-range':
+        return words.outOfRange(words[problem.first.era], date(problem.first), date(problem.last));
+      case 'no-such-month':
+        return words.noSuchMonth(problem.month);
+      case 'no-such-day': {
+        const { era, year, month: number, day } = problem.date;
+        return words.noSuchDay(`${month(era, number)} ${year}`, problem.daysInMonth, day);
+      }
+      case 'other-era':
+        return words.otherEra(words[problem.written]);
+      default:
+        return words[problem.kind];
+    }
+  }
+
+  return {
+    language,
+    numerals,
+    zone,
+    /** Any text, with its digits in the chosen style. */
+    digits,
+    number: (value: number) => digits(`${value}`),
+    name: (name: Bilingual) => digits(name[language]),
+    era: (era: Era) => words[era],
+    month,
+    /** "23 Poush 2083" or "7 January 2027". */
+    date,
+    /** The BS date; for a day outside the pack, which has none, the AD date. */
+    bs: (day: DayNumber) => date(bsOrAd(day)),
+    /** "23 Poush". */
+    bsShort: (day: DayNumber) => dayAndMonth(bsOrAd(day)),
+    ad: (day: DayNumber) => date(dayToAd(day)),
+    /** "7 Jan". */
+    adShort(day: DayNumber) {
+      const ad = dayToAd(day);
+      return digits(`${ad.day} ${adMonthShortName(ad.month)[language]}`);
+    },
+    weekday: (day: DayNumber) => weekdayName(weekdayOf(day))[language],
+    weekdayShort: (day: DayNumber) => weekdayShortName(weekdayOf(day))[language],
+    /** Minutes after midnight as "06:57". */
+    clock,
+    time,
+    /** "13:28 – 14:47", naming the date of an end that is not on `day`. */
+    timeRange({ start, end }: Interval, day: DayNumber) {
+      return `${time(start, day)} – ${time(end, wallClock(start, zone).day)}`;
+    },
+    /** "Today", "Tomorrow", "In 12 days", "3 days ago". */
+    daysAway: (days: number) => digits(words.daysAway(days)),
+    /** "Nepal time" or "Sydney time". */
+    zoneLabel: isNepalZone(zone) ? words.nepalTime : words.zoneTime(zoneCity(zone)),
+    problem: (problem: DateProblem) => digits(explain(problem)),
+  };
+}

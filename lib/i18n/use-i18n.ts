@@ -1,0 +1,55 @@
+import { useStore } from 'zustand';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { NumeralStyle } from '@/core/text/digits';
+import { perRuntime, useRuntime, type Runtime } from '@/lib/runtime/runtime';
+import { useSetting } from '@/lib/settings/use-settings';
+import { useZone } from '@/lib/time/use-time';
+import { createFormatter, digitsIn, type FormatOptions, type Formatter } from './formatter';
+import type { Catalogue } from './strings';
+
+function withNumerals<T>(entry: T, numerals: NumeralStyle): T {
+  if (typeof entry === 'string') return digitsIn(numerals)(entry) as T;
+  if (Array.isArray(entry)) return entry.map((item: unknown) => withNumerals(item, numerals)) as T;
+  if (typeof entry !== 'object' || !entry) return entry;
+  return Object.fromEntries(
+    Object.entries(entry).map(([key, item]) => [key, withNumerals(item, numerals)]),
+  ) as T;
+}
+
+const prepared = { devanagari: new WeakMap<object, object>(), latin: new WeakMap<object, object>() };
+
+/**
+ * A catalogue in the chosen language. Digits in its plain strings follow the numeral setting. Its
+ * functions are left alone, since they may carry the user's own text: pass them formatted numbers.
+ */
+export function useStrings<T extends object>(catalogue: Catalogue<T>): T {
+  const words = catalogue[useSetting('language')];
+  const numerals = useSetting('numerals');
+  if (!prepared[numerals].has(words)) prepared[numerals].set(words, withNumerals(words, numerals));
+  return prepared[numerals].get(words) as T;
+}
+
+const sharedFormatter = perRuntime(() => {
+  let last: { options: FormatOptions; formatter: Formatter } | undefined;
+  return (options: FormatOptions) => {
+    if (!last || !shallow(last.options, options)) last = { options, formatter: createFormatter(options) };
+    return last.formatter;
+  };
+});
+
+/** The current formatter, for code outside a screen. */
+export function formatterOf(runtime: Runtime): Formatter {
+  const { language, numerals } = runtime.settings.store.getState();
+  const { calendar } = runtime.pack.getState().almanac;
+  return sharedFormatter(runtime)({ language, numerals, zone: runtime.moment.getState().zone, calendar });
+}
+
+export function useFormat(): Formatter {
+  const runtime = useRuntime();
+  return sharedFormatter(runtime)({
+    language: useSetting('language'),
+    numerals: useSetting('numerals'),
+    zone: useZone(),
+    calendar: useStore(runtime.pack, (pack) => pack.almanac.calendar),
+  });
+}

@@ -1,0 +1,54 @@
+import { createContext, use } from 'react';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Almanac } from '@/core/pack/types';
+import type { Services } from '@/lib/services/services';
+import type { Settings } from '@/lib/settings/settings';
+import type { Moment } from '@/lib/time/moment';
+import { openStoredRecord, type RecordFormat, type StoredRecord } from './stored-record';
+
+export interface Toast {
+  message: string;
+  tone?: 'error';
+  action?: { label: string; onPress(): void };
+}
+
+/** All the state of a running app. "Delete all local data" replaces it with a new one. */
+export interface Runtime {
+  readonly services: Services;
+  readonly settings: StoredRecord<Settings>;
+  readonly pack: StoreApi<{ almanac: Almanac }>;
+  readonly moment: StoreApi<Moment>;
+  readonly toasts: StoreApi<{ toast?: Toast }>;
+  /** Tells the user that a change could not be saved. */
+  reportUnsaved(): void;
+  /** Deletes everything that the app has stored or scheduled, then starts afresh. */
+  eraseAll(): Promise<void>;
+}
+
+export const RuntimeContext = createContext<Runtime | undefined>(undefined);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('This screen is outside the app shell.');
+  return runtime;
+}
+
+export const useServices = () => useRuntime().services;
+
+/** Something that a feature keeps one of for the life of the runtime, made on first use. */
+export function perRuntime<T>(create: (runtime: Runtime) => T): (runtime: Runtime) => T {
+  const made = new WeakMap<Runtime, T>();
+  return (runtime) => {
+    if (!made.has(runtime)) made.set(runtime, create(runtime));
+    return made.get(runtime) as T;
+  };
+}
+
+/** A feature's own stored preferences. */
+export function definePreferences<T extends object>(format: RecordFormat<T>) {
+  return perRuntime((runtime) => openStoredRecord(runtime.services.storage, format, runtime.reportUnsaved));
+}
+
+const showToastOf = perRuntime((runtime) => (toast: Toast) => runtime.toasts.setState({ toast }));
+
+export const useToast = () => showToastOf(useRuntime());

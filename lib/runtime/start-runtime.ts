@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { loadAlmanac } from '@/lib/packs/load-almanac';
+import type { Services } from '@/lib/services/services';
+import { settingsFormat } from '@/lib/settings/settings';
+import { readMoment } from '@/lib/time/moment';
+import type { Runtime, Toast } from './runtime';
+import { sealable } from './sealable';
+import { openStoredRecord } from './stored-record';
+
+async function erase({ storage, files, exchange, notifications, photos }: Services): Promise<boolean> {
+  const outcomes = await Promise.allSettled([
+    notifications.cancelAll(),
+    exchange.forgetSavedFiles(),
+    photos.discardAll(),
+    storage.getAllKeys().then((keys) => (keys.length > 0 ? storage.multiRemove(keys) : undefined)),
+    files.list().then((names) => Promise.all(names.map((name) => files.remove(name)))),
+  ]);
+  return outcomes.every(({ status }) => status === 'fulfilled');
+}
+
+function announce(runtime: Runtime, key: 'notSaved' | 'erased' | 'notErased', tone?: Toast['tone']) {
+  const { language } = runtime.settings.store.getState();
+  runtime.toasts.setState({ toast: { message: commonStrings[language][key], tone } });
+}
+
+/** Reads the settings and the pack. `onReplaced` gets the runtime that follows an erase. */
+export async function startRuntime(device: Services, onReplaced: (next: Runtime) => void): Promise<Runtime> {
+  const { services, seal } = sealable(device);
+  const reportUnsaved = () => announce(runtime, 'notSaved', 'error');
+  const settings = openStoredRecord(
+    services.storage,
+    settingsFormat(services.system.language()),
+    reportUnsaved,
+  );
+  const [almanac] = await Promise.all([loadAlmanac(services), settings.loaded]);
+
+  const runtime: Runtime = {
+    services,
+    settings,
+    pack: createStore(() => ({ almanac })),
+    moment: createStore(() => readMoment(services, settings.store.getState())),
+    toasts: createStore(() => ({})),
+    reportUnsaved,
+    async eraseAll() {
+      await seal();
+      const erased = await erase(device);
+      const next = await startRuntime(device, onReplaced);
+      if (erased) announce(next, 'erased');
+      else announce(next, 'notErased', 'error');
+      onReplaced(next);
+    },
+  };
+  return runtime;
+}

@@ -1,0 +1,27 @@
+import { createContext } from 'react';
+import type { Api } from './api';
+import type { Exchange } from './exchange';
+import type { Network } from './network';
+import type { Notifications } from './notifications';
+import type { PackTrust } from './pack-trust';
+import type { Photos } from './photos';
+import type { Printer } from './printer';
+import type { FileStore, KeyValueStorage } from './storage';
+import type { Clock, System } from './system';
+
+/** All that the app needs from outside itself. An entry point or a test hands it in. */
+export interface Services {
+  readonly clock: Clock;
+  readonly system: System;
+  readonly storage: KeyValueStorage;
+  readonly files: FileStore;
+  readonly exchange: Exchange;
+  readonly notifications: Notifications;
+  readonly photos: Photos;
+  readonly printer: Printer;
+  readonly network: Network;
+  readonly api: Api;
+  readonly packTrust: PackTrust;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);

@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+import { useRuntime } from '@/lib/runtime/runtime';
+import type { Settings } from './settings';
+
+export function useSetting<K extends keyof Settings>(name: K): Settings[K] {
+  return useStore(useRuntime().settings.store, (settings) => settings[name]);
+}
+
+export const useUpdateSettings = () => useRuntime().settings.update;

@@ -1,0 +1,17 @@
+import { clsx, type ClassValue } from 'clsx';
+import { extendTailwindMerge } from 'tailwind-merge';
+
+const merge = extendTailwindMerge({
+  override: {
+    classGroups: {
+      'font-size': [
+        {
+          text: ['hero', 'result', 'title', 'heading', 'body', 'caption', 'numeral', 'numeral-wide', 'cell'],
+        },
+      ],
+    },
+  },
+});
+
+/** Joins class names; of two that set the same thing, the later wins. */
+export const classes = (...values: ClassValue[]) => merge(clsx(values));

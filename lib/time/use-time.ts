@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+import { useRuntime } from '@/lib/runtime/runtime';
+
+/** The civil date in the chosen zone. A wrong clock can put it outside the pack. */
+export const useToday = () => useStore(useRuntime().moment, (moment) => moment.today);
+
+export const useZone = () => useStore(useRuntime().moment, (moment) => moment.zone);
+
+/** Redraws its screen each minute. */
+export const useNow = () => useStore(useRuntime().moment, (moment) => moment.now);
+
+/** Today, or the nearest day that the pack covers: where pickers and lists start. */
+export function useStartDay() {
+  const { firstDay, lastDay } = useStore(useRuntime().pack, (pack) => pack.almanac.calendar);
+  return Math.min(Math.max(useToday(), firstDay), lastDay);
+}

@@ -1,0 +1,21 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** The bundler's settings, the same for the production project and the one in dev/. */
+module.exports = function metroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  // These are written into compiled modules, so a build must not reuse another's address or keys.
+  config.cacheVersion = `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_PACK_KEYS}`;
+  // A module runs when it is first used, so start-up pays only for the first screen.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.js'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

@@ -1,0 +1,24 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+export const ROOT = path.join(__dirname, '..');
+export const EXPO_CLI = require.resolve('expo/bin/cli');
+
+/** Keeps the Expo CLI off the internet. Headless mode also stops it downloading React Native DevTools. */
+export const OFFLINE_ENV = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+/** Runs an Expo command to its end and returns what it printed. */
+export function expo(...args: string[]): string {
+  return execFileSync(process.execPath, [EXPO_CLI, ...args], {
+    cwd: ROOT,
+    env: OFFLINE_ENV,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
