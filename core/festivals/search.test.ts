@@ -1,0 +1,66 @@
+import { openPackFile } from '@/almanac/bundled';
+import { isoDate } from '../dates/iso';
+import { createFestivalSearch } from './search';
+
+const almanac = openPackFile();
+const { calendar } = almanac;
+const search = createFestivalSearch(almanac, calendar.dayOfIso('2083-09-23'));
+const ids = (query) => search(query).map(({ festival }) => festival.id);
+const dates = (query) => search(query).map(({ next }) => next && isoDate(calendar.toBs(next.day)));
+
+test.each([
+  ['vijaya-dashami', ['dashain', 'dasain', 'Dashai', 'dasai', 'दशैं', 'दसैँ', 'दशै', 'bijaya dasami']],
+  ['bhai-tika', ['bhaitika', 'bhai teeka', 'भाइटीका', 'भाई टिका', 'vaitika', 'kija puja']],
+  ['chhath', ['chhath', 'chhat', 'chath', 'छठ', 'chhath puja']],
+  ['teej', ['teej', 'tij', 'तीज', 'तिज']],
+  ['maha-shivaratri', ['shivaratri', 'sivaratri', 'shivratri', 'शिवरात्री']],
+  ['krishna-janmashtami', ['janmastami', 'krishna astami', 'कृष्णाष्टमी']],
+  ['janai-purnima', ['rakshya bandhan', 'rakhi', 'janai poornima']],
+  ['laxmi-puja', ['lakshmi pooja', 'dipawali', 'diwali']],
+  ['holi-hills', ['holi', 'होली', 'phagu purnima']],
+  ['mata-tirtha-aunsi', ['mothers day', 'matatirtha ausi']],
+  ['eid-al-fitr', ['eid', 'ईद', 'id ul fitr']],
+])('%s is the first result for its usual spellings', (id, queries) => {
+  expect(queries.map((query) => [query, ids(query)[0]])).toEqual(queries.map((query) => [query, id]));
+});
+
+test('each festival is found by both its names', () => {
+  const lost = almanac.festivals
+    .all()
+    .filter(
+      ({ id, name, vaishnavaOf }) =>
+        !vaishnavaOf && !(ids(name.en).includes(id) && ids(name.ne).includes(id)),
+    );
+  expect(lost).toEqual([]);
+});
+
+test('equal fits come soonest first', () => {
+  expect(ids('lhosar')).toEqual(['tol-lhosar', 'sonam-lhosar', 'gyalpo-lhosar', 'tamu-lhosar']);
+  expect(ids('tihar')).toEqual(
+    expect.arrayContaining(['kag-tihar', 'laxmi-puja', 'govardhan-puja', 'bhai-tika']),
+  );
+  expect(ids('ekadashi').slice(0, 3)).toEqual([
+    'poush-putrada-ekadashi',
+    'poush-putrada-ekadashi-vaishnava',
+    'shattila-ekadashi',
+  ]);
+});
+
+test('a year in the query is BS or AD, whichever is nearer', () => {
+  expect(dates('bhai tika २०८१')).toEqual(['2081-07-18']);
+  expect(dates('2025 bhai tika')).toEqual(['2082-07-06']);
+  expect(dates('ram navami 2083')).toEqual([]);
+  expect(dates('teej 2500')).toEqual([]);
+});
+
+test('an Eid that is not announced has no date', () => {
+  expect(search('eid al fitr')[0]).toEqual({
+    festival: almanac.festivals.byId('eid-al-fitr'),
+    next: undefined,
+  });
+});
+
+test('a clock outside the pack still gets an answer', () => {
+  expect(createFestivalSearch(almanac, calendar.lastDay + 500)('teej')[0].next).toBeUndefined();
+  expect(calendar.toBs(createFestivalSearch(almanac, -50_000)('teej')[0].next.day).year).toBe(1970);
+});

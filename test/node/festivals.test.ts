@@ -1,0 +1,191 @@
+import { openPackFile, SOURCES } from '@/almanac/bundled';
+import { festivalDates } from '@/almanac/festivals/dates';
+import { readFestivals } from '@/almanac/festivals/tables';
+import { dayToAd } from '@/core/dates/gregorian';
+import { isoDate } from '@/core/dates/iso';
+import { holidayRuns } from '@/core/festivals/holiday-runs';
+import printed from '../fixtures/festivals/printed.json';
+
+const almanac = openPackFile();
+const { calendar, festivals, holidays } = almanac;
+const day = (bsIso) => calendar.dayOfIso(bsIso);
+const iso = (dayNumber) => isoDate(calendar.toBs(dayNumber));
+const years = Array.from(
+  { length: calendar.lastYear - calendar.firstYear + 1 },
+  (_, at) => calendar.firstYear + at,
+);
+const everyDay = years.flatMap((year) => festivals.inYear(year));
+const daysOf = (id) => everyDay.filter(({ festival }) => festival.id === id).map((each) => each.day);
+const datesOf = (id, year) =>
+  daysOf(id)
+    .map(iso)
+    .filter((date) => date.startsWith(year));
+const gaps = (days) => days.slice(1).map((later, at) => later - days[at]);
+const pairs = (table) =>
+  Object.entries(table).flatMap(([id, dates]) => dates.split(' ').map((date) => [id, date]));
+
+describe('the rules alone', () => {
+  const context = { ...almanac, sources: SOURCES };
+  const byRule = festivalDates(context, readFestivals(context), []);
+
+  test.each([
+    ['major', 0.98, 217, 217],
+    ['other', 0.95, 968, 1016],
+    ['sorhaShraddha', 0.95, 86, 89],
+  ])('find the printed dates: %s', (group, least, documentedHits, documentedTotal) => {
+    const all = pairs(printed[group]);
+    const hits = all.filter(([id, date]) => byRule(id).includes(day(date)));
+    expect(hits.length / all.length).toBeGreaterThanOrEqual(least);
+    expect([hits.length, all.length]).toEqual([documentedHits, documentedTotal]);
+  });
+});
+
+describe('the pack’s festivals', () => {
+  test('hold every published major date and shraddha day', () => {
+    const all = [...pairs(printed.major), ...pairs(printed.sorhaShraddha)];
+    expect(all.filter(([id, date]) => !almanac.entry(day(date)).festivals.includes(id))).toEqual([]);
+  });
+
+  test('are over 150, named in both scripts, with two or three sentences for each major one', () => {
+    expect(festivals.all().filter(({ vaishnavaOf }) => !vaishnavaOf).length).toBeGreaterThan(150);
+    for (const { name, rank, about } of festivals.all()) {
+      expect(name).toEqual({
+        ne: expect.not.stringMatching(/[a-z]/i),
+        en: expect.not.stringMatching(/[ऀ-ॿ]/),
+      });
+      if (rank !== 'major') continue;
+      expect(about.en).toMatch(/^([^.]+\.){2,3}$/);
+      expect(about.ne).toMatch(/^([^।]+।){2,3}$/);
+    }
+  });
+
+  test('never skip or double a year', () => {
+    const monthly = /^(adhik|padmini|parama|darsha|purnima)-|pradosh/;
+    const yearly = festivals
+      .all()
+      .filter(({ id, dating, vaishnavaOf }) => dating !== 'announced' && !vaishnavaOf && !monthly.test(id));
+    expect(yearly.filter(({ id }) => gaps(daysOf(id)).some((gap) => gap < 350 || gap > 387))).toEqual([]);
+    expect(yearly.filter(({ id }) => daysOf(id).at(-1) < calendar.lastDay - 387)).toEqual([]);
+  });
+
+  test.each([
+    ['ekadashi', 13, 17],
+    ['purnima', 28, 31],
+    ['aunsi', 28, 31],
+  ])('have every %s', (series, least, most) => {
+    const days = new Set(
+      everyDay.filter(({ festival }) => festival.series === series).map((each) => each.day),
+    );
+    expect(days.size).toBeGreaterThan(years.length * 12);
+    expect(gaps([...days]).filter((gap) => gap < least || gap > most)).toEqual([]);
+  });
+
+  test.each([
+    [['ghatasthapana', 'phulpati', 'maha-ashtami', 'maha-navami', 'vijaya-dashami', 'kojagrat-purnima'], 15],
+    [['kag-tihar', 'kukur-tihar', 'laxmi-puja', 'govardhan-puja', 'bhai-tika'], 5],
+  ])('keep %j together and in order', (ids, longest) => {
+    const columns = ids.map(daysOf);
+    const broken = years.filter((_, at) => {
+      const days = columns.map((column) => column[at]);
+      return gaps(days).some((gap) => gap < 0) || days.at(-1) - days[0] > longest;
+    });
+    expect(broken).toEqual([]);
+  });
+
+  test('mark the lunar ones around the kshaya month of 2085 as unsettled', () => {
+    const unsettled = (id) => festivals.next(id, day('2085-01-01')).unsettled ?? false;
+    expect(['bhai-tika', 'chhath', 'yomari-punhi', 'swasthani-start'].map(unsettled)).not.toContain(false);
+    expect(['vijaya-dashami', 'maghe-sankranti', 'christmas'].map(unsettled)).not.toContain(true);
+  });
+
+  test('can fall twice in a BS year or not at all', () => {
+    expect(datesOf('ram-navami', 2081)).toEqual(['2081-01-05', '2081-12-24']);
+    expect(datesOf('ram-navami', 2083)).toEqual([]);
+  });
+
+  test('wait out an adhik month, but for Ganga Dashahara and its own Ekadashis', () => {
+    const inAdhik = (id) =>
+      almanac.panchanga.lunarMonthAt(almanac.panchanga.sunrise(day(datesOf(id, 2083)[0]))).adhik;
+    expect(['ganga-dashahara', 'padmini-ekadashi', 'parama-ekadashi'].map(inAdhik)).not.toContain(false);
+    expect(['sithi-nakha', 'nirjala-ekadashi'].map(inAdhik)).not.toContain(true);
+  });
+
+  test('list a Vaishnava Ekadashi only where it differs', () => {
+    expect(datesOf('yogini-ekadashi', 2083)).toEqual(['2083-03-26']);
+    expect(datesOf('yogini-ekadashi-vaishnava', 2083)).toEqual(['2083-03-27']);
+    expect(datesOf('mohini-ekadashi-vaishnava', 2083)).toEqual([]);
+  });
+
+  test('never guess an announced day', () => {
+    expect(daysOf('eid-al-fitr').map(iso)).toEqual(['2080-01-09', '2080-12-29', '2081-12-18']);
+  });
+
+  test('put Easter on its Sunday, the formula’s two exceptions included', () => {
+    expect(daysOf('easter').map((each) => isoDate(dayToAd(each)))).toEqual(
+      expect.arrayContaining([
+        '1943-04-25',
+        '1954-04-18',
+        '1981-04-19',
+        '2008-03-23',
+        '2025-04-20',
+        '2027-03-28',
+      ]),
+    );
+  });
+
+  test('carry the announced sait, and put the highest rank first', () => {
+    const [first] = festivals.on(day('2082-06-16'));
+    expect(first).toMatchObject({
+      festival: { id: 'vijaya-dashami' },
+      sait: Date.parse('2025-10-02T11:53+05:45'),
+    });
+    expect(everyDay.filter(({ sait }) => sait)).toHaveLength(11);
+    expect(almanac.entry(day('2083-01-18')).festivals.slice(0, 2)).toEqual(['buddha-jayanti', 'ubhauli']);
+  });
+});
+
+describe('the pack’s holidays', () => {
+  test('are exactly those of the notices, each with its scope', () => {
+    const gazetted = years
+      .flatMap((year) => holidays.inYear(year))
+      .filter(({ basis }) => basis === 'gazetted');
+    expect(gazetted.map((each) => [each.scope.id, iso(each.day)]).sort()).toEqual(
+      pairs(printed.holidays).sort(),
+    );
+    expect(gazetted.filter((each) => !almanac.entry(each.day).isHoliday)).toEqual([]);
+  });
+
+  test('put one that the notice left open on its reported day, or last without one', () => {
+    expect(holidays.on(day('2082-02-24'))).toMatchObject([{ id: 'eid-al-adha', basis: 'reported' }]);
+    expect(holidays.inYear(2083).slice(-5)).toMatchObject(
+      Array(5).fill({ basis: 'undated', day: undefined }),
+    );
+  });
+
+  test('are only expected until the notice is out, and then make no day a holiday', () => {
+    const expected = holidays.inYear(2084);
+    expect(holidays.hasNotice(2084)).toBe(false);
+    expect(new Set(expected.map(({ basis }) => basis))).toEqual(new Set(['expected']));
+    expect(expected.filter((each) => each.day && almanac.entry(each.day).isHoliday)).toEqual([]);
+    expect(expected.map(({ id }) => id)).not.toContain('election');
+    expect(expected.find(({ id }) => id === 'eid-al-fitr').day).toBeUndefined();
+    const dashain = holidayRuns(expected).find(({ id }) => id === 'dashain');
+    expect([iso(dashain.day)]).toEqual(datesOf('phulpati', 2084));
+    expect([iso(dashain.day + dashain.days - 3)]).toEqual(datesOf('vijaya-dashami', 2084));
+  });
+
+  test('are not made up for years before the first notice', () => {
+    expect(holidays.inYear(2079)).toEqual([]);
+  });
+
+  test.each([
+    ['2079-01-25', false],
+    ['2079-02-01', true],
+    ['2079-02-29', true],
+    ['2079-03-05', false],
+    ['2082-12-22', false],
+    ['2082-12-29', true],
+  ])('know whether Sunday %s was a day off', (sunday, off) => {
+    expect([-1, 0, 1].map((step) => holidays.isWeeklyDayOff(day(sunday) + step))).toEqual([true, off, false]);
+  });
+});
