@@ -21,7 +21,7 @@ const SAMPLE_ROWS = 60;
 export const isBlank = (row: CsvRow) => row.cells.every((cell) => cell === '');
 
 /** How many line breaks lie between two positions. */
-function breaksBetween(text: string, from: number, to: number): number {
+export function breaksBetween(text: string, from: number, to: number): number {
   let count = 0;
   for (let at = text.indexOf('\n', from); at !== -1 && at < to; at = text.indexOf('\n', at + 1)) count++;
   return count;

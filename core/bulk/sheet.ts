@@ -1,0 +1,106 @@
+import { CsvError } from '../csv/errors';
+import { breaksBetween, isBlank, readRows, type CsvRow, type Delimiter } from '../csv/rows';
+import { isDateProblem, parseDate } from '../dates/parse';
+
+export const MAX_ROWS = 100_000;
+export const MAX_MEGABYTES = 20;
+const SAMPLE_ROWS = 100;
+
+export interface SheetColumn {
+  readonly index: number;
+  readonly heading: string;
+  /** Its first date, or else its first value. */
+  readonly example: string;
+  /** How many of the sampled rows hold a date in it. */
+  readonly dates: number;
+}
+
+/** A pasted list or a file, with what its first rows tell of its shape. */
+export interface Sheet {
+  readonly kind: 'sheet';
+  readonly text: string;
+  readonly delimiter?: Delimiter;
+  /** The header's line, or 0 where there is none. Rows above it are titles. */
+  readonly headerLine: number;
+  readonly lastLine: number;
+  /** How many cells most rows have. */
+  readonly width: number;
+  readonly columns: readonly SheetColumn[];
+  /** The index of the column with the most dates. */
+  readonly likeliest: number;
+}
+
+export type SheetProblem = { kind: 'empty' | 'too-many-rows' | 'too-large' | 'not-utf8' };
+
+function isDate(cell: string): boolean {
+  const parsed = parseDate(cell, 'BS');
+  return !isDateProblem(parsed) || parsed.kind !== 'unreadable';
+}
+
+/** A mistyped date is no heading either: it must be reported. */
+const isData = (row: CsvRow) => row.cells.some((cell) => /^[\d०-९]/.test(cell) || isDate(cell));
+
+const filledCells = (row: CsvRow) => row.cells.filter(Boolean).length;
+
+const DATE_HEADING = /date|miti|मिति|birth|\b(?:dob|bs|ad)\b/i;
+
+/** The fullest of the rows above the data. In a table, a row of one cell is a title whatever it says. */
+function findHeader(rows: readonly CsvRow[]): CsvRow | undefined {
+  const isTable = rows.filter((row) => filledCells(row) > 1).length * 2 > rows.length;
+  const dataAt = rows.findIndex((row) => isData(row) && (!isTable || filledCells(row) > 1));
+  const above = rows.slice(0, Math.max(dataAt, 0)).filter((row) => !isData(row));
+  const most = Math.max(...above.map(filledCells));
+  const fullest = above.filter((row) => filledCells(row) === most);
+  const named = isTable ? [] : fullest.filter((row) => DATE_HEADING.test(row.cells.join(' ')));
+  return named.pop() ?? fullest[0];
+}
+
+function survey(text: string, lastLine: number, delimiter?: Delimiter): Sheet & { dates: number } {
+  const sample: CsvRow[] = [];
+  for (const row of readRows(text, delimiter)) if (!isBlank(row) && sample.push(row) === SAMPLE_ROWS) break;
+
+  const header = findHeader(sample);
+  const headerLine = header?.line ?? 0;
+  const body = sample.filter((row) => row.line > headerLine);
+  const widths = body.map((row) => row.cells.length).sort((a, b) => a - b);
+  const width = Math.max(header?.cells.length ?? 0, widths[(widths.length - 1) >> 1] ?? 0);
+  const columns = Array.from({ length: Math.max(width, ...widths) }, (_, index): SheetColumn => {
+    const cells = body.map((row) => row.cells[index] ?? '').filter(Boolean);
+    const dates = cells.filter(isDate);
+    return { index, heading: header?.cells[index] ?? '', example: dates[0] ?? cells[0] ?? '', dates: dates.length };
+  }).filter((column) => column.heading || column.example);
+
+  const dates = columns.reduce((most, column) => Math.max(most, column.dates), 0);
+  const likeliest = columns.find((column) => column.dates === dates)?.index ?? 0;
+  return { kind: 'sheet', text, delimiter, headerLine, lastLine, width, columns, likeliest, dates };
+}
+
+const countLines = (text: string) => breaksBetween(text, 0, text.length) + 1;
+
+/** Without the empty rows that a spreadsheet leaves at the end. */
+function withoutEmptyEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && '\n\t ,;'.includes(text[end - 1]!)) end--;
+  const lineEnd = text.indexOf('\n', end);
+  return lineEnd === -1 ? text : text.slice(0, lineEnd);
+}
+
+/** Parses only the first rows, so that a list past the limit is refused at once. */
+export function openSheet(source: string): Sheet | SheetProblem {
+  if (source.length > MAX_MEGABYTES * 1e6) return { kind: 'too-large' };
+  const text = withoutEmptyEnd(source.replace(/\r\n?/g, '\n'));
+  const lines = countLines(text);
+  try {
+    const split = survey(text, lines);
+    if (split.columns.length === 0) return { kind: 'empty' };
+    const limit = MAX_ROWS + split.headerLine;
+    // A quoted cell may span lines.
+    if (lines > limit && countLines(text.replace(/"[^"]*"/g, '')) > limit) return { kind: 'too-many-rows' };
+    // In a plain list, the comma of "Baisakh 18, 2078" divides no columns.
+    const whole = survey(text, lines, '\t');
+    return whole.dates > split.dates || (split.width === 1 && whole.dates === split.dates) ? whole : split;
+  } catch (error) {
+    if (error instanceof CsvError) return { kind: 'not-utf8' };
+    throw error;
+  }
+}
