@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { IconButton } from '@/components/ui/Button';
+import type { Ceremony } from '@/core/muhurat/types';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useStrings } from '@/lib/i18n/use-i18n';
+
+interface ExportButtonProps {
+  list: 'holidays' | 'festivals' | 'muhurats';
+  year: number;
+  ceremony?: Ceremony;
+}
+
+/** A header's action that opens Print and export on the list being shown. */
+export function ExportButton({ list, year, ceremony }: ExportButtonProps) {
+  const { screens } = useStrings(commonStrings);
+  const link = `/print?what=${list}&year=${year}${ceremony ? `&ceremony=${ceremony}` : ''}`;
+  return <IconButton label={screens.print} icon="download-outline" onPress={() => router.navigate(link)} />;
+}
