@@ -1,5 +1,95 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
+import { NATIONAL, type FestivalDay, type Holiday } from '@/core/festivals/types';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { festivalStrings } from '@/lib/festivals/strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { IconButton } from '../ui/Button';
+import { RowsCard, Section } from '../ui/Card';
+import { Notice } from '../ui/States';
+import { Text } from '../ui/Text';
+import { Pill } from '../ui/Tiles';
+import { Sait } from './Sait';
 
-export function DayFestivals(_: { day: DayNumber }) {
-  return null;
+/** Every festival of a day. A holiday shows under its festival, or alone where it has none. */
+export function DayFestivals({ day }: { day: DayNumber }) {
+  const t = useStrings(festivalStrings);
+  const f = useFormat();
+  const { calendar, festivals, holidays } = useAlmanac();
+  if (!calendar.hasDay(day)) return null;
+  const kept = festivals.on(day);
+  const daysOff = holidays.inYear(calendar.toBs(day).year).filter((holiday) => holiday.day === day);
+  if (kept.length + daysOff.length === 0) return null;
+  const alone = daysOff.filter(({ festivalId }) => !kept.some(({ festival }) => festival.id === festivalId));
+  return (
+    <Section title={daysOff.length > 0 ? t.festivalsAndHolidays : t.festivals}>
+      {kept.some(({ unsettled }) => unsettled) && <Notice message={t.unsettled} />}
+      <RowsCard>
+        {alone.map((holiday) => (
+          <View
+            key={holiday.id}
+            className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 py-3"
+          >
+            <Text variant="label">{f.name(holiday.name)}</Text>
+            <HolidayPills holidays={[holiday]} />
+          </View>
+        ))}
+        {kept.map((each) => (
+          <FestivalEntry
+            key={each.festival.id}
+            {...each}
+            holidays={daysOff.filter(({ festivalId }) => festivalId === each.festival.id)}
+          />
+        ))}
+      </RowsCard>
+    </Section>
+  );
+}
+
+function FestivalEntry({ festival, day, sait, holidays }: FestivalDay & { holidays: readonly Holiday[] }) {
+  const t = useStrings(festivalStrings);
+  const f = useFormat();
+  const { calendar, festivals } = useAlmanac();
+  const name = f.name(festival.name);
+  const vaishnavasWait = festivals.on(day + 1).some((next) => next.festival.vaishnavaOf === festival.id);
+  return (
+    <View className="gap-2 px-4 py-3">
+      <View className="flex-row items-center gap-2">
+        <Text variant={festival.rank === 'major' ? 'heading' : 'label'} level={3} className="flex-1">
+          {name}
+        </Text>
+        <IconButton
+          label={t.remind(name)}
+          icon="notifications-outline"
+          className="-my-2.5 -mr-2.5"
+          onPress={() =>
+            router.navigate(`/reminder/new?date=${isoDate(calendar.toBs(day))}&festival=${festival.id}`)
+          }
+        />
+      </View>
+      {holidays.length > 0 && <HolidayPills holidays={holidays} />}
+      {festival.about && <Text tone="soft">{f.name(festival.about)}</Text>}
+      {vaishnavasWait && <Text tone="soft">{t.smartaDay}</Text>}
+      {sait !== undefined && <Sait at={sait} day={day} />}
+    </View>
+  );
+}
+
+function HolidayPills({ holidays }: { holidays: readonly Holiday[] }) {
+  const t = useStrings(festivalStrings);
+  const f = useFormat();
+  return (
+    <View className="max-w-full flex-row flex-wrap gap-1.5">
+      {holidays.map(({ id, scope, basis }) => (
+        <Pill
+          key={id}
+          tone={scope.id === NATIONAL && basis !== 'expected' ? 'red' : 'soft'}
+          label={(basis === 'expected' ? t.expectedFor : t.holidayFor)(f.name(scope.name))}
+        />
+      ))}
+      {holidays.some(({ basis }) => basis === 'reported') && <Pill tone="soft" label={t.reported} />}
+    </View>
+  );
 }

@@ -1,0 +1,1 @@
+export { FestivalsScreen as default } from '@/components/festivals/FestivalsScreen';

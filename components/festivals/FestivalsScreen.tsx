@@ -1,0 +1,112 @@
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { createFestivalSearch, type FestivalMatch } from '@/core/festivals/search';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { festivalStrings } from '@/lib/festivals/strings';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { classes } from '@/lib/theme/classes';
+import { useToday } from '@/lib/time/use-time';
+import { Screen, useContentStyle } from '../shell/Screen';
+import { SearchField } from '../ui/Field';
+import { Row } from '../ui/Rows';
+import { EmptyState } from '../ui/States';
+import { Text } from '../ui/Text';
+import { DateBlock } from '../ui/Tiles';
+import { NoDateBlock } from './NoDateBlock';
+import { useOpenDay } from './use-open-day';
+
+export function FestivalsScreen() {
+  const t = useStrings(festivalStrings);
+  const common = useStrings(commonStrings);
+  const f = useFormat();
+  const almanac = useAlmanac();
+  const today = useToday();
+  const content = useContentStyle();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const search = useMemo(() => createFestivalSearch(almanac, today), [almanac, today]);
+  const matches = useMemo(() => search(query), [search, query]);
+  const provisional = matches.some(
+    ({ next }) => next && almanac.status(almanac.calendar.toBs(next.day).year).panchanga === 'provisional',
+  );
+  const list = useRef<FlatList<FestivalMatch>>(null);
+
+  function type(text: string) {
+    setTyped(text);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <Screen title={common.screens.festivals} kind="tool" scroll={false}>
+      <View style={[content, { paddingBottom: 8, gap: 12 }]}>
+        <SearchField label={t.search} placeholder={t.searchExample} value={typed} onChangeText={type} />
+        <Text variant="label" tone="soft" level={2} aria-live="polite">
+          {query ? t.results(f.number(matches.length)) : t.comingUp}
+        </Text>
+      </View>
+      <FlatList
+        ref={list}
+        data={matches}
+        keyExtractor={({ festival }) => festival.id}
+        renderItem={({ item, index }) => (
+          <MatchRow {...item} first={index === 0} last={index === matches.length - 1} />
+        )}
+        initialNumToRender={8}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[content, { paddingTop: 0 }]}
+        ListEmptyComponent={<EmptyState icon="search-outline" message={t.noMatch} />}
+        ListFooterComponent={
+          provisional ? (
+            <Text variant="caption" tone="soft" className="pt-3">
+              {t.provisional}
+            </Text>
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const MatchRow = memo(function MatchRow({
+  festival,
+  next,
+  first,
+  last,
+}: FestivalMatch & { first: boolean; last: boolean }) {
+  const t = useStrings(festivalStrings);
+  const f = useFormat();
+  const today = useToday();
+  const openDay = useOpenDay();
+  const row = {
+    title: f.name(festival.name),
+    className: classes(
+      'border-x border-b border-hairline bg-card',
+      first && 'rounded-t-xl border-t',
+      last && 'rounded-b-xl',
+    ),
+  };
+  if (!next)
+    return (
+      <Row
+        {...row}
+        leading={<NoDateBlock />}
+        detail={festival.dating === 'announced' ? t.notAnnounced : t.noLaterDate}
+      />
+    );
+  const { day, unsettled } = next;
+  return (
+    <Row
+      {...row}
+      leading={<DateBlock day={day} />}
+      detail={`${f.bs(day)} · ${f.ad(day)}`}
+      trailing={false}
+      onPress={() => openDay(day)}
+    >
+      <Text variant="caption" tone="saffron" className="font-semibold">
+        {[f.daysAway(day - today), f.weekday(day), unsettled && t.mayMove].filter(Boolean).join(' · ')}
+      </Text>
+    </Row>
+  );
+});

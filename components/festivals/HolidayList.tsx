@@ -1,0 +1,89 @@
+import { useRef } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { weekdayOf } from '@/core/dates/gregorian';
+import { holidayRuns } from '@/core/festivals/holiday-runs';
+import type { HolidayScope } from '@/core/festivals/types';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { festivalStrings } from '@/lib/festivals/strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useStartDay } from '@/lib/time/use-time';
+import { useContentStyle } from '../shell/Screen';
+import { RowsCard, Section } from '../ui/Card';
+import { EmptyState, Notice } from '../ui/States';
+import { Text } from '../ui/Text';
+import { HolidayRow } from './HolidayRow';
+
+const UNDATED = 0;
+
+interface HolidayListProps {
+  year: number;
+  scope: HolidayScope | undefined;
+  onShowAll(): void;
+}
+
+/** A year's holidays by month. This year's list opens at this month. */
+export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
+  const t = useStrings(festivalStrings);
+  const f = useFormat();
+  const { calendar, festivals, holidays } = useAlmanac();
+  const content = useContentStyle();
+  const today = useStartDay();
+  const scroller = useRef<ScrollView>(null);
+  const opened = useRef(false);
+
+  const source = holidays.source(year);
+  const runs = holidayRuns(holidays.inYear(year).filter((holiday) => !scope || holiday.scope === scope));
+  const monthOf = ({ day }: { day?: number }) => (day === undefined ? UNDATED : calendar.toBs(day).month);
+  const months = [...new Set(runs.map(monthOf))];
+  const now = calendar.toBs(today);
+  // Without a notice the list stays at its top, where it says so.
+  const openingMonth = source && now.year === year ? months.find((month) => month >= now.month) : undefined;
+  const monday = today - weekdayOf(today) + 1;
+  const weekend = Array.from({ length: 7 }, (_, at) => monday + at).filter(holidays.isWeeklyDayOff);
+
+  function openAt({ nativeEvent }: LayoutChangeEvent) {
+    if (!opened.current) scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    opened.current = true;
+  }
+
+  return (
+    <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={[content, { paddingTop: 4, gap: 8 }]}>
+      {!source && <Notice message={t.noticeNotOut(f.number(year))} />}
+      {!source && festivals.inYear(year).some(({ unsettled }) => unsettled) && (
+        <Notice message={t.unsettled} />
+      )}
+      {runs.length === 0 && (
+        <EmptyState
+          icon="flag-outline"
+          message={t.noneInScope}
+          action={{ label: t.showAll, onPress: onShowAll }}
+        />
+      )}
+      {months.map((month) => (
+        <View key={month} onLayout={month === openingMonth ? openAt : undefined}>
+          <Section title={month === UNDATED ? t.undated : f.month('BS', month)}>
+            <RowsCard>
+              {runs
+                .filter((run) => monthOf(run) === month)
+                .map((run) => (
+                  <HolidayRow key={`${run.id} ${run.day}`} {...run} />
+                ))}
+            </RowsCard>
+          </Section>
+        </View>
+      ))}
+      <View className="mt-2 gap-1">
+        {year >= now.year && (
+          <Text variant="caption" tone="soft">
+            {t.weekend(weekend.map(f.weekday).join(', '))}
+          </Text>
+        )}
+        {source && (
+          <Text variant="caption" tone="soft">
+            {t.source(f.name(source), f.number(year))}
+          </Text>
+        )}
+      </View>
+    </ScrollView>
+  );
+}
