@@ -1,5 +1,23 @@
+import { IconButton } from '@/components/ui/Button';
 import type { DayNumber } from '@/core/dates/types';
+import { useCity } from '@/lib/abroad/city';
+import { dayText } from '@/lib/abroad/day-text';
+import { abroadStrings } from '@/lib/abroad/strings';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useExchange } from '@/lib/runtime/use-exchange';
 
-export function ShareDayButton(_: { day: DayNumber }) {
-  return null;
+export function ShareDayButton({ day }: { day: DayNumber }) {
+  const t = useStrings(abroadStrings);
+  const f = useFormat();
+  const almanac = useAlmanac();
+  const city = useCity();
+  const { share } = useExchange();
+  return (
+    <IconButton
+      label={t.shareDay}
+      icon="share-social-outline"
+      onPress={() => void share(dayText(almanac, city, day, f))}
+    />
+  );
 }

@@ -1,5 +1,95 @@
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { FactTile, FactTiles } from '@/components/ui/Tiles';
 import type { DayNumber } from '@/core/dates/types';
+import { useCity } from '@/lib/abroad/city';
+import { sunFacts, type PlaceFacts, type SunFact } from '@/lib/abroad/sun-facts';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useFormat } from '@/lib/i18n/use-i18n';
+import { CityInvitation } from './CityInvitation';
 
-export function SunCard(_: { day: DayNumber }) {
-  return null;
+const ICONS: Record<SunFact['kind'], IconName> = {
+  sunrise: 'sunny-outline',
+  sunset: 'moon-outline',
+  rahuKaal: 'remove-circle-outline',
+  abhijit: 'sparkles-outline',
+};
+
+function OnePlace({ place, clock, facts }: PlaceFacts) {
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="label">{place}</Text>
+        <Text variant="caption" tone="soft">
+          {clock}
+        </Text>
+      </View>
+      <FactTiles>
+        {facts.map(({ kind, ...fact }) => (
+          <FactTile key={kind} icon={ICONS[kind]} {...fact} />
+        ))}
+      </FactTiles>
+    </View>
+  );
+}
+
+function PlaceColumn({ place, clock, facts }: PlaceFacts) {
+  return (
+    <View className="min-w-[8rem] flex-1 gap-2 rounded-lg bg-well px-3 py-2.5">
+      <View className="border-b border-hairline pb-1.5">
+        <Text variant="label" tone="brand">
+          {place}
+        </Text>
+        <Text variant="caption" tone="soft">
+          {clock}
+        </Text>
+      </View>
+      {facts.map(({ kind, label, value, hint }) => (
+        <View key={kind}>
+          <View className="flex-row items-center gap-1.5">
+            <Icon name={ICONS[kind]} tone="saffron" size={16} />
+            <Text variant="caption" tone="soft" className="shrink">
+              {label}
+            </Text>
+          </View>
+          <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+            <Text variant="heading">{value}</Text>
+            {!!hint && (
+              <Text variant="caption" tone="soft">
+                {hint}
+              </Text>
+            )}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface SunCardProps {
+  day: DayNumber;
+  abhijit?: boolean;
+  onPress?: () => void;
+}
+
+/** Sunrise, sunset and Rahu kaal in Kathmandu, and beside them the user's city's. */
+export function SunCard({ day, abhijit, onPress }: SunCardProps) {
+  const places = sunFacts(useAlmanac().panchanga, useCity(), day, useFormat());
+  const Place = places.length > 1 ? PlaceColumn : OnePlace;
+  return (
+    <View>
+      <Card onPress={onPress} className={places.length > 1 ? 'flex-row flex-wrap gap-2 p-3' : undefined}>
+        {places.map(({ facts, ...names }) => (
+          <Place
+            key={names.place}
+            {...names}
+            facts={facts.filter(({ kind }) => abhijit || kind !== 'abhijit')}
+          />
+        ))}
+      </Card>
+      <CityInvitation />
+    </View>
+  );
 }

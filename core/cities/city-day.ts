@@ -1,6 +1,6 @@
 import { weekdayOf } from '../dates/gregorian';
 import { MINUTE_MS, type DayNumber, type Instant, type Interval } from '../dates/types';
-import { rahuKaal } from '../panchanga/day-parts';
+import { abhijit, rahuKaal } from '../panchanga/day-parts';
 import type { Panchanga } from '../panchanga/types';
 import { sunTimes, type Place, type SunTimes } from '../sun/sun-times';
 
@@ -9,21 +9,19 @@ export const KATHMANDU_ID = 'np-kathmandu';
 
 /** To the minute. */
 export interface SunDay extends SunTimes {
-  /** An eighth of daylight, so it needs both a sunrise and a sunset. */
-  readonly rahuKaal: Interval | undefined;
+  /** These are parts of daylight, so they need both a sunrise and a sunset. */
+  readonly rahuKaal?: Interval;
+  readonly abhijit?: Interval;
 }
 
-function withRahuKaal(times: SunTimes, day: DayNumber): SunDay {
+function withParts(times: SunTimes, day: DayNumber): SunDay {
   const { sunrise: start, sunset: end } = times;
-  const hasDaylight = start !== undefined && end !== undefined;
-  return { ...times, rahuKaal: hasDaylight ? rahuKaal({ start, end }, weekdayOf(day)) : undefined };
+  if (start === undefined || end === undefined) return times;
+  return { ...times, rahuKaal: rahuKaal({ start, end }, weekdayOf(day)), abhijit: abhijit({ start, end }) };
 }
 
 export function kathmanduSunDay(panchanga: Panchanga, day: DayNumber): SunDay {
-  return withRahuKaal(
-    { sunrise: panchanga.sunrise(day), sunset: panchanga.sunset(day), upAtNoon: true },
-    day,
-  );
+  return withParts({ sunrise: panchanga.sunrise(day), sunset: panchanga.sunset(day), upAtNoon: true }, day);
 }
 
 const toMinute = (instant: Instant | undefined) => instant && Math.round(instant / MINUTE_MS) * MINUTE_MS;
@@ -31,7 +29,7 @@ const toMinute = (instant: Instant | undefined) => instant && Math.round(instant
 /** A city's own day of that date. */
 export function citySunDay(city: Place, day: DayNumber): SunDay {
   const { sunrise, sunset, upAtNoon } = sunTimes(city, day);
-  return withRahuKaal({ sunrise: toMinute(sunrise), sunset: toMinute(sunset), upAtNoon }, day);
+  return withParts({ sunrise: toMinute(sunrise), sunset: toMinute(sunset), upAtNoon }, day);
 }
 
 /** The tithi at a city's own sunrise, if it has one and the tithi is not Nepal's for that date. */

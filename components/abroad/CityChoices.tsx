@@ -1,0 +1,73 @@
+import { useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { SearchField } from '@/components/ui/Field';
+import { OptionRow } from '@/components/ui/Rows';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { KATHMANDU_ID } from '@/core/cities/city-day';
+import { cityChoiceOf, useCity } from '@/lib/abroad/city';
+import { abroadStrings } from '@/lib/abroad/strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useRuntime } from '@/lib/runtime/runtime';
+
+export type CityList = typeof import('@/core/cities/list');
+
+export function CityChoices({ list, onChosen }: { list: CityList; onChosen(): void }) {
+  const t = useStrings(abroadStrings);
+  const f = useFormat();
+  const runtime = useRuntime();
+  const chosenId = useCity()?.id ?? KATHMANDU_ID;
+  const [query, setQuery] = useState('');
+  const inZone = useMemo(
+    () => list.citiesOfZone(f.zone, runtime.services.clock.now()),
+    [list, f.zone, runtime],
+  );
+  const kathmandu = list.CITIES.filter(({ id }) => id === KATHMANDU_ID);
+  const chosen = list.CITIES.filter(({ id }) => id === chosenId);
+  const cities = query.trim()
+    ? list.findCities(query)
+    : [...new Set([...inZone.slice(0, 1), ...chosen, ...kathmandu, ...inZone, ...list.CITIES])];
+
+  return (
+    <>
+      <Text variant="caption" tone="soft">
+        {t.cityUse}
+      </Text>
+      <SearchField label={t.search} value={query} onChangeText={setQuery} />
+      {cities.length === 0 ? (
+        <EmptyState icon="location-outline" message={t.noCity} />
+      ) : (
+        <View
+          role="radiogroup"
+          aria-label={t.city}
+          className="shrink overflow-hidden rounded-xl border border-hairline bg-card"
+        >
+          <FlatList
+            key={query}
+            data={cities}
+            keyboardShouldPersistTaps="handled"
+            windowSize={5}
+            renderItem={({ item: city, index }) => (
+              <OptionRow
+                title={city.id === KATHMANDU_ID ? t.kathmanduOnly : f.name(city.name)}
+                detail={city.id === KATHMANDU_ID ? undefined : f.name(city.region)}
+                selected={city.id === chosenId}
+                className={index > 0 ? 'border-t border-hairline' : 'border-hairline'}
+                onPress={() => {
+                  void cityChoiceOf(runtime).update({ city });
+                  onChosen();
+                }}
+              >
+                {city === inZone[0] && (
+                  <Text variant="caption" tone="saffron">
+                    {t.suggested}
+                  </Text>
+                )}
+              </OptionRow>
+            )}
+          />
+        </View>
+      )}
+    </>
+  );
+}

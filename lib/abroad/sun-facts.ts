@@ -1,0 +1,71 @@
+import { citySunDay, kathmanduSunDay, type SunDay } from '@/core/cities/city-day';
+import type { City } from '@/core/cities/types';
+import type { DayNumber, Instant } from '@/core/dates/types';
+import { isNepalZone, isUsableZone, wallClock } from '@/core/dates/zone';
+import type { Panchanga } from '@/core/panchanga/types';
+import type { Formatter } from '@/lib/i18n/formatter';
+import { abroadStrings } from './strings';
+
+export interface SunFact {
+  readonly kind: 'sunrise' | 'sunset' | 'rahuKaal' | 'abhijit';
+  readonly label: string;
+  readonly value: string;
+  /** The date where it is not the day's own, or why there is no time. */
+  readonly hint?: string;
+}
+
+export interface PlaceFacts {
+  readonly place: string;
+  /** Whose clock the times are on. */
+  readonly clock: string;
+  readonly facts: readonly SunFact[];
+}
+
+function factsOf(sun: SunDay, day: DayNumber, zone: string, f: Formatter): SunFact[] {
+  const t = abroadStrings[f.language];
+  function fact(kind: SunFact['kind'], start?: Instant, end?: Instant): SunFact {
+    if (start === undefined) {
+      const why = sun.upAtNoon ? t.staysUp : t.staysDown;
+      return { kind, label: t[kind], value: t.none, hint: kind.startsWith('sun') ? why : undefined };
+    }
+    const from = wallClock(start, zone);
+    const times = end === undefined ? [from] : [from, wallClock(end, zone)];
+    const days = [...new Set(times.map((time) => time.day))];
+    return {
+      kind,
+      label: t[kind],
+      value: times.map(({ minute }) => f.clock(minute)).join(' – '),
+      hint: days.some((each) => each !== day) ? days.map(f.bsShort).join(' – ') : undefined,
+    };
+  }
+  return [
+    fact('sunrise', sun.sunrise),
+    fact('sunset', sun.sunset),
+    fact('rahuKaal', sun.rahuKaal?.start, sun.rahuKaal?.end),
+    fact('abhijit', sun.abhijit?.start, sun.abhijit?.end),
+  ];
+}
+
+/** The city's sun on its own clock, if there is a city; then Kathmandu's, on the chosen zone's clock. */
+export function sunFacts(
+  panchanga: Panchanga,
+  city: City | undefined,
+  day: DayNumber,
+  f: Formatter,
+): PlaceFacts[] {
+  const t = abroadStrings[f.language];
+  const kathmandu = {
+    place: t.kathmandu,
+    clock: f.zoneLabel,
+    facts: factsOf(kathmanduSunDay(panchanga, day), day, f.zone, f),
+  };
+  if (!city) return [kathmandu];
+
+  const place = f.name(city.name);
+  const ownClock = isUsableZone(city.zone) && !(isNepalZone(city.zone) && isNepalZone(f.zone));
+  const clock = ownClock ? t.clockOf(place) : f.zoneLabel;
+  return [
+    { place, clock, facts: factsOf(citySunDay(city, day), day, ownClock ? city.zone : f.zone, f) },
+    city.zone === f.zone ? { ...kathmandu, clock } : kathmandu,
+  ];
+}
