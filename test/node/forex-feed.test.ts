@@ -1,0 +1,97 @@
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer, type ServerResponse } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { followFeed, waitAfter } from '@/server/forex/feed';
+import { loadRates, saveRates } from '@/server/forex/store';
+import { RATES } from '../stand-ins/replies';
+import { bankDay, bankReply } from './bank-reply';
+import { startRealServer } from './real-server';
+import { until } from './until';
+
+let answer: (response: ServerResponse) => void;
+let asked: string[];
+let warnings: string[];
+let dataDir: string;
+let url: string;
+let stop: () => Promise<unknown>;
+
+const bank = createServer((request, response) => {
+  asked.push(request.url);
+  answer(response);
+});
+
+function follow(timeoutMs = 10_000) {
+  const log = { info() {}, warn: ({ cause }) => warnings.push(cause) };
+  // Just after midnight in Nepal, on 2026-04-05.
+  const now = () => Date.parse('2026-04-04T18:20Z');
+  stop = followFeed({ url, dataDir, now, log }, { timeoutMs, intervalMs: 50, firstRetryMs: 10 });
+}
+
+const storedDay = async () => (await loadRates(dataDir))?.publishedOn;
+
+beforeAll(async () => {
+  await once(bank.listen(0, '127.0.0.1'), 'listening');
+  url = `http://127.0.0.1:${bank.address().port}/rates`;
+});
+beforeEach(async () => {
+  [asked, warnings] = [[], []];
+  dataDir = mkdtempSync(join(tmpdir(), 'ghadipala-feed-'));
+  await saveRates(dataDir, RATES);
+});
+afterEach(async () => {
+  await stop?.();
+  rmSync(dataDir, { recursive: true });
+});
+afterAll(() => bank.close().closeAllConnections());
+
+test("asks for Nepal's last ten days, and takes each new day and each correction", async () => {
+  answer = (response) => response.end(bankReply([bankDay('2026-04-05')]));
+  follow();
+  await until(async () => expect(await storedDay()).toBe('2026-04-05'));
+  expect(asked[0]).toBe('/rates?from=2026-03-27&to=2026-04-05&page=1&per_page=100');
+
+  answer = (response) => response.end(bankReply([bankDay('2026-04-05', '151.00')]));
+  await until(async () => expect((await loadRates(dataDir)).rates[1].buy).toBe(151));
+});
+
+test('never goes back to an earlier day', async () => {
+  answer = (response) => response.end(bankReply([bankDay('2026-03-31')]));
+  follow();
+  await until(() => expect(asked.length).toBeGreaterThan(1));
+  expect(await loadRates(dataDir)).toEqual(RATES);
+});
+
+test.each([
+  ['an HTML page', (response) => response.end('<html>Under maintenance</html>'), 'not JSON'],
+  ['an error status', (response) => response.writeHead(502).end(bankReply([bankDay('2026-04-05')])), '502'],
+  ['an error in the body', (response) => response.end(bankReply(null, 400)), 'status 400'],
+  ['no days', (response) => response.end(bankReply([])), 'No day'],
+  ['silence', () => {}, 'No whole answer'],
+  ['a body that never ends', (response) => response.write('{"status":'), 'No whole answer'],
+  ['a huge body', (response) => response.end(' '.repeat(2 ** 21)), 'maxContentLength'],
+])('keeps the last good table after %s, and recovers', async (_name, failure, cause) => {
+  answer = failure;
+  follow(400);
+  await until(() => expect(warnings).toContainEqual(expect.stringContaining(cause)));
+  expect(await loadRates(dataDir)).toEqual(RATES);
+
+  answer = (response) => response.end(bankReply([bankDay('2026-04-05')]));
+  await until(async () => expect(await storedDay()).toBe('2026-04-05'));
+});
+
+test('backs off from half a minute to the usual half hour', () => {
+  const minutes = [0, 1, 2, 3, 6, 7, 5000].map((failures) => waitAfter(failures) / 60_000);
+  expect(minutes).toEqual([30, 0.5, 1, 2, 16, 30, 30]);
+});
+
+test('the server follows FOREX_FEED_URL, and stops cleanly', async () => {
+  answer = (response) => response.end(bankReply([bankDay('2026-04-03')]));
+  const server = await startRealServer({ FOREX_FEED_URL: url });
+  stop = server.close;
+  await until(async () => {
+    expect(await (await fetch(`${server.url}/forex`)).json()).toMatchObject({ publishedOn: '2026-04-03' });
+  });
+  expect(await server.close()).toBe(0);
+});

@@ -1,0 +1,198 @@
+import { once } from 'node:events';
+import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { request } from 'node:http';
+import { buildServer } from '@/server/app';
+import { saveRates } from '@/server/forex/store';
+import { readSettings } from '@/server/settings';
+import { nextPack } from '../keys/signed-pack';
+import { RATES } from '../stand-ins/replies';
+import { bankDay, bankReply } from './bank-reply';
+import { ROOT, startRealServer } from './real-server';
+import { until } from './until';
+
+let dataDir: string;
+let running: { close(): Promise<unknown> }[];
+
+beforeEach(() => {
+  dataDir = mkdtempSync(join(tmpdir(), 'ghadipala-server-'));
+  running = [];
+});
+afterEach(async () => {
+  await Promise.all(running.map((server) => server.close()));
+  rmSync(dataDir, { recursive: true });
+});
+
+async function serve(env = {}) {
+  const log: string[] = [];
+  const app = await buildServer(readSettings({ DATA_DIR: dataDir, ...env }), {
+    logTo: { write: (line) => log.push(line) },
+  });
+  running.push(app);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  log.length = 0;
+  const get = (path: string, headers = {}) => fetch(url + path, { headers });
+  return { url, log, get, json: async (path: string) => (await get(path)).json() };
+}
+
+async function spawnServer() {
+  const server = await startRealServer({ DATA_DIR: dataDir });
+  running.push(server);
+  return server;
+}
+
+function put(name: string, text: string): string {
+  writeFileSync(join(dataDir, name), text);
+  return join(dataDir, name);
+}
+
+describe('settings', () => {
+  test('have defaults, for which an empty variable also asks', () => {
+    expect(readSettings({ PORT: ' ', FOREX_FEED_URL: '' })).toEqual(readSettings({}));
+    expect(readSettings({})).toMatchObject({ HOST: '127.0.0.1', PORT: 8787, DATA_DIR: 'data' });
+  });
+
+  test('stop the server, naming each wrong one', async () => {
+    await expect(startRealServer({ DATA_DIR: dataDir, PORT: 'http', FOREX_FEED_URL: 'rates' })).rejects.toThrow(
+      'PORT must be a whole number from 0 to 65535. FOREX_FEED_URL must be an http or https address.',
+    );
+  });
+});
+
+test('on an empty folder it is healthy, and invents neither rates nor a pack', async () => {
+  const { get, json } = await serve();
+  expect(await json('/health')).toEqual({ status: 'ok' });
+  const forex = await get('/forex');
+  expect([forex.status, forex.headers.get('cache-control')]).toEqual([503, 'no-store']);
+  expect((await get('/packs/latest')).status).toBe(404);
+  expect((await get('/packs/latest?after=1')).status).toBe(204);
+  expect(readdirSync(dataDir)).toEqual([]);
+});
+
+test('imported rates reach every replica, outlast bad imports and survive a restart', async () => {
+  const first = await spawnServer();
+  const replica = await serve();
+  const served = async ({ url }) => (await (await fetch(`${url}/forex`)).json()).publishedOn;
+
+  const csv = put('old.csv', 'Currency;Unit;Buy;Sell\r\nUSD;1;150,10;150,70\r\n');
+  expect(await first.importRates(csv, '--date', '2026-03-31')).toMatchObject({ code: 0 });
+  expect(await served(first)).toBe('2026-03-31');
+  const json = put('bank.json', `\ufeff${bankReply([bankDay('2026-04-01')])}`);
+  expect((await first.importRates(json)).stdout).toMatch(/USD +1 +151.44 +152.04\n.*2026-04-01/);
+
+  const refusals = await Promise.all([
+    first.importRates(csv, '--date', '2026-03-31'),
+    first.importRates(put('bad.csv', 'date,currency,unit,buy,sell\n2026-04-02,USD,1,0,152')),
+  ]);
+  expect(refusals).toMatchObject([
+    { code: 1, stderr: expect.stringContaining('--older') },
+    { code: 1, stderr: 'Nothing was imported. Line 2: buy "0" is not a number above zero.\n' },
+  ]);
+  expect([await served(first), await served(replica)]).toEqual(['2026-04-01', '2026-04-01']);
+
+  expect(await first.close()).toBe(0);
+  expect(await served(await spawnServer())).toBe('2026-04-01');
+});
+
+test('serves the stored sample of forex.json whole', async () => {
+  const sample = join(ROOT, 'test/fixtures/stored/server-forex-v1.json');
+  copyFileSync(sample, join(dataDir, 'forex.json'));
+  expect(await (await serve()).json('/forex')).toEqual(JSON.parse(readFileSync(sample, 'utf8')).table);
+});
+
+test('a half-copied or altered pack is logged, and the last good one stays', async () => {
+  const good = nextPack();
+  const { json, log } = await serve();
+  put('signed-pack.json', JSON.stringify(good));
+  expect(await json('/packs/latest')).toEqual(good);
+
+  const altered = JSON.stringify({ ...good, pack: `${good.pack} ` });
+  for (const [text, cause] of [
+    [altered.slice(0, 5000), 'JSON'],
+    [altered, 'changed after it was signed'],
+    [good.pack, 'not a signed pack'],
+  ]) {
+    put('signed-pack.json', text);
+    await until(async () => {
+      await json('/packs/latest');
+      expect(log.at(-1)).toContain(cause);
+    });
+    expect(await json('/packs/latest')).toEqual(good);
+  }
+});
+
+test.each(['/forex', '/packs/latest'])('%s is fit for a CDN and for any site', async (path) => {
+  await saveRates(dataDir, RATES);
+  put('signed-pack.json', JSON.stringify(nextPack()));
+  const { get } = await serve();
+
+  const plain = await get(path, { 'accept-encoding': 'identity', origin: 'https://patro.example' });
+  const headers = Object.fromEntries(plain.headers);
+  expect(headers).toMatchObject({
+    'access-control-allow-origin': '*',
+    'cache-control': expect.stringMatching(/^public, .*s-maxage=\d+/),
+    vary: 'Accept-Encoding',
+  });
+  expect(Object.keys(headers).join()).not.toMatch(/content-encoding|ratelimit|cookie/);
+
+  const text = await plain.text();
+  for (const [accepted, sent] of [
+    ['gzip, deflate, br', 'br'],
+    ['br;q=0, gzip', 'gzip'],
+  ]) {
+    const packed = await get(path, { 'accept-encoding': accepted });
+    expect(packed.headers.get('content-encoding')).toBe(sent);
+    expect(Number(packed.headers.get('content-length'))).toBeLessThan(text.length * 0.7);
+    expect(await packed.text()).toBe(text);
+  }
+
+  const replica = await serve();
+  expect((await replica.get(path, { 'if-none-match': `"other", ${headers.etag}` })).status).toBe(304);
+  expect(await (await get(path, { 'if-none-match': '"other"' })).text()).toBe(text);
+});
+
+test('limits each address behind a proxy on its own, and never /health', async () => {
+  await saveRates(dataDir, RATES);
+  const { get } = await serve({ RATE_LIMIT: '2' });
+  const from = (address: string, path = '/forex') => get(path, { 'x-forwarded-for': address });
+  await Promise.all([from('203.0.113.7'), from('203.0.113.7')]);
+
+  const refused = await from('203.0.113.7');
+  expect([refused.status, (await refused.json()).code]).toEqual([429, 'rate-limited']);
+  expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
+  expect(refused.headers.get('access-control-allow-origin')).toBe('*');
+  expect((await from('203.0.113.9, 203.0.113.7')).status).toBe(429);
+  expect((await from('203.0.113.8')).status).toBe(200);
+  expect((await from('203.0.113.7', '/health')).status).toBe(200);
+});
+
+test('refuses a large body', async () => {
+  const { url } = await serve();
+  const body = JSON.stringify({ photo: 'x'.repeat(5000) });
+  const response = await fetch(`${url}/forex`, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
+  expect(response.status).toBe(413);
+});
+
+test('logs the route and status, and nothing about the caller', async () => {
+  const { get, log } = await serve({ LOG_LEVEL: 'debug' });
+  const headers = { 'x-forwarded-for': '203.0.113.7', 'user-agent': 'sita-phone' };
+  await get('/health?name=sita', headers);
+  await get('/sita', headers);
+  await until(() => expect(log).toHaveLength(2));
+  expect(log.map((line) => JSON.parse(line))).toMatchObject([{ route: '/health', status: 200 }, { status: 404 }]);
+  expect(log.join()).not.toMatch(/sita|203\.0\.113|127\.0\.0/);
+});
+
+test('on SIGTERM it finishes the request in flight, then exits', async () => {
+  const server = await spawnServer();
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const slow = request(`${server.url}/nowhere`, { method: 'POST', headers });
+  await once(slow, 'continue');
+
+  const exit = server.close();
+  await until(() => expect(server.log()).toContain('Shutting down'));
+  const [response] = await once(slow.end('{}'), 'response');
+  expect(response.resume().statusCode).toBe(404);
+  expect(await exit).toBe(0);
+});
