@@ -1,5 +1,5 @@
 import { createApiClient } from '@/device/api-client';
-import { nextPack } from '../keys/signed-pack';
+import { nextPack } from '../stand-ins/packs';
 import { startBackendStandIn } from '../stand-ins/backend';
 import { until } from './until';
 

@@ -5,7 +5,7 @@ import { errorSchema } from '@/core/api/error';
 import { rashifalSchema } from '@/core/api/rashifal';
 import { createApiClient } from '@/device/api-client';
 import { saveRates } from '@/server/forex/store';
-import { nextPack } from '../keys/signed-pack';
+import { nextPack } from '../stand-ins/packs';
 import { startBackendStandIn } from '../stand-ins/backend';
 import { RATES } from '../stand-ins/replies';
 import { startRealServer } from './real-server';

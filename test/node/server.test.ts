@@ -6,7 +6,7 @@ import { request } from 'node:http';
 import { buildServer } from '@/server/app';
 import { saveRates } from '@/server/forex/store';
 import { readSettings } from '@/server/settings';
-import { nextPack } from '../keys/signed-pack';
+import { nextPack } from '../stand-ins/packs';
 import { RATES } from '../stand-ins/replies';
 import { bankDay, bankReply } from './bank-reply';
 import { ROOT, startRealServer } from './real-server';

@@ -1,5 +1,5 @@
 import { execSync } from 'node:child_process';
-import { TEST_PACK_KEY } from '../keys/pack-key';
+import { TEST_PACK_KEY } from '@/dev/test-pack-key';
 import { WEB_BUILD } from './site';
 
 /** Makes the production web build that browser tests run on. REUSE_BUILD=1 keeps the last one. */

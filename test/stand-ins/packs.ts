@@ -5,7 +5,7 @@ import { BUNDLED_PACK } from '@/almanac/bundled';
 import { signPack } from '@/almanac/signing/sign';
 import type { Pack } from '@/core/pack/schema';
 
-export const TEST_KEY_FILE = join(__dirname, 'signing-key.pem');
+export const TEST_KEY_FILE = join(__dirname, '../../dev/test-signing-key.pem');
 export const TEST_KEY = createPrivateKey(readFileSync(TEST_KEY_FILE));
 
 /** The bundled pack, one version on and changed by `edit`, signed. */
