@@ -1,5 +1,27 @@
-import type { ReactNode } from 'react';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { perRuntime, useRuntime } from '@/lib/runtime/runtime';
+import { onChanceToConnect } from './connection';
+
+const clientOf = perRuntime(
+  () =>
+    new QueryClient({
+      defaultOptions: {
+        // A request is always tried, since the system is sometimes wrong about being offline.
+        queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      },
+    }),
+);
 
 export function QueryProvider({ children }: { children: ReactNode }) {
-  return children;
+  const runtime = useRuntime();
+  const client = clientOf(runtime);
+  useEffect(
+    () =>
+      onChanceToConnect(runtime.services, () => {
+        void client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+      }),
+    [client, runtime],
+  );
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
