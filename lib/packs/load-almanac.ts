@@ -1,8 +1,24 @@
 import bundledPack from '@/assets/pack.json';
+import { keyIdOf } from '@/core/api/pack-manifest';
 import { openPack } from '@/core/pack/open';
 import type { Almanac } from '@/core/pack/types';
 import type { Services } from '@/lib/services/services';
+import { fromStoredPack, STORED_PACK } from './stored-pack';
 
-export async function loadAlmanac(_: Services): Promise<Almanac> {
-  return openPack(bundledPack);
+/** Its signature and schema were checked when it came. The digest shows that it is still the same bytes. */
+async function loadDownloaded({ files, packTrust }: Services): Promise<Almanac | undefined> {
+  const text = await files.readText(STORED_PACK);
+  if (text === null) return undefined;
+  const { version, keyId, digest, pack } = fromStoredPack(text);
+  // A release that drops a leaked key thereby drops whatever was signed with it.
+  if (version <= bundledPack.version || !packTrust.keys.map(keyIdOf).includes(keyId)) {
+    await files.remove(STORED_PACK);
+    return undefined;
+  }
+  return (await packTrust.digest(pack)) === digest ? openPack(JSON.parse(pack)) : undefined;
+}
+
+/** The downloaded pack if it is whole, trusted and newer; otherwise the one that came with the app. */
+export async function loadAlmanac(services: Services): Promise<Almanac> {
+  return (await loadDownloaded(services).catch(() => undefined)) ?? openPack(bundledPack);
 }

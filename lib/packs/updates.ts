@@ -1,0 +1,68 @@
+import { DAY_MS, MINUTE_MS, type Instant } from '@/core/dates/types';
+import { problemOf, type DownloadProblem } from '@/lib/query/connection';
+import { perRuntime, type Runtime } from '@/lib/runtime/runtime';
+import { openStoredRecord } from '@/lib/runtime/stored-record';
+import { STORED_PACK, toStoredPack } from './stored-pack';
+import type { PackRefusal } from './verify';
+
+const WEEK_MS = 7 * DAY_MS;
+const RETRY_MS = 60 * MINUTE_MS;
+
+export type UpdateFailure = PackRefusal | DownloadProblem | 'not-saved';
+export type UpdateOutcome = 'installed' | 'up-to-date' | UpdateFailure;
+
+/** Rejects only when no whole answer came. Screens get the new pack once it is safely stored. */
+async function update({ services, pack, settings }: Runtime): Promise<UpdateOutcome> {
+  const current = pack.getState().almanac;
+  const signed = await services.api.latestPack(current.version);
+  if (!signed) return 'up-to-date';
+
+  const { verifyPack } = await import('./verify');
+  const almanac = await verifyPack(signed, current, services.packTrust);
+  if (typeof almanac === 'string') return almanac;
+  try {
+    await services.files.writeText(STORED_PACK, toStoredPack(signed));
+  } catch {
+    return 'not-saved';
+  }
+  pack.setState({ almanac });
+  await settings.update({ dataPackVersion: `${almanac.version}` });
+  return 'installed';
+}
+
+export const packUpdatesOf = perRuntime((runtime) => {
+  const { clock, network, storage } = runtime.services;
+  const checks = openStoredRecord<{ checkedAt: Instant }>(
+    storage,
+    { key: 'pack-checks', version: 1, defaults: { checkedAt: 0 }, accepts: { checkedAt: Number.isInteger } },
+    // Losing this date only brings the next check forward.
+    () => undefined,
+  );
+  let running: Promise<UpdateOutcome> | undefined;
+  let triedAt = 0;
+
+  async function run(): Promise<UpdateOutcome> {
+    triedAt = clock.now();
+    try {
+      const outcome = await update(runtime);
+      if (outcome !== 'not-saved') await checks.update({ checkedAt: clock.now() });
+      return outcome;
+    } catch (error) {
+      return problemOf(error, runtime.services);
+    }
+  }
+
+  /** A call made while another runs shares its outcome. */
+  const check = () => (running ??= run().finally(() => (running = undefined)));
+
+  /** A time in the future was noted under a wrong clock, and does not count. */
+  const isWithin = (span: number, then: Instant) => clock.now() >= then && clock.now() < then + span;
+
+  async function checkIfDue(): Promise<void> {
+    await checks.loaded;
+    if (isWithin(WEEK_MS, checks.store.getState().checkedAt) || isWithin(RETRY_MS, triedAt)) return;
+    if (await network.isOnline()) await check();
+  }
+
+  return { check, checkIfDue };
+});
