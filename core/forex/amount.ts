@@ -56,3 +56,6 @@ export function formatAmount(value: Decimal, decimals = 0): string {
   const places = fraction.padEnd(decimals, '0');
   return whole.replace(/\B(?=(?:\d\d)*\d{3}$)/g, ',') + (places && `.${places}`);
 }
+
+/** A rate, with the two decimals that the bank prints. */
+export const formatPrice = (price: number) => formatAmount(`${price}`, 2);

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { formatAmount } from '@/core/forex/amount';
+import { formatPrice } from '@/core/forex/amount';
 import { readSettings } from '../settings';
 import { readBankJson } from './bank-json';
 import { nepalDate } from './nepal-date';
@@ -57,7 +57,7 @@ async function main() {
   await saveRates(DATA_DIR, table);
 
   for (const cause of passedOver) console.warn(`Passed over. ${cause}`);
-  const price = (value: number) => formatAmount(String(value), 2).padStart(10);
+  const price = (value: number) => formatPrice(value).padStart(10);
   for (const { currency, unit, buy, sell } of table.rates) {
     console.log(`${currency} ${String(unit).padStart(5)} ${price(buy)} ${price(sell)}`);
   }

@@ -65,7 +65,10 @@ describe('a spreadsheet', () => {
     ['with semicolons and decimal commas', CSV.replaceAll(',', ';').replaceAll('.', ',')],
     ['with a title, blank rows and a note', `\ufeffRates,,,,\r\n\r\n${CSV},,,,\nSource: the bank,,,,\n`],
     ['with the date once', `${HEADER}1 April 2026,inr,100,160,160.15\n,usd,1,Rs. 151.44,152.04`],
-    ['with the date on its own row', `${HEADER}2026/4/1,,,,\n,INR,100,160,160.15\n,U.S. Dollar,1,151.44,152.04`],
+    [
+      'with the date on its own row',
+      `${HEADER}2026/4/1,,,,\n,INR,100,160,160.15\n,U.S. Dollar,1,151.44,152.04`,
+    ],
     ['with older and later days', `${CSV}2026-03-31,USD,1,150,151\n2026-04-06,USD,1,153,154`],
     [
       'in Nepali',
@@ -74,7 +77,8 @@ describe('a spreadsheet', () => {
   ])('is read %s', (_name, text) => expect(readSpreadsheet(text, TODAY).table).toEqual(TABLE));
 
   test("is read as pasted from the bank's page, given its date", () => {
-    const text = 'Currency\tUnit\tBuy\tSell\nINR (Indian Rupee)\t100\t160.00\t160.15\nUSD (U.S. Dollar)\t1\t151.44\t152.04';
+    const text =
+      'Currency\tUnit\tBuy\tSell\nINR (Indian Rupee)\t100\t160.00\t160.15\nUSD (U.S. Dollar)\t1\t151.44\t152.04';
     expect(readSpreadsheet(text, TODAY, { date: '2026-04-01' }).table).toEqual(TABLE);
     expect(() => readSpreadsheet(text, TODAY)).toThrow('Line 2: The rates have no date');
   });

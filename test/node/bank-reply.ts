@@ -10,4 +10,5 @@ export const bankDay = (date: string, usdBuy = '151.44') => ({
 });
 
 /** An answer in the format of Nepal Rastra Bank's rate service. */
-export const bankReply = (payload: unknown, code = 200) => JSON.stringify({ status: { code }, data: { payload } });
+export const bankReply = (payload: unknown, code = 200) =>
+  JSON.stringify({ status: { code }, data: { payload } });

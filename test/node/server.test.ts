@@ -54,7 +54,9 @@ describe('settings', () => {
   });
 
   test('stop the server, naming each wrong one', async () => {
-    await expect(startRealServer({ DATA_DIR: dataDir, PORT: 'http', FOREX_FEED_URL: 'rates' })).rejects.toThrow(
+    await expect(
+      startRealServer({ DATA_DIR: dataDir, PORT: 'http', FOREX_FEED_URL: 'rates' }),
+    ).rejects.toThrow(
       'PORT must be a whole number from 0 to 65535. FOREX_FEED_URL must be an http or https address.',
     );
   });
@@ -170,7 +172,11 @@ test('limits each address behind a proxy on its own, and never /health', async (
 test('refuses a large body', async () => {
   const { url } = await serve();
   const body = JSON.stringify({ photo: 'x'.repeat(5000) });
-  const response = await fetch(`${url}/forex`, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
+  const response = await fetch(`${url}/forex`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body,
+  });
   expect(response.status).toBe(413);
 });
 
@@ -180,7 +186,10 @@ test('logs the route and status, and nothing about the caller', async () => {
   await get('/health?name=sita', headers);
   await get('/sita', headers);
   await until(() => expect(log).toHaveLength(2));
-  expect(log.map((line) => JSON.parse(line))).toMatchObject([{ route: '/health', status: 200 }, { status: 404 }]);
+  expect(log.map((line) => JSON.parse(line))).toMatchObject([
+    { route: '/health', status: 200 },
+    { status: 404 },
+  ]);
   expect(log.join()).not.toMatch(/sita|203\.0\.113|127\.0\.0/);
 });
 

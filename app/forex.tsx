@@ -1,0 +1,1 @@
+export { ForexScreen as default } from '@/components/forex/ForexScreen';

@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { IconButton } from '@/components/ui/Button';
+import { Card, RowsCard } from '@/components/ui/Card';
+import { Field, PickerField } from '@/components/ui/Field';
+import { OptionRow } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { Rate } from '@/core/api/forex';
+import { formatAmount, formatPrice, parseAmount } from '@/core/forex/amount';
+import { convert, exchangeOf, type Direction } from '@/core/forex/convert';
+import { currencyName, decimalsOf, RUPEE } from '@/core/forex/currencies';
+import { forexStrings } from '@/lib/forex/strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+
+/** What an empty field stands for when rupees are being changed. */
+const SAMPLE_RUPEES = 1000;
+
+interface CalculatorProps {
+  rates: readonly Rate[];
+  rate: Rate;
+  onChoose(currency: string): void;
+}
+
+export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
+  const t = useStrings(forexStrings);
+  const f = useFormat();
+  const [typed, setTyped] = useState('');
+  const [direction, setDirection] = useState<Direction>('to-rupees');
+
+  const { from, to, price } = exchangeOf(rate, direction);
+  const sample = `${from === RUPEE ? SAMPLE_RUPEES : rate.unit}`;
+  const parsed = parseAmount(typed);
+  const error = parsed.kind === 'amount' || parsed.kind === 'empty' ? undefined : t.problems[parsed.kind];
+  const amount = parsed.kind === 'amount' ? parsed.value : sample;
+  const money = (code: string, value: string) => `${code} ${error ? '—' : f.digits(value)}`;
+
+  return (
+    <Card className="gap-3">
+      <View className="gap-3 md:flex-row">
+        <CurrencyPicker rates={rates} rate={rate} onChoose={onChoose} />
+        <Field
+          className="md:flex-1"
+          label={t.amountIn(from)}
+          placeholder={f.digits(formatAmount(sample))}
+          value={typed}
+          onChangeText={setTyped}
+          error={error}
+          inputMode="decimal"
+          enterKeyHint="done"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2 rounded-lg bg-well p-3">
+        <View role="status" aria-live="polite" className="min-w-[11rem] flex-1">
+          <Text tone="soft">
+            {money(from, formatAmount(amount, amount.includes('.') ? decimalsOf(from) : 0))} =
+          </Text>
+          <Text variant="result" tone="brand">
+            {money(to, formatAmount(convert(amount, rate, direction)))}
+          </Text>
+          <Text variant="caption" tone="soft">
+            {f.digits(
+              `${t.price[price]}: ${rate.currency} ${rate.unit} = ${RUPEE} ${formatPrice(rate[price])}`,
+            )}
+          </Text>
+        </View>
+        <IconButton
+          label={t.swap}
+          icon="swap-vertical-outline"
+          variant="secondary"
+          onPress={() => setDirection(from === RUPEE ? 'to-rupees' : 'from-rupees')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function CurrencyPicker({ rates, rate, onChoose }: CalculatorProps) {
+  const t = useStrings(forexStrings);
+  const f = useFormat();
+  const [open, setOpen] = useState(false);
+  return (
+    <View className="md:flex-1">
+      <PickerField
+        label={t.currency}
+        value={`${f.name(currencyName(rate.currency))} (${rate.currency})`}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
+      />
+      <Sheet visible={open} title={t.currency} onClose={() => setOpen(false)}>
+        <CurrencyOptions
+          rates={rates}
+          rate={rate}
+          onChoose={(currency) => {
+            onChoose(currency);
+            setOpen(false);
+          }}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+function CurrencyOptions({ rates, rate, onChoose }: CalculatorProps) {
+  const t = useStrings(forexStrings);
+  const f = useFormat();
+  return (
+    <RowsCard role="radiogroup" aria-label={t.currency}>
+      {rates.map(({ currency }) => (
+        <OptionRow
+          key={currency}
+          title={f.name(currencyName(currency))}
+          detail={currency}
+          selected={currency === rate.currency}
+          onPress={() => onChoose(currency)}
+        />
+      ))}
+    </RowsCard>
+  );
+}

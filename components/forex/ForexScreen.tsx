@@ -1,0 +1,93 @@
+import { useCallback, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { LastUpdated, NotDownloaded } from '@/components/downloads/DownloadStatus';
+import { Screen, useContentStyle } from '@/components/shell/Screen';
+import { IconButton } from '@/components/ui/Button';
+import { Notice, Skeleton } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import type { RateTable } from '@/core/api/forex';
+import { adToDay } from '@/core/dates/gregorian';
+import { fromIsoDate } from '@/core/dates/iso';
+import { forexStrings } from '@/lib/forex/strings';
+import { useCurrencies, useRates } from '@/lib/forex/use-forex';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import type { Downloaded } from '@/lib/query/use-download';
+import { useReducedMotion } from '@/lib/theme/use-theme';
+import { useToday } from '@/lib/time/use-time';
+import { Calculator } from './Calculator';
+import { RatesCard } from './RatesCard';
+
+/** A long weekend can pass without a new table. */
+const USUAL_AGE_DAYS = 3;
+
+export function ForexScreen() {
+  const { screens } = useStrings(commonStrings);
+  const t = useStrings(forexStrings);
+  const download = useRates();
+  const { copy, busy, refresh } = download;
+
+  return (
+    <Screen
+      kind="tool"
+      title={screens.forex}
+      scroll={!copy}
+      action={
+        copy && <IconButton label={t.refresh} icon="refresh-outline" disabled={busy} onPress={refresh} />
+      }
+    >
+      {copy && <Rates table={copy.value} download={download} />}
+      {!copy && busy && <Skeleton blocks={['h-64', 'mt-4 h-6 w-2/3', 'h-4 w-1/2', 'h-80']} />}
+      {!copy && !busy && <NotDownloaded download={download} message={t.unavailable} />}
+    </Screen>
+  );
+}
+
+function Rates({ table, download }: { table: RateTable; download: Downloaded<RateTable> }) {
+  const t = useStrings(forexStrings);
+  const f = useFormat();
+  const content = useContentStyle();
+  const { rates, chosen, isPinned, choose, togglePin } = useCurrencies(table.rates);
+  const day = adToDay(fromIsoDate('AD', table.publishedOn)!);
+  const age = useToday() - day;
+
+  const scroller = useRef<ScrollView>(null);
+  const still = useReducedMotion();
+  const calculateWith = useCallback(
+    (currency: string) => {
+      choose(currency);
+      scroller.current?.scrollTo({ y: 0, animated: !still });
+    },
+    [choose, still],
+  );
+
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[content, { gap: 12 }]}
+    >
+      {age > USUAL_AGE_DAYS && <Notice icon="time-outline" message={t.aged(f.number(age))} />}
+      <Calculator rates={rates} rate={chosen} onChoose={choose} />
+      <View className="mt-3">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="heading" level={2}>
+            {t.ratesFor(f.bs(day))}
+          </Text>
+          <Text tone="soft">{f.ad(day)}</Text>
+        </View>
+        <LastUpdated download={download} />
+      </View>
+      <RatesCard
+        rates={rates}
+        chosen={chosen}
+        isPinned={isPinned}
+        onChoose={calculateWith}
+        onPin={togglePin}
+      />
+      <Text variant="caption" tone="soft">
+        {t.source}
+      </Text>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,117 @@
+import { memo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text, type TextProps } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import type { Rate } from '@/core/api/forex';
+import { formatPrice } from '@/core/forex/amount';
+import { currencyName } from '@/core/forex/currencies';
+import { forexStrings } from '@/lib/forex/strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { classes } from '@/lib/theme/classes';
+
+interface RowActions {
+  onChoose(currency: string): void;
+  onPin(currency: string): void;
+}
+
+interface RatesCardProps extends RowActions {
+  rates: readonly Rate[];
+  chosen: Rate;
+  isPinned(rate: Rate): boolean;
+}
+
+export function RatesCard({ rates, chosen, isPinned, ...actions }: RatesCardProps) {
+  const t = useStrings(forexStrings);
+  return (
+    <Card className="overflow-hidden p-0">
+      {/* Each row speaks its own column names. */}
+      <View aria-hidden className="border-b border-hairline bg-well py-1 pl-11">
+        <Columns figures={[t.unit, t.buy, t.sell]} variant="caption" tone="soft">
+          <Text variant="caption" tone="soft">
+            {t.currency}
+          </Text>
+        </Columns>
+      </View>
+      {rates.map((rate, index) => (
+        <RateRow
+          key={rate.currency}
+          rate={rate}
+          striped={index % 2 === 1}
+          chosen={rate === chosen}
+          pinned={isPinned(rate)}
+          {...actions}
+        />
+      ))}
+    </Card>
+  );
+}
+
+type RateRowProps = RowActions & { rate: Rate; striped: boolean; chosen: boolean; pinned: boolean };
+
+const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose, onPin }: RateRowProps) {
+  const t = useStrings(forexStrings);
+  const f = useFormat();
+  const { currency } = rate;
+  const name = f.name(currencyName(currency));
+  const [unit, buy, sell] = [
+    f.number(rate.unit),
+    f.digits(formatPrice(rate.buy)),
+    f.digits(formatPrice(rate.sell)),
+  ];
+
+  return (
+    <View className={classes('flex-row', chosen ? 'bg-brand-wash' : striped ? 'bg-well' : 'bg-card')}>
+      <Touch
+        role="checkbox"
+        aria-label={t.pin(name)}
+        aria-checked={pinned}
+        onPress={() => onPin(currency)}
+        className="w-11 items-center justify-center"
+      >
+        <Icon name={pinned ? 'star' : 'star-outline'} tone={pinned ? 'saffron' : 'outline'} size={18} />
+      </Touch>
+      <Touch
+        aria-label={`${currency}, ${name}, ${t.unit} ${unit}, ${t.buy} ${buy}, ${t.sell} ${sell}`}
+        onPress={() => onChoose(currency)}
+        className="flex-1"
+      >
+        <Columns figures={[unit, buy, sell]}>
+          <Text variant="label">{currency}</Text>
+          <Text variant="caption" tone="soft">
+            {name}
+          </Text>
+        </Columns>
+      </Touch>
+    </View>
+  );
+});
+
+interface ColumnsProps extends Pick<TextProps, 'variant' | 'tone'> {
+  figures: readonly [unit: string, buy: string, sell: string];
+  children: ReactNode;
+}
+
+/** A currency and its three figures. With large text, the figures take a line of their own. */
+function Columns({ figures: [unit, buy, sell], children, ...look }: ColumnsProps) {
+  const { fontScale, width } = useWindowDimensions();
+  return (
+    <View className="flex-row flex-wrap items-center py-1.5 pr-3">
+      <View className={classes('grow', width / fontScale < 320 ? 'basis-full' : 'basis-[5rem]')}>
+        {children}
+      </View>
+      <View className="shrink grow basis-[9rem] flex-row">
+        <Text {...look} tone="soft" className="w-[22%] text-right">
+          {unit}
+        </Text>
+        <Text {...look} className="flex-1 text-right">
+          {buy}
+        </Text>
+        <Text {...look} className="flex-1 text-right">
+          {sell}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,157 @@
+import { readFileSync } from 'node:fs';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { RATES } from '../stand-ins/replies';
+import { createStandIns } from '../stand-ins/services';
+import { openApp, press, settle } from '../support/open-app';
+
+const USD_ROW = 'USD, US dollar, Unit 1, Buy 151.44, Sell 152.04';
+const NEWER = { publishedOn: '2027-01-07', rates: [{ currency: 'XAU', unit: 1, buy: 150, sell: 150.6 }] };
+
+function online(options = {}) {
+  const services = createStandIns(options);
+  services.api.state = 'online';
+  services.network.setOnline(true);
+  return services;
+}
+
+async function restart(services, now?: string) {
+  screen.unmount();
+  if (now) services.clock.set(now);
+  await openApp('/forex', services);
+}
+
+const forexCalls = ({ api }) => api.calls.filter((call) => call === 'forex').length;
+const listed = () =>
+  screen.getAllByLabelText(/^[A-Z]{3}, /).map((row) => row.props.accessibilityLabel.slice(0, 3));
+
+test('never online, it says so, and fills in by itself on reconnecting', async () => {
+  const services = await openApp('/forex');
+  expect(screen.getByText('Rates unavailable offline.')).toBeTruthy();
+  expect(screen.queryByRole('alert')).toBeNull();
+
+  services.api.state = 'online';
+  act(() => services.network.setOnline(true));
+  await settle();
+  expect(screen.getByLabelText(USD_ROW)).toBeTruthy();
+  expect(screen.getByText('Rates for 18 Chaitra 2082')).toBeTruthy();
+  expect(screen.getByText('These rates are 281 days old.')).toBeTruthy();
+});
+
+test('asks again only after six hours, or when the clock has gone back', async () => {
+  const services = await openApp('/forex', online());
+  services.api.rates = NEWER;
+  await restart(services, '2027-01-07T15:59:00+05:45');
+  expect(forexCalls(services)).toBe(1);
+
+  services.clock.set('2027-01-07T16:01:00+05:45');
+  await settle(61_000);
+  await settle();
+  expect(screen.getByText('Last updated 23 Poush 2083, 16:01')).toBeTruthy();
+  expect(screen.getByText('NPR 150.00')).toBeTruthy();
+  expect(screen.queryByText(/days old/)).toBeNull();
+
+  await restart(services, '2027-01-06T10:00:00+05:45');
+  expect(forexCalls(services)).toBe(3);
+});
+
+test.each([
+  ['unreachable', 'The server could not be reached.'],
+  ['timeout', 'The server took too long to answer.'],
+  ['refused', 'The server cannot provide this just now.'],
+])('a backend that is %s leaves the cached rates, and is named', async (state, cause) => {
+  const services = await openApp('/forex', online());
+  const cached = services.storage.items.get('cache.forex');
+  services.api.state = state;
+  await restart(services, '2028-01-07T10:00:00+05:45');
+  expect(screen.getByText(cause)).toBeTruthy();
+  expect(screen.getByLabelText(USD_ROW)).toBeTruthy();
+  expect(screen.getByText('Last updated 23 Poush 2083, 10:00')).toBeTruthy();
+  expect(services.storage.items.get('cache.forex')).toBe(cached);
+
+  services.api.state = 'online';
+  await press('Retry');
+  expect(screen.queryByText(cause)).toBeNull();
+});
+
+test('the calculator takes sums as typed, in both directions, for the unit', async () => {
+  await openApp('/forex', online());
+  const type = (text: string) => fireEvent.changeText(screen.getByLabelText(/^Amount in/), text);
+
+  type('१,५००.५०');
+  expect(screen.getByText('USD 1,500.50 =')).toBeTruthy();
+  expect(screen.getByText('NPR 2,27,235.72')).toBeTruthy();
+
+  await press(/^JPY, /);
+  type('10000');
+  expect(screen.getByText('NPR 9,490.00')).toBeTruthy();
+  await press('Swap the currencies');
+  expect(screen.getByText('JPY 10,493')).toBeTruthy();
+  expect(screen.getByText('Selling rate: JPY 10 = NPR 9.53')).toBeTruthy();
+
+  await press(/^Currency: /);
+  await press(/Kuwaiti dinar/, 'radio');
+  expect(screen.getByText('KWD 20.189')).toBeTruthy();
+  type('1.2.3');
+  expect(screen.getByRole('alert')).toHaveTextContent(/out of place/);
+  expect(screen.getByText('KWD —')).toBeTruthy();
+});
+
+test('pins and the chosen currency outlast a restart', async () => {
+  const services = await openApp('/forex', online({ language: 'ne' }));
+  await press(/^अस्ट्रेलियाली डलर/, 'checkbox');
+  await press(/^युरो/, 'checkbox');
+  await press(/^युरो/, 'checkbox');
+  await press(/^INR, /);
+  await restart(services);
+  expect(listed().slice(0, 4)).toEqual(['AUD', 'INR', 'USD', 'EUR']);
+  expect(screen.getByText('NPR १६०.००')).toBeTruthy();
+});
+
+test('opens the stored samples whole, offline, even with a clock outside the pack', async () => {
+  const services = createStandIns({ now: '2050-01-01T00:00:00Z' });
+  const sample = (name: string) => readFileSync(`test/fixtures/stored/${name}`, 'utf8');
+  services.storage.items.set('cache.forex', sample('cache-forex-v1.json'));
+  services.storage.items.set('forex', sample('forex-preferences-v1.json'));
+  await openApp('/forex', services);
+  expect(listed()).toHaveLength(22);
+  expect(listed().slice(0, 3)).toEqual(['AUD', 'QAR', 'INR']);
+  expect(screen.getByText('NPR 41.55')).toBeTruthy();
+  expect(screen.getByText('Last updated 18 Chaitra 2082, 09:00 · Offline')).toBeTruthy();
+});
+
+test.each([
+  '{"version":1,"fetchedAt":17',
+  'null',
+  JSON.stringify({ version: 1, fetchedAt: 1, value: { ...RATES, rates: [{ currency: 'USD' }] } }),
+  JSON.stringify({ version: 1, fetchedAt: 1e300, value: RATES }),
+])('a damaged cache counts as none, and is replaced (%#)', async (text) => {
+  const services = createStandIns();
+  services.storage.items.set('cache.forex', text);
+  await openApp('/forex', services);
+  expect(screen.getByText('Rates unavailable offline.')).toBeTruthy();
+  services.api.state = 'online';
+  await press('Retry');
+  expect(JSON.parse(services.storage.items.get('cache.forex')).value).toEqual(RATES);
+});
+
+test('rates still show when storage fails', async () => {
+  const services = online();
+  Object.assign(services.storage.failing, { reads: true, writes: true });
+  await openApp('/forex', services);
+  expect(screen.getByLabelText(USD_ROW)).toBeTruthy();
+});
+
+test('leaving in mid-request cancels it, and coming back asks afresh', async () => {
+  const services = online();
+  services.api.state = 'waiting';
+  await openApp('/forex', services);
+  expect(screen.getByRole('progressbar')).toBeTruthy();
+  await press('Back');
+  services.api.release();
+  await settle();
+  expect(services.storage.items.has('cache.forex')).toBe(false);
+
+  services.api.state = 'online';
+  await press('Forex');
+  expect(screen.getByLabelText(USD_ROW)).toBeTruthy();
+});
