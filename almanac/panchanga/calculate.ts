@@ -1,6 +1,6 @@
 import type { Calendar } from '@/core/dates/calendar';
 import { DAY_MS, MINUTE_MS, type DayNumber, type Instant, type Interval } from '@/core/dates/types';
-import { packInstant } from '@/core/dates/zone';
+import { packClock, packInstant } from '@/core/dates/zone';
 import { CYCLES, MARGIN_DAYS, type StoredSeries } from '@/core/pack/format';
 import type { SunEvent } from '@/core/panchanga/year-columns';
 import { kathmanduSunTimes } from '@/core/sun/sun-times';
@@ -66,9 +66,7 @@ function steadyTimeline(
   const endOf = (number: number, guess: Instant) => {
     const classical = reach(series, 'surya-siddhanta', number * degrees, guess);
     const method = methodAt(classical);
-    return toMinute(
-      method === 'surya-siddhanta' ? classical : reach(series, method, number * degrees, classical),
-    );
+    return method === 'surya-siddhanta' ? classical : reach(series, method, number * degrees, classical);
   };
   let number = Math.floor((ANGLES[series].at(LUMINARIES[methodAt(start)], start) % 360) / degrees);
   let bound = endOf(number, start);
@@ -102,12 +100,12 @@ function jupiterLeaves(sign: number, from: Instant): Instant {
 function jupiterTimeline({ start, end }: Interval): Timeline {
   const early = start - JUPITER_LONGEST_STAY;
   let entry = jupiterLeaves(siderealSign('jupiter', early), early);
-  const timeline: Timeline = { numbers: [], bounds: [toMinute(entry)] };
+  const timeline: Timeline = { numbers: [], bounds: [entry] };
   while (entry < end) {
     const sign = siderealSign('jupiter', entry);
     entry = jupiterLeaves(sign, entry);
     timeline.numbers.push(sign);
-    timeline.bounds.push(toMinute(entry));
+    timeline.bounds.push(entry);
   }
   return timeline;
 }
@@ -117,7 +115,13 @@ export function calculateSky(calendar: Calendar, methodAt: (instant: Instant) =>
   const endDay = calendar.lastDay + 1 + MARGIN_DAYS + SPARE_DAYS;
   const whole = { start: packInstant(firstDay, 0), end: packInstant(endDay, 0) };
   const days = Array.from({ length: endDay - firstDay }, (_, index) => kathmanduSunTimes(firstDay + index));
-  const steady = (series: SteadySeries) => steadyTimeline(series, whole, methodAt);
+  // Rounding must not change what holds at sunrise, so an end just after it is kept after it.
+  const round = (bound: Instant) => {
+    const sunrise = days[packClock(bound).day - firstDay]?.sunrise ?? Infinity;
+    return bound > sunrise ? Math.max(toMinute(bound), toMinute(sunrise) + MINUTE_MS) : toMinute(bound);
+  };
+  const rounded = ({ numbers, bounds }: Timeline) => ({ numbers, bounds: bounds.map(round) });
+  const steady = (series: SteadySeries) => rounded(steadyTimeline(series, whole, methodAt));
   return {
     firstDay,
     sunrise: days.map(({ sunrise }) => toMinute(sunrise)),
@@ -127,6 +131,6 @@ export function calculateSky(calendar: Calendar, methodAt: (instant: Instant) =>
     yoga: steady('yoga'),
     moonSign: steady('moonSign'),
     sunSign: steady('sunSign'),
-    jupiterSign: jupiterTimeline(whole),
+    jupiterSign: rounded(jupiterTimeline(whole)),
   };
 }

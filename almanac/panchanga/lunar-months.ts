@@ -1,5 +1,8 @@
 import type { Calendar } from '@/core/dates/calendar';
+import { dayToAd } from '@/core/dates/gregorian';
+import { isoDate } from '@/core/dates/iso';
 import type { Instant } from '@/core/dates/types';
+import { packClock } from '@/core/dates/zone';
 import { lunarMonthName } from '@/core/names/panchanga';
 import { numberAfter, shownMonthName, type NamedMonth } from '@/core/panchanga/lunar-date';
 import { indexAt } from '@/core/panchanga/year-columns';
@@ -36,7 +39,7 @@ export function lunarMonthsOf(sky: Sky, sources: string, calendar: Calendar): Lu
   }).map((row) => ({ ...row, index: indexAt(bounds, sky.sunrise[row.purnima - sky.firstDay]!) }));
   refuseRepeats(
     rulings,
-    ({ index }) => `The month calculated as ${shownMonthName(months[index]!, 1).en} (lunation ${index})`,
+    ({ index }) => `The lunar month that starts on AD ${isoDate(dayToAd(packClock(bounds[index]!).day))}`,
   );
   for (const { index, month, kind } of rulings)
     months[index] = { number: month[0]!, adhik: kind === 'adhik', kshaya: kind === 'kshaya' };

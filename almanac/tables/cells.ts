@@ -7,7 +7,7 @@ import type { CivilDate, DayNumber, Era } from '@/core/dates/types';
 import { toLatinDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';
 import { InputError } from '../errors';
-import type { Cell } from './table';
+import { plainName, type Cell } from './table';
 
 function expected(what: string): never {
   throw new InputError(`Expected ${what}.`);
@@ -26,9 +26,6 @@ export function integer(least: number, most: number): Cell<number> {
     return value >= least && value <= most ? value : expected(`a whole number from ${least} to ${most}`);
   };
 }
-
-/** Case, spaces, hyphens and underscores make no difference to a name. */
-const plainName = (name: string) => name.toLowerCase().replace(/[\s_-]+/g, '');
 
 export function choice<const T extends string>(choices: readonly T[]): Cell<T> {
   const byName = new Map(choices.map((name) => [plainName(name), name]));

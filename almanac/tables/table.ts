@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CsvError } from '@/core/csv/errors';
+import type { CsvRow } from '@/core/csv/rows';
 import { readTable as readCsv } from '@/core/csv/table';
 import { DateError } from '@/core/dates/errors';
 import { InputError } from '../errors';
@@ -15,6 +16,12 @@ export interface Place {
 
 export type Columns = Readonly<Record<string, Cell<unknown>>>;
 export type Row<C extends Columns> = { readonly [Name in keyof C]: ReturnType<C[Name]> } & Place;
+
+/** Columns for the editor's own use, which any table may have. */
+const REMARK_HEADINGS = ['note', 'notes', 'source'];
+
+/** Case, spaces and punctuation make no difference to a name. */
+export const plainName = (name: string) => name.toLowerCase().replace(/[\s\p{P}]/gu, '');
 
 /** Stops the build at a row. */
 export function refuse({ file, line }: Place, cause: string): never {
@@ -34,6 +41,16 @@ function readCells(file: string, columns: Columns) {
   }
 }
 
+/** A misspelt heading would otherwise pass for an optional column that was left out, and its values be lost. */
+function checkHeadings(file: string, { line, cells }: CsvRow, columns: Columns): void {
+  const found = cells.map(plainName);
+  const absent = Object.keys(columns).filter((heading) => !found.includes(plainName(heading)));
+  const known = [...Object.keys(columns), ...REMARK_HEADINGS].map(plainName);
+  const unknown = cells.find((heading) => plainName(heading) && !known.includes(plainName(heading)));
+  if (unknown && absent.length > 0)
+    refuse({ file, line }, `There is no column "${unknown}". Name it note, or one of ${absent.join(', ')}.`);
+}
+
 function readCell<T>(place: Place, heading: string, read: Cell<T>, text: string): T {
   if (!text && !read.optional) refuse(place, `${heading} is empty.`);
   try {
@@ -50,7 +67,9 @@ export function readTable<C extends Columns>(sources: string, name: string, colu
   const file = join(sources, name);
   if (!existsSync(file)) throw new InputError(`${file} is missing.`);
   const readers = Object.entries(columns);
-  return readCells(file, columns).rows.map(({ line, values }) => {
+  const { header, rows } = readCells(file, columns);
+  checkHeadings(file, header, columns);
+  return rows.map(({ line, values }) => {
     const place = { file, line };
     const cells = readers.map(([heading, read]) => [
       heading,
