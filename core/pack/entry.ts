@@ -1,12 +1,24 @@
 import { dayToAd, weekdayOf } from '../dates/gregorian';
 import { isoDate, isoTime } from '../dates/iso';
-import type { DayNumber } from '../dates/types';
-import { packClock } from '../dates/zone';
+import { MINUTE_MS, type DayNumber } from '../dates/types';
+import { packInstant } from '../dates/zone';
 import { karanaName, nakshatraName, pakshaOf, tithiName, yogaName } from '../names/panchanga';
+import type { Bilingual } from '../text/language';
 import type { Almanac, DayEntry } from './types';
+
+function keysOf(nameOf: (number: number) => Bilingual): (number: number) => string {
+  const keys: string[] = [];
+  return (number) => (keys[number] ??= nameOf(number).en.toLowerCase());
+}
+
+const tithiKey = keysOf(tithiName);
+const nakshatraKey = keysOf(nakshatraName);
+const yogaKey = keysOf(yogaName);
+const karanaKey = keysOf(karanaName);
 
 export function dayEntry({ calendar, panchanga, festivals, holidays }: Almanac, day: DayNumber): DayEntry {
   const bsDate = isoDate(calendar.toBs(day));
+  const midnight = packInstant(day, 0);
   const sunrise = panchanga.sunrise(day);
   const tithi = panchanga.at('tithi', sunrise);
   const nakshatra = panchanga.at('nakshatra', sunrise);
@@ -16,14 +28,14 @@ export function dayEntry({ calendar, panchanga, festivals, holidays }: Almanac, 
     day,
     bsDate,
     adDate: isoDate(dayToAd(day)),
-    tithi: tithiName(tithi.number).en.toLowerCase(),
+    tithi: tithiKey(tithi.number),
     paksha: pakshaOf(tithi.number),
     vara: weekdayOf(day),
-    nakshatra: nakshatraName(nakshatra.number).en.toLowerCase(),
-    yoga: yogaName(yoga.number).en.toLowerCase(),
-    karana: karanaName(karana.number).en.toLowerCase(),
-    sunrise: isoTime(packClock(sunrise).minute),
-    sunset: isoTime(packClock(panchanga.sunset(day)).minute),
+    nakshatra: nakshatraKey(nakshatra.number),
+    yoga: yogaKey(yoga.number),
+    karana: karanaKey(karana.number),
+    sunrise: isoTime((sunrise - midnight) / MINUTE_MS),
+    sunset: isoTime((panchanga.sunset(day) - midnight) / MINUTE_MS),
     isHoliday: holidays.on(day).length > 0,
     festivals: festivals.on(day).map(({ festival }) => festival.id),
     tithiNumber: tithi.number,

@@ -57,12 +57,11 @@ export function readingPack<T>(json: unknown, read: (pack: Pack) => T): T {
 export function openPack(json: unknown): Almanac {
   return readingPack(json, (pack) => {
     const base = openBase(pack);
-    const festivals = openFestivals(pack.festivals, base);
     const almanac: Almanac = {
       ...base,
       version: pack.version,
-      festivals,
-      holidays: openHolidays(pack.holidays, base, festivals),
+      festivals: openFestivals(pack.festivals, base),
+      holidays: openHolidays(pack.holidays, base),
       muhurats: openMuhurats(pack.muhurats, base),
       entry: (day) => dayEntry(almanac, day),
     };

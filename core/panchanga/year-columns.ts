@@ -17,15 +17,15 @@ const YEAR_MS = 365.2588 * DAY_MS;
 
 /** The index of the value that holds at a moment, or −1 outside the run. */
 export function indexAt(bounds: ArrayLike<Instant>, instant: Instant): number {
-  let low = 0;
-  let high = bounds.length - 1;
-  if (!(instant >= bounds[low]! && instant < bounds[high]!)) return -1;
-  while (high - low > 1) {
-    const middle = (low + high) >> 1;
-    if (bounds[middle]! <= instant) low = middle;
-    else high = middle;
-  }
-  return low;
+  const count = bounds.length - 1;
+  const start = bounds[0]!;
+  const end = bounds[count]!;
+  if (!(instant >= start && instant < end)) return -1;
+  // Spans are of much the same length, so the proportion is seldom more than one off.
+  let index = (((instant - start) / (end - start)) * count) | 0;
+  while (bounds[index]! > instant) index--;
+  while (bounds[index + 1]! <= instant) index++;
+  return index;
 }
 
 /** One year of a pack. Each column is decoded when it is first read. */
