@@ -1,4 +1,4 @@
-import { isoDate, isoTime } from '../dates/iso';
+import { fromIsoDate, isoDate, isoTime } from '../dates/iso';
 import type { DayNumber, Interval } from '../dates/types';
 import { packClock } from '../dates/zone';
 import type { AlmanacBase } from '../pack/types';
@@ -59,12 +59,22 @@ export function openMuhurats({ lists }: MuhuratsSection, base: AlmanacBase): Muh
     lists.filter((list) => list.year === year && ceremonyOf(list.rite) === ceremony);
   const inOrder = (chosen: readonly PackedList[]) => chosen.flatMap(muhuratsOf).sort((a, b) => a.day - b.day);
 
+  function onDay(chosen: readonly PackedList[], day: DayNumber): Muhurat[] {
+    return chosen.flatMap((list) => {
+      const index = daysOf(list).indexOf(day);
+      return index < 0 ? [] : [toMuhurat(base, list, foundIn(list)[index]!)];
+    });
+  }
+
   return {
-    on: (day) =>
-      publishedAround(day).flatMap((list) => {
-        const index = daysOf(list).indexOf(day);
-        return index < 0 ? [] : [toMuhurat(base, list, foundIn(list)[index]!)];
-      }),
+    on: (day) => onDay(publishedAround(day), day),
+    byId(id) {
+      const date = fromIsoDate('BS', id.slice(0, 10));
+      const day = date && calendar.locate(date);
+      if (!date || typeof day !== 'number') return undefined;
+      const ofYear = lists.filter((list) => list.year === date.year);
+      return onDay(ofYear, day).find((muhurat) => muhurat.id === id);
+    },
     published: (year, ceremony) => inOrder(listsOf(year, ceremony).filter((list) => list.source)),
     possible: (year, ceremony) => inOrder(listsOf(year, ceremony).filter((list) => !list.source)),
     sources: (year, ceremony) => listsOf(year, ceremony).flatMap((list) => list.source ?? []),

@@ -78,6 +78,8 @@ export interface Muhurats {
   published(bsYear: number, ceremony: Ceremony): readonly Muhurat[];
   /** Days found by rule alone. The pack has them only where it has no published list, and for some years. */
   possible(bsYear: number, ceremony: Ceremony): readonly Muhurat[];
+  /** Published or possible. */
+  byId(id: string): Muhurat | undefined;
   sources(bsYear: number, ceremony: Ceremony): readonly MuhuratSource[];
   /** Whether the calendar dots the day: it is published for one of the rarer ceremonies. */
   isMarked(day: DayNumber): boolean;

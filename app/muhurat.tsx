@@ -1,0 +1,1 @@
+export { MuhuratScreen as default } from '@/components/muhurat/MuhuratScreen';

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { IconButton } from '@/components/ui/Button';
+import type { Muhurat } from '@/core/muhurat/types';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { muhuratStrings } from '@/lib/muhurat/strings';
+import { reminderLink, subjectOf } from '@/lib/muhurat/wording';
+
+export function RemindButton({ muhurat }: { muhurat: Muhurat }) {
+  const t = useStrings(muhuratStrings);
+  const f = useFormat();
+  return (
+    <IconButton
+      label={t.remind(subjectOf(muhurat, f))}
+      icon="notifications-outline"
+      onPress={() => router.navigate(reminderLink(muhurat, f))}
+    />
+  );
+}
