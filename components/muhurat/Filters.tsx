@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -66,21 +66,22 @@ function FeedingMonths({ finder: { baby, feedingMonths, chooseBaby } }: { finder
   );
 }
 
-export function Filters({
-  finder,
-  isPasni,
-  onOpenShortlist,
-}: {
+interface FiltersProps {
   finder: Finder;
   isPasni: boolean;
   onOpenShortlist(): void;
-}) {
+  /** Leads the row of filters. */
+  children: ReactNode;
+}
+
+export function Filters({ finder, isPasni, onOpenShortlist, children }: FiltersProps) {
   const t = useStrings(muhuratStrings);
   const f = useFormat();
   const starred = useShortlist().length;
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
+        {children}
         <Chip
           label={t.weekends}
           icon={finder.weekendsOnly ? 'checkmark-outline' : 'funnel-outline'}

@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 import { ExportButton } from '@/components/print/ExportButton';
 import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
-import { ChoiceChips } from '@/components/ui/Choices';
+import { Chip } from '@/components/ui/Choices';
 import { YearStepper } from '@/components/ui/date-sheet/DateControls';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -63,20 +63,27 @@ export function MuhuratScreen() {
 
   const header = (
     <View className="gap-2">
-      <View className="gap-2 md:flex-row md:flex-wrap md:justify-between">
-        <ChoiceChips
-          label={t.ceremony}
-          options={CEREMONIES.map((value) => ({ value, label: f.name(CEREMONY_NAMES[value]) }))}
-          value={ceremony}
-          onChange={(chosen) => router.setParams({ ceremony: chosen })}
-        />
-        {!!year && <YearStepper year={year} onChange={showYear} className="md:min-w-60" />}
+      <View role="radiogroup" aria-label={t.ceremony} className="flex-row flex-wrap gap-2">
+        {CEREMONIES.map((each) => (
+          <Chip
+            key={each}
+            role="radio"
+            label={f.name(CEREMONY_NAMES[each])}
+            selected={each === ceremony}
+            className="min-w-[26%] grow md:min-w-11"
+            onPress={() => router.setParams({ ceremony: each })}
+          />
+        ))}
       </View>
-      <Filters
-        finder={finder}
-        isPasni={ceremony === 'pasni'}
-        onOpenShortlist={() => setShortlistOpen(true)}
-      />
+      <Filters finder={finder} isPasni={ceremony === 'pasni'} onOpenShortlist={() => setShortlistOpen(true)}>
+        {!!year && (
+          <YearStepper
+            year={year}
+            onChange={showYear}
+            className="max-w-full grow basis-[12.5rem] md:grow-0 md:basis-64"
+          />
+        )}
+      </Filters>
       {ceremony && !!year && <PublishedNote ceremony={ceremony} year={year} />}
       {finder.showsPossible && <PossibleNote />}
       {finder.earlierCount > 0 && (

@@ -11,11 +11,11 @@ export function Windows({ muhurat }: { muhurat: Muhurat }) {
   const f = useFormat();
   const relaxed = relaxedNote(muhurat, f);
   return (
-    <View className="gap-1.5">
+    <View className="gap-2">
       {muhurat.windows.map((window) => (
-        <View key={window.start} className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        <View key={window.start} className="items-start gap-0.5">
           <Pill icon="time-outline" label={f.timeRange(window, muhurat.day)} />
-          <Text variant="caption" tone="soft" className="min-w-[9rem] flex-1">
+          <Text variant="caption" tone="soft">
             {windowReason(muhurat.rite, window, f.language)}
           </Text>
         </View>

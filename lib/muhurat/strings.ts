@@ -83,7 +83,7 @@ export const muhuratStrings = defineStrings({
     possibleDay: 'सम्भावित दिन',
     possibleNote:
       'यी नियमअनुसार निकालिएका दिन हुन्, प्रकाशित साइत होइनन्। प्रकाशित सूचीमा थपघट हुने भएकाले मिति पक्का गर्नुअघि पुरोहितसँग सोध्नुहोस्।',
-    weekends: 'साप्ताहिक बिदा',
+    weekends: 'सप्ताहान्त',
     clearFilters: 'छनोट हटाउनुहोस्',
     showEarlier: (count) => `बितेका मिति हेर्नुहोस् (${count})`,
     onTo: (year) => `${year} साल हेर्नुहोस्`,
