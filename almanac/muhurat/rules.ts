@@ -11,7 +11,15 @@ import {
   unafflicted,
   type Condition,
 } from './conditions';
-import { adhikMonth, chaturmas, kshayaMonth, planetSet, sorhaShraddha, type Season } from './seasons';
+import {
+  adhikMonth,
+  chaturmas,
+  eclipseNight,
+  kshayaMonth,
+  planetSet,
+  sorhaShraddha,
+  type Season,
+} from './seasons';
 
 export interface RiteRules {
   /** BS months, weekdays (0 is Sunday) and seasons choose possible days. A published day stands regardless. */
@@ -38,7 +46,7 @@ const MOVABLE_SIGNS = [1, 4, 7, 10];
 const KUMBHA = 11;
 const [VYATIPATA, VAIDHRITI] = [17, 27];
 
-const USUALLY_CLOSED = [adhikMonth, kshayaMonth, planetSet];
+const USUALLY_CLOSED = [adhikMonth, kshayaMonth, planetSet, eclipseNight];
 const CLEAN_TIME = { bhadra: noBhadra, yoga: noneOf('yoga', [VYATIPATA, VAIDHRITI]) };
 
 const PUJA = { closed: [sorhaShraddha, ...USUALLY_CLOSED], fromSunrise: true, until: 'sunset' } as const;
@@ -78,7 +86,7 @@ export const RULES: Record<Rite, RiteRules> = {
   },
   pasni: {
     weekdays: [1, 3, 4, 5],
-    closed: [],
+    closed: [eclipseNight],
     until: 'sunset',
     window: {
       ...CLEAN_TIME,

@@ -1,4 +1,5 @@
-import type { DayNumber } from '@/core/dates/types';
+import { SearchLunarEclipse } from 'astronomy-engine';
+import { MINUTE_MS, type DayNumber } from '@/core/dates/types';
 import type { Panchanga } from '@/core/panchanga/types';
 import { kalamsha } from '../sky/horizon';
 
@@ -42,3 +43,12 @@ export const planetSet: Season = (panchanga, day, thresholds) =>
   (['jupiter', 'venus'] as const).some(
     (planet) => kalamsha(planet, panchanga.sunset(day)) < thresholds[planet],
   );
+
+/** The Earth's shadow falls on the Moon that night. The Sun's eclipses need no rule: they come at Aunsi. */
+export const eclipseNight: Season = (panchanga, day) => {
+  const sunrise = panchanga.sunrise(day);
+  if (![14, 15].includes(panchanga.at('tithi', sunrise).number)) return false;
+  const eclipse = SearchLunarEclipse(new Date(sunrise));
+  const [peak, half] = [eclipse.peak.date.getTime(), eclipse.sd_partial * MINUTE_MS];
+  return half > 0 && peak + half > panchanga.sunset(day) && peak - half < panchanga.sunrise(day + 1);
+};
