@@ -17,6 +17,7 @@ import {
   eclipseNight,
   kshayaMonth,
   planetSet,
+  pradoshaEvening,
   sorhaShraddha,
   type Season,
 } from './seasons';
@@ -99,7 +100,7 @@ export const RULES: Record<Rite, RiteRules> = {
   bratabandha: {
     months: [10, 11, 12, 1, 2, 3],
     weekdays: [0, 1, 3, 4, 5],
-    closed: [chaturmas, ...USUALLY_CLOSED],
+    closed: [chaturmas, pradoshaEvening, ...USUALLY_CLOSED],
     until: 'noon',
     window: {
       ...CLEAN_TIME,

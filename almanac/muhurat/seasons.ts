@@ -52,3 +52,7 @@ export const eclipseNight: Season = (panchanga, day) => {
   const [peak, half] = [eclipse.peak.date.getTime(), eclipse.sd_partial * MINUTE_MS];
   return half > 0 && peak + half > panchanga.sunset(day) && peak - half < panchanga.sunrise(day + 1);
 };
+
+/** The Veda is not begun on a day whose evening belongs to Chaturthi or Trayodashi. */
+export const pradoshaEvening: Season = (panchanga, day) =>
+  [4, 13].includes(panchanga.at('tithi', panchanga.sunset(day)).number % 15);
