@@ -28,6 +28,7 @@ test('reads days as an editor types them', () => {
 });
 
 test.each([
+  ['', /has no days/],
   ['2084,bibaha,Magh,31', /line 2.*no day 31/],
   ['2084,bibaha,Magh,4 4', /Day 4 is given twice/],
   ['2084,bibaha,Magh,4-6', /whole number/],

@@ -52,6 +52,9 @@ export function readPublishedLists(sources: string, calendar: Calendar): Publish
       days.push(month.firstDay + day - 1);
     }
   }
+  const empty = lists.find((list) => daysByList.get(titleOf(list))!.length === 0);
+  if (empty) refuse(empty, `${titleOf(empty)} has no days in muhurat-days.csv.`);
+
   return lists.map((list) => ({
     year: list.year,
     rite: list.rite,
