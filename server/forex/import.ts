@@ -42,7 +42,7 @@ async function main() {
     throw new RatesError(`${file} is over ${MAX_FILE_MB} MB.`);
   const text = new TextDecoder().decode(await readFile(file));
   const today = nepalDate(Date.now());
-  const isJson = /^\s*[{[]/.test(text);
+  const isJson = /\.json$/i.test(file) || /^\s*[{[]/.test(text);
   if (isJson && date) throw new RatesError('The file has its own dates. Leave out --date.');
   const { table, passedOver } = isJson
     ? readBankJson(text, today)

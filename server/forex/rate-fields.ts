@@ -41,7 +41,8 @@ function readNumber(field: keyof Rate, text: string): number {
       `${field} "${text}" could hold decimals or thousands. Write it with a decimal point.`,
     );
   }
-  const amount = parseAmount(text);
+  const isScientific = /^\d(\.\d+)?e[+-]?\d+$/i.test(text);
+  const amount = parseAmount(isScientific ? `${Number(text)}` : text);
   if (amount.kind === 'empty') throw new RatesError(`${field} is missing.`);
   if (amount.kind !== 'amount' || amount.value === '0') {
     throw new RatesError(`${field} "${text}" is not a number above zero.`);
@@ -51,6 +52,7 @@ function readNumber(field: keyof Rate, text: string): number {
 
 /** Checks one currency's row and adds it to its day's `rates`. */
 export function addRate(rates: Rate[], fields: RateFields): void {
+  if (!fields.currency) throw new RatesError('currency is missing.');
   const currency = currencyCode(fields.currency);
   if (!currency || currency === RUPEE) {
     throw new RatesError(`"${fields.currency}" is not a foreign currency. Use its code, such as USD.`);

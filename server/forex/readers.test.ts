@@ -62,6 +62,7 @@ describe("the bank's JSON", () => {
 describe('a spreadsheet', () => {
   test.each([
     ['plain', CSV],
+    ['in scientific notation', CSV.replace('151.44', '1.5144E+02')],
     ['with semicolons and decimal commas', CSV.replaceAll(',', ';').replaceAll('.', ',')],
     ['with a title, blank rows and a note', `\ufeffRates,,,,\r\n\r\n${CSV},,,,\nSource: the bank,,,,\n`],
     ['with the date once', `${HEADER}1 April 2026,inr,100,160,160.15\n,usd,1,Rs. 151.44,152.04`],
