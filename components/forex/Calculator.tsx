@@ -16,6 +16,9 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 /** What an empty field stands for when rupees are being changed. */
 const SAMPLE_RUPEES = 1000;
 
+/** A result of more characters is set smaller, so that it stays on one line. */
+const LONG_SUM = 9;
+
 interface CalculatorProps {
   rates: readonly Rate[];
   rate: Rate;
@@ -33,7 +36,10 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
   const parsed = parseAmount(typed);
   const error = parsed.kind === 'amount' || parsed.kind === 'empty' ? undefined : t.problems[parsed.kind];
   const amount = parsed.kind === 'amount' ? parsed.value : sample;
-  const money = (code: string, value: string) => `${code} ${error ? '—' : f.digits(value)}`;
+  const given = formatAmount(amount, amount.includes('.') ? decimalsOf(from) : 0);
+  const received = formatAmount(convert(amount, rate, direction));
+  const sign = (code: string) => (code === RUPEE ? t.rupees : code);
+  const money = (code: string, value: string) => `${sign(code)} ${f.digits(value)}`;
 
   return (
     <Card className="gap-3">
@@ -41,7 +47,7 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
         <CurrencyPicker rates={rates} rate={rate} onChoose={onChoose} />
         <Field
           className="md:flex-1"
-          label={t.amountIn(from)}
+          label={t.amountIn(sign(from))}
           placeholder={f.digits(formatAmount(sample))}
           value={typed}
           onChangeText={setTyped}
@@ -53,17 +59,10 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
         />
       </View>
       <View className="flex-row flex-wrap items-center gap-2 rounded-lg bg-well p-3">
-        <View role="status" aria-live="polite" className="min-w-[11rem] flex-1">
-          <Text tone="soft">
-            {money(from, formatAmount(amount, amount.includes('.') ? decimalsOf(from) : 0))} =
-          </Text>
-          <Text variant="result" tone="brand">
-            {money(to, formatAmount(convert(amount, rate, direction)))}
-          </Text>
-          <Text variant="caption" tone="soft">
-            {f.digits(
-              `${t.price[price]}: ${rate.currency} ${rate.unit} = ${RUPEE} ${formatPrice(rate[price])}`,
-            )}
+        <View role="status" aria-live="polite" className="shrink grow basis-[10rem]">
+          <Text tone="soft">{money(from, error ? '—' : `${given} =`)}</Text>
+          <Text variant={received.length > LONG_SUM ? 'title' : 'result'} tone="brand">
+            {money(to, error ? '—' : received)}
           </Text>
         </View>
         <IconButton
@@ -73,6 +72,9 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
           onPress={() => setDirection(from === RUPEE ? 'to-rupees' : 'from-rupees')}
         />
       </View>
+      <Text variant="caption" tone="soft">
+        {t.price[price]}: {money(rate.currency, `${rate.unit}`)} = {money(RUPEE, formatPrice(rate[price]))}
+      </Text>
     </Card>
   );
 }

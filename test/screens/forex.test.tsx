@@ -104,7 +104,7 @@ test('pins and the chosen currency outlast a restart', async () => {
   await press(/^INR, /);
   await restart(services);
   expect(listed().slice(0, 4)).toEqual(['AUD', 'INR', 'USD', 'EUR']);
-  expect(screen.getByText('NPR १६०.००')).toBeTruthy();
+  expect(screen.getByText('ने.रु. १६०.००')).toBeTruthy();
 });
 
 test('opens the stored samples whole, offline, even with a clock outside the pack', async () => {

@@ -1,0 +1,61 @@
+import { expect, test } from './backend';
+
+const usdRow = (page) =>
+  page.getByRole('button', { name: 'USD, US dollar, Unit 1, Buy 151.44, Sell 152.04' });
+
+test('rates that were fetched once show offline, with "Last updated"', async ({
+  page,
+  context,
+  open,
+  site,
+  backend,
+}) => {
+  await open('/forex');
+  await expect(page.getByText('Rates unavailable offline.')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText('The server cannot provide this just now.');
+
+  await backend.importRates('dev/sample-rates.csv');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('checkbox')).toHaveCount(22);
+
+  site.backend = undefined;
+  await page.clock.setSystemTime('2027-01-09T10:00:00+05:45');
+  await open('/forex');
+  await expect(usdRow(page)).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('heading', { name: 'Tools' }).waitFor();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Forex' }).click();
+  await expect(usdRow(page)).toBeVisible();
+  await expect(page.getByText(/^Last updated 23 Poush 2083, 10:0\d · Offline$/)).toBeVisible();
+
+  await page.getByRole('button', { name: /^KRW, / }).click();
+  await expect(page.getByLabel('Amount in KRW')).toBeInViewport();
+  await page.getByLabel('Amount in KRW').fill('१५,००,०००');
+  await expect(page.getByText('NPR 1,48,800.00')).toBeVisible();
+});
+
+test('no fault of the backend harms the cached rates', async ({ page, open, standIn }) => {
+  await open('/forex');
+  await expect(usdRow(page)).toBeVisible();
+  const stored = () => page.evaluate(() => localStorage.getItem('cache.forex'));
+  const cached = await stored();
+  const refresh = page.getByRole('button', { name: 'Refresh the rates' });
+
+  for (const [fault, cause] of [
+    ['portal', 'you may need to sign in'],
+    [500, 'cannot provide this'],
+    ['garbled', 'could not be read'],
+    ['cut-off', 'was cut off'],
+    ['oversized', 'larger than the app allows'],
+  ]) {
+    standIn.fault = fault;
+    await refresh.click();
+    await expect(page.getByRole('alert')).toContainText(cause);
+  }
+  standIn.fault = 'timeout';
+  await refresh.click();
+  await expect(refresh).toBeDisabled();
+  await expect(usdRow(page)).toBeVisible();
+  expect(await stored()).toBe(cached);
+});
