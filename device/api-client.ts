@@ -1,11 +1,11 @@
-import axios, { AxiosError, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from 'zod/mini';
 import { errorSchema } from '@/core/api/error';
 import { rateTableSchema } from '@/core/api/forex';
 import { MAX_PACK_BYTES, signedPackSchema } from '@/core/api/packs';
 import { palmResponseSchema } from '@/core/api/palm';
 import { rashifalSetSchema } from '@/core/api/rashifal';
-import { ApiError, type Api } from '@/lib/services/api';
+import { ApiError, type Api, type ApiProblem } from '@/lib/services/api';
 
 const TIMEOUT_MS = 30_000;
 
@@ -35,44 +35,54 @@ function refusal({ status, data }: AxiosResponse<string>): ApiError {
   }
 }
 
-export function createApiClient(baseURL: string, timeout = TIMEOUT_MS): Api {
-  const http = axios.create({
-    baseURL,
-    timeout,
-    responseType: 'text',
-    validateStatus: null,
-    transitional: { clarifyTimeoutError: true },
-  });
+/** On Android, `loaded` stays at zero while text arrives. */
+function sizeSoFar({ loaded, event }: AxiosProgressEvent): number {
+  const request = (event as ProgressEvent<XMLHttpRequest> | undefined)?.target;
+  return Math.max(loaded, request?.responseText.length ?? 0);
+}
 
-  async function send(request: AxiosRequestConfig, signal?: AbortSignal, maxBytes = MAX_ANSWER_BYTES) {
+export function createApiClient(baseURL: string, timeout = TIMEOUT_MS): Api {
+  const http = axios.create({ baseURL, responseType: 'text', validateStatus: null });
+  const usualLimits = { ms: timeout, bytes: MAX_ANSWER_BYTES };
+  const packLimits = { ms: timeout * PACK_PATIENCE, bytes: MAX_PACK_BYTES };
+
+  /**
+   * Keeps both limits itself. On phones axios ignores `maxContentLength`, and its `timeout` comes back
+   * as a plain network error on Android and counts only idle time on iOS.
+   */
+  async function send(request: AxiosRequestConfig, signal?: AbortSignal, limits = usualLimits) {
     if (signal?.aborted) throw new ApiError('cancelled');
     const transfer = new AbortController();
-    const stop = () => transfer.abort();
-    signal?.addEventListener('abort', stop);
+    let stoppedFor: ApiProblem | undefined;
+    function stop(problem: ApiProblem) {
+      stoppedFor ??= problem;
+      transfer.abort();
+    }
+    const cancel = () => stop('cancelled');
+    const deadline = setTimeout(() => stop('timeout'), limits.ms);
+    signal?.addEventListener('abort', cancel);
 
-    let received = 0;
+    let begun = false;
     let response: AxiosResponse<string>;
     try {
       response = await http.request<string>({
         ...request,
         signal: transfer.signal,
-        // axios ignores maxContentLength over XMLHttpRequest, which phones and browsers use.
-        onDownloadProgress({ loaded }) {
-          received = Math.max(received, loaded);
-          if (received > maxBytes) stop();
+        onDownloadProgress(progress) {
+          const size = sizeSoFar(progress);
+          begun ||= size > 0;
+          if (size > limits.bytes) stop('too-large');
         },
       });
-    } catch (error) {
-      if (signal?.aborted) throw new ApiError('cancelled');
-      if (received > maxBytes) throw new ApiError('too-large');
-      if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) throw new ApiError('timeout');
-      throw new ApiError(received > 0 ? 'cut-off' : 'unreachable');
+    } catch {
+      throw new ApiError(stoppedFor ?? (begun ? 'cut-off' : 'unreachable'));
     } finally {
-      signal?.removeEventListener('abort', stop);
+      clearTimeout(deadline);
+      signal?.removeEventListener('abort', cancel);
     }
 
     if (response.status >= 300) throw refusal(response);
-    if (response.data.length > maxBytes) throw new ApiError('too-large');
+    if (response.data.length > limits.bytes) throw new ApiError('too-large');
     return response;
   }
 
@@ -91,8 +101,8 @@ export function createApiClient(baseURL: string, timeout = TIMEOUT_MS): Api {
     },
 
     async latestPack(version, { signal } = {}) {
-      const request = { url: '/packs/latest', params: { after: version }, timeout: timeout * PACK_PATIENCE };
-      const { status, data } = await send(request, signal, MAX_PACK_BYTES);
+      const request = { url: '/packs/latest', params: { after: version } };
+      const { status, data } = await send(request, signal, packLimits);
       return status === 204 ? null : readBody(signedPackSchema, data);
     },
 
@@ -105,7 +115,6 @@ export function createApiClient(baseURL: string, timeout = TIMEOUT_MS): Api {
           method: 'post',
           url: '/palm',
           data: form,
-          headers: { 'Content-Type': 'multipart/form-data' },
           onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
         },
         signal,

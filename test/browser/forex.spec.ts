@@ -56,6 +56,8 @@ test('no fault of the backend harms the cached rates', async ({ page, open, stan
   standIn.fault = 'timeout';
   await refresh.click();
   await expect(refresh).toBeDisabled();
+  await page.clock.fastForward(31_000);
+  await expect(page.getByRole('alert')).toContainText('took too long');
   await expect(usdRow(page)).toBeVisible();
   expect(await stored()).toBe(cached);
 });
