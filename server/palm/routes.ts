@@ -1,3 +1,28 @@
+import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
+import type { PalmResponse } from '@/core/api/palm';
+import { createPool } from './pool';
+import { refusal } from './refusals';
+import { createUploadReader } from './upload';
 
-export async function palmRoutes(_app: FastifyInstance, _options: { workers?: number }): Promise<void> {}
+export async function palmRoutes(app: FastifyInstance, { workers = 1 }: { workers?: number }): Promise<void> {
+  const pool = createPool({
+    workers,
+    onError: ({ stack }) => app.log.error({ stack }, 'A palm worker died'),
+  });
+  const readUpload = createUploadReader();
+
+  await app.register(multipart);
+  app.addHook('onClose', pool.close);
+  app.addHook('onError', async (_request, reply, { statusCode }) => {
+    if (statusCode === 503) void reply.header('retry-after', 2);
+  });
+
+  app.post('/palm', async (request, reply): Promise<PalmResponse> => {
+    pool.refuseIfFull();
+    const outcome = await pool.run(await readUpload(request));
+    if (typeof outcome === 'string') throw refusal(outcome);
+    void reply.header('cache-control', 'no-store');
+    return outcome;
+  });
+}

@@ -1,0 +1,31 @@
+import { fitFrame, minus, type Frame } from '../geometry';
+import type { Landmarks } from '../hand/joints';
+
+/**
+ * Lines are traced on the chart: a square in which every palm has the same size and place, with the
+ * fingers up and the thumb on the left.
+ */
+export const CHART = 256;
+
+/** Where the wrist, the base of the thumb and the four knuckles lie on the chart. */
+const PINS = [
+  { landmark: 0, x: 116, y: 234 },
+  { landmark: 1, x: 52, y: 197 },
+  { landmark: 5, x: 73, y: 47 },
+  { landmark: 9, x: 116, y: 44 },
+  { landmark: 13, x: 154, y: 56 },
+  { landmark: 17, x: 189, y: 80 },
+];
+
+export const CHART_PALM_LENGTH = 190;
+
+/** From the index finger’s knuckle to the little finger’s. */
+export const CHART_KNUCKLE_ROW = minus(PINS[5]!, PINS[2]!);
+
+/** Places the chart on the picture. The fit mirrors a right hand by itself. */
+export function chartFrame(landmarks: Landmarks): Frame {
+  return fitFrame(
+    PINS,
+    PINS.map(({ landmark }) => landmarks[landmark]!),
+  );
+}
