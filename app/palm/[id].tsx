@@ -1,0 +1,1 @@
+export { SavedReadingScreen as default } from '@/components/palm/SavedReadingScreen';

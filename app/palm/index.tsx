@@ -1,0 +1,1 @@
+export { PalmScreen as default } from '@/components/palm/PalmScreen';
