@@ -1,0 +1,39 @@
+import type { Period, Rashifal } from '@/core/api/rashifal';
+import type { Calendar } from '@/core/dates/calendar';
+import type { DayNumber } from '@/core/dates/types';
+import type { AlmanacBase } from '@/core/pack/types';
+import { keyStart, SIGNS } from '@/core/rashifal/period';
+import { dailyReading } from './daily';
+import { chartOn } from './gochara';
+import { monthlyReading } from './monthly';
+import { yearlyReading } from './yearly';
+
+function daysOf(calendar: Calendar, period: Period, key: string): DayNumber[] {
+  const start = keyStart(key);
+  const first = calendar.toDay(start);
+  const lengths = {
+    daily: 1,
+    monthly: calendar.month(start.year, start.month).days,
+    yearly: calendar.year(start.year).lastDay + 1 - first,
+  };
+  return Array.from({ length: lengths[period] }, (_, index) => first + index);
+}
+
+/** A period's twelve readings, from its transits alone. Throws a `DateError` if the calendar lacks the period. */
+export function composeRashifal(
+  { calendar, panchanga }: AlmanacBase,
+  period: Period,
+  periodKey: string,
+): Rashifal[] {
+  const days = daysOf(calendar, period, periodKey);
+  const charted = days.map((day) => ({ date: calendar.toBs(day), chart: chartOn(panchanga, day) }));
+  const read = {
+    daily: (sign: number) => dailyReading(charted[0]!.chart, days[0]!, sign),
+    monthly: (sign: number) => monthlyReading(charted, sign),
+    yearly: (sign: number) => yearlyReading(charted, sign),
+  }[period];
+  return SIGNS.map((sign) => {
+    const { ne, en } = read(sign);
+    return { sign, period, periodKey, textNe: ne, textEn: en };
+  });
+}

@@ -1,0 +1,33 @@
+import type { Graha } from '@/almanac/sky/planets';
+import type { DayNumber } from '@/core/dates/types';
+import type { Bilingual } from '@/core/text/language';
+import { strengthOf, transitOf, type Chart } from './gochara';
+import { FAMILY } from './prose/daily-family';
+import { MONEY } from './prose/daily-money';
+import { VIGOUR } from './prose/daily-vigour';
+import { WORK } from './prose/daily-work';
+import { MOON, MOON_PROMISES } from './prose/moon';
+import type { DailyTopic, Tone } from './prose/types';
+import { column, inTurn, luckySentence, transitSentence } from './sentences';
+
+/** Each topic takes its tone from the Moon and the graha that rules it. A stride shares no factor with twelve. */
+const TOPICS: readonly { prose: DailyTopic; ruler: Graha; stride: number }[] = [
+  { prose: WORK, ruler: 'sun', stride: 1 },
+  { prose: MONEY, ruler: 'mercury', stride: 5 },
+  { prose: FAMILY, ruler: 'venus', stride: 7 },
+  { prose: VIGOUR, ruler: 'mars', stride: 11 },
+];
+
+const toneOf = (strength: number): Tone => (strength >= 2 ? 'bright' : strength < 0 ? 'careful' : 'steady');
+
+export function dailyReading(chart: Chart, day: DayNumber, rashi: number): Bilingual {
+  const moon = transitOf(chart, 'moon', rashi);
+  const does = moon.vedha ? MOON_PROMISES[moon.house]! : inTurn(MOON[moon.house - 1]!, day);
+  // The stride gives each rashi its own sentence, and each day moves it on. Every twelfth day the topics slip
+  // against each other by different amounts, so that a whole reading does not come round again with them.
+  const topics = TOPICS.map(({ prose, ruler, stride }, slip) => {
+    const tone = toneOf(strengthOf(moon) + strengthOf(transitOf(chart, ruler, rashi)));
+    return inTurn(prose[tone], rashi * stride + day + slip * Math.floor(day / 12));
+  });
+  return column([[transitSentence(moon, does, day + rashi), ...topics, luckySentence(rashi, day)]]);
+}
