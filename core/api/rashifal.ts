@@ -1,13 +1,7 @@
 import * as z from 'zod/mini';
+import { KEY_FORMS, PERIODS } from '../rashifal/period';
 
-export const PERIODS = ['daily', 'monthly', 'yearly'] as const;
-export type Period = (typeof PERIODS)[number];
-
-const KEY_FORMS: Record<Period, RegExp> = {
-  daily: /^\d{4}-\d\d-\d\d$/,
-  monthly: /^\d{4}-\d\d$/,
-  yearly: /^\d{4}$/,
-};
+export type { Period } from '../rashifal/period';
 
 const SIGN_RULE = 'must be a whole number from 1 to 12';
 const KEY_RULE = 'must be a BS day (2083-09-23), month (2083-09) or year (2083), to match the period';
@@ -33,7 +27,7 @@ export const rashifalSchema = z.object({
   textEn: z.string().check(z.minLength(1)),
 });
 
-/** The answer without `sign`: all twelve, from Mesha to Meena. */
+/** The answer without `sign`: all twelve, from Mesha to Mina. */
 export const rashifalSetSchema = z
   .array(rashifalSchema)
   .check(z.refine((texts) => texts.length === 12 && texts.every(({ sign }, index) => sign === index + 1)));

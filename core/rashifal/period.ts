@@ -1,8 +1,15 @@
 import { isoDate, isoMonth } from '../dates/iso';
 import { bsDate, type BsDate } from '../dates/types';
+import type { Bilingual } from '../text/language';
 
 export const PERIODS = ['daily', 'monthly', 'yearly'] as const;
 export type Period = (typeof PERIODS)[number];
+
+export const PERIOD_NAMES: Record<Period, Bilingual> = {
+  daily: { ne: 'दैनिक', en: 'Daily' },
+  monthly: { ne: 'मासिक', en: 'Monthly' },
+  yearly: { ne: 'वार्षिक', en: 'Yearly' },
+};
 
 /** From Mesha to Mina. */
 export const SIGNS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];

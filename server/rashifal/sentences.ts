@@ -47,7 +47,7 @@ const SUBJECTS: readonly ((graha: Bilingual, sign: Bilingual, house: Bilingual) 
     `${graha.en} crosses ${sign.en}, your ${house.en} house, and`,
   ],
   (graha, sign, house) => [
-    `${house.ne} भावमा पर्ने ${sign.ne} राशिमा बसेर ${graha.ne}ले`,
+    `${house.ne} भावको ${sign.ne} राशिमा बसेर ${graha.ne}ले`,
     `${graha.en} occupies your ${house.en} house, ${sign.en}, where it`,
   ],
 ];

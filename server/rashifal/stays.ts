@@ -14,7 +14,10 @@ export interface Stay extends Transit {
   readonly until?: BsDate;
 }
 
-export function greatest<T>(items: readonly T[], size: (item: T) => number): T {
+/** A change of sign this close to the period's start or end is not worth a date. */
+const EDGE_DAYS = 2;
+
+function greatest<T>(items: readonly T[], size: (item: T) => number): T {
   return items.reduce((best, item) => (size(item) > size(best) ? item : best));
 }
 
@@ -36,8 +39,8 @@ export function staysOf(period: readonly ChartedDay[], graha: Graha, rashi: numb
       ...transits[0]!,
       vedha: mainVedha(transits),
       days: transits.length,
-      from: first > 0 ? period[first]!.date : undefined,
-      until: next && date,
+      from: first > EDGE_DAYS ? period[first]!.date : undefined,
+      until: index < period.length - 1 - EDGE_DAYS ? date : undefined,
     });
     first = index + 1;
   });

@@ -10,7 +10,7 @@ import { MARRIAGE, STUDY } from './prose/yearly-life';
 import { ABROAD, CAREER, MEANS } from './prose/yearly-livelihood';
 import { OUTLOOK, REMEDIES } from './prose/yearly-outlook';
 import { column, listed, returnSentence, transitSentence } from './sentences';
-import { mainStay, staysOf, type ChartedDay, type Stay } from './stays';
+import { mainStay, staysOf, type ChartedDay } from './stays';
 
 const COURSES = { jupiter: JUPITER, saturn: SATURN, rahu: RAHU, ketu: KETU };
 type SlowGraha = keyof typeof COURSES;
@@ -22,7 +22,7 @@ const MOST_REMEDIES = 2;
 function follow(year: readonly ChartedDay[], graha: SlowGraha, rashi: number, turn: number) {
   const stays = staysOf(year, graha, rashi);
   const told = stays.filter(({ days }) => days >= SHORTEST_STAY);
-  const lines = told.flatMap((stay: Stay, index): Line[] => {
+  const lines = told.flatMap((stay, index): Line[] => {
     if (told.findIndex(({ sign }) => sign === stay.sign) < index) return [returnSentence(stay)];
     const { does, advice } = COURSES[graha][stay.house - 1]!;
     const period = graha === 'saturn' ? SATURN_PERIODS[stay.house] : undefined;
@@ -68,11 +68,12 @@ export function yearlyReading(year: readonly ChartedDay[], rashi: number): Bilin
     jupiter.lines,
     [['आर्थिक पक्ष:', 'Money:'], MEANS[jupiter.house - 1]!],
     [['पढाइ:', 'Study:'], STUDY[jupiter.house - 1]!],
-    [['विवाह र दाम्पत्य:', 'Marriage:'], MARRIAGE[jupiter.house - 1]!],
+    [['सम्बन्ध:', 'Marriage:'], MARRIAGE[jupiter.house - 1]!],
     saturn.lines,
     [['पेसा–व्यवसाय:', 'Career:'], CAREER[saturn.house - 1]!],
-    [...rahu.lines, ...ketu.lines],
+    rahu.lines,
     [['विदेश यात्रा:', 'Going abroad:'], ABROAD[rahu.house - 1]!],
+    ketu.lines,
     [['उपाय:', 'Remedies:'], ...(remedies.length > 0 ? remedies : [REMEDIES.none])],
   ]);
 }

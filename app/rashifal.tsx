@@ -1,0 +1,1 @@
+export { RashifalScreen as default } from '@/components/rashifal/RashifalScreen';

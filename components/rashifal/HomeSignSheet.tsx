@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { RowsCard } from '@/components/ui/Card';
+import { OptionRow } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { SIGNS } from '@/core/rashifal/period';
+import { nameSyllables } from '@/core/rashifal/signs';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { signTitle } from '@/lib/rashifal/sign-title';
+import { rashifalStrings } from '@/lib/rashifal/strings';
+import { useSetting, useUpdateSettings } from '@/lib/settings/use-settings';
+import { SignGlyph } from './SignGlyph';
+
+export function HomeSignSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
+  const t = useStrings(rashifalStrings);
+  const f = useFormat();
+  const chosen = useSetting('homeSign');
+  const update = useUpdateSettings();
+  const choose = (homeSign: number | null) => () => {
+    void update({ homeSign });
+    onClose();
+  };
+  return (
+    <Sheet visible={visible} title={t.chooseSign} onClose={onClose}>
+      <Text tone="soft">{t.findByName}</Text>
+      <RowsCard role="radiogroup" aria-label={t.sign}>
+        {SIGNS.map((sign) => (
+          <OptionRow
+            key={sign}
+            title={f.name(signTitle(sign))}
+            detail={f.name(nameSyllables(sign))}
+            leading={<SignGlyph sign={sign} />}
+            selected={sign === chosen}
+            onPress={choose(sign)}
+          />
+        ))}
+        <OptionRow
+          title={t.clearSign}
+          leading={<View className="w-6" />}
+          selected={chosen === null}
+          onPress={choose(null)}
+        />
+      </RowsCard>
+    </Sheet>
+  );
+}

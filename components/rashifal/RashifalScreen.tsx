@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { LastUpdated, NotDownloaded } from '@/components/downloads/DownloadStatus';
+import { Screen } from '@/components/shell/Screen';
+import { IconButton } from '@/components/ui/Button';
+import { Card, RowsCard } from '@/components/ui/Card';
+import { CardTabs } from '@/components/ui/Choices';
+import { SwitchRow } from '@/components/ui/Rows';
+import { Text } from '@/components/ui/Text';
+import { rashiName } from '@/core/names/panchanga';
+import { PERIOD_NAMES, PERIODS, type Period } from '@/core/rashifal/period';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { rashifalStrings } from '@/lib/rashifal/strings';
+import { useReadingOfAll, type Reading } from '@/lib/rashifal/use-reading';
+import { useExchange } from '@/lib/runtime/use-exchange';
+import { useSetting, useUpdateSettings } from '@/lib/settings/use-settings';
+import { ReadingCard } from './ReadingCard';
+import { SignGrid } from './SignGrid';
+
+export function RashifalScreen() {
+  const common = useStrings(commonStrings);
+  const t = useStrings(rashifalStrings);
+  const f = useFormat();
+  const exchange = useExchange();
+  const homeSign = useSetting('homeSign');
+  const update = useUpdateSettings();
+  const [period, setPeriod] = useState<Period>('daily');
+  const [sign, setSign] = useState(homeSign ?? 1);
+  const { reading, download } = useReadingOfAll(period, sign);
+
+  const share = ({ date, text }: Reading) =>
+    exchange.share(`${t.titleFor(f.name(rashiName(sign)))} · ${date}\n\n${text}`);
+
+  return (
+    <Screen
+      kind="tool"
+      title={common.screens.rashifal}
+      action={
+        reading && (
+          <IconButton label={common.share} icon="share-social-outline" onPress={() => void share(reading)} />
+        )
+      }
+    >
+      <Card className="overflow-hidden p-0">
+        <CardTabs
+          label={t.period}
+          options={PERIODS.map((value) => ({ value, label: f.name(PERIOD_NAMES[value]) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+        <SignGrid value={sign} onChange={setSign} />
+      </Card>
+      {reading || download.busy ? (
+        <ReadingCard sign={sign} reading={reading} />
+      ) : (
+        <NotDownloaded download={download} message={t.connectOnce} />
+      )}
+      <LastUpdated download={download} />
+      <RowsCard>
+        <SwitchRow
+          icon="home-outline"
+          title={t.showOnHome}
+          value={sign === homeSign}
+          onChange={(shown) => void update({ homeSign: shown ? sign : null })}
+        />
+      </RowsCard>
+      <Text variant="caption" tone="soft">
+        {t.tradition}
+      </Text>
+    </Screen>
+  );
+}

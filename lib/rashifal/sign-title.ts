@@ -1,0 +1,9 @@
+import { rashiName } from '@/core/names/panchanga';
+import { WESTERN_NAMES } from '@/core/rashifal/signs';
+import type { Bilingual } from '@/core/text/language';
+
+/** "तुला", or "Tula (Libra)" for readers who know the signs by their English names. */
+export function signTitle(sign: number): Bilingual {
+  const { ne, en } = rashiName(sign);
+  return { ne, en: `${en} (${WESTERN_NAMES[sign - 1]})` };
+}

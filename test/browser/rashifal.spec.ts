@@ -1,0 +1,67 @@
+import { openPackFile } from '@/almanac/bundled';
+import { composeRashifal } from '@/server/rashifal/compose';
+import { expect, test } from './backend';
+
+const now = '2027-01-07T09:00+05:45';
+const settings = { language: 'en', numerals: 'latin', timeZone: 'Asia/Kathmandu' };
+const today = composeRashifal(openPackFile(), 'daily', '2083-09-23');
+
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+test('acceptance 12: never online, Rashifal asks to connect once; after that it works offline', async ({
+  page,
+  open,
+  site,
+  backend,
+}) => {
+  site.backend = undefined;
+  await open('/rashifal', { now, settings });
+  await expect(shown(page, 'Connect once to download horoscopes.')).toBeVisible();
+
+  site.backend = backend.url;
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(shown(page, today[0].textEn)).toBeVisible();
+  await page.waitForFunction(
+    () => localStorage['cache.rashifal.monthly'] && localStorage['cache.rashifal.yearly'],
+  );
+
+  site.backend = undefined;
+  await page.clock.setSystemTime(new Date('2027-01-09T09:00+05:45'));
+  await open('/rashifal');
+  await page.getByRole('radio', { name: 'Kumbha' }).click();
+  await expect(shown(page, today[10].textEn)).toBeVisible();
+  await expect(shown(page, 'An earlier reading: 23 Poush 2083')).toBeVisible();
+  await page.getByRole('tab', { name: 'Monthly' }).click();
+  await expect(shown(page, /The Moon favours days/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Yearly' }).click();
+  await expect(shown(page, /last phase of sade-sati/)).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Show this rashi on Home' }).click();
+  await open('/');
+  await expect(page.getByRole('button', { name: /Rashifal · Kumbha.*23 Poush 2083/ })).toBeVisible();
+});
+
+test('a slow, refusing or garbled backend, or a sign-in page, never harms the saved readings', async ({
+  page,
+  open,
+  standIn,
+}) => {
+  const saved = () => page.evaluate(() => localStorage['cache.rashifal.daily']);
+  const reading = shown(page, 'The daily reading of sign 1 for 2083-09-23.');
+  await open('/rashifal', { now, settings });
+  await expect(reading).toBeVisible();
+  const before = await saved();
+
+  await page.clock.setSystemTime(new Date('2027-01-08T09:00+05:45'));
+  for (const fault of [503, 'garbled', 'portal', 'cut-off', 'timeout']) {
+    standIn.fault = fault;
+    const asked = page.waitForRequest(/period=daily/);
+    await open('/rashifal');
+    await asked;
+    await expect(reading).toBeVisible();
+    if (fault === 'timeout') await page.clock.fastForward(31_000);
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expect(reading).toBeVisible();
+    expect(await saved()).toBe(before);
+  }
+});
