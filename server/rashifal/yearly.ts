@@ -6,9 +6,9 @@ import { KETU } from './prose/ketu';
 import { RAHU } from './prose/rahu';
 import { SATURN, SATURN_PERIODS } from './prose/saturn';
 import type { Line, Tone } from './prose/types';
-import { MARRIAGE, STUDY } from './prose/yearly-life';
+import { MARRIAGE, STUDY, WELLBEING } from './prose/yearly-life';
 import { ABROAD, CAREER, MEANS } from './prose/yearly-livelihood';
-import { OUTLOOK, REMEDIES } from './prose/yearly-outlook';
+import { CLOSING, OUTLOOK, REMEDIES } from './prose/yearly-outlook';
 import { column, listed, returnSentence, transitSentence } from './sentences';
 import { mainStay, staysOf, type ChartedDay } from './stays';
 
@@ -71,9 +71,10 @@ export function yearlyReading(year: readonly ChartedDay[], rashi: number): Bilin
     [['सम्बन्ध:', 'Marriage:'], MARRIAGE[jupiter.house - 1]!],
     saturn.lines,
     [['पेसा–व्यवसाय:', 'Career:'], CAREER[saturn.house - 1]!],
+    [['तनमन:', 'Wellbeing:'], WELLBEING[saturn.house - 1]!],
     rahu.lines,
     [['विदेश यात्रा:', 'Going abroad:'], ABROAD[rahu.house - 1]!],
     ketu.lines,
-    [['उपाय:', 'Remedies:'], ...(remedies.length > 0 ? remedies : [REMEDIES.none])],
+    [['उपाय:', 'Remedies:'], ...(remedies.length > 0 ? remedies : [REMEDIES.none]), CLOSING],
   ]);
 }

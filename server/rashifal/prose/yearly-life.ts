@@ -103,3 +103,55 @@ export const MARRIAGE: Twelve<Line> = [
     'Work or study may keep you apart from a loved one for a while. Regular calls and small remembrances will keep the distance from reaching the heart.',
   ],
 ];
+
+/** By Saturn's house. */
+export const WELLBEING: Twelve<Line> = [
+  [
+    'जिम्मेवारी थपिँदै जाँदा थकान पहिलेभन्दा चाँडै महसुस हुन सक्छ। काम जति नै भए पनि सुत्ने र उठ्ने समय नबिगार्नुहोला, अनि हप्तामा एक दिन आफ्नै लागि छुट्याउने बानी बसाल्न प्रयास गर्नुहोला।',
+    'As duties mount, you may tire sooner than you used to. However much there is to do, keep regular hours, and try to hold one day in the week for yourself.',
+  ],
+  [
+    'घरव्यवहारको चिन्ताले दिनचर्या बेलाबेला खलबलिन सक्छ, तर समग्रमा जाँगर ठिक्कको रहनेछ। हतारहतार एक्लै खानुभन्दा परिवारसँग बसेर गफ गर्दै खाने समय मिलाउनुभयो भने तन र मन दुवै हलुका रहनेछन्।',
+    'Household cares may upset your routine at times, though your energy should be fair on the whole. Unhurried meals in the family’s company will do good to both body and mind.',
+  ],
+  [
+    'शरीरमा स्फूर्ति र मनमा दृढता रहने हुँदा यो वर्ष सक्रिय भएर बिताउन सकिने देखिन्छ। बिहानको हिँडाइ, खेलकुद वा पदयात्राजस्ता थाती रहेका रहर फेरि थाल्नुभयो भने ती बानी लामो समयसम्म टिक्न सक्छन्।',
+    'With vigour in the body and resolve in the mind, this can be an active year. If you return to morning walks, a sport or the hills, the habit is likely to last.',
+  ],
+  [
+    'शरीरभन्दा मन बढी थाक्न सक्ने वर्ष हो, विशेष गरी घरका कुराले पिरोलेका बेला। मनको भारी एक्लै नबोक्नुहोला, र बगैँचा, सङ्गीत वा भजनजस्ता आफूलाई शान्ति दिने कुराका लागि समय निकाल्नुहोला।',
+    'The mind may tire more than the body this year, above all when home affairs weigh on it. Do not carry them alone, and make time for a garden, music or whatever gives you peace.',
+  ],
+  [
+    'भोलिको धेरै चिन्ता गर्ने बानीले आजको जाँगर घटाउन सक्छ। सबै कुरा आफ्नै हातमा हुँदैन भन्ने स्वीकार्नुहोला, अनि केटाकेटीसँग खेल्ने, हाँस्ने र कुनै प्रयोजनबिनै रमाउने समयलाई पनि दिनचर्यामा ठाउँ दिनुहोला।',
+    'Fretting over tomorrow can drain the strength you need today. Accept that not everything is in your hands, and leave room in the day for play, laughter and doing things for their own sake.',
+  ],
+  [
+    'सहनशक्ति राम्रो रहने र थकानबाट छिट्टै तङ्ग्रिन सकिने सङ्केत छ। अनुशासनमा बस्न अरू बेलाभन्दा सजिलो लाग्ने हुँदा धेरै पहिलेदेखि छाड्न खोजेको कुनै बानी छ भने यही वर्ष त्यसको सङ्कल्प गर्नुहोला।',
+    'The signs are for good stamina and a quick return from fatigue. Discipline comes more easily than usual, so this is the year to part with a habit you have long meant to drop.',
+  ],
+  [
+    'अरूको हेरचाह र कामको आउजाउमै दिन बित्दा आफ्नो ख्याल गर्न बिर्सिन सकिन्छ। जीवनसाथी वा नजिकको साथीसँग मिलेर हिँड्ने र आराम गर्ने समय तय गर्नुभयो भने दुवै जनालाई त्यसले राम्रो गर्नेछ।',
+    'Between caring for others and travelling for work, it is easy to forget yourself. Agree on times for walking and resting with a partner or close friend, and you will both be the better for it.',
+  ],
+  [
+    'जाँगर कहिले धेरै र कहिले थोरै हुन सक्ने हुँदा शरीरलाई क्षमताभन्दा बढी नपेल्नुहोला। यात्रा र जोखिमका काममा हतार नगर्नु, अनि व्यस्त समयपछि केही दिन राम्ररी सुस्ताउनु यस वर्षका लागि बुद्धिमानी हुनेछ।',
+    'Your energy may come and go, so do not push yourself past your strength. It will be wise to take journeys and risky jobs slowly, and to rest properly after each busy spell.',
+  ],
+  [
+    'स्वास्थ्य सामान्य रहने देखिए पनि लामो यात्रा र बदलिँदो दिनचर्याले थकाउन सक्छ। प्रकृतिको नजिक वा कुनै शान्त देवस्थलमा बिताएको समयले मनलाई नयाँ बल दिने हुँदा बेलाबेला त्यस्तो अवसर मिलाउनुहोला।',
+    'Health looks ordinary, though long journeys and changing routines can be tiring. Time spent close to nature or at a quiet shrine will renew you, so arrange it now and then.',
+  ],
+  [
+    'कामको धुनमा आराम र मनोरञ्जन पछि पर्न सक्छन्, र त्यसको असर मिजासमा देखिन सक्छ। पाएको बिदा साँचेर मात्र नराख्नुहोला, अनि साँझ घर फर्केपछि कार्यालयका सन्देशबाट केही बेर टाढा रहने प्रयास गर्नुहोला।',
+    'Rest and recreation may lose out to work, and your temper could show it. Take your leave instead of only saving it, and try to stay away from office messages in the evening.',
+  ],
+  [
+    'काम बन्दै जाँदा मन ढुक्क हुने र त्यसैले शरीर पनि फुर्तिलो रहने योग छ। निम्ता र जमघट बाक्लिन सक्ने हुँदा रमाइलो गर्नुहोला, तर लगातार अबेरसम्म बस्ने बानी भने लाग्न नदिनुहोला।',
+    'As things go well the mind relaxes, and the body should feel the benefit. Enjoy the many invitations that are likely to come, but do not let late nights become the rule.',
+  ],
+  [
+    'दौडधुप र मनमा खेलिरहने कुराले निद्रा पातलो बनाउन सक्छ। साँझलाई सकेसम्म शान्त राख्नुहोला, र एक्लो महसुस हुँदा चुपचाप सहनुको सट्टा आफ्ना मानिसलाई सम्झेर कुरा गर्ने बानी बसाल्नुहोला।',
+    'Much running about and a busy mind may make for light sleep. Keep your evenings as quiet as you can, and when you feel alone, call your own people instead of bearing it in silence.',
+  ],
+];

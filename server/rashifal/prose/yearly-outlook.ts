@@ -38,3 +38,8 @@ export const REMEDIES = {
     'When the planets are kind, the best observance is to remember the family deity and give away a part of what you receive.',
   ],
 } satisfies Record<string, Line>;
+
+export const CLOSING: Line = [
+  'यस्ता उपाय श्रद्धाका कुरा हुन्, त्यसैले आफ्नो आस्था र गच्छेअनुसार गरे पुग्छ।',
+  'Such customs are matters of faith, to be kept as your belief and means allow.',
+];
