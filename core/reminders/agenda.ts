@@ -1,0 +1,72 @@
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from '../dates/types';
+import { instantAt, NEPAL_OFFSET, NEPAL_ZONE, offsetAt } from '../dates/zone';
+import type { Almanac } from '../pack/types';
+import { nextOccurrences, savedDay, type Occurrence } from './occurrences';
+import { minuteOf, type Reminder, type Rule, type Timing } from './reminder';
+
+/** Where and when the user is. */
+export interface Present {
+  readonly almanac: Almanac;
+  readonly now: Instant;
+  readonly zone: string;
+}
+
+export function eventInstant({ time, nepalTime }: Timing, day: DayNumber, zone: string): Instant {
+  return instantAt({ day, minute: minuteOf(time) }, nepalTime ? NEPAL_ZONE : zone);
+}
+
+/** When one of a reminder's days rings: at its lead or, once that has passed, at the event. */
+export function ringOf(timing: Timing, day: DayNumber, { now, zone }: Present) {
+  const { leadMinutes } = timing;
+  // Whole days count on the calendar, so "a day before, at 7" stays at 7 across a clock change.
+  const lead =
+    leadMinutes % DAY_MINUTES === 0
+      ? eventInstant(timing, day - leadMinutes / DAY_MINUTES, zone)
+      : eventInstant(timing, day, zone) - leadMinutes * MINUTE_MS;
+  const leadPassed = leadMinutes > 0 && lead <= now;
+  return { at: leadPassed ? eventInstant(timing, day, zone) : lead, leadPassed };
+}
+
+/** The earliest day that any zone's calendar can still show. */
+export const earliestDay = (now: Instant): DayNumber => Math.floor(now / DAY_MS) - 1;
+
+/** A reminder's next days whose time has not yet come. */
+export function coming(
+  reminder: Rule & Timing,
+  count: number,
+  { almanac, now, zone }: Present,
+): Occurrence[] {
+  const from = earliestDay(now);
+  // Reading a zone's clock is slow, and only the days around today need it.
+  const isAhead = ({ day }: Occurrence) => day > from + 2 || eventInstant(reminder, day, zone) > now;
+  return nextOccurrences(almanac, reminder, from, count, isAhead);
+}
+
+export interface AgendaItem {
+  readonly reminder: Reminder;
+  /** Missing where the pack has no date for it. */
+  readonly occurrence?: Occurrence;
+}
+
+/** Every reminder once: upcoming ones nearest first, past ones latest first. */
+export function agendaOf(reminders: readonly Reminder[], present: Present) {
+  const nepalAhead = NEPAL_OFFSET - offsetAt(present.now, present.zone);
+  const upcoming: (Required<AgendaItem> & { order: number })[] = [];
+  const past: Required<AgendaItem>[] = [];
+  const undated: AgendaItem[] = [];
+  for (const reminder of reminders) {
+    const [occurrence] = coming(reminder, 1, present);
+    if (occurrence) {
+      const minute = minuteOf(reminder.time) - (reminder.nepalTime ? nepalAhead : 0);
+      upcoming.push({ reminder, occurrence, order: occurrence.day * DAY_MINUTES + minute });
+    } else {
+      const day =
+        reminder.repeat === 'none' ? savedDay(present.almanac.calendar, reminder.bsDate) : undefined;
+      if (day === undefined) undated.push({ reminder });
+      else past.push({ reminder, occurrence: { day } });
+    }
+  }
+  upcoming.sort((a, b) => a.order - b.order);
+  past.sort((a, b) => b.occurrence.day - a.occurrence.day);
+  return { upcoming, undated, past };
+}

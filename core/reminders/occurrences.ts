@@ -1,0 +1,173 @@
+import type { Calendar } from '../dates/calendar';
+import { fromIsoDate } from '../dates/iso';
+import { bsDate, type BsDate, type DayNumber } from '../dates/types';
+import type { Festival } from '../festivals/types';
+import { tithiName } from '../names/panchanga';
+import type { Almanac } from '../pack/types';
+import { observanceDay } from '../recurrence/observance';
+import type { Move, Rule } from './reminder';
+import { fromTithiKey } from './tithi-key';
+
+/** One day on which a reminder falls. */
+export interface Occurrence {
+  readonly day: DayNumber;
+  /** The day in Sorha Shraddha, as opposed to the annual one. */
+  readonly sorha?: boolean;
+  readonly festival?: Festival;
+  readonly move?: Move;
+}
+
+/**
+ * Dates this close are the same year's observance. It leaves room for a priest or a new pack to differ
+ * by a lunar month, and is far from the next year's.
+ */
+export const SAME_YEAR_DAYS = 60;
+
+const LONGEST_YEAR_DAYS = 385;
+
+/** Sorha Shraddha is the dark fortnight of amanta Bhadra. */
+const SORHA_MONTH = 5;
+
+/** A day that the month lacks, such as 32 in a month of 31, falls on the month's last. */
+function dayInYear(calendar: Calendar, { month, day }: BsDate, year: number): DayNumber | undefined {
+  const length = calendar.daysInMonth('BS', year, month);
+  return length === undefined ? undefined : calendar.toDay(bsDate(year, month, Math.min(day, length)));
+}
+
+/** The day of a saved BS date, even where a new pack has shortened its month. */
+export function savedDay(calendar: Calendar, bsIso: string): DayNumber | undefined {
+  const date = fromIsoDate('BS', bsIso);
+  return date && dayInYear(calendar, date, date.year);
+}
+
+/** Where the rule put an occurrence before the family moved it. */
+export function ruleDay(calendar: Calendar, { day, move }: Occurrence): DayNumber {
+  return (move && savedDay(calendar, move.from)) ?? day;
+}
+
+/** Whether the day's year is yet to be published, so that a new pack may move what falls on it. */
+export function isProvisional(almanac: Almanac, day: DayNumber): boolean {
+  const { months, panchanga } = almanac.status(almanac.calendar.toBs(day).year);
+  return months === 'provisional' || panchanga === 'provisional';
+}
+
+const on = (day: DayNumber | undefined, sorha?: true): Occurrence[] =>
+  day === undefined ? [] : [sorha ? { day, sorha } : { day }];
+
+/** The first day of a BS month that has the tithi at sunrise. Some months have none. */
+function inCalendarMonth({ calendar, panchanga }: Almanac, first: BsDate, tithi: number, year: number) {
+  if (!calendar.hasYear(year)) return undefined;
+  const { firstDay, days } = calendar.month(year, first.month);
+  // A month can hold a tithi twice; in the first year the user's own date is meant.
+  for (
+    let day = firstDay + (year === first.year ? Math.max(first.day - 2, 0) : 0);
+    day < firstDay + days;
+    day++
+  ) {
+    if (panchanga.at('tithi', panchanga.sunrise(day)).number === tithi) return day;
+  }
+  return undefined;
+}
+
+/** The fortnight has no Purnima, so that shraddha goes to Aunsi, the day of all ancestors. */
+function sorhaDay(almanac: Almanac, ownTithi: number, year: number): DayNumber | undefined {
+  const tithi = ownTithi > 15 ? ownTithi : ownTithi + 15;
+  const day = observanceDay(almanac, year, { month: SORHA_MONTH, tithi, part: 'afternoon' });
+  if (day === undefined) return undefined;
+  // Where a patro printed another day than the rule's, the calendar shows that one, and so must we.
+  const id = tithi === 30 ? 'pitri-aunsi' : `${tithiName(tithi).en.toLowerCase()}-shraddha`;
+  const listed = almanac.festivals.next(id, day - SAME_YEAR_DAYS)?.day;
+  return listed !== undefined && listed <= day + SAME_YEAR_DAYS ? listed : day;
+}
+
+function byTithi(almanac: Almanac, rule: Rule, first: BsDate): (year: number) => Occurrence[] {
+  const { month, tithi, adhik } = fromTithiKey(rule.tithiKey!);
+  const annual = { month, tithi, adhik, part: rule.rite === 'shraddha' ? 'midday' : 'sunrise' } as const;
+  const start = dayInYear(almanac.calendar, first, first.year) ?? -Infinity;
+
+  return (year) => {
+    const day =
+      rule.monthRule === 'calendar'
+        ? inCalendarMonth(almanac, first, tithi, year)
+        : observanceDay(almanac, year, annual);
+    const found = day !== undefined && day >= start - SAME_YEAR_DAYS ? on(day) : [];
+    return rule.sorha ? [...found, ...on(sorhaDay(almanac, tithi, year), true)] : found;
+  };
+}
+
+/** A rule as a function from a BS year, or the lunar year that begins in it, to its days. */
+function yearly(almanac: Almanac, rule: Rule): (year: number) => readonly Occurrence[] {
+  const { calendar, festivals } = almanac;
+  const first = fromIsoDate('BS', rule.bsDate)!;
+  const following = (wanted: (festival: Festival) => boolean) => (year: number) =>
+    (calendar.hasYear(year) ? festivals.inYear(year) : [])
+      .filter(({ festival }) => wanted(festival))
+      .filter(({ day }, index, days) => day !== days[index - 1]?.day);
+
+  switch (rule.repeat) {
+    case 'none':
+      return (year) => (year === first.year ? on(dayInYear(calendar, first, year)) : []);
+    case 'yearlyBs':
+      return (year) => (year >= first.year ? on(dayInYear(calendar, first, year)) : []);
+    case 'yearlyTithi':
+      return byTithi(almanac, rule, first);
+    case 'festival':
+      return following(({ id }) => id === rule.festivalId);
+    case 'majorFestivals':
+      return following(({ rank }) => rank === 'major');
+    default:
+      return following(({ series }) => series === rule.repeat);
+  }
+}
+
+function withMoves(calendar: Calendar, found: Occurrence[], moves: readonly Move[]): Occurrence[] {
+  return moves.reduce((days, move) => {
+    const from = savedDay(calendar, move.from);
+    const to = savedDay(calendar, move.to);
+    if (from === undefined || to === undefined) return days;
+    const replaced = days.find(
+      ({ day, sorha }) => !sorha === !move.sorha && Math.abs(day - from) <= SAME_YEAR_DAYS,
+    );
+    return [...days.filter((other) => other !== replaced), { ...replaced, day: to, sorha: move.sorha, move }];
+  }, found);
+}
+
+/** A rule's days from `from` to `to`, both included, in order. */
+export function occurrencesBetween(
+  almanac: Almanac,
+  rule: Rule,
+  from: DayNumber,
+  to: DayNumber,
+): Occurrence[] {
+  const { calendar } = almanac;
+  const yearOf = (day: DayNumber) =>
+    calendar.toBs(Math.min(Math.max(day, calendar.firstDay), calendar.lastDay)).year;
+  const inYear = yearly(almanac, rule);
+  const found: Occurrence[] = [];
+  // A lunar year runs on for up to a month into the next BS year.
+  for (let year = yearOf(from - SAME_YEAR_DAYS), last = yearOf(to + 1); year <= last; year++) {
+    found.push(...inYear(year));
+  }
+  return withMoves(calendar, found, rule.moves ?? [])
+    .filter(({ day }) => day >= from && day <= to)
+    .sort((a, b) => a.day - b.day);
+}
+
+/** A rule's first `count` days from `from` on, leaving out those that `wanted` refuses. */
+export function nextOccurrences(
+  almanac: Almanac,
+  rule: Rule,
+  from: DayNumber,
+  count: number,
+  wanted: (occurrence: Occurrence) => boolean = () => true,
+): Occurrence[] {
+  const { calendar } = almanac;
+  if (rule.repeat === 'none') {
+    return on(savedDay(calendar, rule.bsDate)).filter((only) => only.day >= from && wanted(only));
+  }
+  const found: Occurrence[] = [];
+  for (let start = from; start <= calendar.lastDay && found.length < count; start += LONGEST_YEAR_DAYS) {
+    found.push(...occurrencesBetween(almanac, rule, start, start + LONGEST_YEAR_DAYS - 1).filter(wanted));
+  }
+  return found.slice(0, count);
+}
