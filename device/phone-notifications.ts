@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import type * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -49,7 +48,6 @@ export function createPhoneNotifications(loading: Promise<typeof Expo>): Notific
     reach: 'always',
     limit: android ? LIMITS.android : LIMITS.ios,
     schedule,
-    openSettings,
 
     async nameChannels(names) {
       if (!android) return;

@@ -28,8 +28,6 @@ export interface Notifications {
   requestPermission(): Promise<NotificationPermission>;
   /** Only where the permission can change while the app stays in front. Returns the way to stop. */
   onPermissionChange?(listener: () => void): () => void;
-  /** Missing in a browser, where a page cannot open the settings. */
-  openSettings?(): Promise<void>;
   pending(): Promise<Notice[]>;
   /** Replaces a waiting notification that has the same id. */
   schedule(notice: Notice): Promise<void>;

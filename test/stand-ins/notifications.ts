@@ -15,7 +15,7 @@ export function createNotificationsStandIn({
 }: Options = {}) {
   const waiting = new Map<string, Notice>();
   const tapListeners = new Set<(path: string) => void>();
-  const calls = { schedule: 0, cancel: 0, prompt: 0, openSettings: 0 };
+  const calls = { schedule: 0, cancel: 0, prompt: 0 };
   const scheduled = () => [...waiting.values()].sort((a, b) => a.at - b.at);
 
   const service: Notifications = {
@@ -29,9 +29,6 @@ export function createNotificationsStandIn({
         permission = answer;
       }
       return permission;
-    },
-    async openSettings() {
-      calls.openSettings++;
     },
     pending: async () => scheduled(),
     async schedule(notice) {

@@ -1,0 +1,46 @@
+import { isoDate } from '@/core/dates/iso';
+import type { DayNumber } from '@/core/dates/types';
+import { wallClock } from '@/core/dates/zone';
+import type { Almanac } from '@/core/pack/types';
+import { lunarDateAt, lunarDateName } from '@/core/panchanga/lunar-date';
+import { eventInstant } from '@/core/reminders/agenda';
+import type { Morning, Ring } from '@/core/reminders/plan';
+import type { Formatter } from '@/lib/i18n/formatter';
+import type { Notice } from '@/lib/services/notifications';
+
+import { reminderStrings } from './strings';
+import { headline, joined } from './wording';
+
+const dayPath = ({ calendar }: Almanac, day: DayNumber) => `/day/${isoDate(calendar.toBs(day))}`;
+
+/** "Tomorrow, 07:00 · Friday, 24 Poush 2083", as it will read when it rings. */
+export function ringNotice(ring: Ring, almanac: Almanac, f: Formatter): Notice {
+  const { id, at, reminder } = ring;
+  const { day, sorha, festival } = ring.occurrence;
+  const title = headline(ring, f);
+  const occasion = sorha ? reminderStrings[f.language].sorha : festival && f.name(festival.name);
+  const event = wallClock(eventInstant(reminder, day, f.zone), f.zone);
+  const body = joined(
+    occasion !== title && occasion,
+    `${f.daysAway(event.day - wallClock(at, f.zone).day)}, ${f.clock(event.minute)}`,
+    `${f.weekday(day)}, ${f.bs(day)}`,
+  );
+  return { id, at, title, body, path: dayPath(almanac, day), channel: 'reminders' };
+}
+
+export function morningNotice({ at, day }: Morning, almanac: Almanac, f: Formatter): Notice {
+  const { panchanga, festivals } = almanac;
+  const { month, tithi } = lunarDateAt(panchanga, panchanga.sunrise(day));
+  const names = festivals
+    .on(day)
+    .filter(({ festival }) => festival.rank !== 'minor' || festival.series === 'ekadashi')
+    .map(({ festival }) => f.name(festival.name));
+  return {
+    id: `morning.${day}`,
+    at,
+    title: `${f.weekday(day)}, ${f.bs(day)}`,
+    body: joined(f.name(lunarDateName(month, tithi)), ...names),
+    path: dayPath(almanac, day),
+    channel: 'morning',
+  };
+}

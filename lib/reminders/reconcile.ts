@@ -1,0 +1,86 @@
+import { shallow } from 'zustand/shallow';
+
+import { DAY_MS } from '@/core/dates/types';
+import { planNotifications, YEAR_MS } from '@/core/reminders/plan';
+import { notificationIdOf } from '@/core/reminders/reminder';
+import { reviewDates } from '@/core/reminders/shifts';
+import { formatterOf } from '@/lib/i18n/use-i18n';
+import type { Runtime } from '@/lib/runtime/runtime';
+import type { Notice, Notifications } from '@/lib/services/notifications';
+
+import { morningNotice, ringNotice } from './notices';
+import { morningOf, remindersOf } from './store';
+import { reminderStrings } from './strings';
+
+/** A dozing phone or a sleeping computer delivers late. Opening the app meanwhile must not silence it. */
+const LATEST_DELIVERY_MS = DAY_MS / 2;
+
+async function makePending(notifications: Notifications, pending: Notice[], wanted: Notice[]) {
+  const wantedIds = new Set(wanted.map(({ id }) => id));
+  const waiting = new Map(pending.map((notice) => [notice.id, notice]));
+  // Cancelling comes first, to make room. One refusal does not hold back the others.
+  const cancelled = await Promise.allSettled(
+    pending.filter(({ id }) => !wantedIds.has(id)).map(({ id }) => notifications.cancel(id)),
+  );
+  const scheduled = await Promise.allSettled(
+    wanted
+      .filter((notice) => !shallow(notice, waiting.get(notice.id)))
+      .map((notice) => notifications.schedule(notice)),
+  );
+  return [...cancelled, ...scheduled].every(({ status }) => status === 'fulfilled');
+}
+
+export function nameChannels({ services, settings }: Runtime) {
+  return services.notifications.nameChannels(reminderStrings[settings.store.getState().language].channels);
+}
+
+/**
+ * Makes the system's waiting notifications match the reminders. It remembers nothing of earlier runs, so
+ * it mends whatever a crash left half done, and a second run changes nothing.
+ */
+export async function reconcile(runtime: Runtime): Promise<void> {
+  const { notifications, clock } = runtime.services;
+  const { store, expect } = remindersOf(runtime);
+  const { status, reminders, unreadableIds } = store.getState();
+  // Storage that cannot be read is not an empty list.
+  if (status !== 'ready') return;
+
+  const { almanac } = runtime.pack.getState();
+  const { zone, today } = runtime.moment.getState();
+  const morning = morningOf(runtime);
+  const [permission, pending] = await Promise.all([
+    notifications.permission(),
+    notifications.pending(),
+    nameChannels(runtime),
+    morning.loaded,
+    expect((state) => reviewDates(state.expected, state.reminders, almanac, today)),
+  ]);
+
+  const now = clock.now();
+  const isLeftAlone = ({ id, at }: Notice) =>
+    at > now
+      ? unreadableIds.some((owner) => id.startsWith(notificationIdOf(owner)))
+      : at > now - LATEST_DELIVERY_MS &&
+        reminders.some(({ notificationId }) => id.startsWith(notificationId));
+  const managed = pending.filter((notice) => !isLeftAlone(notice));
+  const room = notifications.limit - (pending.length - managed.length);
+
+  const { enabled, time } = morning.store.getState();
+  const granted = permission === 'granted';
+  const { rings, mornings } = granted
+    ? planNotifications(reminders, enabled ? time : undefined, room, { almanac, now, zone })
+    : { rings: [], mornings: [] };
+  const f = formatterOf(runtime);
+  const done = await makePending(notifications, managed, [
+    ...rings.map((ring) => ringNotice(ring, almanac, f)),
+    ...mornings.map((next) => morningNotice(next, almanac, f)),
+  ]);
+
+  const last = rings[room - 1]?.at;
+  store.setState({
+    permission,
+    unscheduled: !done,
+    setUntil: last !== undefined && last < now + YEAR_MS ? last : undefined,
+    noRoomForMornings: enabled && last !== undefined,
+  });
+}

@@ -1,0 +1,67 @@
+import { shallow } from 'zustand/shallow';
+
+import { perRuntime } from '@/lib/runtime/runtime';
+
+import { nameChannels, reconcile } from './reconcile';
+import { morningOf, remindersOf } from './store';
+
+/** Decides when the reconciler runs: one run at a time, and once more if anything changed meanwhile. */
+export const schedulerOf = perRuntime((runtime) => {
+  const { services, settings, pack, moment } = runtime;
+  const { store, load } = remindersOf(runtime);
+  const morning = morningOf(runtime).store;
+  const reportFailure = () => store.setState({ unscheduled: true });
+  let queue = Promise.resolve();
+  let queued = false;
+
+  function run(): Promise<void> {
+    if (!queued) {
+      queued = true;
+      queue = queue.then(() => {
+        queued = false;
+        return reconcile(runtime).catch(reportFailure);
+      });
+    }
+    return queue;
+  }
+
+  /** Reads storage again first, since another browser tab may have changed it. */
+  const refresh = () => load().then(run);
+
+  const inputs = () => [
+    store.getState().reminders,
+    morning.getState(),
+    pack.getState().almanac,
+    settings.store.getState().language,
+    settings.store.getState().numerals,
+    moment.getState().zone,
+    moment.getState().today,
+  ];
+
+  return {
+    refresh,
+
+    /** Shows the system's prompt, if it still will. */
+    askPermission: () =>
+      nameChannels(runtime)
+        .then(() => services.notifications.requestPermission())
+        .then(run, reportFailure),
+
+    /** Returns the way to stop. */
+    start() {
+      let seen = inputs();
+      function runIfChanged() {
+        if (shallow(seen, inputs())) return;
+        seen = inputs();
+        void run();
+      }
+      const stops = [
+        ...[store, morning, pack, settings.store, moment].map((source) => source.subscribe(runIfChanged)),
+        services.clock.onResume(refresh),
+        services.notifications.onPermissionChange?.(run),
+      ];
+      void load();
+      return () => stops.forEach((stop) => stop?.());
+    },
+  };
+});

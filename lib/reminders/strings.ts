@@ -1,0 +1,98 @@
+import { defineStrings } from '@/lib/i18n/strings';
+
+const before = (unit: string) => (count: number) => `${count} ${unit}${count === 1 ? '' : 's'} before`;
+
+export const reminderStrings = defineStrings({
+  en: {
+    channels: { reminders: 'Reminders', morning: 'Today’s date and tithi' },
+    add: 'Add reminder',
+    next: 'Next reminders',
+    upcoming: 'Upcoming',
+    past: 'Past',
+    undated: 'Waiting for a date',
+    noDate: 'The calendar has no coming date for this yet.',
+    empty: 'No reminders yet. Add a birthday, puja or shraddha, by date or by tithi.',
+    noneComing: 'Birthdays, pujas and shraddhas, by date or by tithi',
+    every: (day: string) => `Every ${day}`,
+    series: {
+      ekadashi: 'Every Ekadashi',
+      purnima: 'Every Purnima',
+      aunsi: 'Every Aunsi',
+      majorFestivals: 'All major festivals',
+    },
+    sorha: 'Sorha Shraddha',
+    provisional: 'Provisional',
+    lead: { none: 'At the time', minutes: before('minute'), hours: before('hour'), days: before('day') },
+    deleted: (title: string) => `Deleted “${title}”`,
+    notDeleted: 'The reminder could not be deleted. Try again.',
+    tooMany: (limit: string) => `The app keeps up to ${limit} reminders. Delete some first.`,
+    notLoaded: 'Your reminders could not be read from this device’s storage. Nothing was deleted.',
+    unreadable: (count: string) =>
+      `Saved reminders that this version cannot read: ${count}. They are kept untouched. Update the app or restore a backup.`,
+    unscheduled: 'Your reminders are saved, but the device refused to set some notifications.',
+    permission: {
+      undetermined: 'Reminders cannot ring until you allow notifications.',
+      denied: 'Notifications are off. Your reminders are saved, but will not ring.',
+      unsupported: 'This browser cannot show notifications. Your reminders are saved, but will not ring.',
+    },
+    allow: 'Allow notifications',
+    openSettings: 'Open settings',
+    siteSettings: 'Allow them in the site’s settings, beside the address bar.',
+    whileOpen:
+      'A browser can notify you only while this page is open. To be reminded at any time, use the phone app, or export to your calendar from Settings.',
+    setUntil: (date: string) =>
+      `This device has room for notifications up to ${date}. Open the app before then, and it sets the next ones.`,
+    shifted: 'New calendar data changed the date of a reminder.',
+    shiftedTo: (title: string, from: string, to: string) => `“${title}” moved from ${from} to ${to}.`,
+    shiftedAway: (title: string, from: string) => `“${title}” no longer falls on ${from}.`,
+    understood: 'Got it',
+  },
+  ne: {
+    channels: { reminders: 'सम्झना', morning: 'आजको मिति र तिथि' },
+    add: 'सम्झना थप्नुहोस्',
+    next: 'आउँदा सम्झना',
+    upcoming: 'आउँदै गरेका',
+    past: 'बितिसकेका',
+    undated: 'मिति तय हुन बाँकी',
+    noDate: 'पात्रोमा यसको आउँदो मिति अझै छैन।',
+    empty: 'अहिलेसम्म कुनै सम्झना छैन। जन्मदिन, पूजा वा श्राद्ध गते वा तिथिअनुसार थप्नुहोस्।',
+    noneComing: 'जन्मदिन, पूजा र श्राद्ध, गते वा तिथिअनुसार',
+    every: (day) => `हरेक ${day}`,
+    series: {
+      ekadashi: 'हरेक एकादशी',
+      purnima: 'हरेक पूर्णिमा',
+      aunsi: 'हरेक औंसी',
+      majorFestivals: 'सबै मुख्य चाडपर्व',
+    },
+    sorha: 'सोह्र श्राद्ध',
+    provisional: 'अनुमानित',
+    lead: {
+      none: 'ठीक समयमा',
+      minutes: (count) => `${count} मिनेटअघि`,
+      hours: (count) => `${count} घण्टाअघि`,
+      days: (count) => `${count} दिनअघि`,
+    },
+    deleted: (title) => `“${title}” मेटियो`,
+    notDeleted: 'सम्झना मेटाउन सकिएन। फेरि प्रयास गर्नुहोस्।',
+    tooMany: (limit) => `एपमा बढीमा ${limit} सम्झना राख्न मिल्छ। पहिले केही मेटाउनुहोस्।`,
+    notLoaded: 'यो उपकरणबाट तपाईंका सम्झना पढ्न सकिएन। केही पनि मेटिएको छैन।',
+    unreadable: (count) =>
+      `${count} वटा सम्झना यो संस्करणले पढ्न सकेन। ती जस्ताको तस्तै राखिएका छन्। एप अद्यावधिक गर्नुहोस् वा ब्याकअपबाट फर्काउनुहोस्।`,
+    unscheduled: 'सम्झना सुरक्षित छन्, तर उपकरणले केही सूचना राख्न मानेन।',
+    permission: {
+      undetermined: 'सूचनाको अनुमति नदिएसम्म सम्झना बज्दैनन्।',
+      denied: 'सूचना बन्द छ। तपाईंका सम्झना सुरक्षित छन्, तर बज्दैनन्।',
+      unsupported: 'यो ब्राउजरले सूचना देखाउन सक्दैन। तपाईंका सम्झना सुरक्षित छन्, तर बज्दैनन्।',
+    },
+    allow: 'अनुमति दिनुहोस्',
+    openSettings: 'सेटिङ खोल्नुहोस्',
+    siteSettings: 'ठेगाना लेख्ने ठाउँछेउको साइट सेटिङबाट अनुमति दिनुहोस्।',
+    whileOpen:
+      'ब्राउजरले यो पृष्ठ खुला हुँदा मात्र सूचना दिन सक्छ। जुनसुकै बेला सूचना पाउन फोनको एप चलाउनुहोस् वा सेटिङबाट आफ्नो क्यालेन्डरमा लैजानुहोस्।',
+    setUntil: (date) => `यो उपकरणमा ${date} सम्मका सूचना अटाएका छन्। त्यसअघि एप खोल्नुभयो भने बाँकी आफैं थपिन्छन्।`,
+    shifted: 'पात्रोको नयाँ डेटाले सम्झनाको मिति बदलेको छ।',
+    shiftedTo: (title, from, to) => `“${title}” ${from} बाट ${to} मा सरेको छ।`,
+    shiftedAway: (title, from) => `“${title}” अब ${from} मा पर्दैन।`,
+    understood: 'बुझेँ',
+  },
+});

@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { agendaOf, type Present } from '@/core/reminders/agenda';
+import { MAX_REMINDERS, type Reminder } from '@/core/reminders/reminder';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import type { Formatter } from '@/lib/i18n/formatter';
+import { formatterOf } from '@/lib/i18n/use-i18n';
+import { useRuntime, type Runtime } from '@/lib/runtime/runtime';
+import { useNow, useZone } from '@/lib/time/use-time';
+
+import { remindersOf, type RemindersState, type SaveOutcome } from './store';
+import { reminderStrings } from './strings';
+
+export function useReminders<K extends keyof RemindersState>(name: K): RemindersState[K] {
+  return useStore(remindersOf(useRuntime()).store, (state) => state[name]);
+}
+
+export function usePresent(): Present {
+  const almanac = useAlmanac();
+  const now = useNow();
+  const zone = useZone();
+  return useMemo(() => ({ almanac, now, zone }), [almanac, now, zone]);
+}
+
+export function useAgenda() {
+  const reminders = useReminders('reminders');
+  const present = usePresent();
+  return useMemo(() => agendaOf(reminders, present), [reminders, present]);
+}
+
+/** The dates that a new pack moved and that the user has yet to see. */
+export function useShifts() {
+  const reminders = useReminders('reminders');
+  return (useReminders('expected')?.entries ?? []).flatMap(({ id, shift }) => {
+    const reminder = shift && reminders.find((other) => other.id === id);
+    return reminder ? [{ reminder, ...shift }] : [];
+  });
+}
+
+export function explainUnsaved(outcome: Exclude<SaveOutcome, 'saved'>, f: Formatter): string {
+  return outcome === 'too-many'
+    ? reminderStrings[f.language].tooMany(f.number(MAX_REMINDERS))
+    : commonStrings[f.language].notSaved;
+}
+
+/** Saves, tells the user if that failed, and resolves to whether it worked. */
+export async function saveOrReport(runtime: Runtime, reminders: readonly Reminder[]): Promise<boolean> {
+  const outcome = await remindersOf(runtime).save(reminders);
+  if (outcome !== 'saved') {
+    runtime.toasts.setState({
+      toast: { message: explainUnsaved(outcome, formatterOf(runtime)), tone: 'error' },
+    });
+  }
+  return outcome === 'saved';
+}
+
+/** Deletes at once, offers to undo it, and resolves to whether it was deleted. */
+export async function deleteWithUndo(runtime: Runtime, reminder: Reminder): Promise<boolean> {
+  const f = formatterOf(runtime);
+  const t = { ...commonStrings[f.language], ...reminderStrings[f.language] };
+  const { remove, save } = remindersOf(runtime);
+
+  async function undo() {
+    const outcome = await save([reminder]);
+    if (outcome === 'saved') return;
+    const action = { label: t.retry, onPress: undo };
+    runtime.toasts.setState({ toast: { message: explainUnsaved(outcome, f), tone: 'error', action } });
+  }
+
+  const deleted = await remove(reminder.id);
+  runtime.toasts.setState({
+    toast: deleted
+      ? { message: t.deleted(reminder.title), action: { label: t.undo, onPress: undo } }
+      : { message: t.notDeleted, tone: 'error' },
+  });
+  return deleted;
+}

@@ -1,0 +1,59 @@
+import { fromIsoDate } from '@/core/dates/iso';
+import { DAY_MINUTES } from '@/core/dates/types';
+import { isNepalZone } from '@/core/dates/zone';
+import type { Almanac } from '@/core/pack/types';
+import { lunarDateName } from '@/core/panchanga/lunar-date';
+import type { AgendaItem } from '@/core/reminders/agenda';
+import type { Timing } from '@/core/reminders/reminder';
+import { fromTithiKey } from '@/core/reminders/tithi-key';
+import { dateStrings } from '@/lib/i18n/date-strings';
+import type { Formatter } from '@/lib/i18n/formatter';
+
+import { reminderStrings } from './strings';
+
+/** "Bhadra Krishna Aunsi". */
+export function tithiLabel(tithiKey: string, f: Formatter): string {
+  const { month, tithi, adhik } = fromTithiKey(tithiKey);
+  return f.name(lunarDateName({ number: month, adhik }, tithi));
+}
+
+/** The user's title, except that "all major festivals" goes by the festival that is next. */
+export function headline({ reminder, occurrence }: AgendaItem, f: Formatter): string {
+  const festival = reminder.repeat === 'majorFestivals' && occurrence?.festival;
+  return festival ? f.name(festival.name) : reminder.title;
+}
+
+/** Why a reminder falls on this day. Empty for one that does not repeat. */
+export function repeatLabel({ reminder, occurrence }: AgendaItem, almanac: Almanac, f: Formatter): string {
+  const t = reminderStrings[f.language];
+  switch (reminder.repeat) {
+    case 'none':
+      return '';
+    case 'yearlyBs': {
+      const { month, day } = fromIsoDate('BS', reminder.bsDate)!;
+      return t.every(`${f.number(day)} ${f.month('BS', month)}`);
+    }
+    case 'yearlyTithi':
+      return occurrence?.sorha ? t.sorha : t.every(tithiLabel(reminder.tithiKey!, f));
+    case 'festival': {
+      const festival = almanac.festivals.byId(reminder.festivalId!);
+      return festival ? t.every(f.name(festival.name)) : '';
+    }
+    default:
+      return t.series[reminder.repeat];
+  }
+}
+
+/** "07:00", or "07:00 Nepal time" where that is not the user's own. */
+export function timeLabel({ time, nepalTime }: Timing, f: Formatter): string {
+  return f.digits(time) + (nepalTime && !isNepalZone(f.zone) ? ` ${dateStrings[f.language].nepalTime}` : '');
+}
+
+export function leadLabel(minutes: number, f: Formatter): string {
+  const { lead } = reminderStrings[f.language];
+  if (minutes === 0) return lead.none;
+  if (minutes % DAY_MINUTES === 0) return f.digits(lead.days(minutes / DAY_MINUTES));
+  return f.digits(minutes % 60 === 0 ? lead.hours(minutes / 60) : lead.minutes(minutes));
+}
+
+export const joined = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' · ');
