@@ -1,3 +1,44 @@
+import { router } from 'expo-router';
+
+import { openTab } from '@/components/shell/TabBar';
+import { RowsCard, Section } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Rows';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { reminderStrings } from '@/lib/reminders/strings';
+import { useAgenda, useReminders, useShifts } from '@/lib/reminders/use-reminders';
+
+import { ReminderRow } from './ReminderRow';
+
+const openList = () => openTab('/reminders');
+
 export function NextRemindersCard() {
-  return null;
+  const t = useStrings(reminderStrings);
+  const status = useReminders('status');
+  const permission = useReminders('permission') ?? 'granted';
+  const shifted = useShifts().length > 0;
+  const next = useAgenda().upcoming.slice(0, 3);
+  if (status === 'loading') return null;
+
+  const warning =
+    (status === 'failed' && t.notLoaded) ||
+    (shifted && t.shifted) ||
+    (next.length > 0 && permission !== 'granted' && t.permission[permission]);
+  return (
+    <Section title={t.next}>
+      <RowsCard>
+        {warning && <Row icon="alert-circle-outline" tone="saffron" title={warning} onPress={openList} />}
+        {next.map((item) => (
+          <ReminderRow key={item.reminder.id} item={item} onPress={openList} />
+        ))}
+        {status === 'ready' && next.length === 0 && (
+          <Row
+            icon="notifications-outline"
+            title={t.add}
+            detail={t.noneComing}
+            onPress={() => router.navigate('/reminder/new')}
+          />
+        )}
+      </RowsCard>
+    </Section>
+  );
 }

@@ -1,0 +1,74 @@
+import { Notice } from '@/components/ui/States';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { schedulerOf } from '@/lib/reminders/scheduler';
+import { remindersOf } from '@/lib/reminders/store';
+import { reminderStrings } from '@/lib/reminders/strings';
+import { useReminders, useShifts } from '@/lib/reminders/use-reminders';
+import { useRuntime } from '@/lib/runtime/runtime';
+
+/** Says why nothing will ring. It does not ask for permission before there is something to ring for. */
+export function PermissionBanner({ needed }: { needed: boolean }) {
+  const t = useStrings(reminderStrings);
+  const runtime = useRuntime();
+  const permission = useReminders('permission') ?? 'granted';
+  const { openSettings } = runtime.services.system;
+  if (permission === 'granted' || (permission === 'undetermined' && !needed)) return null;
+
+  const banner = { icon: 'notifications-off-outline', message: t.permission[permission] } as const;
+  if (permission === 'unsupported') return <Notice {...banner} />;
+  if (permission === 'undetermined') {
+    return <Notice {...banner} action={{ label: t.allow, onPress: schedulerOf(runtime).askPermission }} />;
+  }
+  return openSettings ? (
+    <Notice {...banner} action={{ label: t.openSettings, onPress: openSettings }} />
+  ) : (
+    <Notice {...banner} message={`${banner.message} ${t.siteSettings}`} />
+  );
+}
+
+export function ShiftsBanner() {
+  const t = useStrings(reminderStrings);
+  const f = useFormat();
+  const { expect } = remindersOf(useRuntime());
+  const shifts = useShifts();
+  if (shifts.length === 0) return null;
+
+  // The old day goes by its AD date, because the new pack may have given it another BS one.
+  const lines = shifts.map(({ reminder: { title }, from, to }) =>
+    to === undefined
+      ? t.shiftedAway(title, f.ad(from))
+      : t.shiftedTo(title, f.ad(from), `${f.ad(to)} (${f.bs(to)})`),
+  );
+  const dismiss = () =>
+    expect(
+      ({ expected }) =>
+        expected && {
+          ...expected,
+          entries: expected.entries.map((entry) => ({ ...entry, shift: undefined })),
+        },
+    );
+  return (
+    <Notice
+      icon="swap-horizontal-outline"
+      message={[t.shifted, ...lines].join('\n')}
+      action={{ label: t.understood, onPress: dismiss }}
+    />
+  );
+}
+
+export function FaultBanners() {
+  const t = useStrings(reminderStrings);
+  const f = useFormat();
+  const retry = { label: useStrings(commonStrings).retry, onPress: schedulerOf(useRuntime()).refresh };
+  const failed = useReminders('status') === 'failed';
+  const unscheduled = useReminders('unscheduled');
+  const unreadable = useReminders('unreadableIds').length;
+  return (
+    <>
+      {failed && <Notice error message={t.notLoaded} action={retry} />}
+      {unscheduled && <Notice error message={t.unscheduled} action={retry} />}
+      {unreadable > 0 && <Notice message={t.unreadable(f.number(unreadable))} />}
+    </>
+  );
+}

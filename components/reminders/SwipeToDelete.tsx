@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { Animated, Platform, Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { useReducedMotion } from '@/lib/theme/use-theme';
+
+const BUTTON_WIDTH = 96;
+const FULL_SWIPE = 180;
+
+interface SwipeToDeleteProps {
+  testID: string;
+  /** Resolves to whether it was deleted. */
+  onDelete(): Promise<boolean>;
+  children: ReactNode;
+}
+
+/** A card that slides left: a little to show Delete, or all the way to delete at once. */
+export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps) {
+  const t = useStrings(commonStrings);
+  const still = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(0));
+  const [rest, setRest] = useState(0);
+  const [uncovered, setUncovered] = useState(false);
+
+  function slideTo(toValue: number) {
+    setRest(toValue);
+    Animated.timing(offset, {
+      toValue,
+      duration: still ? 0 : 160,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start(({ finished }) => finished && setUncovered(toValue !== 0));
+  }
+
+  async function remove() {
+    if (!(await onDelete())) slideTo(0);
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId(testID)
+    .runOnJS(true)
+    .activeOffsetX([-12, 12])
+    .failOffsetY([-12, 12])
+    .onStart(() => setUncovered(true))
+    .onUpdate(({ translationX }) => offset.setValue(Math.min(rest + translationX, 0)))
+    .onEnd(({ translationX }, completed) => {
+      const pulled = completed ? -(rest + translationX) : 0;
+      if (pulled > FULL_SWIPE) void remove();
+      else slideTo(pulled > BUTTON_WIDTH / 3 ? -BUTTON_WIDTH : 0);
+    });
+
+  return (
+    <View className="overflow-hidden rounded-xl border border-hairline">
+      {uncovered && (
+        <View className="absolute inset-0 flex-row justify-end bg-red">
+          <Touch onPress={remove} className="items-center justify-center" style={{ width: BUTTON_WIDTH }}>
+            <Icon name="trash-outline" tone="on-brand" />
+            <Text variant="cell" tone="on-brand" className="font-semibold">
+              {t.delete}
+            </Text>
+          </Touch>
+        </View>
+      )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          <View className="bg-card">{children}</View>
+          {/* Takes the tap that closes the card, and keeps the end of a mouse drag from opening it. */}
+          {uncovered && (
+            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={() => slideTo(0)} />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
