@@ -7,7 +7,7 @@ import { openTab } from '@/components/shell/TabBar';
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
-import { Field, PickerField } from '@/components/ui/Field';
+import { Field } from '@/components/ui/Field';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { DAY_MINUTES } from '@/core/dates/types';
@@ -36,7 +36,7 @@ import { DraftDateField, type DraftProps } from './DraftDateField';
 import { Labelled } from './Labelled';
 import { LeaveGuard } from './LeaveGuard';
 import { NextDates } from './NextDates';
-import { TimeSheet } from './TimeSheet';
+import { TimeField } from './TimeSheet';
 import { TithiChoices } from './TithiChoices';
 
 const LEADS = [0, 15, 60, DAY_MINUTES, 3 * DAY_MINUTES, 7 * DAY_MINUTES];
@@ -66,7 +66,6 @@ function RepeatChoices({ draft, onChange }: DraftProps) {
 function TimingFields({ draft, onChange }: DraftProps) {
   const t = useStrings(formStrings);
   const f = useFormat();
-  const [picking, setPicking] = useState(false);
   const [leads] = useState(() => [...new Set([...LEADS, draft.leadMinutes])].sort((a, b) => a - b));
   return (
     <>
@@ -74,21 +73,13 @@ function TimingFields({ draft, onChange }: DraftProps) {
         {(draft.repeat === 'none' || draft.repeat === 'yearlyBs') && (
           <DraftDateField draft={draft} onChange={onChange} className="max-w-full grow-[3]" />
         )}
-        <PickerField
+        <TimeField
           label={t.time}
-          value={f.digits(draft.time)}
-          icon="time-outline"
+          value={draft.time}
           className="grow"
-          onPress={() => setPicking(true)}
+          onChange={(time) => onChange({ time })}
         />
       </View>
-      <TimeSheet
-        visible={picking}
-        title={t.time}
-        value={draft.time}
-        onDone={(time) => onChange({ time })}
-        onClose={() => setPicking(false)}
-      />
       {!isNepalZone(f.zone) && (
         <RowsCard>
           <SwitchRow

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { OptionGrid, sequence } from '@/components/ui/date-sheet/Grids';
+import { PickerField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { twoDigits } from '@/core/text/digits';
@@ -57,7 +58,7 @@ export function TimeSheet({ visible, title, value, onDone, onClose }: TimeSheetP
       <Labelled label={t.hour}>
         <OptionGrid
           label={t.hour}
-          columns={6}
+          columns={4}
           options={options(sequence(0, 23).map(twoDigits))}
           value={hour}
           onChange={(next) => setChanged(`${next}:${minute}`)}
@@ -66,12 +67,43 @@ export function TimeSheet({ visible, title, value, onDone, onClose }: TimeSheetP
       <Labelled label={t.minute}>
         <OptionGrid
           label={t.minute}
-          columns={6}
+          columns={4}
           options={options(minutes)}
           value={minute}
           onChange={(next) => setChanged(`${hour}:${next}`)}
         />
       </Labelled>
     </Sheet>
+  );
+}
+
+interface TimeFieldProps {
+  label: string;
+  /** "HH:MM". */
+  value: string;
+  className?: string;
+  onChange(time: string): void;
+}
+
+export function TimeField({ label, value, className, onChange }: TimeFieldProps) {
+  const f = useFormat();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        label={label}
+        value={f.digits(value)}
+        icon="time-outline"
+        className={className}
+        onPress={() => setOpen(true)}
+      />
+      <TimeSheet
+        visible={open}
+        title={label}
+        value={value}
+        onDone={onChange}
+        onClose={() => setOpen(false)}
+      />
+    </>
   );
 }
