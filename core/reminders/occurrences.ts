@@ -141,7 +141,7 @@ export function occurrencesBetween(
 ): Occurrence[] {
   const { calendar } = almanac;
   const yearOf = (day: DayNumber) =>
-    calendar.toBs(Math.min(Math.max(day, calendar.firstDay), calendar.lastDay)).year;
+    day < calendar.firstDay ? calendar.firstYear - 1 : calendar.toBs(Math.min(day, calendar.lastDay)).year;
   const inYear = yearly(almanac, rule);
   const found: Occurrence[] = [];
   // A lunar year runs on for up to a month into the next BS year.

@@ -43,9 +43,11 @@ function nearestRings(reminders: readonly Reminder[], limit: number, present: Pr
     rings = [];
     for (const reminder of reminders) {
       for (const occurrence of occurrencesBetween(almanac, reminder, earliestDay(now), lastDay)) {
-        const { at } = ringOf(reminder, occurrence.day, present);
-        if (at > now && at <= until)
-          rings.push({ id: occurrenceId(reminder, occurrence), at, reminder, occurrence });
+        const { at, leadPassed } = ringOf(reminder, occurrence.day, present);
+        if (at <= now || at > until) continue;
+        // Under another id, so that it does not replace a lead that the system is late with.
+        const id = occurrenceId(reminder, occurrence) + (leadPassed ? '.event' : '');
+        rings.push({ id, at, reminder, occurrence });
       }
     }
     if (rings.length >= limit) break;
