@@ -31,6 +31,11 @@ async function run([name = '', ...args]: string[]): Promise<void> {
   await command(args);
 }
 
+// A reader such as `head` may close the pipe before the last line.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 run(process.argv.slice(2)).catch((error: unknown) => {
   console.error(isRefusal(error) ? error.message : error);
   process.exitCode = 1;

@@ -18,7 +18,7 @@ export type Columns = Readonly<Record<string, Cell<unknown>>>;
 export type Row<C extends Columns> = { readonly [Name in keyof C]: ReturnType<C[Name]> } & Place;
 
 /** Columns for the editor's own use, which any table may have. */
-const REMARK_HEADINGS = ['note', 'notes', 'source'];
+const REMARK_HEADINGS = ['note', 'notes', 'remark', 'remarks', 'comment', 'comments', 'source', 'कैफियत'];
 
 /** Case, spaces and punctuation make no difference to a name. */
 export const plainName = (name: string) => name.toLowerCase().replace(/[\s\p{P}]/gu, '');

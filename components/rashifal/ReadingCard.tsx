@@ -42,7 +42,7 @@ export function ReadingCard({ sign, reading }: { sign: number; reading?: Reading
             {f.name(signTitle(sign))}
           </Text>
           <Text variant="caption" tone="soft">
-            {f.name(nameSyllables(sign))}
+            {t.syllables(f.name(nameSyllables(sign)))}
           </Text>
         </View>
       </View>

@@ -13,6 +13,7 @@ export const rashifalStrings = defineStrings({
     titleFor: (sign: string) => `Rashifal · ${sign}`,
     year: (year: string) => `Year ${year} BS`,
     earlier: (date: string) => `An earlier reading: ${date}`,
+    syllables: (list: string) => `Names starting ${list}`,
     showOnHome: 'Show this rashi on Home',
     connectOnce: 'Connect once to download horoscopes.',
     tradition:
@@ -30,6 +31,7 @@ export const rashifalStrings = defineStrings({
     titleFor: (sign: string) => `राशिफल · ${sign}`,
     year: (year: string) => `${year} साल`,
     earlier: (date: string) => `पहिलेको राशिफल: ${date}`,
+    syllables: (list: string) => `नामाक्षर: ${list}`,
     showOnHome: 'यो राशि गृहपृष्ठमा देखाउनुहोस्',
     connectOnce: 'राशिफल डाउनलोड गर्न एकपटक इन्टरनेटमा जोडिनुहोस्।',
     tradition: 'राशिफल चन्द्र राशिबाट हेरिने ग्रहगोचरमा आधारित हुन्छ। यसलाई सल्लाह नभई परम्पराका रूपमा लिनुहोस्।',
