@@ -1,0 +1,28 @@
+import type { DayNumber } from '../dates/types';
+import type { FestivalDay } from '../festivals/types';
+import { ceremonyOf, type Muhurat, type Rite } from '../muhurat/types';
+import type { Almanac } from '../pack/types';
+
+/** A rite's first published muhurat on or after `from`, in that year or the next. */
+export function nextMuhurat(
+  { calendar, muhurats }: Almanac,
+  rite: Rite,
+  from: DayNumber,
+): Muhurat | undefined {
+  if (!calendar.hasDay(from)) return undefined;
+  const { year } = calendar.toBs(from);
+  return [year, year + 1]
+    .filter((each) => calendar.hasYear(each))
+    .flatMap((each) => muhurats.published(each, ceremonyOf(rite)))
+    .find((muhurat) => muhurat.rite === rite && muhurat.day >= from);
+}
+
+/** The next day of each festival, soonest first. */
+export function nextFestivalDays(
+  { calendar, festivals }: Almanac,
+  ids: readonly string[],
+  from: DayNumber,
+): FestivalDay[] {
+  if (!calendar.hasDay(from)) return [];
+  return ids.flatMap((id) => festivals.next(id, from) ?? []).sort((a, b) => a.day - b.day);
+}

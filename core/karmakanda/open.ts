@@ -1,0 +1,135 @@
+import * as z from 'zod/mini';
+import { ceremonyOf, type Ceremony } from '../muhurat/types';
+import type { Bilingual } from '../text/language';
+import {
+  sankalpaSchema,
+  sharedStepsSchema,
+  textSchema,
+  verseFileSchema,
+  type CatalogEntry,
+  type Procedure,
+  type SankalpaWording,
+  type SharedSteps,
+  type Verse,
+  type VerseFile,
+  type WrittenStep,
+} from './schema';
+
+type Load = () => Promise<{ default: unknown }>;
+
+/** How to get each data file. Opening a text calls only those that it needs. */
+export interface LibraryFiles {
+  readonly texts: Readonly<Record<string, Load>>;
+  readonly verses: Readonly<Record<string, Load>>;
+  readonly sharedSteps: Load;
+  readonly sankalpa: Load;
+}
+
+/** One mantra, or a whole hymn or chapter. */
+export interface Passage {
+  readonly reference: string;
+  readonly source: Bilingual;
+  readonly verses: readonly Verse[];
+}
+
+export interface SankalpaForm {
+  readonly wording: SankalpaWording;
+  readonly intention: string;
+}
+
+export interface Step {
+  readonly title: Bilingual;
+  readonly instruction: Bilingual;
+  readonly passages: readonly Passage[];
+  readonly sankalpa?: SankalpaForm;
+}
+
+export interface KarmakandaText extends CatalogEntry {
+  readonly ceremony: Ceremony;
+  readonly purpose: Bilingual;
+  readonly occasion: Bilingual;
+  readonly materials: readonly Bilingual[];
+  readonly body: readonly Step[];
+}
+
+async function read<T>(name: string, load: Load | undefined, schema: z.ZodMiniType<T>): Promise<T> {
+  if (!load) throw new Error(`There is no file ${name}.json.`);
+  const result = schema.safeParse((await load()).default);
+  if (!result.success) throw new Error(`${name}.json:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}
+
+/** Puts shared steps in place. Their materials follow the rite's own. */
+function expand(procedure: Procedure, shared: SharedSteps, within: readonly string[] = []) {
+  const materials = [...procedure.materials];
+  const steps: WrittenStep[] = [];
+  for (const step of procedure.steps) {
+    if (!('include' in step)) {
+      steps.push(step);
+      continue;
+    }
+    const part = shared[step.include];
+    if (!part) throw new Error(`shared-steps.json has no "${step.include}".`);
+    if (within.includes(step.include)) throw new Error(`"${step.include}" includes itself.`);
+    const included = expand(part, shared, [...within, step.include]);
+    materials.push(...included.materials);
+    steps.push(...included.steps);
+  }
+  return { materials, steps };
+}
+
+/** "23.19, 23.33–34, 34.1–6", from the ids that are places in a scripture. */
+function placesOf(verses: readonly Verse[]): string {
+  const runs: { chapter: string; first: number; last: number }[] = [];
+  for (const { id } of verses) {
+    const [, chapter, verse] = /^(\d+)\.(\d+)$/.exec(id) ?? [];
+    if (!chapter) continue;
+    const run = runs[runs.length - 1];
+    if (run?.chapter === chapter && run.last + 1 === Number(verse)) run.last++;
+    else runs.push({ chapter, first: Number(verse), last: Number(verse) });
+  }
+  return runs
+    .map(({ chapter, first, last }) => `${chapter}.${first}${last > first ? `–${last}` : ''}`)
+    .join(', ');
+}
+
+const fileOf = (reference: string) => reference.split('/')[0]!;
+
+function passageOf(reference: string, file: VerseFile): Passage {
+  const [name, verseId] = reference.split('/');
+  const verse = file.verses.find(({ id }) => id === verseId);
+  if (verseId && !verse) throw new Error(`verses/${name}.json has no verse "${verseId}".`);
+  const verses = verse ? [verse] : file.verses;
+  const { ne, en } = verse?.source ?? file.source;
+  const places = placesOf(verses);
+  return { reference, verses, source: { ne: `${ne} ${places}`.trim(), en: `${en} ${places}`.trim() } };
+}
+
+/** Loads a text with its shared steps and verses. A fault in a file is thrown with the file's name. */
+export async function openText(entry: CatalogEntry, files: LibraryFiles): Promise<KarmakandaText> {
+  const [text, shared] = await Promise.all([
+    read(`texts/${entry.id}`, files.texts[entry.id], textSchema),
+    read('shared-steps', files.sharedSteps, sharedStepsSchema),
+  ]);
+  const { purpose, occasion, intention } = text;
+  const { materials, steps } = expand(text, shared);
+  if (!intention && steps.some((step) => step.sankalpa))
+    throw new Error(`texts/${entry.id}.json has a sankalpa but no "intention".`);
+
+  const names = [...new Set(steps.flatMap((step) => step.recite ?? []).map(fileOf))];
+  const [verseFiles, sankalpa] = await Promise.all([
+    Promise.all(names.map((name) => read(`verses/${name}`, files.verses[name], verseFileSchema))),
+    intention
+      ? read('sankalpa', files.sankalpa, sankalpaSchema).then((wording) => ({ wording, intention }))
+      : undefined,
+  ]);
+
+  const body = steps.map(({ title, instruction, recite = [], sankalpa: isSankalpa }): Step => ({
+    title,
+    instruction,
+    passages: recite.map((reference) => passageOf(reference, verseFiles[names.indexOf(fileOf(reference))]!)),
+    sankalpa: isSankalpa && sankalpa,
+  }));
+  const ceremony = entry.muhurat ? ceremonyOf(entry.muhurat) : 'other';
+  return { ...entry, ceremony, purpose, occasion, materials, body };
+}

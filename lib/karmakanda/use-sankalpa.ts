@@ -1,0 +1,39 @@
+import { instantAt, isNepalZone, wallClock, type WallClock } from '@/core/dates/zone';
+import type { SankalpaForm } from '@/core/karmakanda/open';
+import { composeSankalpa, type Performer } from '@/core/karmakanda/sankalpa';
+import { sunTimes } from '@/core/sun/sun-times';
+import { useCity } from '../abroad/city';
+import { useAlmanac } from '../almanac/use-almanac';
+import { useNow, useZone } from '../time/use-time';
+import { usePreference } from './preferences';
+
+/** Minutes after midnight. It stands for sunrise abroad, where no city has been chosen. */
+const USUAL_SUNRISE = 6 * 60;
+
+export function usePerformer(): Performer {
+  const zone = useZone();
+  return {
+    gotra: usePreference('gotra'),
+    name: usePreference('name'),
+    place: usePreference('place'),
+    speaker: usePreference('speaker'),
+    land: usePreference('land') ?? (isNepalZone(zone) ? 'nepal' : 'abroad'),
+  };
+}
+
+/** The sankalpa for a time on the zone's clock, or for now. It has no lines where the pack lacks the day. */
+export function useSankalpa(form: SankalpaForm, chosen: WallClock | undefined) {
+  const almanac = useAlmanac();
+  const zone = useZone();
+  const now = useNow();
+  const city = useCity();
+  const performer = usePerformer();
+  const instant = chosen ? instantAt(chosen, zone) : now;
+  const { day } = wallClock(instant, zone);
+  if (!almanac.calendar.hasDay(day)) return { instant, day };
+  const sunrise = isNepalZone(zone)
+    ? almanac.panchanga.sunrise(day)
+    : ((city?.zone === zone ? sunTimes(city, day).sunrise : undefined) ??
+      instantAt({ day, minute: USUAL_SUNRISE }, zone));
+  return { instant, day, lines: composeSankalpa(form, almanac, { instant, day, sunrise }, performer) };
+}
