@@ -35,5 +35,10 @@ export function useSankalpa(form: SankalpaForm, chosen: WallClock | undefined) {
     ? almanac.panchanga.sunrise(day)
     : ((city?.zone === zone ? sunTimes(city, day).sunrise : undefined) ??
       instantAt({ day, minute: USUAL_SUNRISE }, zone));
-  return { instant, day, lines: composeSankalpa(form, almanac, { instant, day, sunrise }, performer) };
+  return {
+    instant,
+    day,
+    lines: composeSankalpa(form, almanac, { instant, day, sunrise }, performer),
+    provisional: almanac.status(almanac.calendar.toBs(day).year).panchanga === 'provisional',
+  };
 }

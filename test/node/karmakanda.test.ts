@@ -13,7 +13,6 @@ import { findTexts } from '@/lib/karmakanda/search';
 
 const almanac = openPackFile();
 const entryOf = (id) => CATALOG.find((entry) => entry.id === id);
-const versesOf = async (name) => (await BUNDLED_FILES.verses[name]()).default.verses;
 const namesIn = (folder) =>
   readdirSync(`assets/karmakanda/${folder}`)
     .map((file) => file.replace('.json', ''))

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { RowsCard } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Rows';
+import { Text } from '@/components/ui/Text';
+import { isoDate } from '@/core/dates/iso';
+import type { DayNumber } from '@/core/dates/types';
+import { nextFestivalDays, nextMuhurat } from '@/core/karmakanda/next-dates';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { karmakandaStrings } from '@/lib/karmakanda/strings';
+import { useToday } from '@/lib/time/use-time';
+import { useReaderType, useReading } from './reading';
+
+function NextDates() {
+  const t = useStrings(karmakandaStrings);
+  const f = useFormat();
+  const almanac = useAlmanac();
+  const today = useToday();
+  const { ceremony, muhurat: rite, festivals = [] } = useReading().text;
+  const festivalDays = nextFestivalDays(almanac, festivals, today);
+  if (!rite && festivalDays.length === 0) return null;
+  const muhurat = rite && nextMuhurat(almanac, rite, today);
+  const inYear = muhurat ? `&year=${almanac.calendar.toBs(muhurat.day).year}` : '';
+  const dated = (day: DayNumber) => `${f.bs(day)} · ${f.adShort(day)} · ${f.daysAway(day - today)}`;
+  return (
+    <RowsCard>
+      {rite && (
+        <Row
+          icon="time-outline"
+          title={muhurat ? t.nextMuhurat : t.muhurats}
+          detail={muhurat && dated(muhurat.day)}
+          onPress={() => router.navigate(`/muhurat?ceremony=${ceremony}${inYear}`)}
+        />
+      )}
+      {festivalDays.map(({ festival, day }) => (
+        <Row
+          key={festival.id}
+          icon="calendar-outline"
+          title={f.name(festival.name)}
+          detail={dated(day)}
+          onPress={() => router.navigate(`/day/${isoDate(almanac.calendar.toBs(day))}`)}
+        />
+      ))}
+    </RowsCard>
+  );
+}
+
+/** A text's purpose and occasion, and the days on which it is next wanted. */
+export function About() {
+  const t = useStrings(karmakandaStrings);
+  const f = useFormat();
+  const type = useReaderType();
+  const { purpose, occasion } = useReading().text;
+  return (
+    <View className="gap-3">
+      <Text style={type.prose}>{f.name(purpose)}</Text>
+      <Text tone="soft" style={type.prose}>
+        <Text variant="label" tone="soft" style={type.prose}>{`${t.occasion}: `}</Text>
+        {f.name(occasion)}
+      </Text>
+      <NextDates />
+    </View>
+  );
+}

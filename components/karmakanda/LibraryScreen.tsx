@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Screen } from '@/components/shell/Screen';
+import { RowsCard, Section } from '@/components/ui/Card';
+import { SearchField } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Rows';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { GROUPS } from '@/core/karmakanda/groups';
+import type { CatalogEntry } from '@/core/karmakanda/schema';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { CATALOG, readerPath } from '@/lib/karmakanda/catalog';
+import { usePreference } from '@/lib/karmakanda/preferences';
+import { findTexts } from '@/lib/karmakanda/search';
+import { karmakandaStrings } from '@/lib/karmakanda/strings';
+
+function Entries({ entries }: { entries: readonly CatalogEntry[] }) {
+  const f = useFormat();
+  return (
+    <RowsCard>
+      {entries.map((entry) => (
+        <Row
+          key={entry.id}
+          title={f.name(entry.title)}
+          detail={f.name(entry.summary)}
+          onPress={() => router.navigate(readerPath(entry))}
+        />
+      ))}
+    </RowsCard>
+  );
+}
+
+function Shelves() {
+  const t = useStrings(karmakandaStrings);
+  const ids = usePreference('favourites');
+  const favourites = CATALOG.filter(({ id }) => ids.includes(id));
+  return (
+    <>
+      <Text variant="caption" tone="soft">
+        {t.caution}
+      </Text>
+      {favourites.length > 0 && (
+        <Section title={t.favourites}>
+          <Entries entries={favourites} />
+        </Section>
+      )}
+      {GROUPS.map((group) => (
+        <Section key={group} title={t.groups[group]}>
+          <Entries entries={CATALOG.filter((entry) => entry.group === group)} />
+        </Section>
+      ))}
+    </>
+  );
+}
+
+function Matches({ query }: { query: string }) {
+  const t = useStrings(karmakandaStrings);
+  const matches = findTexts(query);
+  return matches.length > 0 ? (
+    <Entries entries={matches} />
+  ) : (
+    <EmptyState icon="search-outline" message={t.noMatch} />
+  );
+}
+
+export function LibraryScreen() {
+  const t = useStrings(karmakandaStrings);
+  const { screens } = useStrings(commonStrings);
+  const [query, setQuery] = useState('');
+  return (
+    <Screen kind="tool" title={screens.karmakanda}>
+      <SearchField label={t.search} value={query} onChangeText={setQuery} />
+      {query.trim() ? <Matches query={query} /> : <Shelves />}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { RowsCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { toggled, usePreference, usePreferences } from '@/lib/karmakanda/preferences';
+import { karmakandaStrings } from '@/lib/karmakanda/strings';
+import { useReaderType, useReading } from './reading';
+
+export function Materials() {
+  const t = useStrings(karmakandaStrings);
+  const f = useFormat();
+  const type = useReaderType();
+  const { id, materials } = useReading().text;
+  const { update } = usePreferences();
+  const ticks = usePreference('ticks');
+  const ticked = materials.map(({ ne }) => ne).filter((name) => ticks[id]?.includes(name));
+  const setTicked = (names: readonly string[]) => update({ ticks: { ...ticks, [id]: names } });
+  return (
+    <View className="gap-2 pt-6">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="title" tone="brand" level={2} style={type.heading}>
+          {t.materials}
+        </Text>
+        <Text tone="soft">{t.ready(f.number(ticked.length), f.number(materials.length))}</Text>
+      </View>
+      <RowsCard>
+        {materials.map((material) => {
+          const checked = ticked.includes(material.ne);
+          return (
+            <Touch
+              key={material.ne}
+              role="checkbox"
+              aria-checked={checked}
+              onPress={() => setTicked(toggled(ticked, material.ne))}
+              className="min-h-11 flex-row items-center gap-3 px-3 py-2"
+            >
+              <Icon
+                name={checked ? 'checkbox' : 'square-outline'}
+                tone={checked ? 'brand' : 'outline'}
+                size={22}
+              />
+              <Text tone={checked ? 'soft' : 'ink'} className="flex-1" style={type.prose}>
+                {f.name(material)}
+              </Text>
+            </Touch>
+          );
+        })}
+      </RowsCard>
+      <Button
+        variant="quiet"
+        label={t.clearTicks}
+        disabled={ticked.length === 0}
+        className="self-end"
+        onPress={() => setTicked([])}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Notice } from '@/components/ui/States';
+import type { WallClock } from '@/core/dates/zone';
+import type { KarmakandaText } from '@/core/karmakanda/open';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { usePreference, usePreferences } from '@/lib/karmakanda/preferences';
+import { indexOfRow, rowsOf } from '@/lib/karmakanda/rows';
+import { karmakandaStrings } from '@/lib/karmakanda/strings';
+import { useLoaded } from '@/lib/karmakanda/use-loaded';
+import { useServices } from '@/lib/runtime/runtime';
+import { ContentsSheet } from './ContentsSheet';
+import { ReaderBar } from './ReaderBar';
+import { ReaderList } from './ReaderList';
+import { ReadingContext } from './reading';
+import { SankalpaSheet } from './SankalpaSheet';
+
+const loadRoman = () => import('@/core/karmakanda/roman');
+
+export function Reader({ text }: { text: KarmakandaText }) {
+  const t = useStrings(karmakandaStrings);
+  const common = useStrings(commonStrings);
+  const { system } = useServices();
+  const { store, update } = usePreferences();
+  const size = usePreference('size');
+  const roman = useLoaded(usePreference('roman') ? loadRoman : undefined);
+  const toRoman = roman.value?.toRoman;
+  const [sheet, setSheet] = useState<'contents' | 'sankalpa'>();
+  const [sankalpaTime, setSankalpaTime] = useState<WallClock>();
+  const [jumps, setJumps] = useState(0);
+  const rows = useMemo(() => rowsOf(text), [text]);
+  const reading = useMemo(
+    () => ({ text, size, toRoman, sankalpaTime, editSankalpa: () => setSheet('sankalpa') }),
+    [text, size, toRoman, sankalpaTime],
+  );
+
+  useFocusEffect(useCallback(() => system.keepAwake(), [system]));
+
+  // The bookmark is read, not subscribed to, so that scrolling redraws nothing.
+  const place = indexOfRow(rows, store.getState().bookmarks[text.id]);
+  const keepPlace = useCallback(
+    (key: string) => {
+      const { bookmarks } = store.getState();
+      if ((bookmarks[text.id] ?? rows[0]?.key) !== key)
+        update({ bookmarks: { ...bookmarks, [text.id]: key } });
+    },
+    [rows, store, text.id, update],
+  );
+  const closeSheet = () => setSheet(undefined);
+
+  return (
+    <ReadingContext value={reading}>
+      {/* Whatever changes the rows' heights lays the list out afresh, from the bookmark. */}
+      <ReaderList key={`${jumps} ${size} ${!!toRoman}`} rows={rows} startAt={place} onPlace={keepPlace} />
+      {roman.failed && (
+        <View className="p-2">
+          <Notice error message={t.romanNotOpened} action={{ label: common.retry, onPress: roman.retry }} />
+        </View>
+      )}
+      <ReaderBar onContents={() => setSheet('contents')} />
+      <ContentsSheet
+        visible={sheet === 'contents'}
+        rows={rows}
+        place={place}
+        onChoose={(key) => {
+          keepPlace(key);
+          setJumps(jumps + 1);
+          closeSheet();
+        }}
+        onClose={closeSheet}
+      />
+      <SankalpaSheet
+        visible={sheet === 'sankalpa'}
+        time={sankalpaTime}
+        onTime={setSankalpaTime}
+        onClose={closeSheet}
+      />
+    </ReadingContext>
+  );
+}
