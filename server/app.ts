@@ -28,6 +28,8 @@ export async function buildServer(
   const app = fastify({
     logger: { level: settings.LOG_LEVEL, stream: logTo },
     logController: new AnonymousLog(),
+    // No line needs a request's id, so none pays for a logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -42,17 +42,22 @@ const encodingFor = new LRUCache<string, Encoding>({
   },
 });
 
-/** Sends the smallest encoding that the caller takes, or 304 if it has this answer already. */
+/**
+ * Sets the headers and gives the body for the handler to return: the smallest encoding that the caller
+ * takes, or none with a 304. Returning the reply instead would make each request await its stream's end.
+ */
 export function sendPrepared(
   request: FastifyRequest,
   reply: FastifyReply,
   { etag, bodies }: Prepared,
   cacheControl: string,
-): FastifyReply {
+): Buffer | undefined {
+  const { 'if-none-match': known, 'accept-encoding': accepted = 'identity' } = request.headers;
   reply.header('etag', etag).header('cache-control', cacheControl).header('vary', 'Accept-Encoding');
-  if (request.headers['if-none-match']?.includes(etag.slice('W/'.length))) return reply.code(304).send();
+  if (known?.includes(etag.slice('W/'.length))) return void reply.code(304);
 
-  const encoding = encodingFor.memo(request.headers['accept-encoding'] ?? 'identity');
+  const encoding = encodingFor.memo(accepted);
   if (encoding !== 'identity') reply.header('content-encoding', encoding);
-  return reply.type('application/json; charset=utf-8').send(bodies[encoding]);
+  reply.type('application/json; charset=utf-8');
+  return bodies[encoding];
 }
