@@ -5,6 +5,7 @@ import type { ServerContext } from './context';
 import { forexRoutes } from './forex/routes';
 import { AnonymousLog } from './http/anonymous-log';
 import { HttpError, sendError } from './http/errors';
+import { repeatRecentAnswers } from './http/prepared';
 import { packRoutes } from './packs/routes';
 import { palmRoutes } from './palm/routes';
 import { rashifalRoutes } from './rashifal/routes';
@@ -43,6 +44,7 @@ export async function buildServer(
 
   // Every answer is public and no call carries credentials, so any site may ask.
   await app.register(cors, { origin: '*', exposedHeaders: 'ETag, Retry-After', maxAge: 86_400 });
+  repeatRecentAnswers(app);
   await app.register(rateLimit, {
     max: settings.RATE_LIMIT,
     timeWindow: 60_000,

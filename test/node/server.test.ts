@@ -29,7 +29,7 @@ async function serve(env = {}) {
   const app = await buildServer(readSettings({ DATA_DIR: dataDir, ...env }), {
     logTo: { write: (line) => log.push(line) },
   });
-  running.push(app);
+  running.push({ close: () => (app.server.closeAllConnections(), app.close()) });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   log.length = 0;
   const get = (path: string, headers = {}) => fetch(url + path, { headers });
@@ -155,9 +155,9 @@ test.each(['/forex', '/packs/latest'])('%s is fit for a CDN and for any site', a
 });
 
 test('limits each address behind a proxy on its own, and never /health', async () => {
-  await saveRates(dataDir, RATES);
+  put('signed-pack.json', JSON.stringify(nextPack()));
   const { get } = await serve({ RATE_LIMIT: '2' });
-  const from = (address: string, path = '/forex') => get(path, { 'x-forwarded-for': address });
+  const from = (address: string, path = '/packs/latest') => get(path, { 'x-forwarded-for': address });
   await Promise.all([from('203.0.113.7'), from('203.0.113.7')]);
 
   const refused = await from('203.0.113.7');
@@ -167,6 +167,14 @@ test('limits each address behind a proxy on its own, and never /health', async (
   expect((await from('203.0.113.9, 203.0.113.7')).status).toBe(429);
   expect((await from('203.0.113.8')).status).toBe(200);
   expect((await from('203.0.113.7', '/health')).status).toBe(200);
+});
+
+test('rates that are asked for without a pause still change', async () => {
+  await saveRates(dataDir, RATES);
+  const { json } = await serve();
+  expect([await json('/forex'), await json('/forex')]).toEqual([RATES, RATES]);
+  await saveRates(dataDir, { ...RATES, publishedOn: '2026-04-02' });
+  await until(async () => expect((await json('/forex')).publishedOn).toBe('2026-04-02'));
 });
 
 test('refuses a large body', async () => {
