@@ -42,8 +42,8 @@ export interface BulkRow {
 export interface BulkResult {
   converted: number;
   failed: number;
-  /** Of the failed rows, those that wait for the order of day and month. */
-  ambiguous: number;
+  /** The first date that waits for the order of day and month. */
+  ambiguous?: string;
   firstRows: BulkRow[];
   firstFailures: BulkRow[];
   /** The added columns alone, row for row, to paste beside the dates. */
@@ -71,7 +71,7 @@ const NOTHING_ADDED = ['', '', ''] as const;
 export function* convertSheet(almanac: DateTables, sheet: Sheet, choices: BulkChoices, words: BulkWords): Generator<number, BulkResult> {
   const { calendar } = almanac;
   const { column, era } = choices;
-  const result: BulkResult = { converted: 0, failed: 0, ambiguous: 0, firstRows: [], firstFailures: [], clipboard: '', csv: '' };
+  const result: BulkResult = { converted: 0, failed: 0, firstRows: [], firstFailures: [], clipboard: '', csv: '' };
 
   function convert(row: CsvRow, input: string): BulkRow {
     const { line } = row;
@@ -86,7 +86,7 @@ export function* convertSheet(almanac: DateTables, sheet: Sheet, choices: BulkCh
     const note = typeof found === 'string' ? words.notes[found] : words.explain(found);
     const failure = { line, input, date: '', weekday: '', note };
     if (result.failed++ < PREVIEW_ROWS) result.firstFailures.push(failure);
-    if (typeof found === 'object' && found.kind === 'ambiguous-order') result.ambiguous++;
+    if (typeof found === 'object' && found.kind === 'ambiguous-order') result.ambiguous ??= input;
     return failure;
   }
 

@@ -1,5 +1,5 @@
 import type { DayNumber } from '../dates/types';
-import type { Holiday } from '../festivals/types';
+import { NATIONAL, type Holiday } from '../festivals/types';
 import type { Almanac } from '../pack/types';
 
 export interface WorkingDays {
@@ -23,7 +23,7 @@ export function workingDays(
 ): WorkingDays {
   const first = Math.min(one, other);
   const last = Math.max(one, other);
-  const applies = ({ scope }: Holiday) => scope.id === 'national' || scopes.includes(scope.id);
+  const applies = ({ scope }: Holiday) => scope.id === NATIONAL || scopes.includes(scope.id);
 
   let weeklyDaysOff = 0;
   for (let day = first; day <= last; day++) if (holidays.isWeeklyDayOff(day)) weeklyDaysOff++;

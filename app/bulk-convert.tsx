@@ -1,0 +1,1 @@
+export { BulkConvertScreen as default } from '@/components/bulk/BulkConvertScreen';

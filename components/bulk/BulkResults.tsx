@@ -1,0 +1,103 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Choices';
+import { Text } from '@/components/ui/Text';
+import { Pill } from '@/components/ui/Tiles';
+import type { BulkResult, BulkRow } from '@/core/bulk/convert';
+import { CSV_MIME_TYPE } from '@/core/csv/write';
+import type { Era } from '@/core/dates/types';
+import { bulkStrings } from '@/lib/bulk/strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useTask } from '@/lib/print/use-task';
+import { useServices } from '@/lib/runtime/runtime';
+import { useExchange } from '@/lib/runtime/use-exchange';
+import { classes } from '@/lib/theme/classes';
+
+const ROW = 'min-h-11 flex-row flex-wrap items-center gap-x-2 px-3 py-1.5';
+const LINE = 'min-w-[2.5rem]';
+const CELL = 'min-w-[6rem] flex-1';
+
+export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
+  const t = useStrings(bulkStrings);
+  const f = useFormat();
+  const { exchange } = useServices();
+  const { copy } = useExchange();
+  const { busy, run } = useTask();
+  const [wantsFailures, setWantsFailures] = useState(false);
+
+  const { converted, failed } = result;
+  const target = era === 'BS' ? 'AD' : 'BS';
+  const onlyFailures = wantsFailures && failed > 0;
+  const rows = onlyFailures ? result.firstFailures : result.firstRows;
+  const file = { name: `dates-${era}-to-${target}.csv`, mimeType: CSV_MIME_TYPE, text: result.csv };
+
+  return (
+    <Section title={t.result}>
+      <View role="status" className="flex-row flex-wrap gap-2">
+        <Pill icon="checkmark-outline" label={t.converted(f.number(converted))} />
+        {failed > 0 && <Pill tone="red" icon="alert-circle-outline" label={t.failed(f.number(failed))} />}
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button className="grow" variant="primary" icon="copy-outline" label={t.copy} onPress={() => copy(result.clipboard)} />
+        <Button
+          className="grow"
+          icon="download-outline"
+          label={t.save}
+          busy={!!busy}
+          onPress={() => run('save', t.notSaved, () => exchange.saveFile(file))}
+        />
+      </View>
+      <Text variant="caption" tone="soft">
+        {t.takeHint}
+      </Text>
+      {failed > 0 && converted > 0 && (
+        <Chip
+          className="self-start"
+          icon="funnel-outline"
+          label={t.onlyFailures}
+          selected={onlyFailures}
+          onPress={() => setWantsFailures(!onlyFailures)}
+        />
+      )}
+      <Card role="table" aria-label={t.result} className="overflow-hidden p-0">
+        <View role="row" className={classes(ROW, 'bg-well')}>
+          {[t.line, t.dateIn(f.era(era)), t.dateIn(f.era(target))].map((heading, index) => (
+            <Text key={index} role="columnheader" variant="caption" tone="soft" className={index ? CELL : LINE}>
+              {heading}
+            </Text>
+          ))}
+        </View>
+        {rows.map((row, index) => (
+          <ResultRow key={index} {...row} striped={index % 2 === 1} />
+        ))}
+      </Card>
+      {rows.length < (onlyFailures ? failed : converted + failed) && (
+        <Text variant="caption" tone="soft">
+          {t.firstOnly(f.number(rows.length))}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+const ResultRow = memo(function ResultRow({ line, input, date, weekday, note, striped }: BulkRow & { striped: boolean }) {
+  const f = useFormat();
+  return (
+    <View role="row" className={classes(ROW, date ? (striped ? 'bg-well' : 'bg-card') : 'bg-red-wash')}>
+      <Text role="cell" variant="caption" tone="soft" className={LINE}>
+        {f.number(line)}
+      </Text>
+      <Text role="cell" numberOfLines={4} className={CELL}>
+        {input}
+      </Text>
+      <View role="cell" className={CELL}>
+        {!!date && <Text variant="label">{f.digits(date)}</Text>}
+        <Text variant="caption" tone={date ? 'soft' : 'red'}>
+          {[weekday, note].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+});

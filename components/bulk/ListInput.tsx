@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Field } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Rows';
+import { MAX_MEGABYTES, type SheetProblem } from '@/core/bulk/sheet';
+import { bulkStrings } from '@/lib/bulk/strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useServices, useToast } from '@/lib/runtime/runtime';
+
+export interface ListSource {
+  text: string;
+  /** Goes up for each new list, so that answers about one list are never taken for the next. */
+  serial: number;
+  /** Set for a file or a long paste, which is shown by name and not in the field. */
+  name?: string;
+  refusal?: SheetProblem;
+}
+
+/** A text field that holds more than this is slow to draw and to type in. */
+const LONGEST_EDITABLE = 10_000;
+
+/** Phones and Windows give CSV files all of these types. */
+const CSV_TYPES = ['text/*', 'text/csv', 'application/csv', 'application/vnd.ms-excel'];
+
+interface ListInputProps {
+  source: ListSource;
+  lines?: number;
+  onChange(source: ListSource): void;
+}
+
+export function ListInput({ source, lines, onChange }: ListInputProps) {
+  const t = useStrings(bulkStrings);
+  const f = useFormat();
+  const { exchange } = useServices();
+  const toast = useToast();
+  const replace = (next: Omit<ListSource, 'serial'>) => onChange({ ...next, serial: source.serial + 1 });
+
+  async function openFile() {
+    try {
+      const file = await exchange.pickFile({ mimeTypes: CSV_TYPES, maxBytes: MAX_MEGABYTES * 1e6 });
+      if (file.kind === 'picked') replace({ name: file.name, text: file.text });
+      if (file.kind === 'too-large') replace({ name: file.name, text: '', refusal: file });
+    } catch {
+      toast({ message: t.notOpened, tone: 'error' });
+    }
+  }
+
+  if (source.name)
+    return (
+      <Card className="flex-row items-center p-0 pr-1">
+        <Row
+          className="flex-1"
+          icon="document-text-outline"
+          title={source.name}
+          detail={lines ? t.lines(f.number(lines)) : undefined}
+        />
+        <IconButton label={t.remove} icon="close-outline" onPress={() => replace({ text: '' })} />
+      </Card>
+    );
+
+  return (
+    <View className="gap-2">
+      <Field
+        label={t.dates}
+        placeholder={bulkStrings[f.language].example}
+        value={source.text}
+        onChangeText={(text) =>
+          text.length > LONGEST_EDITABLE ? replace({ name: t.pasted, text }) : onChange({ ...source, text })
+        }
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        inputClassName="max-h-60 min-h-36"
+      />
+      <Button label={t.openFile} icon="folder-open-outline" onPress={openFile} />
+    </View>
+  );
+}
