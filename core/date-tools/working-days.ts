@@ -8,8 +8,8 @@ export interface WorkingDays {
   readonly weeklyDaysOff: number;
   /** The days that a holiday took from work. One on a weekly day off takes nothing. */
   readonly closures: readonly { day: DayNumber; holidays: readonly Holiday[] }[];
-  /** BS years whose notice the almanac lacks, so that only their weekly days off were taken out. */
-  readonly unknownYears: readonly number[];
+  /** Runs of BS years whose notice the almanac lacks, so that only their weekly days off were taken out. */
+  readonly unknownYears: readonly { first: number; last: number }[];
   /** Holidays that a year's notice grants without a date. Any of them may fall in the period. */
   readonly undated: readonly { year: number; holidays: readonly Holiday[] }[];
 }
@@ -29,11 +29,13 @@ export function workingDays(
   for (let day = first; day <= last; day++) if (holidays.isWeeklyDayOff(day)) weeklyDaysOff++;
 
   const closed = new Map<DayNumber, Holiday[]>();
-  const unknownYears: number[] = [];
+  const unknownYears: { first: number; last: number }[] = [];
   const undated: { year: number; holidays: Holiday[] }[] = [];
   for (let year = calendar.toBs(first).year; year <= calendar.toBs(last).year; year++) {
     if (!holidays.hasNotice(year)) {
-      unknownYears.push(year);
+      const run = unknownYears[unknownYears.length - 1];
+      if (run?.last === year - 1) run.last = year;
+      else unknownYears.push({ first: year, last: year });
       continue;
     }
     const open: Holiday[] = [];

@@ -1,0 +1,1 @@
+export { DateToolsScreen as default } from '@/components/date-tools/DateToolsScreen';
