@@ -1,0 +1,97 @@
+import { useMemo, useState } from 'react';
+import { RowsCard } from '@/components/ui/Card';
+import { ChoiceChips } from '@/components/ui/Choices';
+import { YearStepper } from '@/components/ui/date-sheet/DateControls';
+import { DateSheet } from '@/components/ui/date-sheet/DateSheet';
+import { SwitchRow } from '@/components/ui/Rows';
+import { Notice } from '@/components/ui/States';
+import { Stepper } from '@/components/ui/Stepper';
+import { Text } from '@/components/ui/Text';
+import { bsDate, type BsDate, type DayNumber } from '@/core/dates/types';
+import { CEREMONY_NAMES } from '@/core/muhurat/names';
+import { CEREMONIES } from '@/core/muhurat/types';
+import { festivalStrings } from '@/lib/festivals/strings';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { holidayList } from '@/lib/print/holiday-list';
+import { festivalsOf, holidaysOf, muhuratsOf } from '@/lib/print/lists';
+import { monthCautions, monthTitle } from '@/lib/print/month';
+import type { Press } from '@/lib/print/page';
+import { panchangaTable } from '@/lib/print/panchanga-table';
+import type { Selection } from '@/lib/print/selection';
+import { wallCalendar } from '@/lib/print/wall-calendar';
+import { FileButtons, PrintButtons } from './OutputButtons';
+
+interface OutputProps {
+  press: Press;
+  selection: Selection;
+  onChange(part: Partial<Selection>): void;
+}
+
+export function MonthOutput({ press, selection, onChange }: OutputProps) {
+  const common = useStrings(commonStrings);
+  const [choosing, setChoosing] = useState(false);
+  const { calendar } = press.almanac;
+  const month = calendar.month(selection.year, selection.month);
+  const goTo = (date: BsDate) => onChange({ year: date.year, month: date.month });
+  const stepTo = (label: string, day: DayNumber) => ({
+    label,
+    disabled: !calendar.hasDay(day),
+    onPress: () => goTo(calendar.toBs(day)),
+  });
+
+  return (
+    <>
+      <Stepper
+        value={monthTitle(press, month)}
+        previous={stepTo(press.t.previousMonth, month.firstDay - 1)}
+        next={stepTo(press.t.nextMonth, month.firstDay + month.days)}
+        choose={{ label: common.choose.month, onPress: () => setChoosing(true) }}
+      />
+      <DateSheet visible={choosing} mode="month" value={bsDate(selection.year, selection.month, 1)} onDone={goTo} onClose={() => setChoosing(false)} />
+      <PrintButtons makeJob={() => (selection.what === 'calendar' ? wallCalendar : panchangaTable)(press, month)} />
+      {monthCautions(press, month).map((caution) => (
+        <Notice key={caution} message={caution} />
+      ))}
+    </>
+  );
+}
+
+export function YearOutput({ press, selection: { what, year, ceremony }, onChange }: OutputProps) {
+  const { almanac, f, t } = press;
+  const { noticeNotOut } = useStrings(festivalStrings);
+  const [withMinor, setWithMinor] = useState(false);
+  const list = useMemo(() => {
+    if (what === 'holidays') return holidaysOf(press, year);
+    return what === 'festivals' ? festivalsOf(press, year, withMinor) : muhuratsOf(press, year, ceremony);
+  }, [press, what, year, withMinor, ceremony]);
+
+  return (
+    <>
+      <YearStepper year={year} onChange={(chosen) => onChange({ year: chosen })} />
+      {what === 'festivals' && (
+        <RowsCard>
+          <SwitchRow title={t.withMinor} value={withMinor} onChange={setWithMinor} />
+        </RowsCard>
+      )}
+      {what === 'muhurats' && (
+        <ChoiceChips
+          label={t.ceremony}
+          options={CEREMONIES.map((value) => ({ value, label: f.name(CEREMONY_NAMES[value]) }))}
+          value={ceremony}
+          onChange={(chosen) => onChange({ ceremony: chosen })}
+        />
+      )}
+      {list.entries.length === 0 ? (
+        <Notice message={t.nothing} />
+      ) : (
+        <>
+          {what === 'holidays' && <PrintButtons makeJob={() => holidayList(press, year)} />}
+          <FileButtons press={press} list={list} />
+          <Text variant="caption" tone="soft">{`${list.title} · ${t.entries(f.number(list.entries.length))}`}</Text>
+          {what === 'holidays' && !almanac.holidays.hasNotice(year) && <Notice message={noticeNotOut(f.number(year))} />}
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { dayToAd } from '@/core/dates/gregorian';
+import type { DayNumber } from '@/core/dates/types';
+import { holidayRuns, type HolidayRun } from '@/core/festivals/holiday-runs';
+import { NATIONAL } from '@/core/festivals/types';
+import { festivalStrings } from '@/lib/festivals/strings';
+import { markup } from './html';
+import { printPage, type Press } from './page';
+
+const CSS = `
+table{font-size:8pt}
+td{padding:.5mm 1.2mm}
+td:nth-child(-n+3){white-space:nowrap}
+tbody tr:nth-child(even){background:var(--well)}`;
+
+function row({ f }: Press, { day, days, name, scope, basis }: HolidayRun) {
+  const words = festivalStrings[f.language];
+  const remark = days > 1 ? words.days(f.number(days)) : basis === 'reported' && words.reported;
+  const about = markup`<td>${scope.id === NATIONAL ? markup`<b>${f.name(name)}</b>` : f.name(name)}
+${remark && markup`<span class="soft">· ${remark}</span>`}</td><td>${f.name(scope.name)}</td>`;
+  if (day === undefined) return markup`<tr><td colspan="3" class="soft">${words.undated}</td>${about}</tr>`;
+
+  const last = day + days - 1;
+  const span = (show: (day: DayNumber) => string) => (days > 1 ? `${show(day)} – ${show(last)}` : show(day));
+  return markup`<tr><td><b>${span(f.bsShort)}</b></td><td>${span(f.weekdayShort)}</td>
+<td>${span(f.adShort)} ${f.number(dayToAd(last).year)}</td>${about}</tr>`;
+}
+
+export function holidayList(press: Press, year: number) {
+  const { almanac, f, t } = press;
+  const words = festivalStrings[f.language];
+  const { firstDay, lastDay } = almanac.calendar.year(year);
+  const issuer = almanac.holidays.source(year);
+  return printPage(press, {
+    name: `holidays-${year}`,
+    orientation: 'portrait',
+    year,
+    title: (issuer ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year)),
+    subtitle: `${f.ad(firstDay)} – ${f.ad(lastDay)}`,
+    css: CSS,
+    headings: [t.columns.bs, t.columns.weekday, t.columns.ad, t.columns.holiday, t.columns.scope],
+    rows: holidayRuns(almanac.holidays.inYear(year)).map((run) => row(press, run)),
+    notes: [issuer ? words.source(f.name(issuer), f.number(year)) : words.noticeNotOut(f.number(year))],
+  });
+}

@@ -1,0 +1,84 @@
+import type { DayNumber } from '@/core/dates/types';
+import { NATIONAL } from '@/core/festivals/types';
+import { CEREMONY_NAMES } from '@/core/muhurat/names';
+import type { Ceremony } from '@/core/muhurat/types';
+import { festivalStrings } from '@/lib/festivals/strings';
+import type { Press } from './page';
+
+export interface ListEntry {
+  /** Names the thing and not its day, so that a festival which moves is updated on the next import. */
+  key: string;
+  day?: DayNumber;
+  name: string;
+  /** What a calendar event's title must add to the name: whom it is for, or that it is not certain. */
+  qualifiers: (string | false | undefined)[];
+  detail: string;
+  note: string;
+}
+
+/** A year's holidays, festivals or muhurats, in words and ready to become a file. */
+export interface YearList {
+  name: string;
+  title: string;
+  year: number;
+  headings: [name: string, detail: string];
+  entries: ListEntry[];
+}
+
+export function holidaysOf({ almanac, f, t }: Press, year: number): YearList {
+  const words = festivalStrings[f.language];
+  return {
+    name: `holidays-${year}`,
+    title: t.holidaysOf(f.number(year)),
+    year,
+    headings: [t.columns.holiday, t.columns.scope],
+    entries: almanac.holidays.inYear(year).map(({ id, day, name, scope, basis }) => ({
+      key: id,
+      day,
+      name: f.name(name),
+      qualifiers: [scope.id !== NATIONAL && f.name(scope.name), basis === 'expected' && words.expected],
+      detail: f.name(scope.name),
+      note: basis === 'gazetted' ? '' : words[basis],
+    })),
+  };
+}
+
+export function festivalsOf({ almanac, f, t }: Press, year: number, withMinor: boolean): YearList {
+  const { mayMove } = festivalStrings[f.language];
+  return {
+    name: `festivals-${year}`,
+    title: t.festivalsOf(f.number(year)),
+    year,
+    headings: [t.columns.festival, t.columns.sait],
+    entries: almanac.festivals
+      .inYear(year)
+      .filter(({ festival }) => withMinor || festival.rank !== 'minor')
+      .map(({ festival, day, sait, unsettled }) => ({
+        key: festival.id,
+        day,
+        name: f.name(festival.name),
+        qualifiers: [unsettled && mayMove],
+        detail: sait === undefined ? '' : f.time(sait, day),
+        note: unsettled ? mayMove : '',
+      })),
+  };
+}
+
+export function muhuratsOf({ almanac: { muhurats }, f, t }: Press, year: number, ceremony: Ceremony): YearList {
+  return {
+    name: `muhurats-${ceremony}-${year}`,
+    title: `${t.muhuratFor(f.name(CEREMONY_NAMES[ceremony]))} ${f.number(year)}`,
+    year,
+    headings: [t.columns.muhurat, t.columns.windows],
+    entries: [...muhurats.published(year, ceremony), ...muhurats.possible(year, ceremony)].map(
+      ({ id, day, rite, standing, windows }) => ({
+        key: id,
+        day,
+        name: t.muhuratFor(f.name(CEREMONY_NAMES[rite])),
+        qualifiers: [standing === 'possible' && t.standings.possible],
+        detail: windows.map((window) => f.timeRange(window, day)).join(' / '),
+        note: t.standings[standing],
+      }),
+    ),
+  };
+}

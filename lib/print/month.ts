@@ -1,0 +1,38 @@
+import type { BsMonth } from '@/core/dates/calendar';
+import type { DayNumber } from '@/core/dates/types';
+import { NATIONAL } from '@/core/festivals/types';
+import { festivalStrings } from '@/lib/festivals/strings';
+import { markup, type Markup } from './html';
+import type { Press } from './page';
+
+export const daysOf = ({ firstDay, days }: BsMonth) => Array.from({ length: days }, (_, index) => firstDay + index);
+
+export const monthTitle = ({ f }: Press, month: BsMonth) => `${f.month('BS', month.bsMonth)} ${f.number(month.bsYear)}`;
+
+export const adSpan = ({ f }: Press, { firstDay, days }: BsMonth) => `${f.ad(firstDay)} – ${f.ad(firstDay + days - 1)}`;
+
+export const isNationalHoliday = ({ almanac }: Press, day: DayNumber) =>
+  almanac.holidays.on(day).some(({ scope }) => scope.id === NATIONAL);
+
+/** A day's holidays, with whom they are for, and its festivals apart from the minor ones. */
+export function eventsOn({ almanac, f }: Press, day: DayNumber): Markup[] {
+  const holidays = almanac.holidays.on(day);
+  const festivals = almanac.festivals
+    .on(day)
+    .filter(({ festival }) => festival.rank !== 'minor' && !holidays.some((each) => each.festivalId === festival.id))
+    .map(({ festival }) => markup`${f.name(festival.name)}`);
+  const daysOff = [...new Set(holidays.map(({ name }) => f.name(name)))].map((name) => {
+    const scopes = holidays
+      .filter((each) => f.name(each.name) === name && each.scope.id !== NATIONAL)
+      .map(({ scope }) => f.name(scope.name));
+    return markup`<span class="red"><b>${name}</b>${scopes.length > 0 && `: ${scopes.join(', ')}`}</span>`;
+  });
+  return [...festivals, ...daysOff].map((event, index) => markup`${index > 0 && ' · '}${event}`);
+}
+
+/** What a reader must know before trusting the month's festivals and holidays. */
+export function monthCautions({ almanac, f, t }: Press, month: BsMonth): string[] {
+  const cautions = almanac.holidays.hasNotice(month.bsYear) ? [] : [t.holidaysUnknown];
+  const mayMove = daysOf(month).some((day) => almanac.festivals.on(day).some(({ unsettled }) => unsettled));
+  return mayMove ? [...cautions, festivalStrings[f.language].unsettled] : cautions;
+}

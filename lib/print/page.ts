@@ -1,0 +1,71 @@
+import { NEPAL_ZONE } from '@/core/dates/zone';
+import type { Almanac } from '@/core/pack/types';
+import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
+import type { PrintFonts, PrintJob } from '@/lib/services/printer';
+import palette from '@/lib/theme/palette.json';
+import { Markup, markup } from './html';
+import { printStrings } from './strings';
+
+/** What every printout and exported file is made from. */
+export type Press = ReturnType<typeof createPress>;
+
+/** Paper and files travel, so their times are Nepal's wherever they were made. */
+export function createPress(almanac: Almanac, { language, numerals }: Pick<Formatter, 'language' | 'numerals'>) {
+  const f = createFormatter({ language, numerals, zone: NEPAL_ZONE, calendar: almanac.calendar });
+  return { almanac, f, t: printStrings[language] };
+}
+
+interface Page extends Omit<PrintJob, 'html'> {
+  year: number;
+  title: string;
+  subtitle: string;
+  css: string;
+  headings: readonly string[];
+  rows: readonly Markup[];
+  notes: readonly string[];
+}
+
+/** A4, less a millimetre of height so that rounding never starts a second page. */
+const SIZES = { portrait: 'width:210mm;height:296mm', landscape: 'width:297mm;height:209mm' };
+
+const COLOURS = Object.entries(palette.light)
+  .map(([role, colour]) => `--${role}:${colour}`)
+  .join(';');
+
+// The margins are the body's padding: iOS ignores those of @page, and browsers print their own header in them.
+const baseCss = (orientation: Page['orientation'], fonts: PrintFonts) => `
+@font-face{font-family:Patro;src:url("${fonts.regular}")}
+@font-face{font-family:Patro;font-weight:700;src:url("${fonts.bold}")}
+@page{size:A4 ${orientation};margin:0}
+*{box-sizing:border-box;margin:0}
+html{${COLOURS};-webkit-text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
+body{${SIZES[orientation]};padding:9mm 10mm;display:flex;flex-direction:column;color:var(--ink);font:7pt/1.4 Patro,sans-serif}
+header{display:flex;align-items:baseline;justify-content:space-between;margin-bottom:1mm}
+h1{font-size:20pt;color:var(--brand)}
+header p{font-size:10pt;color:var(--soft)}
+main{flex:1;min-height:0}
+table{width:100%;border-collapse:collapse}
+th{padding:.8mm 1.2mm;background:var(--brand);color:var(--on-brand);text-align:left}
+td{border-bottom:.2mm solid var(--hairline)}
+footer{display:flex;align-items:flex-end;justify-content:space-between;margin-top:2mm;color:var(--soft)}
+footer>b{margin-left:8mm;font-size:10pt;color:var(--brand)}
+.soft{color:var(--soft)}
+.red{color:var(--red)}`;
+
+/** A table on one A4 sheet, whose foot says how far the year can be trusted. */
+export function printPage({ almanac, f, t }: Press, page: Page): PrintJob {
+  const { name, orientation } = page;
+  const headings = page.headings.map((heading) => markup`<th>${heading}</th>`);
+  const status = describeStatus(almanac.status(page.year), f);
+  return {
+    name,
+    orientation,
+    html: (fonts) =>
+      markup`<!doctype html><html lang="${f.language}"><head><meta charset="utf-8"><title>${name}</title>
+<style>${new Markup(baseCss(orientation, fonts) + page.css)}</style></head>
+<body><header><h1>${page.title}</h1><p>${page.subtitle}</p></header>
+<main><table><thead><tr>${headings}</tr></thead><tbody>${page.rows}</tbody></table></main>
+<footer><div><p>${page.notes.join(' ')}</p><p><b>${status}</b></p></div><b>${t.brand}</b></footer></body></html>`
+        .source,
+  };
+}

@@ -1,0 +1,27 @@
+import type { Calendar } from '@/core/dates/calendar';
+import { fromIsoDate } from '@/core/dates/iso';
+import type { BsDate } from '@/core/dates/types';
+import { CEREMONIES, type Ceremony } from '@/core/muhurat/types';
+import { toLatinDigits } from '@/core/text/digits';
+
+export const SUBJECTS = ['calendar', 'panchanga', 'holidays', 'festivals', 'muhurats'] as const;
+export type Subject = (typeof SUBJECTS)[number];
+
+export interface Selection {
+  what: Subject;
+  year: number;
+  month: number;
+  ceremony: Ceremony;
+}
+
+export type LinkParams = Partial<Record<keyof Selection, string | string[]>>;
+
+/** Reads a link's `what`, `year`, `month` (2083-09) and `ceremony`. Those left out follow `today`. */
+export function readSelection(params: LinkParams, calendar: Calendar, today: BsDate): Selection | 'bad-link' | 'no-such-year' {
+  const what = SUBJECTS.find((each) => each === (params.what ?? 'calendar'));
+  const ceremony = CEREMONIES.find((each) => each === (params.ceremony ?? 'bibaha'));
+  const month = params.month ?? (params.year && `${params.year}-01`);
+  const date = month ? fromIsoDate('BS', toLatinDigits(`${month}-01`)) : today;
+  if (!what || !ceremony || !date || date.month < 1 || date.month > 12) return 'bad-link';
+  return calendar.hasYear(date.year) ? { what, ceremony, year: date.year, month: date.month } : 'no-such-year';
+}

@@ -1,0 +1,70 @@
+import type { BsMonth } from '@/core/dates/calendar';
+import { weekdayOf } from '@/core/dates/gregorian';
+import { isoMonth } from '@/core/dates/iso';
+import type { DayNumber } from '@/core/dates/types';
+import { CEREMONY_NAMES } from '@/core/muhurat/names';
+import { weekdayName } from '@/core/names/calendar';
+import { PAKSHA_NAMES, tithiName } from '@/core/names/panchanga';
+import { markup } from './html';
+import { adSpan, daysOf, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
+import { printPage, type Press } from './page';
+
+const CSS = `
+h1{font-size:28pt}
+header p{font-size:12pt}
+table{height:100%;table-layout:fixed}
+th{height:7mm;font-size:10pt;text-align:center}
+td{padding:0 1.6mm .8mm;border:.2mm solid var(--outline);vertical-align:top}
+td:empty{background:var(--well)}
+td>div{display:flex;align-items:center;justify-content:space-between;text-align:right;font-size:8pt}
+td>div>b{font-size:28pt;line-height:12.5mm}
+.holiday{background:var(--red-wash);border-bottom:.8mm solid var(--red)}`;
+
+/** As on a printed patro, the month's days for these stand under the grid. */
+const LISTED_RITES = ['bibaha', 'bratabandha', 'pasni'] as const;
+
+function cell(press: Press, day: DayNumber, date: number) {
+  const { almanac, f } = press;
+  const { paksha, tithiNumber } = almanac.entry(day);
+  const holiday = isNationalHoliday(press, day);
+  const dayOff = holiday || almanac.holidays.isWeeklyDayOff(day);
+  const opensFortnight = date === 1 || almanac.entry(day - 1).paksha !== paksha;
+  return markup`<td class="${holiday && 'holiday'}"><div><b class="${dayOff && 'red'}">${f.number(date)}</b>
+<p class="soft"><b>${f.adShort(day)}</b><br>${opensFortnight && `${f.name(PAKSHA_NAMES[paksha])} `}${f.name(tithiName(tithiNumber))}</p></div>
+${eventsOn(press, day)}</td>`;
+}
+
+function muhuratNotes({ almanac, f, t }: Press, month: BsMonth): string[] {
+  return LISTED_RITES.flatMap((rite) => {
+    const dates = daysOf(month)
+      .filter((day) => almanac.muhurats.on(day).some((muhurat) => muhurat.rite === rite))
+      .map((day) => f.number(day - month.firstDay + 1));
+    return dates.length > 0 ? [t.muhuratDays(f.name(CEREMONY_NAMES[rite]), dates.join(', '))] : [];
+  });
+}
+
+export function wallCalendar(press: Press, month: BsMonth) {
+  const { f, t } = press;
+  const blanks = weekdayOf(month.firstDay);
+  const weekdays = [0, 1, 2, 3, 4, 5, 6];
+  const weeks = Math.ceil((blanks + month.days) / 7);
+  const rows = Array.from({ length: weeks }, (_, week) => {
+    const cells = weekdays.map((weekday) => {
+      const date = week * 7 + weekday - blanks + 1;
+      return date >= 1 && date <= month.days ? cell(press, month.firstDay + date - 1, date) : markup`<td></td>`;
+    });
+    return markup`<tr>${cells}</tr>`;
+  });
+
+  return printPage(press, {
+    name: `calendar-${isoMonth(month.bsYear, month.bsMonth)}`,
+    orientation: 'landscape',
+    year: month.bsYear,
+    title: monthTitle(press, month),
+    subtitle: adSpan(press, month),
+    css: `${CSS}td{height:${140 / weeks}mm}`,
+    headings: weekdays.map((weekday) => f.name(weekdayName(weekday))),
+    rows,
+    notes: [...muhuratNotes(press, month), t.calendarKey, ...monthCautions(press, month)],
+  });
+}
