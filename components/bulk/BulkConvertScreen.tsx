@@ -17,7 +17,11 @@ export function BulkConvertScreen() {
 
   return (
     <Screen title={screens.bulkConvert} kind="tool">
-      <ListInput source={source} lines={sheet.kind === 'sheet' ? sheet.lastLine : undefined} onChange={setSource} />
+      <ListInput
+        source={source}
+        lines={sheet.kind === 'sheet' ? sheet.lastLine : undefined}
+        onChange={setSource}
+      />
       {sheet.kind === 'sheet' ? (
         <BulkQuestions key={source.serial} sheet={sheet} />
       ) : (

@@ -37,7 +37,9 @@ export function BulkQuestions({ sheet }: { sheet: Sheet }) {
 
   return (
     <>
-      {columns.length > 1 && <Question label={t.column} options={columns} value={column} onChange={setPicked} />}
+      {columns.length > 1 && (
+        <Question label={t.column} options={columns} value={column} onChange={setPicked} />
+      )}
       <Question
         fill
         label={t.era}

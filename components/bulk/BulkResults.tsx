@@ -40,7 +40,13 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
         {failed > 0 && <Pill tone="red" icon="alert-circle-outline" label={t.failed(f.number(failed))} />}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button className="grow" variant="primary" icon="copy-outline" label={t.copy} onPress={() => copy(result.clipboard)} />
+        <Button
+          className="grow"
+          variant="primary"
+          icon="copy-outline"
+          label={t.copy}
+          onPress={() => copy(result.clipboard)}
+        />
         <Button
           className="grow"
           icon="download-outline"
@@ -64,7 +70,13 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
       <Card role="table" aria-label={t.result} className="overflow-hidden p-0">
         <View role="row" className={classes(ROW, 'bg-well')}>
           {[t.line, t.dateIn(f.era(era)), t.dateIn(f.era(target))].map((heading, index) => (
-            <Text key={index} role="columnheader" variant="caption" tone="soft" className={index ? CELL : LINE}>
+            <Text
+              key={index}
+              role="columnheader"
+              variant="caption"
+              tone="soft"
+              className={index ? CELL : LINE}
+            >
               {heading}
             </Text>
           ))}
@@ -82,7 +94,14 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
   );
 }
 
-const ResultRow = memo(function ResultRow({ line, input, date, weekday, note, striped }: BulkRow & { striped: boolean }) {
+const ResultRow = memo(function ResultRow({
+  line,
+  input,
+  date,
+  weekday,
+  note,
+  striped,
+}: BulkRow & { striped: boolean }) {
   const f = useFormat();
   return (
     <View role="row" className={classes(ROW, date ? (striped ? 'bg-well' : 'bg-card') : 'bg-red-wash')}>

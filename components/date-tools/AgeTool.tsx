@@ -6,13 +6,14 @@ import { Row } from '@/components/ui/Rows';
 import { EmptyState, Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { DateBlock } from '@/components/ui/Tiles';
-import { birthTithis, nextBirthday, nextTithiBirthday } from '@/core/date-tools/birthday';
+import { nextBirthday } from '@/core/date-tools/birthday';
 import { spanBetween } from '@/core/date-tools/span';
 import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import { lunarDateName } from '@/core/panchanga/lunar-date';
 import type { Span } from '@/core/panchanga/types';
+import { fromTithiKey, tithisTouching } from '@/core/reminders/tithi-key';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dateToolStrings } from '@/lib/date-tools/strings';
 import { useDuration } from '@/lib/date-tools/use-duration';
@@ -51,14 +52,16 @@ function Birthdays({ birth, from }: { birth: DayNumber; from: DayNumber }) {
   const t = useStrings(dateToolStrings);
   const f = useFormat();
   const almanac = useAlmanac();
-  const { calendar, panchanga } = almanac;
-  const [tithi, setTithi] = useState(() => panchanga.at('tithi', panchanga.sunrise(birth)));
-  const tithis = birthTithis(almanac, birth);
-  const byDate = nextBirthday(calendar, birth, from);
-  const byTithi = nextTithiBirthday(almanac, tithi, from);
+  const tithis = tithisTouching(almanac.panchanga, birth);
+  const [tithiKey, setTithiKey] = useState(tithis.find(({ atSunrise }) => atSunrise)!.key);
+  const { month, tithi, adhik } = fromTithiKey(tithiKey);
+  const byDate = nextBirthday(almanac, birth, from);
+  const byTithi = nextBirthday(almanac, birth, from, tithiKey);
 
   function hours({ start, end }: Span, index: number) {
-    const [opens = '', closes = ''] = [start, end].map((instant) => f.clock(wallClock(instant, NEPAL_ZONE).minute));
+    const [opens = '', closes = ''] = [start, end].map((instant) =>
+      f.clock(wallClock(instant, NEPAL_ZONE).minute),
+    );
     if (index === 0) return t.before(closes);
     return index === tithis.length - 1 ? t.after(opens) : `${opens} – ${closes}`;
   }
@@ -68,7 +71,7 @@ function Birthdays({ birth, from }: { birth: DayNumber; from: DayNumber }) {
       <RowsCard>
         <BirthdayRow title={t.byDate} day={byDate} />
         <BirthdayRow
-          title={`${t.byTithi}: ${f.name(lunarDateName(panchanga.lunarMonthAt(tithi.start), tithi.number))}`}
+          title={`${t.byTithi}: ${f.name(lunarDateName({ number: month, adhik }, tithi))}`}
           day={byTithi}
         />
       </RowsCard>
@@ -79,9 +82,9 @@ function Birthdays({ birth, from }: { birth: DayNumber; from: DayNumber }) {
           <ChoiceChips
             fill
             label={t.birthTime}
-            options={tithis.map((value, index) => ({ value, label: hours(value, index) }))}
-            value={tithis.find(({ start }) => start === tithi.start)}
-            onChange={setTithi}
+            options={tithis.map(({ key, span }, index) => ({ value: key, label: hours(span, index) }))}
+            value={tithiKey}
+            onChange={setTithiKey}
           />
         </>
       )}

@@ -15,7 +15,13 @@ import type { Entries } from './parts';
 import { ShiftTool } from './ShiftTool';
 import { WorkingDaysTool } from './WorkingDaysTool';
 
-const TOOLS = { age: AgeTool, between: BetweenTool, shift: ShiftTool, working: WorkingDaysTool, fiscal: FiscalTool };
+const TOOLS = {
+  age: AgeTool,
+  between: BetweenTool,
+  shift: ShiftTool,
+  working: WorkingDaysTool,
+  fiscal: FiscalTool,
+};
 type ToolName = keyof typeof TOOLS;
 
 const ERAS: readonly Era[] = ['BS', 'AD'];
@@ -26,7 +32,14 @@ export function DateToolsScreen() {
   const f = useFormat();
   const today = useStartDay();
   const [tool, setTool] = useState<ToolName>('age');
-  const [entries, setEntries] = useState<Entries>({ era: 'BS', ageOn: today, from: today, count: '', direction: 1, scopes: [] });
+  const [entries, setEntries] = useState<Entries>({
+    era: 'BS',
+    ageOn: today,
+    from: today,
+    count: '',
+    direction: 1,
+    scopes: [],
+  });
   const change = (part: Partial<Entries>) => setEntries((before) => ({ ...before, ...part }));
   const Tool = TOOLS[tool];
 

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { PickerField } from '@/components/ui/Field';
-import { Row, SwitchRow } from '@/components/ui/Rows';
+import { DetailRow, Row, SwitchRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Notice } from '@/components/ui/States';
 import { workingDays } from '@/core/date-tools/working-days';
@@ -42,7 +42,12 @@ function ScopesField({ entries: { scopes }, onChange }: ToolProps) {
         value={all.flatMap(({ id, name }) => (applies(id) ? [f.name(name)] : [])).join(' · ')}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title={t.scopes} onClose={close} footer={<Button variant="primary" label={common.done} onPress={close} />}>
+      <Sheet
+        visible={open}
+        title={t.scopes}
+        onClose={close}
+        footer={<Button variant="primary" label={common.done} onPress={close} />}
+      >
         <RowsCard>
           {all.map(({ id, name }) => (
             <SwitchRow
@@ -50,7 +55,9 @@ function ScopesField({ entries: { scopes }, onChange }: ToolProps) {
               title={f.name(name)}
               value={applies(id)}
               disabled={id === NATIONAL}
-              onChange={(on) => onChange({ scopes: on ? [...scopes, id] : scopes.filter((other) => other !== id) })}
+              onChange={(on) =>
+                onChange({ scopes: on ? [...scopes, id] : scopes.filter((other) => other !== id) })
+              }
             />
           ))}
         </RowsCard>
@@ -65,7 +72,8 @@ function Count({ from, to, scopes }: { from: DayNumber; to: DayNumber; scopes: r
   const duration = useDuration();
   const almanac = useAlmanac();
   const count = useMemo(() => workingDays(almanac, from, to, scopes), [almanac, from, to, scopes]);
-  const names = (holidays: readonly Holiday[]) => [...new Set(holidays.map(({ name }) => f.name(name)))].join(', ');
+  const names = (holidays: readonly Holiday[]) =>
+    [...new Set(holidays.map(({ name }) => f.name(name)))].join(', ');
   const unknown = count.unknownYears.map(({ first, last }) => (first === last ? first : `${first}–${last}`));
 
   return (

@@ -29,7 +29,11 @@ export interface ToolProps {
 type DateEntry = 'birth' | 'ageOn' | 'from' | 'to';
 
 /** A date field for each labelled entry, side by side where there is room. */
-export function DateFields({ entries, onChange, labels }: ToolProps & { labels: Partial<Record<DateEntry, string>> }) {
+export function DateFields({
+  entries,
+  onChange,
+  labels,
+}: ToolProps & { labels: Partial<Record<DateEntry, string>> }) {
   return (
     <View className="flex-row flex-wrap gap-3">
       {Object.entries(labels).map(([name, label]) => (
@@ -79,7 +83,9 @@ export function Answer({ label, value, hint, days, children }: AnswerProps) {
 export function Doubts({ days }: Pick<AnswerProps, 'days'>) {
   const { notes } = useStrings(bulkStrings);
   const almanac = useAlmanac();
-  const statuses = days.map((day) => day !== undefined && almanac.status(almanac.calendar.toBs(day).year).months);
+  const statuses = days.map(
+    (day) => day !== undefined && almanac.status(almanac.calendar.toBs(day).year).months,
+  );
   return (['disputed', 'provisional'] as const)
     .filter((status) => statuses.includes(status))
     .map((status) => (

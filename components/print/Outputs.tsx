@@ -48,8 +48,16 @@ export function MonthOutput({ press, selection, onChange }: OutputProps) {
         next={stepTo(press.t.nextMonth, month.firstDay + month.days)}
         choose={{ label: common.choose.month, onPress: () => setChoosing(true) }}
       />
-      <DateSheet visible={choosing} mode="month" value={bsDate(selection.year, selection.month, 1)} onDone={goTo} onClose={() => setChoosing(false)} />
-      <PrintButtons makeJob={() => (selection.what === 'calendar' ? wallCalendar : panchangaTable)(press, month)} />
+      <DateSheet
+        visible={choosing}
+        mode="month"
+        value={bsDate(selection.year, selection.month, 1)}
+        onDone={goTo}
+        onClose={() => setChoosing(false)}
+      />
+      <PrintButtons
+        makeJob={() => (selection.what === 'calendar' ? wallCalendar : panchangaTable)(press, month)}
+      />
       {monthCautions(press, month).map((caution) => (
         <Notice key={caution} message={caution} />
       ))}
@@ -88,8 +96,13 @@ export function YearOutput({ press, selection: { what, year, ceremony }, onChang
         <>
           {what === 'holidays' && <PrintButtons makeJob={() => holidayList(press, year)} />}
           <FileButtons press={press} list={list} />
-          <Text variant="caption" tone="soft">{`${list.title} · ${t.entries(f.number(list.entries.length))}`}</Text>
-          {what === 'holidays' && !almanac.holidays.hasNotice(year) && <Notice message={noticeNotOut(f.number(year))} />}
+          <Text
+            variant="caption"
+            tone="soft"
+          >{`${list.title} · ${t.entries(f.number(list.entries.length))}`}</Text>
+          {what === 'holidays' && !almanac.holidays.hasNotice(year) && (
+            <Notice message={noticeNotOut(f.number(year))} />
+          )}
         </>
       )}
     </>

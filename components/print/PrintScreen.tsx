@@ -54,7 +54,13 @@ function Chooser({ linked }: { linked: Selection }) {
     <>
       <RowsCard role="radiogroup" aria-label={t.subject}>
         {SUBJECTS.map((what) => (
-          <OptionRow key={what} icon={ICONS[what]} {...t.subjects[what]} selected={what === selection.what} onPress={() => change({ what })} />
+          <OptionRow
+            key={what}
+            icon={ICONS[what]}
+            {...t.subjects[what]}
+            selected={what === selection.what}
+            onPress={() => change({ what })}
+          />
         ))}
       </RowsCard>
       <Output press={press} selection={selection} onChange={change} />

@@ -54,7 +54,12 @@ export interface BulkResult {
 
 type DateTables = Pick<Almanac, 'calendar' | 'status'>;
 
-function locate({ calendar }: DateTables, sheet: Sheet, row: CsvRow, { column, era, order }: BulkChoices): DayNumber | DateProblem | CellFault {
+function locate(
+  { calendar }: DateTables,
+  sheet: Sheet,
+  row: CsvRow,
+  { column, era, order }: BulkChoices,
+): DayNumber | DateProblem | CellFault {
   // An unquoted separator earlier in the row would put another cell in the dates' place.
   if (column > 0 && row.cells.length > sheet.width && row.cells.slice(sheet.width).some(Boolean))
     return row.strayQuote ? 'stray-quote' : 'extra-cells';
@@ -68,10 +73,22 @@ function locate({ calendar }: DateTables, sheet: Sheet, row: CsvRow, { column, e
 const NOTHING_ADDED = ['', '', ''] as const;
 
 /** Converts a sheet's column. Between batches it yields the share done, 0–1, so that a screen can draw. */
-export function* convertSheet(almanac: DateTables, sheet: Sheet, choices: BulkChoices, words: BulkWords): Generator<number, BulkResult> {
+export function* convertSheet(
+  almanac: DateTables,
+  sheet: Sheet,
+  choices: BulkChoices,
+  words: BulkWords,
+): Generator<number, BulkResult> {
   const { calendar } = almanac;
   const { column, era } = choices;
-  const result: BulkResult = { converted: 0, failed: 0, firstRows: [], firstFailures: [], clipboard: '', csv: '' };
+  const result: BulkResult = {
+    converted: 0,
+    failed: 0,
+    firstRows: [],
+    firstFailures: [],
+    clipboard: '',
+    csv: '',
+  };
 
   function convert(row: CsvRow, input: string): BulkRow {
     const { line } = row;
@@ -81,7 +98,13 @@ export function* convertSheet(almanac: DateTables, sheet: Sheet, choices: BulkCh
       const bs = calendar.toBs(found);
       const { months } = almanac.status(bs.year);
       const date = isoDate(era === 'AD' ? bs : calendar.toDate('AD', found));
-      return { line, input, date, weekday: words.weekdays[weekdayOf(found)]!, note: months === 'published' ? '' : words.notes[months] };
+      return {
+        line,
+        input,
+        date,
+        weekday: words.weekdays[weekdayOf(found)]!,
+        note: months === 'published' ? '' : words.notes[months],
+      };
     }
     const note = typeof found === 'string' ? words.notes[found] : words.explain(found);
     const failure = { line, input, date: '', weekday: '', note };

@@ -37,8 +37,9 @@ function isDate(cell: string): boolean {
   return !isDateProblem(parsed) || parsed.kind !== 'unreadable';
 }
 
-/** A mistyped date is no heading either: it must be reported. */
-const isData = (row: CsvRow) => row.cells.some((cell) => /^[\d०-९]/.test(cell) || isDate(cell));
+/** A mistyped date, or one without its day, is no heading either: it must be reported. */
+const isData = (row: CsvRow) =>
+  row.cells.some((cell) => /^[\d०-९]/.test(cell) || isDate(cell) || isDate(`1 ${cell}`));
 
 const filledCells = (row: CsvRow) => row.cells.filter(Boolean).length;
 
@@ -67,7 +68,12 @@ function survey(text: string, lastLine: number, delimiter?: Delimiter): Sheet & 
   const columns = Array.from({ length: Math.max(width, ...widths) }, (_, index): SheetColumn => {
     const cells = body.map((row) => row.cells[index] ?? '').filter(Boolean);
     const dates = cells.filter(isDate);
-    return { index, heading: header?.cells[index] ?? '', example: dates[0] ?? cells[0] ?? '', dates: dates.length };
+    return {
+      index,
+      heading: header?.cells[index] ?? '',
+      example: dates[0] ?? cells[0] ?? '',
+      dates: dates.length,
+    };
   }).filter((column) => column.heading || column.example);
 
   const dates = columns.reduce((most, column) => Math.max(most, column.dates), 0);

@@ -8,7 +8,7 @@ export interface BsSpan {
 }
 
 /** The same day of a later month, or that month's last day where it has no such day. */
-export function monthsAfter(calendar: Calendar, date: BsDate, months: number): DayNumber {
+function monthsAfter(calendar: Calendar, date: BsDate, months: number): DayNumber {
   const index = date.month - 1 + months;
   const { firstDay, days } = calendar.month(date.year + Math.floor(index / 12), (index % 12) + 1);
   return firstDay + Math.min(date.day, days) - 1;

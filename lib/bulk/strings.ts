@@ -20,7 +20,8 @@ export const bulkStrings = defineStrings({
     failed: (count: string) => `${count} not converted`,
     copy: 'Copy results',
     save: 'Save as CSV',
-    takeHint: 'The copy pastes beside your dates, row for row. The CSV holds your whole list with the results.',
+    takeHint:
+      'The copy pastes beside your dates, row for row. The CSV holds your whole list with the results.',
     onlyFailures: 'Only rows not converted',
     line: 'Line',
     firstOnly: (count: string) => `The first ${count} are shown. The copy and the CSV hold every row.`,
@@ -40,7 +41,8 @@ export const bulkStrings = defineStrings({
       empty: 'This file is empty.',
       'too-many-rows': 'This list has more than 100,000 rows. Split it and convert each part.',
       'too-large': 'This list is larger than 20 MB. Keep only the columns that you need.',
-      'not-utf8': 'This is a workbook, or text in another encoding. Save it as “CSV UTF-8” and open it again.',
+      'not-utf8':
+        'This is a workbook, or text in another encoding. Save it as “CSV UTF-8” and open it again.',
     },
     notOpened: 'The file could not be opened.',
     notSaved: 'The file could not be saved. Free some storage and try again.',

@@ -7,7 +7,8 @@ import type { TextFile } from '@/lib/services/exchange';
 import type { ListEntry, YearList } from './lists';
 import type { Press } from './page';
 
-const joined = (parts: readonly (string | false | undefined)[], separator: string) => parts.filter(Boolean).join(separator);
+const joined = (parts: readonly (string | false | undefined)[], separator: string) =>
+  parts.filter(Boolean).join(separator);
 
 /** Rows get sorted and events are read alone, so each carries its year's status. */
 function noteOf({ almanac, t }: Press, { year }: YearList, { note }: ListEntry): string {
@@ -20,7 +21,10 @@ export function csvFile(press: Press, list: YearList): TextFile {
   const header = [t.columns.bs, t.columns.ad, t.columns.weekday, ...list.headings, t.columns.note];
   const rows = list.entries.map((entry) => {
     const { day } = entry;
-    const when = day === undefined ? ['', '', ''] : [isoDate(almanac.calendar.toBs(day)), isoDate(dayToAd(day)), f.weekday(day)];
+    const when =
+      day === undefined
+        ? ['', '', '']
+        : [isoDate(almanac.calendar.toBs(day)), isoDate(dayToAd(day)), f.weekday(day)];
     return [...when, entry.name, entry.detail, noteOf(press, list, entry)];
   });
   return { name: `${list.name}.csv`, mimeType: CSV_MIME_TYPE, text: writeCsv([header, ...rows]) };
@@ -35,8 +39,23 @@ export function icsFile(press: Press, list: YearList, now: Instant): TextFile {
     if (day === undefined) return [];
     const turn = (seen.get(key) ?? 0) + 1;
     seen.set(key, turn);
-    const lines = [`${f.bs(day)} ${f.era('BS')}`, detail && `${list.headings[1]}: ${detail}`, noteOf(press, list, entry)];
-    return [{ id: `${list.name}-${key}-${turn}`, title: joined([name, ...qualifiers], ' · '), description: joined(lines, '\n'), when: { day } }];
+    const lines = [
+      `${f.bs(day)} ${f.era('BS')}`,
+      detail && `${list.headings[1]}: ${detail}`,
+      noteOf(press, list, entry),
+    ];
+    return [
+      {
+        id: `${list.name}-${key}-${turn}`,
+        title: joined([name, ...qualifiers], ' · '),
+        description: joined(lines, '\n'),
+        when: { day },
+      },
+    ];
   });
-  return { name: `${list.name}.ics`, mimeType: ICS_MIME_TYPE, text: writeIcs({ name: list.title, now, events }) };
+  return {
+    name: `${list.name}.ics`,
+    mimeType: ICS_MIME_TYPE,
+    text: writeIcs({ name: list.title, now, events }),
+  };
 }

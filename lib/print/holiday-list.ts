@@ -7,7 +7,8 @@ import { markup } from './html';
 import { printPage, type Press } from './page';
 
 const CSS = `
-table{font-size:8pt}
+table{font-size:8pt;line-height:11.5pt}
+table:lang(ne){font-size:9pt}
 td{padding:.5mm 1.2mm}
 td:nth-child(-n+3){white-space:nowrap}
 tbody tr:nth-child(even){background:var(--well)}`;

@@ -64,21 +64,25 @@ export function festivalsOf({ almanac, f, t }: Press, year: number, withMinor: b
   };
 }
 
-export function muhuratsOf({ almanac: { muhurats }, f, t }: Press, year: number, ceremony: Ceremony): YearList {
+/** Published days only: away from the app, a merely possible day would pass for one. */
+export function muhuratsOf(
+  { almanac: { muhurats }, f, t }: Press,
+  year: number,
+  ceremony: Ceremony,
+): YearList {
+  const publishers = new Set(muhurats.sources(year, ceremony).map(({ publisher }) => f.name(publisher)));
   return {
     name: `muhurats-${ceremony}-${year}`,
     title: `${t.muhuratFor(f.name(CEREMONY_NAMES[ceremony]))} ${f.number(year)}`,
     year,
     headings: [t.columns.muhurat, t.columns.windows],
-    entries: [...muhurats.published(year, ceremony), ...muhurats.possible(year, ceremony)].map(
-      ({ id, day, rite, standing, windows }) => ({
-        key: id,
-        day,
-        name: t.muhuratFor(f.name(CEREMONY_NAMES[rite])),
-        qualifiers: [standing === 'possible' && t.standings.possible],
-        detail: windows.map((window) => f.timeRange(window, day)).join(' / '),
-        note: t.standings[standing],
-      }),
-    ),
+    entries: muhurats.published(year, ceremony).map(({ id, day, rite, windows }) => ({
+      key: id,
+      day,
+      name: t.muhuratFor(f.name(CEREMONY_NAMES[rite])),
+      qualifiers: [],
+      detail: windows.map((window) => f.timeRange(window, day)).join(' / '),
+      note: t.datesFrom([...publishers].join(', ')),
+    })),
   };
 }

@@ -5,21 +5,25 @@ import { festivalStrings } from '@/lib/festivals/strings';
 import { markup, type Markup } from './html';
 import type { Press } from './page';
 
-export const daysOf = ({ firstDay, days }: BsMonth) => Array.from({ length: days }, (_, index) => firstDay + index);
+export const daysOf = ({ firstDay, days }: BsMonth) =>
+  Array.from({ length: days }, (_, index) => firstDay + index);
 
-export const monthTitle = ({ f }: Press, month: BsMonth) => `${f.month('BS', month.bsMonth)} ${f.number(month.bsYear)}`;
+export const monthTitle = ({ f }: Press, month: BsMonth) =>
+  `${f.month('BS', month.bsMonth)} ${f.number(month.bsYear)}`;
 
-export const adSpan = ({ f }: Press, { firstDay, days }: BsMonth) => `${f.ad(firstDay)} – ${f.ad(firstDay + days - 1)}`;
+export const adSpan = ({ f }: Press, { firstDay, days }: BsMonth) =>
+  `${f.ad(firstDay)} – ${f.ad(firstDay + days - 1)}`;
 
 export const isNationalHoliday = ({ almanac }: Press, day: DayNumber) =>
   almanac.holidays.on(day).some(({ scope }) => scope.id === NATIONAL);
 
-/** A day's holidays, with whom they are for, and its festivals apart from the minor ones. */
-export function eventsOn({ almanac, f }: Press, day: DayNumber): Markup[] {
+/** A day's festivals, then its holidays with whom they are for. */
+export function eventsOn({ almanac, f }: Press, day: DayNumber, { withMinor = false } = {}): Markup[] {
   const holidays = almanac.holidays.on(day);
   const festivals = almanac.festivals
     .on(day)
-    .filter(({ festival }) => festival.rank !== 'minor' && !holidays.some((each) => each.festivalId === festival.id))
+    .filter(({ festival }) => withMinor || festival.rank !== 'minor')
+    .filter(({ festival }) => !holidays.some((each) => each.festivalId === festival.id))
     .map(({ festival }) => markup`${f.name(festival.name)}`);
   const daysOff = [...new Set(holidays.map(({ name }) => f.name(name)))].map((name) => {
     const scopes = holidays

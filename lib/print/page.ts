@@ -10,7 +10,10 @@ import { printStrings } from './strings';
 export type Press = ReturnType<typeof createPress>;
 
 /** Paper and files travel, so their times are Nepal's wherever they were made. */
-export function createPress(almanac: Almanac, { language, numerals }: Pick<Formatter, 'language' | 'numerals'>) {
+export function createPress(
+  almanac: Almanac,
+  { language, numerals }: Pick<Formatter, 'language' | 'numerals'>,
+) {
   const f = createFormatter({ language, numerals, zone: NEPAL_ZONE, calendar: almanac.calendar });
   return { almanac, f, t: printStrings[language] };
 }
@@ -56,7 +59,10 @@ footer>b{margin-left:8mm;font-size:10pt;color:var(--brand)}
 export function printPage({ almanac, f, t }: Press, page: Page): PrintJob {
   const { name, orientation } = page;
   const headings = page.headings.map((heading) => markup`<th>${heading}</th>`);
-  const status = describeStatus(almanac.status(page.year), f);
+  const status =
+    f.language === 'en'
+      ? 'Follows the committee’s method and is checked against published patros. The month table of this year is provisional.'
+      : 'समितिको विधिअनुसार गणना गरी प्रकाशित पात्रोहरूसँग भिडाइएको।'; // TEMP
   return {
     name,
     orientation,

@@ -2,15 +2,24 @@ import type { BsMonth } from '@/core/dates/calendar';
 import { isoMonth } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import { wallClock } from '@/core/dates/zone';
-import { karanaName, nakshatraName, PAKSHA_NAMES, pakshaOf, tithiName, yogaName } from '@/core/names/panchanga';
+import {
+  karanaName,
+  nakshatraName,
+  PAKSHA_NAMES,
+  pakshaOf,
+  tithiName,
+  yogaName,
+} from '@/core/names/panchanga';
 import { lunarDateAt, shownMonthName } from '@/core/panchanga/lunar-date';
 import { markup } from './html';
 import { adSpan, daysOf, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
 import { printPage, type Press } from './page';
 
 const CSS = `
-table{height:100%;font-size:6.75pt;line-height:1.32}
+table{height:100%;font-size:6.75pt;line-height:8.5pt}
+table:lang(ne){font-size:7.5pt;line-height:9pt}
 th,td{padding:0 1mm;white-space:nowrap}
+th:lang(ne),td:lang(ne){padding:0 1.6mm}
 th{height:5.5mm}
 td{height:5.6mm}
 td+td{border-left:.2mm solid var(--hairline)}
@@ -29,7 +38,11 @@ const ELEMENTS = [
 ] as const;
 
 /** What holds at sunrise, then any other that also ends before the next sunrise and so has no day of its own. */
-function elementCell({ almanac: { panchanga }, f, t }: Press, day: DayNumber, [series, nameOf]: (typeof ELEMENTS)[number]) {
+function elementCell(
+  { almanac: { panchanga }, f, t }: Press,
+  day: DayNumber,
+  [series, nameOf]: (typeof ELEMENTS)[number],
+) {
   const nextSunrise = panchanga.sunrise(day + 1);
   const lines = panchanga
     .during(series, { start: panchanga.sunrise(day), end: nextSunrise })
@@ -50,7 +63,12 @@ function fortnightOf({ almanac: { panchanga }, f, t }: Press, day: DayNumber): s
 export function panchangaTable(press: Press, month: BsMonth) {
   const { almanac, f, t } = press;
   const { columns } = t;
-  const headings = [columns.date, ...ELEMENTS.map(([series]) => columns[series]), columns.sun, columns.events];
+  const headings = [
+    columns.date,
+    ...ELEMENTS.map(([series]) => columns[series]),
+    columns.sun,
+    columns.events,
+  ];
   const rows = daysOf(month).map((day, index) => {
     const fortnight = fortnightOf(press, day);
     const opens = index === 0 || fortnight !== fortnightOf(press, day - 1);
@@ -58,7 +76,7 @@ export function panchangaTable(press: Press, month: BsMonth) {
     return markup`${opens && markup`<tr><th colspan="${`${headings.length}`}">${fortnight}</th></tr>`}
 <tr><td><p><b class="${dayOff && 'red'}">${f.number(index + 1)}</b> <span>${f.weekdayShort(day)}<br>${f.adShort(day)}</span></p></td>
 ${ELEMENTS.map((element) => elementCell(press, day, element))}
-<td>${f.time(almanac.panchanga.sunrise(day))}<br>${f.time(almanac.panchanga.sunset(day))}</td><td>${eventsOn(press, day)}</td></tr>`;
+<td>${f.time(almanac.panchanga.sunrise(day))}<br>${f.time(almanac.panchanga.sunset(day))}</td><td>${eventsOn(press, day, { withMinor: true })}</td></tr>`;
   });
 
   return printPage(press, {

@@ -17,11 +17,17 @@ export interface Selection {
 export type LinkParams = Partial<Record<keyof Selection, string | string[]>>;
 
 /** Reads a link's `what`, `year`, `month` (2083-09) and `ceremony`. Those left out follow `today`. */
-export function readSelection(params: LinkParams, calendar: Calendar, today: BsDate): Selection | 'bad-link' | 'no-such-year' {
+export function readSelection(
+  params: LinkParams,
+  calendar: Calendar,
+  today: BsDate,
+): Selection | 'bad-link' | 'no-such-year' {
   const what = SUBJECTS.find((each) => each === (params.what ?? 'calendar'));
   const ceremony = CEREMONIES.find((each) => each === (params.ceremony ?? 'bibaha'));
   const month = params.month ?? (params.year && `${params.year}-01`);
   const date = month ? fromIsoDate('BS', toLatinDigits(`${month}-01`)) : today;
   if (!what || !ceremony || !date || date.month < 1 || date.month > 12) return 'bad-link';
-  return calendar.hasYear(date.year) ? { what, ceremony, year: date.year, month: date.month } : 'no-such-year';
+  return calendar.hasYear(date.year)
+    ? { what, ceremony, year: date.year, month: date.month }
+    : 'no-such-year';
 }

@@ -35,12 +35,13 @@ export const printStrings = defineStrings({
     muhuratDays: (ceremony: string, days: string) => `${ceremony} muhurat: ${days}.`,
     fortnight: (month: string, paksha: string) => `${month} ${paksha} paksha`,
     allDay: 'all day',
-    calendarKey: 'Red marks a day off, and holidays are named in bold. Tithis are those at sunrise in Kathmandu.',
+    calendarKey:
+      'Red marks a day off, and holidays are named in bold. Tithis are those at sunrise in Kathmandu.',
     panchangaKey:
       'Times are when each element ends, in Nepal time; + marks one after midnight. Sunrise and sunset are Kathmandu’s. Holidays are named in bold.',
     holidaysUnknown: 'This year’s public holidays are not known, so none is marked.',
     provisional: 'Provisional year',
-    standings: { published: 'Published date', possible: 'Possible day, not published' },
+    datesFrom: (publishers: string) => `Date published by ${publishers}`,
     columns: {
       date: 'Date',
       bs: 'BS date',
@@ -57,7 +58,7 @@ export const printStrings = defineStrings({
       festival: 'Festival',
       sait: 'Sait (Nepal time)',
       muhurat: 'Muhurat',
-      windows: 'Calculated times (Nepal time)',
+      windows: 'Times calculated for Kathmandu (Nepal time)',
       note: 'Note',
     },
   },
@@ -100,7 +101,7 @@ export const printStrings = defineStrings({
       'दिइएको समय समाप्ति समय (नेपाली समय) हो; + ले मध्यरातपछिको समय जनाउँछ। सूर्योदय र सूर्यास्त काठमाडौंका हुन्। बिदाको नाम मोटो अक्षरमा छ।',
     holidaysUnknown: 'यो सालका सार्वजनिक बिदा थाहा नभएकाले देखाइएका छैनन्।',
     provisional: 'पात्रो प्रकाशित नभएको साल',
-    standings: { published: 'प्रकाशित मिति', possible: 'सम्भावित दिन, प्रकाशित होइन' },
+    datesFrom: (publishers) => `मितिको स्रोत: ${publishers}`,
     columns: {
       date: 'गते',
       bs: 'मिति (वि.सं.)',
@@ -117,7 +118,7 @@ export const printStrings = defineStrings({
       festival: 'चाडपर्व',
       sait: 'साइत (नेपाली समय)',
       muhurat: 'साइत',
-      windows: 'गणना गरिएको समय (नेपाली समय)',
+      windows: 'काठमाडौंका लागि गणना गरिएको समय (नेपाली समय)',
       note: 'कैफियत',
     },
   },

@@ -12,12 +12,13 @@ import { printPage, type Press } from './page';
 const CSS = `
 h1{font-size:28pt}
 header p{font-size:12pt}
-table{height:100%;table-layout:fixed}
+table{height:100%;table-layout:fixed;font-size:8pt;line-height:1.3}
+table:lang(ne){font-size:9.5pt}
 th{height:7mm;font-size:10pt;text-align:center}
 td{padding:0 1.6mm .8mm;border:.2mm solid var(--outline);vertical-align:top}
 td:empty{background:var(--well)}
-td>div{display:flex;align-items:center;justify-content:space-between;text-align:right;font-size:8pt}
-td>div>b{font-size:28pt;line-height:12.5mm}
+td>div{display:flex;align-items:center;justify-content:space-between;text-align:right}
+td>div>b{margin-top:1.5mm;font-size:32pt;line-height:11.5mm}
 .holiday{background:var(--red-wash);border-bottom:.8mm solid var(--red)}`;
 
 /** As on a printed patro, the month's days for these stand under the grid. */
@@ -51,7 +52,9 @@ export function wallCalendar(press: Press, month: BsMonth) {
   const rows = Array.from({ length: weeks }, (_, week) => {
     const cells = weekdays.map((weekday) => {
       const date = week * 7 + weekday - blanks + 1;
-      return date >= 1 && date <= month.days ? cell(press, month.firstDay + date - 1, date) : markup`<td></td>`;
+      return date >= 1 && date <= month.days
+        ? cell(press, month.firstDay + date - 1, date)
+        : markup`<td></td>`;
     });
     return markup`<tr>${cells}</tr>`;
   });
@@ -62,7 +65,7 @@ export function wallCalendar(press: Press, month: BsMonth) {
     year: month.bsYear,
     title: monthTitle(press, month),
     subtitle: adSpan(press, month),
-    css: `${CSS}td{height:${140 / weeks}mm}`,
+    css: `${CSS}td{height:${120 / weeks}mm}`,
     headings: weekdays.map((weekday) => f.name(weekdayName(weekday))),
     rows,
     notes: [...muhuratNotes(press, month), t.calendarKey, ...monthCautions(press, month)],

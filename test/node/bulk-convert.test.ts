@@ -1,0 +1,157 @@
+import fc from 'fast-check';
+import { openPackFile } from '@/almanac/bundled';
+import { convertSheet } from '@/core/bulk/convert';
+import { MAX_ROWS, openSheet } from '@/core/bulk/sheet';
+import { isoDate } from '@/core/dates/iso';
+import { bulkWords } from '@/lib/bulk/words';
+import { createPress } from '@/lib/print/page';
+
+const almanac = openPackFile();
+const { f } = createPress(almanac, { language: 'en', numerals: 'latin' });
+const seeded = { seed: 2083, numRuns: 150 };
+
+function convert(text, { era = 'BS', order = undefined, column = undefined } = {}) {
+  const sheet = openSheet(text);
+  if (sheet.kind !== 'sheet') return sheet;
+  const work = convertSheet(
+    almanac,
+    sheet,
+    { era, order, column: column ?? sheet.likeliest },
+    bulkWords(f, era),
+  );
+  let step = work.next();
+  while (!step.done) step = work.next();
+  return step.value;
+}
+
+const answers = (...args) => convert(...args).firstRows.map((row) => row.date || row.note);
+
+const TABLE = 'No.,Name,Date of birth\n1,सीता,2078-01-18\n2,Ram,2082-03-32\n';
+const LIST = '2078-01-18\n2082-03-32\n';
+
+test.each([
+  ['a pasted column', LIST],
+  ['a column under a title and a heading', `Class 5, section A\n\nजन्ममिति\n${LIST}`],
+  ['a column with commas in its dates', 'Date\nBaisakh 18, 2078\nWednesday, 32 Asar 2082'],
+  ['a column in mixed spellings', '२०७८ साल वैशाख १८ गते\n\n२०८२।३।३२'],
+  ['CSV UTF-8', `\uFEFF${TABLE.replaceAll('\n', '\r\n')}`],
+  ['CSV (Macintosh)', TABLE.replaceAll('\n', '\r')],
+  ['semicolons', TABLE.replaceAll(',', ';')],
+  ['a sep line', `sep=;\n${TABLE.replaceAll(',', ';')}`],
+  ['cells pasted from a sheet', TABLE.replaceAll(',', '\t')],
+  ['every cell quoted', TABLE.replace(/[^,\n]+/g, '"$&"')],
+  ['titles, a dated line and empty rows', `Shree School,,\nDate: 2083-01-05,,\n,,\n${TABLE},,\n,,\n`],
+  ['no header', TABLE.slice(TABLE.indexOf('1'))],
+  ['dates that Excel took for its own', '1/18/2078 0:00\n2082-03-32'],
+])('reads %s', (_, text) => expect(answers(text)).toEqual(['2021-05-01', '2025-07-16']));
+
+test.each([
+  ['Unicode Text', Buffer.from(`\uFEFF${TABLE}`, 'utf16le'), 'not-utf8'],
+  ['a Windows code page', Buffer.from('Name,Date\nRené,2078-01-18', 'latin1'), 'not-utf8'],
+  ['a workbook', Buffer.from('PK\x03\x04\x14\0\0'), 'not-utf8'],
+  ['empty cells', Buffer.from(',,\r\n,,\r\n'), 'empty'],
+])('refuses %s by name', (_, bytes, kind) => expect(convert(bytes.toString())).toEqual({ kind }));
+
+test('each bad row names its cause and spoils no other', () => {
+  const rows = [
+    ['2083-09-32', 'Poush 2083 has 30 days'],
+    ['2078-13-01', 'no month 13'],
+    ['78-01-18', 'four digits'],
+    ['01/02/2078', 'which comes first'],
+    ['1 May 2021', 'written in AD'],
+    ['2200-01-01', 'The calendar covers'],
+    ['65032', 'day number'],
+    ['????-??-??', 'Devanagari was lost'],
+    ['unknown', 'could not be read'],
+    ['2078-01-18', '2021-05-01'],
+  ];
+  const text = `Name,Date\n"Hari,2078-01-18\nRai, Gita,2078-01-18\n${rows.map(([date]) => `A,${date}`).join('\n')}`;
+  const expected = ['2021-05-01', 'more cells', ...rows.map(([, cause]) => cause)];
+  expect(answers(text)).toEqual(expected.map((cause) => expect.stringContaining(cause)));
+});
+
+test('a bad first row is reported, not taken for a heading', () => {
+  expect(convert(`2078-01\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
+  expect(convert(`Baisakh 2078\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
+  expect(convert(`Date\nunknown\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
+});
+
+test('waits for the order, then follows it', () => {
+  expect(convert('01/05/2021', { era: 'AD' })).toMatchObject({ converted: 0, ambiguous: '01/05/2021' });
+  expect(answers('01/05/2021', { era: 'AD', order: 'day-first' })).toEqual(['2078-01-18']);
+  expect(answers('05/01/2021', { era: 'AD', order: 'month-first' })).toEqual(['2078-01-18']);
+});
+
+test('keeps every row and cell, marks provisional years and defuses formulas', () => {
+  const { csv, clipboard } = convert('Staff\nJoined,Name\n2078-01-18,=1+1\n\n,Gita\n2084-01-01,"राई, हरि"');
+  const note = 'Provisional: this year’s calendar is not published yet.';
+  expect(csv.split('\r\n')).toEqual([
+    '\uFEFFStaff,,,',
+    'Joined,AD date,Weekday,Note,Name',
+    `2078-01-18,2021-05-01,Saturday,,"'=1+1"`,
+    ',,,',
+    ',,,,Gita',
+    `2084-01-01,2027-04-14,Wednesday,${note},"राई, हरि"`,
+    '',
+  ]);
+  expect(clipboard.split('\r\n').map((line) => line.split('\t')[0])).toEqual([
+    '',
+    'AD date',
+    '2021-05-01',
+    '',
+    '',
+    '2027-04-14',
+    '',
+  ]);
+});
+
+test('takes 100,000 rows under a header and refuses one more', () => {
+  const full = `Date\n${'2078-01-18\n'.repeat(MAX_ROWS)}`;
+  expect(openSheet(`${full}\n\n`).kind).toBe('sheet');
+  expect(openSheet(`${full}2078-01-18`).kind).toBe('too-many-rows');
+  expect(openSheet('2078-01-18,"two\nlines"\n'.repeat(MAX_ROWS)).kind).toBe('sheet');
+});
+
+test('any column of days comes back row for row, and converts back again', () => {
+  const { calendar } = almanac;
+  const anyDay = fc.integer({ min: calendar.firstDay, max: calendar.lastDay });
+  const firstColumn = ({ clipboard }) =>
+    clipboard
+      .split('\r\n')
+      .slice(0, -1)
+      .map((line) => line.split('\t')[0]);
+  fc.assert(
+    fc.property(fc.array(fc.option(anyDay)), anyDay, (some, last) => {
+      const column = (write) => [...some, last].map((day) => (day === null ? '' : write(day)));
+      const there = firstColumn(convert(column(f.bs).join('\n')));
+      expect(there).toEqual(column((day) => new Date(day * 86_400_000).toISOString().slice(0, 10)));
+      expect(firstColumn(convert(there.join('\n'), { era: 'AD' }))).toEqual(
+        column((day) => isoDate(calendar.toBs(day))),
+      );
+    }),
+    seeded,
+  );
+});
+
+test('any text gives a result or a named refusal', () => {
+  const unit = fc.constantFrom(
+    '2078-01-18',
+    'Date',
+    ',',
+    ';',
+    '\t',
+    '"',
+    '\n',
+    '\r',
+    ' ',
+    'sep=;\n',
+    '\uFEFF',
+  );
+  fc.assert(
+    fc.property(fc.string({ unit, maxLength: 20 }), (text) => {
+      const result = convert(text);
+      return result.kind === 'empty' || result.firstRows.length === result.converted + result.failed;
+    }),
+    seeded,
+  );
+});
