@@ -44,15 +44,17 @@ const isData = (row: CsvRow) =>
 const filledCells = (row: CsvRow) => row.cells.filter(Boolean).length;
 
 const DATE_HEADING = /date|miti|मिति|birth|\b(?:dob|bs|ad)\b/i;
+const namesDates = (row: CsvRow) => DATE_HEADING.test(row.cells.join(' '));
 
 /** The fullest of the rows above the data. In a table, a row of one cell is a title whatever it says. */
 function findHeader(rows: readonly CsvRow[]): CsvRow | undefined {
   const isTable = rows.filter((row) => filledCells(row) > 1).length * 2 > rows.length;
   const dataAt = rows.findIndex((row) => isData(row) && (!isTable || filledCells(row) > 1));
-  const above = rows.slice(0, Math.max(dataAt, 0)).filter((row) => !isData(row));
+  if (dataAt === -1) return rows.find(namesDates);
+  const above = rows.slice(0, dataAt).filter((row) => !isData(row));
   const most = Math.max(...above.map(filledCells));
   const fullest = above.filter((row) => filledCells(row) === most);
-  const named = isTable ? [] : fullest.filter((row) => DATE_HEADING.test(row.cells.join(' ')));
+  const named = isTable ? [] : fullest.filter(namesDates);
   return named.pop() ?? fullest[0];
 }
 
@@ -74,10 +76,11 @@ function survey(text: string, lastLine: number, delimiter?: Delimiter): Sheet & 
       example: dates[0] ?? cells[0] ?? '',
       dates: dates.length,
     };
-  }).filter((column) => column.heading || column.example);
+  }).filter((column) => body.length > 0 && (column.heading || column.example));
 
   const dates = columns.reduce((most, column) => Math.max(most, column.dates), 0);
-  const likeliest = columns.find((column) => column.dates === dates)?.index ?? 0;
+  const best = columns.filter((column) => column.dates === dates);
+  const likeliest = (best.find(({ heading }) => DATE_HEADING.test(heading)) ?? best[0])?.index ?? 0;
   return { kind: 'sheet', text, delimiter, headerLine, lastLine, width, columns, likeliest, dates };
 }
 

@@ -38,7 +38,7 @@ export const bulkStrings = defineStrings({
       'extra-cells': 'This row has more cells than the others, so its date may be in another column.',
     },
     refusals: {
-      empty: 'This file is empty.',
+      empty: 'This file has no rows to convert.',
       'too-many-rows': 'This list has more than 100,000 rows. Split it and convert each part.',
       'too-large': 'This list is larger than 20 MB. Keep only the columns that you need.',
       'not-utf8':
@@ -83,7 +83,7 @@ export const bulkStrings = defineStrings({
       'extra-cells': 'यो लाइनमा अरूभन्दा धेरै कोठा छन्, त्यसैले मिति अर्कै महलमा परेको हुन सक्छ।',
     },
     refusals: {
-      empty: 'यो फाइल खाली छ।',
+      empty: 'यो फाइलमा बदल्नुपर्ने कुनै लाइन छैन।',
       'too-many-rows': 'यो सूचीमा एक लाखभन्दा धेरै लाइन छन्। भाग लगाएर छुट्टाछुट्टै बदल्नुहोस्।',
       'too-large': 'यो सूची बीस मेगाबाइटभन्दा ठूलो छ। चाहिने महल मात्र राख्नुहोस्।',
       'not-utf8': 'यो वर्कबुक वा अर्कै इन्कोडिङको फाइल हो। “CSV UTF-8” ढाँचामा सुरक्षित गरेर फेरि खोल्नुहोस्।',

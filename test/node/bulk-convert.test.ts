@@ -49,6 +49,7 @@ test.each([
   ['Unicode Text', Buffer.from(`\uFEFF${TABLE}`, 'utf16le'), 'not-utf8'],
   ['a Windows code page', Buffer.from('Name,Date\nRené,2078-01-18', 'latin1'), 'not-utf8'],
   ['a workbook', Buffer.from('PK\x03\x04\x14\0\0'), 'not-utf8'],
+  ['a header alone', Buffer.from('Name,Date\r\n'), 'empty'],
   ['empty cells', Buffer.from(',,\r\n,,\r\n'), 'empty'],
 ])('refuses %s by name', (_, bytes, kind) => expect(convert(bytes.toString())).toEqual({ kind }));
 
@@ -74,6 +75,10 @@ test('a bad first row is reported, not taken for a heading', () => {
   expect(convert(`2078-01\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
   expect(convert(`Baisakh 2078\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
   expect(convert(`Date\nunknown\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
+});
+
+test('finds a column of ruined dates by its heading', () => {
+  expect(answers('No.,Date\n1,65032')).toEqual([expect.stringContaining('day number')]);
 });
 
 test('waits for the order, then follows it', () => {
