@@ -55,14 +55,18 @@ footer>b{margin-left:8mm;font-size:10pt;color:var(--brand)}
 .soft{color:var(--soft)}
 .red{color:var(--red)}`;
 
+function statusOf({ almanac, f, t }: Press, year: number): string {
+  const { approval, months, panchanga } = almanac.status(year);
+  if (approval) return t.certified(approval.authority, approval.reference, f.digits(approval.date));
+  return months === 'disputed' ? `${t.statuses[panchanga]} ${t.statuses.disputed}` : t.statuses[panchanga];
+}
+
 /** A table on one A4 sheet, whose foot says how far the year can be trusted. */
-export function printPage({ almanac, f, t }: Press, page: Page): PrintJob {
+export function printPage(press: Press, page: Page): PrintJob {
+  const { f, t } = press;
   const { name, orientation } = page;
   const headings = page.headings.map((heading) => markup`<th>${heading}</th>`);
-  const status =
-    f.language === 'en'
-      ? 'Follows the committee’s method and is checked against published patros. The month table of this year is provisional.'
-      : 'समितिको विधिअनुसार गणना गरी प्रकाशित पात्रोहरूसँग भिडाइएको।'; // TEMP
+  const status = statusOf(press, page.year);
   return {
     name,
     orientation,
