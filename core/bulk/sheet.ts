@@ -54,7 +54,7 @@ function findHeader(rows: readonly CsvRow[]): CsvRow | undefined {
   const above = rows.slice(0, dataAt).filter((row) => !isData(row));
   const most = Math.max(...above.map(filledCells));
   const fullest = above.filter((row) => filledCells(row) === most);
-  const named = isTable ? [] : fullest.filter(namesDates);
+  const named = isTable ? [] : above.filter(namesDates);
   return named.pop() ?? fullest[0];
 }
 
