@@ -6,7 +6,8 @@ import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
-import { useToday } from '@/lib/time/use-time';
+import { useStartDay, useToday } from '@/lib/time/use-time';
+import { ExportButton } from '../print/ExportButton';
 import { Screen, useContentStyle } from '../shell/Screen';
 import { SearchField } from '../ui/Field';
 import { Row } from '../ui/Rows';
@@ -22,6 +23,7 @@ export function FestivalsScreen() {
   const f = useFormat();
   const almanac = useAlmanac();
   const today = useToday();
+  const thisYear = almanac.calendar.toBs(useStartDay()).year;
   const content = useContentStyle();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -38,7 +40,12 @@ export function FestivalsScreen() {
   }
 
   return (
-    <Screen title={common.screens.festivals} kind="tool" scroll={false}>
+    <Screen
+      title={common.screens.festivals}
+      kind="tool"
+      scroll={false}
+      action={<ExportButton list="festivals" year={thisYear} />}
+    >
       <View style={[content, { paddingBottom: 8, gap: 12 }]}>
         <SearchField label={t.search} placeholder={t.searchExample} value={typed} onChangeText={type} />
         <Text variant="label" tone="soft" level={2} aria-live="polite">

@@ -21,7 +21,7 @@ interface HolidayListProps {
   onShowAll(): void;
 }
 
-/** A year's holidays by month. This year's list opens at this month. */
+/** A year's holidays by month. This year's list opens at the month of the next one. */
 export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
@@ -35,9 +35,10 @@ export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
   const runs = holidayRuns(holidays.inYear(year).filter((holiday) => !scope || holiday.scope === scope));
   const monthOf = ({ day }: { day?: number }) => (day === undefined ? UNDATED : calendar.toBs(day).month);
   const months = [...new Set(runs.map(monthOf))];
-  const now = calendar.toBs(today);
+  const thisYear = calendar.toBs(today).year;
   // Without a notice the list stays at its top, where it says so.
-  const openingMonth = source && now.year === year ? months.find((month) => month >= now.month) : undefined;
+  const upcoming =
+    source && year === thisYear && runs.find(({ day, days }) => day !== undefined && day + days > today);
   const monday = today - weekdayOf(today) + 1;
   const weekend = Array.from({ length: 7 }, (_, at) => monday + at).filter(holidays.isWeeklyDayOff);
 
@@ -60,7 +61,7 @@ export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
         />
       )}
       {months.map((month) => (
-        <View key={month} onLayout={month === openingMonth ? openAt : undefined}>
+        <View key={month} onLayout={upcoming && month === monthOf(upcoming) ? openAt : undefined}>
           <Section title={month === UNDATED ? t.undated : f.month('BS', month)}>
             <RowsCard>
               {runs
@@ -73,7 +74,7 @@ export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
         </View>
       ))}
       <View className="mt-2 gap-1">
-        {year >= now.year && (
+        {year >= thisYear && (
           <Text variant="caption" tone="soft">
             {t.weekend(weekend.map(f.weekday).join(', '))}
           </Text>

@@ -39,7 +39,7 @@ export function HolidaysScreen() {
       {known && (
         <View style={[content, { paddingBottom: 8 }]}>
           <View className="flex-row flex-wrap gap-2">
-            <YearStepper year={year} onChange={showYear} className="max-w-full grow basis-56" />
+            <YearStepper year={year} onChange={showYear} className="max-w-full grow-[100] basis-56" />
             {listed && <ScopeFilter value={scope} onChange={(chosen) => showScope(chosen?.id)} />}
           </View>
         </View>

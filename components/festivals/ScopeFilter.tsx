@@ -23,6 +23,7 @@ export function ScopeFilter({ value, onChange }: ScopeFilterProps) {
     <>
       <Button
         icon="funnel-outline"
+        className="grow"
         variant={value ? 'primary' : 'secondary'}
         label={labelOf(value)}
         aria-label={`${t.scope}: ${labelOf(value)}`}

@@ -1,0 +1,93 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createStandIns } from '../stand-ins/services';
+import { openApp, press, settle } from '../support/open-app';
+
+const button = (name) => screen.getByRole('button', { name });
+
+async function search(text) {
+  fireEvent.changeText(screen.getByLabelText('Search festivals'), text);
+  await settle();
+}
+
+describe('the holiday list', () => {
+  test('gives each holiday its scope, lists undated ones, and names its source', async () => {
+    await openApp('/holidays');
+    expect(button(/Haritalika Teej/)).toHaveTextContent(/14 September 2026.*Women/);
+    expect(button(/Indra Jatra/)).toHaveTextContent(/Kathmandu Valley/);
+    expect(button(/Dashain holiday/)).toHaveTextContent(/Nationwide.*7 days, to 6 Kartik/);
+    expect(button(/Guru Nanak/)).toHaveTextContent(/Date as reported/);
+    expect(screen.getByText('Eid al-Fitr')).toBeTruthy();
+    expect(screen.queryByRole('button', { name: /Eid al-Fitr/ })).toBeNull();
+    expect(screen.getByText(/notice for 2083, Ministry of Home Affairs/)).toBeTruthy();
+    expect(screen.getByText(/Saturday, Sunday\./)).toBeTruthy();
+  });
+
+  test('keeps its filter in a year without a notice, whose holidays are only expected', async () => {
+    await openApp('/holidays');
+    await press('Holidays for: All');
+    await press('Women', 'radio');
+    expect(screen.queryByText('Indra Jatra')).toBeNull();
+    await press('Next year');
+    expect(screen.getByText(/notice for 2084 is not out yet/)).toBeTruthy();
+    expect(screen.getAllByText('Expected')).toHaveLength(2);
+    await press(/Haritalika Teej/);
+    expect(screen.getByText('Holiday expected: Women')).toBeTruthy();
+  });
+
+  test.each([
+    ['?year=2070', /begin with the year 2080/, 'Show this year'],
+    ['?year=soon', /not available yet/, 'Show this year'],
+    ['?year=२०८०&scope=dura', /No holiday is listed/, 'Show all holidays'],
+  ])('explains %s and offers a way on', async (query, message, action) => {
+    await openApp(`/holidays${query}`);
+    expect(screen.getByText(message)).toBeTruthy();
+    await press(action);
+    expect(button(/Dashain holiday/)).toBeTruthy();
+  });
+});
+
+test('a search gives the next date and the days to go, and opens the day', async () => {
+  await openApp('/festivals');
+  await search('eid');
+  expect(screen.getAllByText('Date not announced yet')).toHaveLength(2);
+  await search('zzzzzz qqq');
+  expect(screen.getByText(/No festival matches/)).toBeTruthy();
+  await search('sivaratri');
+  expect(button(/Maha Shivaratri/)).toHaveTextContent(/22 Falgun 2083 · 6 March 2027.*In 58 days/);
+  await press(/Maha Shivaratri/);
+  expect(screen).toHavePathname('/day/2083-11-22');
+});
+
+test('Home shows the next major festival', async () => {
+  await openApp('/');
+  expect(button(/Next festival/)).toHaveTextContent(/In 8 days.*Maghe Sankranti/);
+  await press(/Next festival/);
+  expect(screen).toHavePathname('/day/2083-10-01');
+});
+
+test('Home keeps a festival with a sait through its own day', async () => {
+  await openApp('/', createStandIns({ now: '2025-10-23T08:00:00+05:45' }));
+  expect(button(/Next festival/)).toHaveTextContent(/Today.*Bhai Tika.*Sait 11:39, Nepal time/);
+});
+
+describe('Day Detail', () => {
+  test('gives Nepal’s sait on the user’s clock, and a bell for a reminder', async () => {
+    await openApp('/day/2082-06-16', createStandIns({ timeZone: 'America/Los_Angeles' }));
+    expect(screen.getByText('Holiday: Nationwide')).toBeTruthy();
+    expect(screen.getByText(/Elders give red tika/)).toBeTruthy();
+    expect(screen.getByText('Sait 15 Ashwin, 23:08, Los Angeles time')).toBeTruthy();
+    expect(screen.getByText('The moment announced for Nepal, where it is 11:53.')).toBeTruthy();
+    await press('Remind me of Vijaya Dashami');
+    expect(screen).toHavePathname('/reminder/new');
+    expect(screen.getSearchParams()).toMatchObject({ date: '2082-06-16', festival: 'vijaya-dashami' });
+  });
+
+  test.each([
+    ['2083-10-04', /Vaishnavas on the next/],
+    ['2083-05-13', /Holiday: Newar community/],
+    ['2085-07-03', /committee has yet to rule, so festival/],
+  ])('of %s says %s', async (date, text) => {
+    await openApp(`/day/${date}`);
+    expect(screen.getByText(text)).toBeTruthy();
+  });
+});
