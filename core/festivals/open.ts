@@ -2,17 +2,10 @@ import type { Calendar } from '../dates/calendar';
 import { weekdayOf } from '../dates/gregorian';
 import type { DayNumber } from '../dates/types';
 import { packInstant } from '../dates/zone';
-import { decodeIntegers } from '../pack/column';
+import { decodeIntegers, encodeIntegers } from '../pack/column';
 import type { AlmanacBase } from '../pack/types';
 import type { FestivalsSection, HolidaysSection } from './schema';
-import {
-  HOLIDAY_BASES,
-  type Festival,
-  type FestivalDay,
-  type Festivals,
-  type Holiday,
-  type Holidays,
-} from './types';
+import { HOLIDAY_BASES, type FestivalDay, type Festivals, type Holiday, type Holidays } from './types';
 
 const NONE: readonly never[] = [];
 
@@ -63,17 +56,22 @@ export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBa
     return days;
   });
   const byFestival = cached((bsYear: number) => grouped(inYear(bsYear), ({ festival }) => festival.id));
-  const byId = cached((id: string): Festival | undefined => section.list.find((each) => each.id === id));
+  let places: Map<string, number> | undefined;
+  const placeOf = (id: string) =>
+    (places ??= new Map(section.list.map((each, at) => [each.id, at]))).get(id) ?? -1;
 
   return {
     all: () => section.list,
-    byId,
+    byId: (id) => section.list[placeOf(id)],
     on,
     inYear,
     next(id, from) {
-      if (from > calendar.lastDay || !byId(id)) return undefined;
+      if (from > calendar.lastDay || placeOf(id) < 0) return undefined;
+      const code = encodeIntegers([placeOf(id)]);
       const first = from < calendar.firstDay ? calendar.firstYear : calendar.toBs(from).year;
       for (let year = first; year <= calendar.lastYear; year++) {
+        // A column without the festival's code need not be decoded, which spares every year for an Eid.
+        if (!section.years[year - calendar.firstYear]!.includes(code)) continue;
         const found = byFestival(year)
           .get(id)
           ?.find(({ day }) => day >= from);

@@ -139,7 +139,7 @@ function fitsWithSlip({ joined, edges }: Phrase, query: string): boolean {
 }
 
 /**
- * Indexes items by their names once, and returns the search. It finds any usual spelling in Roman or
+ * Returns a search that indexes the items' names when first used. It finds any usual spelling in Roman or
  * Devanagari, best fit first; equal fits, and everything for a blank query, keep the items' own order.
  * One slip of the finger is forgiven when nothing else fits.
  */
@@ -147,11 +147,12 @@ export function createSearch<T>(
   items: readonly T[],
   namesOf: (item: T) => readonly string[],
 ): (query: string) => T[] {
-  const index = items.map((item) => ({ item, names: namesOf(item).map(formsOf) }));
+  let index: { item: T; names: ReturnType<typeof formsOf>[] }[] | undefined;
   return (query) => {
     if (!query.trim()) return [...items];
     const { written, spoken } = formsOf(query.slice(0, LONGEST_QUERY));
     if (!written.joined) return [];
+    index ??= items.map((item) => ({ item, names: namesOf(item).map(formsOf) }));
     const bySound = spoken.joined.length >= SHORTEST_SPOKEN;
     const found: { item: T; score: number }[] = [];
     for (const { item, names } of index) {
