@@ -66,6 +66,7 @@ test.each([
   ['holidays/days.csv', '2083,election,2083-05-18,2083-05-17,gazetted', /after the first/],
   ['holidays/days.csv', '2083,election,,,gazetted', /needs its date/],
   ['holidays/days.csv', '2083,dashain,2083-07-02,,gazetted', /already on line/],
+  ['holidays/days.csv', '2083,eid-al-fitr,2083-11-26,,reported', /published\.csv too/],
   ['holidays/notices.csv', '2084,A,क', /no holiday for 2084/],
   ['holidays/holidays.csv', 'a,national,,A,,,', /both languages/],
   ['holidays/weekends.csv', '2084-01-01,Caturday', /Sunday, Monday/],

@@ -3,6 +3,7 @@ import type { HolidaysSection } from '@/core/festivals/schema';
 import { HOLIDAY_BASES, NATIONAL, type HolidayBasis } from '@/core/festivals/types';
 import { encodeIntegers } from '@/core/pack/column';
 import type { BuildContext } from '../context';
+import { refuse } from '../tables/table';
 import {
   LONGEST_HOLIDAY,
   readDaysOff,
@@ -57,8 +58,19 @@ export function buildHolidays(
   const firstYear = Math.min(...notices.map(({ year }) => year));
   const years = Array.from({ length: calendar.lastYear - firstYear + 1 }, (_, at) => firstYear + at);
   const unannounced = years.filter((year) => !noticeOf(year));
+  const noticed = readDaysOff(context, holidays, notices);
+  for (const row of noticed) {
+    const {
+      holiday: { festival },
+      from,
+      to,
+    } = row;
+    if (from === undefined || festival?.root.kind !== 'announced') continue;
+    if (!daysOf(festival.id).some((day) => day >= from && day <= (to ?? from)))
+      refuse(row, `Give ${festival.id} its date in festivals/published.csv too, so that it can be found.`);
+  }
   const daysOff: DayOff[] = [
-    ...readDaysOff(context, holidays, notices),
+    ...noticed,
     ...holidays.flatMap((holiday) => expectedDays(context, holiday, unannounced, daysOf)),
   ];
 
