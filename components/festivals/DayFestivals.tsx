@@ -6,6 +6,7 @@ import { NATIONAL, type FestivalDay, type Holiday } from '@/core/festivals/types
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { RiteLink } from '../karmakanda/RiteLink';
 import { IconButton } from '../ui/Button';
 import { RowsCard, Section } from '../ui/Card';
 import { Notice } from '../ui/States';
@@ -73,6 +74,7 @@ function FestivalEntry({ festival, day, sait, holidays }: FestivalDay & { holida
       {festival.about && <Text tone="soft">{f.name(festival.about)}</Text>}
       {vaishnavasWait && <Text tone="soft">{t.smartaDay}</Text>}
       {sait !== undefined && <Sait at={sait} day={day} />}
+      <RiteLink festival={festival.id} />
     </View>
   );
 }
