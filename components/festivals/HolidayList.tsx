@@ -21,7 +21,7 @@ interface HolidayListProps {
   onShowAll(): void;
 }
 
-/** A year's holidays by month. This year's list opens at the month of the next one. */
+/** A year's holidays by month. This year's whole list opens at the month of the next one. */
 export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
@@ -38,7 +38,10 @@ export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
   const thisYear = calendar.toBs(today).year;
   // Without a notice the list stays at its top, where it says so.
   const upcoming =
-    source && year === thisYear && runs.find(({ day, days }) => day !== undefined && day + days > today);
+    source &&
+    !scope &&
+    year === thisYear &&
+    runs.find(({ day, days }) => day !== undefined && day + days > today);
   const monday = today - weekdayOf(today) + 1;
   const weekend = Array.from({ length: 7 }, (_, at) => monday + at).filter(holidays.isWeeklyDayOff);
 

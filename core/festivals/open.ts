@@ -82,11 +82,7 @@ export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBa
   };
 }
 
-export function openHolidays(
-  section: HolidaysSection,
-  { calendar }: AlmanacBase,
-  _festivals?: Festivals,
-): Holidays {
+export function openHolidays(section: HolidaysSection, { calendar }: AlmanacBase): Holidays {
   const yearOf = (bsYear: number) => section.years.find(({ year }) => year === bsYear);
   const { inYear, on } = byYearAndDay(calendar, (bsYear) => {
     const dayBefore = calendar.year(bsYear).firstDay - 1;

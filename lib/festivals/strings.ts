@@ -18,7 +18,7 @@ export const festivalStrings = defineStrings({
     provisional: 'Dates in years whose patro is not out yet are calculated, and may change.',
     sait: (time: string, zone: string) => `Sait ${time}, ${zone}`,
     saitInNepal: 'The auspicious moment announced for Nepal.',
-    saitAbroad: (time: string) => `The moment announced for Nepal, where it is ${time}.`,
+    saitAbroad: (time: string) => `Nepal’s announced moment: ${time} there.`,
     smartaDay: 'Smartas fast on this day, Vaishnavas on the next.',
     remind: (name: string) => `Remind me of ${name}`,
     holidayFor: (scope: string) => `Holiday: ${scope}`,

@@ -50,7 +50,7 @@ test('a search gives the next date and the days to go, and opens the day', async
   await openApp('/festivals');
   await search('eid');
   expect(screen.getAllByText('Date not announced yet')).toHaveLength(2);
-  await search('zzzzzz qqq');
+  await search('lorem ipsum');
   expect(screen.getByText(/No festival matches/)).toBeTruthy();
   await search('sivaratri');
   expect(button(/Maha Shivaratri/)).toHaveTextContent(/22 Falgun 2083 · 6 March 2027.*In 58 days/);
@@ -76,7 +76,7 @@ describe('Day Detail', () => {
     expect(screen.getByText('Holiday: Nationwide')).toBeTruthy();
     expect(screen.getByText(/Elders give red tika/)).toBeTruthy();
     expect(screen.getByText('Sait 15 Ashwin, 23:08, Los Angeles time')).toBeTruthy();
-    expect(screen.getByText('The moment announced for Nepal, where it is 11:53.')).toBeTruthy();
+    expect(screen.getByText('Nepal’s announced moment: 11:53 there.')).toBeTruthy();
     await press('Remind me of Vijaya Dashami');
     expect(screen).toHavePathname('/reminder/new');
     expect(screen.getSearchParams()).toMatchObject({ date: '2082-06-16', festival: 'vijaya-dashami' });
