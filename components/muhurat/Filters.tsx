@@ -5,7 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Chip, ChoiceChips } from '@/components/ui/Choices';
 import { DateSheet } from '@/components/ui/date-sheet/DateSheet';
 import { Text } from '@/components/ui/Text';
+import { CEREMONY_NAMES } from '@/core/muhurat/names';
 import { CHILDREN } from '@/core/muhurat/pasni';
+import { OTHER_RITES, type Ceremony } from '@/core/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useShortlist } from '@/lib/muhurat/shortlist';
@@ -68,13 +70,13 @@ function FeedingMonths({ finder: { baby, feedingMonths, chooseBaby } }: { finder
 
 interface FiltersProps {
   finder: Finder;
-  isPasni: boolean;
+  ceremony: Ceremony | undefined;
   onOpenShortlist(): void;
   /** Leads the row of filters. */
   children: ReactNode;
 }
 
-export function Filters({ finder, isPasni, onOpenShortlist, children }: FiltersProps) {
+export function Filters({ finder, ceremony, onOpenShortlist, children }: FiltersProps) {
   const t = useStrings(muhuratStrings);
   const f = useFormat();
   const starred = useShortlist().length;
@@ -88,7 +90,17 @@ export function Filters({ finder, isPasni, onOpenShortlist, children }: FiltersP
           selected={finder.weekendsOnly}
           onPress={() => finder.setWeekendsOnly(!finder.weekendsOnly)}
         />
-        {isPasni && <BirthChip finder={finder} />}
+        {ceremony === 'pasni' && <BirthChip finder={finder} />}
+        {ceremony === 'other' &&
+          OTHER_RITES.map((rite) => (
+            <Chip
+              key={rite}
+              label={f.name(CEREMONY_NAMES[rite])}
+              className="min-w-[40%] grow md:min-w-11 md:grow-0"
+              selected={rite === finder.otherRite}
+              onPress={() => finder.setOtherRite(rite === finder.otherRite ? undefined : rite)}
+            />
+          ))}
         {starred > 0 && (
           <Button
             icon="star-outline"

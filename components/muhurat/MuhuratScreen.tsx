@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { RiteLink } from '@/components/karmakanda/RiteLink';
 import { ExportButton } from '@/components/print/ExportButton';
 import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
@@ -75,7 +76,7 @@ export function MuhuratScreen() {
           />
         ))}
       </View>
-      <Filters finder={finder} isPasni={ceremony === 'pasni'} onOpenShortlist={() => setShortlistOpen(true)}>
+      <Filters finder={finder} ceremony={ceremony} onOpenShortlist={() => setShortlistOpen(true)}>
         {!!year && (
           <YearStepper
             year={year}
@@ -84,6 +85,7 @@ export function MuhuratScreen() {
           />
         )}
       </Filters>
+      <RiteLink ceremony={ceremony === 'other' ? finder.otherRite : ceremony} />
       {ceremony && !!year && <PublishedNote ceremony={ceremony} year={year} />}
       {finder.showsPossible && <PossibleNote />}
       {finder.earlierCount > 0 && (

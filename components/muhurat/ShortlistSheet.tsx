@@ -4,11 +4,12 @@ import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { setShortlisted, useShortlist } from '@/lib/muhurat/shortlist';
 import { muhuratStrings } from '@/lib/muhurat/strings';
-import { shortlistText, subjectOf, withStanding } from '@/lib/muhurat/wording';
+import { shortlistText, subjectOf } from '@/lib/muhurat/wording';
 import { useRuntime, useToast } from '@/lib/runtime/runtime';
 import { useExchange } from '@/lib/runtime/use-exchange';
 
@@ -19,13 +20,14 @@ export function ShortlistSheet({ visible, onClose }: { visible: boolean; onClose
   const runtime = useRuntime();
   const toast = useToast();
   const exchange = useExchange();
-  const muhurats = useShortlist();
+  const entries = useShortlist();
+  const muhurats = entries.flatMap(({ muhurat }) => muhurat ?? []);
 
   // The sheet closes afterwards: on iOS, a share sheet goes away with the modal that it was opened from.
   const share = () => void exchange.share(shortlistText(muhurats, f)).then(onClose);
 
   function clear() {
-    const ids = muhurats.map(({ id }) => id);
+    const ids = entries.map(({ id }) => id);
     void setShortlisted(runtime, ids, false);
     onClose();
     toast({
@@ -34,29 +36,41 @@ export function ShortlistSheet({ visible, onClose }: { visible: boolean; onClose
     });
   }
 
-  const actions = muhurats.length > 0 && (
+  const actions = entries.length > 0 && (
     <>
-      <Button variant="primary" icon="share-social-outline" label={common.share} onPress={share} />
+      <Button
+        variant="primary"
+        icon="share-social-outline"
+        label={common.share}
+        disabled={muhurats.length === 0}
+        onPress={share}
+      />
       <Button label={common.clear} onPress={clear} />
     </>
   );
   return (
     <Sheet visible={visible} title={t.shortlist} onClose={onClose} footer={actions}>
-      {muhurats.length === 0 ? (
+      {entries.length === 0 ? (
         <EmptyState icon="star-outline" message={t.shortlistEmpty} />
       ) : (
         <RowsCard>
-          {muhurats.map((muhurat) => (
-            <View key={muhurat.id} className="flex-row items-center pr-1">
+          {entries.map(({ muhurat, ...entry }) => (
+            <View key={entry.id} className="flex-row items-center pr-1">
               <Row
                 className="flex-1 pr-0"
-                title={withStanding(subjectOf(muhurat, f), muhurat, f)}
-                detail={`${f.weekday(muhurat.day)}, ${f.ad(muhurat.day)}`}
-              />
+                title={subjectOf(entry, f)}
+                detail={`${f.weekday(entry.day)}, ${f.ad(entry.day)}`}
+              >
+                {muhurat?.standing !== 'published' && (
+                  <Text variant="caption" tone={muhurat ? 'saffron' : 'red'}>
+                    {muhurat ? t.possibleDay : t.noLongerListed}
+                  </Text>
+                )}
+              </Row>
               <IconButton
-                label={t.remove(subjectOf(muhurat, f))}
+                label={t.remove(subjectOf(entry, f))}
                 icon="close-circle-outline"
-                onPress={() => void setShortlisted(runtime, [muhurat.id], false)}
+                onPress={() => void setShortlisted(runtime, [entry.id], false)}
               />
             </View>
           ))}

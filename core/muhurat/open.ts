@@ -1,4 +1,4 @@
-import { fromIsoDate, isoDate, isoTime } from '../dates/iso';
+import { isoDate, isoTime } from '../dates/iso';
 import type { DayNumber, Interval } from '../dates/types';
 import { packClock } from '../dates/zone';
 import type { AlmanacBase } from '../pack/types';
@@ -68,12 +68,12 @@ export function openMuhurats({ lists }: MuhuratsSection, base: AlmanacBase): Muh
 
   return {
     on: (day) => onDay(publishedAround(day), day),
-    byId(id) {
-      const date = fromIsoDate('BS', id.slice(0, 10));
-      const day = date && calendar.locate(date);
-      if (!date || typeof day !== 'number') return undefined;
-      const ofYear = lists.filter((list) => list.year === date.year);
-      return onDay(ofYear, day).find((muhurat) => muhurat.id === id);
+    find(day, rite) {
+      const { year } = calendar.toBs(day);
+      return onDay(
+        lists.filter((list) => list.year === year && list.rite === rite),
+        day,
+      )[0];
     },
     published: (year, ceremony) => inOrder(listsOf(year, ceremony).filter((list) => list.source)),
     possible: (year, ceremony) => inOrder(listsOf(year, ceremony).filter((list) => !list.source)),

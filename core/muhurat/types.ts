@@ -6,7 +6,7 @@ export const NAMED_CEREMONIES = ['bibaha', 'pasni', 'bratabandha', 'rudri', 'hom
 export const CEREMONIES = [...NAMED_CEREMONIES, 'other'] as const;
 export type Ceremony = (typeof CEREMONIES)[number];
 
-const OTHER_RITES = ['griha-pravesh', 'griha-arambha', 'byapar', 'mundan'] as const;
+export const OTHER_RITES = ['griha-pravesh', 'griha-arambha', 'byapar', 'mundan'] as const;
 export const RITES = [...NAMED_CEREMONIES, ...OTHER_RITES] as const;
 
 /** A ceremony, with "other" told apart. */
@@ -79,7 +79,7 @@ export interface Muhurats {
   /** Days found by rule alone. The pack has them only where it has no published list, and for some years. */
   possible(bsYear: number, ceremony: Ceremony): readonly Muhurat[];
   /** Published or possible. */
-  byId(id: string): Muhurat | undefined;
+  find(day: DayNumber, rite: Rite): Muhurat | undefined;
   sources(bsYear: number, ceremony: Ceremony): readonly MuhuratSource[];
   /** Whether the calendar dots the day: it is published for one of the rarer ceremonies. */
   isMarked(day: DayNumber): boolean;

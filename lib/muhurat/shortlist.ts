@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { Muhurat } from '@/core/muhurat/types';
+import { fromIsoDate } from '@/core/dates/iso';
+import { RITES, type Muhurat } from '@/core/muhurat/types';
+import type { Almanac } from '@/core/pack/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { definePreferences, useRuntime, type Runtime } from '@/lib/runtime/runtime';
 import { isString } from '@/lib/runtime/stored-record';
@@ -23,12 +25,21 @@ export async function setShortlisted(runtime: Runtime, changed: readonly string[
 export const useIsShortlisted = (id: string) =>
   useStore(shortlistOf(useRuntime()).store, ({ ids }) => ids.includes(id));
 
-/** In order of date. A possible day that a published list has since left out is no longer among them. */
-export function useShortlist(): Muhurat[] {
-  const { muhurats } = useAlmanac();
+export interface ShortlistEntry extends Pick<Muhurat, 'id' | 'day' | 'rite'> {
+  /** Missing for a possible day that the published list has since left out. */
+  readonly muhurat: Muhurat | undefined;
+}
+
+function entryOf({ calendar, muhurats }: Almanac, id: string): ShortlistEntry | undefined {
+  const date = fromIsoDate('BS', id.slice(0, 10));
+  const day = date && calendar.locate(date);
+  const rite = RITES.find((each) => each === id.slice(11));
+  return typeof day === 'number' && rite ? { id, day, rite, muhurat: muhurats.find(day, rite) } : undefined;
+}
+
+/** In order of date. */
+export function useShortlist(): ShortlistEntry[] {
+  const almanac = useAlmanac();
   const { ids } = useStore(shortlistOf(useRuntime()).store);
-  return useMemo(
-    () => ids.flatMap((id) => muhurats.byId(id) ?? []).sort((a, b) => a.day - b.day),
-    [ids, muhurats],
-  );
+  return useMemo(() => [...ids].sort().flatMap((id) => entryOf(almanac, id) ?? []), [ids, almanac]);
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { DayNumber } from '@/core/dates/types';
 import { feedingMonthOn, feedingMonths, type Child } from '@/core/muhurat/pasni';
-import type { Ceremony } from '@/core/muhurat/types';
+import type { Ceremony, Rite } from '@/core/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useToday } from '@/lib/time/use-time';
 
@@ -21,6 +21,7 @@ export function useFinder(
   const { calendar, holidays, muhurats } = useAlmanac();
   const today = useToday();
   const [weekendsOnly, setWeekendsOnly] = useState(false);
+  const [otherRite, setOtherRite] = useState<Rite>();
   const [baby, setBaby] = useState<Baby>();
   // Each list is asked for afresh, so that possible days are never taken for published ones.
   const list = `${ceremony} ${year}`;
@@ -36,9 +37,10 @@ export function useFinder(
   const possible = ceremony && year ? muhurats.possible(year, ceremony) : [];
   const showsPossible = possible.length > 0 && possibleShownFor === list;
   const all = showsPossible ? possible : published;
-  const matching = all.filter(
-    ({ day }) => (!weekendsOnly || holidays.isWeeklyDayOff(day)) && (!months || feedingMonthOn(months, day)),
-  );
+  const matching = all
+    .filter(({ day }) => !weekendsOnly || holidays.isWeeklyDayOff(day))
+    .filter(({ day }) => !months || feedingMonthOn(months, day))
+    .filter(({ rite }) => ceremony !== 'other' || !otherRite || rite === otherRite);
   const upcoming = matching.filter(({ day }) => day >= today);
   const shown = upcoming.length === 0 || earlierShownFor === list ? matching : upcoming;
 
@@ -53,10 +55,13 @@ export function useFinder(
     isFiltered: matching.length < all.length,
     clearFilters() {
       setWeekendsOnly(false);
+      setOtherRite(undefined);
       if (months) setBaby(undefined);
     },
     weekendsOnly,
     setWeekendsOnly,
+    otherRite,
+    setOtherRite,
     baby,
     feedingMonths: months,
     /** Also turns to the year of the child's next feeding month. */

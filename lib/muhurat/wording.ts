@@ -5,11 +5,11 @@ import type { Formatter } from '@/lib/i18n/formatter';
 import { muhuratStrings } from './strings';
 
 /** "Bibaha, 4 Magh 2083". */
-export const subjectOf = ({ rite, day }: Muhurat, f: Formatter) =>
+export const subjectOf = ({ rite, day }: Pick<Muhurat, 'rite' | 'day'>, f: Formatter) =>
   `${f.name(CEREMONY_NAMES[rite])}, ${f.bs(day)}`;
 
 /** A possible day says so wherever it goes: in a message, in a reminder. */
-export function withStanding(text: string, { standing }: Muhurat, f: Formatter): string {
+function withStanding(text: string, { standing }: Muhurat, f: Formatter): string {
   return standing === 'possible' ? `${text} (${muhuratStrings[f.language].possibleDay})` : text;
 }
 
