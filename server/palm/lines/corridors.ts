@@ -1,12 +1,14 @@
 import type { LineName } from '@/core/api/palm';
-import { clamp, distance, minus, type Point } from '../geometry';
-import { CHART } from './chart';
+import { distance, minus, type Point } from '../geometry';
+import { FLAT, reliefIndex } from './relief';
 
 /** Chart pixels from one station to the next. */
-export const STRIDE = 3;
+const STRIDE = 6;
 /** The most lanes that a path may move sideways in one step. */
-export const MAX_SWERVE = 3;
+export const MAX_SWERVE = 6;
 export const SWERVES = 2 * MAX_SWERVE + 1;
+/** How many points of each step are looked up in the relief. */
+const PROBES = 4;
 
 export interface Station {
   /** Where lane 0 is. */
@@ -26,10 +28,10 @@ export interface Corridor {
   /** A path starts at or before the one station, and ends at or after the other. */
   lastStart: number;
   firstEnd: number;
-  /** Each node's chart pixel. */
-  pixels: Int32Array;
-  /** Each step's unit normal, as x and y. */
-  normals: Float32Array;
+  /** The evidence at which a step neither earns nor costs. */
+  breakEven: number;
+  /** Each step's places in the relief. */
+  probes: Int32Array;
 }
 
 export function pointAt({ edge, across }: Station, lane: number): Point {
@@ -55,34 +57,82 @@ function stationsAlong(xs: Cubic, ys: Cubic, halfWidth: number): Station[] {
   return stations;
 }
 
-/** `xs` and `ys` are the Bézier curve of its middle. `lastStart` and `firstEnd` are shares of its length. */
-function corridor(xs: Cubic, ys: Cubic, halfWidth: number, lastStart: number, firstEnd: number): Corridor {
+interface Course {
+  /** The Bézier curve along the corridor's middle. */
+  xs: Cubic;
+  ys: Cubic;
+  halfWidth: number;
+  /** The ways that the line may run, in degrees clockwise from the chart's x axis. */
+  headings: [least: number, most: number];
+  /** `lastStart` and `firstEnd`, as shares of the corridor's length. */
+  span: [number, number];
+  breakEven?: number;
+}
+
+function corridor({ xs, ys, halfWidth, headings, span, breakEven = 1.4 }: Course): Corridor {
   const stations = stationsAlong(xs, ys, halfWidth);
   const lanes = 2 * halfWidth + 1;
-  const pixels = new Int32Array(stations.length * lanes);
-  const normals = new Float32Array(pixels.length * SWERVES * 2);
-  const inside = (value: number) => clamp(Math.floor(value), 1, CHART - 2);
+  const probes = new Int32Array(stations.length * lanes * SWERVES * PROBES);
 
-  for (let node = 0, at = 0; node < pixels.length; node++) {
+  for (let node = lanes, at = lanes * SWERVES * PROBES; node < stations.length * lanes; node++) {
     const [station, lane] = [Math.floor(node / lanes), node % lanes];
-    const { x, y } = pointAt(stations[station]!, lane);
-    pixels[node] = inside(y) * CHART + inside(x);
-    const arrival = Math.max(station, 1);
+    const to = pointAt(stations[station]!, lane);
     for (let swerve = -MAX_SWERVE; swerve <= MAX_SWERVE; swerve++) {
-      const step = minus(pointAt(stations[arrival]!, lane), pointAt(stations[arrival - 1]!, lane - swerve));
-      const length = Math.hypot(step.x, step.y);
-      normals[at++] = -step.y / length;
-      normals[at++] = step.x / length;
+      const step = minus(to, pointAt(stations[station - 1]!, lane - swerve));
+      const heading = (Math.atan2(step.y, step.x) * 180) / Math.PI;
+      const allowed = (heading - headings[0] + 720) % 360 <= headings[1] - headings[0];
+      for (let back = 0.5 / PROBES; back < 1; back += 1 / PROBES) {
+        probes[at++] = allowed
+          ? reliefIndex({ x: to.x - back * step.x, y: to.y - back * step.y }, step)
+          : FLAT;
+      }
     }
   }
   const stationAt = (share: number) => Math.round(share * (stations.length - 1));
-  return { stations, lanes, pixels, normals, lastStart: stationAt(lastStart), firstEnd: stationAt(firstEnd) };
+  return { stations, lanes, probes, breakEven, lastStart: stationAt(span[0]), firstEnd: stationAt(span[1]) };
 }
 
 /** Each runs the way in which palmists read it. Lanes count from the left of that way to its right. */
 export const CORRIDORS: Record<LineName, Corridor> = {
-  heart: corridor([216, 165, 125, 76], [112, 102, 84, 42], 26, 0.22, 0.42),
-  head: corridor([46, 100, 145, 196], [70, 82, 114, 164], 28, 0.3, 0.48),
-  life: corridor([46, 108, 140, 102], [74, 80, 186, 226], 26, 0.3, 0.45),
-  fate: corridor([138, 134, 126, 120], [218, 170, 120, 54], 24, 0.55, 0.4),
+  heart: corridor({
+    xs: [220, 167, 127, 78],
+    ys: [108, 98, 80, 40],
+    halfWidth: 32,
+    headings: [160, 250],
+    span: [0.24, 0.42],
+  }),
+  head: corridor({
+    xs: [46, 100, 147, 198],
+    ys: [68, 80, 112, 162],
+    halfWidth: 32,
+    headings: [-10, 68],
+    span: [0.3, 0.48],
+  }),
+  life: corridor({
+    xs: [46, 110, 142, 104],
+    ys: [72, 78, 186, 226],
+    halfWidth: 30,
+    headings: [-15, 145],
+    span: [0.29, 0.45],
+  }),
+  // The fate line is finer than the others on most hands.
+  fate: corridor({
+    xs: [140, 136, 128, 120],
+    ys: [218, 170, 120, 54],
+    halfWidth: 24,
+    headings: [240, 300],
+    span: [0.55, 0.4],
+    breakEven: 1.15,
+  }),
 };
+
+/** How much each step of a corridor looks like a piece of a crease: about 1 on bare skin, and 4 at most. */
+export function evidenceIn({ probes }: Corridor, relief: Float32Array): Float32Array {
+  const evidence = new Float32Array(probes.length / PROBES);
+  for (let step = 0, at = 0; step < evidence.length; step++) {
+    let total = 0;
+    for (let probe = 0; probe < PROBES; probe++) total += Math.sqrt(relief[probes[at++]!]!);
+    evidence[step] = total / PROBES;
+  }
+  return evidence;
+}

@@ -1,6 +1,5 @@
 import type { LineName } from '@/core/api/palm';
 import { clamp, type Point } from '../geometry';
-import { BREAK_EVEN } from './best-path';
 import { CORRIDORS, type Station } from './corridors';
 
 /**
@@ -17,7 +16,8 @@ const SIDES: Record<LineName, Partial<Record<LineName, 'left' | 'right'>>> = {
 /** How far, in chart pixels, a crease's evidence spreads to each side. */
 const SPREAD = 3.5;
 /** Head and life often leave the edge of the palm as one crease, for up to this many stations. */
-const SHARED_START = 18;
+const SHARED_START = 10;
+const WEB_STATIONS = 7;
 const WRONG_SIDE = -2;
 
 /** The lanes of a station that a traced line covers, if it passes that station. */
@@ -42,7 +42,7 @@ function lanesUnder({ edge, across }: Station, line: readonly Point[]): [number,
  * One crease cannot be two lines, and a line keeps to its own side of its neighbours.
  */
 export function ceilingsBeside(name: LineName, others: readonly { name: LineName; points: Point[] }[]) {
-  const { stations, lanes } = CORRIDORS[name];
+  const { stations, lanes, breakEven } = CORRIDORS[name];
   const ceilings = new Float32Array(stations.length * lanes).fill(Infinity);
   const lower = (station: number, from: number, to: number, ceiling: number) => {
     const end = station * lanes + clamp(to, 0, lanes);
@@ -51,6 +51,9 @@ export function ceilingsBeside(name: LineName, others: readonly { name: LineName
     }
   };
 
+  // Folds from the web of the thumb are often deeper than the start of the life line, and must not lure it.
+  if (name === 'life') ceilings.fill(breakEven + 0.25, 0, WEB_STATIONS * lanes);
+
   for (const other of others) {
     const side = SIDES[name][other.name];
     const mayShare = [name, other.name].every((line) => line === 'head' || line === 'life');
@@ -58,7 +61,7 @@ export function ceilingsBeside(name: LineName, others: readonly { name: LineName
       const covered = lanesUnder(station, other.points);
       if (!covered) return;
       const shared = mayShare && index < SHARED_START;
-      lower(index, ...covered, shared ? BREAK_EVEN + 0.25 : side ? 0.8 : BREAK_EVEN - 0.1);
+      lower(index, ...covered, shared ? breakEven + 0.25 : side ? 0.8 : breakEven - 0.1);
       if (side === 'left') lower(index, 0, covered[0], WRONG_SIDE);
       if (side === 'right') lower(index, covered[1], lanes, WRONG_SIDE);
     });

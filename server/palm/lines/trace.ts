@@ -1,9 +1,8 @@
 import { LINE_NAMES, type LineName } from '@/core/api/palm';
 import { sum, type Frame, type Point } from '../geometry';
 import type { Picture } from '../picture';
-import { bestPath, type Path } from './best-path';
-import { CORRIDORS, pointAt } from './corridors';
-import { evidenceIn } from './evidence';
+import { bestPath } from './best-path';
+import { CORRIDORS, evidenceIn, pointAt } from './corridors';
 import { ceilingsBeside } from './neighbours';
 import { reliefOf } from './relief';
 
@@ -15,47 +14,57 @@ export interface TracedLine {
   points: Point[];
 }
 
-type Evidence = Record<LineName, Float32Array>;
+/** The best path through noise alone scores about half of this. */
+const SEEN_SCORE = 3;
+/** A long, shallow path that earns less is the shade in the hollow of the hand. */
+const SEEN_SCORE_PER_STEP = 0.25;
+const CLEAR_SCORE = 8;
 
-const SEEN_SCORE = 6;
-const CLEAR_SCORE = 15;
+/** Many hands have no fate line, so a main line has the better claim to a crease. */
+const FATE_WEIGHT = 0.6;
 
 /** A line traced early takes the creases that it likes, so each gets a turn before its neighbours. */
 const ORDERS: LineName[][] = [
   ['heart', 'head', 'life', 'fate'],
-  ['heart', 'life', 'head', 'fate'],
   ['heart', 'head', 'fate', 'life'],
+  ['heart', 'life', 'head', 'fate'],
   ['life', 'head', 'heart', 'fate'],
 ];
 
 function smooth(values: number[]): number[] {
-  return values.map((value, at) => (2 * value + (values[at - 1] ?? value) + (values[at + 1] ?? value)) / 4);
-}
-
-function lineOf(name: LineName, { score, start, lanes }: Path): TracedLine {
-  const points = smooth(smooth(lanes)).map((lane, at) =>
-    pointAt(CORRIDORS[name].stations[start + at]!, lane),
+  return values.map((value, at) =>
+    at === 0 || at === values.length - 1 ? value : (values[at - 1]! + 2 * value + values[at + 1]!) / 4,
   );
-  return { name, score, points, clarity: score >= CLEAR_SCORE ? 'clear' : 'faint' };
 }
 
-function traceInOrder(order: LineName[], evidence: Evidence): TracedLine[] {
-  const lines: TracedLine[] = [];
-  for (const name of order) {
-    const path = bestPath(CORRIDORS[name], evidence[name], ceilingsBeside(name, lines));
-    if (path.score >= SEEN_SCORE) lines.push(lineOf(name, path));
-  }
-  return lines;
+/** The lines so far, and this one if it is seen beside them. */
+function withLine(lines: TracedLine[], name: LineName, evidence: Float32Array): TracedLine[] {
+  const corridor = CORRIDORS[name];
+  const path = bestPath(corridor, evidence, ceilingsBeside(name, lines));
+  if (!path) return lines;
+  const { score, start, lanes } = path;
+  if (score < Math.max(SEEN_SCORE, SEEN_SCORE_PER_STEP * lanes.length)) return lines;
+  const points = smooth(lanes).map((lane, at) => pointAt(corridor.stations[start + at]!, lane));
+  return [...lines, { name, score, points, clarity: score >= CLEAR_SCORE ? 'clear' : 'faint' }];
 }
 
 const worth = (lines: TracedLine[]) =>
-  sum(lines.map(({ name, score }) => (name === 'fate' ? 0.6 : 1) * score));
+  sum(lines.map(({ name, score }) => (name === 'fate' ? FATE_WEIGHT * score : score)));
 
 /** The lines that the picture shows: of several ways to name its creases, the one that explains most. */
 export function traceLines(picture: Picture, chart: Frame): TracedLine[] {
   const relief = reliefOf(picture, chart);
-  const evidence = Object.fromEntries(
-    LINE_NAMES.map((name) => [name, evidenceIn(CORRIDORS[name], relief)]),
-  ) as Evidence;
-  return ORDERS.map((order) => traceInOrder(order, evidence)).reduce((a, b) => (worth(b) > worth(a) ? b : a));
+  const evidence = new Map(LINE_NAMES.map((name) => [name, evidenceIn(CORRIDORS[name], relief)]));
+
+  // Orders that begin alike share that work.
+  const traced = new Map<string, TracedLine[]>([['', []]]);
+  function inOrder(order: LineName[]): TracedLine[] {
+    const last = order.at(-1)!;
+    const lines =
+      traced.get(order.join()) ?? withLine(inOrder(order.slice(0, -1)), last, evidence.get(last)!);
+    traced.set(order.join(), lines);
+    return lines;
+  }
+
+  return ORDERS.map(inOrder).reduce((best, lines) => (worth(lines) > worth(best) ? lines : best));
 }
