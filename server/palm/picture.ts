@@ -32,41 +32,33 @@ export function resample({ width, height, rgb }: Picture, frame: Frame, { size, 
   const { x: originX, y: originY } = frame.origin;
   const { x: rightX, y: rightY } = frame.right;
   const { x: downX, y: downY } = frame.down;
-  // Bilinear sampling alone skips pixels when it shrinks much, and a thin crease would come out dotted.
-  const taps = Math.hypot(rightX, rightY) > 1.8 ? 2 : 1;
-  const weight = gain / (taps * taps);
+  // When shrinking, blend pixels that lie further apart, or a thin crease would fall between the samples.
+  const gap = Math.min(Math.ceil(Math.hypot(rightX, rightY) / 2), width - 2, height - 2);
+  const centring = (gap - 1) / 2;
+  const [east, south] = [gap * 3, gap * width * 3];
+  const [lastX, lastY] = [width - gap - 1, height - gap - 1];
   const blackOutside = outside === 'black';
 
-  for (let row = 0, at = 0; row < size; row++) {
-    for (let column = 0; column < size; column++, at += 3) {
-      let red = 0;
-      let green = 0;
-      let blue = 0;
-      for (let tap = 0; tap < taps * taps; tap++) {
-        const u = column + ((tap & 1) + 0.5) / taps;
-        const v = row + ((tap >> 1) + 0.5) / taps;
-        let x = originX + u * rightX + v * downX - 0.5;
-        let y = originY + u * rightY + v * downY - 0.5;
-        if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) {
-          if (blackOutside) continue;
-          x = Math.min(Math.max(x, 0), width - 1.001);
-          y = Math.min(Math.max(y, 0), height - 1.001);
-        }
-        const across = x - (x | 0);
-        const below = y - (y | 0);
-        const top = ((y | 0) * width + (x | 0)) * 3;
-        const bottom = top + width * 3;
-        const d = across * below;
-        const b = across - d;
-        const c = below - d;
-        const a = 1 - across - c;
-        red += a * rgb[top]! + b * rgb[top + 3]! + c * rgb[bottom]! + d * rgb[bottom + 3]!;
-        green += a * rgb[top + 1]! + b * rgb[top + 4]! + c * rgb[bottom + 1]! + d * rgb[bottom + 4]!;
-        blue += a * rgb[top + 2]! + b * rgb[top + 5]! + c * rgb[bottom + 2]! + d * rgb[bottom + 5]!;
+  for (let row = 0.5, at = 0; row < size; row++) {
+    for (let column = 0.5; column < size; column++, at += 3) {
+      let x = originX + column * rightX + row * downX - gap / 2;
+      let y = originY + column * rightY + row * downY - gap / 2;
+      if (x < 0 || y < 0 || x > lastX || y > lastY) {
+        if (blackOutside) continue;
+        x = Math.min(Math.max(x, 0), lastX);
+        y = Math.min(Math.max(y, 0), lastY);
       }
-      square[at] = Math.min(1, red * weight);
-      square[at + 1] = Math.min(1, green * weight);
-      square[at + 2] = Math.min(1, blue * weight);
+      const across = (x - (x | 0) + centring) / gap;
+      const below = (y - (y | 0) + centring) / gap;
+      const d = gain * across * below;
+      const b = gain * across - d;
+      const c = gain * below - d;
+      const a = gain - b - c - d;
+      for (let channel = 0, from = ((y | 0) * width + (x | 0)) * 3; channel < 3; channel++, from++) {
+        const value =
+          a * rgb[from]! + b * rgb[from + east]! + c * rgb[from + south]! + d * rgb[from + south + east]!;
+        square[at + channel] = value < 1 ? value : 1;
+      }
     }
   }
   return square;

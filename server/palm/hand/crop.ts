@@ -6,6 +6,7 @@ export interface Crop {
   centre: Point;
   side: number;
   angle: number;
+  mirrored?: boolean;
 }
 
 function axes(angle: number, step: number) {
@@ -14,8 +15,9 @@ function axes(angle: number, step: number) {
 }
 
 /** Places the pixels of a model's input, `size` on a side, in the picture. */
-export function frameOf({ centre, side, angle }: Crop, size: number): Frame {
-  const centred = { origin: centre, ...axes(angle, side / size) };
+export function frameOf({ centre, side, angle, mirrored }: Crop, size: number): Frame {
+  const { right, down } = axes(angle, side / size);
+  const centred = { origin: centre, right: mirrored ? { x: -right.x, y: -right.y } : right, down };
   return { ...centred, origin: place(centred, { x: -size / 2, y: -size / 2 }) };
 }
 

@@ -1,13 +1,11 @@
 import type { Hand, NoHandReason } from '@/core/api/palm';
-import { cross, distance, mean, minus, place } from '../geometry';
-import { exposure, resample, type Picture } from '../picture';
-import { cropAround, frameOf, type Crop } from './crop';
+import { distance, mean } from '../geometry';
+import { exposure, type Picture } from '../picture';
+import { cropAround, type Crop } from './crop';
 import { detectHands } from './detector';
-import { FINGERS, jointsOf, LANDMARK_LABELS, palmLength, WRIST, type Landmarks } from './joints';
-import type { Model } from './litert';
+import { FINGERS, handIfPalm, jointsOf, palmLength, WRIST, type Landmarks } from './joints';
+import { sightHand, type Sighting } from './landmarker';
 import type { HandModels } from './models';
-
-const SIZE = 224;
 
 /** The detector's views, as zoom and angle. It misses a palm that fills its input, hence the wide ones. */
 const VIEWS = [
@@ -17,27 +15,13 @@ const VIEWS = [
   [2.6, 0],
 ] as const;
 
-interface Sighting {
-  landmarks: Landmarks;
-  presence: number;
-  /** The chance that this is a right hand. */
-  right: number;
-}
-
 export interface OpenPalm {
   hand: Hand;
   landmarks: Landmarks;
 }
 
-async function look(model: Model, picture: Picture, gain: number, crop: Crop): Promise<Sighting> {
-  const frame = frameOf(crop, SIZE);
-  const [xyz, presence, right] = await model(resample(picture, frame, { size: SIZE, gain, outside: 'edge' }));
-  return {
-    landmarks: LANDMARK_LABELS.map((_, at) => place(frame, { x: xyz![at * 3]!, y: xyz![at * 3 + 1]! })),
-    presence: presence![0]!,
-    right: right![0]!,
-  };
-}
+/** A glance uses the rough landmark model, and a look the full one. */
+type Eyes = Record<'glance' | 'look', (crop: Crop) => Promise<Sighting>>;
 
 /** How far the landmarks moved between two looks, in palm lengths. */
 function drift(before: Sighting, after: Sighting): number {
@@ -45,35 +29,47 @@ function drift(before: Sighting, after: Sighting): number {
   return mean(moves) / palmLength(after.landmarks);
 }
 
-/**
- * Crops around what the last look saw, and looks again: a real hand stays put, and a false one wanders.
- * The rough model aims until it is sure; the full model has the last word.
- */
-async function settle(models: HandModels, picture: Picture, gain: number, crop: Crop) {
-  let last = await look(models.roughLandmarks, picture, gain, crop);
-  for (let round = 0; round < 4 && last.presence >= 0.4; round++) {
-    const aimed = last.presence >= 0.96 || round > 0;
-    const model = aimed ? models.landmarks : models.roughLandmarks;
-    const next = await look(model, picture, gain, cropAround(last.landmarks));
-    if (aimed && next.presence >= 0.8 && drift(last, next) <= 0.08) return next;
+/** Glances until the hand stands about upright in its crop, or is lost. */
+async function aim({ glance }: Eyes, crop: Crop): Promise<Sighting> {
+  for (let round = 1; ; round++) {
+    const sighting = await glance(crop);
+    const next = cropAround(sighting.landmarks);
+    const aimed = sighting.presence >= 0.9 && Math.cos(next.angle - crop.angle) > 0.7;
+    if (aimed || sighting.presence < 0.4 || round === 3) return sighting;
+    crop = next;
+  }
+}
+
+/** Crops around what was last seen, and looks again: a real hand stays put, and a false one wanders. */
+async function settle(eyes: Eyes, crop: Crop): Promise<Sighting | null> {
+  const rough = await aim(eyes, crop);
+  for (let round = 0, last = rough; round < 3 && last.presence >= 0.5; round++) {
+    const next = await eyes.look(cropAround(last.landmarks));
+    if (next.presence >= 0.8 && drift(last, next) <= 0.08) {
+      const plainlyPalm = Math.min(rough.palmChance, next.palmChance) > 0.7;
+      return plainlyPalm ? next : withSecondOpinions(eyes, next);
+    }
     last = next;
   }
   return null;
 }
 
-function judge({ landmarks, right }: Sighting): OpenPalm | NoHandReason {
+/** Either model alone sometimes takes a back for a palm, and the veins of a back trace well as lines. */
+async function withSecondOpinions({ glance, look }: Eyes, sighting: Sighting): Promise<Sighting> {
+  const crop = cropAround(sighting.landmarks);
+  const mirror = { ...crop, mirrored: true };
+  const opinions = [sighting, await look(mirror), await glance(crop), await glance(mirror)];
+  return { ...sighting, palmChance: mean(opinions.map(({ palmChance }) => palmChance)) };
+}
+
+function judge({ landmarks, palmChance }: Sighting): OpenPalm | NoHandReason {
   const wrist = landmarks[WRIST]!;
   const curled = FINGERS.some((finger) => {
     const [, middleJoint, , tip] = jointsOf(landmarks, finger);
     return distance(tip, wrist) < 1.1 * distance(middleJoint, wrist);
   });
   if (curled) return 'closed-hand';
-
-  // A right palm and the back of a left hand have one outline; the model tells which hand it is.
-  const [[index], [little]] = [jointsOf(landmarks, 'index'), jointsOf(landmarks, 'little')];
-  const rightIfPalm = cross(minus(index, wrist), minus(little, wrist)) < 0;
-  if (rightIfPalm !== right > 0.5) return 'back-of-hand';
-  return { hand: rightIfPalm ? 'right' : 'left', landmarks };
+  return palmChance > 0.5 ? { hand: handIfPalm(landmarks), landmarks } : 'back-of-hand';
 }
 
 /** The first open palm in the picture, or why there is none. */
@@ -81,11 +77,15 @@ export async function findPalm(models: HandModels, picture: Picture): Promise<Op
   const gain = exposure(picture);
   const centre = { x: picture.width / 2, y: picture.height / 2 };
   const side = Math.max(picture.width, picture.height);
+  const eyes: Eyes = {
+    glance: (crop) => sightHand(models.roughLandmarks, picture, gain, crop),
+    look: (crop) => sightHand(models.landmarks, picture, gain, crop),
+  };
   let refusal: NoHandReason | undefined;
 
   async function palmAmong(crops: Crop[]) {
     for (const crop of crops) {
-      const sighting = await settle(models, picture, gain, crop);
+      const sighting = await settle(eyes, crop);
       const verdict = sighting && judge(sighting);
       if (typeof verdict === 'string') refusal ??= verdict;
       else if (verdict) return verdict;

@@ -1,4 +1,5 @@
-import { distance, type Point } from '../geometry';
+import type { Hand } from '@/core/api/palm';
+import { cross, distance, minus, type Point } from '../geometry';
 
 export const WRIST = 0;
 
@@ -30,4 +31,10 @@ export function jointsOf(landmarks: Landmarks, digit: Digit) {
 /** From the wrist to the middle finger's knuckle: the unit of every measure of the hand. */
 export function palmLength(landmarks: Landmarks): number {
   return distance(landmarks[WRIST]!, landmarks[DIGITS.middle[0]]!);
+}
+
+/** A right palm and the back of a left hand have the same landmarks. */
+export function handIfPalm(landmarks: Landmarks): Hand {
+  const toKnuckle = (finger: Digit) => minus(jointsOf(landmarks, finger)[0], landmarks[WRIST]!);
+  return cross(toKnuckle('index'), toKnuckle('little')) < 0 ? 'right' : 'left';
 }

@@ -1,0 +1,29 @@
+import { place } from '../geometry';
+import { resample, type Picture } from '../picture';
+import { frameOf, type Crop } from './crop';
+import { handIfPalm, LANDMARK_LABELS, type Landmarks } from './joints';
+import type { Model } from './litert';
+
+const SIZE = 224;
+
+export interface Sighting {
+  landmarks: Landmarks;
+  /** The chance that the crop holds a hand. */
+  presence: number;
+  /** The chance that the hand shows its palm. */
+  palmChance: number;
+}
+
+export async function sightHand(model: Model, picture: Picture, gain: number, crop: Crop): Promise<Sighting> {
+  const frame = frameOf(crop, SIZE);
+  const [xyz, presence, handedness] = await model(
+    resample(picture, frame, { size: SIZE, gain, outside: 'edge' }),
+  );
+  const inCrop = LANDMARK_LABELS.map((_, at) => ({ x: xyz![at * 3]!, y: xyz![at * 3 + 1]! }));
+  const rightChance = handedness![0]!;
+  return {
+    landmarks: inCrop.map((point) => place(frame, point)),
+    presence: presence![0]!,
+    palmChance: handIfPalm(inCrop) === 'right' ? rightChance : 1 - rightChance,
+  };
+}
