@@ -1,24 +1,17 @@
+import { useState } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, G, Image, Polyline } from 'react-native-svg';
 import type { LineName, PalmAnalysis, PalmPoint } from '@/core/api/palm';
+import { viewOf, type Size } from '@/lib/palm/view';
 import { useColours } from '@/lib/theme/use-theme';
 
 /** Without a `uri`, the marks are drawn alone. */
-export interface ShownPhoto {
+export interface ShownPhoto extends Size {
   uri?: string | null;
-  width: number;
-  height: number;
 }
 
 /** The wrist, the two lower joints of the thumb and the four knuckles. */
 const PALM_LANDMARKS = [0, 1, 2, 5, 9, 13, 17];
-
-function boxAround(points: readonly PalmPoint[]) {
-  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [left, top] = [Math.min(...xs), Math.min(...ys)];
-  const [width, height] = [Math.max(...xs) - left, Math.max(...ys) - top];
-  const margin = 0.08 * Math.max(width, height);
-  return { x: left - margin, y: top - margin, width: width + 2 * margin, height: height + 2 * margin };
-}
 
 interface OverlayProps {
   photo: ShownPhoto;
@@ -32,42 +25,50 @@ interface OverlayProps {
  */
 export function Overlay({ photo: { uri, width, height }, analysis, highlighted }: OverlayProps) {
   const { gold, night, white } = useColours();
+  const [stage, setStage] = useState<Size>({ width: 360, height: 300 });
   const inPixels = ({ x, y }: PalmPoint) => ({ x: x * width, y: y * height });
   const lines = analysis.lines.filter(({ points }) => points.length > 0);
   const fitted = analysis.landmarks.filter((_, index) => !highlighted || PALM_LANDMARKS.includes(index));
-  const box = boxAround([...fitted, ...lines.flatMap(({ points }) => points)].map(inPixels));
-  const unit = Math.max(box.width, box.height) / 300;
+  const shown = [...fitted, ...lines.flatMap(({ points }) => points)].map(inPixels);
+  const box = viewOf(shown, { width, height }, stage);
+  /** One point of the screen, in pixels of the photo. */
+  const unit = box.width / stage.width;
 
   return (
-    <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
-      {!!uri && <Image testID="palm-photo" href={uri} width={width} height={height} />}
-      {lines.map(({ name, points }) => {
-        const path = points
-          .map(inPixels)
-          .flatMap(({ x, y }) => [x, y])
-          .join(' ');
-        const thickness = unit * (name === highlighted ? 4 : 2);
-        return (
-          <G
-            key={name}
-            testID={`line-${name}`}
-            opacity={highlighted && name !== highlighted ? 0.25 : 1}
-            fill="none"
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          >
-            <Polyline points={path} stroke={night} strokeWidth={thickness + 1.6 * unit} />
-            <Polyline points={path} stroke={gold} strokeWidth={thickness} />
-          </G>
-        );
-      })}
-      <G fill={white} stroke={night} strokeWidth={unit}>
-        {analysis.landmarks
-          .filter(({ inFrame }) => inFrame)
-          .map(({ label, x, y }) => (
-            <Circle key={label} cx={x * width} cy={y * height} r={3 * unit} />
-          ))}
-      </G>
-    </Svg>
+    <View
+      style={{ flex: 1 }}
+      onLayout={({ nativeEvent: { layout } }) => layout.width * layout.height > 0 && setStage(layout)}
+    >
+      <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
+        {!!uri && <Image testID="palm-photo" href={uri} width={width} height={height} />}
+        {lines.map(({ name, points }) => {
+          const path = points
+            .map(inPixels)
+            .flatMap(({ x, y }) => [x, y])
+            .join(' ');
+          const thickness = unit * (name === highlighted ? 4 : 2);
+          return (
+            <G
+              key={name}
+              testID={`line-${name}`}
+              opacity={highlighted && name !== highlighted ? 0.25 : 1}
+              fill="none"
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            >
+              <Polyline points={path} stroke={night} strokeWidth={thickness + 1.6 * unit} />
+              <Polyline points={path} stroke={gold} strokeWidth={thickness} />
+            </G>
+          );
+        })}
+        <G fill={white} stroke={night} strokeWidth={unit}>
+          {analysis.landmarks
+            .filter(({ inFrame }) => inFrame)
+            .map(({ label, x, y }) => (
+              <Circle key={label} cx={x * width} cy={y * height} r={3 * unit} />
+            ))}
+        </G>
+      </Svg>
+    </View>
   );
 }

@@ -13,13 +13,14 @@ import { palmStrings } from '@/lib/palm/strings';
 import { classes } from '@/lib/theme/classes';
 import { Overlay, type ShownPhoto } from './Overlay';
 
-function Sentences(text: Bilingual) {
+/** What was seen comes first, in soft ink; its meaning follows. */
+function Paragraphs(text: Bilingual) {
   return useFormat()
     .name(text)
     .split('\n')
-    .map((sentence) => (
-      <Text key={sentence} tone="soft">
-        {sentence}
+    .map((paragraph, index) => (
+      <Text key={index} tone={index === 1 ? 'ink' : 'soft'}>
+        {paragraph}
       </Text>
     ));
 }
@@ -36,7 +37,7 @@ function LineRow({ line, highlighted, onPress }: { line: PalmLine; highlighted: 
         </Text>
         {seen && <Icon name={highlighted ? 'eye' : 'eye-outline'} tone="brand" />}
       </View>
-      <Sentences en={line.summary} ne={line.summaryNe} />
+      <Paragraphs en={line.summary} ne={line.summaryNe} />
     </>
   );
   return seen ? (
@@ -106,12 +107,12 @@ export function ReadingView({ photo, analysis, lead, children }: ReadingViewProp
         </Section>
         <Section title={t.fingers}>
           <Card className="gap-1.5">
-            <Sentences en={analysis.fingers} ne={analysis.fingersNe} />
+            <Paragraphs en={analysis.fingers} ne={analysis.fingersNe} />
           </Card>
         </Section>
         <Section title={t.thumb}>
           <Card className="gap-1.5">
-            <Sentences en={analysis.thumb} ne={analysis.thumbNe} />
+            <Paragraphs en={analysis.thumb} ne={analysis.thumbNe} />
           </Card>
         </Section>
         <Text variant="caption" tone="soft">

@@ -5,16 +5,13 @@ import type { Trait } from './traits';
 export const FINGER_LENGTH: Trait = [
   {
     below: 80,
-    en: ['The fingers are short: the middle one is #% of the palm’s length', 'being quick to act'],
+    en: ['The fingers are short: the middle one is #% of the palm’s length', 'quick action'],
     ne: ['औंलाहरू छोटा छन्: माझी औंला हत्केलाको लम्बाइको #% छ', 'छिटो काम थाल्ने स्वभाव'],
   },
   {
     below: 96,
-    en: [
-      'The fingers are of middling length: the middle one is #% of the palm’s',
-      'seeing both the whole and the details',
-    ],
-    ne: ['औंलाहरू मध्यम छन्: माझी औंला हत्केलाको लम्बाइको #% छ', 'ठूला र साना दुवै कुरा हेर्ने बानी'],
+    en: ['The fingers are of middling length: the middle one is #% of the palm’s', 'a sense of proportion'],
+    ne: ['औंलाहरू मध्यम छन्: माझी औंला हत्केलाको लम्बाइको #% छ', 'सन्तुलित दृष्टिकोण'],
   },
   {
     en: ['The fingers are long: the middle one is #% of the palm’s length', 'attention to detail'],
@@ -26,13 +23,13 @@ export const FINGER_LENGTH: Trait = [
 export const INDEX_TO_RING: Trait = [
   {
     below: 96,
-    en: ['The ring finger, Surya’s, is longer than the index', 'creativity and daring'],
-    ne: ['सूर्यको साहिँली औंला चोर औंलाभन्दा लामो छ', 'सिर्जनशीलता र साहस'],
+    en: ['The ring finger, Surya’s, is longer than the index', 'creativity'],
+    ne: ['सूर्यको साहिँली औंला चोर औंलाभन्दा लामो छ', 'सिर्जनशीलता'],
   },
   {
     below: 104,
-    en: ['The index and ring fingers are about equal', 'balanced confidence'],
-    ne: ['चोर र साहिँली औंला लगभग बराबर छन्', 'सन्तुलित आत्मविश्वास'],
+    en: ['The index and ring fingers are about equal', 'quiet confidence'],
+    ne: ['चोर र साहिँली औंला लगभग बराबर छन्', 'शान्त आत्मविश्वास'],
   },
   {
     en: ['The index finger, Guru’s, is longer than the ring finger', 'leadership'],
@@ -43,7 +40,7 @@ export const INDEX_TO_RING: Trait = [
 export const LITTLE_TO_RING: Trait = [
   {
     below: 85,
-    en: ['The little finger, Budha’s, is #% as long as the ring finger', 'choosing words with care'],
+    en: ['The little finger, Budha’s, is #% as long as the ring finger', 'measured speech'],
     ne: ['बुधको कान्छी औंला साहिँली औंलाको #% छ', 'सोचेर बोल्ने बानी'],
   },
   {
@@ -81,7 +78,7 @@ export const THUMB_OPENING: Trait = [
     ne: ['फोटोमा यो चोर औंलाबाट #° खुलेको छ', 'सन्तुलित खुलापन'],
   },
   {
-    en: ['In this photo it opens wide, #° from the index finger', 'generosity and independence'],
-    ne: ['फोटोमा यो चोर औंलाबाट फराकिलो गरी #° खुलेको छ', 'उदारता र स्वतन्त्रता'],
+    en: ['In this photo it opens wide, #° from the index finger', 'generosity'],
+    ne: ['फोटोमा यो चोर औंलाबाट फराकिलो गरी #° खुलेको छ', 'उदारता'],
   },
 ];

@@ -6,34 +6,34 @@ export const CLARITY: Record<LineName, Trait> = {
   heart: [
     {
       below: 1,
-      en: ['It is faint in this photo', 'a sensitive heart'],
+      en: ['The line is faint in this photo', 'a sensitive heart'],
       ne: ['यो फोटोमा रेखा मधुरो छ', 'संवेदनशील मन'],
     },
-    { en: ['It is clearly marked', 'strong feelings'], ne: ['रेखा स्पष्ट छ', 'गहिरो भावना'] },
+    { en: ['The line is clearly marked', 'strong feelings'], ne: ['रेखा स्पष्ट छ', 'गहिरो भावना'] },
   ],
   head: [
     {
       below: 1,
-      en: ['It is faint in this photo', 'a receptive mind'],
+      en: ['The line is faint in this photo', 'a receptive mind'],
       ne: ['यो फोटोमा रेखा मधुरो छ', 'ग्रहणशील बुद्धि'],
     },
-    { en: ['It is clearly marked', 'concentration'], ne: ['रेखा स्पष्ट छ', 'एकाग्रता'] },
+    { en: ['The line is clearly marked', 'concentration'], ne: ['रेखा स्पष्ट छ', 'एकाग्रता'] },
   ],
   life: [
     {
       below: 1,
-      en: ['It is faint in this photo', 'a gentle manner'],
+      en: ['The line is faint in this photo', 'a gentle manner'],
       ne: ['यो फोटोमा रेखा मधुरो छ', 'कोमल स्वभाव'],
     },
-    { en: ['It is clearly marked', 'a steady nature'], ne: ['रेखा स्पष्ट छ', 'स्थिर स्वभाव'] },
+    { en: ['The line is clearly marked', 'a steady nature'], ne: ['रेखा स्पष्ट छ', 'स्थिर स्वभाव'] },
   ],
   fate: [
     {
       below: 1,
-      en: ['It is faint in this photo', 'making your own way'],
+      en: ['The line is faint in this photo', 'making your own way'],
       ne: ['यो फोटोमा रेखा मधुरो छ', 'आफ्नो बाटो आफैं बनाउने स्वभाव'],
     },
-    { en: ['It is clearly marked', 'a steady course in work'], ne: ['रेखा स्पष्ट छ', 'काममा स्थिरता'] },
+    { en: ['The line is clearly marked', 'a steady course in work'], ne: ['रेखा स्पष्ट छ', 'कामको स्थिरता'] },
   ],
 };
 
@@ -47,7 +47,7 @@ export const HEART_END: Trait = [
   {
     below: 106,
     en: ['It ends between the index and middle fingers', 'warmth guided by good sense'],
-    ne: ['यो चोर र माझी औंलाको बीचतिर टुङ्गिन्छ', 'माया र विवेकको सन्तुलन'],
+    ne: ['यो चोर र माझी औंलाको बीचतिर टुङ्गिन्छ', 'विवेकपूर्ण माया'],
   },
   {
     en: ['It goes no further than the middle finger', 'a self-contained heart'],
@@ -58,7 +58,7 @@ export const HEART_END: Trait = [
 /** By its greatest distance from its chord, as a percentage of the chord. */
 export const HEART_BOW: Trait = [
   { below: 8, en: ['It runs nearly straight', 'composure'], ne: ['यो लगभग सीधा छ', 'संयम'] },
-  { en: ['It is curved', 'showing feelings openly'], ne: ['यो घुमाउरो छ', 'भावना खुलेर व्यक्त गर्ने स्वभाव'] },
+  { en: ['It is curved', 'an expressive nature'], ne: ['यो घुमाउरो छ', 'मनको कुरा खुलेर भन्ने स्वभाव'] },
 ];
 
 export const HEAD_LENGTH: Trait = [
@@ -69,7 +69,7 @@ export const HEAD_LENGTH: Trait = [
   },
   {
     below: 72,
-    en: ['It is of middling length, about #% of the palm’s', 'weighing things without delay'],
+    en: ['It is of middling length, about #% of the palm’s', 'timely judgement'],
     ne: ['यो मध्यम छ, हत्केलाको लम्बाइको करिब #%', 'सोचेर समयमै निर्णय गर्ने बानी'],
   },
   {
@@ -105,13 +105,13 @@ export const HEAD_GAP: Trait = [
 export const LIFE_ARC: Trait = [
   {
     below: 113,
-    en: ['It keeps close to the thumb', 'reserve and a love of home'],
-    ne: ['यो बुढी औंलाको नजिकबाट गएको छ', 'शान्त र घरप्रेमी स्वभाव'],
+    en: ['It keeps close to the thumb', 'a love of home'],
+    ne: ['यो बुढी औंलाको नजिकबाट गएको छ', 'घरप्रतिको लगाव'],
   },
   {
     below: 126,
-    en: ['Its arc reaches the middle of the palm', 'a balance of home and adventure'],
-    ne: ['यसको घेरा हत्केलाको बीचसम्म पुग्छ', 'घर र बाहिरी संसारबीचको सन्तुलन'],
+    en: ['Its arc reaches the middle of the palm', 'ease in new places'],
+    ne: ['यसको घेरा हत्केलाको बीचसम्म पुग्छ', 'नयाँ ठाउँमा घुलमिल हुने क्षमता'],
   },
   {
     en: ['It sweeps wide around the thumb', 'enthusiasm'],

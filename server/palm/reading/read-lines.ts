@@ -13,7 +13,7 @@ import {
   HEART_END,
   LIFE_ARC,
 } from './line-traits';
-import { paragraph, read } from './traits';
+import { compose, type Finding } from './traits';
 
 const UNSEEN: Bilingual = { en: 'This line was not seen in this photo.', ne: 'यो रेखा यस फोटोमा देखिएन।' };
 
@@ -29,30 +29,36 @@ function gap(a: readonly Point[], b: readonly Point[]): number {
   return Math.min(...a.map((point) => Math.min(...b.map((other) => distance(point, other)))));
 }
 
-function shapeOf({ name, clarity, points }: TracedLine, lines: readonly TracedLine[]) {
+function shapeOf(
+  { name, clarity, points }: TracedLine,
+  lines: readonly TracedLine[],
+): (Finding | undefined)[] {
   // Of a faint line only a piece may have been traced, which says nothing of its length or its ends.
   if (clarity === 'faint') return [];
   const [start, end] = [points[0]!, points.at(-1)!];
   switch (name) {
     case 'heart':
-      return [read(HEART_END, end.x), read(HEART_BOW, bow(points))];
+      return [
+        [HEART_END, end.x],
+        [HEART_BOW, bow(points)],
+      ];
     case 'head': {
       const life = lines.find((line) => line.name === 'life' && line.clarity === 'clear');
       return [
-        read(HEAD_LENGTH, percentOfPalm(pathLength(points))),
-        read(HEAD_SLOPE, degreesBetween(minus(end, start), CHART_KNUCKLE_ROW)),
-        life && read(HEAD_GAP, percentOfPalm(gap(points, life.points))),
+        [HEAD_LENGTH, percentOfPalm(pathLength(points))],
+        [HEAD_SLOPE, degreesBetween(minus(end, start), CHART_KNUCKLE_ROW)],
+        life && [HEAD_GAP, percentOfPalm(gap(points, life.points))],
       ];
     }
     case 'life':
-      return [read(LIFE_ARC, Math.max(...points.map(({ x }) => x)))];
+      return [[LIFE_ARC, Math.max(...points.map(({ x }) => x))]];
     case 'fate':
-      return [read(FATE_START, start.y)];
+      return [[FATE_START, start.y]];
   }
 }
 
 export function readLine(name: LineName, lines: readonly TracedLine[]): Bilingual {
   const line = lines.find((traced) => traced.name === name);
   if (!line) return UNSEEN;
-  return paragraph([read(CLARITY[name], line.clarity === 'clear' ? 1 : 0), ...shapeOf(line, lines)]);
+  return compose([[CLARITY[name], line.clarity === 'clear' ? 1 : 0], ...shapeOf(line, lines)]);
 }
