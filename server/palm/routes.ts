@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { PalmResponse } from '@/core/api/palm';
 import { createPool } from './pool';
 import { refusal } from './refusals';
-import { createUploadReader } from './upload';
+import { checkHeaders, createUploadReader } from './upload';
 
 export async function palmRoutes(app: FastifyInstance, { workers = 1 }: { workers?: number }): Promise<void> {
   const pool = createPool({
@@ -14,12 +14,15 @@ export async function palmRoutes(app: FastifyInstance, { workers = 1 }: { worker
 
   await app.register(multipart);
   app.addHook('onClose', pool.close);
+  app.addHook('preParsing', async (request) => {
+    checkHeaders(request);
+    pool.refuseIfFull();
+  });
   app.addHook('onError', async (_request, reply, { statusCode }) => {
     if (statusCode === 503) void reply.header('retry-after', 2);
   });
 
   app.post('/palm', async (request, reply): Promise<PalmResponse> => {
-    pool.refuseIfFull();
     const outcome = await pool.run(await readUpload(request));
     if (typeof outcome === 'string') throw refusal(outcome);
     void reply.header('cache-control', 'no-store');

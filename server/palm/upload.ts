@@ -13,13 +13,16 @@ const MAX_ARRIVING_BYTES = 4 * MAX_BYTES;
 
 const LIMITS = { fileSize: MAX_BYTES + 1, files: 1, fields: 8, fieldSize: 256 };
 
+/** Refuses what the headers alone rule out. */
+export function checkHeaders({ headers }: FastifyRequest): void {
+  if (!/^multipart\/form-data/i.test(headers['content-type'] ?? '')) throw refusal('not-multipart');
+  if (Number(headers['content-length']) > MAX_BYTES + FORM_BYTES) throw refusal('too-many-bytes');
+}
+
 export function createUploadReader(): (request: FastifyRequest) => Promise<PalmTask> {
   let arriving = 0;
 
   return async (request) => {
-    if (!request.isMultipart()) throw refusal('not-multipart');
-    if (Number(request.headers['content-length']) > MAX_BYTES + FORM_BYTES) throw refusal('too-many-bytes');
-
     const chunks: Buffer[] = [];
     let bytes = 0;
     let hand = '';

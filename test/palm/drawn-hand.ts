@@ -5,9 +5,6 @@ import type { Point } from '@/server/palm/geometry';
 export const WIDTH = 768;
 export const HEIGHT = 1024;
 
-/** From the drawing's wrist to its middle knuckle, in pixels. */
-export const PALM_LENGTH = 370;
-
 /** A cubic Bézier curve: four points, as x and y in turn. */
 export type Curve = readonly number[];
 export type Creases = Partial<Record<LineName, Curve>>;
@@ -19,48 +16,63 @@ export const CREASES: Record<LineName, Curve> = {
   fate: [452, 820, 448, 750, 440, 680, 428, 585],
 };
 
-/** Each digit's base, tip and thickness, from the thumb to the little finger. */
-const DIGITS = [
+/** A digit's base, tip and thickness. */
+type Digit = [x1: number, y1: number, x2: number, y2: number, width: number];
+
+const SPREAD: Digit[] = [
   [232, 716, 112, 560, 84],
   [314, 470, 252, 190, 72],
   [396, 452, 390, 128, 74],
   [474, 466, 516, 172, 70],
   [544, 510, 636, 290, 60],
-] as const;
+];
+
+const FOLDED: Digit[] = [
+  [476, 420, 452, 640, 72],
+  [550, 470, 520, 640, 62],
+];
 
 export interface Drawing {
   creases?: Creases;
   hand?: Hand;
+  /** Folds two fingers over the palm. */
+  closed?: boolean;
   skin?: string;
-  ground?: string;
-  /** How dark the creases are, from 0 to 1. */
-  depth?: number;
 }
 
-function digit([x1, y1, x2, y2, width]: (typeof DIGITS)[number], skin: string): string {
+const INK = '#401808';
+
+function digit([x1, y1, x2, y2, width]: Digit, skin: string, nail: boolean): string {
   const length = Math.hypot(x2 - x1, y2 - y1);
   const [dx, dy] = [((y1 - y2) / length) * width * 0.4, ((x2 - x1) / length) * width * 0.4];
-  const joints = [0.12, 0.46, 0.78].map(
-    (at) => `M${x1 + at * (x2 - x1) - dx} ${y1 + at * (y2 - y1) - dy}l${2 * dx} ${2 * dy}`,
+  const at = (share: number) => `${x1 + share * (x2 - x1)} ${y1 + share * (y2 - y1)}`;
+  const joints = (nail ? [0.4, 0.43, 0.46] : [0.12, 0.46, 0.78]).map(
+    (share) => `M${at(share)}m${-dx} ${-dy}l${2 * dx} ${2 * dy}`,
   );
-  return `<path d="M${x1} ${y1}L${x2} ${y2}" stroke="${skin}" stroke-width="${width}"/>
-    <path d="${joints.join('')}" stroke="#401808" stroke-width="3" opacity="0.3"/>`;
+  const tip = `M${at(0.94)}L${at(1.03)}`;
+  return `<path d="M${at(0)}L${at(1)}" stroke="${skin}" stroke-width="${width}"/>
+    <path d="${joints.join('')}" stroke="${INK}" stroke-width="3" opacity="0.3"/>
+    <g opacity="${Number(nail)}">
+      <path d="${tip}" stroke="${INK}" stroke-width="${0.68 * width}" opacity="0.4"/>
+      <path d="${tip}" stroke="#f4d0c8" stroke-width="${0.6 * width}"/>
+    </g>`;
 }
 
-/** An open palm with creases at known places, as a JPEG. The real models accept it. */
-export function drawHand({
-  creases = CREASES,
-  hand = 'left',
-  skin = '#dca484',
-  ground = '#28343c',
-  depth = 0.35,
-}: Drawing = {}) {
+function folded(finger: Digit, skin: string): string {
+  const [x1, y1, x2, y2, width] = finger;
+  return `<path d="M${x1} ${y1}L${x2} ${y2}" stroke="${INK}" stroke-width="${width + 12}" opacity="0.5"/>${digit(finger, skin, true)}`;
+}
+
+/** A hand with creases at known places, as a JPEG. The real models accept it. */
+export function drawHand({ creases = CREASES, hand = 'left', closed, skin = '#dca484' }: Drawing = {}) {
   const lines = Object.values(creases).map(([x, y, ...rest]) => `M${x} ${y}C${rest.join(' ')}`);
+  const [spread, curled] = closed ? [SPREAD.slice(0, 3), FOLDED] : [SPREAD, []];
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" fill="none" stroke-linecap="round">
-    <rect width="100%" height="100%" fill="${ground}"/>
+    <rect width="100%" height="100%" fill="#28343c"/>
     <path fill="${skin}" d="M276 460Q420 400 520 470L578 510C596 620 580 780 520 870L524 1024H312L314 880C260 850 210 780 186 722L236 660Q272 660 274 590Z"/>
-    ${DIGITS.map((each) => digit(each, skin)).join('')}
-    <path d="${lines.join('')}" stroke="#401808" stroke-width="4" opacity="${depth}"/>
+    ${spread.map((each) => digit(each, skin, false)).join('')}
+    <path d="${lines.join('')}" stroke="${INK}" stroke-width="4" opacity="0.35"/>
+    ${curled.map((each) => folded(each, skin)).join('')}
   </svg>`;
   return sharp(Buffer.from(svg))
     .flop(hand === 'right')

@@ -1,0 +1,8 @@
+const { threadId } = require('node:worker_threads');
+
+/** A pool worker that fails as its task says, and otherwise answers with its thread's id. */
+module.exports = (task) => {
+  if (task === 'die') process.exit(1);
+  if (task === 'hang') for (;;);
+  return threadId;
+};
