@@ -1,7 +1,7 @@
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from '../dates/types';
 import { instantAt, NEPAL_OFFSET, NEPAL_ZONE, offsetAt } from '../dates/zone';
 import type { Almanac } from '../pack/types';
-import { nextOccurrences, savedDay, type Occurrence } from './occurrences';
+import { occurrencesBetween, savedDay, type Occurrence } from './occurrences';
 import { minuteOf, type Reminder, type Rule, type Timing } from './reminder';
 
 /** Where and when the user is. */
@@ -11,8 +11,22 @@ export interface Present {
   readonly zone: string;
 }
 
-export function eventInstant({ time, nepalTime }: Timing, day: DayNumber, zone: string): Instant {
-  return instantAt({ day, minute: minuteOf(time) }, nepalTime ? NEPAL_ZONE : zone);
+const midnights = new Map<string, Map<DayNumber, Instant>>();
+
+/** Remembered, because reading a zone's clock is the slowest step of planning. */
+function midnight(day: DayNumber, zone: string): Instant {
+  if (!midnights.has(zone)) midnights.set(zone, new Map());
+  const known = midnights.get(zone)!;
+  if (!known.has(day)) known.set(day, instantAt({ day, minute: 0 }, zone));
+  return known.get(day)!;
+}
+
+export function eventInstant({ time, nepalTime }: Timing, day: DayNumber, ownZone: string): Instant {
+  const zone = nepalTime ? NEPAL_ZONE : ownZone;
+  const minute = minuteOf(time);
+  const start = midnight(day, zone);
+  const clocksChange = midnight(day + 1, zone) - start !== DAY_MS;
+  return clocksChange ? instantAt({ day, minute }, zone) : start + minute * MINUTE_MS;
 }
 
 /** When one of a reminder's days rings: at its lead or, once that has passed, at the event. */
@@ -39,7 +53,7 @@ export function coming(
   const from = earliestDay(now);
   // Reading a zone's clock is slow, and only the days around today need it.
   const isAhead = ({ day }: Occurrence) => day > from + 2 || eventInstant(reminder, day, zone) > now;
-  return nextOccurrences(almanac, reminder, from, count, isAhead);
+  return occurrencesBetween(almanac, reminder, from, Infinity, count, isAhead);
 }
 
 export interface AgendaItem {

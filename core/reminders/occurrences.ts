@@ -23,8 +23,6 @@ export interface Occurrence {
  */
 export const SAME_YEAR_DAYS = 60;
 
-const LONGEST_YEAR_DAYS = 385;
-
 /** Sorha Shraddha is the dark fortnight of amanta Bhadra. */
 const SORHA_MONTH = 5;
 
@@ -96,9 +94,8 @@ function byTithi(almanac: Almanac, rule: Rule, first: BsDate): (year: number) =>
 }
 
 /** A rule as a function from a BS year, or the lunar year that begins in it, to its days. */
-function yearly(almanac: Almanac, rule: Rule): (year: number) => readonly Occurrence[] {
+function yearly(almanac: Almanac, rule: Rule, first: BsDate): (year: number) => readonly Occurrence[] {
   const { calendar, festivals } = almanac;
-  const first = fromIsoDate('BS', rule.bsDate)!;
   const following = (wanted: (festival: Festival) => boolean) => (year: number) =>
     (calendar.hasYear(year) ? festivals.inYear(year) : [])
       .filter(({ festival }) => wanted(festival))
@@ -106,7 +103,6 @@ function yearly(almanac: Almanac, rule: Rule): (year: number) => readonly Occurr
 
   switch (rule.repeat) {
     case 'none':
-      return (year) => (year === first.year ? on(dayInYear(calendar, first, year)) : []);
     case 'yearlyBs':
       return (year) => (year >= first.year ? on(dayInYear(calendar, first, year)) : []);
     case 'yearlyTithi':
@@ -120,54 +116,43 @@ function yearly(almanac: Almanac, rule: Rule): (year: number) => readonly Occurr
   }
 }
 
-function withMoves(calendar: Calendar, found: Occurrence[], moves: readonly Move[]): Occurrence[] {
-  return moves.reduce((days, move) => {
-    const from = savedDay(calendar, move.from);
-    const to = savedDay(calendar, move.to);
-    if (from === undefined || to === undefined) return days;
-    const replaced = days.find(
-      ({ day, sorha }) => !sorha === !move.sorha && Math.abs(day - from) <= SAME_YEAR_DAYS,
-    );
-    return [...days.filter((other) => other !== replaced), { ...replaced, day: to, sorha: move.sorha, move }];
-  }, found);
+function moved(calendar: Calendar, occurrence: Occurrence, moves: readonly Move[]): Occurrence {
+  for (const move of moves) {
+    const from = savedDay(calendar, move.from) ?? Infinity;
+    const day = savedDay(calendar, move.to);
+    const isMeant = !move.sorha === !occurrence.sorha && Math.abs(occurrence.day - from) <= SAME_YEAR_DAYS;
+    if (isMeant && day !== undefined) return { ...occurrence, day, move };
+  }
+  return occurrence;
 }
 
-/** A rule's days from `from` to `to`, both included, in order. */
+/** A rule's days from `from` to `to`, both included, in order: the first `count` that `wanted` takes. */
 export function occurrencesBetween(
   almanac: Almanac,
   rule: Rule,
   from: DayNumber,
   to: DayNumber,
+  count = Infinity,
+  wanted?: (occurrence: Occurrence) => boolean,
 ): Occurrence[] {
   const { calendar } = almanac;
   const yearOf = (day: DayNumber) =>
     day < calendar.firstDay ? calendar.firstYear - 1 : calendar.toBs(Math.min(day, calendar.lastDay)).year;
-  const inYear = yearly(almanac, rule);
+  const first = fromIsoDate('BS', rule.bsDate)!;
+  const inYear = yearly(almanac, rule, first);
+  const lastYear = Math.min(yearOf(to + SAME_YEAR_DAYS), rule.repeat === 'none' ? first.year : Infinity);
   const found: Occurrence[] = [];
-  // A lunar year runs on for up to a month into the next BS year.
-  for (let year = yearOf(from - SAME_YEAR_DAYS), last = yearOf(to + 1); year <= last; year++) {
-    found.push(...inYear(year));
+  // A lunar year runs on into the next BS year, and a moved date can lie further on still.
+  for (let year = yearOf(from - 2 * SAME_YEAR_DAYS); year <= lastYear && found.length < count; year++) {
+    for (const byRule of inYear(year)) {
+      const occurrence = rule.moves ? moved(calendar, byRule, rule.moves) : byRule;
+      if (occurrence.day >= from && occurrence.day <= to && (!wanted || wanted(occurrence)))
+        found.push(occurrence);
+    }
   }
-  return withMoves(calendar, found, rule.moves ?? [])
-    .filter(({ day }) => day >= from && day <= to)
-    .sort((a, b) => a.day - b.day);
+  return found.sort((a, b) => a.day - b.day).slice(0, count);
 }
 
-/** A rule's first `count` days from `from` on, leaving out those that `wanted` refuses. */
-export function nextOccurrences(
-  almanac: Almanac,
-  rule: Rule,
-  from: DayNumber,
-  count: number,
-  wanted: (occurrence: Occurrence) => boolean = () => true,
-): Occurrence[] {
-  const { calendar } = almanac;
-  if (rule.repeat === 'none') {
-    return on(savedDay(calendar, rule.bsDate)).filter((only) => only.day >= from && wanted(only));
-  }
-  const found: Occurrence[] = [];
-  for (let start = from; start <= calendar.lastDay && found.length < count; start += LONGEST_YEAR_DAYS) {
-    found.push(...occurrencesBetween(almanac, rule, start, start + LONGEST_YEAR_DAYS - 1).filter(wanted));
-  }
-  return found.slice(0, count);
+export function nextOccurrences(almanac: Almanac, rule: Rule, from: DayNumber, count: number): Occurrence[] {
+  return occurrencesBetween(almanac, rule, from, Infinity, count);
 }

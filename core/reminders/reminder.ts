@@ -45,8 +45,8 @@ const fields = z.object({
   festivalId: z.optional(z.string().check(z.minLength(1), z.maxLength(80))),
   /** Single years that the family keeps on another day than the rule's. */
   moves: z.optional(z.array(z.object({ from: bsDate, to: bsDate, sorha: z.optional(z.boolean()) }))),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
+  updatedAt: z.iso.datetime({ offset: true }),
 });
 
 export const reminderSchema = z.pipe(
