@@ -37,12 +37,14 @@ const ListLine = memo(function ListLine({ line }: { line: Line }) {
   return (
     <View className="pt-2">
       <SwipeToDelete testID={`swipe-${reminder.id}`} onDelete={remove}>
-        <ReminderRow
-          item={line}
-          onPress={() => router.navigate(`/reminder/${reminder.id}`)}
-          accessibilityActions={[{ name: 'delete', label: common.delete }]}
-          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
-        />
+        {(atRest) => (
+          <ReminderRow
+            item={line}
+            onPress={() => atRest && router.navigate(`/reminder/${reminder.id}`)}
+            accessibilityActions={[{ name: 'delete', label: common.delete }]}
+            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
+          />
+        )}
       </SwipeToDelete>
     </View>
   );

@@ -16,7 +16,8 @@ interface SwipeToDeleteProps {
   testID: string;
   /** Resolves to whether it was deleted. */
   onDelete(): Promise<boolean>;
-  children: ReactNode;
+  /** The content must ignore presses unless it is at rest, since a mouse drag ends in a click. */
+  children(atRest: boolean): ReactNode;
 }
 
 /** A card that slides left: a little to show Delete, or all the way to delete at once. */
@@ -67,8 +68,7 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX: offset }] }}>
-          <View className="bg-card">{children}</View>
-          {/* Takes the tap that closes the card, and keeps the end of a mouse drag from opening it. */}
+          <View className="bg-card">{children(!uncovered)}</View>
           {uncovered && (
             <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={() => slideTo(0)} />
           )}

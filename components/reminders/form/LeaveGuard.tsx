@@ -7,8 +7,8 @@ import { ConfirmSheet } from '@/components/ui/Sheet';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
 
-/** Asks before a screen with unsaved changes is left, by any way out. */
-export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
+/** Asks before a screen with unsaved changes is left, or its page is closed. */
+export function LeaveGuard({ unsaved, onDiscard }: { unsaved: boolean; onDiscard(): void }) {
   const t = useStrings(formStrings);
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
@@ -23,6 +23,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
 
   function discard() {
     setHeld(undefined);
+    onDiscard();
     if (held) navigation.dispatch(held);
   }
 
@@ -30,7 +31,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }) {
     <ConfirmSheet
       visible={held !== undefined}
       title={t.discardTitle}
-      message={t.discardMessage}
+      message={t.notSavedYet}
       confirmLabel={t.discard}
       cancelLabel={t.keepEditing}
       onConfirm={discard}

@@ -38,6 +38,7 @@ export function NextDates({ draft, onChange }: DraftProps) {
 
   const movable = ['yearlyBs', 'yearlyTithi', 'festival'].includes(draft.repeat);
   const provisional = ({ day }: Occurrence) => isProvisional(present.almanac, day);
+  const hints = [movable && t.moveHint, dates.some(provisional) && t.provisionalNote].filter(Boolean);
   const ring = ringOf(draft, first.day, present);
   const ringTime = `${f.bs(wallClock(ring.at, f.zone).day)}, ${f.time(ring.at)}`;
 
@@ -103,9 +104,11 @@ export function NextDates({ draft, onChange }: DraftProps) {
       <Text variant="label" tone="brand">
         {t.rings(isNepalZone(f.zone) ? ringTime : `${ringTime} (${f.zoneLabel})`)}
       </Text>
-      <Text variant="caption" tone="soft">
-        {[movable && t.moveHint, dates.some(provisional) && t.provisionalNote].filter(Boolean).join(' ')}
-      </Text>
+      {hints.length > 0 && (
+        <Text variant="caption" tone="soft">
+          {hints.join(' ')}
+        </Text>
+      )}
       {moving && (
         <DateSheet
           visible={picking}

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { goBack, Screen } from '@/components/shell/Screen';
 import { openTab } from '@/components/shell/TabBar';
@@ -13,7 +12,7 @@ import { Notice } from '@/components/ui/States';
 import { DAY_MINUTES } from '@/core/dates/types';
 import { isNepalZone } from '@/core/dates/zone';
 import { FESTIVAL_SERIES } from '@/core/festivals/types';
-import { changed, settled, type Draft } from '@/core/reminders/draft';
+import { settled, type Draft } from '@/core/reminders/draft';
 import {
   MAX_TITLE_LENGTH,
   reminderSchema,
@@ -38,6 +37,7 @@ import { LeaveGuard } from './LeaveGuard';
 import { NextDates } from './NextDates';
 import { TimeField } from './TimeSheet';
 import { TithiChoices } from './TithiChoices';
+import { useDraft } from './use-draft';
 
 const LEADS = [0, 15, 60, DAY_MINUTES, 3 * DAY_MINUTES, 7 * DAY_MINUTES];
 
@@ -120,9 +120,9 @@ export function ReminderForm({
   const titleInput = useRef<TextInput>(null);
   // One id for the life of the form, so that a double tap on Save cannot make two reminders.
   const [id] = useState(() => saved?.id ?? runtime.services.system.newId());
-  const [draft, setDraft] = useState(initial);
   const [attempt, setAttempt] = useState<SaveOutcome | 'incomplete' | 'saving'>();
   const [exit, setExit] = useState<'back' | 'list'>();
+  const { draft, unsaved, resumed, onChange, discard } = useDraft(initial, exit !== undefined);
 
   // Leaving waits for a render, in which the guard stands down.
   useEffect(() => {
@@ -130,7 +130,6 @@ export function ReminderForm({
     if (exit === 'list') openTab('/reminders');
   }, [exit]);
 
-  const onChange = (change: Partial<Draft>) => setDraft((last) => changed(last, change));
   const fields = settled(draft, almanac);
   const titled = titleSchema.safeParse(draft.title).success;
   const titleProblem = draft.title.trim() === '' ? t.noTitle : t.longTitle(f.number(MAX_TITLE_LENGTH));
@@ -158,6 +157,7 @@ export function ReminderForm({
 
   return (
     <Screen title={heading} onBack={() => goBack('/reminders')}>
+      {resumed && <Notice message={t.notSavedYet} />}
       <Field
         ref={titleInput}
         label={t.title}
@@ -187,7 +187,7 @@ export function ReminderForm({
           onPress={() => remove(saved)}
         />
       )}
-      <LeaveGuard unsaved={!exit && !shallow(draft, initial)} />
+      <LeaveGuard unsaved={unsaved} onDiscard={discard} />
     </Screen>
   );
 }
