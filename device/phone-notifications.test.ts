@@ -1,11 +1,15 @@
-import { requireNativeModule } from 'expo';
-import * as library from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createPhoneNotifications } from './phone-notifications';
 
 // The library's own JavaScript runs here; only the native modules under it are replaced.
-const native = (name, methods) => Object.assign(requireNativeModule(name), methods);
+const { mock: loaded } = jest.spyOn(jest.requireMock('expo-modules-core'), 'requireNativeModule');
+// As it loads, it takes Jest for Expo Go and warns about push, which we do not use.
+jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+const library = jest.requireActual('expo-notifications');
+
+const native = (name, methods) =>
+  Object.assign(loaded.results[loaded.calls.findIndex(([asked]) => asked === name)].value, methods);
 
 const notice = {
   id: 'reminder.a.1',

@@ -3,7 +3,7 @@ import { DAY_MINUTES, type DayNumber } from '../dates/types';
 import { NEPAL_ZONE, wallClock } from '../dates/zone';
 import type { Almanac } from '../pack/types';
 import { eventInstant, type Present } from './agenda';
-import { ruleDay, SAME_YEAR_DAYS, savedDay, type Occurrence } from './occurrences';
+import { SAME_YEAR_DAYS, savedDay, type Occurrence } from './occurrences';
 import type { Move, Rule, Timing } from './reminder';
 import { tithisTouching, type TithiOfDay } from './tithi-key';
 
@@ -108,7 +108,7 @@ export function movedTo(
   to: DayNumber,
   { almanac: { calendar }, now, zone }: Present,
 ): Move[] | undefined {
-  const from = ruleDay(calendar, occurrence);
+  const from = occurrence.ruleDay ?? occurrence.day;
   const others = draft.moves?.filter((move) => move !== occurrence.move) ?? [];
   if (to === from) return others;
   if (Math.abs(to - from) > SAME_YEAR_DAYS || eventInstant(draft, to, zone) <= now) return undefined;

@@ -63,10 +63,15 @@ describe('yearly by tithi', () => {
     expect(sorhaDay(9, 2083)).toEqual({ day: day('2083-06-18'), sorha: true });
     expect(iso(sorhaDay(24, 2076))).toBe('2076-06-06');
     expect([15, 30].map((tithi) => iso(sorhaDay(tithi, 2083)))).toEqual(['2083-06-24', '2083-06-24']);
-    const lookUps = jest.spyOn(festivals, 'next');
-    for (let tithi = 1; tithi <= 15; tithi++) sorhaDay(tithi, 2083);
-    expect(new Set(lookUps.mock.calls.map(([id]) => festivals.byId(id).id)).size).toBe(15);
-    lookUps.mockRestore();
+  });
+
+  test('every tithi has its Sorha Shraddha in the pack, which can move it', () => {
+    const printed = day('2083-06-01');
+    const repacked = { ...almanac, festivals: { next: (id) => festivals.byId(id) && { day: printed } } };
+    for (let tithi = 1; tithi <= 30; tithi++) {
+      const rule = byTithi('2070-01-01', { tithiKey: toTithiKey({ month: 10, tithi }), sorha: true });
+      expect(nextOccurrences(repacked, rule, day('2083-01-01'), 1)[0].day).toBe(printed);
+    }
   });
 
   test('a date from an adhik month goes to the regular month until that adhik month returns', () => {
@@ -127,6 +132,19 @@ describe('following the calendar', () => {
   test('a festival is followed through a year that has it twice and one that has none', () => {
     const years = next({ repeat: 'festival', festivalId: 'ram-navami', bsDate: '2081-01-05' }, '2081-01-01');
     expect(years.map((date) => date.slice(0, 7))).toEqual(['2081-01', '2081-12', '2082-12']);
+  });
+
+  test('a Vaishnava fast is followed in the years that it shares with the Smarta one', () => {
+    const fast = festivals
+      .inYear(2083)
+      .find(
+        ({ festival }) =>
+          festival.vaishnavaOf &&
+          festivals.next(festival.vaishnavaOf, day('2084-01-01')).day < day('2085-01-01'),
+      );
+    const follow = (festivalId) => next({ repeat: 'festival', festivalId, bsDate: iso(fast) }, '2083-01-01');
+    expect(follow(fast.festival.id)[0]).toBe(iso(fast));
+    expect(follow(fast.festival.id).map((date) => date.slice(0, 4))).toEqual(['2083', '2084', '2085']);
   });
 
   test.each([

@@ -14,7 +14,9 @@ export interface Occurrence {
   /** The day in Sorha Shraddha, as opposed to the annual one. */
   readonly sorha?: boolean;
   readonly festival?: Festival;
+  /** The family's move, and the day that the rule gives. */
   readonly move?: Move;
+  readonly ruleDay?: DayNumber;
 }
 
 /**
@@ -36,11 +38,6 @@ function dayInYear(calendar: Calendar, { month, day }: BsDate, year: number): Da
 export function savedDay(calendar: Calendar, bsIso: string): DayNumber | undefined {
   const date = fromIsoDate('BS', bsIso);
   return date && dayInYear(calendar, date, date.year);
-}
-
-/** Where the rule put an occurrence before the family moved it. */
-export function ruleDay(calendar: Calendar, { day, move }: Occurrence): DayNumber {
-  return (move && savedDay(calendar, move.from)) ?? day;
 }
 
 /** Whether the day's year is yet to be published, so that a new pack may move what falls on it. */
@@ -78,42 +75,77 @@ function sorhaDay(almanac: Almanac, ownTithi: number, year: number): DayNumber |
   return listed !== undefined && listed <= day + SAME_YEAR_DAYS ? listed : day;
 }
 
-function byTithi(almanac: Almanac, rule: Rule, first: BsDate): (year: number) => Occurrence[] {
+type Years = Map<number, readonly Occurrence[]>;
+
+const workedOut = new WeakMap<Almanac, Map<string, Years>>();
+
+function rememberedYears(almanac: Almanac, name: string): Years {
+  if (!workedOut.has(almanac)) workedOut.set(almanac, new Map());
+  const rules = workedOut.get(almanac)!;
+  if (!rules.has(name)) rules.set(name, new Map());
+  return rules.get(name)!;
+}
+
+/** Reminders that keep the same tithi or festival share its days, which are worked out once for a pack. */
+function shared(almanac: Almanac, name: string, inYear: (year: number) => readonly Occurrence[]) {
+  const years = rememberedYears(almanac, name);
+  return (year: number) => {
+    if (!years.has(year)) years.set(year, inYear(year));
+    return years.get(year)!;
+  };
+}
+
+function byTithi(almanac: Almanac, rule: Rule, first: BsDate): (year: number) => readonly Occurrence[] {
   const { month, tithi, adhik } = fromTithiKey(rule.tithiKey!);
-  const annual = { month, tithi, adhik, part: rule.rite === 'shraddha' ? 'midday' : 'sunrise' } as const;
-  const start = dayInYear(almanac.calendar, first, first.year) ?? -Infinity;
+  const part = rule.rite === 'shraddha' ? 'midday' : 'sunrise';
+  const lunar = shared(almanac, `${part} ${rule.tithiKey}`, (year) =>
+    on(observanceDay(almanac, year, { month, tithi, adhik, part })),
+  );
+  const sorha =
+    rule.sorha && shared(almanac, `sorha ${tithi}`, (year) => on(sorhaDay(almanac, tithi, year), true));
+  const start = (dayInYear(almanac.calendar, first, first.year) ?? -Infinity) - SAME_YEAR_DAYS;
 
   return (year) => {
-    const day =
-      rule.monthRule === 'calendar'
-        ? inCalendarMonth(almanac, first, tithi, year)
-        : observanceDay(almanac, year, annual);
-    const found = day !== undefined && day >= start - SAME_YEAR_DAYS ? on(day) : [];
-    return rule.sorha ? [...found, ...on(sorhaDay(almanac, tithi, year), true)] : found;
+    const days =
+      rule.monthRule === 'calendar' ? on(inCalendarMonth(almanac, first, tithi, year)) : lunar(year);
+    const annual = days[0] && days[0].day < start ? [] : days;
+    return sorha ? annual.concat(sorha(year)) : annual;
   };
+}
+
+/** One for each day, under its highest-ranking festival. */
+function festivalDays({ calendar, festivals }: Almanac, { repeat, festivalId }: Rule, year: number) {
+  // A Vaishnava fast is listed only in a year when it is not on the Smarta day.
+  const smarta = festivals.byId(festivalId ?? '')?.vaishnavaOf;
+  return (calendar.hasYear(year) ? festivals.inYear(year) : [])
+    .filter(({ day, festival: { id, rank, series } }) => {
+      if (id === smarta) return festivals.next(festivalId!, day)?.day !== day + 1;
+      if (repeat === 'festival') return id === festivalId;
+      return repeat === 'majorFestivals' ? rank === 'major' : series === repeat;
+    })
+    .filter(({ day }, index, days) => day !== days[index - 1]?.day);
 }
 
 /** A rule as a function from a BS year, or the lunar year that begins in it, to its days. */
 function yearly(almanac: Almanac, rule: Rule, first: BsDate): (year: number) => readonly Occurrence[] {
-  const { calendar, festivals } = almanac;
-  const following = (wanted: (festival: Festival) => boolean) => (year: number) =>
-    (calendar.hasYear(year) ? festivals.inYear(year) : [])
-      .filter(({ festival }) => wanted(festival))
-      .filter(({ day }, index, days) => day !== days[index - 1]?.day);
-
   switch (rule.repeat) {
     case 'none':
     case 'yearlyBs':
-      return (year) => (year >= first.year ? on(dayInYear(calendar, first, year)) : []);
+      return (year) => (year >= first.year ? on(dayInYear(almanac.calendar, first, year)) : []);
     case 'yearlyTithi':
       return byTithi(almanac, rule, first);
-    case 'festival':
-      return following(({ id }) => id === rule.festivalId);
-    case 'majorFestivals':
-      return following(({ rank }) => rank === 'major');
     default:
-      return following(({ series }) => series === rule.repeat);
+      return shared(almanac, `${rule.repeat} ${rule.festivalId}`, (year) =>
+        festivalDays(almanac, rule, year),
+      );
   }
+}
+
+/** The BS year of a day, or the nearest year that can have a day in the pack. */
+function yearOf(calendar: Calendar, day: DayNumber): number {
+  return day < calendar.firstDay
+    ? calendar.firstYear - 1
+    : calendar.toBs(Math.min(day, calendar.lastDay)).year;
 }
 
 function moved(calendar: Calendar, occurrence: Occurrence, moves: readonly Move[]): Occurrence {
@@ -121,7 +153,7 @@ function moved(calendar: Calendar, occurrence: Occurrence, moves: readonly Move[
     const from = savedDay(calendar, move.from) ?? Infinity;
     const day = savedDay(calendar, move.to);
     const isMeant = !move.sorha === !occurrence.sorha && Math.abs(occurrence.day - from) <= SAME_YEAR_DAYS;
-    if (isMeant && day !== undefined) return { ...occurrence, day, move };
+    if (isMeant && day !== undefined) return { ...occurrence, day, move, ruleDay: occurrence.day };
   }
   return occurrence;
 }
@@ -136,14 +168,19 @@ export function occurrencesBetween(
   wanted?: (occurrence: Occurrence) => boolean,
 ): Occurrence[] {
   const { calendar } = almanac;
-  const yearOf = (day: DayNumber) =>
-    day < calendar.firstDay ? calendar.firstYear - 1 : calendar.toBs(Math.min(day, calendar.lastDay)).year;
   const first = fromIsoDate('BS', rule.bsDate)!;
   const inYear = yearly(almanac, rule, first);
-  const lastYear = Math.min(yearOf(to + SAME_YEAR_DAYS), rule.repeat === 'none' ? first.year : Infinity);
+  const lastYear = Math.min(
+    yearOf(calendar, to + SAME_YEAR_DAYS),
+    rule.repeat === 'none' ? first.year : Infinity,
+  );
   const found: Occurrence[] = [];
   // A lunar year runs on into the next BS year, and a moved date can lie further on still.
-  for (let year = yearOf(from - 2 * SAME_YEAR_DAYS); year <= lastYear && found.length < count; year++) {
+  for (
+    let year = yearOf(calendar, from - 2 * SAME_YEAR_DAYS);
+    year <= lastYear && found.length < count;
+    year++
+  ) {
     for (const byRule of inYear(year)) {
       const occurrence = rule.moves ? moved(calendar, byRule, rule.moves) : byRule;
       if (occurrence.day >= from && occurrence.day <= to && (!wanted || wanted(occurrence)))

@@ -12,7 +12,7 @@ import type { BsDate } from '@/core/dates/types';
 import { isNepalZone, wallClock } from '@/core/dates/zone';
 import { coming, ringOf } from '@/core/reminders/agenda';
 import { movedTo } from '@/core/reminders/draft';
-import { isProvisional, ruleDay, SAME_YEAR_DAYS, type Occurrence } from '@/core/reminders/occurrences';
+import { isProvisional, SAME_YEAR_DAYS, type Occurrence } from '@/core/reminders/occurrences';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
 import { reminderStrings } from '@/lib/reminders/strings';
@@ -58,12 +58,11 @@ export function NextDates({ draft, onChange }: DraftProps) {
     <Section title={dates.length > 1 ? t.nextDates : t.nextDate}>
       <RowsCard>
         {dates.map((occurrence) => {
-          const { day, sorha, festival } = occurrence;
-          const byRule = ruleDay(calendar, occurrence);
+          const { day, sorha, festival, ruleDay = day } = occurrence;
           const note = joined(
             sorha && words.sorha,
             !movable && festival && f.name(festival.name),
-            occurrence.move && t.movedFrom(f.bsShort(byRule)),
+            occurrence.move && t.movedFrom(f.bsShort(ruleDay)),
           );
           return (
             <View key={`${day}${sorha}`} className="flex-row items-center">
@@ -86,9 +85,9 @@ export function NextDates({ draft, onChange }: DraftProps) {
               {occurrence.move && (
                 <IconButton
                   icon="arrow-undo-outline"
-                  label={t.putBack(f.bs(byRule))}
+                  label={t.putBack(f.bs(ruleDay))}
                   className="mr-1"
-                  onPress={() => move(occurrence, calendar.toBs(byRule))}
+                  onPress={() => move(occurrence, calendar.toBs(ruleDay))}
                 />
               )}
             </View>
@@ -96,7 +95,7 @@ export function NextDates({ draft, onChange }: DraftProps) {
         })}
       </RowsCard>
       {refused && moving && (
-        <Notice error message={t.tooFar(f.number(SAME_YEAR_DAYS), f.bs(ruleDay(calendar, moving)))} />
+        <Notice error message={t.tooFar(f.number(SAME_YEAR_DAYS), f.bs(moving.ruleDay ?? moving.day))} />
       )}
       {ring.leadPassed && (
         <Notice icon="time-outline" message={t.leadPassed(leadLabel(draft.leadMinutes, f))} />
