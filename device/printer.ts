@@ -1,11 +1,13 @@
 import { Platform } from 'react-native';
 import type { Printer } from '@/lib/services/printer';
+import { printInBrowser } from './print/browser';
 
-/** Loads nothing until something is printed. */
+/** A phone loads expo-print only when something is printed. */
 export function createPrinter(): Printer {
-  if (Platform.OS === 'web') return { print: async (job) => (await import('./print/browser')).print(job) };
-  return {
-    print: async (job) => (await import('./print/phone')).print(job),
-    sharePdf: async (job) => (await import('./print/phone')).sharePdf(job),
-  };
+  return Platform.OS === 'web'
+    ? { print: printInBrowser }
+    : {
+        print: async (job) => (await import('./print/phone')).print(job),
+        sharePdf: async (job) => (await import('./print/phone')).sharePdf(job),
+      };
 }

@@ -1,33 +1,33 @@
 import type { PrintJob } from '@/lib/services/printer';
-import { printFonts } from './fonts';
 
-/** Kept until the next job: on phones `print()` returns while the dialog is still reading the frame. */
-let lastFrame: HTMLIFrameElement | undefined;
+const SHEET_ID = 'printout';
 
-/** Prints from a hidden frame, because expo-print in a browser prints the app's own screen. */
-export async function print(job: PrintJob): Promise<void> {
-  const frame = document.createElement('iframe');
-  frame.title = job.name;
-  frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
-  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
-  frame.srcdoc = job.html(await printFonts((font) => font.uri));
+/**
+ * Puts the sheet in the app's place for print media, since expo-print in a browser prints the screen.
+ * Unlike a frame, the page itself has the fonts already, so this needs no network.
+ */
+export async function printInBrowser({ name, orientation, html }: PrintJob): Promise<void> {
+  const rules = document.createElement('style');
+  rules.textContent = `@page{size:A4 ${orientation};margin:0}
+@media screen{#${SHEET_ID}{display:none}}
+@media print{
+  html,body{height:auto!important;overflow:visible!important;background:none!important;color-scheme:light!important}
+  body>:not(#${SHEET_ID}){display:none!important}
+}`;
+  const sheet = document.createElement('div');
+  sheet.id = SHEET_ID;
+  sheet.attachShadow({ mode: 'open' }).innerHTML = html;
+  sheet.append(rules);
+  document.getElementById(SHEET_ID)?.remove();
+  document.body.append(sheet);
 
-  lastFrame?.remove();
-  lastFrame = frame;
-  await new Promise((resolve) => {
-    frame.onload = resolve;
-    document.body.append(frame);
-  });
-
-  const page = frame.contentWindow;
-  if (!page) throw new Error('The page to print did not open.');
-  const loading: Promise<FontFace>[] = [];
-  page.document.fonts.forEach((font) => loading.push(font.load()));
-  await Promise.allSettled(loading);
-
-  // Browsers name a saved PDF after the outer page.
+  // Browsers name a saved PDF after the page.
   const { title } = document;
-  document.title = job.name;
-  page.print();
+  document.title = name;
+  window.print();
   document.title = title;
+
+  // A phone's browser may return while its dialog still reads the page, so the sheet waits for the user.
+  for (const event of ['pointerdown', 'keydown'])
+    window.addEventListener(event, () => sheet.remove(), { capture: true, once: true });
 }

@@ -1,7 +1,7 @@
 import { NEPAL_ZONE } from '@/core/dates/zone';
 import type { Almanac } from '@/core/pack/types';
 import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
-import type { PrintFonts, PrintJob } from '@/lib/services/printer';
+import { PRINT_FONTS, type PrintJob } from '@/lib/services/printer';
 import palette from '@/lib/theme/palette.json';
 import { Markup, markup } from './html';
 import { printStrings } from './strings';
@@ -35,14 +35,12 @@ const COLOURS = Object.entries(palette.light)
   .map(([role, colour]) => `--${role}:${colour}`)
   .join(';');
 
-// The margins are the body's padding: iOS ignores those of @page, and browsers print their own header in them.
-const baseCss = (orientation: Page['orientation'], fonts: PrintFonts) => `
-@font-face{font-family:Patro;src:url("${fonts.regular}")}
-@font-face{font-family:Patro;font-weight:700;src:url("${fonts.bold}")}
-@page{size:A4 ${orientation};margin:0}
+// The margins are padding: iOS ignores those of @page, and browsers print their own header in them.
+const BASE_CSS = `
 *{box-sizing:border-box;margin:0}
-html{${COLOURS};-webkit-text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
-body{${SIZES[orientation]};padding:9mm 10mm;display:flex;flex-direction:column;color:var(--ink);font:7pt/1.4 Patro,sans-serif}
+article{${COLOURS};-webkit-text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
+article{padding:9mm 10mm;display:flex;flex-direction:column;color:var(--ink);font:7pt/1.4 ${PRINT_FONTS.regular},sans-serif}
+b,h1,th{font-family:${PRINT_FONTS.bold},sans-serif;font-weight:400}
 header{display:flex;align-items:baseline;justify-content:space-between;margin-bottom:1mm}
 h1{font-size:20pt;color:var(--brand)}
 header p{font-size:10pt;color:var(--soft)}
@@ -67,15 +65,11 @@ export function printPage(press: Press, page: Page): PrintJob {
   const { name, orientation } = page;
   const headings = page.headings.map((heading) => markup`<th>${heading}</th>`);
   const status = statusOf(press, page.year);
-  return {
-    name,
-    orientation,
-    html: (fonts) =>
-      markup`<!doctype html><html lang="${f.language}"><head><meta charset="utf-8"><title>${name}</title>
-<style>${new Markup(baseCss(orientation, fonts) + page.css)}</style></head>
-<body><header><h1>${page.title}</h1><p>${page.subtitle}</p></header>
+  const { source } = markup`<style>${new Markup(BASE_CSS + page.css)}</style>
+<article lang="${f.language}" style="${SIZES[orientation]}">
+<header><h1>${page.title}</h1><p>${page.subtitle}</p></header>
 <main><table><thead><tr>${headings}</tr></thead><tbody>${page.rows}</tbody></table></main>
-<footer><div><p>${page.notes.join(' ')}</p><p><b>${status}</b></p></div><b>${t.brand}</b></footer></body></html>`
-        .source,
-  };
+<footer><div><p>${page.notes.join(' ')}</p><p><b>${status}</b></p></div><b>${t.brand}</b></footer>
+</article>`;
+  return { name, orientation, html: source };
 }

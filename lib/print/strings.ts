@@ -4,7 +4,7 @@ export const printStrings = defineStrings({
   en: {
     subject: 'What to print or export',
     subjects: {
-      calendar: { title: 'Wall calendar', detail: 'A month with tithis, festivals and holidays' },
+      calendar: { title: 'Wall calendar', detail: 'A month with its tithis and festivals' },
       panchanga: { title: 'Panchanga table', detail: 'A month with end times and sun times' },
       holidays: { title: 'Holidays', detail: 'A year’s list, to print or as a file' },
       festivals: { title: 'Festivals', detail: 'A year’s list, as a file' },

@@ -1,15 +1,13 @@
-/** Addresses of the app's typeface, for a page's `@font-face` rules. */
-export interface PrintFonts {
-  regular: string;
-  bold: string;
-}
+/** The font families that a printout may use. They are the names under which the app loads them. */
+export const PRINT_FONTS = { regular: 'NotoSansDevanagari_400Regular', bold: 'NotoSansDevanagari_700Bold' };
 
-/** An A4 document. */
+/** An A4 sheet. */
 export interface PrintJob {
   /** The PDF's name, without ".pdf". */
   name: string;
   orientation: 'portrait' | 'landscape';
-  html(fonts: PrintFonts): string;
+  /** An HTML fragment that brings its own styles and margins. */
+  html: string;
 }
 
 export interface Printer {

@@ -17,8 +17,7 @@ const inEnglish = (source) => createPress(source, { language: 'en', numerals: 'l
 const english = inEnglish(almanac);
 const nepali = createPress(almanac, { language: 'ne', numerals: 'devanagari' });
 
-const htmlOf = (job) => job.html({ regular: 'regular.ttf', bold: 'bold.ttf' });
-const textOf = (job) => htmlOf(job).replace(/(<[^>]*>|\s)+/g, ' ');
+const textOf = (job) => job.html.replace(/(<[^>]*>|\s)+/g, ' ');
 const printouts = (press, year) => [
   wallCalendar(press, calendar.month(year, 7)),
   panchangaTable(press, calendar.month(year, 7)),
@@ -92,7 +91,7 @@ describe('printouts', () => {
   test('a name from a pack stays text', () => {
     const festival = { id: 'fair', rank: 'major', name: { en: '<img src=x> & "fair"' } };
     const press = inEnglish({ ...almanac, festivals: { on: (day) => [{ day, festival }] } });
-    expect(htmlOf(wallCalendar(press, calendar.month(2083, 7)))).toContain(
+    expect(wallCalendar(press, calendar.month(2083, 7)).html).toContain(
       '&#60;img src=x&#62; &#38; &#34;fair',
     );
   });

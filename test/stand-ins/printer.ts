@@ -4,10 +4,10 @@ import type { Printer, PrintJob } from '@/lib/services/printer';
 export function createPrinterStandIn() {
   const take = (action: 'print' | 'pdf') => async (job: PrintJob) => {
     if (printer.failure) throw printer.failure;
-    printer.jobs.push({ ...job, action, html: job.html({ regular: 'regular.ttf', bold: 'bold.ttf' }) });
+    printer.jobs.push({ ...job, action });
   };
   const printer = {
-    jobs: [] as { action: 'print' | 'pdf'; name: string; orientation: string; html: string }[],
+    jobs: [] as (PrintJob & { action: 'print' | 'pdf' })[],
     failure: undefined as Error | undefined,
     print: take('print'),
     sharePdf: take('pdf'),
