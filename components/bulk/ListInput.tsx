@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View, type TextInput } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -46,6 +46,18 @@ export function ListInput({ source, lines, onChange }: ListInputProps) {
     }
   }
 
+  /** A browser would lay out every pasted line before it reported the change. */
+  function catchLongPaste(input: TextInput | null) {
+    if (!input) return;
+    (input as unknown as HTMLElement).onpaste = (event) => {
+      const { value, selectionStart, selectionEnd } = event.target as HTMLTextAreaElement;
+      const pasted = event.clipboardData?.getData('text') ?? '';
+      if (pasted.length <= LONGEST_EDITABLE) return;
+      event.preventDefault();
+      replace({ name: t.pasted, text: value.slice(0, selectionStart) + pasted + value.slice(selectionEnd) });
+    };
+  }
+
   if (source.name)
     return (
       <Card className="flex-row items-center p-0 pr-1">
@@ -62,8 +74,10 @@ export function ListInput({ source, lines, onChange }: ListInputProps) {
   return (
     <View className="gap-2">
       <Field
+        ref={Platform.OS === 'web' ? catchLongPaste : undefined}
         label={t.dates}
         placeholder={bulkStrings[f.language].example}
+        hint={source.text ? undefined : t.hint}
         value={source.text}
         onChangeText={(text) =>
           text.length > LONGEST_EDITABLE ? replace({ name: t.pasted, text }) : onChange({ ...source, text })

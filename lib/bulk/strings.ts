@@ -3,7 +3,8 @@ import { defineStrings } from '@/lib/i18n/strings';
 export const bulkStrings = defineStrings({
   en: {
     dates: 'Dates, one on each line',
-    example: '2078-01-18\n२०७८/२/५\n18 Asar 2078',
+    example: 'For example\n2078-01-18\n२०७८/२/५\n18 Asar 2078',
+    hint: 'Paste a column from a spreadsheet. Nepali digits and month names work too.',
     openFile: 'Open a CSV file',
     pasted: 'Pasted list',
     lines: (count: string) => `Lines: ${count}`,
@@ -49,7 +50,8 @@ export const bulkStrings = defineStrings({
   },
   ne: {
     dates: 'मितिहरू, एक लाइनमा एउटा',
-    example: '२०७८-०१-१८\n2078/2/5\n१८ असार २०७८',
+    example: 'जस्तै\n२०७८-०१-१८\n2078/2/5\n१८ असार २०७८',
+    hint: 'स्प्रेडसिटबाट मितिको महल पेस्ट गर्नुहोस्। नेपाली वा अङ्ग्रेजी अङ्क र महिनाका नाम सबै चल्छन्।',
     openFile: 'CSV फाइल खोल्नुहोस्',
     pasted: 'पेस्ट गरिएको सूची',
     lines: (count) => `${count} लाइन`,
