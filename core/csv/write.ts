@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-export type Cells = readonly (string | number)[];
+export type Cells = readonly string[];
 
 export const CSV_MIME_TYPE = 'text/csv';
 
@@ -13,14 +13,23 @@ const FORMULA = /^(?![+-]\d[\d.]*$)(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
 /** Where lists are separated by semicolons, Excel begins a new cell here, whatever our quotes say. */
 const INNER_FORMULA = /([;\t\r\n])(?="*[=+\-@])/g;
 
-const defuse = (cell: string | number) =>
-  typeof cell === 'string' ? cell.replace(INNER_FORMULA, "$1'") : cell;
+/** A cell without any of these is written as it stands, which is most cells and several times faster. */
+const NEEDS_CARE = /[",;\t\r\n\uFEFF]|^[\s=+\-@＝＋－＠]| $/;
+
+function writeCell(cell: string, delimiter: string): string {
+  if (cell === '' || !NEEDS_CARE.test(cell)) return cell;
+  return Papa.unparse([[cell.replace(INNER_FORMULA, "$1'")]], { delimiter, escapeFormulae: FORMULA });
+}
 
 /** Rows as lines, each ended; with tabs they paste into a spreadsheet. Formulas get a leading apostrophe. */
 export function writeRows(rows: readonly Cells[], delimiter: ',' | '\t'): string {
-  if (rows.length === 0) return '';
-  const safe = rows.map((cells) => cells.map(defuse));
-  return `${Papa.unparse(safe, { delimiter, newline: '\r\n', escapeFormulae: FORMULA })}\r\n`;
+  const lines = rows.map((cells) => {
+    let line = writeCell(cells[0] ?? '', delimiter);
+    for (let place = 1; place < cells.length; place++)
+      line += delimiter + writeCell(cells[place]!, delimiter);
+    return `${line}\r\n`;
+  });
+  return lines.join('');
 }
 
 /** A whole CSV file, which Excel opens with Devanagari intact and in which no cell runs as a formula. */

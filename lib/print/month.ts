@@ -24,14 +24,14 @@ export function eventsOn({ almanac, f }: Press, day: DayNumber, { withMinor = fa
     .on(day)
     .filter(({ festival }) => withMinor || festival.rank !== 'minor')
     .filter(({ festival }) => !holidays.some((each) => each.festivalId === festival.id))
-    .map(({ festival }) => markup`${f.name(festival.name)}`);
+    .map(({ festival }) => markup`<span>${f.name(festival.name)}</span>`);
   const daysOff = [...new Set(holidays.map(({ name }) => f.name(name)))].map((name) => {
     const scopes = holidays
       .filter((each) => f.name(each.name) === name && each.scope.id !== NATIONAL)
       .map(({ scope }) => f.name(scope.name));
-    return markup`<span class="red"><b>${name}</b>${scopes.length > 0 && `: ${scopes.join(', ')}`}</span>`;
+    return markup`<span class="red"><b>${name}</b>${scopes.length > 0 && ` (${scopes.join(', ')})`}</span>`;
   });
-  return [...festivals, ...daysOff].map((event, index) => markup`${index > 0 && ' · '}${event}`);
+  return [...festivals, ...daysOff];
 }
 
 /** What a reader must know before trusting the month's festivals and holidays. */

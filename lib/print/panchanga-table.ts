@@ -27,6 +27,7 @@ td:last-child{width:100%;white-space:normal}
 td>p{display:flex;align-items:center;justify-content:space-between}
 td>p>b{font-size:10pt}
 td>p>span{margin-left:1.5mm;color:var(--soft);text-align:right}
+td>span+span::before{content:' · ';color:var(--soft)}
 i{display:inline-block;width:1.2mm;font-style:normal}
 tbody th{height:4mm;background:var(--brand-wash);color:var(--brand)}`;
 

@@ -38,7 +38,7 @@ export const printStrings = defineStrings({
     calendarKey:
       'Red marks a day off, and holidays are named in bold. Tithis are those at sunrise in Kathmandu.',
     panchangaKey:
-      'Times are when each element ends, in Nepal time; + marks one after midnight. Sunrise and sunset are Kathmandu’s. Holidays are named in bold.',
+      'Times are when each element ends, in Nepal time; + marks one after midnight. Sunrise and sunset are Kathmandu’s. Holidays are in bold.',
     holidaysUnknown: 'This year’s public holidays are not known, so none is marked.',
     provisional: 'Provisional year',
     certified: (authority: string, reference: string, date: string) =>

@@ -19,6 +19,7 @@ td{padding:0 1.6mm .8mm;border:.2mm solid var(--outline);vertical-align:top}
 td:empty{background:var(--well)}
 td>div{display:flex;align-items:center;justify-content:space-between;text-align:right}
 td>div>b{margin-top:1.5mm;font-size:32pt;line-height:11.5mm}
+td>span{display:block}
 .holiday{background:var(--red-wash);border-bottom:.8mm solid var(--red)}`;
 
 /** As on a printed patro, the month's days for these stand under the grid. */
