@@ -15,7 +15,7 @@ import { useServices } from '@/lib/runtime/runtime';
 import { useExchange } from '@/lib/runtime/use-exchange';
 import { classes } from '@/lib/theme/classes';
 
-const ROW = 'min-h-11 flex-row flex-wrap items-center gap-x-2 px-3 py-1.5';
+const ROW = 'min-h-11 flex-row flex-wrap content-center items-center gap-x-2 px-3 py-1.5';
 const LINE = 'min-w-[2.5rem]';
 const CELL = 'min-w-[6rem] flex-1';
 

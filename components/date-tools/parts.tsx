@@ -6,7 +6,7 @@ import { DetailRow } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import type { DayNumber, Era } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
-import { bulkStrings } from '@/lib/bulk/strings';
+import { dateToolStrings } from '@/lib/date-tools/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 
 /** What the user has entered. The tools share it, so that changing tool loses nothing. */
@@ -81,18 +81,20 @@ export function Answer({ label, value, hint, days, children }: AnswerProps) {
 }
 
 export function Doubts({ days }: Pick<AnswerProps, 'days'>) {
-  const { notes } = useStrings(bulkStrings);
+  const { doubts } = useStrings(dateToolStrings);
+  const f = useFormat();
   const almanac = useAlmanac();
-  const statuses = days.map(
-    (day) => day !== undefined && almanac.status(almanac.calendar.toBs(day).year).months,
-  );
-  return (['disputed', 'provisional'] as const)
-    .filter((status) => statuses.includes(status))
-    .map((status) => (
-      <Text key={status} variant="caption" tone="soft">
-        {notes[status]}
-      </Text>
-    ));
+  const years = new Set(days.flatMap((day) => (day === undefined ? [] : almanac.calendar.toBs(day).year)));
+  return [...years].map((year) => {
+    const { months } = almanac.status(year);
+    return (
+      months !== 'published' && (
+        <Text key={year} variant="caption" tone="soft">
+          {doubts[months](f.number(year))}
+        </Text>
+      )
+    );
+  });
 }
 
 export function DayRow({ label, day }: { label: string; day: DayNumber }) {

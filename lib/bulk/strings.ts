@@ -31,8 +31,8 @@ export const bulkStrings = defineStrings({
     note: 'Note',
     needsOrder: 'Either number could be the month. Say which comes first.',
     notes: {
-      provisional: 'Provisional: this year’s calendar is not published yet.',
-      disputed: 'Published calendars differ by a day in parts of this year.',
+      provisional: 'Provisional: that year’s calendar is not published yet.',
+      disputed: 'Published calendars differ by a day in parts of that year.',
       'serial-number': 'This is a spreadsheet’s day number. Format the column as dates and try again.',
       'lost-letters': 'The Devanagari was lost when the file was saved. Save it as “CSV UTF-8”.',
       'stray-quote': 'A quotation mark in this row is not closed.',
@@ -77,8 +77,8 @@ export const bulkStrings = defineStrings({
     note: 'कैफियत',
     needsOrder: 'कुन अङ्क महिना हो, छुट्टिएन। पहिले दिन हो कि महिना, छान्नुहोस्।',
     notes: {
-      provisional: 'अनुमानित: यो सालको पात्रो प्रकाशित भइसकेको छैन।',
-      disputed: 'यो सालका केही मिति पात्रोअनुसार एक दिन फरक पर्छन्।',
+      provisional: 'अनुमानित: त्यो सालको पात्रो प्रकाशित भइसकेको छैन।',
+      disputed: 'त्यो सालका केही मिति पात्रोअनुसार एक दिन फरक पर्छन्।',
       'serial-number': 'यो स्प्रेडसिटको दिन सङ्ख्या हो। महललाई मितिको ढाँचामा राखेर फेरि प्रयास गर्नुहोस्।',
       'lost-letters': 'फाइल सुरक्षित गर्दा देवनागरी हराएछ। “CSV UTF-8” ढाँचामा सुरक्षित गर्नुहोस्।',
       'stray-quote': 'यो लाइनमा उद्धरण चिह्न बन्द गरिएको छैन।',

@@ -21,6 +21,10 @@ export const dateToolStrings = defineStrings({
     date: 'Date',
     from: 'From',
     to: 'To',
+    doubts: {
+      provisional: (year: string) => `Provisional: the calendar for ${year} BS is not published yet.`,
+      disputed: (year: string) => `Published calendars differ by a day in parts of ${year} BS.`,
+    },
     birth: 'Date of birth',
     ageOn: 'Age on',
     askBirth: 'Choose a date of birth to see the age and the next birthday.',
@@ -37,7 +41,7 @@ export const dateToolStrings = defineStrings({
     difference: 'Difference',
     inBs: 'In BS months',
     inWeeks: 'In weeks',
-    bothDays: 'Counting both dates',
+    bothDays: 'With both dates',
     direction: 'Add or subtract',
     add: 'Add',
     subtract: 'Subtract',
@@ -46,7 +50,7 @@ export const dateToolStrings = defineStrings({
     later: (days: string) => `${days} later`,
     earlier: (days: string) => `${days} earlier`,
     scopes: 'Holidays that apply',
-    total: 'All days, counting both dates',
+    total: 'Days, with both dates',
     weeklyOff: 'Weekly days off',
     holidays: 'Holidays on working days',
     unknown: (years: string) =>
@@ -58,7 +62,7 @@ export const dateToolStrings = defineStrings({
     quarter: 'Quarter',
     trimester: 'Four-month period',
     ordinals: ['First', 'Second', 'Third', 'Fourth'],
-    daysLeft: 'Left after this date',
+    daysLeft: 'Days left',
   },
   ne: {
     tool: 'गणना',
@@ -77,6 +81,10 @@ export const dateToolStrings = defineStrings({
     date: 'मिति',
     from: 'सुरु मिति',
     to: 'अन्तिम मिति',
+    doubts: {
+      provisional: (year) => `अनुमानित: ${year} सालको पात्रो प्रकाशित भइसकेको छैन।`,
+      disputed: (year) => `${year} सालका केही मिति पात्रोअनुसार एक दिन फरक पर्छन्।`,
+    },
     birth: 'जन्ममिति',
     ageOn: 'कुन मितिसम्मको उमेर',
     askBirth: 'उमेर र आउँदो जन्मदिन हेर्न जन्ममिति छान्नुहोस्।',
@@ -112,6 +120,6 @@ export const dateToolStrings = defineStrings({
     quarter: 'त्रैमासिक',
     trimester: 'चौमासिक',
     ordinals: ['पहिलो', 'दोस्रो', 'तेस्रो', 'चौथो'],
-    daysLeft: 'यस मितिपछि बाँकी',
+    daysLeft: 'बाँकी दिन',
   },
 });

@@ -99,6 +99,16 @@ test('a pasted column is converted once its era and order are stated', async ({ 
   ]);
 });
 
+test('a long paste is taken whole, without filling the field', async ({ page, context, open }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await open('/bulk-convert');
+  await page.evaluate(() => navigator.clipboard.writeText('2078-01-18\n'.repeat(30_000)));
+  await page.getByRole('textbox').press('ControlOrMeta+V');
+  await expect(page.getByText('Pasted list')).toBeVisible();
+  await choose(page, 'BS to AD');
+  await expect(answer(page)).toContainText('30000 converted');
+});
+
 test('a file is converted up to the limit, and refused past it', async ({ page, context, open }) => {
   await open('/bulk-convert');
   await context.setOffline(true);
@@ -147,7 +157,8 @@ for (const language of ['en', 'ne'])
       await open(`/print?${query}`, { settings: { language } });
       await page.evaluate(async () => {
         await document.fonts.ready;
-        addEventListener('beforeprint', () => (window.printedAs ??= document.title));
+        // An open print dialog would keep the page from being printed to a PDF below.
+        window.print = () => (window.printedAs = document.title);
       });
       await context.setOffline(true);
       await button(page, 'PDF').click();

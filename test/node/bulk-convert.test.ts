@@ -89,7 +89,7 @@ test('waits for the order, then follows it', () => {
 
 test('keeps every row and cell, marks provisional years and defuses formulas', () => {
   const { csv, clipboard } = convert('Staff\nJoined,Name\n2078-01-18,=1+1\n\n,Gita\n2084-01-01,"राई, हरि"');
-  const note = 'Provisional: this year’s calendar is not published yet.';
+  const note = 'Provisional: that year’s calendar is not published yet.';
   expect(csv.split('\r\n')).toEqual([
     '\uFEFFStaff,,,',
     'Joined,AD date,Weekday,Note,Name',
