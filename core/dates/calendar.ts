@@ -20,6 +20,9 @@ export class Calendar {
   /** The first day of every month, then the day after the last month. */
   private readonly starts: Int32Array;
   private readonly monthsPerDay: number;
+  private readonly firstAdYear: number;
+  /** As `starts`, for the AD years that the calendar touches. */
+  private adStarts: Int32Array | undefined;
 
   /** `monthLengths` holds twelve numbers a year, from Baisakh of `firstYear`, which begins on `firstDay`. */
   constructor(firstYear: number, firstDay: DayNumber, monthLengths: readonly number[]) {
@@ -31,6 +34,7 @@ export class Calendar {
     this.firstDay = firstDay;
     this.lastDay = next - 1;
     this.monthsPerDay = monthLengths.length / (next - firstDay);
+    this.firstAdYear = dayToAd(firstDay).year;
   }
 
   hasYear(bsYear: number): boolean {
@@ -47,7 +51,8 @@ export class Calendar {
     let index = Math.floor((day - this.firstDay) * this.monthsPerDay);
     while (starts[index]! > day) index--;
     while (starts[index + 1]! <= day) index++;
-    return bsDate(this.firstYear + Math.floor(index / 12), (index % 12) + 1, day - starts[index]! + 1);
+    const year = this.firstYear + Math.floor(index / 12);
+    return { era: 'BS', year, month: (index % 12) + 1, day: day - starts[index]! + 1 };
   }
 
   toDate(era: Era, day: DayNumber): CivilDate {
@@ -71,11 +76,13 @@ export class Calendar {
   locate(date: CivilDate): DayNumber | DateProblem {
     const { era, year, month, day } = date;
     if (!Number.isInteger(month) || month < 1 || month > 12) return { kind: 'no-such-month', month };
-    const daysInMonth = this.daysInMonth(era, year, month);
-    if (daysInMonth === undefined) return this.outOfRange(era);
+    const starts = era === 'BS' ? this.starts : (this.adStarts ??= this.listAdStarts());
+    const index = (year - (era === 'BS' ? this.firstYear : this.firstAdYear)) * 12 + month - 1;
+    if (!Number.isInteger(year) || index < 0 || index >= starts.length - 1) return this.outOfRange(era);
+    const daysInMonth = starts[index + 1]! - starts[index]!;
     if (!Number.isInteger(day) || day < 1 || day > daysInMonth)
       return { kind: 'no-such-day', date, daysInMonth };
-    const found = era === 'BS' ? this.startOf(year, month) + day - 1 : adToDay({ year, month, day });
+    const found = starts[index]! + day - 1;
     return this.hasDay(found) ? found : this.outOfRange(era);
   }
 
@@ -101,6 +108,13 @@ export class Calendar {
       first: this.toDate(era, this.firstDay),
       last: this.toDate(era, this.lastDay),
     };
+  }
+
+  private listAdStarts(): Int32Array {
+    const months = (dayToAd(this.lastDay).year + 1 - this.firstAdYear) * 12;
+    return new Int32Array(months + 1).map((_, index) =>
+      adToDay({ year: this.firstAdYear + Math.floor(index / 12), month: (index % 12) + 1, day: 1 }),
+    );
   }
 
   private startOf(bsYear: number, bsMonth: number): DayNumber {

@@ -16,7 +16,20 @@ export interface WallClock {
   readonly minute: number;
 }
 
-export const isNepalZone = (zone: string) => zone === NEPAL_ZONE || zone === 'Asia/Katmandu';
+/** Former names that browsers and phones still report, or alone accept, with the present ones. */
+export const RENAMED_ZONES: Readonly<Record<string, string>> = {
+  'Asia/Katmandu': NEPAL_ZONE,
+  'Asia/Calcutta': 'Asia/Kolkata',
+  'Asia/Rangoon': 'Asia/Yangon',
+  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
+  'Europe/Kiev': 'Europe/Kyiv',
+  'America/Indianapolis': 'America/Indiana/Indianapolis',
+  'America/Louisville': 'America/Kentucky/Louisville',
+};
+
+export const presentZoneName = (zone: string) => RENAMED_ZONES[zone] ?? zone;
+
+export const isNepalZone = (zone: string) => presentZoneName(zone) === NEPAL_ZONE;
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
