@@ -1,1 +1,1 @@
-export { ToolsScreen as default } from '@/components/tools/ToolsScreen';
+export { HomeScreen as default } from '@/components/home/HomeScreen';

@@ -15,7 +15,7 @@ import { EmptyState } from '../ui/States';
 import { Text } from '../ui/Text';
 import { DateBlock } from '../ui/Tiles';
 import { NoDateBlock } from './NoDateBlock';
-import { useOpenDay } from './use-open-day';
+import { useOpenDay } from '@/components/day/use-open-day';
 
 export function FestivalsScreen() {
   const t = useStrings(festivalStrings);

@@ -6,7 +6,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { Row } from '../ui/Rows';
 import { DateBlock, Pill } from '../ui/Tiles';
 import { NoDateBlock } from './NoDateBlock';
-import { useOpenDay } from './use-open-day';
+import { useOpenDay } from '@/components/day/use-open-day';
 
 export function HolidayRow({ name, scope, day, days, basis }: HolidayRun) {
   const t = useStrings(festivalStrings);

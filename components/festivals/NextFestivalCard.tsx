@@ -8,7 +8,7 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { DateBlock, Pill } from '../ui/Tiles';
 import { Sait } from './Sait';
-import { useOpenDay } from './use-open-day';
+import { useOpenDay } from '@/components/day/use-open-day';
 
 export function NextFestivalCard() {
   const t = useStrings(festivalStrings);

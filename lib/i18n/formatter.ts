@@ -3,7 +3,7 @@ import type { DateProblem } from '@/core/dates/errors';
 import { dayToAd, weekdayOf } from '@/core/dates/gregorian';
 import { isoTime } from '@/core/dates/iso';
 import type { CivilDate, DayNumber, Era, Instant, Interval } from '@/core/dates/types';
-import { isNepalZone, wallClock } from '@/core/dates/zone';
+import { isNepalZone, presentZoneName, wallClock } from '@/core/dates/zone';
 import {
   adMonthName,
   adMonthShortName,
@@ -28,7 +28,7 @@ export const digitsIn = (numerals: NumeralStyle) =>
   numerals === 'devanagari' ? toDevanagariDigits : toLatinDigits;
 
 /** "America/Argentina/Buenos_Aires" is "Buenos Aires". */
-export const zoneCity = (zone: string) => zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+export const zoneCity = (zone: string) => presentZoneName(zone).replace(/.*\//, '').replace(/_/g, ' ');
 
 /** Puts numbers, dates and times into one language, one style of numerals and one zone. */
 export function createFormatter({ language, numerals, zone, calendar }: FormatOptions) {

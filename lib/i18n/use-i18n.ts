@@ -7,8 +7,12 @@ import { useZone } from '@/lib/time/use-time';
 import { createFormatter, digitsIn, type FormatOptions, type Formatter } from './formatter';
 import type { Catalogue } from './strings';
 
+/** Digits that are part of a name, such as A4 or UTF-8, stay as they are. */
+const NAME_OR_NUMBER = /([A-Za-z]-?\d+)|[0-9०-९]+/g;
+
 function withNumerals<T>(entry: T, numerals: NumeralStyle): T {
-  if (typeof entry === 'string') return digitsIn(numerals)(entry) as T;
+  if (typeof entry === 'string')
+    return entry.replace(NAME_OR_NUMBER, (found, name) => name ?? digitsIn(numerals)(found)) as T;
   if (Array.isArray(entry)) return entry.map((item: unknown) => withNumerals(item, numerals)) as T;
   if (typeof entry !== 'object' || !entry) return entry;
   return Object.fromEntries(

@@ -12,6 +12,8 @@ import { Text } from '../Text';
 export const sequence = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, index) => from + index);
 
+const COLUMN_WIDTHS = { 3: 'min-w-[33.3%]', 4: 'min-w-[25%]', 6: 'min-w-[16.6%]' };
+
 /** Chips in even columns; a label too long for its column, at a large text size, takes more room. */
 export function OptionGrid<T>({
   label,
@@ -19,14 +21,11 @@ export function OptionGrid<T>({
   value,
   onChange,
   columns,
-}: ChoiceProps<T> & { columns: 3 | 4 }) {
+}: ChoiceProps<T> & { columns: keyof typeof COLUMN_WIDTHS }) {
   return (
     <View role="radiogroup" aria-label={label} className="-m-0.5 flex-row flex-wrap">
       {options.map((option) => (
-        <View
-          key={option.label}
-          className={classes('max-w-full p-0.5', columns === 3 ? 'min-w-[33.3%]' : 'min-w-[25%]')}
-        >
+        <View key={option.label} className={classes('max-w-full p-0.5', COLUMN_WIDTHS[columns])}>
           <Chip
             role="radio"
             label={option.label}

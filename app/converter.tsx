@@ -1,0 +1,1 @@
+export { ConverterScreen as default } from '@/components/converter/ConverterScreen';

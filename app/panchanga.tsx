@@ -1,0 +1,1 @@
+export { PanchangaScreen as default } from '@/components/panchanga/PanchangaScreen';

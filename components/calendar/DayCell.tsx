@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { Touch } from '@/components/ui/Touch';
+import { dayToAd } from '@/core/dates/gregorian';
+import type { DayNumber } from '@/core/dates/types';
+import { tithiName, tithiNameNumber } from '@/core/names/panchanga';
+import { holidayLabel } from '@/lib/calendar/holiday-label';
+import type { DayGlance } from '@/lib/calendar/month';
+import { calendarStrings, SHORT_TITHIS } from '@/lib/calendar/strings';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import type { Formatter } from '@/lib/i18n/formatter';
+
+export const MARKS = {
+  holiday: 'h-[3px] bg-red',
+  festival: 'h-1.5 w-1.5 rotate-45 bg-saffron',
+  muhurat: 'h-1.5 w-1.5 rounded-full bg-green',
+};
+
+interface DayCellProps {
+  glance: DayGlance;
+  bsDay: number;
+  dayOff: boolean;
+  muhurat: boolean;
+  today: boolean;
+  selected: boolean;
+  roomy: boolean;
+  /** Handed down, so that 32 cells do not each watch the settings. */
+  f: Formatter;
+  onPress(day: DayNumber): void;
+}
+
+export const DayCell = memo(function DayCell({
+  glance,
+  bsDay,
+  dayOff,
+  muhurat,
+  today,
+  selected,
+  roomy,
+  f,
+  onPress,
+}: DayCellProps) {
+  const { day, holiday } = glance;
+  const national = holiday === 'national';
+  const tithi = f.name(tithiName(glance.tithi));
+  const occasions = glance.occasions.map(f.name);
+  const adDay = dayToAd(day).day;
+  const label = [
+    f.bs(day),
+    f.weekday(day),
+    f.ad(day),
+    today && commonStrings[f.language].today,
+    tithi,
+    ...occasions,
+    holidayLabel(glance, f),
+    muhurat && calendarStrings[f.language].muhurat,
+  ];
+  const ground = national ? 'bg-red-wash' : today ? 'bg-brand-wash' : 'bg-card';
+
+  return (
+    <Touch
+      aria-label={label.filter(Boolean).join(', ')}
+      onPress={() => onPress(day)}
+      className={`min-h-[76px] flex-1 items-center pb-1.5 pt-1 md:min-h-[104px] ${ground}`}
+    >
+      <Text variant="cell" tone="soft" className="max-w-none">
+        {f.language === 'en' && !roomy ? SHORT_TITHIS[tithiNameNumber(glance.tithi) - 1] : tithi}
+      </Text>
+      <Text
+        variant="numeral"
+        tone={national || dayOff ? 'red' : 'ink'}
+        className="-mb-1 md:text-numeral-wide"
+      >
+        {f.number(bsDay)}
+      </Text>
+      <Text variant="cell" tone="soft">
+        {adDay === 1 ? f.adShort(day) : f.number(adDay)}
+      </Text>
+      {roomy && occasions.length > 0 && (
+        <Text
+          variant="cell"
+          tone={national ? 'red' : 'saffron'}
+          numberOfLines={2}
+          className="px-1.5 pb-1 text-center font-semibold"
+        >
+          {occasions[0]}
+        </Text>
+      )}
+      {(today || selected) && (
+        <View className={`absolute inset-0 border-2 ${today ? 'border-brand' : 'border-saffron'}`} />
+      )}
+      {!roomy && glance.festivals.length > 0 && (
+        <View className={`absolute bottom-1.5 left-1 ${MARKS.festival}`} />
+      )}
+      {muhurat && <View className={`absolute bottom-1.5 right-1 ${MARKS.muhurat}`} />}
+      {holiday && <View className={`absolute bottom-0 ${national ? 'w-full' : 'w-3'} ${MARKS.holiday}`} />}
+    </Touch>
+  );
+});

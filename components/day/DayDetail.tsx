@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { LocalTithiNote } from '@/components/abroad/LocalTithiNote';
+import { SunCard } from '@/components/abroad/SunCard';
+import { DayFestivals } from '@/components/festivals/DayFestivals';
+import { DayMuhurats } from '@/components/muhurat/DayMuhurats';
+import { SourceBadge } from '@/components/sources/SourceBadge';
+import { Button } from '@/components/ui/Button';
+import { isoDate } from '@/core/dates/iso';
+import type { DayNumber } from '@/core/dates/types';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { dayStrings } from '@/lib/day/strings';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { FiveElements } from './Elements';
+import { Hero } from './Hero';
+import { MoonAndSeason } from './MoonAndSeason';
+
+/** All that is known of a day: a screen on a phone, a pane beside the grid on a wide one. */
+export function DayDetail({ day }: { day: DayNumber }) {
+  const t = useStrings(dayStrings);
+  const date = useAlmanac().calendar.toBs(day);
+  return (
+    <>
+      <Hero day={day} />
+      <FiveElements day={day} />
+      <LocalTithiNote day={day} />
+      <SunCard day={day} abhijit />
+      <DayFestivals day={day} />
+      <DayMuhurats day={day} />
+      <MoonAndSeason day={day} />
+      <SourceBadge year={date.year} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="primary"
+          icon="notifications-outline"
+          label={t.addReminder}
+          className="grow"
+          onPress={() => router.navigate(`/reminder/new?date=${isoDate(date)}`)}
+        />
+        <Button
+          icon="swap-horizontal-outline"
+          label={t.convert}
+          className="grow"
+          onPress={() => router.navigate(`/converter?date=${isoDate(date)}`)}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { SunCard } from '@/components/abroad/SunCard';
+import { Hero } from '@/components/day/Hero';
+import { useOpenDay } from '@/components/day/use-open-day';
+import { NextFestivalCard } from '@/components/festivals/NextFestivalCard';
+import { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
+import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
+import { Screen } from '@/components/shell/Screen';
+import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import type { DayNumber } from '@/core/dates/types';
+import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { homeStrings } from '@/lib/home/strings';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { cautionOf } from '@/lib/sources/status-text';
+import { useNow, useToday } from '@/lib/time/use-time';
+import { Wordmark } from './Wordmark';
+
+/** Shown only while Nepal is on another date. */
+function NepalDate({ today }: { today: DayNumber }) {
+  const t = useStrings(homeStrings);
+  const f = useFormat();
+  const { day, minute } = wallClock(useNow(), NEPAL_ZONE);
+  if (day === today) return null;
+  return (
+    <Text tone="soft" className="text-center">
+      {t.inNepal(`${f.weekday(day)}, ${f.bsShort(day)}`, f.clock(minute))}
+    </Text>
+  );
+}
+
+function Today() {
+  const t = useStrings(homeStrings);
+  const { yearUnavailable } = useStrings(commonStrings);
+  const f = useFormat();
+  const almanac = useAlmanac();
+  const today = useToday();
+  const openDay = useOpenDay();
+  if (!almanac.calendar.hasDay(today))
+    return <EmptyState icon="time-outline" message={`${yearUnavailable} ${t.wrongClock(f.ad(today))}`} />;
+
+  const caution = cautionOf(almanac.status(almanac.calendar.toBs(today).year), f);
+  return (
+    <>
+      <Hero day={today} onPress={() => openDay(today)} />
+      <NepalDate today={today} />
+      {caution && (
+        <Text variant="caption" tone="soft" className="text-center">
+          {caution}
+        </Text>
+      )}
+      <SunCard day={today} onPress={() => router.navigate('/panchanga')} />
+      <NextFestivalCard />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  return (
+    <Screen kind="tab" width="cards" title={<Wordmark />}>
+      <View className="gap-3 md:flex-row md:items-start md:gap-4">
+        <View className="gap-3 md:flex-1">
+          <Today />
+        </View>
+        <View className="gap-3 md:flex-1">
+          <HoroscopeCard />
+          <NextRemindersCard />
+        </View>
+      </View>
+    </Screen>
+  );
+}

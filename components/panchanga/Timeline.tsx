@@ -1,0 +1,116 @@
+import { View } from 'react-native';
+import { SERIES_NAMES } from '@/components/day/Elements';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { DayNumber, Instant, Interval } from '@/core/dates/types';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { dayStrings } from '@/lib/day/strings';
+import { sunDay } from '@/lib/day/sun-day';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useNow } from '@/lib/time/use-time';
+
+const BANDS = ['tithi', 'nakshatra', 'yoga', 'karana'] as const;
+
+/** The least share of the day that has room for a name on a phone. The table names them all. */
+const NAMED_SHARE = 0.27;
+
+const shareAt = ({ start, end }: Interval, instant: Instant) =>
+  Math.min(Math.max((instant - start) / (end - start), 0), 1);
+
+function Band({ whole, parts }: { whole: Interval; parts: (Interval & { name: string })[] }) {
+  return (
+    <View className="min-h-7 flex-row overflow-hidden rounded-lg border border-outline">
+      {parts.map(({ start, end, name }, index) => {
+        const share = shareAt(whole, end) - shareAt(whole, start);
+        return (
+          <View
+            key={index}
+            style={{ width: `${share * 100}%` }}
+            className={`justify-center border-outline ${index % 2 ? 'bg-brand-wash' : 'bg-saffron-wash'} ${index > 0 ? 'border-l' : ''}`}
+          >
+            {share >= NAMED_SHARE && (
+              <Text variant="cell" className="text-center font-semibold">
+                {name}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function NowMark({ whole }: { whole: Interval }) {
+  const t = useStrings(dayStrings);
+  const now = useNow();
+  if (now < whole.start || now >= whole.end) return null;
+  return (
+    <View
+      testID="now-mark"
+      className="absolute bottom-0 top-5 -ml-6 w-12 items-center"
+      style={{ left: `${shareAt(whole, now) * 100}%` }}
+    >
+      <View className="w-0.5 flex-1 bg-red opacity-60" />
+      <Text variant="cell" tone="red" className="font-semibold">
+        {t.now}
+      </Text>
+    </View>
+  );
+}
+
+/** The day from sunrise to sunrise, with a band for each element. */
+export function Timeline({ day }: { day: DayNumber }) {
+  const t = useStrings(dayStrings);
+  const f = useFormat();
+  const { panchanga } = useAlmanac();
+  const whole = sunDay(panchanga, day);
+  const sunset = panchanga.sunset(day);
+  const bands = [
+    { label: t.vara, parts: [{ ...whole, name: f.weekday(day) }] },
+    ...BANDS.map((series) => ({
+      label: t[series],
+      parts: panchanga
+        .during(series, whole)
+        .map((span) => ({ ...span, name: f.name(SERIES_NAMES[series](span.number)) })),
+    })),
+  ];
+
+  return (
+    <Card accessible role="img" aria-label={t.timeline} className="pb-1">
+      <View className="gap-1 pb-5">
+        <View className="flex-row justify-between">
+          <Text variant="cell" tone="soft">
+            {f.time(whole.start)}
+          </Text>
+          <Text
+            variant="cell"
+            tone="soft"
+            className="absolute -ml-6 w-12 text-center"
+            style={{ left: `${shareAt(whole, sunset) * 100}%` }}
+          >
+            {f.time(sunset)}
+          </Text>
+          <Text variant="cell" tone="soft">
+            {f.time(whole.end)}
+          </Text>
+        </View>
+        <Band
+          whole={whole}
+          parts={[
+            { ...whole, end: sunset, name: t.daytime },
+            { ...whole, start: sunset, name: t.night },
+          ]}
+        />
+        {bands.map(({ label, parts }) => (
+          <View key={label}>
+            <Text variant="cell" tone="soft">
+              {label}
+            </Text>
+            <Band whole={whole} parts={parts} />
+          </View>
+        ))}
+        <NowMark whole={whole} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import { defineStrings } from '@/lib/i18n/strings';
+
+const LIBRARIES =
+  'React, React Native, Expo, NativeWind, Tailwind CSS, TanStack Query, XState, Zustand, Zod, axios, noble-curves, Papa Parse, big.js, Sanscript, Ionicons, Gesture Handler, Reanimated, react-native-svg, Async Storage, Astronomy Engine, Fastify, Piscina, Workbox (MIT); MediaPipe Hands, LiteRT, sharp, idb-keyval (Apache); libvips (LGPL); tz-lookup (Creative Commons Zero); Noto Sans Devanagari (SIL Open Font License)';
+
+export const aboutStrings = defineStrings({
+  en: {
+    privacy: {
+      title: 'Privacy',
+      passages: {
+        device: {
+          heading: 'Your records stay with you',
+          text: 'There are no accounts, adverts or trackers. Reminders, saved palm readings, your name and gotra, your city and your settings are kept on this device. They leave it only in a file or message that you choose to share, or in your phone’s own backup.',
+        },
+        server: {
+          heading: 'What reaches our server',
+          text: 'The app asks our server for horoscopes and exchange rates when it shows them, and once a week for a newer calendar. All twelve signs are fetched together, so the server does not learn yours. Like any server it sees your internet address, which it does not log.',
+        },
+        palm: {
+          heading: 'Palm photos',
+          text: 'A photo is sent only after you agree, made smaller and without its location or other details. The server reads it in memory and keeps nothing.',
+        },
+        location: {
+          heading: 'Location',
+          text: 'If you allow it, your location is used once to find your time zone, on this device. It is neither stored nor sent.',
+        },
+        erase: {
+          heading: 'Deleting',
+          text: 'You can delete any one reminder or reading. “Delete all local data” in Settings removes everything.',
+        },
+      },
+    },
+    credits: {
+      title: 'Credits',
+      passages: {
+        calendar: {
+          heading: 'Calendar and festivals',
+          text: 'Month lengths, festival dates and the figures that we check against were published by Hamro Patro, Nepali Patro, Ratopati and rat32, and by open-source date converters.',
+        },
+        muhurats: {
+          heading: 'Muhurats and holidays',
+          text: 'Muhurat dates and festival saits come from the Nepal Panchanga Nirnayak Bikas Samiti, Surya Panchanga, Ratopati and rat32. Holidays come from the notices of the Ministry of Home Affairs. None of them has endorsed this app.',
+        },
+        other: {
+          heading: 'Other data',
+          text: 'Exchange rates follow Nepal Rastra Bank’s table. Time zones come from the IANA database and country names from the Unicode CLDR. The verses are ancient, and each names its scripture.',
+        },
+        libraries: {
+          heading: 'Software and type',
+          text: `${LIBRARIES}. The look owes much to the Vedic Patro app.`,
+        },
+      },
+    },
+  },
+  ne: {
+    privacy: {
+      title: 'गोपनीयता',
+      passages: {
+        device: {
+          heading: 'तपाईंको विवरण तपाईंसँगै',
+          text: 'यसमा खाता, विज्ञापन वा ट्र्याकर छैन। सम्झना, सुरक्षित गरिएका हस्तरेखा, नाम र गोत्र, सहर र सेटिङ यही उपकरणमा रहन्छन्। तपाईं आफैंले पठाएको फाइल वा सन्देश र फोनको आफ्नै ब्याकअपबाहेक ती कतै जाँदैनन्।',
+        },
+        server: {
+          heading: 'हाम्रो सर्भरमा के पुग्छ',
+          text: 'राशिफल र विनिमय दर देखाउँदा, अनि नयाँ पात्रो आए-नआएको हेर्न हप्तामा एक पटक एपले हाम्रो सर्भरलाई सोध्छ। बाह्रै राशि एकसाथ ल्याइने भएकाले सर्भरलाई तपाईंको राशि थाहा हुँदैन। अरू सर्भरले जस्तै यसले तपाईंको इन्टरनेट ठेगाना देख्छ, तर त्यसको अभिलेख राख्दैन।',
+        },
+        palm: {
+          heading: 'हातको फोटो',
+          text: 'तपाईंले सहमति दिएपछि मात्र फोटो सानो बनाएर, स्थान र अरू विवरण हटाएर पठाइन्छ। सर्भरले त्यसलाई पढ्छ मात्र, केही पनि राख्दैन।',
+        },
+        location: {
+          heading: 'स्थान',
+          text: 'तपाईंले अनुमति दिनुभयो भने समय क्षेत्र पत्ता लगाउन यही उपकरणमा एक पटक स्थान प्रयोग हुन्छ। त्यो कतै राखिँदैन, पठाइँदैन।',
+        },
+        erase: {
+          heading: 'मेटाउने तरिका',
+          text: 'जुनसुकै सम्झना वा हस्तरेखा छुट्टाछुट्टै मेटाउन सकिन्छ। सेटिङको “सबै डेटा मेटाउनुहोस्” ले सबै कुरा हटाउँछ।',
+        },
+      },
+    },
+    credits: {
+      title: 'आभार',
+      passages: {
+        calendar: {
+          heading: 'पात्रो र चाडपर्व',
+          text: 'महिनाका दिन, चाडपर्वका मिति र हामीले भिडाएका अङ्क हाम्रो पात्रो, नेपाली पात्रो, रातोपाटी, rat32 र खुला स्रोतका मिति रूपान्तरकले प्रकाशित गरेका हुन्।',
+        },
+        muhurats: {
+          heading: 'साइत र बिदा',
+          text: 'साइतहरू नेपाल पञ्चाङ्ग निर्णायक विकास समिति, सूर्य पञ्चाङ्ग, रातोपाटी र rat32 बाट लिइएका हुन्। बिदा गृह मन्त्रालयका सूचनाअनुसार छन्। यीमध्ये कसैले पनि यो एपलाई अनुमोदन गरेको छैन।',
+        },
+        other: {
+          heading: 'अन्य डेटा',
+          text: 'विनिमय दर नेपाल राष्ट्र बैंकको तालिकाअनुसार हुन्छ। समय क्षेत्र IANA बाट र देशका नाम Unicode CLDR बाट लिइएका हुन्। मन्त्र र श्लोक प्राचीन हुन् र प्रत्येकको ग्रन्थ खुलाइएको छ।',
+        },
+        libraries: { heading: 'सफ्टवेयर र फन्ट', text: `${LIBRARIES}। यसको रूपरङ वैदिक पात्रो एपबाट प्रेरित छ।` },
+      },
+    },
+  },
+});

@@ -1,0 +1,52 @@
+import { defineStrings } from '@/lib/i18n/strings';
+
+export const calendarStrings = defineStrings({
+  en: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    goToToday: 'Go to today',
+    holiday: 'Holiday',
+    groupHoliday: 'Holiday for some',
+    festival: 'Festival',
+    muhurat: 'Muhurat',
+    publicHoliday: 'Public holiday',
+    holidayFor: (scopes: string) => `Holiday: ${scopes}`,
+    thisMonth: 'Festivals and holidays',
+    noNotice: 'The government’s holiday list for this year is not included.',
+    badMonth: 'This link does not name a month, so the current one is shown.',
+  },
+  ne: {
+    previousMonth: 'अघिल्लो महिना',
+    nextMonth: 'अर्को महिना',
+    goToToday: 'आजको मितिमा जानुहोस्',
+    holiday: 'बिदा',
+    groupHoliday: 'केहीलाई बिदा',
+    festival: 'चाडपर्व',
+    muhurat: 'साइत',
+    publicHoliday: 'सार्वजनिक बिदा',
+    holidayFor: (scopes) => `बिदा: ${scopes}`,
+    thisMonth: 'चाडपर्व र बिदा',
+    noNotice: 'यो सालको सरकारी बिदाको सूची समावेश छैन।',
+    badMonth: 'यो लिङ्कमा महिना खुलेको छैन, त्यसैले चालू महिना देखाइएको छ।',
+  },
+});
+
+/** The sixteen tithi names, cut to fit a phone's cell in English and still tell apart. */
+export const SHORT_TITHIS = [
+  'Prat.',
+  'Dwit.',
+  'Trit.',
+  'Chath.',
+  'Panch.',
+  'Shash.',
+  'Sapt.',
+  'Asht.',
+  'Nav.',
+  'Dash.',
+  'Ekad.',
+  'Dwad.',
+  'Tray.',
+  'Chatd.',
+  'Purn.',
+  'Aunsi',
+];
