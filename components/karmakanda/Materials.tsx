@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -20,11 +20,14 @@ export function Materials() {
   const setTicked = (names: readonly string[]) => update({ ticks: { ...ticks, [id]: names } });
   return (
     <View className="gap-2 pt-6">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="title" tone="brand" level={2} style={type.heading}>
+      <View className="min-h-11 flex-row flex-wrap items-center gap-x-1">
+        <Text variant="title" tone="brand" level={2} className="grow" style={type.heading}>
           {t.materials}
         </Text>
         <Text tone="soft">{t.ready(f.number(ticked.length), f.number(materials.length))}</Text>
+        {ticked.length > 0 && (
+          <IconButton icon="refresh-outline" label={t.clearTicks} onPress={() => setTicked([])} />
+        )}
       </View>
       <RowsCard>
         {materials.map((material) => {
@@ -49,13 +52,6 @@ export function Materials() {
           );
         })}
       </RowsCard>
-      <Button
-        variant="quiet"
-        label={t.clearTicks}
-        disabled={ticked.length === 0}
-        className="self-end"
-        onPress={() => setTicked([])}
-      />
     </View>
   );
 }

@@ -10,10 +10,11 @@ function SizeButton({ by }: { by: -1 | 1 }) {
   const t = useStrings(karmakandaStrings);
   const { update } = usePreferences();
   const size = TEXT_SIZES[TEXT_SIZES.indexOf(usePreference('size')) + by];
+  const label = `${t.letter}${by < 0 ? '−' : '+'}`;
   return (
     <Button
-      label={`${t.letter}${by < 0 ? '−' : '+'}`}
-      aria-label={by < 0 ? t.smaller : t.larger}
+      label={label}
+      aria-label={`${label}, ${by < 0 ? t.smaller : t.larger}`}
       disabled={!size}
       className="min-w-11 px-2 py-1"
       onPress={() => update({ size })}
@@ -38,7 +39,7 @@ export function ReaderBar({ onContents }: { onContents(): void }) {
           label={t.roman}
           icon={roman ? 'checkmark-outline' : 'text-outline'}
           selected={roman}
-          className="px-2"
+          className="grow px-2"
           onPress={() => update({ roman: !roman })}
         />
       </View>
