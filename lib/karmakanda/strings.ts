@@ -88,7 +88,7 @@ export const karmakandaStrings = defineStrings({
     roman: 'रोमन',
     forNow: 'अहिलेका लागि',
     forChosen: 'छानेको समयका लागि',
-    provisional: 'यो सालको पञ्चाङ्ग अस्थायी हो।',
+    provisional: 'यो सालको पञ्चाङ्ग अनुमानित हो।',
     blankHint: '“अमुक” भएको ठाउँमा आफ्नो गोत्र वा नाम भन्नुहोस्।',
     editSankalpa: 'समय, नाम र ठाउँ',
     when: 'कर्म गर्ने समय',

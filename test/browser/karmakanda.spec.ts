@@ -1,0 +1,142 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { expect, test } from '../support/browser';
+import { WEB_BUILD } from '../support/site';
+
+const button = (page, name) => page.getByRole('button', { name });
+
+async function jumpTo(page, step) {
+  await button(page, 'Contents').click();
+  await page.getByRole('dialog').getByRole('button', { name: step }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: step })).toBeInViewport();
+}
+
+async function pressUntilDisabled(control) {
+  while (await control.isEnabled()) await control.click();
+}
+
+test('offline, a planner finds a bibaha muhurat, reads its text and saves a reminder', async ({
+  page,
+  context,
+  open,
+}) => {
+  await open('/tools');
+  // As on a phone, the app's own files are at hand and nothing else is.
+  await page.route(/\/(_expo|assets)\//, (route) =>
+    route.fulfill({ path: WEB_BUILD + new URL(route.request().url()).pathname }),
+  );
+  await context.setOffline(true);
+
+  await button(page, 'Muhurat').click();
+  await button(page, 'Bibaha: steps and mantras').click();
+  await jumpTo(page, 'The seven steps');
+  await expect(page.getByText('सखे सप्तपदा भव')).toBeInViewport();
+  await jumpTo(page, 'Materials');
+  await button(page, /Next muhurat.*4 Magh 2083/).click();
+  await button(page, /^Add reminder.* 4 Magh/).click();
+  await button(page, 'Save').click();
+  await page.getByRole('tab', { name: 'Reminders' }).click();
+  // A muhurat's day runs until the next sunrise.
+  await expect(button(page, /Bibaha muhurat/).first()).toContainText(/1[89] January 2027/);
+});
+
+test('the Rudri is drawn as it is read, and keeps its place', async ({ page, open }) => {
+  await open('/karmakanda/rudri');
+  await expect(page.getByText('Materials')).toBeVisible();
+  expect(await page.getByTestId('verse').count()).toBeLessThan(30);
+
+  await jumpTo(page, 'Shatarudriya');
+  const verse = page.getByText('प्रमुञ्च धन्वनस्त्वम');
+  await verse.evaluate((element) => element.scrollIntoView());
+  await expect.poll(() => page.evaluate(() => localStorage.karmakanda)).toContain('rudri-5/16.9"');
+
+  await pressUntilDisabled(button(page, 'Larger text'));
+  await expect(verse).toBeInViewport();
+  await page.getByRole('switch', { name: 'Roman' }).click();
+  await expect(page.getByText('pramuncha dhanvanastvam')).toBeInViewport();
+  await page.reload();
+  await expect(page.getByText('pramuncha dhanvanastvam')).toBeInViewport();
+
+  await jumpTo(page, 'Dakshina, tika and prasad');
+  await jumpTo(page, 'Materials');
+});
+
+test('the sankalpa can be filled in for another day and time', async ({ page, open }) => {
+  await open('/karmakanda/sankalpa');
+  await expect(page.getByText('गुरुवासरान्वितायां अमावास्यायां')).toBeVisible();
+  await button(page, 'Time, name and place').click();
+  await page.getByRole('radio', { name: 'Another time' }).click();
+  await button(page, /^Date/).click();
+  const dates = page.getByRole('dialog', { name: 'Date' });
+  await dates.getByText('24', { exact: true }).click();
+  await button(dates, 'Done').click();
+  await button(page, /^Time:/).click();
+  const times = page.getByRole('dialog', { name: 'Time', exact: true });
+  await times.getByText('02', { exact: true }).first().click();
+  await button(times, 'Done').click();
+  await expect(times).toHaveCount(0);
+  await button(page, 'Done').click();
+  await expect(page.getByText(/24 Poush 2083, 02:\d\d/)).toBeVisible();
+  await expect(page.getByText('शुक्लपक्षे गुरुवासरान्वितायां प्रतिपदि')).toBeVisible();
+});
+
+test('a text that fails to load says so, and opens at the next try', async ({ page, open }) => {
+  await open('/karmakanda');
+  await page.route('**/gita-15*', (route) => route.abort(), { times: 1 });
+  await button(page, /^Gita/).click();
+  await expect(page.getByRole('alert')).toHaveText('This text could not be opened.');
+  await button(page, 'Retry').click();
+  await expect(page.getByText('एवं सततयुक्ता')).toBeVisible();
+});
+
+/** Runs in the page: the words whose ink, in this element's type, would reach outside their line. */
+function overhanging(element, words) {
+  const { fontSize, fontFamily, lineHeight } = getComputedStyle(element);
+  const pen = document.createElement('canvas').getContext('2d');
+  pen.font = `${fontSize} ${fontFamily}`;
+  return words.filter((word) => {
+    const ink = pen.measureText(word);
+    const leading = (parseFloat(lineHeight) - ink.fontBoundingBoxAscent - ink.fontBoundingBoxDescent) / 2;
+    return (
+      ink.actualBoundingBoxAscent > ink.fontBoundingBoxAscent + leading ||
+      ink.actualBoundingBoxDescent > ink.fontBoundingBoxDescent + leading
+    );
+  });
+}
+
+test('no conjunct or vowel sign is clipped at the smallest or the largest size', async ({ page, open }) => {
+  const files = readdirSync('assets/karmakanda', { recursive: true }).filter((name) =>
+    name.endsWith('.json'),
+  );
+  const words = [
+    ...new Set(
+      files.flatMap((name) => readFileSync(`assets/karmakanda/${name}`, 'utf8').match(/[\u0900-\u0963]+/g)),
+    ),
+  ];
+  expect(words.length).toBeGreaterThan(5000);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await open('/karmakanda/shiva-stotra');
+  await jumpTo(page, 'Mahimna');
+
+  for (const [control, size] of [
+    ['Smaller text', '16px'],
+    ['Larger text', '30px'],
+  ]) {
+    await pressUntilDisabled(button(page, control));
+    const verse = page.getByText('महिम्नः पारं ते');
+    await expect(verse).toHaveCSS('font-size', size);
+    await page.evaluate(() => document.fonts.ready);
+    for (const sample of [verse, page.getByText('Pushpadanta sang it')])
+      expect(await sample.evaluate(overhanging, words)).toEqual([]);
+    const tooWide = await page
+      .getByTestId('verse')
+      .evaluateAll((verses) =>
+        verses
+          .filter(
+            (each) => each.scrollWidth > each.clientWidth || each.getBoundingClientRect().right > innerWidth,
+          )
+          .map((each) => each.textContent),
+      );
+    expect(tooWide).toEqual([]);
+  }
+});
