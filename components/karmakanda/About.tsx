@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { useOpenDay } from '@/components/day/use-open-day';
 import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
-import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import { nextFestivalDays, nextMuhurat } from '@/core/karmakanda/next-dates';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
@@ -17,6 +17,7 @@ function NextDates() {
   const f = useFormat();
   const almanac = useAlmanac();
   const today = useToday();
+  const openDay = useOpenDay();
   const { ceremony, muhurat: rite, festivals = [] } = useReading().text;
   const festivalDays = nextFestivalDays(almanac, festivals, today);
   if (!rite && festivalDays.length === 0) return null;
@@ -39,7 +40,7 @@ function NextDates() {
           icon="calendar-outline"
           title={f.name(festival.name)}
           detail={dated(day)}
-          onPress={() => router.navigate(`/day/${isoDate(almanac.calendar.toBs(day))}`)}
+          onPress={() => openDay(day)}
         />
       ))}
     </RowsCard>

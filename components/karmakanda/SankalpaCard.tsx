@@ -8,6 +8,7 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 import { usePerformer, useSankalpa } from '@/lib/karmakanda/use-sankalpa';
+import { standingOf } from '@/lib/sources/status-text';
 import { useReaderType, useReading } from './reading';
 import { holdDandas, Roman } from './Steps';
 
@@ -18,7 +19,7 @@ export function SankalpaCard({ form }: { form: SankalpaForm }) {
   const f = useFormat();
   const type = useReaderType();
   const { sankalpaTime, editSankalpa } = useReading();
-  const { instant, day, lines, provisional } = useSankalpa(form, sankalpaTime);
+  const { instant, day, lines, status } = useSankalpa(form, sankalpaTime);
   const { gotra, name } = usePerformer();
   return (
     <Card className="my-2 gap-3">
@@ -29,7 +30,7 @@ export function SankalpaCard({ form }: { form: SankalpaForm }) {
         <Text variant="caption" tone="soft">{`${f.bs(day)}, ${f.time(instant)} · ${f.zoneLabel}`}</Text>
       </View>
       <Button icon="create-outline" label={t.editSankalpa} onPress={editSankalpa} />
-      {provisional && <Notice message={t.provisional} />}
+      {status?.panchanga === 'provisional' && <Notice message={standingOf(status, f)} />}
       {!lines && <Notice message={common.yearUnavailable} />}
       {lines?.map((phrases, line) => (
         <View key={line} className="gap-1">

@@ -39,6 +39,6 @@ export function useSankalpa(form: SankalpaForm, chosen: WallClock | undefined) {
     instant,
     day,
     lines: composeSankalpa(form, almanac, { instant, day, sunrise }, performer),
-    provisional: almanac.status(almanac.calendar.toBs(day).year).panchanga === 'provisional',
+    status: almanac.status(almanac.calendar.toBs(day).year),
   };
 }

@@ -46,7 +46,7 @@ test('the size, Roman letters and ticks are remembered', async () => {
   expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
 });
 
-test('the screen stays awake only while a text is in front', async () => {
+test('a rite and its festival link both ways, and only the text keeps the screen awake', async () => {
   const { system } = await openApp('/karmakanda');
   expect(system.keepAwake).not.toHaveBeenCalled();
   await press(/Laxmi Puja/);
@@ -55,6 +55,8 @@ test('the screen stays awake only while a text is in front', async () => {
   await press(/Kartik 2084/);
   expect(screen).toHavePathname('/day/2084-07-12');
   expect(release).toHaveBeenCalledTimes(1);
+  await press('Laxmi Puja: steps and mantras');
+  expect(screen).toHavePathname('/karmakanda/laxmi-puja');
 });
 
 test('the sankalpa follows the clock, and takes names as they are typed', async () => {
