@@ -67,7 +67,10 @@ describe('conversion', () => {
 
   test('any three numbers are refused, or come back as they went in', () => {
     const number = (min, max) =>
-      fc.oneof({ weight: 9, arbitrary: fc.integer({ min, max }) }, fc.constantFrom(NaN, 1.5, Infinity));
+      fc.oneof(
+        { weight: 9, arbitrary: fc.integer({ min, max }) },
+        fc.constantFrom(NaN, 1.5, 2020.5, Infinity),
+      );
     const date = fc.record({
       era: fc.constantFrom('BS', 'AD'),
       year: number(1900, 2110),
