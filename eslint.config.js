@@ -70,5 +70,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['public/*.js'], languageOptions: { globals: { self: 'readonly' } } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
 ]);

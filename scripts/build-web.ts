@@ -1,4 +1,45 @@
-import { expo } from './expo';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { generateSW } from 'workbox-build';
+import palette from '@/lib/theme/palette.json';
+import { description } from '@/package.json';
+import { expo, ROOT } from './expo';
 
-const output = process.argv[2] ?? 'dist';
-console.log(expo('export', '--platform', 'web', '--output-dir', output));
+const MANIFEST = {
+  name: 'Ghadipala',
+  description,
+  start_url: '/',
+  display: 'standalone',
+  background_color: palette.light.page,
+  theme_color: palette.light.brand,
+  icons: [
+    { src: '/icon-192.png', sizes: '192x192', type: 'image/png' },
+    { src: '/icon-512.png', sizes: '512x512', type: 'image/png' },
+    { src: '/icon-maskable.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+  ],
+};
+
+async function main(folder = 'dist') {
+  const output = path.resolve(ROOT, folder);
+  expo('export', '--platform', 'web', '--output-dir', output);
+  writeFileSync(path.join(output, 'manifest.webmanifest'), JSON.stringify(MANIFEST));
+
+  const { count, size, warnings } = await generateSW({
+    swDest: path.join(output, 'service-worker.js'),
+    globDirectory: output,
+    globPatterns: ['**/*'],
+    // This also replaces the default, which would leave out the fonts under assets/node_modules.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    navigateFallback: '/index.html',
+    importScripts: ['/worker-events.js'],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  console.log(`Wrote ${count} files, ${(size / 1e6).toFixed(1)} MB, to ${folder}.`);
+}
+
+void main(process.argv[2]);

@@ -22,3 +22,12 @@ export function expo(...args: string[]): string {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
+
+/** Exports phone bundles, which needs no native SDK, and returns their folder. */
+export function exportForPhones(...options: string[]): string {
+  const output = path.join(ROOT, 'build/phones');
+  // React Native ships no Hermes compiler for Linux on Arm.
+  const lacksCompiler = process.platform === 'linux' && process.arch !== 'x64';
+  expo('export', '--output-dir', output, ...options, ...(lacksCompiler ? ['--no-bytecode'] : []));
+  return output;
+}

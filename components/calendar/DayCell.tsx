@@ -81,18 +81,15 @@ export const DayCell = memo(function DayCell({
         <Text
           variant="cell"
           tone={national ? 'red' : 'saffron'}
-          numberOfLines={2}
-          className="px-1.5 pb-1 text-center font-semibold"
+          className="px-1.5 pb-1.5 text-center font-semibold"
         >
-          {occasions[0]}
+          {occasions.slice(0, 2).join('\n')}
         </Text>
       )}
       {(today || selected) && (
         <View className={`absolute inset-0 border-2 ${today ? 'border-brand' : 'border-saffron'}`} />
       )}
-      {!roomy && glance.festivals.length > 0 && (
-        <View className={`absolute bottom-1.5 left-1 ${MARKS.festival}`} />
-      )}
+      {glance.festivals.length > 0 && <View className={`absolute bottom-1.5 left-1 ${MARKS.festival}`} />}
       {muhurat && <View className={`absolute bottom-1.5 right-1 ${MARKS.muhurat}`} />}
       {holiday && <View className={`absolute bottom-0 ${national ? 'w-full' : 'w-3'} ${MARKS.holiday}`} />}
     </Touch>

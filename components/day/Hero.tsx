@@ -17,7 +17,7 @@ import { useToday } from '@/lib/time/use-time';
 function HeroPill({ label, tone = 'white' }: { label: string; tone?: Tone }) {
   return (
     <View className="max-w-full rounded-2xl border border-white/20 bg-black/30 px-3 py-1">
-      <Text variant="label" tone={tone}>
+      <Text variant="caption" tone={tone} className="font-semibold">
         {label}
       </Text>
     </View>

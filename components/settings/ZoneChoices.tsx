@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { SearchField } from '@/components/ui/Field';
 import { OptionRow } from '@/components/ui/Rows';
 import { EmptyState, Notice } from '@/components/ui/States';
-import { zoneCity } from '@/lib/i18n/formatter';
+import { zoneName } from '@/core/cities/zone-name';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useServices } from '@/lib/runtime/runtime';
 import { DEVICE_ZONE } from '@/lib/settings/settings';
@@ -47,7 +47,7 @@ export function ZoneChoices({ onChosen }: { onChosen(): void }) {
     <>
       <OptionRow
         title={t.fromDevice}
-        detail={zoneCity(system.timeZone())}
+        detail={f.name(zoneName(system.timeZone()))}
         selected={chosen === DEVICE_ZONE}
         onPress={() => choose(DEVICE_ZONE)}
       />
@@ -82,7 +82,7 @@ export function ZoneChoices({ onChosen }: { onChosen(): void }) {
             <OptionRow
               title={f.name(name)}
               detail={`${f.name(region)} · ${zone.replace(/_/g, ' ')}`}
-              selected={!located && zone === chosen && name.en === zoneCity(zone)}
+              selected={!located && zone === chosen && name.en === zoneName(zone).en}
               className="-mt-px border-t border-hairline"
               onPress={() => choose(zone)}
             />

@@ -12,6 +12,7 @@ import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { RuntimeContext } from '@/lib/runtime/runtime';
 import { useStartedRuntime } from '@/lib/runtime/use-started-runtime';
+import { CrashScreen } from './CrashScreen';
 import { TabBar } from './TabBar';
 import { Themed } from './Themed';
 import { ToastHost } from './ToastHost';
@@ -36,7 +37,7 @@ export function AppShell() {
       <Themed>
         <QueryProvider>
           <View className="flex-1 bg-page">
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen} />
             <TabBar />
             <ToastHost />
           </View>

@@ -41,7 +41,7 @@ export const dayStrings = defineStrings({
     until: (time) => `${time} सम्म`,
     thenUntil: (name, time) => `त्यसपछि ${name} ${time} सम्म`,
     next: (name) => `त्यसपछि ${name}`,
-    timesIn: (zone) => `समय: ${zone}। दिन काठमाडौंको सूर्योदयदेखि अर्को सूर्योदयसम्म मानिन्छ।`,
+    timesIn: (zone) => `${zone}अनुसार। दिन काठमाडौंको सूर्योदयदेखि अर्को सूर्योदयसम्म मानिन्छ।`,
     addReminder: 'सम्झना थप्नुहोस्',
     convert: 'रूपान्तरण',
     previousDay: 'अघिल्लो दिन',

@@ -1,9 +1,10 @@
+import { zoneName } from '@/core/cities/zone-name';
 import type { Calendar } from '@/core/dates/calendar';
 import type { DateProblem } from '@/core/dates/errors';
 import { dayToAd, weekdayOf } from '@/core/dates/gregorian';
 import { isoTime } from '@/core/dates/iso';
 import type { CivilDate, DayNumber, Era, Instant, Interval } from '@/core/dates/types';
-import { isNepalZone, presentZoneName, wallClock } from '@/core/dates/zone';
+import { isNepalZone, wallClock } from '@/core/dates/zone';
 import {
   adMonthName,
   adMonthShortName,
@@ -26,9 +27,6 @@ export type Formatter = ReturnType<typeof createFormatter>;
 
 export const digitsIn = (numerals: NumeralStyle) =>
   numerals === 'devanagari' ? toDevanagariDigits : toLatinDigits;
-
-/** "America/Argentina/Buenos_Aires" is "Buenos Aires". */
-export const zoneCity = (zone: string) => presentZoneName(zone).replace(/.*\//, '').replace(/_/g, ' ');
 
 /** Puts numbers, dates and times into one language, one style of numerals and one zone. */
 export function createFormatter({ language, numerals, zone, calendar }: FormatOptions) {
@@ -98,7 +96,7 @@ export function createFormatter({ language, numerals, zone, calendar }: FormatOp
     /** "Today", "Tomorrow", "In 12 days", "3 days ago". */
     daysAway: (days: number) => digits(words.daysAway(days)),
     /** "Nepal time" or "Sydney time". */
-    zoneLabel: isNepalZone(zone) ? words.nepalTime : words.zoneTime(zoneCity(zone)),
+    zoneLabel: isNepalZone(zone) ? words.nepalTime : words.zoneTime(zoneName(zone)[language]),
     problem: (problem: DateProblem) => digits(explain(problem)),
   };
 }

@@ -1,8 +1,8 @@
-import { CITIES, findCities } from '@/core/cities/list';
+import { findCities } from '@/core/cities/list';
+import { zoneName } from '@/core/cities/zone-name';
 import { isUsableZone, NEPAL_ZONE, RENAMED_ZONES } from '@/core/dates/zone';
 import type { Bilingual } from '@/core/text/language';
 import { createSearch } from '@/core/text/search';
-import { zoneCity } from '@/lib/i18n/formatter';
 import countries from './zones.json';
 
 export interface ZoneOption {
@@ -11,15 +11,9 @@ export interface ZoneOption {
   readonly region: Bilingual;
 }
 
-/** Every zone, Nepal's first. Its city has a Nepali name where our list of cities knows it. */
+/** Every zone, Nepal's first. */
 const ZONES: ZoneOption[] = countries
-  .flatMap(({ zones, ...region }) =>
-    zones.map((zone) => {
-      const city = zoneCity(zone);
-      const known = CITIES.find((each) => each.zone === zone && each.name.en === city);
-      return known ?? { zone, region, name: { en: city, ne: city } };
-    }),
-  )
+  .flatMap(({ zones, ...region }) => zones.map((zone) => ({ zone, region, name: zoneName(zone) })))
   .sort((a, b) => Number(b.zone === NEPAL_ZONE) - Number(a.zone === NEPAL_ZONE));
 
 const search = createSearch(ZONES, ({ zone, name, region }) => [
@@ -32,7 +26,11 @@ const search = createSearch(ZONES, ({ zone, name, region }) => [
 
 /** Also finds cities that name no zone, such as Dallas. */
 export function findZones(query: string): ZoneOption[] {
-  return query.trim() ? [...new Set([...findCities(query), ...search(query)])] : ZONES;
+  if (!query.trim()) return ZONES;
+  const cities = findCities(query);
+  const isListed = ({ zone, name }: ZoneOption) =>
+    cities.some((city) => city.zone === zone && city.name.en === name.en);
+  return [...cities, ...search(query).filter((option) => !isListed(option))];
 }
 
 /** The name, present or former, under which this device knows a zone. */

@@ -1,0 +1,60 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { expo } from '@/scripts/expo';
+
+const config = JSON.parse(expo('config', '--type', 'introspect', '--json'));
+const { android, ios } = config._internal.modResults;
+
+test('Android gets only the permissions that the app uses', () => {
+  const declared = android.manifest.manifest['uses-permission'].map(({ $ }) => $);
+  const blocked = declared
+    .filter((entry) => entry['tools:node'] === 'remove')
+    .map((entry) => entry['android:name']);
+  // The build merges each native module's own manifest into ours.
+  const fromModules = readdirSync('node_modules')
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((file) => existsSync(file))
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission\s+android:name="(.+?)"/g)])
+    .map((match) => match[1]);
+  const granted = [...new Set([...declared.map((entry) => entry['android:name']), ...fromModules])]
+    .filter((name) => !blocked.includes(name))
+    .map((name) => name.replace('android.permission.', ''));
+
+  expect(granted.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  expect(declared.filter((entry) => /WRITE_EXTERNAL/.test(entry['android:name']))).toMatchObject([
+    { 'android:maxSdkVersion': '28' },
+  ]);
+});
+
+test('iOS asks for the camera, one photo and the location in use, in both languages', () => {
+  const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(asked.sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+  expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+  for (const key of asked) {
+    expect(config.locales.en.ios[key]).toBe(ios.infoPlist[key]);
+    expect(config.locales.ne.ios[key]).toContain('घडीपला');
+  }
+});
+
+test('both stores have an id and their pictures', () => {
+  expect(config.android.package).toMatch(/^(\w+\.){2}\w+$/);
+  expect(config.ios.bundleIdentifier).toBe(config.android.package);
+  const pictures = new Set(JSON.stringify({ ...config, _internal: null }).match(/\.\/[\w/-]+\.png/g));
+  expect(pictures.size).toBe(6);
+  expect([...pictures].filter((file) => !existsSync(file))).toEqual([]);
+});
