@@ -42,7 +42,7 @@ export function settingsFormat(deviceLanguage: string): RecordFormat<Settings> {
       language: isOneOf(LANGUAGES),
       numerals: isOneOf(NUMERAL_STYLES),
       theme: isOneOf(THEMES),
-      homeSign: (value) => typeof value === 'number' && Number.isInteger(value) && value >= 1 && value <= 12,
+      homeSign: isOneOf([null, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]),
       timeZone: isString,
       useLocation: isBoolean,
       dataPackVersion: isString,
