@@ -1,0 +1,154 @@
+import { createPrivateKey, generateKeyPairSync } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { publicKeyOf, signPack } from '@/almanac/signing/sign';
+import { version as BUNDLED } from '@/assets/pack.json';
+import { TEST_PACK_KEY } from '@/dev/test-pack-key';
+import { createPackTrust } from '@/device/pack-trust';
+import { loadAlmanac } from '@/lib/packs/load-almanac';
+import { STORED_PACK, toStoredPack } from '@/lib/packs/stored-pack';
+import { createPackTrustStandIn } from '../stand-ins/pack-trust';
+import { nextPack, TEST_KEY } from '../stand-ins/packs';
+import { createStandIns } from '../stand-ins/services';
+import { openApp, press, settle } from '../support/open-app';
+
+const NEXT = nextPack();
+const DEV_KEY = createPrivateKey(readFileSync('dev/signing-key.pem'));
+
+function offering(pack, options = {}) {
+  const services = createStandIns(options);
+  Object.assign(services.api, { state: 'online', pack });
+  services.network.setOnline(true);
+  return services;
+}
+
+const expectVersion = (version: number) =>
+  expect(screen.getByText(`Data pack version ${version}`)).toBeTruthy();
+const checks = ({ api }) => api.calls.filter((call) => call.startsWith('pack')).length;
+const sample = (name: string) => readFileSync(`test/fixtures/stored/${name}`, 'utf8');
+
+test('a double tap installs a newer pack once, and it is there after a restart', async () => {
+  const services = await openApp('/settings', offering(NEXT));
+  expectVersion(BUNDLED);
+  fireEvent.press(screen.getByRole('button', { name: 'Check for updates' }));
+  await press('Check for updates');
+  expect(screen.getByText(`Updated to version ${NEXT.version}.`)).toBeTruthy();
+  expect(checks(services)).toBe(1);
+  expect(JSON.parse(services.storage.items.get('settings')).dataPackVersion).toBe(`${NEXT.version}`);
+
+  screen.unmount();
+  services.api.pack = null;
+  await openApp('/settings', services);
+  expectVersion(NEXT.version);
+  await press('Check for updates');
+  expect(screen.getByText('Your calendar data is up to date.')).toBeTruthy();
+  expect(services.api.calls).toContain(`pack after ${NEXT.version}`);
+});
+
+test('any key on the list will do', async () => {
+  const { privateKey } = generateKeyPairSync('ed25519');
+  const { keys } = createPackTrust(`${TEST_PACK_KEY}, ${publicKeyOf(privateKey).toUpperCase()}`);
+  await openApp(
+    '/settings',
+    offering(nextPack(undefined, privateKey), { packTrust: createPackTrustStandIn(keys) }),
+  );
+  await press('Check for updates');
+  expectVersion(NEXT.version);
+});
+
+test('each refusal has its own message, and leaves the current pack', async () => {
+  const { api, files, network } = await openApp('/settings', offering(null));
+  async function expectRefusal(message: string) {
+    await press('Check for updates');
+    expect(screen.getByText(new RegExp(`${message}.* Your calendar data is unchanged.$`))).toBeTruthy();
+    expectVersion(BUNDLED);
+    expect(files.items.size).toBe(0);
+  }
+
+  for (const [pack, message] of [
+    [{ ...NEXT, pack: `${NEXT.pack} ` }, 'signature does not match'],
+    [nextPack(undefined, DEV_KEY), 'key that this app does not know'],
+    [{ ...NEXT, version: NEXT.version + 1 }, 'signature does not match'],
+    [nextPack((pack) => pack.version--), 'no newer than yours'],
+    [{ ...NEXT, signature: 'f'.repeat(128) }, 'signature does not match'],
+    [nextPack((pack) => delete pack.holidays), 'wrongly put together'],
+    [nextPack((pack) => pack.format++), 'needs a newer version of the app'],
+    [signPack('{', NEXT.version, TEST_KEY), 'wrongly put together'],
+    [
+      nextPack((pack) => Object.assign(pack, JSON.parse(sample('pack-v1.json')), { version: pack.version })),
+      'leaves out years',
+    ],
+    [signPack(NEXT.pack, NEXT.version + 1, TEST_KEY), 'wrongly put together'],
+  ]) {
+    api.pack = pack;
+    await expectRefusal(message);
+  }
+
+  api.pack = NEXT;
+  files.failing.writes = true;
+  await expectRefusal('could not be saved');
+  act(() => network.setOnline(false));
+  for (const [state, message] of [
+    ['cut-off', 'cut off'],
+    ['too-large', 'larger than the app allows'],
+    ['unreachable', 'device is offline'],
+  ]) {
+    api.state = state;
+    await expectRefusal(message);
+  }
+});
+
+test('checks quietly a week after the stored sample says it last did, and sooner after a failure', async () => {
+  const services = offering(NEXT);
+  services.storage.items.set('pack-checks', sample('pack-checks-v1.json'));
+  await openApp('/settings', services);
+  async function checksBy(time: string) {
+    services.clock.set(`2027-01-${time}+05:45`);
+    act(() => services.clock.resume());
+    await settle(6000);
+    return checks(services);
+  }
+
+  expect(await checksBy('08T08:59')).toBe(0);
+  services.api.state = 'garbled';
+  expect(await checksBy('08T09:01')).toBe(1);
+  expect(await checksBy('08T09:30')).toBe(1);
+  services.api.state = 'online';
+  expect(await checksBy('08T10:02')).toBe(2);
+  expectVersion(NEXT.version);
+  expect(screen.queryByText(/Updated to|unchanged/)).toBeNull();
+  expect(await checksBy('15T10:00')).toBe(2);
+  expect(await checksBy('15T10:03')).toBe(3);
+});
+
+describe('at start-up', () => {
+  function load(stored: string, { failing = false } = {}) {
+    const services = createStandIns();
+    services.files.items.set(STORED_PACK, stored);
+    services.files.failing.reads = failing;
+    return loadAlmanac(services);
+  }
+  const whole = toStoredPack(NEXT);
+
+  test('the stored sample opens whole', async () => {
+    const { version, calendar, entry } = await load(sample('downloaded-v1.pack'));
+    expect(version).toBe(1_000_000);
+    for (let day = calendar.firstDay; day <= calendar.lastDay; day++) expect(entry(day).tithi).toBeTruthy();
+    expect(entry(calendar.dayOfIso('2083-01-01'))).toMatchObject({ adDate: '2026-04-14', isHoliday: true });
+  });
+
+  test.each([
+    ['empty', ''],
+    ['cut short', whole.slice(0, -1000)],
+    ['changed in one digit', whole.replace('"adStart":"1913-04-13"', '"adStart":"1913-04-14"')],
+    [
+      'no newer',
+      toStoredPack(nextPack((pack) => Object.assign(pack, { version: BUNDLED, adStart: '1913-04-14' }))),
+    ],
+    ['signed by a dropped key', toStoredPack(nextPack(undefined, DEV_KEY))],
+    ['unreadable', whole],
+  ])('a stored pack that is %s gives way to the bundled one', async (name, stored) => {
+    const { version, calendar } = await load(stored, { failing: name === 'unreadable' });
+    expect([version, calendar.month(2083, 1).adStart]).toEqual([BUNDLED, '2026-04-14']);
+  });
+});
