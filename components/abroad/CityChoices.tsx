@@ -24,9 +24,11 @@ export function CityChoices({ list, onChosen }: { list: CityList; onChosen(): vo
   );
   const kathmandu = list.CITIES.filter(({ id }) => id === KATHMANDU_ID);
   const chosen = list.CITIES.filter(({ id }) => id === chosenId);
+  const inRegion = list.CITIES.filter(({ region }) => region.en === inZone[0]?.region.en);
+  const byName = [...list.CITIES].sort((a, b) => (a.name[f.language] < b.name[f.language] ? -1 : 1));
   const cities = query.trim()
     ? list.findCities(query)
-    : [...new Set([...inZone.slice(0, 1), ...chosen, ...kathmandu, ...inZone, ...list.CITIES])];
+    : [...new Set([...inZone.slice(0, 1), ...chosen, ...kathmandu, ...inZone, ...inRegion, ...byName])];
 
   return (
     <>

@@ -1,6 +1,5 @@
-import type { Instant } from '../dates/types';
-import { DAY_MS } from '../dates/types';
-import { NEPAL_ZONE, isUsableZone, offsetAt } from '../dates/zone';
+import { DAY_MS, type Instant } from '../dates/types';
+import { NEPAL_ZONE, isUsableZone, offsetAt, presentZoneName } from '../dates/zone';
 import { createSearch } from '../text/search';
 import { ASIA_PACIFIC } from './asia-pacific';
 import { EUROPE } from './europe';
@@ -54,18 +53,9 @@ export function findCities(query: string): City[] {
   return search(query).map(({ city }) => city);
 }
 
-/** Older names that browsers and phones still report. */
-const RENAMED_ZONES: Readonly<Record<string, string>> = {
-  'Asia/Katmandu': NEPAL_ZONE,
-  'Asia/Calcutta': 'Asia/Kolkata',
-  'Asia/Rangoon': 'Asia/Yangon',
-  'America/Indianapolis': 'America/Indiana/Indianapolis',
-  'America/Louisville': 'America/Kentucky/Louisville',
-};
-
 /** The cities of a time zone, likeliest first; failing those, the cities whose clocks agree with it all year. */
 export function citiesOfZone(zone: string, now: Instant): City[] {
-  const named = CITIES.filter((city) => city.zone === (RENAMED_ZONES[zone] ?? zone));
+  const named = CITIES.filter((city) => city.zone === presentZoneName(zone));
   if (named.length > 0 || !isUsableZone(zone)) return named;
   const seasons = [now, now + 182 * DAY_MS];
   return CITIES.filter(

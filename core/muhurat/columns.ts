@@ -1,5 +1,4 @@
-import type { DayNumber } from '../dates/types';
-import { MINUTE_MS } from '../dates/types';
+import { MINUTE_MS, type DayNumber } from '../dates/types';
 import { packInstant } from '../dates/zone';
 import { decodeIntegers, encodeIntegers } from '../pack/column';
 import { WINDOW_RULES, type MuhuratDay, type TimeWindow, type WindowRule } from './types';

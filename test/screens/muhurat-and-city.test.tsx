@@ -1,0 +1,65 @@
+import { screen } from 'expo-router/testing-library';
+import storedCity from '../fixtures/stored/city-v1.json';
+import storedShortlist from '../fixtures/stored/muhurat-shortlist-v1.json';
+import { createStandIns } from '../stand-ins/services';
+import { openApp, press } from '../support/open-app';
+
+function phoneWith(stored, options = {}) {
+  const services = createStandIns(options);
+  for (const [key, value] of Object.entries(stored)) services.storage.items.set(key, JSON.stringify(value));
+  return services;
+}
+
+const shared = ({ exchange }) => exchange.shareText.mock.calls[0][0];
+
+test('a stored shortlist of version 1 opens whole, and clearing it can be undone', async () => {
+  const services = await openApp('/muhurat', phoneWith({ 'muhurat-shortlist': storedShortlist }));
+  await press('Shortlist (2)');
+  await press('Clear');
+  await press('Undo');
+  await press('Shortlist (2)');
+  await press('Share');
+  expect(shared(services)).toMatch(/Bibaha, 12 Magh 2083[^]*Griha arambha, 13 Falgun 2083/);
+});
+
+test('a shortlisted day that the pack no longer lists is flagged, not dropped', async () => {
+  await openApp('/muhurat', phoneWith({ 'muhurat-shortlist': { version: 1, ids: ['2083-10-10-bibaha'] } }));
+  await press('Shortlist (1)');
+  expect(screen.getByText('No longer listed as a muhurat')).toBeTruthy();
+});
+
+test('a star that cannot be saved says so', async () => {
+  const services = await openApp('/muhurat');
+  services.storage.failing.writes = true;
+  await press('Shortlist: Bibaha, 12 Magh 2083', 'checkbox');
+  expect(screen.getByText(/could not be saved/)).toBeTruthy();
+});
+
+test('the list opens with a damaged shortlist and a clock outside the pack', async () => {
+  await openApp('/muhurat', phoneWith({ 'muhurat-shortlist': { ids: [7] } }, { now: '2060-01-01T00:00Z' }));
+  expect(screen.getByText('No muhurat listed for this selection.')).toBeTruthy();
+});
+
+test('a stored city of version 1 opens whole, and its day is shared in Nepali', async () => {
+  const services = await openApp('/day/2083-09-23', phoneWith({ city: storedCity }, { language: 'ne' }));
+  await press('यो दिन सेयर गर्नुहोस्');
+  expect(shared(services)).toContain('डालस (डालसको समय)\nसूर्योदय: ०७:३२');
+  expect(shared(services)).toContain('नेपाल संवत् ११४७, थिंलागा आमाइ');
+  expect(shared(services)).not.toMatch(/[a-z0-9]/i);
+});
+
+test('a city whose zone the runtime rejects shows on the clock in use, and says so', async () => {
+  const city = { version: 1, city: { ...storedCity.city, zone: 'Mars/Olympus' } };
+  const services = await openApp('/day/2083-09-23', phoneWith({ city }));
+  await press('Share this day');
+  expect(shared(services)).toContain('Dallas (Nepal time)\nSunrise: 19:17');
+});
+
+test('a damaged city leaves Kathmandu’s times', async () => {
+  await openApp(
+    '/day/2083-09-23',
+    phoneWith({ city: { version: 1, city: { ...storedCity.city, latitude: 'x' } } }),
+  );
+  expect(screen.getByText('06:57')).toBeTruthy();
+  expect(screen.queryByText('Dallas')).toBeNull();
+});
