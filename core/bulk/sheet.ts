@@ -1,10 +1,9 @@
-import { CsvError } from '../csv/errors';
-import { breaksBetween, isBlank, readRows, type CsvRow, type Delimiter } from '../csv/rows';
+import { breaksBetween, GARBLED, isBlank, readRows, type CsvRow, type Delimiter } from '../csv/rows';
 import { isDateProblem, parseDate } from '../dates/parse';
 
 export const MAX_ROWS = 100_000;
 export const MAX_MEGABYTES = 20;
-const SAMPLE_ROWS = 100;
+const SAMPLE_LINES = 100;
 
 export interface SheetColumn {
   readonly index: number;
@@ -58,10 +57,15 @@ function findHeader(rows: readonly CsvRow[]): CsvRow | undefined {
   return named.pop() ?? fullest[0];
 }
 
-function survey(text: string, lastLine: number, delimiter?: Delimiter): Sheet & { dates: number } {
-  const sample: CsvRow[] = [];
-  for (const row of readRows(text, delimiter)) if (!isBlank(row) && sample.push(row) === SAMPLE_ROWS) break;
+/** The text as far as a sample's worth of lines that hold something. */
+function headOf(text: string): string {
+  const filledLine = /[^\s,;].*/g;
+  for (let count = 0; count < SAMPLE_LINES; count++) if (!filledLine.test(text)) return text;
+  return text.slice(0, filledLine.lastIndex);
+}
 
+function survey(text: string, lastLine: number, delimiter?: Delimiter): Sheet & { dates: number } {
+  const sample = [...readRows(headOf(text), delimiter)].filter((row) => !isBlank(row));
   const header = findHeader(sample);
   const headerLine = header?.line ?? 0;
   const body = sample.filter((row) => row.line > headerLine);
@@ -97,19 +101,15 @@ function withoutEmptyEnd(text: string): string {
 /** Parses only the first rows, so that a list past the limit is refused at once. */
 export function openSheet(source: string): Sheet | SheetProblem {
   if (source.length > MAX_MEGABYTES * 1e6) return { kind: 'too-large' };
+  if (GARBLED.test(source)) return { kind: 'not-utf8' };
   const text = withoutEmptyEnd(source.replace(/\r\n?/g, '\n'));
   const lines = countLines(text);
-  try {
-    const split = survey(text, lines);
-    if (split.columns.length === 0) return { kind: 'empty' };
-    const limit = MAX_ROWS + split.headerLine;
-    // A quoted cell may span lines.
-    if (lines > limit && countLines(text.replace(/"[^"]*"/g, '')) > limit) return { kind: 'too-many-rows' };
-    // In a plain list, the comma of "Baisakh 18, 2078" divides no columns.
-    const whole = survey(text, lines, '\t');
-    return whole.dates > split.dates || (split.width === 1 && whole.dates === split.dates) ? whole : split;
-  } catch (error) {
-    if (error instanceof CsvError) return { kind: 'not-utf8' };
-    throw error;
-  }
+  const split = survey(text, lines);
+  if (split.columns.length === 0) return { kind: 'empty' };
+  const limit = MAX_ROWS + split.headerLine;
+  // A quoted cell may span lines.
+  if (lines > limit && countLines(text.replace(/"[^"]*"/g, '')) > limit) return { kind: 'too-many-rows' };
+  // In a plain list, the comma of "Baisakh 18, 2078" divides no columns.
+  const whole = survey(text, lines, '\t');
+  return whole.dates > split.dates || (split.width === 1 && whole.dates === split.dates) ? whole : split;
 }

@@ -18,6 +18,9 @@ export type Delimiter = (typeof DELIMITERS)[number];
 const WINDOW = 32_768;
 const SAMPLE_ROWS = 60;
 
+/** What reading UTF-16, a code page or a workbook as UTF-8 leaves behind. */
+export const GARBLED = /[\0\uFFFD]/;
+
 export const isBlank = (row: CsvRow) => row.cells.every((cell) => cell === '');
 
 /** How many line breaks lie between two positions. */
@@ -75,7 +78,7 @@ function parseWellQuoted(text: string, delimiter: string, firstLine: number) {
  */
 export function* readRows(source: string, delimiter?: Delimiter): Generator<CsvRow, void> {
   const text = source.replace(/\uFEFF/g, '').replace(/\r\n?/g, '\n');
-  const garbled = text.search(/[\0\uFFFD]/);
+  const garbled = text.search(GARBLED);
   if (garbled !== -1) throw new CsvError({ kind: 'not-utf8' }, 1 + breaksBetween(text, 0, garbled));
 
   const declared = /^"?sep=(.)"?[\t;, ]*\n/i.exec(text);
