@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
+import { useOpenDay } from '@/components/day/use-open-day';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Rows';
@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { DateBlock } from '@/components/ui/Tiles';
 import { nextBirthday } from '@/core/date-tools/birthday';
 import { spanBetween } from '@/core/date-tools/span';
-import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import { lunarDateName } from '@/core/panchanga/lunar-date';
@@ -95,7 +94,7 @@ function Birthdays({ birth, from }: { birth: DayNumber; from: DayNumber }) {
 function BirthdayRow({ title, day }: { title: string; day: DayNumber | undefined }) {
   const t = useStrings(dateToolStrings);
   const f = useFormat();
-  const { calendar } = useAlmanac();
+  const openDay = useOpenDay();
   const today = useToday();
   if (day === undefined) return <Row title={title} detail={t.pastCalendar} />;
   return (
@@ -103,7 +102,7 @@ function BirthdayRow({ title, day }: { title: string; day: DayNumber | undefined
       leading={<DateBlock day={day} />}
       title={title}
       detail={`${f.weekday(day)}, ${f.bs(day)}\n${f.ad(day)} · ${f.daysAway(day - today)}`}
-      onPress={() => router.navigate(`/day/${isoDate(calendar.toBs(day))}`)}
+      onPress={() => openDay(day)}
     />
   );
 }

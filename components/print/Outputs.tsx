@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { bsDate, type BsDate, type DayNumber } from '@/core/dates/types';
 import { CEREMONY_NAMES } from '@/core/muhurat/names';
 import { CEREMONIES } from '@/core/muhurat/types';
+import { calendarStrings } from '@/lib/calendar/strings';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
@@ -30,6 +31,7 @@ interface OutputProps {
 
 export function MonthOutput({ press, selection, onChange }: OutputProps) {
   const common = useStrings(commonStrings);
+  const { previousMonth, nextMonth } = useStrings(calendarStrings);
   const [choosing, setChoosing] = useState(false);
   const { calendar } = press.almanac;
   const month = calendar.month(selection.year, selection.month);
@@ -44,8 +46,8 @@ export function MonthOutput({ press, selection, onChange }: OutputProps) {
     <>
       <Stepper
         value={monthTitle(press, month)}
-        previous={stepTo(press.t.previousMonth, month.firstDay - 1)}
-        next={stepTo(press.t.nextMonth, month.firstDay + month.days)}
+        previous={stepTo(previousMonth, month.firstDay - 1)}
+        next={stepTo(nextMonth, month.firstDay + month.days)}
         choose={{ label: common.choose.month, onPress: () => setChoosing(true) }}
       />
       <DateSheet

@@ -4,15 +4,17 @@ import { isoDate } from '@/core/dates/iso';
 import type { Instant } from '@/core/dates/types';
 import { ICS_MIME_TYPE, writeIcs, type IcsEvent } from '@/core/export/ics';
 import type { TextFile } from '@/lib/services/exchange';
+import { standingOf } from '@/lib/sources/status-text';
 import type { ListEntry, YearList } from './lists';
 import type { Press } from './page';
 
 const joined = (parts: readonly (string | false | undefined)[], separator: string) =>
   parts.filter(Boolean).join(separator);
 
-/** Rows get sorted and events are read alone, so each carries its year's status. */
-function noteOf({ almanac, t }: Press, { year }: YearList, { note }: ListEntry): string {
-  return joined([note, almanac.status(year).panchanga === 'provisional' && t.provisional], ' · ');
+/** Rows get sorted and events are read alone, so each says when its year is unchecked. */
+function noteOf({ almanac, f }: Press, { year }: YearList, { note }: ListEntry): string {
+  const status = almanac.status(year);
+  return joined([note, status.panchanga !== 'checked' && standingOf(status, f)], ' · ');
 }
 
 /** Its dates are in Latin digits whatever the setting, so that a spreadsheet can sort them. */

@@ -2,6 +2,7 @@ import { NEPAL_ZONE } from '@/core/dates/zone';
 import type { Almanac } from '@/core/pack/types';
 import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
 import { PRINT_FONTS, type PrintJob } from '@/lib/services/printer';
+import { cautionOf, standingOf } from '@/lib/sources/status-text';
 import palette from '@/lib/theme/palette.json';
 import { Markup, markup } from './html';
 import { printStrings } from './strings';
@@ -53,23 +54,17 @@ footer>b{margin-left:8mm;font-size:10pt;color:var(--brand)}
 .soft{color:var(--soft)}
 .red{color:var(--red)}`;
 
-function statusOf({ almanac, f, t }: Press, year: number): string {
-  const { approval, months, panchanga } = almanac.status(year);
-  if (approval) return t.certified(approval.authority, approval.reference, f.digits(approval.date));
-  return months === 'disputed' ? `${t.statuses[panchanga]} ${t.statuses.disputed}` : t.statuses[panchanga];
-}
-
 /** A table on one A4 sheet, whose foot says how far the year can be trusted. */
-export function printPage(press: Press, page: Page): PrintJob {
-  const { f, t } = press;
+export function printPage({ almanac, f, t }: Press, page: Page): PrintJob {
   const { name, orientation } = page;
   const headings = page.headings.map((heading) => markup`<th>${heading}</th>`);
-  const status = statusOf(press, page.year);
+  const status = almanac.status(page.year);
   const { source } = markup`<style>${new Markup(BASE_CSS + page.css)}</style>
 <article lang="${f.language}" style="${SIZES[orientation]}">
 <header><h1>${page.title}</h1><p>${page.subtitle}</p></header>
 <main><table><thead><tr>${headings}</tr></thead><tbody>${page.rows}</tbody></table></main>
-<footer><div><p>${page.notes.join(' ')}</p><p><b>${status}</b></p></div><b>${t.brand}</b></footer>
+<footer><div><p>${page.notes.join(' ')} ${cautionOf(status, f)}</p>
+<p><b>${standingOf(status, f)}</b></p></div><b>${t.brand}</b></footer>
 </article>`;
   return { name, orientation, html: source };
 }

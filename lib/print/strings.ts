@@ -10,8 +10,6 @@ export const printStrings = defineStrings({
       festivals: { title: 'Festivals', detail: 'A year’s list, as a file' },
       muhurats: { title: 'Muhurats', detail: 'A year’s days for one ceremony, as a file' },
     },
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
     ceremony: 'Ceremony',
     withMinor: 'Include minor days and fasts',
     entries: (count: string) => `Entries: ${count}`,
@@ -40,15 +38,6 @@ export const printStrings = defineStrings({
     panchangaKey:
       'Times are when each element ends, in Nepal time; + marks one after midnight. Sunrise and sunset are Kathmandu’s. Holidays are in bold.',
     holidaysUnknown: 'This year’s public holidays are not known, so none is marked.',
-    provisional: 'Provisional year',
-    certified: (authority: string, reference: string, date: string) =>
-      `Certified by ${authority}: ${reference}, ${date}.`,
-    statuses: {
-      checked: 'Follows the committee’s method and is checked against published patros.',
-      calculated: 'Calculated by the committee’s method, and not checked against a patro of this year.',
-      provisional: 'Provisional: this year’s patro is not published yet, so dates may change.',
-      disputed: 'Published calendars differ by a day in parts of this year.',
-    },
     datesFrom: (publishers: string) => `Date published by ${publishers}`,
     columns: {
       date: 'Date',
@@ -79,8 +68,6 @@ export const printStrings = defineStrings({
       festivals: { title: 'चाडपर्व', detail: 'वर्षभरिको सूची, फाइलमा' },
       muhurats: { title: 'साइत', detail: 'एउटा कर्मका वर्षभरिका साइत, फाइलमा' },
     },
-    previousMonth: 'अघिल्लो महिना',
-    nextMonth: 'अर्को महिना',
     ceremony: 'कर्म',
     withMinor: 'साना पर्व र व्रत पनि राख्ने',
     entries: (count) => `जम्मा ${count} वटा`,
@@ -108,14 +95,6 @@ export const printStrings = defineStrings({
     panchangaKey:
       'दिइएको समय समाप्ति समय (नेपाली समय) हो; + ले मध्यरातपछिको समय जनाउँछ। सूर्योदय र सूर्यास्त काठमाडौंका हुन्। बिदाको नाम मोटो अक्षरमा छ।',
     holidaysUnknown: 'यो सालका सार्वजनिक बिदा थाहा नभएकाले देखाइएका छैनन्।',
-    provisional: 'पात्रो प्रकाशित नभएको साल',
-    certified: (authority, reference, date) => `${authority} बाट स्वीकृत: ${reference}, ${date}।`,
-    statuses: {
-      checked: 'समितिको विधिअनुसार गणना गरी प्रकाशित पात्रोसँग भिडाइएको।',
-      calculated: 'समितिको विधिअनुसार गणना गरिएको; यो सालको पात्रोसँग भिडाइएको छैन।',
-      provisional: 'अनुमानित: यो सालको पात्रो प्रकाशित भइनसकेकाले मिति फेरिन सक्छन्।',
-      disputed: 'यो सालका केही मिति पात्रोअनुसार एक दिन फरक पर्छन्।',
-    },
     datesFrom: (publishers) => `मितिको स्रोत: ${publishers}`,
     columns: {
       date: 'गते',
