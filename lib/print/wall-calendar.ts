@@ -18,7 +18,7 @@ th{height:7mm;font-size:10pt;text-align:center}
 td{padding:0 1.6mm .8mm;border:.2mm solid var(--outline);vertical-align:top}
 td:empty{background:var(--well)}
 td>div{display:flex;align-items:center;justify-content:space-between;text-align:right}
-td>div>b{margin-top:1.5mm;font-size:32pt;line-height:11.5mm}
+td>div>b{margin:1.5mm 1mm 0 0;font-size:32pt;line-height:11.5mm}
 td>span{display:block}
 .holiday{background:var(--red-wash);border-bottom:.8mm solid var(--red)}`;
 
