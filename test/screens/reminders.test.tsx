@@ -1,0 +1,209 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { writeBackup } from '@/core/reminders/backup';
+
+import stored from '../fixtures/stored/reminders-v1.json';
+import { createNotificationsStandIn } from '../stand-ins/notifications';
+import { createStandIns } from '../stand-ins/services';
+import { openApp, press, settle } from '../support/open-app';
+import { aReminder, storeReminders } from '../support/reminders';
+
+const typeTitle = (title) => fireEvent.changeText(screen.getByLabelText('Title'), title);
+const savedKeys = ({ storage }) => [...storage.items.keys()].filter((key) => key.startsWith('reminder.'));
+const ringDays = ({ notifications }) =>
+  notifications.scheduled().map(({ path }) => path.slice('/day/'.length));
+
+function phoneWith(...reminders) {
+  const phone = createStandIns({ notifications: createNotificationsStandIn({ permission: 'granted' }) });
+  storeReminders(phone.storage, ...reminders);
+  return phone;
+}
+
+async function swipe(id, distance) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`swipe-${id}`), [{ translationX: 0 }, { translationX: -distance }]),
+  );
+  await settle();
+}
+
+test('a yearly reminder is listed once, and each year has one notification, a day before', async () => {
+  const phone = await openApp('/reminders');
+  expect(screen.getByText(/No reminders yet/)).toBeTruthy();
+  await press('Add reminder');
+  await press('Save');
+  expect(screen.getByText('Give the reminder a title.')).toBeTruthy();
+
+  typeTitle('Dashain puja');
+  await press(/^Date/);
+  await press('Kartik', 'radio');
+  await press('4', 'radio');
+  await press('Done');
+  await press('Yearly by BS date', 'radio');
+  await press('1 day before', 'radio');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await press('Save');
+
+  expect(screen.getAllByRole('button', { name: /Dashain puja/ })).toHaveLength(1);
+  const [first] = phone.notifications.scheduled();
+  expect(first).toMatchObject({ title: 'Dashain puja', at: Date.parse('2027-10-20T11:00+05:45') });
+  expect(ringDays(phone).slice(0, 3)).toEqual(['2084-07-04', '2085-07-04', '2086-07-04']);
+
+  act(() => phone.notifications.tap(first));
+  await settle();
+  expect(screen).toHavePathname('/day/2084-07-04');
+});
+
+test('with notifications denied, a reminder is stored and the banner leads to the settings', async () => {
+  const notifications = createNotificationsStandIn({ answer: 'denied' });
+  const phone = await openApp('/reminder/new?title=Puja', createStandIns({ notifications }));
+  await press('Save');
+  expect([savedKeys(phone).length, ringDays(phone)]).toEqual([1, []]);
+  expect(screen.getByText(/Notifications are off/)).toBeTruthy();
+  await press('Open settings');
+  expect(phone.system.openSettings).toHaveBeenCalled();
+
+  notifications.setPermission('granted');
+  act(() => phone.clock.resume());
+  await settle();
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  expect(ringDays(phone)).toEqual(['2083-09-23']);
+});
+
+test('a swipe or a screen reader deletes a reminder and its notification, and Undo brings both back', async () => {
+  const phone = await openApp('/reminders', phoneWith(aReminder()));
+  const row = () => screen.queryByRole('button', { name: /Puja/ });
+  const ways = [
+    () => swipe('a', 90).then(() => press('Delete')),
+    () => swipe('a', 260),
+    () => act(async () => fireEvent(row(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } })),
+  ];
+  for (const remove of ways) {
+    await remove();
+    await settle();
+    expect([row(), savedKeys(phone), ringDays(phone)]).toEqual([null, [], []]);
+    await press('Undo');
+    expect([!!row(), ringDays(phone)]).toEqual([true, ['2083-10-10']]);
+  }
+});
+
+test('a shraddha asks which tithi, adds its Sorha day, and lets one year move', async () => {
+  const phone = await openApp(
+    '/reminder/new?date=2080-07-07&title=Buwa',
+    createStandIns({ now: '2024-01-01T00:00Z' }),
+  );
+  await press('Yearly by tithi', 'radio');
+  expect(screen.getByRole('button', { name: /26 Ashwin 2081/ })).toHaveTextContent(/12 October 2024/);
+  expect(screen.getByRole('radio', { name: /Same calendar month/ })).toHaveTextContent(/26\sKartik\s2081/);
+
+  await press(/Annual shraddha/, 'radio');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose the tithi first.');
+  await press(/Ashwin Shukla Dashami/, 'radio');
+  await press(/Sorha/, 'switch');
+  await press(/26 Ashwin 2081/);
+  await press('25', 'radio');
+  await press('Done');
+  await press('Save');
+  expect(ringDays(phone).slice(0, 4)).toEqual(['2081-06-11', '2081-06-25', '2082-05-31', '2082-06-16']);
+});
+
+test('a tithi can be named by its purnimanta month', async () => {
+  const phone = await openApp('/reminder/new?title=Aunsi', createStandIns({ now: '2026-05-01T00:00Z' }));
+  await press('Yearly by tithi', 'radio');
+  await press('By its name', 'radio');
+  await press(/^Tithi:/);
+  for (const name of ['Bhadra', 'Krishna', 'Aunsi']) await press(name, 'radio');
+  await press('Done');
+  await press('Save');
+  expect(ringDays(phone)[0]).toBe('2083-05-26');
+  await press(/Every Bhadra Krishna Aunsi/);
+  expect(screen.getByRole('button', { name: 'Tithi: Bhadra Krishna Aunsi' })).toBeTruthy();
+});
+
+test('a reminder added from a festival follows it', async () => {
+  const phone = await openApp(
+    '/reminder/new?date=2081-06-26&festival=vijaya-dashami',
+    createStandIns({ now: '2024-01-01T00:00Z' }),
+  );
+  await press('Save');
+  expect(ringDays(phone).slice(0, 3)).toEqual(['2081-06-26', '2082-06-16', '2083-07-04']);
+});
+
+test('an edit that cannot be saved stays in the form, which asks before it is left', async () => {
+  const phone = await openApp('/reminders', phoneWith(aReminder({ bsDate: '2083-09-24' })));
+  await press(/Puja/);
+  typeTitle('Rudri');
+  await press('3 days before', 'radio');
+  expect(screen.getByText(/already passed, so this time it rings at the event/)).toBeTruthy();
+  phone.storage.failing.writes = true;
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+
+  await press('Back');
+  await press('Keep editing');
+  phone.storage.failing.writes = false;
+  await press('Save');
+  expect(screen).toHavePathname('/reminders');
+  expect(phone.notifications.scheduled()).toMatchObject([
+    { title: 'Rudri', at: Date.parse('2027-01-08T07:00+05:45') },
+  ]);
+});
+
+test.each([
+  ['/reminder/new?date=2083-09-32', /not in the calendar/],
+  ['/reminder/gone', /not on this device/],
+])('%s gets a clear screen', async (url, message) => {
+  await openApp(url);
+  expect(screen.getByText(message)).toBeTruthy();
+});
+
+test('Home shows the next three, and tells of a moved date until it has been seen', async () => {
+  const phone = phoneWith();
+  Object.entries(stored).forEach(([key, record]) => phone.storage.items.set(key, JSON.stringify(record)));
+  await openApp('/', phone);
+  expect(screen.getByText('Aama’s birthday')).toBeTruthy();
+  expect(screen.getByText('Ekadashi fast')).toBeTruthy();
+  expect(screen.queryByText(/Sita’s wedding/)).toBeNull();
+  await press(/New calendar data changed/);
+  expect(screen.getByText(/“Aama’s birthday” moved from 10 January 2028 to 11 January 2028/)).toBeTruthy();
+  await press('Got it');
+  expect(phone.storage.items.get('reminders.expected')).not.toContain('shift');
+});
+
+test('Settings switches on festivals and mornings, and deleting all data cancels them', async () => {
+  const phone = await openApp('/settings');
+  await press(/All major festivals/, 'switch');
+  expect(phone.notifications.scheduled()[0]).toMatchObject({
+    title: expect.stringMatching(/Maghe/),
+    at: Date.parse('2027-01-14T07:00+05:45'),
+  });
+  await press(/Morning notification/, 'switch');
+  expect(phone.notifications.scheduled()[0]).toMatchObject({
+    channel: 'morning',
+    title: 'Friday, 24 Poush 2083',
+  });
+  await press(/Delete all local data/);
+  fireEvent.press(screen.getAllByRole('button', { name: /^Delete/ }).at(-1));
+  await settle();
+  expect(ringDays(phone)).toEqual([]);
+});
+
+test('a restore changes nothing until its preview is confirmed, and nothing from a bad file', async () => {
+  const phone = await openApp('/settings', phoneWith(aReminder()));
+  const text = writeBackup([aReminder(), aReminder({ id: 'b', title: 'Rudri' })], 0);
+  const before = new Map(phone.storage.items);
+  for (const [file, shown] of [
+    [{ kind: 'too-large' }, /too large/],
+    [{ kind: 'picked', text: text.replace('"version": 1', '"version": 2') }, /newer version/],
+    [{ kind: 'picked', text: text.replace('Rudri', '') }, /Reminder 2 .* “title”/],
+    [{ kind: 'picked', text }, 'Rudri'],
+  ]) {
+    phone.exchange.pickFile.mockResolvedValue(file);
+    await press('Restore from a backup');
+    expect(screen.getByText(shown)).toBeTruthy();
+    expect(phone.storage.items).toEqual(before);
+  }
+  await press('Restore');
+  expect([savedKeys(phone), ringDays(phone).length]).toEqual([['reminder.a', 'reminder.b'], 2]);
+});
