@@ -3,7 +3,8 @@ import type { Notice, NotificationPermission, Notifications } from '@/lib/servic
 /** Timers stand still while a computer sleeps, so a long wait is made of short ones. */
 const LONGEST_WAIT_MS = 30_000;
 
-const LIMIT = 64;
+/** Our own choice: enough for a busy year of reminders and the mornings. */
+const LIMIT = 200;
 
 function permission(): NotificationPermission {
   if (typeof Notification === 'undefined') return 'unsupported';

@@ -58,7 +58,7 @@ export function TimeSheet({ visible, title, value, onDone, onClose }: TimeSheetP
       <Labelled label={t.hour}>
         <OptionGrid
           label={t.hour}
-          columns={4}
+          columns={6}
           options={options(sequence(0, 23).map(twoDigits))}
           value={hour}
           onChange={(next) => setChanged(`${next}:${minute}`)}
@@ -67,7 +67,7 @@ export function TimeSheet({ visible, title, value, onDone, onClose }: TimeSheetP
       <Labelled label={t.minute}>
         <OptionGrid
           label={t.minute}
-          columns={4}
+          columns={6}
           options={options(minutes)}
           value={minute}
           onChange={(next) => setChanged(`${hour}:${next}`)}
