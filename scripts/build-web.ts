@@ -34,6 +34,10 @@ async function main(folder = 'dist') {
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: '/index.html',
     importScripts: ['/worker-events.js'],
+    runtimeCaching: [
+      { urlPattern: /\/_expo\/static\//, handler: 'CacheFirst', options: { cacheName: 'last-version' } },
+    ],
+    skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

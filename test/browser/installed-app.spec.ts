@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { startSite, WEB_BUILD } from '../support/site';
 
@@ -27,7 +27,7 @@ test('once opened, the app installs and starts with no network at all', async ({
   await expect(page.getByText(/त्र्यम्बकं यजामहे/).first()).toBeAttached();
 });
 
-test('a new version waits for the next opening, and for other windows to close', async ({
+test('a new version leaves an open window working, and runs from the next opening', async ({
   page,
   context,
 }, info) => {
@@ -42,17 +42,31 @@ test('a new version waits for the next opening, and for other windows to close',
 
   rewrite('index.html', '<title>Ghadipala', '<title>Next');
   rewrite('service-worker.js', /("index\.html",\s*"?revision"?:\s*")\w+/, '$1next');
+  // The next version no longer has the script of one ritual text.
+  const [entry, script] = /\{url:"([^"]*\/mahamrityunjaya-[^"]*)".*?\},/.exec(
+    readFileSync(`${folder}/service-worker.js`, 'utf8'),
+  );
+  rewrite('service-worker.js', entry, '');
+  rmSync(`${folder}/${script}`);
+  await page.evaluate(() =>
+    navigator.serviceWorker.addEventListener('controllerchange', () => (window.replaced = true)),
+  );
   const other = await context.newPage();
   await other.goto(site.url);
   await expect
-    .poll(() => page.evaluate(async () => !!(await navigator.serviceWorker.getRegistration()).waiting))
-    .toBe(true);
-  await page.reload();
-  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+    .poll(() => page.evaluate(() => window.replaced && navigator.serviceWorker.controller.state), {
+      timeout: 60_000,
+    })
+    .toBe('activated');
+  await other.close();
+
+  await page.getByRole('tab', { name: 'Tools' }).click();
+  await page.getByRole('button', { name: 'Karmakanda' }).click();
+  await page.getByRole('button', { name: /^Mahamrityunjaya/ }).click();
+  await expect(page.getByTestId('reader')).toBeVisible();
   await expect(page).toHaveTitle(/Ghadipala/);
 
-  await other.close();
-  await page.reload({ waitUntil: 'commit' });
+  await page.goto(`${site.url}/settings`);
   await expect(page).toHaveTitle('Next');
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   site.close();
