@@ -36,7 +36,7 @@ const NAMES = [
     '|',
   ),
   ...'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' '),
-  ...'पहिलो दोस्रो तेस्रो चौथो पाँचौँ छैटौँ सातौँ आठौँ नवौँ दसौँ एघारौँ बाह्रौँ'.split(' '),
+  ...'पहिलो दोस्रो तेस्रो चौथो पाँचौं छैटौं सातौं आठौं नवौं दसौं एघारौं बाह्रौं'.split(' '),
 ];
 const NAME_OR_NUMBER = new RegExp(`${NAMES.join('|')}|[\\d०-९,]`, 'gi');
 
@@ -110,7 +110,7 @@ test("a daily reading names the Moon's sign as the panchanga has it, and its hou
   }
   const vrisha = composeRashifal(almanac, 'daily', '2083-09-23')[1];
   expect(vrisha.textEn).toMatch(/Moon.*Dhanu.*eighth house.*Chandrashtama/);
-  expect(vrisha.textNe).toMatch(/आठौँ भाव.*धनु.*चन्द्राष्टम/);
+  expect(vrisha.textNe).toMatch(/आठौं भाव.*धनु.*चन्द्राष्टम/);
 });
 
 test('a monthly reading names its four planets, a change of sign and the dates to mind', () => {

@@ -61,6 +61,6 @@ export function monthlyReading(month: readonly ChartedDay[], rashi: number): Bil
   ]);
   return column([
     ...paragraphs,
-    [['शुभ मिति:', 'Better dates:'], dates(month, rashi), luckySentence(rashi, turn)],
+    [['अनुकूल मिति:', 'Better dates:'], dates(month, rashi), luckySentence(rashi, turn)],
   ]);
 }

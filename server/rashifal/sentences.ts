@@ -27,14 +27,14 @@ const houseName = numberedNames(1, [
   ['दोस्रो', 'second'],
   ['तेस्रो', 'third'],
   ['चौथो', 'fourth'],
-  ['पाँचौँ', 'fifth'],
-  ['छैटौँ', 'sixth'],
-  ['सातौँ', 'seventh'],
-  ['आठौँ', 'eighth'],
-  ['नवौँ', 'ninth'],
-  ['दसौँ', 'tenth'],
-  ['एघारौँ', 'eleventh'],
-  ['बाह्रौँ', 'twelfth'],
+  ['पाँचौं', 'fifth'],
+  ['छैटौं', 'sixth'],
+  ['सातौं', 'seventh'],
+  ['आठौं', 'eighth'],
+  ['नवौं', 'ninth'],
+  ['दसौं', 'tenth'],
+  ['एघारौं', 'eleventh'],
+  ['बाह्रौं', 'twelfth'],
 ]);
 
 const SUBJECTS: readonly ((graha: Bilingual, sign: Bilingual, house: Bilingual) => Line)[] = [

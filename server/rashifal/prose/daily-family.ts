@@ -22,7 +22,7 @@ export const FAMILY: DailyTopic = {
     ['प्रियजनलाई सल्लाहभन्दा साथ चाहिएको हुन सक्छ।', 'Someone close may want company more than advice.'],
     ['पारिवारिक जीवन सामान्य र शान्त रहनेछ।', 'Home life is quiet and uneventful.'],
     ['घरको निर्णयमा सबैको राय लिनुहोला।', 'Hear everyone out on a household decision.'],
-    ['आमाबुबाको हालखबर सोध्न नबिर्सनुहोला।', 'Remember to ask after your elders.'],
+    ['आमाबुबाको हालखबर सोध्न नबिर्सनुहोला।', 'Remember to ask after your parents.'],
     ['थोरै लचक हुँदा घरमा मेल रहनेछ।', 'A little give and take keeps the peace at home.'],
     ['छिमेकीलाई सानो सहयोग चाहिन सक्छ।', 'A neighbour may ask a small favour.'],
     ['धन्यवादको एक शब्दले सम्बन्ध न्यानो बनाउनेछ।', 'A word of thanks warms a relationship.'],

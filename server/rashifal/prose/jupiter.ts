@@ -8,7 +8,7 @@ export const JUPITER: Twelve<Effect> = [
       'sets you thinking afresh about where your life is heading',
     ],
     advice: [
-      'ठाउँ वा भूमिका फेरिन सक्छ, र सुरुमा असजिलो लागे पनि त्यसले तपाईंलाई परिपक्व बनाउनेछ।',
+      'ठाउँ वा भूमिका फेरिन सक्छ र सुरुमा असजिलो लागे पनि त्यसले तपाईंलाई परिपक्व बनाउनेछ।',
       'A change of place or role is possible, and though awkward at first it will mature you.',
     ],
   },
@@ -28,7 +28,7 @@ export const JUPITER: Twelve<Effect> = [
       'may ask a good deal of effort for each small advance',
     ],
     advice: [
-      'आजको काम भोलिलाई नसार्ने बानी बसाल्न सके यो समय पनि खेर जाने छैन।',
+      'आजको काम भोलिलाई नसार्ने बानी बसाल्न सके यो समय पनि खेर जानेछैन।',
       'If you can break the habit of putting things off, the time will not be wasted.',
     ],
   },
@@ -49,7 +49,7 @@ export const JUPITER: Twelve<Effect> = [
   {
     does: ['दैनिक झन्झट र प्रतिस्पर्धा बढाउन सक्छ', 'can multiply daily chores and rivalries'],
     advice: [
-      'हरेक आलोचनाको जवाफ दिइरहनु पर्दैन, नियमित दिनचर्या र इमानदार कामले नै तपाईंको पक्षमा बोल्नेछ।',
+      'हरेक आलोचनाको जवाफ दिइरहनुपर्दैन, नियमित दिनचर्या र इमानदार कामले नै तपाईंको पक्षमा बोल्नेछ।',
       'Not every critic needs an answer, for regular habits and honest work will speak for you.',
     ],
   },
@@ -80,21 +80,21 @@ export const JUPITER: Twelve<Effect> = [
       'may bring reshuffles and closer scrutiny of your duties',
     ],
     advice: [
-      'पदको नामभन्दा कामको गुणस्तरमा ध्यान दिनुभयो भने प्रतिष्ठा आफैँ जोगिँदै जानेछ।',
+      'पदको नामभन्दा कामको गुणस्तरमा ध्यान दिनुभयो भने प्रतिष्ठा आफैं जोगिँदै जानेछ।',
       'Attend to the quality of your work more than its title, and your name will be safe.',
     ],
   },
   {
-    does: ['लाभ, मानसम्मान र इच्छापूर्तिको योग बनाएको छ', 'holds out gain, honour and wishes fulfilled'],
+    does: ['लाभ, मानसम्मान र इच्छापूर्तिको योग बनाउनेछ', 'holds out gain, honour and wishes fulfilled'],
     advice: [
-      'मित्र र शुभचिन्तकको घेरा फराकिलो पार्नुहोला, अनि पाएको सफलतामा उनीहरूलाई पनि सम्झिनुहोला।',
+      'मित्र र शुभचिन्तकको घेरा फराकिलो पार्नुहोला, अनि पाएको सफलतामा उनीहरूलाई पनि सम्झनुहोला।',
       'Widen your circle of well-wishers, and remember them when success comes.',
     ],
   },
   {
     does: ['खर्च बढाउँदै मनलाई अध्यात्मतिर मोड्न सक्छ', 'can raise your outgoings and turn the mind inward'],
     advice: [
-      'काम नलाग्ने बानी र बोझ छाड्दै जानुहोला, त्यसले आउने नयाँ चक्रका लागि ठाउँ बनाउनेछ।',
+      'काम नलाग्ने बानी र बोझ छोड्दै जानुहोला, त्यसले आउने नयाँ चक्रका लागि ठाउँ बनाउनेछ।',
       'Let go of spent habits and burdens, to make room for the new cycle ahead.',
     ],
   },

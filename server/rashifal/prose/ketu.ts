@@ -24,7 +24,7 @@ export const KETU: Twelve<Effect> = [
     ],
   },
   {
-    does: ['घरको सुखसुविधा पनि खल्लो लाग्ने बनाउन सक्छ', 'may take the savour out of home comforts'],
+    does: ['घरको सुखसुविधा पनि खल्लो बनाउन सक्छ', 'may take the savour out of home comforts'],
     advice: [
       'पुर्ख्यौली थलो वा बाल्यकालका साथीसँगको भेटले मन फेरि रसाउन सक्छ।',
       'A visit to your ancestral place or a childhood friend may restore it.',
@@ -33,12 +33,12 @@ export const KETU: Twelve<Effect> = [
   {
     does: ['मनलाई गूढ विषयतिर तान्नेछ', 'draws the mind to hidden subjects'],
     advice: [
-      'जिज्ञासालाई ठाउँ दिनुहोला, तर हातमा रहेको काम अधुरै नछाड्नुहोला।',
+      'जिज्ञासालाई ठाउँ दिनुहोला, तर हातमा रहेको काम अधुरै नछोड्नुहोला।',
       'Follow your curiosity, but finish the task in hand.',
     ],
   },
   {
-    does: ['पुराना वैरभाव आफैँ सेलाउने बनाउनेछ', 'lets old enmities die down of themselves'],
+    does: ['पुराना वैरभाव बिस्तारै मेटाउँदै लैजानेछ', 'lets old enmities die down of themselves'],
     advice: [
       'बितेका कुरामा क्षमा दिन सक्नुभयो भने मन धेरै हलुका हुनेछ।',
       'Forgive what is past and you will travel lighter.',
@@ -53,10 +53,10 @@ export const KETU: Twelve<Effect> = [
   },
   {
     does: ['जीवनका गहिरा प्रश्नसँग सामना गराउन सक्छ', 'may bring you up against life’s deeper questions'],
-    advice: ['सबै कुराको उत्तर तुरुन्तै खोज्नु पर्दैन, केही कुरा समयले बुझाउँछ।', 'Not all of them need an answer at once.'],
+    advice: ['सबै कुराको उत्तर तुरुन्तै खोज्नुपर्दैन, केही कुरा समयले बुझाउँछ।', 'Not all of them need an answer at once.'],
   },
   {
-    does: ['आस्थाको अर्थ आफैँ खोज्न लगाउनेछ', 'sends you looking for your own meaning in faith'],
+    does: ['आस्थाको अर्थ आफैं खोज्न लगाउनेछ', 'sends you looking for your own meaning in faith'],
     advice: [
       'देखावटी अनुष्ठानभन्दा मनैदेखि गरेको सानो सेवाले बढी सन्तोष दिनेछ।',
       'A small, sincere service will satisfy you more than a grand display.',
@@ -65,7 +65,7 @@ export const KETU: Twelve<Effect> = [
   {
     does: ['पद र प्रशंसाप्रतिको मोह घटाउन सक्छ', 'can dull your taste for rank and praise'],
     advice: [
-      'दिक्क लागेकै भरमा जिम्मेवारी छाड्ने निर्णय हतारमा नगर्नुहोला।',
+      'दिक्क लागेकै भरमा जिम्मेवारी छोड्ने निर्णय हतारमा नगर्नुहोला।',
       'Do not give up a responsibility in a passing fit of weariness.',
     ],
   },

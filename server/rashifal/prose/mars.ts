@@ -28,7 +28,7 @@ export const MARS: Twelve<Effect> = [
     advice: ['टाढा निस्कनुअघि सवारीसाधन राम्ररी जाँच्नु बेस हुनेछ।', 'Look your vehicle over before any long drive.'],
   },
   {
-    does: ['अधैर्य बनाएर चाँडै थकाउन सक्छ', 'can tire you through sheer impatience'],
+    does: ['अधीर बनाएर चाँडै थकाउन सक्छ', 'can tire you through sheer impatience'],
     advice: [
       'लहडमा हिँड्नुभन्दा योजना बनाएर यात्रा गर्नुहोला।',
       'A planned journey will go better than an impulsive one.',
@@ -60,9 +60,9 @@ export const MARS: Twelve<Effect> = [
     advice: ['तालिकामा एक दिन आरामका लागि खाली राख्नुहोला।', 'Leave a spare day in your plans for rest.'],
   },
   {
-    does: ['काममा जोतिएर आराम बिर्सने बनाउन सक्छ', 'may drive you to work without pause'],
+    does: ['आराम गर्नै नदिई काममा जोताउन सक्छ', 'may drive you to work without pause'],
     advice: [
-      'बिदाको दिन दौडधुप छाडेर साँच्चै बिदा मनाउनुहोला।',
+      'बिदाको दिन दौडधुप छोडेर साँच्चै बिदा मनाउनुहोला।',
       'Let your day off be a real one, with no running about.',
     ],
   },

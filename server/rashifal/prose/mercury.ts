@@ -3,7 +3,7 @@ import type { Effect, Twelve } from './types';
 /** A month's money and study, by Mercury's house. */
 export const MERCURY: Twelve<Effect> = [
   {
-    does: ['हिसाबकिताबमा ध्यान छरिने बनाउन सक्छ', 'can scatter your attention in money matters'],
+    does: ['हिसाबकिताबमा बेलाबेला अलमल गराउन सक्छ', 'can scatter your attention in money matters'],
     advice: [
       'विद्यार्थीले सङ्गत र समयतालिका दुवैमा ध्यान दिनुपर्नेछ।',
       'Students should mind both their company and their timetable.',
@@ -19,7 +19,7 @@ export const MERCURY: Twelve<Effect> = [
   {
     does: ['लेनदेनमा कुरा बाझिने स्थिति ल्याउन सक्छ', 'may cross wires in money dealings'],
     advice: [
-      'विद्यार्थीले फारम र परीक्षाका मिति आफैँ जाँचेर पक्का गर्नुहोला।',
+      'विद्यार्थीले फारम र परीक्षाका मिति आफैं जाँचेर पक्का गर्नुहोला।',
       'Students should check forms and exam dates for themselves.',
     ],
   },
@@ -73,7 +73,7 @@ export const MERCURY: Twelve<Effect> = [
     ],
   },
   {
-    does: ['व्यापार र आम्दानीमा वृद्धिको योग बनाएको छ', 'favours trade and earnings'],
+    does: ['व्यापार र आम्दानीमा वृद्धिको योग बनाउनेछ', 'favours trade and earnings'],
     advice: ['नतिजा पर्खिरहेका विद्यार्थीले आशा राख्ने ठाउँ छ।', 'Students awaiting results have reason to hope.'],
   },
   {

@@ -4,17 +4,17 @@ import type { Line, Twelve } from './types';
 export const MOON: Twelve<readonly [Line, Line, Line]> = [
   [
     ['मन प्रसन्न र आत्मविश्वास उच्च राख्नेछ', 'lifts your spirits and steadies your confidence'],
-    ['तपाईंको व्यक्तित्वमा निखार ल्याउनेछ', 'shows you at your best'],
+    ['तपाईंको व्यक्तित्व अझ चम्काउनेछ', 'shows you at your best'],
     ['नयाँ सुरुवातका लागि जाँगर दिनेछ', 'gives you the heart for a fresh start'],
   ],
   [
-    ['बोल्नुअघि एकपटक सोच्न भन्छ', 'asks you to weigh your words'],
+    ['बोल्नुअघि एक पटक सोच्न भन्छ', 'asks you to weigh your words'],
     ['ध्यान घरपरिवार र बचततिर मोड्नेछ', 'turns your thoughts to family and savings'],
     ['घरव्यवहारका सानातिना कुरा अघि सार्नेछ', 'brings small household matters to the fore'],
   ],
   [
     ['साहस र पराक्रम बढाउनेछ', 'lends you courage and drive'],
-    ['आफैँ अघि सर्नेलाई सफलता दिलाउनेछ', 'rewards whoever makes the first move'],
+    ['आफैं अघि सर्नेलाई सफलता दिलाउनेछ', 'rewards whoever makes the first move'],
     ['दाजुभाइ र छरछिमेकको साथ जुटाउनेछ', 'rallies siblings and neighbours to your side'],
   ],
   [
@@ -78,8 +78,8 @@ export const LUCKY_COLOURS: readonly Line[] = [
   ['रातो', 'red'],
   ['सेतो', 'white'],
   ['हरियो', 'green'],
-  ['पहेँलो', 'yellow'],
-  ['आकासे', 'blue'],
+  ['पहेंलो', 'yellow'],
+  ['नीलो', 'blue'],
   ['गुलाबी', 'pink'],
   ['सुनौलो', 'gold'],
   ['खैरो', 'brown'],

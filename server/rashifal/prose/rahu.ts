@@ -33,14 +33,14 @@ export const RAHU: Twelve<Effect> = [
   {
     does: ['चम्किला तर कच्चा योजनातिर लोभ्याउन सक्छ', 'may lure you towards glittering, half-made schemes'],
     advice: [
-      'पत्याउनै गाह्रो हुने गरी राम्रो देखिने कुरालाई दोहोर्‍याएर जाँच्नुहोला।',
+      'पत्याउनै गाह्रो पर्ने लोभलाग्दा कुरा आए राम्ररी दोहोर्‍याएर जाँच्नुहोला।',
       'Look twice at anything that seems too good to be true.',
     ],
   },
   {
     does: ['अप्ठ्यारोबाट निस्कने जुक्ति दिनेछ', 'sharpens your wits in a tight corner'],
     advice: [
-      'अरूले पन्छाएका चुनौती स्वीकार्नुहोला, तपाईंको पहिचान त्यहीँबाट बन्न सक्छ।',
+      'अरूले पन्छाएका चुनौती स्वीकार्नुहोला, तपाईंको पहिचान त्यहींबाट बन्न सक्छ।',
       'Take on the challenges that others avoid, for they may make your name.',
     ],
   },

@@ -22,7 +22,7 @@ export const SATURN: Twelve<Effect> = [
   {
     does: ['लगनशीलताको भरपूर फल दिनेछ', 'repays persistence in full'],
     advice: [
-      'आफ्नै बलबुतामा थालेको कामलाई बीचमै नछाड्नुहोला, अहिले बसालेको जग लामो समय टिक्न सक्छ।',
+      'आफ्नै बलबुतामा थालेको कामलाई बीचमै नछोड्नुहोला, अहिले बसालेको जग लामो समय टिक्न सक्छ।',
       'Stay with what you began on your own strength, as foundations laid now can last.',
     ],
   },
@@ -36,14 +36,14 @@ export const SATURN: Twelve<Effect> = [
   {
     does: ['योजनाहरूलाई व्यवहारको कसीमा जाँच्नेछ', 'puts your plans to a practical test'],
     advice: [
-      'छोटो बाटो खोज्नुको सट्टा एक–एक खुड्किलो चढ्नुहोला, अनि सानाहरूसँग अलि बढी धैर्य राख्नुहोला।',
+      'छोटो बाटो खोज्नुको सट्टा एक-एक खुड्किलो चढ्नुहोला, अनि सानाहरूसँग अलि बढी धैर्य राख्नुहोला।',
       'Climb one step at a time instead of seeking shortcuts, and be patient with the young.',
     ],
   },
   {
     does: ['बाधा र विरोधीमाथि विजय दिलाउनेछ', 'gives you the upper hand over obstacles and opponents'],
     advice: [
-      'वर्षौंदेखि अल्झिएका झमेला एक–एक गरी टुङ्ग्याउन कम्मर कस्ने बेला यही हो।',
+      'वर्षौंदेखि अल्झिएका झमेला एक-एक गरी टुङ्ग्याउन कम्मर कस्ने बेला यही हो।',
       'This is the time to close, one by one, matters that have dragged on for years.',
     ],
   },
@@ -69,7 +69,7 @@ export const SATURN: Twelve<Effect> = [
     ],
   },
   {
-    does: ['कर्तव्यको भारी केही गह्रौँ बनाउन सक्छ', 'may make the load of duty heavier'],
+    does: ['कर्तव्यको भारी केही गह्रौं बनाउन सक्छ', 'may make the load of duty heavier'],
     advice: [
       'काम र निजी जीवनबीच स्पष्ट सीमा कोर्न सके यो भारी बोक्न धेरै सजिलो हुनेछ।',
       'A clear line between work and private life will make it much easier to carry.',
@@ -78,7 +78,7 @@ export const SATURN: Twelve<Effect> = [
   {
     does: ['लामो समयको परिश्रमलाई स्थायी उपलब्धिमा बदल्नेछ', 'turns long labour into lasting achievement'],
     advice: [
-      'अनुभवी र पाका मित्रहरूको सङ्गत नछाड्नुहोला, उनीहरूले देखाएको बाटो फलदायी हुन सक्छ।',
+      'अनुभवी र पाका मित्रहरूको सङ्गत नछोड्नुहोला, उनीहरूले देखाएको बाटो फलदायी हुन सक्छ।',
       'Stay close to older, seasoned friends, whose guidance may prove fruitful.',
     ],
   },
@@ -110,7 +110,7 @@ export const SATURN_PERIODS: Readonly<Record<number, Line>> = {
     'Tradition calls this an adhaiya, in which keeping the peace at home matters most.',
   ],
   8: [
-    'आठौँ भावको यस गोचरलाई अढैया भनिन्छ, जुन संयमले पार लाग्ने समय हो।',
+    'आठौं भावको यस गोचरलाई अढैया भनिन्छ, जुन संयमले पार लाग्ने समय हो।',
     'Tradition calls this an adhaiya, a stretch that is best crossed with restraint.',
   ],
 };

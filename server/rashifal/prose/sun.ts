@@ -5,7 +5,7 @@ export const SUN: Twelve<Effect> = [
   {
     does: ['कामको चाप बढाउँदै धैर्यको परीक्षा लिन सक्छ', 'adds to your workload and may test your patience'],
     advice: [
-      'सबै काम आफैँ गर्न नखोजी सहकर्मीलाई पनि विश्वास गर्नुहोला।',
+      'सबै काम आफैं गर्न नखोजी सहकर्मीलाई पनि विश्वास गर्नुहोला।',
       'Trust colleagues with some of it instead of carrying everything yourself.',
     ],
   },
@@ -19,7 +19,7 @@ export const SUN: Twelve<Effect> = [
   {
     does: ['आँट बढाएर रोकिएका काम अघि बढाउनेछ', 'gives you the nerve to restart stalled work'],
     advice: [
-      'आवेदन, प्रस्ताव र नयाँ सम्पर्कका लागि आफैँ अघि सर्नुहोला।',
+      'आवेदन, प्रस्ताव र नयाँ सम्पर्कका लागि आफैं अघि सर्नुहोला।',
       'Make the first move on applications, proposals and introductions.',
     ],
   },
@@ -33,7 +33,7 @@ export const SUN: Twelve<Effect> = [
   {
     does: ['पेसासम्बन्धी निर्णयमा दोधार ल्याउन सक्छ', 'can leave you in two minds about your work'],
     advice: [
-      'नयाँ योजना सुनाउनुअघि अनुभवी व्यक्तिसँग एकपटक सरसल्लाह गर्नुहोला।',
+      'नयाँ योजना सुनाउनुअघि अनुभवी व्यक्तिसँग एक पटक सरसल्लाह गर्नुहोला।',
       'Try a new plan on someone experienced before you announce it.',
     ],
   },
@@ -66,7 +66,7 @@ export const SUN: Twelve<Effect> = [
     ],
   },
   {
-    does: ['पद र प्रतिष्ठा बढ्ने योग बनाएको छ', 'brings your work to the notice of those who decide'],
+    does: ['पद र प्रतिष्ठा बढ्ने योग बनाउनेछ', 'favours a rise in your rank and your standing'],
     advice: [
       'नयाँ जिम्मेवारीको प्रस्ताव आए आत्मविश्वासका साथ विचार गर्नुहोला।',
       'If more responsibility is offered, consider it with confidence.',

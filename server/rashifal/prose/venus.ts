@@ -27,7 +27,7 @@ export const VENUS: Twelve<Effect> = [
   },
   {
     does: ['नजिकका मानिससँग खटपट गराउन सक्छ', 'may cause friction with those nearest you'],
-    advice: ['एकअर्काका कमजोरी गन्नुको सट्टा गुन सम्झिनुहोला।', 'Count kindnesses instead of faults.'],
+    advice: ['एकअर्काका कमजोरी गन्नुको सट्टा गुन सम्झनुहोला।', 'Count kindnesses instead of faults.'],
   },
   {
     does: ['जीवनसाथी वा प्रियजनसँग अपेक्षा बाझाउन सक्छ', 'can set a couple’s expectations at odds'],
@@ -35,10 +35,10 @@ export const VENUS: Twelve<Effect> = [
   },
   {
     does: ['नातागोताबाट नसोचेको सहयोग दिलाउनेछ', 'brings unlooked-for kindness from relatives'],
-    advice: ['मनमा गुम्सिएको कुरा विश्वासिलो मान्छेसँग खोल्नुहोला।', 'Confide in someone you trust.'],
+    advice: ['मनमा गुम्सिएको कुरा विश्वासिलो मानिससँग खोल्नुहोला।', 'Confide in someone you trust.'],
   },
   {
-    does: ['परिवारमा शुभकार्यको योग बनाएको छ', 'favours ceremonies in the family'],
+    does: ['परिवारमा शुभकार्यको योग बनाउनेछ', 'favours ceremonies in the family'],
     advice: ['पूजाआजा र जमघटमा मान्यजनलाई अघि राख्नुहोला।', 'Give the elders pride of place at any gathering.'],
   },
   {

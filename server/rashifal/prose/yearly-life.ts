@@ -7,7 +7,7 @@ export const STUDY: Twelve<Line> = [
     'The appetite for new subjects grows, though choosing among them may be hard. Students who fix on one aim and keep to it can do well.',
   ],
   [
-    'स्मरणशक्ति र अभिव्यक्ति दुवै राम्रो रहने हुँदा भाषा, लेखा र मौखिक परीक्षामा सफलताको योग छ। पढाइका लागि परिवारबाट चाहिएको साथ पनि मिल्न सक्छ।',
+    'स्मरणशक्ति र अभिव्यक्ति दुवै राम्रो रहने हुँदा भाषा, लेखा र मौखिक परीक्षामा सफलताको योग छ। पढाइका लागि परिवारबाट चाहिएको साथ पनि पाइन सक्छ।',
     'Memory and expression are both strong, which favours languages, accounts and oral examinations. The family is likely to give your studies the support they need.',
   ],
   [
@@ -15,7 +15,7 @@ export const STUDY: Twelve<Line> = [
     'It may take extra effort to keep your mind on your books. A little written practice every day will do more than long nights before the examination.',
   ],
   [
-    'घरको व्यस्तताले पढाइमा बेलाबेला बाधा पुर्‍याउन सक्छ। पुस्तकालय वा कुनै शान्त कुनामा नियमित बस्ने समय मिलाउनुभयो भने नतिजा बिग्रिने छैन।',
+    'घरको व्यस्तताले पढाइमा बेलाबेला बाधा पुर्‍याउन सक्छ। पुस्तकालय वा कुनै शान्त कुनामा नियमित बस्ने समय मिलाउनुभयो भने नतिजा बिग्रिनेछैन।',
     'A busy household may break in on your studies now and then. Keep regular hours in a library or a quiet corner, and your results need not suffer.',
   ],
   [
@@ -39,7 +39,7 @@ export const STUDY: Twelve<Line> = [
     'Higher study and the guidance of a good teacher are both indicated. The year also suits anyone who wishes to resume an education once broken off.',
   ],
   [
-    'काम र पढाइ सँगै धान्नुपर्दा समयको अभाव खट्किन सक्छ। पेसासँग सिधै जोडिने छोटा तालिम र व्यावहारिक सीपलाई प्राथमिकता दिनु राम्रो हुनेछ।',
+    'काम र पढाइ सँगै धान्नुपर्दा समयको अभाव खट्किन सक्छ। पेसासँग सीधै जोडिने छोटा तालिम र व्यावहारिक सीपलाई प्राथमिकता दिनु राम्रो हुनेछ।',
     'Time may run short if you must carry work and study together. Put first the short courses and practical skills that bear directly on your trade.',
   ],
   [
@@ -47,7 +47,7 @@ export const STUDY: Twelve<Line> = [
     'The signs point to good results and recognition for hard work. Seniors and classmates may pass on useful news, so stay in close touch with them.',
   ],
   [
-    'पढाइका लागि घरबाट टाढा जानुपर्ने वा एक्लै मिहिनेत गर्नुपर्ने हुन सक्छ। ध्यान भड्काउने कुरा घटाएर सुत्ने र उठ्ने समय मिलाउनुभयो भने लय बस्नेछ।',
+    'पढाइका लागि घरबाट टाढा जानुपर्ने वा एक्लै मिहिनेत गर्नुपर्ने हुन सक्छ। ध्यान बिथोल्ने कुरा घटाएर सुत्ने र उठ्ने समय मिलाउनुभयो भने लय बस्नेछ।',
     'Study may take you far from home or leave you working alone. Cut down distractions and keep regular hours, and you will find your rhythm.',
   ],
 ];
@@ -59,7 +59,7 @@ export const MARRIAGE: Twelve<Line> = [
     'There may be talk of marriage, but decide only when you feel ready. If you are married, bring your spouse into your changing plans from the start.',
   ],
   [
-    'परिवारमा नयाँ सदस्य थपिने वा मङ्गल कार्य हुने योग छ। अविवाहितका लागि आफन्तमार्फत राम्रो प्रस्ताव आउन सक्छ, र दाम्पत्य जीवनमा मिठास बढ्नेछ।',
+    'परिवारमा नयाँ सदस्य थपिने वा मङ्गल कार्य हुने योग छ। अविवाहितका लागि आफन्तमार्फत राम्रो प्रस्ताव आउन सक्छ र दाम्पत्य जीवनमा मिठास बढ्नेछ।',
     'The family may welcome a new member or hold a happy ceremony. A good proposal could come through relatives, and married life should grow sweeter.',
   ],
   [
@@ -71,7 +71,7 @@ export const MARRIAGE: Twelve<Line> = [
     'Relatives may take rather too much interest in your married life or prospects. Hear them all with respect, but let the two of you decide.',
   ],
   [
-    'प्रेम सम्बन्ध गाढा हुने र त्यसले परिवारको स्वीकृति पाउने सम्भावना छ। विवाहितका लागि सन्तानपक्षबाट खुसी मिल्ने र घरमा उत्सवको माहोल बन्ने योग छ।',
+    'प्रेम सम्बन्ध गाढा हुने र त्यसले परिवारको स्वीकृति पाउने सम्भावना छ। विवाहितका लागि सन्तानपक्षबाट खुसी पाइने र घरमा उत्सवको वातावरण बन्ने योग छ।',
     'Love may deepen and win the family’s approval. For the married, there are signs of joy through children and of celebration in the house.',
   ],
   [
@@ -79,7 +79,7 @@ export const MARRIAGE: Twelve<Line> = [
     'The press of daily work may leave little time for each other. Divide the chores, and make it a rule that no small quarrel lasts until morning.',
   ],
   [
-    'विवाहका लागि परम्पराले सबैभन्दा शुभ मानेका गोचरमध्ये यो एक हो। उपयुक्त जीवनसाथी भेटिन सक्छ, र विवाहितहरूबीच समझदारी अझ बलियो हुने योग छ।',
+    'विवाहका लागि परम्पराले सबैभन्दा शुभ मानेका गोचरमध्ये यो एक हो। उपयुक्त जीवनसाथी भेटिन सक्छ र विवाहितहरूबीच समझदारी अझ बलियो हुने योग छ।',
     'Tradition counts this among the best of all transits for marriage. The single may meet a suitable match, and couples can reach a firmer understanding.',
   ],
   [
@@ -91,7 +91,7 @@ export const MARRIAGE: Twelve<Line> = [
     'A wedding or other ceremony may take place with the elders’ blessing. You could meet someone of like values, and couples may make a pilgrimage together.',
   ],
   [
-    'पेसाको व्यस्तताले निजी जीवन ओझेलमा पर्न सक्छ। जीवनसाथी र परिवारका लागि छुट्याएको समयलाई कार्यालयको बैठकजत्तिकै महत्त्व दिनुभयो भने गुनासो आउने छैन।',
+    'पेसाको व्यस्तताले निजी जीवन ओझेलमा पर्न सक्छ। जीवनसाथी र परिवारका लागि छुट्याएको समयलाई कार्यालयको बैठकजत्तिकै महत्त्व दिनुभयो भने गुनासो आउनेछैन।',
     'A busy career may overshadow private life. Treat time promised to your partner and family as seriously as any meeting, and there will be no complaints.',
   ],
   [
@@ -99,7 +99,7 @@ export const MARRIAGE: Twelve<Line> = [
     'Friendship may ripen into love this year, and love into marriage. Couples could see a common dream come true, amid many invitations and gatherings.',
   ],
   [
-    'काम वा पढाइका कारण प्रियजनसँग केही समय टाढा बस्नुपर्ने हुन सक्छ। नियमित कुराकानी र सानातिना सम्झनाले दूरीलाई मनसम्म आइपुग्न दिने छैनन्।',
+    'काम वा पढाइका कारण प्रियजनसँग केही समय टाढा बस्नुपर्ने हुन सक्छ। नियमित कुराकानी र सानातिना कोसेलीले दूरीलाई मनसम्म आइपुग्न दिनेछैनन्।',
     'Work or study may keep you apart from a loved one for a while. Regular calls and small remembrances will keep the distance from reaching the heart.',
   ],
 ];
@@ -119,7 +119,7 @@ export const WELLBEING: Twelve<Line> = [
     'With vigour in the body and resolve in the mind, this can be an active year. If you return to morning walks, a sport or the hills, the habit is likely to last.',
   ],
   [
-    'शरीरभन्दा मन बढी थाक्न सक्ने वर्ष हो, विशेष गरी घरका कुराले पिरोलेका बेला। मनको भारी एक्लै नबोक्नुहोला, र बगैँचा, सङ्गीत वा भजनजस्ता आफूलाई शान्ति दिने कुराका लागि समय निकाल्नुहोला।',
+    'शरीरभन्दा मन बढी थाक्न सक्ने वर्ष हो, विशेष गरी घरका कुराले पिरोलेका बेला। मनको भारी एक्लै नबोक्नुहोला र बगैंचा, सङ्गीत वा भजनजस्ता आफूलाई शान्ति दिने कुराका लागि समय निकाल्नुहोला।',
     'The mind may tire more than the body this year, above all when home affairs weigh on it. Do not carry them alone, and make time for a garden, music or whatever gives you peace.',
   ],
   [
@@ -127,11 +127,11 @@ export const WELLBEING: Twelve<Line> = [
     'Fretting over tomorrow can drain the strength you need today. Accept that not everything is in your hands, and leave room in the day for play, laughter and doing things for their own sake.',
   ],
   [
-    'सहनशक्ति राम्रो रहने र थकानबाट छिट्टै तङ्ग्रिन सकिने सङ्केत छ। अनुशासनमा बस्न अरू बेलाभन्दा सजिलो लाग्ने हुँदा धेरै पहिलेदेखि छाड्न खोजेको कुनै बानी छ भने यही वर्ष त्यसको सङ्कल्प गर्नुहोला।',
+    'सहनशक्ति राम्रो रहने र थकानबाट छिट्टै तङ्ग्रिन सकिने सङ्केत छ। अनुशासनमा बस्न अरू बेलाभन्दा सजिलो लाग्ने हुँदा धेरै पहिलेदेखि छोड्न खोजेको कुनै बानी छ भने यही वर्ष त्यसको सङ्कल्प गर्नुहोला।',
     'The signs are for good stamina and a quick return from fatigue. Discipline comes more easily than usual, so this is the year to part with a habit you have long meant to drop.',
   ],
   [
-    'अरूको हेरचाह र कामको आउजाउमै दिन बित्दा आफ्नो ख्याल गर्न बिर्सिन सकिन्छ। जीवनसाथी वा नजिकको साथीसँग मिलेर हिँड्ने र आराम गर्ने समय तय गर्नुभयो भने दुवै जनालाई त्यसले राम्रो गर्नेछ।',
+    'अरूको हेरचाह र कामको आउजाउमै दिन बित्दा आफ्नो ख्याल गर्न बिर्सन सकिन्छ। जीवनसाथी वा नजिकको साथीसँग मिलेर हिँड्ने र आराम गर्ने समय तय गर्नुभयो भने त्यसले दुवै जनाको भलो गर्नेछ।',
     'Between caring for others and travelling for work, it is easy to forget yourself. Agree on times for walking and resting with a partner or close friend, and you will both be the better for it.',
   ],
   [
@@ -140,10 +140,10 @@ export const WELLBEING: Twelve<Line> = [
   ],
   [
     'स्वास्थ्य सामान्य रहने देखिए पनि लामो यात्रा र बदलिँदो दिनचर्याले थकाउन सक्छ। प्रकृतिको नजिक वा कुनै शान्त देवस्थलमा बिताएको समयले मनलाई नयाँ बल दिने हुँदा बेलाबेला त्यस्तो अवसर मिलाउनुहोला।',
-    'Health looks ordinary, though long journeys and changing routines can be tiring. Time spent close to nature or at a quiet shrine will renew you, so arrange it now and then.',
+    'Health looks steady, though long journeys and changing routines can be tiring. Time spent close to nature or at a quiet shrine will renew you, so arrange it now and then.',
   ],
   [
-    'कामको धुनमा आराम र मनोरञ्जन पछि पर्न सक्छन्, र त्यसको असर मिजासमा देखिन सक्छ। पाएको बिदा साँचेर मात्र नराख्नुहोला, अनि साँझ घर फर्केपछि कार्यालयका सन्देशबाट केही बेर टाढा रहने प्रयास गर्नुहोला।',
+    'कामको धुनमा आराम र मनोरञ्जन पछि पर्न सक्छन् र त्यसको असर मिजासमा देखिन सक्छ। पाएको बिदा साँचेर मात्र नराख्नुहोला, अनि साँझ घर फर्केपछि कार्यालयका सन्देशबाट केही बेर टाढा रहने प्रयास गर्नुहोला।',
     'Rest and recreation may lose out to work, and your temper could show it. Take your leave instead of only saving it, and try to stay away from office messages in the evening.',
   ],
   [
@@ -151,7 +151,7 @@ export const WELLBEING: Twelve<Line> = [
     'As things go well the mind relaxes, and the body should feel the benefit. Enjoy the many invitations that are likely to come, but do not let late nights become the rule.',
   ],
   [
-    'दौडधुप र मनमा खेलिरहने कुराले निद्रा पातलो बनाउन सक्छ। साँझलाई सकेसम्म शान्त राख्नुहोला, र एक्लो महसुस हुँदा चुपचाप सहनुको सट्टा आफ्ना मानिसलाई सम्झेर कुरा गर्ने बानी बसाल्नुहोला।',
+    'दौडधुप र मनमा खेलिरहने कुराले निद्रा पातलो बनाउन सक्छ। साँझलाई सकेसम्म शान्त राख्नुहोला र एक्लो महसुस हुँदा चुपचाप सहनुको सट्टा आफ्ना मानिसलाई सम्झेर कुरा गर्ने बानी बसाल्नुहोला।',
     'Much running about and a busy mind may make for light sleep. Keep your evenings as quiet as you can, and when you feel alone, call your own people instead of bearing it in silence.',
   ],
 ];

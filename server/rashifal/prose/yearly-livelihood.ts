@@ -11,7 +11,7 @@ export const CAREER: Twelve<Line> = [
     'Work should be stable, though pay may rise less than you hope. In a family business, the year will go far better once everyone’s part is made clear.',
   ],
   [
-    'आफ्नै पहलमा थालेका कामले गति लिने र बढुवाको बाटो खुल्ने योग छ। सहकर्मी र सहयोगीको साथ मिल्न सक्ने हुँदा ठूलो जिम्मेवारी लिन नडराउनुहोला।',
+    'आफ्नै पहलमा थालेका कामले गति लिने र बढुवाको बाटो खुल्ने योग छ। सहकर्मी र सहयोगीको साथ पाइन सक्ने हुँदा ठूलो जिम्मेवारी लिन नडराउनुहोला।',
     'Projects of your own making can gather speed, and a path to promotion may open. Colleagues are likely to back you, so do not shrink from a larger role.',
   ],
   [
@@ -31,15 +31,15 @@ export const CAREER: Twelve<Line> = [
     'Dealings with partners and clients will need patience. Keep terms in writing, and if work often takes you away, treat it as experience gained.',
   ],
   [
-    'कार्यक्षेत्रमा संरचना वा नेतृत्व फेरिँदा केही अनिश्चितता आउन सक्छ। नियम र प्रक्रिया नछाडी काम गर्नुहोला, आवेशमा आएर राजीनामा दिने बेला यो होइन।',
+    'कार्यक्षेत्रमा संरचना वा नेतृत्व फेरिँदा केही अनिश्चितता आउन सक्छ। नियम र प्रक्रिया नछोडी काम गर्नुहोला, आवेशमा आएर राजीनामा दिने बेला यो होइन।',
     'A change of structure or leadership may bring some uncertainty at work. Keep to the rules and procedures, for this is no year to resign in anger.',
   ],
   [
-    'अवसर आउन समय लाग्न सक्छ, तर गरेको मिहिनेत खेर जाने छैन। आफ्नो क्षेत्रका अनुभवी व्यक्तिलाई मार्गदर्शक बनाउनुभयो भने आउने वर्षहरूको जग बलियो हुनेछ।',
+    'अवसर आउन समय लाग्न सक्छ, तर गरेको मिहिनेत खेर जानेछैन। आफ्नो क्षेत्रका अनुभवी व्यक्तिलाई मार्गदर्शक बनाउनुभयो भने आउने वर्षहरूको जग बलियो हुनेछ।',
     'Openings may be slow to come, but your effort will not be lost. Find a mentor in your field and you will lay good ground for the years ahead.',
   ],
   [
-    'कामको चाप र माथिल्लो तहको निगरानी दुवै बढ्न सक्छन्। जस पाउन ढिलो भए पनि समयमै र इमानदारीसाथ सकेको कामले पछि ठूलो ढोका खोल्नेछ।',
+    'कामको चाप र माथिल्लो तहको निगरानी दुवै बढ्न सक्छन्। जस पाउन ढिलो भए पनि समयमै र इमानदारीसाथ सकेको कामले पछि ठूलो अवसर जुराउनेछ।',
     'Both your workload and the attention of superiors may grow. Credit can lag behind, but work finished honestly and on time will open a larger door later.',
   ],
   [
@@ -55,11 +55,11 @@ export const CAREER: Twelve<Line> = [
 /** By Jupiter's house. */
 export const MEANS: Twelve<Line> = [
   [
-    'आम्दानी चलिरहे पनि आफ्नै आवश्यकता र ठाउँसराइमा खर्च बढ्न सक्छ। महिनैपिच्छे हिसाब हेर्ने बानी बसाल्नुभयो भने वर्षको अन्त्यमा पछुताउनु पर्ने छैन।',
+    'आम्दानी चलिरहे पनि आफ्नै आवश्यकता र ठाउँसराइमा खर्च बढ्न सक्छ। महिनैपिच्छे हिसाब हेर्ने बानी बसाल्नुभयो भने वर्षको अन्त्यमा पछुताउनुपर्नेछैन।',
     'Income should continue, but personal needs or a move may cost more than usual. Go over the accounts each month and the year’s end will hold no regrets.',
   ],
   [
-    'आम्दानी बढ्ने र केही जोहो गर्न सकिने योग छ। परिवारको साथले पुरानो आर्थिक बोझ हलुका हुन सक्छ, र घरमा चाहिएका सरसामान जुटाउन पनि सजिलो पर्नेछ।',
+    'आम्दानी बढ्ने र केही जोहो गर्न सकिने योग छ। परिवारको साथले पुरानो आर्थिक बोझ हलुका हुन सक्छ र घरमा चाहिएका सरसामान जुटाउन पनि सजिलो पर्नेछ।',
     'Earnings are likely to rise, with something left to put by. With the family’s help an old burden may lighten, and household needs will be easier to meet.',
   ],
   [
@@ -67,7 +67,7 @@ export const MEANS: Twelve<Line> = [
     'You will earn in proportion to your effort, with few easy gains. Clear accounts with siblings and friends will protect both the money and the friendship.',
   ],
   [
-    'घर, सवारी वा परिवारका आवश्यकतामा सोचेभन्दा बढी रकम जान सक्छ। ठूलो खर्च गर्नुअघि घरका सबैसँग सल्लाह गर्नुभयो भने पछि कचकच हुने छैन।',
+    'घर, सवारी वा परिवारका आवश्यकतामा सोचेभन्दा बढी रकम जान सक्छ। ठूलो खर्च गर्नुअघि घरका सबैसँग सल्लाह गर्नुभयो भने पछि कचकच हुनेछैन।',
     'The house, a vehicle or the family’s needs may take more than you expect. Talk any large expense over at home first, and there will be no grumbling afterwards.',
   ],
   [
@@ -95,11 +95,11 @@ export const MEANS: Twelve<Line> = [
     'Income stays level, but keeping up appearances can be costly. Hold feasts and display within your means and the year will pass without anxiety.',
   ],
   [
-    'आम्दानीका हिसाबले यो बाह्र वर्षे चक्रकै राम्रा वर्षमध्ये एक मानिन्छ। एकभन्दा बढी स्रोतबाट लाभ हुन सक्छ, र धेरै पहिलेदेखिको कुनै रहर पूरा हुने सम्भावना छ।',
+    'आम्दानीका हिसाबले यो बाह्र वर्षे चक्रकै राम्रा वर्षमध्ये एक मानिन्छ। एकभन्दा बढी स्रोतबाट लाभ हुन सक्छ र धेरै पहिलेदेखिको कुनै रहर पूरा हुने सम्भावना छ।',
     'For income, this is counted among the best years of the twelve-year cycle. Gains may come from more than one source, and an old wish could be within reach.',
   ],
   [
-    'यात्रा, पढाइ वा शुभकार्यजस्ता राम्रै काममा भए पनि खर्च बढी हुन सक्छ। आउने ठूला खर्चको सूची वर्षको सुरुमै बनाउनुभयो भने हात तङ्ग हुने छैन।',
+    'यात्रा, पढाइ वा शुभकार्यजस्ता राम्रै काममा भए पनि खर्च बढी हुन सक्छ। आउने ठूला खर्चको सूची वर्षको सुरुमै बनाउनुभयो भने पैसाको खाँचो पर्नेछैन।',
     'Spending may run high, if mostly on good things such as travel, study and ceremonies. List the large costs early in the year and you will not be caught short.',
   ],
 ];
@@ -107,7 +107,7 @@ export const MEANS: Twelve<Line> = [
 /** By Rahu's house. */
 export const ABROAD: Twelve<Line> = [
   [
-    'नयाँ ठाउँमा गएर नयाँ जीवन थाल्ने हुटहुटी बढ्न सक्छ। जानुको उद्देश्य स्पष्ट भएपछि मात्र प्रक्रिया थाल्नुहोला, अरू गए भन्दैमा हतारिनु पर्दैन।',
+    'नयाँ ठाउँमा गएर नयाँ जीवन थाल्ने हुटहुटी बढ्न सक्छ। जानुको उद्देश्य स्पष्ट भएपछि मात्र प्रक्रिया थाल्नुहोला, अरू गए भन्दैमा हतारिनुपर्दैन।',
     'The urge to start again somewhere new may grow strong. Begin the process only when your purpose is clear, and not because others have gone.',
   ],
   [
@@ -115,15 +115,15 @@ export const ABROAD: Twelve<Line> = [
     'Preparing to go abroad may cost more than you reckoned. Those already away may feel the pull of home, and should talk with the family often.',
   ],
   [
-    'छोटो अवधिको भ्रमण, तालिम वा कामका लागि विदेश जाने योग छ। आवेदन र अन्तर्वार्तामा आफैँ अग्रसर हुनुभयो भने प्रक्रिया सोचेभन्दा छिटो अघि बढ्न सक्छ।',
+    'छोटो अवधिको भ्रमण, तालिम वा कामका लागि विदेश जाने योग छ। आवेदन र अन्तर्वार्तामा आफैं अग्रसर हुनुभयो भने प्रक्रिया सोचेभन्दा छिटो अघि बढ्न सक्छ।',
     'Short stays abroad, for a visit, training or work, are well starred. Take applications and interviews into your own hands, and things may move faster than expected.',
   ],
   [
-    'जाऊँ कि बसूँ भन्ने दोधार वर्षभरि रहन सक्छ। घर छाड्नुपर्ने भए यहाँको जिम्मेवारी कसले सम्हाल्ने भन्ने टुङ्गो लगाएर मात्र निस्कनुहोला।',
+    'जाऊँ कि बसूँ भन्ने दोधार वर्षभरि रहन सक्छ। घर छोड्नुपर्ने भए यहाँको जिम्मेवारी कसले सम्हाल्ने भन्ने टुङ्गो लगाएर मात्र निस्कनुहोला।',
     'Whether to go or stay may be the question of the year. If you do leave, first settle who will look after things at home.',
   ],
   [
-    'विदेशमा पढ्ने आकर्षक प्रस्तावहरू सुनिन सक्छन्। शिक्षण संस्था र छात्रवृत्तिका सर्त आधिकारिक स्रोतबाट आफैँ बुझेर मात्र अघि बढ्नु उचित हुनेछ।',
+    'विदेशमा पढ्ने आकर्षक प्रस्तावहरू सुनिन सक्छन्। शिक्षण संस्था र छात्रवृत्तिका सर्त आधिकारिक स्रोतबाट आफैं बुझेर मात्र अघि बढ्नु उचित हुनेछ।',
     'You may hear tempting offers of study overseas. Check the institution and the terms of any scholarship with official sources before going further.',
   ],
   [
@@ -131,15 +131,15 @@ export const ABROAD: Twelve<Line> = [
     'Foreign employment, and the language or skill tests that lead to it, look promising. It is a good time to try again for a permit that was once held up.',
   ],
   [
-    'जीवनसाथी, साझेदार वा चिनजानमार्फत विदेशको बाटो खुल्ने कुरा चल्न सक्छ। मौखिक आश्वासनमा मात्र भर नपरी सम्झौताका सबै सर्त आफैँ पढ्नुहोला।',
+    'जीवनसाथी, साझेदार वा चिनजानमार्फत विदेशको बाटो खुल्ने कुरा चल्न सक्छ। मौखिक आश्वासनमा मात्र भर नपरी सम्झौताका सबै सर्त आफैं पढ्नुहोला।',
     'A way abroad may be suggested through a spouse, partner or acquaintance. Do not rest on spoken assurances, and read every term for yourself.',
   ],
   [
-    'भिसा र यात्राका काममा अचानक फेरबदल वा ढिलाइ हुन सक्छ। सधैँ वैधानिक बाटो रोज्नुहोला र महत्त्वपूर्ण कागजपत्रको प्रतिलिपि छुट्टै राख्नुहोला।',
+    'भिसा र यात्राका काममा अचानक फेरबदल वा ढिलाइ हुन सक्छ। सधैं वैधानिक बाटो रोज्नुहोला र महत्त्वपूर्ण कागजपत्रको प्रतिलिपि छुट्टै राख्नुहोला।',
     'Visas and travel plans may meet sudden changes or delays. Always take the lawful route, and keep copies of important papers in a separate place.',
   ],
   [
-    'लामो यात्रा र फरक संस्कृतिसँग घुलमिल हुने मौका आउन सक्छ, तर प्रक्रिया लम्बिन सक्छ। मिति पक्का नभई यताको काम वा पढाइ नछाड्नुहोला।',
+    'लामो यात्रा र फरक संस्कृतिसँग घुलमिल हुने मौका आउन सक्छ, तर प्रक्रिया लम्बिन सक्छ। मिति पक्का नभई यताको काम वा पढाइ नछोड्नुहोला।',
     'A long journey into another culture is possible, though the formalities may drag. Do not give up work or study here until the date is fixed.',
   ],
   [
@@ -147,7 +147,7 @@ export const ABROAD: Twelve<Line> = [
     'Work itself may take you abroad or link you with a foreign organisation. Those already employed overseas can reasonably ask for a larger role.',
   ],
   [
-    'विदेशमा रहेका मित्र र आफन्तबाट सहयोग र अवसर मिल्ने सङ्केत छ। लामो समयदेखि पर्खिएको निर्णय पक्षमा आउन सक्ने हुँदा तयारी पूरा राख्नुहोला।',
+    'विदेशमा रहेका मित्र र आफन्तबाट सहयोग र अवसर पाइने सङ्केत छ। लामो समयदेखि पर्खिएको निर्णय पक्षमा आउन सक्ने हुँदा तयारी पूरा राख्नुहोला।',
     'Friends and relatives overseas may bring both help and opportunity. A long-awaited decision could go your way, so have everything ready.',
   ],
   [

@@ -2,15 +2,15 @@ import type { Line, Tone } from './types';
 
 export const OUTLOOK: Readonly<Record<Tone, Line>> = {
   bright: [
-    'ठूला ग्रहहरूको साथ रहेकाले समग्रमा यो वर्ष अघि बढ्ने, आँट गर्ने र मिहिनेतको फल टिप्ने वर्ष देखिन्छ।',
+    'मन्द गतिका ग्रहको साथ रहेकाले समग्रमा यो वर्ष अघि बढ्ने, आँट गर्ने र मिहिनेतको फल टिप्ने वर्ष देखिन्छ।',
     'With the slow planets largely on your side, this looks like a year for moving ahead and gathering what you have sown.',
   ],
   steady: [
-    'केही ग्रहले साथ दिने र केहीले परीक्षा लिने हुँदा यो वर्ष मिश्रित रहनेछ, र सही समय चिन्नेले धेरै पाउनेछन्।',
+    'केही ग्रहले साथ दिने र केहीले परीक्षा लिने हुँदा यो वर्ष मिश्रित रहनेछ र सही समय चिन्नेले धेरै पाउनेछन्।',
     'Some planets help you this year while others test you, and much will go to those who choose their moment well.',
   ],
   careful: [
-    'ठूला ग्रहहरूले धैर्य मागेकाले यो वर्ष हतारमा फड्को मार्नेभन्दा बिस्तारै जग बलियो बनाउने वर्ष देखिन्छ।',
+    'मन्द गतिका ग्रहले धैर्य मागेकाले यो वर्ष हतारमा फड्को मार्नेभन्दा बिस्तारै जग बलियो बनाउने वर्ष देखिन्छ।',
     'The slow planets ask for patience, which makes this a year for strengthening foundations more than for sudden leaps.',
   ],
 };
