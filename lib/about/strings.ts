@@ -43,7 +43,7 @@ export const aboutStrings = defineStrings({
         },
         other: {
           heading: 'Other data',
-          text: 'Exchange rates follow Nepal Rastra Bank’s table. Time zones come from the IANA database and country names from the Unicode CLDR. The verses are ancient, and each names its scripture.',
+          text: 'Exchange rates follow Nepal Rastra Bank’s table. Time zones come from the IANA database and country names are adapted from the Unicode CLDR. The verses are ancient, and each names its scripture.',
         },
         libraries: {
           heading: 'Software and type',
@@ -58,7 +58,7 @@ export const aboutStrings = defineStrings({
       passages: {
         device: {
           heading: 'तपाईंको विवरण तपाईंसँगै',
-          text: 'यसमा खाता, विज्ञापन वा ट्र्याकर छैन। सम्झना, सुरक्षित गरिएका हस्तरेखा, नाम र गोत्र, सहर र सेटिङ यही उपकरणमा रहन्छन्। तपाईं आफैंले पठाएको फाइल वा सन्देश र फोनको आफ्नै ब्याकअपबाहेक ती कतै जाँदैनन्।',
+          text: 'यसमा खाता, विज्ञापन वा ट्र्याकर छैन। सम्झना, सुरक्षित गरिएका हस्तरेखा, नाम र गोत्र, सहर र सेटिङ यही उपकरणमा रहन्छन्। तपाईं आफैंले पठाएको फाइल वा सन्देश र फोनको आफ्नै ब्याकअपबाहेक ती अन्त कतै जाँदैनन्।',
         },
         server: {
           heading: 'हाम्रो सर्भरमा के पुग्छ',
@@ -83,7 +83,7 @@ export const aboutStrings = defineStrings({
       passages: {
         calendar: {
           heading: 'पात्रो र चाडपर्व',
-          text: 'महिनाका दिन, चाडपर्वका मिति र हामीले भिडाएका अङ्क हाम्रो पात्रो, नेपाली पात्रो, रातोपाटी, rat32 र खुला स्रोतका मिति रूपान्तरकले प्रकाशित गरेका हुन्।',
+          text: 'महिनाका दिनको सङ्ख्या, चाडपर्वका मिति र हामीले भिडाएका आँकडा हाम्रो पात्रो, नेपाली पात्रो, रातोपाटी, rat32 र खुला स्रोतका मिति रूपान्तरकले प्रकाशित गरेका हुन्।',
         },
         muhurats: {
           heading: 'साइत र बिदा',
@@ -91,7 +91,7 @@ export const aboutStrings = defineStrings({
         },
         other: {
           heading: 'अन्य डेटा',
-          text: 'विनिमय दर नेपाल राष्ट्र बैंकको तालिकाअनुसार हुन्छ। समय क्षेत्र IANA बाट र देशका नाम Unicode CLDR बाट लिइएका हुन्। मन्त्र र श्लोक प्राचीन हुन् र प्रत्येकको ग्रन्थ खुलाइएको छ।',
+          text: 'विनिमय दर नेपाल राष्ट्र बैंकको तालिकाअनुसार हुन्छ। समय क्षेत्र IANA बाट लिइएका हुन् भने देशका नाम Unicode CLDR मा आधारित छन्। मन्त्र र श्लोक प्राचीन हुन् र प्रत्येकको ग्रन्थ खुलाइएको छ।',
         },
         libraries: { heading: 'सफ्टवेयर र फन्ट', text: `${LIBRARIES}। यसको रूपरङ वैदिक पात्रो एपबाट प्रेरित छ।` },
       },

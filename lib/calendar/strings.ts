@@ -20,7 +20,7 @@ export const calendarStrings = defineStrings({
     nextMonth: 'अर्को महिना',
     goToToday: 'आजको मितिमा जानुहोस्',
     holiday: 'बिदा',
-    groupHoliday: 'केहीलाई बिदा',
+    groupHoliday: 'आंशिक बिदा',
     festival: 'चाडपर्व',
     muhurat: 'साइत',
     publicHoliday: 'सार्वजनिक बिदा',

@@ -9,9 +9,9 @@ export const converterStrings = defineStrings({
     openDay: 'Open this day',
   },
   ne: {
-    direction: 'कताबाट कता',
+    direction: 'कुनबाट कुनमा',
     from: { BS: 'वि.सं. बाट ई.सं.', AD: 'ई.सं. बाट वि.सं.' },
-    typed: 'वा मिति लेख्नुहोस् या पेस्ट गर्नुहोस्',
+    typed: 'अथवा मिति लेख्नुहोस् वा पेस्ट गर्नुहोस्',
     example: { BS: 'जस्तै २०७८/१/१८ वा १८ वैशाख २०७८', AD: 'जस्तै २०२१-०५-०१ वा १ मे २०२१' },
     openDay: 'यो दिन हेर्नुहोस्',
   },

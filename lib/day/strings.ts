@@ -35,7 +35,7 @@ export const dayStrings = defineStrings({
     yoga: 'योग',
     karana: 'करण',
     moonSign: 'चन्द्र राशि',
-    lunarMonth: 'चान्द्र मास',
+    lunarMonth: 'चान्द्रमास',
     ritu: 'ऋतु',
     paksha: (name) => `${name} पक्ष`,
     until: (time) => `${time} सम्म`,
