@@ -1,5 +1,5 @@
 import { LINE_NAMES, type LineName } from '@/core/api/palm';
-import { sum, type Frame, type Point } from '../geometry';
+import { distance, sum, type Frame, type Point } from '../geometry';
 import type { Picture } from '../picture';
 import { bestPath } from './best-path';
 import { CORRIDORS, evidenceIn, pointAt } from './corridors';
@@ -48,8 +48,13 @@ function withLine(lines: TracedLine[], name: LineName, evidence: Float32Array): 
   return [...lines, { name, score, points, clarity: score >= CLEAR_SCORE ? 'clear' : 'faint' }];
 }
 
-const worth = (lines: TracedLine[]) =>
-  sum(lines.map(({ name, score }) => (name === 'fate' ? FATE_WEIGHT * score : score)));
+function worth(lines: TracedLine[]): number {
+  const endOf = (name: LineName) => lines.find((line) => line.name === name)?.points.at(-1);
+  const [life, fate] = [endOf('life'), endOf('fate')];
+  // The two run towards each other, so if they meet end to end they are one crease cut in two.
+  const fateWeight = life && fate && distance(life, fate) < 12 ? 0 : FATE_WEIGHT;
+  return sum(lines.map(({ name, score }) => (name === 'fate' ? fateWeight * score : score)));
+}
 
 /** The lines that the picture shows: of several ways to name its creases, the one that explains most. */
 export function traceLines(picture: Picture, chart: Frame): TracedLine[] {
