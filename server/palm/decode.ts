@@ -13,8 +13,9 @@ export async function decode(bytes: Uint8Array): Promise<Picture | PhotoProblem>
   try {
     // The size is checked here, from the header alone, so that the refusal can name its cause.
     const image = sharp(bytes, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
-    const { width, height } = await image.metadata();
-    if (width * height > MAX_PIXELS) return 'too-many-pixels';
+    const { width, height, format, isProgressive } = await image.metadata();
+    if (width * height > MAX_PIXELS[format === 'jpeg' && !isProgressive ? 'baselineJpeg' : 'other'])
+      return 'too-many-pixels';
 
     const { data, info } = await image
       .resize(PHOTO_EDGE, PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })

@@ -5,7 +5,8 @@ import type { PhotoProblem } from './limits';
 import { refusal } from './refusals';
 
 export interface PalmTask {
-  photo: Uint8Array;
+  /** Its buffer is handed over to the worker, so it must have one to itself. */
+  photo: Uint8Array<ArrayBuffer>;
   hand: Hand;
 }
 
@@ -40,6 +41,8 @@ export function createPool({
       minThreads: workers,
       maxThreads: workers,
       stricterFIFO: true,
+      // A small nursery is collected often, which frees each photo's buffers sooner.
+      resourceLimits: { maxYoungGenerationSizeMb: 3 },
       execArgv: ['--require', require.resolve('tsx/cjs')],
     });
     started.on('error', onError);
@@ -56,7 +59,8 @@ export function createPool({
       refuseIfFull();
       threads ??= start();
       unfinished++;
-      return threads.run(task, { signal: AbortSignal.timeout(deadlineMs) }).finally(() => unfinished--);
+      const options = { signal: AbortSignal.timeout(deadlineMs), transferList: [task.photo.buffer] };
+      return threads.run(task, options).finally(() => unfinished--);
     },
     close: async () => threads?.destroy(),
   };

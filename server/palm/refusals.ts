@@ -8,7 +8,10 @@ const REFUSALS = {
   'bad-hand': [400, 'hand must be left or right.'],
   'not-an-image': [415, 'photo must be an undamaged JPEG, PNG or WebP image.'],
   'too-many-bytes': [413, `photo must be at most ${MAX_BYTES / 1e6} MB.`],
-  'too-many-pixels': [413, `photo must have at most ${MAX_PIXELS / 1e6} million pixels.`],
+  'too-many-pixels': [
+    413,
+    `photo must have at most ${MAX_PIXELS.baselineJpeg / 1e6} million pixels as a baseline JPEG, or ${MAX_PIXELS.other / 1e6} million otherwise.`,
+  ],
   'too-few-pixels': [422, `photo must be at least ${MIN_EDGE} pixels on each side, and not a thin strip.`],
   busy: [503, 'Too many palms are being read. Try again in a moment.'],
 } as const;

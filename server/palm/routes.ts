@@ -1,16 +1,20 @@
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import type { PalmResponse } from '@/core/api/palm';
+import { MAX_BYTES } from './limits';
 import { createPool } from './pool';
 import { refusal } from './refusals';
-import { checkHeaders, createUploadReader } from './upload';
+import { checkHeaders, readUpload } from './upload';
+
+/** Photos are only ever held in memory. All that are arriving or waiting share this much of it. */
+const MAX_HELD_BYTES = 3 * MAX_BYTES;
 
 export async function palmRoutes(app: FastifyInstance, { workers = 1 }: { workers?: number }): Promise<void> {
   const pool = createPool({
     workers,
     onError: ({ stack }) => app.log.error({ stack }, 'A palm worker died'),
   });
-  const readUpload = createUploadReader();
+  let held = 0;
 
   await app.register(multipart);
   app.addHook('onClose', pool.close);
@@ -23,9 +27,19 @@ export async function palmRoutes(app: FastifyInstance, { workers = 1 }: { worker
   });
 
   app.post('/palm', async (request, reply): Promise<PalmResponse> => {
-    const outcome = await pool.run(await readUpload(request));
-    if (typeof outcome === 'string') throw refusal(outcome);
-    void reply.header('cache-control', 'no-store');
-    return outcome;
+    let own = 0;
+    try {
+      const task = await readUpload(request, (bytes) => {
+        if (held + bytes > MAX_HELD_BYTES) throw refusal('busy');
+        held += bytes;
+        own += bytes;
+      });
+      const outcome = await pool.run(task);
+      if (typeof outcome === 'string') throw refusal(outcome);
+      void reply.header('cache-control', 'no-store');
+      return outcome;
+    } finally {
+      held -= own;
+    }
   });
 }
