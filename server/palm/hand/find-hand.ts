@@ -100,5 +100,8 @@ export async function findPalm(models: HandModels, picture: Picture): Promise<Op
     palm ??= await palmAmong(await detectHands(models.detector, picture, gain, view));
     if (palm || refusal) break;
   }
+  // The landmark model knows some hands that the detector does not, but only when they are near upright.
+  if (!refusal)
+    palm ??= await palmAmong([1, 2, 3].map((turns) => ({ centre, side, angle: (turns * Math.PI) / 2 })));
   return palm ?? refusal ?? 'no-hand';
 }
