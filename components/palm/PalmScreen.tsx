@@ -26,7 +26,13 @@ export function PalmScreen() {
   const capture = typeof step === 'object' && 'capture' in step && step.capture;
 
   return (
-    <Screen kind="tool" title={common.screens.palm} onBack={step === 'consent' ? undefined : back}>
+    // The key makes each step start at the top of the page.
+    <Screen
+      key={typeof step === 'string' ? step : 'capture'}
+      kind="tool"
+      title={common.screens.palm}
+      onBack={step === 'consent' ? undefined : back}
+    >
       {!online && (step === 'consent' || capture) && (
         <Notice icon="cloud-offline-outline" message={t.failures.offline.title} />
       )}

@@ -132,6 +132,14 @@ test.each(['storage', 'files'])(
   },
 );
 
+test('deleting all local data removes readings and their photos', async () => {
+  const services = await openApp('/settings', withSample());
+  services.photos.temporary.add('file:///cache/left-by-a-crash.jpg');
+  await press(/^Delete all local data/);
+  await press('Delete everything');
+  expect(kept(services)).toEqual(NOTHING);
+});
+
 test('a delete that fails says so and keeps the reading', async () => {
   const services = await openApp(`/palm/${sample.id}`, withSample());
   services.files.failing.writes = true;
