@@ -123,7 +123,7 @@ test('the photo touches neither a disk nor the log', async () => {
   const large = await sharp(photo)
     .resize(3000)
     .withExif({ IFD0: { Artist: 'Private person' } })
-    .jpeg({ quality: 100, progressive: true })
+    .jpeg({ quality: 100 })
     .toBuffer();
   // Linux counts every byte that a process writes, to any file, pipe or socket.
   const bytesWritten = () =>
