@@ -6,9 +6,13 @@ const mapValues = (object, change) =>
 const variables = (colours) =>
   Object.fromEntries(Object.entries(colours).map(([role, hex]) => [`--${role}`, hex]));
 
-// Text is in rem, so that it follows a browser's text size. Space, and text in the grid, stay in points.
-const scaling = (size, line) => [`${size / 16}rem`, `${line / 16}rem`];
+// NativeWind compiles this file once for each platform.
+const onPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
+
+// Space, and text in the grid, stay in points. Other text follows a browser's text size by being in rem;
+// a phone enlarges points by itself.
 const fixed = (size, line) => [`${size}px`, `${line}px`];
+const scaling = onPhone ? fixed : (size, line) => [`${size / 16}rem`, `${line / 16}rem`];
 
 module.exports = {
   content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
@@ -50,8 +54,14 @@ module.exports = {
       'numeral-wide': fixed(30, 44),
       cell: fixed(11, 17),
     },
+    // On phones the preset has a width of this name, which would rule all four sides of `border-hairline`.
+    extend: { borderWidth: { hairline: undefined } },
   },
   plugins: [
-    ({ addBase }) => addBase({ ':root': variables(palette.light), '.dark:root': variables(palette.dark) }),
+    ({ addBase }) =>
+      addBase({
+        ':root': { ...variables(palette.light), ...(onPhone && { fontSize: '16px' }) },
+        '.dark:root': variables(palette.dark),
+      }),
   ],
 };
