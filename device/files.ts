@@ -3,26 +3,41 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 import { Platform } from 'react-native';
 import type { FileStore } from '@/lib/services/storage';
 
+const DRAFT = '.draft';
+const EARLIER = '.earlier';
+
+/**
+ * A move that overwrites deletes its target first, on both platforms. So a file is set aside while its
+ * draft takes its place, and stands in for it if the app dies in between.
+ */
 function phoneFiles(): FileStore {
   const folder = new Directory(Paths.document, 'ghadipala');
   const existing = (name: string) => {
     const file = new File(folder, name);
     return file.exists ? file : undefined;
   };
-  /** Fills a draft and then moves it into place, so that the name never holds half a file. */
+  const current = (name: string) => existing(name) ?? existing(name + EARLIER);
+
   async function replace(name: string, fill: (draft: File) => void | Promise<void>) {
     folder.create({ idempotent: true });
-    const draft = new File(folder, `${name}.draft`);
-    if (draft.exists) draft.delete();
-    await fill(draft);
-    await draft.move(new File(folder, name), { overwrite: true });
+    existing(name + DRAFT)?.delete();
+    const draft = new File(folder, name + DRAFT);
+    try {
+      await fill(draft);
+      existing(name)?.moveSync(new File(folder, name + EARLIER), { overwrite: true });
+      draft.moveSync(new File(folder, name));
+      existing(name + EARLIER)?.delete();
+    } finally {
+      existing(name + DRAFT)?.delete();
+    }
   }
+
   return {
-    readText: async (name) => existing(name)?.text() ?? null,
+    readText: async (name) => current(name)?.text() ?? null,
     writeText: (name, text) => replace(name, (draft) => draft.write(text)),
     copyIn: (name, uri) => replace(name, (draft) => new File(uri).copy(draft)),
-    uriOf: async (name) => existing(name)?.uri ?? null,
-    remove: async (name) => existing(name)?.delete(),
+    uriOf: async (name) => current(name)?.uri ?? null,
+    remove: async (name) => [name + EARLIER, name].forEach((each) => existing(each)?.delete()),
     list: async () => (folder.exists ? folder.list().map((entry) => entry.name) : []),
   };
 }

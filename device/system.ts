@@ -1,13 +1,20 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 import { AppState, Platform } from 'react-native';
+import { MINUTE_MS } from '@/core/dates/types';
 import { NEPAL_ZONE } from '@/core/dates/zone';
 import type { Clock, LocatedZone, System } from '@/lib/services/system';
 
 const LOCATION_TIMEOUT_MS = 20_000;
+const RECENT_FIX_MS = 15 * MINUTE_MS;
 
 export const clock: Clock = {
   now: () => Date.now(),
@@ -20,16 +27,28 @@ export const clock: Clock = {
 async function locateZone(): Promise<LocatedZone> {
   try {
     if (!(await requestForegroundPermissionsAsync()).granted) return { kind: 'refused' };
-    const position = await Promise.race([
-      getCurrentPositionAsync({ accuracy: Accuracy.Low }),
-      new Promise<undefined>((resolve) => setTimeout(resolve, LOCATION_TIMEOUT_MS)),
-    ]);
+    // A fresh coarse fix comes from the network and may be slow, and a recent one lies in the same zone.
+    const position =
+      (await getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ??
+      (await Promise.race([
+        getCurrentPositionAsync({ accuracy: Accuracy.Low }),
+        new Promise<undefined>((resolve) => setTimeout(resolve, LOCATION_TIMEOUT_MS)),
+      ]));
     if (!position) return { kind: 'unavailable' };
     const { default: zoneAt } = await import('@photostructure/tz-lookup');
     return { kind: 'found', zone: zoneAt(position.coords.latitude, position.coords.longitude) };
   } catch {
     return { kind: 'unavailable' };
   }
+}
+
+/** A version 4 UUID. Browsers withhold `randomUUID` from a page on plain http, as on an office network. */
+function newId(): string {
+  const random = getRandomValues(new Uint8Array(36));
+  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (digit, at: number) => {
+    const byte = random[at] ?? 0;
+    return (digit === 'x' ? byte % 16 : 8 + (byte % 4)).toString(16);
+  });
 }
 
 let wakeLocks = 0;
@@ -51,6 +70,6 @@ export const system: System = {
   timeZone: () => getCalendars()[0].timeZone ?? NEPAL_ZONE,
   locateZone,
   openSettings: Platform.OS === 'web' ? undefined : () => openSettings(),
-  newId: () => randomUUID(),
+  newId,
   keepAwake,
 };
