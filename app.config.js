@@ -1,4 +1,4 @@
-const { withAndroidManifest } = require('expo/config-plugins');
+const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
 const palette = require('./lib/theme/palette.json');
 const { version, description } = require('./package.json');
 
@@ -10,12 +10,14 @@ const permissionTexts = {
     NSPhotoLibraryUsageDescription: 'Ghadipala opens the one photo of your palm that you choose.',
     NSLocationWhenInUseUsageDescription:
       'Ghadipala uses your location once to find your time zone. It is neither stored nor sent.',
+    NSMotionUsageDescription: 'Ghadipala never reads your motion or fitness activity.',
   },
   ne: {
     NSCameraUsageDescription: 'हस्तरेखा हेर्न तपाईंको हत्केलाको फोटो खिच्न घडीपलाले क्यामेरा प्रयोग गर्छ।',
     NSPhotoLibraryUsageDescription: 'घडीपलाले तपाईंले छान्नुभएको हत्केलाको एउटा फोटो मात्र खोल्छ।',
     NSLocationWhenInUseUsageDescription:
       'समय क्षेत्र पत्ता लगाउन घडीपलाले एक पटक तपाईंको स्थान प्रयोग गर्छ। त्यो कतै राखिँदैन, पठाइँदैन।',
+    NSMotionUsageDescription: 'घडीपलाले तपाईंको हिँडडुल वा व्यायामको विवरण कहिल्यै पढ्दैन।',
   },
 };
 
@@ -33,6 +35,24 @@ const withStorageForOldCameras = (config) =>
     return mod;
   });
 
+/** Google Play would take the permissions to mean that a tablet without this hardware cannot run the app. */
+const withOptionalHardware = (config) =>
+  withAndroidManifest(config, (mod) => {
+    mod.modResults.manifest['uses-feature'] = ['camera', 'camera.autofocus', 'location', 'wifi'].map(
+      (name) => ({
+        $: { 'android:name': `android.hardware.${name}`, 'android:required': 'false' },
+      }),
+    );
+    return mod;
+  });
+
+/** expo-notifications always adds the push entitlement. Every notification of ours is local. */
+const withoutPush = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
 module.exports = {
   name: 'Ghadipala',
   slug: 'ghadipala',
@@ -41,6 +61,7 @@ module.exports = {
   description,
   userInterfaceStyle: 'automatic',
   backgroundColor: palette.light.page,
+  primaryColor: palette.light.brand,
   icon: './assets/icons/icon.png',
   locales: {
     en: {
@@ -67,17 +88,24 @@ module.exports = {
     // Without these a reminder may ring late. Android 12 reads the first, and later versions the second.
     permissions: ['SCHEDULE_EXACT_ALARM', 'USE_EXACT_ALARM'].map((name) => `android.permission.${name}`),
     blockedPermissions: [
-      'ACCESS_FINE_LOCATION',
-      'READ_EXTERNAL_STORAGE',
-      'RECORD_AUDIO',
-      'SYSTEM_ALERT_WINDOW',
-    ].map((name) => `android.permission.${name}`),
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // Push messages and the install referrer, from libraries that Gradle fetches for expo-notifications.
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
   },
   web: { output: 'single', favicon: './public/icon-192.png', themeColor: palette.light.brand },
   plugins: [
     'expo-router',
+    // A plugin's changes run after those of the plugins below it.
     withStorageForOldCameras,
-    ['expo-localization', { supportedLocales: ['en', 'ne'] }],
+    withOptionalHardware,
+    withoutPush,
+    // Both languages run left to right, also on a phone that is set to Arabic or Hebrew.
+    ['expo-localization', { supportedLocales: ['en', 'ne'], supportsRTL: false }],
     [
       'expo-splash-screen',
       {
@@ -102,7 +130,8 @@ module.exports = {
         locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. The module links Core Motion, and the App Store refuses such a build without a text.
+        motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
       },
     ],
   ],

@@ -42,9 +42,11 @@ test('iOS asks for the camera, one photo and the location in use, in both langua
   expect(asked.sort()).toEqual([
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription', // Never asked, but an upload without it is refused.
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+  expect(ios.entitlements).toEqual({});
   for (const key of asked) {
     expect(config.locales.en.ios[key]).toBe(ios.infoPlist[key]);
     expect(config.locales.ne.ios[key]).toContain('घडीपला');
@@ -57,4 +59,11 @@ test('both stores have an id and their pictures', () => {
   const pictures = new Set(JSON.stringify({ ...config, _internal: null }).match(/\.\/[\w/-]+\.png/g));
   expect(pictures.size).toBe(6);
   expect([...pictures].filter((file) => !existsSync(file))).toEqual([]);
+});
+
+test('no hardware is required, and no phone language mirrors the layout', () => {
+  const features = android.manifest.manifest['uses-feature'].map(({ $ }) => $);
+  expect(features).toContainEqual({ 'android:name': 'android.hardware.camera', 'android:required': 'false' });
+  expect(features.filter((feature) => feature['android:required'] !== 'false')).toEqual([]);
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
 });
