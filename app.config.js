@@ -4,6 +4,16 @@ const { version, description } = require('./package.json');
 
 const id = 'app.ghadipala.patro';
 
+/** Its private half is in this repository, so anyone could sign a pack for a build that trusted it. */
+const DEV_KEY_ID = 'be7936bdbb22f3aa';
+
+// Every build reads this file, so a bad key stops it here. The entry is not printed: it may be a secret.
+for (const key of process.env.EXPO_PUBLIC_PACK_KEYS?.toLowerCase().match(/[^\s,]+/g) ?? []) {
+  if (!/^[0-9a-f]{64}$/.test(key))
+    throw new Error('Each key in EXPO_PUBLIC_PACK_KEYS must be 64 hex digits.');
+  if (key.startsWith(DEV_KEY_ID)) throw new Error('EXPO_PUBLIC_PACK_KEYS must not list the development key.');
+}
+
 const permissionTexts = {
   en: {
     NSCameraUsageDescription: 'Ghadipala uses the camera to photograph your palm for a reading.',
@@ -104,6 +114,8 @@ module.exports = {
     withStorageForOldCameras,
     withOptionalHardware,
     withoutPush,
+    // Built with Xcode 27, an app without the scene life cycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // Both languages run left to right, also on a phone that is set to Arabic or Hebrew.
     ['expo-localization', { supportedLocales: ['en', 'ne'], supportsRTL: false }],
     [

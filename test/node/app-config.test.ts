@@ -1,4 +1,6 @@
+import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { DEV_PACK_KEY } from '@/dev/pack-key';
 import { expo } from '@/scripts/expo';
 
 const config = JSON.parse(expo('config', '--type', 'introspect', '--json'));
@@ -53,6 +55,10 @@ test('iOS asks for the camera, one photo and the location in use, in both langua
   }
 });
 
+test('iOS has the scene life cycle that Xcode 27 requires', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
+});
+
 test('both stores have an id and their pictures', () => {
   expect(config.android.package).toMatch(/^(\w+\.){2}\w+$/);
   expect(config.ios.bundleIdentifier).toBe(config.android.package);
@@ -66,4 +72,16 @@ test('no hardware is required, and no phone language mirrors the layout', () => 
   expect(features).toContainEqual({ 'android:name': 'android.hardware.camera', 'android:required': 'false' });
   expect(features.filter((feature) => feature['android:required'] !== 'false')).toEqual([]);
   expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
+
+test('a build stops at a malformed pack key, or the development one', () => {
+  const load = (keys: string) =>
+    spawnSync(process.execPath, ['app.config.js'], {
+      env: { ...process.env, EXPO_PUBLIC_PACK_KEYS: keys },
+      encoding: 'utf8',
+    });
+  const key = 'ab'.repeat(32);
+  expect(load(`${key}, ${key.toUpperCase()}`).status).toBe(0);
+  expect(load(`${key},${key.slice(1)}`).stderr).toMatch(/^Error: .*64 hex digits/m);
+  expect(load(`${key} ${DEV_PACK_KEY.toUpperCase()}`).stderr).toMatch(/^Error: .*development key/m);
 });
