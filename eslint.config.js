@@ -39,6 +39,44 @@ const zones = [
 
 const tests = ['test/**', '**/*.test.{ts,tsx}'];
 
+const onPhones = ['{app,components,lib,core,device}/**/*.{ts,tsx}', '{index,start,routes}.{ts,tsx}'];
+
+/** What Chromium and Node have, and neither this React Native's Hermes nor Expo supplies. */
+const missingOnPhones = [
+  'MemberExpression[property.name=/^(toSorted|fromAsync|getOrInsert(Computed)?|(to|from)(Base64|Hex))$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Promise"][property.name="try"]',
+  'MemberExpression[object.name="RegExp"][property.name="escape"]',
+  'MemberExpression[object.name="Intl"]:not([property.name=/^(DateTimeFormat|NumberFormat|Collator)$/])',
+  'MemberExpression[property.name=/^(formatRange|throwIfAborted)$/]',
+  // Iterator helpers, such as `map.keys().filter(…)`.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: 'Phones lack this.' }));
+
+const browserGlobals = [
+  'crypto',
+  'document',
+  'history',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'location',
+  'matchMedia',
+  'navigator',
+  'Notification',
+  'sessionStorage',
+  'Temporal',
+  'window',
+].map((name) => ({ name, message: 'Only browsers have this. See `withBrowserBranch` in eslint.config.js.' }));
+
+/** The files that may name those globals, behind a check of `Platform.OS`. */
+const withBrowserBranch = [
+  'device/**',
+  'components/shell/Themed.tsx',
+  'components/reminders/form/LeaveGuard.tsx',
+];
+
 module.exports = defineConfig([
   { ignores: ['dist', 'build', '**/.expo'] },
   expo,
@@ -69,6 +107,12 @@ module.exports = defineConfig([
         { patterns: [{ regex: '^(react|@?expo|@react|node:)', message: 'core/ is plain TypeScript.' }] },
       ],
     },
+  },
+  { files: onPhones, ignores: tests, rules: { 'no-restricted-syntax': ['error', ...missingOnPhones] } },
+  {
+    files: onPhones,
+    ignores: [...tests, ...withBrowserBranch],
+    rules: { 'no-restricted-globals': ['error', 'Buffer', ...browserGlobals] },
   },
   { files: ['public/*.js'], languageOptions: { globals: { self: 'readonly' } } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
