@@ -2,7 +2,7 @@ import type { Services } from '@/lib/services/services';
 
 /**
  * Gives a runtime services whose writes can be shut off. Without it, a download or a delayed save
- * that finishes after "Delete all local data" would put data back.
+ * that finishes after "Delete all local data" would put data or a notification back.
  */
 export function sealable(services: Services): { services: Services; seal(): Promise<unknown> } {
   let sealed = false;
@@ -16,7 +16,7 @@ export function sealable(services: Services): { services: Services; seal(): Prom
       await pending.finally(() => running.delete(pending));
     };
 
-  const { storage, files } = services;
+  const { storage, files, notifications } = services;
   return {
     services: {
       ...services,
@@ -29,6 +29,7 @@ export function sealable(services: Services): { services: Services; seal(): Prom
         removeItem: guard((key) => storage.removeItem(key)),
         multiRemove: guard((keys) => storage.multiRemove(keys)),
       },
+      notifications: { ...notifications, schedule: guard((notice) => notifications.schedule(notice)) },
       files: {
         ...files,
         writeText: guard((name, text) => files.writeText(name, text)),
