@@ -104,7 +104,7 @@ export const ASIA_PACIFIC: readonly Country[] = [
   {
     code: 'th',
     names: ['Thailand', 'थाइल्यान्ड'],
-    zones: { 'Asia/Bangkok': [['Bangkok', 'बैङ्कक', 13.75, 100.5]] },
+    zones: { 'Asia/Bangkok': [['Bangkok', 'बैंकक', 13.75, 100.5]] },
   },
   {
     code: 'mm',
@@ -176,7 +176,7 @@ export const ASIA_PACIFIC: readonly Country[] = [
       'Australia/Adelaide': [['Adelaide', 'एडिलेड', -34.93, 138.6]],
       'Australia/Perth': [['Perth', 'पर्थ', -31.95, 115.86]],
       'Australia/Hobart': [['Hobart', 'होबार्ट', -42.88, 147.33, 'Tasmania']],
-      'Australia/Darwin': [['Darwin', 'डार्बिन', -12.46, 130.84]],
+      'Australia/Darwin': [['Darwin', 'डार्विन', -12.46, 130.84]],
     },
   },
   {

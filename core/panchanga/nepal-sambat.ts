@@ -47,7 +47,7 @@ const FORTNIGHTS: Record<Paksha, Bilingual> = {
 const PARU: Bilingual = { ne: 'पारु', en: 'Paru' };
 const NEWAR_TITHIS: Readonly<Record<number, Bilingual>> = {
   1: PARU,
-  15: { ne: 'पुन्ही', en: 'Punhi' },
+  15: { ne: 'पुन्हि', en: 'Punhi' },
   16: PARU,
   30: { ne: 'आमाइ', en: 'Amai' },
 };
