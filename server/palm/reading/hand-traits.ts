@@ -24,7 +24,7 @@ export const INDEX_TO_RING: Trait = [
   {
     below: 96,
     en: ['The ring finger, Surya’s, is longer than the index', 'creativity'],
-    ne: ['सूर्यको साहिँली औंला चोर औंलाभन्दा लामो छ', 'सिर्जनशीलता'],
+    ne: ['सूर्यसँग सम्बन्धित साहिँली औंला चोर औंलाभन्दा लामो छ', 'सिर्जनशीलता'],
   },
   {
     below: 104,
@@ -33,7 +33,7 @@ export const INDEX_TO_RING: Trait = [
   },
   {
     en: ['The index finger, Guru’s, is longer than the ring finger', 'leadership'],
-    ne: ['गुरुको चोर औंला साहिँली औंलाभन्दा लामो छ', 'नेतृत्व क्षमता'],
+    ne: ['बृहस्पतिसँग सम्बन्धित चोर औंला साहिँली औंलाभन्दा लामो छ', 'नेतृत्व क्षमता'],
   },
 ];
 
@@ -41,11 +41,11 @@ export const LITTLE_TO_RING: Trait = [
   {
     below: 85,
     en: ['The little finger, Budha’s, is #% as long as the ring finger', 'measured speech'],
-    ne: ['बुधको कान्छी औंला साहिँली औंलाको #% छ', 'सोचेर बोल्ने बानी'],
+    ne: ['बुधसँग सम्बन्धित कान्छी औंला साहिँली औंलाको #% छ', 'सोचेर बोल्ने बानी'],
   },
   {
     en: ['The little finger, Budha’s, is long, #% of the ring finger', 'eloquence'],
-    ne: ['बुधको कान्छी औंला लामो छ, साहिँली औंलाको #%', 'बोल्ने कला'],
+    ne: ['बुधसँग सम्बन्धित कान्छी औंला लामो छ, साहिँली औंलाको #%', 'बोल्ने कला'],
   },
 ];
 
@@ -70,15 +70,15 @@ export const THUMB_OPENING: Trait = [
   {
     below: 25,
     en: ['In this photo it is held close, #° from the index finger', 'carefulness'],
-    ne: ['फोटोमा यो चोर औंलाबाट #° मात्र खुलेको छ', 'होसियारी'],
+    ne: ['फोटोमा बुढी र चोर औंलाबीचको कोण #° मात्र छ', 'होसियारी'],
   },
   {
     below: 50,
     en: ['In this photo it opens #° from the index finger', 'openness within limits'],
-    ne: ['फोटोमा यो चोर औंलाबाट #° खुलेको छ', 'सन्तुलित खुलापन'],
+    ne: ['फोटोमा बुढी र चोर औंलाबीचको कोण #° छ', 'सन्तुलित खुलापन'],
   },
   {
     en: ['In this photo it opens wide, #° from the index finger', 'generosity'],
-    ne: ['फोटोमा यो चोर औंलाबाट फराकिलो गरी #° खुलेको छ', 'उदारता'],
+    ne: ['फोटोमा बुढी र चोर औंलाबीचको कोण फराकिलो (#°) छ', 'उदारता'],
   },
 ];

@@ -42,16 +42,16 @@ export const HEART_END: Trait = [
   {
     below: 86,
     en: ['It ends below the index finger', 'high ideals in love'],
-    ne: ['यो चोर औंलामुनि पुगेर टुङ्गिन्छ', 'प्रेममा उच्च आदर्श'],
+    ne: ['रेखा चोर औंलामुनि पुगेर टुङ्गिन्छ', 'प्रेममा उच्च आदर्श'],
   },
   {
     below: 106,
     en: ['It ends between the index and middle fingers', 'warmth guided by good sense'],
-    ne: ['यो चोर र माझी औंलाको बीचतिर टुङ्गिन्छ', 'विवेकपूर्ण माया'],
+    ne: ['रेखा चोर र माझी औंलाको बीचतिर टुङ्गिन्छ', 'विवेकपूर्ण माया'],
   },
   {
     en: ['It goes no further than the middle finger', 'a self-contained heart'],
-    ne: ['यो माझी औंलाभन्दा पर पुग्दैन', 'आफैंमा सन्तुष्ट मन'],
+    ne: ['रेखा माझी औंलाभन्दा पर पुग्दैन', 'आफैंमा सन्तुष्ट मन'],
   },
 ];
 
@@ -83,9 +83,9 @@ export const HEAD_SLOPE: Trait = [
   {
     below: 18,
     en: ['It runs across the palm', 'a practical mind'],
-    ne: ['यो हत्केलामा तेर्सो गएको छ', 'व्यावहारिक सोच'],
+    ne: ['रेखा हत्केलामा तेर्सो गएको छ', 'व्यावहारिक सोच'],
   },
-  { en: ['It slopes towards the wrist', 'imagination'], ne: ['यो नाडीतिर ढल्केको छ', 'कल्पनाशीलता'] },
+  { en: ['It slopes towards the wrist', 'imagination'], ne: ['रेखा नाडीतिर ढल्केको छ', 'कल्पनाशीलता'] },
 ];
 
 /** By the least gap between head and life lines, as a percentage of the palm's length. */
@@ -97,7 +97,7 @@ export const HEAD_GAP: Trait = [
   },
   {
     en: ['It starts apart from the life line', 'independent thinking'],
-    ne: ['यो जीवन रेखाबाट छुट्टै सुरु हुन्छ', 'स्वतन्त्र विचार'],
+    ne: ['यसको सुरुवात जीवन रेखाबाट छुट्टिएको छ', 'स्वतन्त्र विचार'],
   },
 ];
 
@@ -106,7 +106,7 @@ export const LIFE_ARC: Trait = [
   {
     below: 113,
     en: ['It keeps close to the thumb', 'a love of home'],
-    ne: ['यो बुढी औंलाको नजिकबाट गएको छ', 'घरप्रतिको लगाव'],
+    ne: ['रेखा बुढी औंलाको नजिकबाट गएको छ', 'घरप्रतिको लगाव'],
   },
   {
     below: 126,
@@ -124,10 +124,10 @@ export const FATE_START: Trait = [
   {
     below: 178,
     en: ['It is seen from the middle of the palm upwards', 'a calling found through experience'],
-    ne: ['यो हत्केलाको बीचबाट माथितिर देखिन्छ', 'अनुभवबाट भेटिने लक्ष्य'],
+    ne: ['रेखा हत्केलाको बीचबाट माथितिर देखिन्छ', 'अनुभवबाट भेटिने लक्ष्य'],
   },
   {
     en: ['It rises from the lower palm', 'an early sense of direction'],
-    ne: ['यो हत्केलाको तल्लो भागबाट उठेको छ', 'सानैदेखिको स्पष्ट लक्ष्य'],
+    ne: ['रेखा हत्केलाको तल्लो भागबाट उठेको छ', 'सानैदेखिको स्पष्ट लक्ष्य'],
   },
 ];

@@ -23,6 +23,6 @@ test('a reading gives what was measured, then its meaning as tradition', () => {
   const findings = [[handTraits.THUMB_LENGTH, 63.6], false, [handTraits.THUMB_OPENING, 12]];
   expect(compose(findings)).toEqual({
     en: 'The thumb is long, 64% of the palm’s length. In this photo it is held close, 12° from the index finger.\nTradition links this with a strong will and carefulness.',
-    ne: 'बुढी औंला लामो छ, हत्केलाको लम्बाइको ६४%। फोटोमा यो चोर औंलाबाट १२° मात्र खुलेको छ।\nपरम्परामा यसलाई प्रबल इच्छाशक्ति र होसियारीको सङ्केत मानिन्छ।',
+    ne: 'बुढी औंला लामो छ, हत्केलाको लम्बाइको ६४%। फोटोमा बुढी र चोर औंलाबीचको कोण १२° मात्र छ।\nपरम्परामा यसलाई प्रबल इच्छाशक्ति र होसियारीको सङ्केत मानिन्छ।',
   });
 });
