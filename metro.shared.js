@@ -15,7 +15,8 @@ module.exports = function metroConfig(projectRoot) {
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.js'),
-    inlineRem: 16,
+    // Themed sets rem from the phone's text size.
+    inlineRem: false,
     disableTypeScriptGeneration: true,
   });
 };

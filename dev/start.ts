@@ -26,7 +26,13 @@ async function main() {
   const expo = spawn(process.execPath, [EXPO_CLI, 'start', 'dev', '--go', '--web', '--port', `${appPort}`], {
     cwd: ROOT,
     stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...OFFLINE_ENV, EXPO_PUBLIC_DEV_API_PORT: `${apiPort}`, REACT_NATIVE_PACKAGER_HOSTNAME: lan },
+    env: {
+      ...OFFLINE_ENV,
+      // One whole bundle, as on a phone, so that the app keeps working with the network switched off.
+      EXPO_NO_METRO_LAZY: '1',
+      EXPO_PUBLIC_DEV_API_PORT: `${apiPort}`,
+      REACT_NATIVE_PACKAGER_HOSTNAME: lan,
+    },
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   expo.on('exit', (code) => void backend.close().finally(() => process.exit(code ?? 0)));
