@@ -23,7 +23,7 @@ const permissionTexts = {
     NSMotionUsageDescription: 'Ghadipala never reads your motion or fitness activity.',
   },
   ne: {
-    NSCameraUsageDescription: 'हस्तरेखा हेर्न तपाईंको हत्केलाको फोटो खिच्न घडीपलाले क्यामेरा प्रयोग गर्छ।',
+    NSCameraUsageDescription: 'हस्तरेखाका लागि हत्केलाको फोटो खिच्न घडीपलाले क्यामेरा प्रयोग गर्छ।',
     NSPhotoLibraryUsageDescription: 'घडीपलाले तपाईंले छान्नुभएको हत्केलाको एउटा फोटो मात्र खोल्छ।',
     NSLocationWhenInUseUsageDescription:
       'समय क्षेत्र पत्ता लगाउन घडीपलाले एक पटक तपाईंको स्थान प्रयोग गर्छ। त्यो कतै राखिँदैन, पठाइँदैन।',
