@@ -5,6 +5,7 @@ import { startSite } from './site';
 export { expect };
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   site: async ({}, provide) => {
     const site = await startSite();
     await provide(site);
