@@ -54,9 +54,12 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
 export function offsetAt(instant: Instant, zone: string): number {
   if (isNepalZone(zone)) return instant < NEPAL_CLOCK_CHANGE ? NEPAL_EARLIER_OFFSET : NEPAL_OFFSET;
   // The plain string is read because Hermes on iOS splits formatToParts wrongly.
-  const fields = clockOf(zone).format(instant).match(/\d+/g) ?? [];
+  const text = clockOf(zone).format(instant);
+  const fields = text.match(/\d+/g) ?? [];
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
-  const shown = adToDay({ year, month, day }) * DAY_MINUTES + (hour % 24) * 60 + minute;
+  // An iPhone's own 12-hour setting can override `hour12`.
+  const hours = /[ap]m/i.test(text) ? (hour % 12) + (/pm/i.test(text) ? 12 : 0) : hour % 24;
+  const shown = adToDay({ year, month, day }) * DAY_MINUTES + hours * 60 + minute;
   return shown - Math.floor(instant / MINUTE_MS);
 }
 
