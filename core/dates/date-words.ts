@@ -13,7 +13,7 @@ const MONTHS: Record<Era, readonly string[]> = {
     'bhadra bhadau bhado bhadrapad bha भदौ भदो भाद्र भाद्रपद',
     'ashwin asoj asauj aswoj aso असोज आसोज असौज आश्विन अश्विन',
     'kartik kattik kartic kar कात्तिक कार्तिक कार्त्तिक कातिक',
-    'mangsir mansir mangshir marg margashirsha margasir mang man मंसिर मङ्सिर मङसिर मङ्गसिर मंगसिर मन्सिर मार्ग मार्गशीर्ष',
+    'mangsir mansir mangshir marg margashirsha margasir mang man मंसिर मङ्सिर मङसिर मङ्गसिर मंगसिर मंग्सिर मन्सिर मार्ग मार्गशीर्ष',
     'poush paush push posh pou पुस पौष',
     'magh माघ',
     'falgun fagun fal फागुन फाल्गुन',
@@ -40,8 +40,8 @@ const ROMAN_WEEKDAYS = 'aaita aait ravi som soma mangal mangala budha budh bihi 
 
 const FILLERS = [
   'sunday monday tuesday wednesday thursday friday saturday sun mon tue tues wed thu thur thurs fri sat',
-  'st nd rd th of the date dated miti sal gate gatey tarikh',
-  'मिति साल महिना गते तारिख रोज',
+  'st nd rd th of the on at date dated miti sal gate gatey tarikh',
+  'मिति मितिः साल सालको महिना महिनाको गते गतेका गतेको दिन तारिख रोज शुभम् शुभम',
   NEPALI_WEEKDAYS,
   NEPALI_WEEKDAYS.replace(/\S+/g, '$&बार'),
   ROMAN_WEEKDAYS,

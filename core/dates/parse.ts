@@ -16,10 +16,16 @@ const PLAIN = /^(\d{1,4})[-/.।](\d\d?)[-/.।](\d{1,4})$/;
 const IGNORED = /[\u0300-\u036f\u093c\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 
 /** A time after the date. One in another zone may fall on another day in Nepal, so it is not passed over. */
-const TIME = /(?:\s|(\d)t)(?:00:00[:.0]*z|\d\d?:\d\d(?::\d\d(?:\.\d+)?)?\s*(?:[ap]\.?m\.?|\+05:?45)?)\s*$/;
+const TIME = /(?:\s|(\d)t)(?:00:00[:.0]*z|\d\d?:\d\d(?::\d\d(?:\.\d+)?)?\s*(?:[ap]\.?m\.?|बजे|\+05:?45)?)\s*$/;
+
+/** Deeds and court papers number the weekday: "रोज ७" is Saturday. */
+const NUMBERED_WEEKDAY = /(?:रोज|\broj) ?[1-7](?!\d)(?=\D*$)/;
 
 const ERA_MARKS: readonly (readonly [Era, RegExp])[] = [
-  ['BS', /(?:^|[^a-z])(?:[bv]\.? ?s|[bv]ikram sam[bvw]at)(?![a-z])|[वब]ि\.? ?सं?|[वब]िक्रम स(?:ं|म्)[वब]त्?/g],
+  [
+    'BS',
+    /(?:^|[^a-z])(?:[bv]\.? ?s|[bv]ikram sam[bvw]at)(?![a-z])|[वब]ि\.? ?सं?|(?:[वब]िक्रम |^[इई]ति |^)स(?:ं|म्)[वब]त्?/g,
+  ],
   [
     'AD',
     /(?:^|[^a-z])(?:a\.? ?d|c\.? ?e)(?![a-z])|[ईइ]स्[वब]ी(?: स(?:ं|म्)[वब]त्?)?|(?:^|[^ा-ौम])[ईइ](?:\.? ?सं|\.)|सन्/g,
@@ -30,6 +36,10 @@ const ERA_MARKS: readonly (readonly [Era, RegExp])[] = [
 const TOKEN = /\d+|[a-z\u0900-\u0963]+|[^\s\-/.,:_|\\।()'"‘’\u2010-\u2015\u2212]/g;
 
 export const isDateProblem = (parsed: CivilDate | DateProblem): parsed is DateProblem => 'kind' in parsed;
+
+/** Offices write BS 2078 as 078, which no other year can mean. */
+const withFullYear = (era: Era, digits: string) =>
+  era === 'BS' && digits.length === 3 && digits[0] === '0' ? `2${digits}` : digits;
 
 function fromParts(era: Era, year: string, month: number, day: string): CivilDate | DateProblem {
   if (year.length > 4 || day.length > 2) return UNREADABLE;
@@ -57,7 +67,12 @@ function fromEightDigits(era: Era, digits: string, order?: DateOrder) {
 }
 
 function fromWords(text: string, era: Era, order?: DateOrder): CivilDate | DateProblem {
-  let rest = text.normalize('NFKD').replace(IGNORED, '').toLowerCase().replace(TIME, '$1');
+  let rest = text
+    .normalize('NFKD')
+    .replace(IGNORED, '')
+    .toLowerCase()
+    .replace(TIME, '$1')
+    .replace(NUMBERED_WEEKDAY, '');
   let otherEra: Era | undefined;
   for (const [marked, mark] of ERA_MARKS) {
     const unmarked = rest.replace(mark, (found) => `${/^\d/.test(found) ? found[0] : ''} `);
@@ -69,7 +84,7 @@ function fromWords(text: string, era: Era, order?: DateOrder): CivilDate | DateP
   let month: number | undefined;
   for (const token of rest.match(TOKEN) ?? []) {
     if (token[0]! >= '0' && token[0]! <= '9') {
-      numbers.push(token);
+      numbers.push(withFullYear(era, token));
       continue;
     }
     const word = readDateWord(token);
@@ -89,7 +104,7 @@ function fromWords(text: string, era: Era, order?: DateOrder): CivilDate | DateP
 }
 
 /**
- * Reads a date of the given era as people type it, in either script. It guesses nothing: a short year
+ * Reads a date of the given era as people type it, in either script. It guesses nothing: a year such as 78
  * is refused, and so is 01/02/2078 without an `order`. A leading year is always followed by the month.
  * Whether the day exists is for `Calendar.locate` to say.
  */
@@ -98,5 +113,6 @@ export function parseDate(text: string, era: Era, order?: DateOrder): CivilDate 
   if (trimmed.length > LONGEST_DATE) return UNREADABLE;
   const latin = toLatinDigits(trimmed);
   const plain = PLAIN.exec(latin);
-  return plain ? fromNumbers(era, plain[1]!, plain[2]!, plain[3]!, order) : fromWords(latin, era, order);
+  if (!plain) return fromWords(latin, era, order);
+  return fromNumbers(era, withFullYear(era, plain[1]!), plain[2]!, withFullYear(era, plain[3]!), order);
 }
