@@ -34,6 +34,11 @@ test('each festival is found by both its names', () => {
   expect(lost).toEqual([]);
 });
 
+test('a name is not found across the gap between two other words', () => {
+  expect(ids('dashain')).not.toContain('guru-gobind-singh-jayanti');
+  expect(ids('bodhiniekadashi')).toContain('haribodhini-ekadashi');
+});
+
 test('equal fits come soonest first', () => {
   expect(ids('lhosar')).toEqual(['tol-lhosar', 'sonam-lhosar', 'gyalpo-lhosar', 'tamu-lhosar']);
   expect(ids('tihar')).toEqual(

@@ -107,9 +107,15 @@ const LONGEST_QUERY = 100;
 function fitOfPiece({ joined, edges }: Phrase, piece: string): number {
   let best = FIT.none;
   for (let at = joined.indexOf(piece); at >= 0; at = joined.indexOf(piece, at + 1)) {
-    if (!edges.includes(at)) best = Math.max(best, piece.length < SHORTEST_INSIDE ? FIT.none : FIT.inside);
-    else if (edges.includes(at + piece.length)) return piece === joined ? FIT.whole : FIT.word;
-    else best = FIT.wordStart;
+    const end = at + piece.length;
+    if (edges.includes(at)) {
+      if (edges.includes(end)) return piece === joined ? FIT.whole : FIT.word;
+      best = FIT.wordStart;
+    } else if (piece.length >= SHORTEST_INSIDE) {
+      // A word's last letters and the next word make no name: "dasain" is not in "Gobind Singh".
+      const straddles = edges.some((edge) => edge > at && edge < at + SHORTEST_INSIDE);
+      if (!straddles) best = Math.max(best, FIT.inside);
+    }
   }
   return best;
 }
