@@ -15,8 +15,10 @@ import { lunarDateName } from '@/core/panchanga/lunar-date';
 import { nepalSambat } from '@/core/panchanga/nepal-sambat';
 import type { Panchanga } from '@/core/panchanga/types';
 import type { Bilingual } from '@/core/text/language';
+import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
+import { cautionOf, standingOf } from '@/lib/sources/status-text';
 import { abroadStrings } from './strings';
 import { sunFacts } from './sun-facts';
 
@@ -31,6 +33,16 @@ export function localTithiLine(
   if (!tithi) return undefined;
   const name = `${f.name(PAKSHA_NAMES[pakshaOf(tithi)])} ${f.name(tithiName(tithi))}`;
   return abroadStrings[f.language].localTithi(f.name(city.name), name);
+}
+
+/** Whoever gets the message does not see the screen's captions. */
+function doubtsAbout(almanac: Almanac, day: DayNumber, f: Formatter) {
+  const status = almanac.status(almanac.calendar.toBs(day).year);
+  return [
+    status.panchanga === 'provisional' && standingOf(status, f),
+    cautionOf(status, f),
+    almanac.festivals.on(day).some(({ unsettled }) => unsettled) && festivalStrings[f.language].unsettled,
+  ];
 }
 
 /** A day as a message. It may be read anywhere, so each time names its clock. */
@@ -72,6 +84,7 @@ export function dayText(almanac: Almanac, city: City | undefined, day: DayNumber
         .filter(({ kind }) => kind !== 'abhijit')
         .map(({ label, value, hint }) => `${label}: ${value}${hint ? ` (${hint})` : ''}`),
     ]),
+    doubtsAbout(almanac, day, f),
   ];
   return paragraphs
     .map((lines) => lines.filter(Boolean).join('\n'))

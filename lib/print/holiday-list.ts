@@ -31,6 +31,7 @@ export function holidayList(press: Press, year: number) {
   const words = festivalStrings[f.language];
   const { firstDay, lastDay } = almanac.calendar.year(year);
   const issuer = almanac.holidays.source(year);
+  const mayMove = almanac.festivals.inYear(year).some(({ unsettled }) => unsettled);
   return printPage(press, {
     name: `holidays-${year}`,
     orientation: 'portrait',
@@ -40,6 +41,8 @@ export function holidayList(press: Press, year: number) {
     css: CSS,
     headings: [t.columns.bs, t.columns.weekday, t.columns.ad, t.columns.holiday, t.columns.scope],
     rows: holidayRuns(almanac.holidays.inYear(year)).map((run) => row(press, run)),
-    notes: [issuer ? words.source(f.name(issuer), f.number(year)) : words.noticeNotOut(f.number(year))],
+    notes: issuer
+      ? [words.source(f.name(issuer), f.number(year))]
+      : [words.noticeNotOut(f.number(year)), ...(mayMove ? [words.unsettled] : [])],
   });
 }

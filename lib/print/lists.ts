@@ -3,6 +3,7 @@ import { NATIONAL } from '@/core/festivals/types';
 import { CEREMONY_NAMES } from '@/core/muhurat/names';
 import type { Ceremony } from '@/core/muhurat/types';
 import { festivalStrings } from '@/lib/festivals/strings';
+import { muhuratStrings } from '@/lib/muhurat/strings';
 import type { Press } from './page';
 
 export interface ListEntry {
@@ -29,7 +30,7 @@ export function holidaysOf({ almanac, f, t }: Press, year: number): YearList {
   const words = festivalStrings[f.language];
   return {
     name: `holidays-${year}`,
-    title: t.holidaysOf(f.number(year)),
+    title: (almanac.holidays.hasNotice(year) ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year)),
     year,
     headings: [t.columns.holiday, t.columns.scope],
     entries: almanac.holidays.inYear(year).map(({ id, day, name, scope, basis }) => ({
@@ -70,7 +71,9 @@ export function muhuratsOf(
   year: number,
   ceremony: Ceremony,
 ): YearList {
-  const publishers = new Set(muhurats.sources(year, ceremony).map(({ publisher }) => f.name(publisher)));
+  const sources = muhurats.sources(year, ceremony);
+  const credit = t.datesFrom([...new Set(sources.map(({ publisher }) => publisher[f.language]))].join(', '));
+  const partial = sources.some((source) => source.partial);
   return {
     name: `muhurats-${ceremony}-${year}`,
     title: `${t.muhuratFor(f.name(CEREMONY_NAMES[ceremony]))} ${f.number(year)}`,
@@ -82,7 +85,7 @@ export function muhuratsOf(
       name: t.muhuratFor(f.name(CEREMONY_NAMES[rite])),
       qualifiers: [],
       detail: windows.map((window) => f.timeRange(window, day)).join(' / '),
-      note: t.datesFrom([...publishers].join(', ')),
+      note: partial ? `${credit} · ${muhuratStrings[f.language].partial}` : credit,
     })),
   };
 }

@@ -42,6 +42,7 @@ describe('files', () => {
   test('a year without a notice says so in every event', () => {
     const events = eventsOf(english, holidaysOf(english, 2084));
     expect(events.length).toBeGreaterThan(30);
+    expect(holidaysOf(english, 2084).title).toBe('Expected holidays 2084');
     expect(events.filter(({ summary }) => !summary.endsWith('Expected'))).toEqual([]);
   });
 
@@ -63,6 +64,12 @@ describe('files', () => {
     expect(text).toContain('\r\n,,,ईद उल फित्र,देशभर,');
   });
 
+  test('a muhurat list that may be incomplete says so, and its publisher keeps its name', () => {
+    expect(muhuratsOf(english, 2081, 'bibaha').entries[0].note).toContain('may be incomplete');
+    expect(muhuratsOf(english, 2082, 'bibaha').entries[0].note).toBe('Date published by rat32');
+    expect(muhuratsOf(nepali, 2082, 'bibaha').entries[0].note).toContain('rat32');
+  });
+
   test('merely possible muhurats stay in the app', () => {
     expect(muhuratsOf(english, 2085, 'bibaha').entries).toEqual([]);
   });
@@ -80,6 +87,11 @@ describe('printouts', () => {
       expect(textOf(job)).toMatch(/Certified by Nepal Panchanga.*K-77/);
     for (const job of printouts(english, 2083)) expect(textOf(job)).not.toContain('Certified');
     for (const job of printouts(english, 2090)) expect(textOf(job)).toMatch(/provisional/i);
+  });
+
+  test('the holidays around a kshaya month say that they may move', () => {
+    expect(textOf(holidayList(english, 2085))).toContain('yet to rule');
+    expect(textOf(holidayList(english, 2084))).not.toContain('yet to rule');
   });
 
   test('the table shows a tithi that holds no sunrise, and one that lasts all day', () => {
