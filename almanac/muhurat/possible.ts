@@ -24,7 +24,10 @@ export function possibleDays(
     if (months && !months.includes(calendar.toBs(day).month)) continue;
     if (weekdays && !weekdays.includes(weekdayOf(day))) continue;
     if (closed.some((season) => season(panchanga, day, thresholds))) continue;
-    const moments = judgeDay(panchanga, rite, day);
+    // On a sankranti, the Sun spends part of the day in the sign of the month next door.
+    const moments = judgeDay(panchanga, rite, day).filter(
+      ({ start }) => !months || months.includes(panchanga.at('sunSign', start).number),
+    );
     const windows = windowsWith(moments, FORGIVEN);
     if (fromSunrise && windows[0]?.start !== panchanga.sunrise(day)) continue;
     const minutes = windows.reduce((sum, { start, end }) => sum + (end - start) / MINUTE_MS, 0);

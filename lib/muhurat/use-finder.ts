@@ -3,7 +3,7 @@ import type { DayNumber } from '@/core/dates/types';
 import { feedingMonthOn, feedingMonths, type Child } from '@/core/muhurat/pasni';
 import type { Ceremony, Rite } from '@/core/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
-import { useToday } from '@/lib/time/use-time';
+import { useNow, useToday } from '@/lib/time/use-time';
 
 export interface Baby {
   readonly birth: DayNumber;
@@ -20,6 +20,7 @@ export function useFinder(
 ) {
   const { calendar, holidays, muhurats } = useAlmanac();
   const today = useToday();
+  const now = useNow();
   const [weekendsOnly, setWeekendsOnly] = useState(false);
   const [otherRite, setOtherRite] = useState<Rite>();
   const [baby, setBaby] = useState<Baby>();
@@ -41,12 +42,16 @@ export function useFinder(
     .filter(({ day }) => !weekendsOnly || holidays.isWeeklyDayOff(day))
     .filter(({ day }) => !months || feedingMonthOn(months, day))
     .filter(({ rite }) => ceremony !== 'other' || !otherRite || rite === otherRite);
-  const upcoming = matching.filter(({ day }) => day >= today);
+  // Yesterday's wedding window may lie after midnight, and be still to come.
+  const upcoming = matching.filter(
+    ({ day, windows }) => day >= today || windows.some(({ end }) => end > now),
+  );
   const shown = upcoming.length === 0 || earlierShownFor === list ? matching : upcoming;
 
   return {
     shown,
     hasPublished: published.length > 0,
+    allPassed: matching.length > 0 && upcoming.length === 0,
     earlierCount: matching.length - shown.length,
     showEarlier: () => setEarlierShownFor(list),
     showsPossible,

@@ -44,6 +44,13 @@ describe('the pack', () => {
       expect([muhurats.isMarked(day), muhurats.on(day)]).toEqual([false, []]);
   });
 
+  test('has no wedding window while the Sun is in a closed month’s sign', () => {
+    const signs = weddings.flatMap(({ windows }) =>
+      windows.flatMap((window) => panchanga.during('sunSign', window).map(({ number }) => number)),
+    );
+    expect(new Set(signs)).toEqual(new Set([1, 2, 3, 8, 10, 11]));
+  });
+
   test('dots a wedding day, but not a day with only rudri or hom', () => {
     expect(muhurats.isMarked(calendar.dayOfIso('2083-10-12'))).toBe(true);
     const day = calendar.dayOfIso('2083-09-25');

@@ -40,6 +40,19 @@ test('the list opens with a damaged shortlist and a clock outside the pack', asy
   expect(screen.getByText('No muhurat listed for this selection.')).toBeTruthy();
 });
 
+test('last night’s wedding day stays in the list until its window has closed', async () => {
+  await openApp('/muhurat', createStandIns({ now: '2027-01-19T02:00+05:45' }));
+  expect(screen.getByText('5 Magh, 03:44 – 06:43')).toBeTruthy();
+});
+
+test('a shared day says when its date is not settled', async () => {
+  const services = await openApp('/day/2085-08-07');
+  await press('Share this day');
+  expect(shared(services)).toMatch(
+    /Chhath[^]*patro is not published yet[^]*may move by a day[^]*yet to rule/,
+  );
+});
+
 test('a stored city of version 1 opens whole, and its day is shared in Nepali', async () => {
   const services = await openApp('/day/2083-09-23', phoneWith({ city: storedCity }, { language: 'ne' }));
   await press('यो दिन सेयर गर्नुहोस्');
