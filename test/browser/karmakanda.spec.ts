@@ -61,6 +61,30 @@ test('the Rudri is drawn as it is read, and keeps its place', async ({ page, ope
   await jumpTo(page, 'Materials');
 });
 
+test('reopened at its end, the Rudri scrolls back to its start without a jump', async ({ page, open }) => {
+  await open('/karmakanda/rudri');
+  await jumpTo(page, 'Dakshina, tika and prasad');
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Dakshina, tika and prasad' })).toBeInViewport();
+  expect(await page.getByTestId('verse').count()).toBeLessThan(50);
+
+  const jumps = await page.getByTestId('reader').evaluate(async (reader) => {
+    const last = reader.firstChild.lastChild;
+    const found = [];
+    while (reader.scrollTop > 0) {
+      // Every other step is a fling that hits the top of what is drawn.
+      reader.scrollTop -= found.length % 2 ? 500 : 5000;
+      const { top } = last.getBoundingClientRect();
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 60)));
+      found.push(Math.abs(last.getBoundingClientRect().top - top));
+    }
+    return found;
+  });
+  expect(Math.max(...jumps)).toBeLessThan(2);
+  await expect(page.getByRole('heading', { name: 'Materials' })).toBeAttached();
+  await expect.poll(() => page.evaluate(() => localStorage.karmakanda)).toContain('"rudri":"about"');
+});
+
 test('the sankalpa can be filled in for another day and time', async ({ page, open }) => {
   await open('/karmakanda/sankalpa');
   await expect(page.getByText('गुरुवासरान्वितायां अमावास्यायां')).toBeVisible();
