@@ -54,6 +54,15 @@ test('any value in any field is refused, or read so that it can be written and r
   );
 });
 
+test('a backup that is cut off anywhere is refused whole', () => {
+  fc.assert(
+    fc.property(fc.nat(sample.trimEnd().length - 1), (length) => {
+      expect(['cut-short', 'not-a-backup']).toContain(readBackup(sample.slice(0, length)).kind);
+    }),
+    { seed: 4 },
+  );
+});
+
 test('a merge adds what is new and keeps the later edit', () => {
   const edited = (id, year) => aReminder({ id, updatedAt: `${year}-01-01T00:00:00Z` });
   const restored = [

@@ -171,3 +171,12 @@ test('a moved year leaves the other years and the Sorha Shraddha day alone', () 
   expect(next({ ...rule, moves }, '2081-01-01', 4)).toEqual([sorha, '2081-07-26', ...later]);
   expect(next({ ...rule, moves }, '2081-07-20', 1)).toEqual(['2081-07-26']);
 });
+
+test('moving one date of a monthly observance leaves its other months alone', () => {
+  const rule = { repeat: 'festival', festivalId: 'darsha-shraddha', bsDate: '2083-09-23' };
+  const dates = next(rule, '2083-09-23', 8);
+  const dayAfter = (date) => iso({ day: day(date) + 1 });
+  // These two lie on either side of the new year.
+  const moves = dates.slice(3, 5).map((from) => ({ from, to: dayAfter(from) }));
+  expect(next({ ...rule, moves }, '2083-09-23', 8)).toEqual(dates.toSpliced(3, 2, moves[0].to, moves[1].to));
+});

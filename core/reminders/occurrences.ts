@@ -19,6 +19,11 @@ export interface Occurrence {
   readonly ruleDay?: DayNumber;
 }
 
+/** Tells a rule's dates apart, even two on one day. */
+export const occurrenceKey = ({ day, sorha }: Occurrence) => `${day}${sorha ? '.sorha' : ''}`;
+
+type DaysOfYear = (year: number) => readonly Occurrence[];
+
 /**
  * Dates this close are the same year's observance. It leaves room for a priest or a new pack to differ
  * by a lunar month, and is far from the next year's.
@@ -87,7 +92,7 @@ function rememberedYears(almanac: Almanac, name: string): Years {
 }
 
 /** Reminders that keep the same tithi or festival share its days, which are worked out once for a pack. */
-function shared(almanac: Almanac, name: string, inYear: (year: number) => readonly Occurrence[]) {
+function shared(almanac: Almanac, name: string, inYear: DaysOfYear) {
   const years = rememberedYears(almanac, name);
   return (year: number) => {
     if (!years.has(year)) years.set(year, inYear(year));
@@ -95,7 +100,7 @@ function shared(almanac: Almanac, name: string, inYear: (year: number) => readon
   };
 }
 
-function byTithi(almanac: Almanac, rule: Rule, first: BsDate): (year: number) => readonly Occurrence[] {
+function byTithi(almanac: Almanac, rule: Rule, first: BsDate): DaysOfYear {
   const { month, tithi, adhik } = fromTithiKey(rule.tithiKey!);
   const part = rule.rite === 'shraddha' ? 'midday' : 'sunrise';
   const lunar = shared(almanac, `${part} ${rule.tithiKey}`, (year) =>
@@ -127,7 +132,7 @@ function festivalDays({ calendar, festivals }: Almanac, { repeat, festivalId }: 
 }
 
 /** A rule as a function from a BS year, or the lunar year that begins in it, to its days. */
-function yearly(almanac: Almanac, rule: Rule, first: BsDate): (year: number) => readonly Occurrence[] {
+function yearly(almanac: Almanac, rule: Rule, first: BsDate): DaysOfYear {
   switch (rule.repeat) {
     case 'none':
     case 'yearlyBs':
@@ -148,14 +153,23 @@ function yearOf(calendar: Calendar, day: DayNumber): number {
     : calendar.toBs(Math.min(day, calendar.lastDay)).year;
 }
 
-function moved(calendar: Calendar, occurrence: Occurrence, moves: readonly Move[]): Occurrence {
+/**
+ * The dates that a family moved, by the rule's own day. Each move takes only the one nearest to the date
+ * that it was made from, so that a monthly observance keeps its other months.
+ */
+function movedDates(calendar: Calendar, moves: readonly Move[], inYear: DaysOfYear) {
+  const moved = new Map<string, { day: DayNumber; move: Move }>();
   for (const move of moves) {
-    const from = savedDay(calendar, move.from) ?? Infinity;
-    const day = savedDay(calendar, move.to);
-    const isMeant = !move.sorha === !occurrence.sorha && Math.abs(occurrence.day - from) <= SAME_YEAR_DAYS;
-    if (isMeant && day !== undefined) return { ...occurrence, day, move, ruleDay: occurrence.day };
+    const [from, day] = [savedDay(calendar, move.from), savedDay(calendar, move.to)];
+    if (from === undefined || day === undefined) continue;
+    const distance = (occurrence: Occurrence) => Math.abs(occurrence.day - from);
+    const [meant] = [-1, 0, 1]
+      .flatMap((step) => inYear(yearOf(calendar, from) + step))
+      .filter((occurrence) => !move.sorha === !occurrence.sorha && distance(occurrence) <= SAME_YEAR_DAYS)
+      .sort((a, b) => distance(a) - distance(b));
+    if (meant) moved.set(occurrenceKey(meant), { day, move });
   }
-  return occurrence;
+  return moved;
 }
 
 /** A rule's days from `from` to `to`, both included, in order: the first `count` that `wanted` takes. */
@@ -174,6 +188,7 @@ export function occurrencesBetween(
     yearOf(calendar, to + SAME_YEAR_DAYS),
     rule.repeat === 'none' ? first.year : Infinity,
   );
+  const moved = rule.moves && movedDates(calendar, rule.moves, inYear);
   const found: Occurrence[] = [];
   // A lunar year runs on into the next BS year, and a moved date can lie further on still.
   for (
@@ -182,7 +197,8 @@ export function occurrencesBetween(
     year++
   ) {
     for (const byRule of inYear(year)) {
-      const occurrence = rule.moves ? moved(calendar, byRule, rule.moves) : byRule;
+      const change = moved?.get(occurrenceKey(byRule));
+      const occurrence = change ? { ...byRule, ...change, ruleDay: byRule.day } : byRule;
       if (occurrence.day >= from && occurrence.day <= to && (!wanted || wanted(occurrence)))
         found.push(occurrence);
     }

@@ -1,7 +1,7 @@
 import { DAY_MS, type DayNumber, type Instant } from '../dates/types';
 import { instantAt, wallClock } from '../dates/zone';
 import { earliestDay, ringOf, type Present } from './agenda';
-import { occurrencesBetween, type Occurrence } from './occurrences';
+import { occurrenceKey, occurrencesBetween, type Occurrence } from './occurrences';
 import { MAX_LEAD_DAYS, minuteOf, type Reminder } from './reminder';
 
 export interface Ring {
@@ -30,9 +30,8 @@ export const YEAR_MS = 366 * DAY_MS;
 const FEWEST_MORNINGS = 14;
 const MOST_MORNINGS = 45;
 
-/** Tells a reminder's dates apart, even two on one day. */
-export const occurrenceId = ({ notificationId }: Reminder, { day, sorha }: Occurrence) =>
-  `${notificationId}${day}${sorha ? '.sorha' : ''}`;
+export const occurrenceId = ({ notificationId }: Reminder, occurrence: Occurrence) =>
+  notificationId + occurrenceKey(occurrence);
 
 function nearestRings(reminders: readonly Reminder[], limit: number, present: Present): Ring[] {
   const { almanac, now } = present;
