@@ -12,7 +12,7 @@ export type UpdateFailure = PackRefusal | DownloadProblem | 'not-saved';
 export type UpdateOutcome = 'installed' | 'up-to-date' | UpdateFailure;
 
 /** Rejects only when no whole answer came. Screens get the new pack once it is safely stored. */
-async function update({ services, pack, settings }: Runtime): Promise<UpdateOutcome> {
+async function update({ services, pack }: Runtime): Promise<UpdateOutcome> {
   const current = pack.getState().almanac;
   const signed = await services.api.latestPack(current.version);
   if (!signed) return 'up-to-date';
@@ -26,7 +26,6 @@ async function update({ services, pack, settings }: Runtime): Promise<UpdateOutc
     return 'not-saved';
   }
   pack.setState({ almanac });
-  await settings.update({ dataPackVersion: `${almanac.version}` });
   return 'installed';
 }
 
@@ -41,11 +40,19 @@ export const packUpdatesOf = perRuntime((runtime) => {
   let running: Promise<UpdateOutcome> | undefined;
   let triedAt = 0;
 
+  const versionInUse = () => `${runtime.pack.getState().almanac.version}`;
+
+  /** The installed pack was damaged, or gave way to a new release's own. */
+  const isReplaced = () => ![versionInUse(), ''].includes(runtime.settings.store.getState().dataPackVersion);
+
   async function run(): Promise<UpdateOutcome> {
     triedAt = clock.now();
     try {
       const outcome = await update(runtime);
-      if (outcome !== 'not-saved') await checks.update({ checkedAt: clock.now() });
+      if (outcome === 'not-saved') return outcome;
+      if (outcome === 'installed' || isReplaced())
+        await runtime.settings.update({ dataPackVersion: versionInUse() });
+      await checks.update({ checkedAt: clock.now() });
       return outcome;
     } catch (error) {
       return problemOf(error, runtime.services);
@@ -60,7 +67,8 @@ export const packUpdatesOf = perRuntime((runtime) => {
 
   async function checkIfDue(): Promise<void> {
     await checks.loaded;
-    if (isWithin(WEEK_MS, checks.store.getState().checkedAt) || isWithin(RETRY_MS, triedAt)) return;
+    const isChecked = isWithin(WEEK_MS, checks.store.getState().checkedAt) && !isReplaced();
+    if (isChecked || isWithin(RETRY_MS, triedAt)) return;
     if (await network.isOnline()) await check();
   }
 

@@ -121,6 +121,27 @@ test('checks quietly a week after the stored sample says it last did, and sooner
   expect(await checksBy('15T10:03')).toBe(3);
 });
 
+test('a pack that is damaged after it was installed is fetched again without waiting a week', async () => {
+  const services = await openApp('/settings', offering(NEXT));
+  await press('Check for updates');
+  screen.unmount();
+  services.files.items.set(STORED_PACK, '');
+  await openApp('/settings', services);
+  expectVersion(BUNDLED);
+  await settle(6000);
+  expectVersion(NEXT.version);
+});
+
+test('an update goes on when Settings is left in mid-request', async () => {
+  const services = await openApp('/settings', offering(NEXT));
+  services.api.state = 'waiting';
+  await press('Check for updates');
+  await press('Home', 'tab');
+  services.api.release();
+  await press('Settings', 'tab');
+  expectVersion(NEXT.version);
+});
+
 describe('at start-up', () => {
   function load(stored: string, { failing = false } = {}) {
     const services = createStandIns();
