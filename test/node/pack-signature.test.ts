@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { openPackFile } from '@/almanac/bundled';
+import { signPack } from '@/almanac/signing/sign';
 import { signedPackSchema } from '@/core/api/packs';
+import { openPack } from '@/core/pack/open';
 import { verifyPack } from '@/lib/packs/verify';
+import firstPack from '../fixtures/stored/pack-v1.json';
 import { createPackTrustStandIn } from '../stand-ins/pack-trust';
-import { nextPack, TEST_KEY_FILE } from '../stand-ins/packs';
+import { nextPack, TEST_KEY, TEST_KEY_FILE } from '../stand-ins/packs';
 import { runCommand } from './real-server';
 
 test('a pack with any one character changed is refused', async () => {
@@ -30,6 +33,37 @@ test('a pack with any one character changed is refused', async () => {
       },
     ),
     { seed: 2083, numRuns: 100 },
+  );
+});
+
+test('a signed pack with any one value replaced is refused, or can be read from end to end', async () => {
+  const [current, trust] = [openPack(firstPack), createPackTrustStandIn()];
+  const version = current.version + 1;
+  const value = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.integer({ min: -2, max: 400 }));
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.nat(), { minLength: 2, maxLength: 6 }),
+      value,
+      async (turns, replacement) => {
+        const pack = JSON.parse(JSON.stringify({ ...firstPack, version }));
+        let [holder, name] = [{ pack }, 'pack'];
+        for (const turn of turns) {
+          const names = typeof holder[name] === 'object' ? Object.keys(holder[name] ?? {}) : [];
+          if (names.length > 0) [holder, name] = [holder[name], names[turn % names.length]];
+        }
+        holder[name] = replacement;
+
+        const almanac = await verifyPack(signPack(JSON.stringify(pack), version, TEST_KEY), current, trust);
+        if (typeof almanac === 'string') return;
+        const { calendar, entry } = almanac;
+        const days = Array.from(
+          { length: calendar.lastDay - calendar.firstDay + 1 },
+          (_, n) => calendar.firstDay + n,
+        );
+        expect(days.filter((day) => calendar.dayOfIso(entry(day).bsDate) !== day)).toEqual([]);
+      },
+    ),
+    { seed: 2083, numRuns: 150 },
   );
 });
 

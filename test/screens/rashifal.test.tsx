@@ -45,6 +45,24 @@ test('one visit online keeps every sign and period for later', async () => {
   expect(services.api.calls.filter((call) => call.startsWith('rashifal'))).toHaveLength(3);
 });
 
+test('readings still show when storage fails', async () => {
+  const services = phone('online');
+  Object.assign(services.storage.failing, { reads: true, writes: true });
+  await openApp('/rashifal', services);
+  expect(screen.getByText('The daily reading of sign 1 for 2083-09-23.')).toBeTruthy();
+});
+
+test('leaving in mid-request cancels it, and coming back asks afresh', async () => {
+  const services = await openApp('/rashifal', phone('waiting'));
+  await press('Back');
+  services.api.release();
+  await settle();
+  expect(services.storage.items.has(DAILY_SLOT)).toBe(false);
+  services.api.state = 'online';
+  await press('Rashifal');
+  expect(screen.getByText('The daily reading of sign 1 for 2083-09-23.')).toBeTruthy();
+});
+
 test('Home shows the chosen sign, and refreshes it once a day', async () => {
   const services = await openApp('/', phone('online'));
   const calls = () => services.api.calls.filter((call) => call.startsWith('rashifal'));

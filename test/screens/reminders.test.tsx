@@ -70,6 +70,32 @@ test('with notifications denied, a reminder is stored and the banner leads to th
   expect(ringDays(phone)).toEqual(['2083-09-23']);
 });
 
+test('a permission that is revoked later brings the banner, and costs no reminder', async () => {
+  const phone = await openApp('/reminders', phoneWith(aReminder()));
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
+  phone.notifications.setPermission('denied');
+  act(() => phone.clock.resume());
+  await settle();
+  expect(screen.getByText(/Notifications are off/)).toBeTruthy();
+  expect(screen.getByRole('button', { name: /Puja/ })).toBeTruthy();
+});
+
+test('with failing storage a delete or an undo says so, and the reminder is not lost', async () => {
+  const phone = await openApp('/reminders', phoneWith(aReminder()));
+  jest.spyOn(phone.storage, 'removeItem').mockRejectedValueOnce(new Error('Storage failed.'));
+  await swipe('a', 400);
+  expect(screen.getByText(/could not be deleted/)).toBeTruthy();
+  expect(ringDays(phone)).toEqual(['2083-10-10']);
+
+  await swipe('a', 400);
+  phone.storage.failing.writes = true;
+  await press('Undo');
+  expect(savedKeys(phone)).toEqual([]);
+  phone.storage.failing.writes = false;
+  await press('Retry');
+  expect([savedKeys(phone), ringDays(phone)]).toEqual([['reminder.a'], ['2083-10-10']]);
+});
+
 test('a swipe or a screen reader deletes a reminder and its notification, and Undo brings both back', async () => {
   const phone = await openApp('/reminders', phoneWith(aReminder()));
   const row = () => screen.queryByRole('button', { name: /Puja/ });
