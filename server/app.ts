@@ -1,11 +1,10 @@
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
 import { forexRoutes } from './forex/routes';
 import { AnonymousLog } from './http/anonymous-log';
 import { HttpError, sendError } from './http/errors';
-import { repeatRecentAnswers } from './http/prepared';
+import { limitRate } from './http/rate-limit';
 import { packRoutes } from './packs/routes';
 import { palmRoutes } from './palm/routes';
 import { rashifalRoutes } from './rashifal/routes';
@@ -42,30 +41,26 @@ export async function buildServer(
     throw new HttpError(404, 'not-found', 'There is no such route.');
   });
 
-  // Every answer is public and no call carries credentials, so any site may ask.
-  await app.register(cors, { origin: '*', exposedHeaders: 'ETag, Retry-After', maxAge: 86_400 });
-  repeatRecentAnswers(app);
-  await app.register(rateLimit, {
-    max: settings.RATE_LIMIT,
-    timeWindow: 60_000,
-    // A CDN would hand one caller's count to all the others.
-    addHeadersOnExceeding: {
-      'x-ratelimit-limit': false,
-      'x-ratelimit-remaining': false,
-      'x-ratelimit-reset': false,
-    },
-    errorResponseBuilder: (_request, { after }) =>
-      new HttpError(429, 'rate-limited', `Too many requests from this address. Try again in ${after}.`),
+  // Every answer is public and no call carries credentials, so any site may ask. The headers never vary,
+  // so the plugin, which works them out for each request, is kept to its preflight route.
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply.header('access-control-allow-origin', '*');
+    void reply.header('access-control-expose-headers', 'ETag, Retry-After');
+    done();
   });
+  await app.register(async (preflight) => preflight.register(cors, { maxAge: 86_400 }));
 
-  app.get('/health', { config: { rateLimit: false } }, (_request, reply) => {
+  app.get('/health', (_request, reply) => {
     void reply.header('cache-control', 'no-store').send({ status: 'ok' });
   });
 
   const context: ServerContext = { dataDir: settings.DATA_DIR, now };
-  await app.register(rashifalRoutes, context);
-  await app.register(forexRoutes, { ...context, feedUrl: settings.FOREX_FEED_URL });
-  await app.register(packRoutes, context);
-  await app.register(palmRoutes, { workers: settings.PALM_WORKERS });
+  await app.register(async (limited) => {
+    limited.addHook('onRequest', limitRate(settings.RATE_LIMIT, now));
+    await limited.register(rashifalRoutes, context);
+    await limited.register(forexRoutes, { ...context, feedUrl: settings.FOREX_FEED_URL });
+    await limited.register(packRoutes, context);
+    await limited.register(palmRoutes, { workers: settings.PALM_WORKERS });
+  });
   return app;
 }

@@ -1,27 +1,27 @@
 import { readFile, stat } from 'node:fs/promises';
-import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 const RECHECK_MS = 100;
 
 /**
- * Follows a file in DATA_DIR that an operator or another replica may replace at any time. The
- * returned function gives what `read` made of it, or undefined when there is no such file. A file
- * that `read` refuses is logged once and leaves the last good value in use.
+ * Follows a file in DATA_DIR that an operator or another replica may replace at any time. In the plugin's
+ * handlers, the returned function gives what `read` made of it, or undefined when there is no such file. A
+ * file that `read` refuses is logged once and leaves the last good value in use.
  *
- * It looks at the file when asked, since change events do not cross network file systems.
+ * It looks at the file when a request comes, since change events do not cross network file systems.
  */
 export function watchFile<T>(
+  plugin: FastifyInstance,
   path: string,
   read: (text: string) => T | Promise<T>,
-  log: FastifyBaseLogger,
-): () => Promise<T | undefined> {
+): () => T | undefined {
   let value: T | undefined;
   let seen = '';
   let complaint = '';
-  let current: Promise<T | undefined>;
+  let looking: Promise<void> | undefined;
   let nextLook = 0;
 
-  async function look(): Promise<T | undefined> {
+  async function look(): Promise<void> {
     try {
       const { ino, size, ctimeMs } = await stat(path);
       const stamp = `${ino} ${size} ${ctimeMs}`;
@@ -38,18 +38,16 @@ export function watchFile<T>(
         seen = '';
       } else if (message !== complaint) {
         complaint = message;
-        log.error({ file: path, cause: message }, 'A file was ignored');
+        plugin.log.error({ file: path, cause: message }, 'A file was ignored');
       }
     }
     nextLook = performance.now() + RECHECK_MS;
-    return value;
+    looking = undefined;
   }
 
-  return () => {
-    if (performance.now() >= nextLook) {
-      nextLook = Infinity;
-      current = look();
-    }
-    return current;
-  };
+  plugin.addHook('onRequest', (_request, _reply, done) => {
+    if (performance.now() < nextLook) done();
+    else void (looking ??= look()).then(() => done());
+  });
+  return () => value;
 }

@@ -13,12 +13,12 @@ export async function forexRoutes(
   app: FastifyInstance,
   { dataDir, now, feedUrl }: ServerContext & { feedUrl?: string },
 ): Promise<void> {
-  const stored = watchFile(ratesFile(dataDir), (text) => prepareJson(readStoredRates(text)), app.log);
+  const stored = watchFile(app, ratesFile(dataDir), (text) => prepareJson(readStoredRates(text)));
 
-  app.get('/forex', async (request, reply) => {
-    const table = await stored();
+  app.get('/forex', (_request, reply) => {
+    const table = stored();
     if (!table) throw new HttpError(503, 'no-rates', 'No exchange rates have been imported yet.');
-    return sendPrepared(request, reply, table, CACHING);
+    sendPrepared(reply, table, CACHING);
   });
 
   if (feedUrl) {

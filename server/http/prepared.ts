@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import Negotiator from 'negotiator';
 
@@ -10,9 +10,6 @@ type Encoding = (typeof ENCODINGS)[number];
 
 /** Above this, Brotli takes seconds over a pack for a few per cent. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
-
-const REPEAT_MS = 100;
-const REPEAT_BYTES = 8 * 1024;
 
 /** A JSON answer that many callers get, so it is written, hashed and compressed once. */
 export interface Prepared {
@@ -42,51 +39,13 @@ const encodingFor = new LRUCache<string, Encoding>({
   },
 });
 
-interface Answer {
-  prepared: Prepared;
-  cacheControl: string;
-}
-
-/** Sets the headers, and gives the smallest encoding that the caller takes, or no body with a 304. */
-function negotiate(request: FastifyRequest, reply: FastifyReply, { prepared, cacheControl }: Answer) {
-  const { 'if-none-match': known, 'accept-encoding': accepted = 'identity' } = request.headers;
-  reply.header('etag', prepared.etag).header('cache-control', cacheControl).header('vary', 'Accept-Encoding');
-  if (known?.includes(prepared.etag.slice('W/'.length))) return void reply.code(304);
+/** Sends the smallest encoding that the caller takes, or 304 if the caller has it already. */
+export function sendPrepared(reply: FastifyReply, { etag, bodies }: Prepared, cacheControl: string): void {
+  const { 'if-none-match': known, 'accept-encoding': accepted = 'identity' } = reply.request.headers;
+  reply.header('etag', etag).header('cache-control', cacheControl).header('vary', 'Accept-Encoding');
+  if (known?.includes(etag.slice('W/'.length))) return void reply.code(304).send();
 
   const encoding = encodingFor.memo(accepted);
   if (encoding !== 'identity') reply.header('content-encoding', encoding);
-  reply.type('application/json; charset=utf-8');
-  return prepared.bodies[encoding];
-}
-
-declare module 'fastify' {
-  interface FastifyInstance {
-    recentAnswers?: LRUCache<string, Answer>;
-  }
-}
-
-/** Gives the body for a handler to return. Returning the reply would make each request await its stream. */
-export function sendPrepared(
-  request: FastifyRequest,
-  reply: FastifyReply,
-  prepared: Prepared,
-  cacheControl: string,
-): Buffer | undefined {
-  const answer = { prepared, cacheControl };
-  if (prepared.bodies.gzip.length <= REPEAT_BYTES) request.server.recentAnswers?.set(request.url, answer);
-  return negotiate(request, reply, answer);
-}
-
-/**
- * In the morning rush every phone asks for the same few things. A small answer that was given a moment
- * ago is repeated ahead of the rate limiter and the route, which is cheaper even than refusing it.
- */
-export function repeatRecentAnswers(app: FastifyInstance): void {
-  const recent = new LRUCache<string, Answer>({ max: 64, ttl: REPEAT_MS, ttlResolution: 0 });
-  app.decorate('recentAnswers', recent);
-  app.addHook('onRequest', (request, reply, done) => {
-    const answer = request.method === 'GET' && recent.get(request.url);
-    if (answer) void reply.send(negotiate(request, reply, answer));
-    else done();
-  });
+  void reply.type('application/json; charset=utf-8').send(bodies[encoding]);
 }

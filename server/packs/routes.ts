@@ -23,15 +23,15 @@ async function readSignedPack(text: string) {
 
 /** Serves the pack that the operator signed elsewhere. The server holds no key. */
 export async function packRoutes(app: FastifyInstance, { dataDir }: ServerContext): Promise<void> {
-  const published = watchFile(join(dataDir, SIGNED_PACK_FILE), readSignedPack, app.log);
+  const published = watchFile(app, join(dataDir, SIGNED_PACK_FILE), readSignedPack);
 
-  app.get('/packs/latest', async (request, reply) => {
+  app.get('/packs/latest', (request, reply) => {
     const { after } = readQuery(packQuerySchema, request);
-    const pack = await published();
+    const pack = published();
     if (after !== undefined && (pack?.version ?? 0) <= after) {
-      return reply.code(204).header('cache-control', CACHING).send();
+      return void reply.code(204).header('cache-control', CACHING).send();
     }
     if (!pack) throw new HttpError(404, 'no-pack', 'No pack has been published.');
-    return sendPrepared(request, reply, pack.answer, CACHING);
+    sendPrepared(reply, pack.answer, CACHING);
   });
 }

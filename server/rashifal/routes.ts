@@ -53,18 +53,24 @@ function createEdition(almanac: Almanac, table: OwnTable | undefined) {
 
 export async function rashifalRoutes(app: FastifyInstance, { dataDir }: ServerContext): Promise<void> {
   const file = join(dataDir, OWN_TEXTS_FILE);
-  const ownTable = watchFile(file, readOwnTable, app.log);
-  const published = watchFile(join(dataDir, SIGNED_PACK_FILE), almanacAfter, app.log);
+  const ownTable = watchFile(app, file, readOwnTable);
+  const published = watchFile(app, join(dataDir, SIGNED_PACK_FILE), almanacAfter);
+  // Every phone asks for the same few periods, and checking a query costs more than answering it.
+  const queries = new LRUCache<string, RashifalQuery>({ max: 128 });
   let edition = createEdition(BUNDLED_ALMANAC, undefined);
 
-  app.get('/rashifal', async (request, reply) => {
-    const query = readQuery(rashifalQuerySchema, request);
-    const almanac = (await published()) ?? BUNDLED_ALMANAC;
-    const table = await ownTable();
+  app.get('/rashifal', (request, reply) => {
+    let query = queries.get(request.url);
+    if (!query) queries.set(request.url, (query = readQuery(rashifalQuerySchema, request)));
+    const almanac = published() ?? BUNDLED_ALMANAC;
+    const table = ownTable();
     if (edition.almanac !== almanac || edition.table !== table) {
       edition = createEdition(almanac, table);
       for (const cause of edition.faults) app.log.error({ file, cause }, 'A row was ignored');
     }
-    return sendPrepared(request, reply, await edition.answer(query), CACHING);
+    edition.answer(query).then(
+      (answer) => sendPrepared(reply, answer, CACHING),
+      (error: unknown) => void reply.send(error),
+    );
   });
 }

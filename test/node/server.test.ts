@@ -3,9 +3,14 @@ import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFile
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { request } from 'node:http';
+import fc from 'fast-check';
+import { openPack } from '@/core/pack/open';
+import { verifyPack } from '@/lib/packs/verify';
 import { buildServer } from '@/server/app';
 import { saveRates } from '@/server/forex/store';
 import { readSettings } from '@/server/settings';
+import firstPack from '../fixtures/stored/pack-v1.json';
+import { createPackTrustStandIn } from '../stand-ins/pack-trust';
 import { nextPack } from '../stand-ins/packs';
 import { RATES } from '../stand-ins/replies';
 import { bankDay, bankReply } from './bank-reply';
@@ -24,9 +29,10 @@ afterEach(async () => {
   rmSync(dataDir, { recursive: true });
 });
 
-async function serve(env = {}) {
+async function serve(env = {}, now = Date.now) {
   const log: string[] = [];
   const app = await buildServer(readSettings({ DATA_DIR: dataDir, ...env }), {
+    now,
     logTo: { write: (line) => log.push(line) },
   });
   running.push({ close: () => (app.server.closeAllConnections(), app.close()) });
@@ -103,6 +109,42 @@ test('serves the stored sample of forex.json whole', async () => {
   expect(await (await serve()).json('/forex')).toEqual(JSON.parse(readFileSync(sample, 'utf8')).table);
 });
 
+test('serves the stored sample of signed-pack.json whole, and the app accepts it', async () => {
+  const sample = readFileSync(join(ROOT, 'test/fixtures/stored/server-signed-pack-v1.json'), 'utf8');
+  put('signed-pack.json', sample);
+  const served = await (await serve()).json('/packs/latest');
+  expect(served).toEqual(JSON.parse(sample));
+  const opened = await verifyPack(served, openPack(firstPack), createPackTrustStandIn());
+  expect(opened).toHaveProperty('version', served.version);
+});
+
+test('any query gets the answer that it asked for, or 400 and the field at fault', async () => {
+  const { get } = await serve();
+  const or = (...usual) => fc.oneof({ arbitrary: fc.constantFrom(...usual), weight: 5 }, fc.string());
+  const query = fc.record(
+    {
+      sign: or('1', '12', '7', '0', '13', '1.5'),
+      period: or('daily', 'monthly', 'yearly', 'constructor'),
+      key: or('2083-09-23', '2083-09-31', '1970-01-01', '2083-13', '2100-12', '1969', '1970', '2100', '2101'),
+      after: or('0', '1', '-1', '9'.repeat(400)),
+    },
+    { requiredKeys: ['period', 'key'] },
+  );
+  await fc.assert(
+    fc.asyncProperty(query, async (params) => {
+      const rashifal = await get(`/rashifal?${new URLSearchParams(params)}`);
+      const [body] = [await rashifal.json()].flat();
+      expect([rashifal.status, body]).toMatchObject(
+        rashifal.ok
+          ? [200, { sign: Number(params.sign ?? 1), period: params.period, periodKey: params.key }]
+          : [400, { message: expect.stringMatching(/^(sign|period|key) /) }],
+      );
+      expect([204, 400, 404]).toContain((await get(`/packs/latest?${new URLSearchParams(params)}`)).status);
+    }),
+    { seed: 5, numRuns: 200 },
+  );
+});
+
 test('a half-copied or altered pack is logged, and the last good one stays', async () => {
   const good = nextPack();
   const { json, log } = await serve();
@@ -167,6 +209,33 @@ test('limits each address behind a proxy on its own, and never /health', async (
   expect((await from('203.0.113.9, 203.0.113.7')).status).toBe(429);
   expect((await from('203.0.113.8')).status).toBe(200);
   expect((await from('203.0.113.7', '/health')).status).toBe(200);
+
+  await Promise.all([from('2001:db8::1'), from('2001:db8::2')]);
+  expect((await from('2001:db8::3')).status).toBe(429);
+});
+
+test.each(['/forex', '/rashifal?period=daily&key=2083-09-23&sign=1'])(
+  'every request for %s counts towards the limit, until the minute is over',
+  async (path) => {
+    await saveRates(dataDir, RATES);
+    let now = Date.now();
+    const { get } = await serve({ RATE_LIMIT: '2' }, () => now);
+    const statuses = [];
+    for (const wait of [0, 0, 0, 59_999, 1]) {
+      now += wait;
+      statuses.push((await get(path)).status);
+    }
+    expect(statuses).toEqual([200, 200, 429, 429, 200]);
+  },
+);
+
+test("answers a browser's preflight for a photo", async () => {
+  const headers = { origin: 'https://patro.example', 'access-control-request-method': 'POST' };
+  const response = await fetch(`${(await serve()).url}/palm`, { method: 'OPTIONS', headers });
+  expect([response.status, Object.fromEntries(response.headers)]).toMatchObject([
+    204,
+    { 'access-control-allow-origin': '*', 'access-control-allow-methods': 'GET,HEAD,POST' },
+  ]);
 });
 
 test('rates that are asked for without a pause still change', async () => {
