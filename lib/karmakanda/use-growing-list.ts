@@ -8,8 +8,8 @@ import {
   type ScrollView,
 } from 'react-native';
 
-/** Enough rows to fill a tablet at the smallest size. */
-const BATCH = 12;
+/** Rows average more than this many points, even on a wide screen at the smallest size. */
+const SHORT_ROW = 70;
 const REST_MS = 200;
 
 /** A row that shows less than this many points has been read. */
@@ -26,9 +26,10 @@ const HOLD_STILL = { minIndexForVisible: 0 };
  */
 export function useGrowingList(count: number, startAt: number, onPlace: (index: number) => void) {
   const screen = useWindowDimensions().height;
+  const batch = Math.ceil(screen / SHORT_ROW);
   const ref = useRef<ScrollView>(null);
   const [start] = useState(startAt);
-  const [{ from, to }, setDrawn] = useState({ from: Math.max(start - BATCH, 0), to: start + BATCH });
+  const [{ from, to }, setDrawn] = useState({ from: Math.max(start - batch, 0), to: start + batch });
   const [arrived, setArrived] = useState(start === 0);
   const heights = useRef<number[]>([]);
   const scrolled = useRef({ above: 0, below: 0 });
@@ -47,7 +48,7 @@ export function useGrowingList(count: number, startAt: number, onPlace: (index: 
   function fillBelow(contentHeight: number) {
     // A screen that another one covers has no height.
     if (to < count && contentHeight > 0 && contentHeight - scrolled.current.above < 2 * screen)
-      setDrawn({ from, to: to + BATCH });
+      setDrawn({ from, to: to + batch });
   }
 
   function rowAtTop() {
@@ -62,7 +63,7 @@ export function useGrowingList(count: number, startAt: number, onPlace: (index: 
     const { height } = nativeEvent.contentSize;
     if (height === 0) return;
     scrolled.current = { above: y, below: height - y };
-    if (from > 0 && y < screen) setDrawn({ from: Math.max(from - BATCH, 0), to });
+    if (from > 0 && y < screen) setDrawn({ from: Math.max(from - batch, 0), to });
     else fillBelow(height);
     clearTimeout(resting.current);
     resting.current = setTimeout(() => onPlace(rowAtTop()), REST_MS);

@@ -85,6 +85,19 @@ test('reopened at its end, the Rudri scrolls back to its start without a jump', 
   await expect.poll(() => page.evaluate(() => localStorage.karmakanda)).toContain('"rudri":"about"');
 });
 
+test('on a tall screen at the smallest size, a step opens at the top with the text before it', async ({
+  page,
+  open,
+}) => {
+  await page.setViewportSize({ width: 1000, height: 2000 });
+  await open('/karmakanda/rudri');
+  await pressUntilDisabled(button(page, 'Smaller text'));
+  await jumpTo(page, 'Shatarudriya');
+  expect((await page.getByRole('heading', { name: 'Shatarudriya' }).boundingBox()).y).toBeLessThan(150);
+  await jumpTo(page, 'Dakshina, tika and prasad');
+  expect(await page.getByTestId('reader').evaluate((reader) => reader.scrollTop)).toBeGreaterThan(0);
+});
+
 test('the sankalpa can be filled in for another day and time', async ({ page, open }) => {
   await open('/karmakanda/sankalpa');
   await expect(page.getByText('गुरुवासरान्वितायां अमावास्यायां')).toBeVisible();
