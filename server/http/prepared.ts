@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import Negotiator from 'negotiator';
@@ -17,12 +16,9 @@ export interface Prepared {
   readonly bodies: Readonly<Record<Encoding, Buffer>>;
 }
 
-export async function prepareJson(value: unknown): Promise<Prepared> {
+export function prepareJson(value: unknown): Prepared {
   const identity = Buffer.from(JSON.stringify(value));
-  const [br, gzipped] = await Promise.all([
-    promisify(brotliCompress)(identity, BROTLI),
-    promisify(gzip)(identity),
-  ]);
+  const [br, gzipped] = [brotliCompressSync(identity, BROTLI), gzipSync(identity)];
   return {
     // Weak, because the three encodings share it. Replicas agree on it, as it depends on the content alone.
     etag: `W/"${createHash('sha256').update(identity).digest('base64url').slice(0, 22)}"`,

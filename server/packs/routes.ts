@@ -12,13 +12,13 @@ export const SIGNED_PACK_FILE = 'signed-pack.json';
 /** A phone always asks again, so that "Check for updates" is true; a CDN asks once a minute. */
 const CACHING = 'public, max-age=0, s-maxage=60';
 
-async function readSignedPack(text: string) {
+function readSignedPack(text: string) {
   const { data: signed } = signedPackSchema.safeParse(JSON.parse(text));
   if (!signed) throw new Error('It is not a signed pack. Publish the file that "almanac sign" writes.');
   if (createHash('sha256').update(signed.pack).digest('hex') !== signed.digest) {
     throw new Error('It was changed after it was signed.');
   }
-  return { version: signed.version, answer: await prepareJson(signed) };
+  return { version: signed.version, answer: prepareJson(signed) };
 }
 
 /** Serves the pack that the operator signed elsewhere. The server holds no key. */

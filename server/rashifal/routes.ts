@@ -22,7 +22,7 @@ const CACHED_CHARACTERS = 2_500_000;
 /** The answers that follow from one pack and one state of the astrologer's file. */
 function createEdition(almanac: Almanac, table: OwnTable | undefined) {
   const own = readOwnTexts(table ?? [], almanac.calendar);
-  const periods = new LRUCache<string, { texts: Rashifal[]; answers: Promise<Prepared>[] }>({
+  const periods = new LRUCache<string, { texts: Rashifal[]; answers: Prepared[] }>({
     maxSize: CACHED_CHARACTERS,
     sizeCalculation: ({ texts }) =>
       texts.reduce((sum, { textNe, textEn }) => sum + textNe.length + textEn.length, 0),
@@ -41,7 +41,7 @@ function createEdition(almanac: Almanac, table: OwnTable | undefined) {
     }
   }
 
-  function answer(query: RashifalQuery): Promise<Prepared> {
+  function answer(query: RashifalQuery): Prepared {
     const { key, sign = 0 } = query;
     let period = periods.get(key);
     if (!period) periods.set(key, (period = { texts: write(query), answers: [] }));
@@ -68,9 +68,6 @@ export async function rashifalRoutes(app: FastifyInstance, { dataDir }: ServerCo
       edition = createEdition(almanac, table);
       for (const cause of edition.faults) app.log.error({ file, cause }, 'A row was ignored');
     }
-    edition.answer(query).then(
-      (answer) => sendPrepared(reply, answer, CACHING),
-      (error: unknown) => void reply.send(error),
-    );
+    sendPrepared(reply, edition.answer(query), CACHING);
   });
 }
