@@ -64,7 +64,7 @@ export const DayCell = memo(function DayCell({
       onPress={() => onPress(day)}
       className={`min-h-[76px] flex-1 items-center pb-1.5 pt-1 md:min-h-[104px] ${ground}`}
     >
-      <Text variant="cell" tone="soft" className="max-w-none">
+      <Text fit variant="cell" tone="soft" className="max-w-none">
         {f.language === 'en' && !roomy ? SHORT_TITHIS[tithiNameNumber(glance.tithi) - 1] : tithi}
       </Text>
       <Text

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
@@ -24,6 +25,7 @@ export function ResultScreen({ photo, analysis, chosen, status, send }: ResultSc
   const t = useStrings(palmStrings);
   const common = useStrings(commonStrings);
   const [asking, setAsking] = useState(false);
+  usePreventRemove(status !== 'saving', () => setAsking(true));
   return (
     <Screen kind="tool" title={common.screens.palm} scroll={false} onBack={() => setAsking(true)}>
       <ReadingView

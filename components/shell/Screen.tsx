@@ -67,39 +67,41 @@ export function Screen({
       className={classes('flex-1 bg-page', !focused && 'web:invisible')}
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <View className="min-h-16 flex-row items-center gap-1 border-b border-hairline px-2 py-1">
-        {kind !== 'tab' && (
-          <IconButton
-            label={t.back}
-            icon="arrow-back-outline"
-            onPress={onBack ?? (() => goBack(kind === 'tool' ? '/tools' : '/'))}
-          />
-        )}
-        {typeof title === 'string' ? (
-          <Text variant="title" level={1} className={classes('flex-1', kind === 'tab' && 'pl-2')}>
-            {title}
-          </Text>
-        ) : (
-          title
-        )}
-        {action}
-      </View>
-      <View className="flex-1 flex-row">
-        {kind === 'tool' && isWide && <ToolMenu />}
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top + 64} style={{ flex: 1 }}>
-          {scroll ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[content, { gap: 12 }]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="min-h-16 flex-row items-center gap-1 border-b border-hairline px-2 py-1">
+          {kind !== 'tab' && (
+            <IconButton
+              label={t.back}
+              icon="arrow-back-outline"
+              onPress={onBack ?? (() => goBack(kind === 'tool' ? '/tools' : '/'))}
+            />
           )}
-        </KeyboardAvoidingView>
-      </View>
+          {typeof title === 'string' ? (
+            <Text variant="title" level={1} className={classes('flex-1', kind === 'tab' && 'pl-2')}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+          {action}
+        </View>
+        <View className="flex-1 flex-row">
+          {kind === 'tool' && isWide && <ToolMenu />}
+          <View className="flex-1">
+            {scroll ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[content, { gap: 12 }]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
     </View>
   );
 }

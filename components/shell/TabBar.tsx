@@ -73,7 +73,7 @@ export function TabBar() {
               )}
             >
               <Icon name={icon} tone={tone} />
-              <Text variant="cell" tone={tone} className={classes('max-w-none', current && 'font-bold')}>
+              <Text fit variant="cell" tone={tone} className={classes('max-w-none', current && 'font-bold')}>
                 {t.screens[key]}
               </Text>
             </Touch>

@@ -1,9 +1,9 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { colorScheme } from 'nativewind';
+import { colorScheme, rem } from 'nativewind';
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { Platform, useColorScheme } from 'react-native';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { useSetting } from '@/lib/settings/use-settings';
 import palette from '@/lib/theme/palette.json';
 import { SchemeContext } from '@/lib/theme/use-theme';
@@ -25,6 +25,12 @@ export function Themed({ children }: { children: ReactNode }) {
     document.documentElement.style.colorScheme = scheme;
     document.documentElement.lang = language;
   }, [language, scheme, theme]);
+
+  const { fontScale } = useWindowDimensions();
+  useLayoutEffect(() => {
+    // Widths in rem then grow with the text, as they do in a browser.
+    if (!inBrowser) rem.set(16 * fontScale);
+  }, [fontScale]);
 
   const navigationTheme = useMemo(
     () => ({

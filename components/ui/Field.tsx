@@ -8,6 +8,7 @@ import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
+import { useAnnouncement } from './use-announcement';
 
 const BOX = 'min-h-11 rounded-lg border border-outline bg-card px-3 py-2';
 
@@ -35,6 +36,7 @@ export function Field({
   inputClassName,
   ...props
 }: InputProps & { error?: string; hint?: string; inputClassName?: string }) {
+  useAnnouncement(error);
   return (
     <View className={classes('gap-1', className)}>
       <Text variant="caption" tone="soft">

@@ -93,6 +93,7 @@ function ShownSheet({
         >
           <View
             className="shrink grow rounded-t-2xl border border-hairline bg-page md:rounded-2xl"
+            onAccessibilityEscape={onClose}
             style={{ paddingBottom: isTablet ? 0 : insets.bottom }}
           >
             <View className="flex-row items-center justify-between gap-2 py-1.5 pl-4 pr-1.5">

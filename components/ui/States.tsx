@@ -7,6 +7,7 @@ import { useReducedMotion } from '@/lib/theme/use-theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface StateProps {
   message: string;
@@ -29,6 +30,7 @@ export function EmptyState({ icon, message, action }: StateProps & { icon: IconN
 
 /** Something that the user should know, on saffron; with `error`, something that failed, on red. */
 export function Notice({ message, action, error, icon }: StateProps & { error?: boolean; icon?: IconName }) {
+  useAnnouncement(error ? message : undefined);
   return (
     <View className={classes('flex-row gap-2.5 rounded-lg p-3', error ? 'bg-red-wash' : 'bg-saffron-wash')}>
       <Icon

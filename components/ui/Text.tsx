@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 
 const VARIANTS = {
@@ -33,15 +33,18 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
   /** Makes it a heading of that level for screen readers. */
   level?: 1 | 2 | 3;
+  /** Shrinks to one line on a phone, which would otherwise break a word that is too wide. */
+  fit?: boolean;
 }
 
 /** All the app's text. It follows the system's text size, to at most 1.2× in the grid and tab bar. */
-export function Text({ variant = 'body', tone = 'ink', level, className, ...props }: TextProps) {
+export function Text({ variant = 'body', tone = 'ink', level, fit, className, ...props }: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'cell' || variant === 'numeral' ? 1.2 : undefined}
       className={classes('max-w-full', VARIANTS[variant], TONES[tone], className)}
       {...(level && { role: 'heading', 'aria-level': level })}
+      {...(fit && Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       {...props}
     />
   );

@@ -1,0 +1,87 @@
+import { execFileSync } from 'node:child_process';
+import { screen } from 'expo-router/testing-library';
+import { Dimensions, StyleSheet } from 'react-native';
+import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { TOOLS } from '@/components/tools/tools';
+import palette from '@/lib/theme/palette.json';
+import { openApp, press } from '../support/open-app';
+
+// Other screen tests leave classes as plain props. Here NativeWind's phone runtime turns them into styles.
+const css = execFileSync(
+  process.execPath,
+  [require.resolve('tailwindcss/lib/cli'), '--input', 'global.css'],
+  {
+    env: { ...process.env, NATIVEWIND_OS: 'ios' },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  },
+);
+
+function setFontScale(fontScale: number) {
+  const size = { width: 360, height: 800, scale: 3, fontScale };
+  Dimensions.set({ window: size, screen: size });
+}
+
+const drawnStyles = () =>
+  screen.UNSAFE_root.findAll((node) => typeof node.type === 'string').map(
+    (node) => StyleSheet.flatten(node.props.style) ?? {},
+  );
+
+beforeEach(() => {
+  setFontScale(1);
+  registerCSS(css, { inlineRem: false });
+  setupAllComponents();
+});
+
+test('text has its font, and colours follow the theme', async () => {
+  await openApp('/settings');
+  const title = () => StyleSheet.flatten(screen.getByRole('heading', { name: 'Settings' }).props.style);
+  expect(title()).toMatchObject({
+    fontFamily: 'NotoSansDevanagari_700Bold',
+    fontSize: 20,
+    lineHeight: 30,
+    color: palette.light.ink,
+  });
+  // Android would give up the family for the system's bold.
+  expect(title().fontWeight).toBeUndefined();
+
+  await press('Dark', 'radio');
+  expect(title().color).toBe(palette.dark.ink);
+  const grounds = drawnStyles().map((style) => style.backgroundColor);
+  expect(grounds).toContain(palette.dark.page);
+  expect(grounds).not.toContain(palette.light.page);
+});
+
+test('no class has two meanings', () => {
+  const selectors = css.match(/^\.\S+(?= \{)/gm);
+  expect(selectors).toContain('.border-hairline');
+  // NativeWind redefines `visible`, a word that Tailwind finds in our props.
+  const repeated = selectors.filter((name, at) => selectors.indexOf(name) !== at && !/visible$/.test(name));
+  expect(repeated).toEqual([]);
+});
+
+test('large text widens the tiles, and is left to the phone to enlarge', async () => {
+  async function measureAt(fontScale: number) {
+    setFontScale(fontScale);
+    await openApp('/');
+    const largest = (key: string) => Math.max(...drawnStyles().map((style) => Number(style[key]) || 0));
+    const sizes = { tile: largest('minWidth'), text: largest('fontSize') };
+    screen.unmount();
+    return sizes;
+  }
+  const { tile, text } = await measureAt(1);
+  expect(await measureAt(2)).toEqual({ tile: 2 * tile, text });
+});
+
+test('no screen uses a class that phones drop', async () => {
+  const pages = ['/', '/calendar', '/day/2083-07-04', '/tools', '/reminder/new', '/settings'];
+  for (const url of [...pages, ...TOOLS.map((tool) => tool.href)]) {
+    await openApp(url);
+    screen.unmount();
+  }
+  // A dropped `auto` is Yoga's default, and a vendor prefix has its plain twin.
+  const dropped = [...getWarnings()].filter(([, warnings]) =>
+    warnings.some(({ property, value }) => value !== 'auto' && !property.startsWith('-')),
+  );
+  expect(dropped).toEqual([]);
+});
