@@ -44,9 +44,10 @@ export function MonthSwipe({ onStep, children }: { onStep(count: number): void; 
   const page = (
     <GestureHandlerRootView style={{}}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View collapsable={false} style={{ transform: [{ translateX: drag.offset }] }}>
-          {children}
-        </Animated.View>
+        {/* This view stays put, so a quick second swipe lands on it while the grid is still sliding back. */}
+        <View collapsable={false}>
+          <Animated.View style={{ transform: [{ translateX: drag.offset }] }}>{children}</Animated.View>
+        </View>
       </GestureDetector>
     </GestureHandlerRootView>
   );

@@ -7,7 +7,7 @@ import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { YearStepper } from '@/components/ui/date-sheet/DateControls';
-import { EmptyState } from '@/components/ui/States';
+import { EmptyState, Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { CEREMONY_NAMES } from '@/core/muhurat/names';
 import { feedingMonthOn } from '@/core/muhurat/pasni';
@@ -88,6 +88,7 @@ export function MuhuratScreen() {
       <RiteLink ceremony={ceremony === 'other' ? finder.otherRite : ceremony} />
       {ceremony && !!year && <PublishedNote ceremony={ceremony} year={year} />}
       {finder.showsPossible && <PossibleNote />}
+      {finder.allPassed && <Notice message={t.allPassed} />}
       {finder.earlierCount > 0 && (
         <Button
           variant="quiet"

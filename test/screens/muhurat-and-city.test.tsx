@@ -45,6 +45,11 @@ test('last night’s wedding day stays in the list until its window has closed',
   expect(screen.getByText('5 Magh, 03:44 – 06:43')).toBeTruthy();
 });
 
+test('a year whose dates are all behind us says so', async () => {
+  await openApp('/muhurat', createStandIns({ now: '2027-04-01T12:00+05:45' }));
+  expect(screen.getByText('All of these dates have passed.')).toBeTruthy();
+});
+
 test('a shared day says when its date is not settled', async () => {
   const services = await openApp('/day/2085-08-07');
   await press('Share this day');
