@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import sample from '../fixtures/stored/palm-reading-v1.json';
 import { palmReading } from '../stand-ins/replies';
@@ -172,4 +173,14 @@ test('a link to no reading says so, and leads to the reader', async () => {
   expect(screen.getByText('This reading is not on this device.')).toBeTruthy();
   await press('Palm Reader');
   expect(screen).toHavePathname('/palm');
+});
+
+test("the phone's own Back asks before an unsaved reading is lost", async () => {
+  const services = await openCapture();
+  await press('Gallery');
+  act(() => router.back());
+  await settle();
+  await press('Cancel');
+  await press('Save');
+  expect(kept(services)).toEqual(ONE_SAVED);
 });
