@@ -5,7 +5,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import { PackWatcher } from '@/components/packs/PackWatcher';
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
@@ -16,6 +16,17 @@ import { CrashScreen } from './CrashScreen';
 import { TabBar } from './TabBar';
 import { Themed } from './Themed';
 import { ToastHost } from './ToastHost';
+
+/** Starts once the first screen is drawn. */
+function BackgroundWork() {
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <>
+      <ReminderScheduler />
+      <PackWatcher />
+    </>
+  );
+}
 
 /** Holds the splash screen until the settings, the pack and the fonts are in, then frames every route. */
 export function AppShell() {
@@ -41,8 +52,7 @@ export function AppShell() {
             <TabBar />
             <ToastHost />
           </View>
-          <ReminderScheduler />
-          <PackWatcher />
+          <BackgroundWork />
         </QueryProvider>
       </Themed>
     </RuntimeContext>
