@@ -5,29 +5,25 @@ import { OptionRow } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { KATHMANDU_ID } from '@/core/cities/city-day';
+import { CITIES, citiesOfZone, findCities } from '@/core/cities/list';
 import { cityChoiceOf, useCity } from '@/lib/abroad/city';
 import { abroadStrings } from '@/lib/abroad/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useRuntime } from '@/lib/runtime/runtime';
 
-export type CityList = typeof import('@/core/cities/list');
-
-export function CityChoices({ list, onChosen }: { list: CityList; onChosen(): void }) {
+export function CityChoices({ onChosen }: { onChosen(): void }) {
   const t = useStrings(abroadStrings);
   const f = useFormat();
   const runtime = useRuntime();
   const chosenId = useCity()?.id ?? KATHMANDU_ID;
   const [query, setQuery] = useState('');
-  const inZone = useMemo(
-    () => list.citiesOfZone(f.zone, runtime.services.clock.now()),
-    [list, f.zone, runtime],
-  );
-  const kathmandu = list.CITIES.filter(({ id }) => id === KATHMANDU_ID);
-  const chosen = list.CITIES.filter(({ id }) => id === chosenId);
-  const inRegion = list.CITIES.filter(({ region }) => region.en === inZone[0]?.region.en);
-  const byName = [...list.CITIES].sort((a, b) => (a.name[f.language] < b.name[f.language] ? -1 : 1));
+  const inZone = useMemo(() => citiesOfZone(f.zone, runtime.services.clock.now()), [f.zone, runtime]);
+  const kathmandu = CITIES.filter(({ id }) => id === KATHMANDU_ID);
+  const chosen = CITIES.filter(({ id }) => id === chosenId);
+  const inRegion = CITIES.filter(({ region }) => region.en === inZone[0]?.region.en);
+  const byName = [...CITIES].sort((a, b) => (a.name[f.language] < b.name[f.language] ? -1 : 1));
   const cities = query.trim()
-    ? list.findCities(query)
+    ? findCities(query)
     : [...new Set([...inZone.slice(0, 1), ...chosen, ...kathmandu, ...inZone, ...inRegion, ...byName])];
 
   return (

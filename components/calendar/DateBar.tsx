@@ -24,7 +24,7 @@ export function TodayLeaf({ onPress }: { onPress(): void }) {
   const { day } = useAlmanac().calendar.toBs(useStartDay());
   return (
     <Touch
-      aria-label={t.goToToday}
+      aria-label={`${today} ${f.number(day)}, ${t.goToToday}`}
       onPress={onPress}
       className="min-h-11 min-w-11 self-center overflow-hidden rounded-lg border border-hairline bg-card"
     >

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { spokenLabel } from '@/components/ui/spoken-label';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { dayToAd } from '@/core/dates/gregorian';
@@ -46,6 +47,9 @@ export const DayCell = memo(function DayCell({
   const tithi = f.name(tithiName(glance.tithi));
   const occasions = glance.occasions.map(f.name);
   const adDay = dayToAd(day).day;
+  const shownTithi = f.language === 'en' && !roomy ? SHORT_TITHIS[tithiNameNumber(glance.tithi) - 1]! : tithi;
+  const shownAd = adDay === 1 ? f.adShort(day) : f.number(adDay);
+  const named = roomy ? occasions.slice(0, 2) : [];
   const label = [
     f.bs(day),
     f.weekday(day),
@@ -60,12 +64,17 @@ export const DayCell = memo(function DayCell({
 
   return (
     <Touch
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={spokenLabel(label.filter(Boolean).join(', '), [
+        shownTithi,
+        f.number(bsDay),
+        shownAd,
+        ...named,
+      ])}
       onPress={() => onPress(day)}
       className={`min-h-[76px] flex-1 items-center pb-1.5 pt-1 md:min-h-[104px] ${ground}`}
     >
       <Text fit variant="cell" tone="soft" className="max-w-none">
-        {f.language === 'en' && !roomy ? SHORT_TITHIS[tithiNameNumber(glance.tithi) - 1] : tithi}
+        {shownTithi}
       </Text>
       <Text
         variant="numeral"
@@ -75,15 +84,15 @@ export const DayCell = memo(function DayCell({
         {f.number(bsDay)}
       </Text>
       <Text variant="cell" tone="soft">
-        {adDay === 1 ? f.adShort(day) : f.number(adDay)}
+        {shownAd}
       </Text>
-      {roomy && occasions.length > 0 && (
+      {named.length > 0 && (
         <Text
           variant="cell"
           tone={national ? 'red' : 'saffron'}
           className="px-1.5 pb-1.5 text-center font-semibold"
         >
-          {occasions.slice(0, 2).join('\n')}
+          {named.join('\n')}
         </Text>
       )}
       {(today || selected) && (

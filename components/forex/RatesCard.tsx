@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { spokenLabel } from '@/components/ui/spoken-label';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { Rate } from '@/core/api/forex';
@@ -73,7 +74,10 @@ const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose,
         <Icon name={pinned ? 'star' : 'star-outline'} tone={pinned ? 'saffron' : 'outline'} size={18} />
       </Touch>
       <Touch
-        aria-label={`${currency}, ${name}, ${t.unit} ${unit}, ${t.buy} ${buy}, ${t.sell} ${sell}`}
+        aria-label={spokenLabel(
+          `${currency}, ${name}, ${t.unit} ${unit}, ${t.buy} ${buy}, ${t.sell} ${sell}`,
+          [currency, name, unit, buy, sell],
+        )}
         onPress={() => onChoose(currency)}
         className="flex-1"
       >

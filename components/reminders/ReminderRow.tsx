@@ -20,9 +20,9 @@ export function ReminderRow({ item, ...touch }: { item: AgendaItem } & Omit<Touc
   const repeat = repeatLabel(item, useAlmanac(), f);
   const day = item.occurrence?.day;
   return (
-    <Touch className="flex-row items-center gap-3 px-4 py-3" {...touch}>
+    <Touch className="flex-row flex-wrap items-center gap-3 px-4 py-3" {...touch}>
       {day === undefined ? <NoDateBlock /> : <DateBlock day={day} />}
-      <View className="flex-1">
+      <View className="min-w-[7.5rem] flex-1">
         <Text variant="heading">{headline(item, f)}</Text>
         {day === undefined ? (
           <Text variant="caption" tone="soft">

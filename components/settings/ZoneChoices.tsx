@@ -81,7 +81,7 @@ export function ZoneChoices({ onChosen }: { onChosen(): void }) {
           renderItem={({ item: { zone, name, region } }) => (
             <OptionRow
               title={f.name(name)}
-              detail={`${f.name(region)} · ${zone.replace(/_/g, ' ')}`}
+              detail={f.name(region)}
               selected={!located && zone === chosen && name.en === zoneName(zone).en}
               className="-mt-px border-t border-hairline"
               onPress={() => choose(zone)}

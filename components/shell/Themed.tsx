@@ -2,19 +2,27 @@ import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme, rem } from 'nativewind';
-import { useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { useLayoutEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { Appearance, Platform, useWindowDimensions } from 'react-native';
 import { useSetting } from '@/lib/settings/use-settings';
 import palette from '@/lib/theme/palette.json';
 import { SchemeContext } from '@/lib/theme/use-theme';
 
 const inBrowser = Platform.OS === 'web';
 
+// Read on every render, since Chromium sends no event for a change that has already been read.
+const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+function onSchemeChange(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 /** Applies the chosen theme to classes, navigation, the status bar and, in a browser, the page. */
 export function Themed({ children }: { children: ReactNode }) {
   const theme = useSetting('theme');
   const language = useSetting('language');
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSyncExternalStore(onSchemeChange, systemScheme);
   const scheme = theme === 'system' ? system : theme;
 
   useLayoutEffect(() => {

@@ -17,7 +17,7 @@ export function ToolsScreen() {
           <Card
             key={key}
             onPress={() => router.navigate(href)}
-            className="min-h-28 min-w-[5.5rem] grow basis-1/4 items-center justify-center gap-2 rounded-2xl px-0 py-2 md:min-h-40"
+            className="min-h-28 min-w-[6rem] grow basis-1/4 items-center justify-center gap-2 rounded-2xl px-0 py-2 md:min-h-40"
           >
             <View className="h-11 w-11 items-center justify-center rounded-full bg-brand-wash">
               <Icon name={icon} tone="brand" size={22} />

@@ -35,17 +35,19 @@ export function Row({
   const layout = classes('min-h-14 flex-row items-center gap-3 px-4 py-2.5', className);
   const content = (
     <>
-      {icon ? <Icon name={icon} tone={tone ?? 'brand'} /> : leading}
-      <View className="flex-1">
-        <Text variant="label" tone={tone}>
-          {title}
-        </Text>
-        {!!detail && (
-          <Text variant="caption" tone="soft">
-            {detail}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        {icon ? <Icon name={icon} tone={tone ?? 'brand'} /> : leading}
+        <View className={leading ? 'min-w-[5.5rem] flex-1' : 'flex-1'}>
+          <Text variant="label" tone={tone}>
+            {title}
           </Text>
-        )}
-        {children}
+          {!!detail && (
+            <Text variant="caption" tone="soft">
+              {detail}
+            </Text>
+          )}
+          {children}
+        </View>
       </View>
       {trailing ?? (props.onPress && <Icon name="chevron-forward-outline" tone="soft" size={16} />)}
     </>
@@ -115,11 +117,11 @@ export function DetailRow({
   children?: ReactNode;
 }) {
   return (
-    <View className="min-h-11 flex-row justify-between gap-4 px-4 py-2.5">
-      <Text tone="soft" className="max-w-[45%] pt-px">
+    <View className="min-h-11 flex-row flex-wrap justify-between gap-x-4 px-4 py-2.5">
+      <Text tone="soft" className="pt-px">
         {label}
       </Text>
-      <View className="flex-1 gap-1.5">
+      <View className="min-w-[7.5rem] flex-1 gap-1.5">
         {value !== undefined && <DetailValue value={value} hint={hint} />}
         {children}
       </View>

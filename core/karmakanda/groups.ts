@@ -1,3 +1,2 @@
 /** The library's shelves, in the order in which the list shows them. */
 export const GROUPS = ['daily', 'festivals', 'life', 'home', 'ancestors', 'hymns'] as const;
-export type Group = (typeof GROUPS)[number];

@@ -61,7 +61,6 @@ export const reminderSchema = z.pipe(
 
 export type Reminder = z.output<typeof reminderSchema>;
 export type Move = NonNullable<Reminder['moves']>[number];
-export type Rite = NonNullable<Reminder['rite']>;
 export type MonthRule = NonNullable<Reminder['monthRule']>;
 
 /** The part of a reminder that decides its days. */

@@ -10,7 +10,6 @@ const DATES_WATCHED = 3;
 
 /** A date that a new pack moved, or took away if there is no `to`. */
 const shiftSchema = z.object({ from: z.int(), to: z.optional(z.int()) });
-export type Shift = z.infer<typeof shiftSchema>;
 
 const entrySchema = z.object({
   id: z.string(),

@@ -11,10 +11,12 @@ export interface ZoneOption {
   readonly region: Bilingual;
 }
 
-/** Every zone, Nepal's first. */
+/** Nepal comes first, then the places where Nepalis live, which are those that have a Nepali name. */
+const rank = ({ zone, name }: ZoneOption) => (zone === NEPAL_ZONE ? 0 : name.ne === name.en ? 2 : 1);
+
 const ZONES: ZoneOption[] = countries
   .flatMap(({ zones, ...region }) => zones.map((zone) => ({ zone, region, name: zoneName(zone) })))
-  .sort((a, b) => Number(b.zone === NEPAL_ZONE) - Number(a.zone === NEPAL_ZONE));
+  .sort((a, b) => rank(a) - rank(b));
 
 const search = createSearch(ZONES, ({ zone, name, region }) => [
   name.en,

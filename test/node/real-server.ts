@@ -53,5 +53,3 @@ export async function startRealServer(env: Record<string, string> = {}) {
     },
   };
 }
-
-export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
