@@ -82,8 +82,8 @@ const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose,
         className="flex-1"
       >
         <Columns figures={[unit, buy, sell]}>
-          <Text variant="label">{currency}</Text>
           <Text variant="caption" tone="soft">
+            <Text variant="label">{`${currency}\n`}</Text>
             {name}
           </Text>
         </Columns>

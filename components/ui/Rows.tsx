@@ -37,7 +37,7 @@ export function Row({
     <>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
         {icon ? <Icon name={icon} tone={tone ?? 'brand'} /> : leading}
-        <View className={leading ? 'min-w-[5.5rem] flex-1' : 'flex-1'}>
+        <View className={leading ? 'min-w-[6rem] flex-1' : 'flex-1'}>
           <Text variant="label" tone={tone}>
             {title}
           </Text>
