@@ -76,16 +76,16 @@ const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose,
       <Touch
         aria-label={spokenLabel(
           `${currency}, ${name}, ${t.unit} ${unit}, ${t.buy} ${buy}, ${t.sell} ${sell}`,
-          [currency, name, unit, buy, sell],
+          [name, currency, unit, buy, sell],
         )}
         onPress={() => onChoose(currency)}
         className="flex-1"
       >
         <Columns figures={[unit, buy, sell]}>
           <Text variant="caption" tone="soft">
-            <Text variant="label">{`${currency}\n`}</Text>
             {name}
           </Text>
+          <Text variant="label">{currency}</Text>
         </Columns>
       </Touch>
     </View>
@@ -102,7 +102,9 @@ function Columns({ figures: [unit, buy, sell], children, ...look }: ColumnsProps
   const { fontScale, width } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap items-center py-1.5 pr-3">
-      <View className={classes('grow', width / fontScale < 320 ? 'basis-full' : 'basis-[5rem]')}>
+      <View
+        className={classes('grow flex-col-reverse', width / fontScale < 320 ? 'basis-full' : 'basis-[5rem]')}
+      >
         {children}
       </View>
       <View className="shrink grow basis-[9rem] flex-row">
