@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
 import { SearchField } from '@/components/ui/Field';
+import { OptionList } from '@/components/ui/OptionList';
 import { OptionRow } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -35,36 +35,29 @@ export function CityChoices({ onChosen }: { onChosen(): void }) {
       {cities.length === 0 ? (
         <EmptyState icon="location-outline" message={t.noCity} />
       ) : (
-        <View
-          role="radiogroup"
-          aria-label={t.city}
-          className="shrink overflow-hidden rounded-xl border border-hairline bg-card"
-        >
-          <FlatList
-            key={query}
-            data={cities}
-            keyboardShouldPersistTaps="handled"
-            windowSize={5}
-            renderItem={({ item: city, index }) => (
-              <OptionRow
-                title={city.id === KATHMANDU_ID ? t.kathmanduOnly : f.name(city.name)}
-                detail={city.id === KATHMANDU_ID ? undefined : f.name(city.region)}
-                selected={city.id === chosenId}
-                className={index > 0 ? 'border-t border-hairline' : 'border-hairline'}
-                onPress={() => {
-                  void cityChoiceOf(runtime).update({ city });
-                  onChosen();
-                }}
-              >
-                {city === inZone[0] && (
-                  <Text variant="caption" tone="saffron">
-                    {t.suggested}
-                  </Text>
-                )}
-              </OptionRow>
-            )}
-          />
-        </View>
+        <OptionList
+          label={t.city}
+          key={query}
+          data={cities}
+          renderItem={({ item: city, index }) => (
+            <OptionRow
+              title={city.id === KATHMANDU_ID ? t.kathmanduOnly : f.name(city.name)}
+              detail={city.id === KATHMANDU_ID ? undefined : f.name(city.region)}
+              selected={city.id === chosenId}
+              className={index > 0 ? 'border-t border-hairline' : 'border-hairline'}
+              onPress={() => {
+                void cityChoiceOf(runtime).update({ city });
+                onChosen();
+              }}
+            >
+              {city === inZone[0] && (
+                <Text variant="caption" tone="saffron">
+                  {t.suggested}
+                </Text>
+              )}
+            </OptionRow>
+          )}
+        />
       )}
     </>
   );

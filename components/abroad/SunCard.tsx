@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { FactTile, FactTiles } from '@/components/ui/Tiles';
+import { FactLabel, FactTile, FactTiles } from '@/components/ui/Tiles';
 import type { DayNumber } from '@/core/dates/types';
 import { useCity } from '@/lib/abroad/city';
 import { sunFacts, type PlaceFacts, type SunFact } from '@/lib/abroad/sun-facts';
@@ -48,12 +48,7 @@ function PlaceColumn({ place, clock, facts }: PlaceFacts) {
       </View>
       {facts.map(({ kind, label, value, hint }) => (
         <View key={kind}>
-          <View className="flex-row items-center gap-1.5">
-            <Icon name={ICONS[kind]} tone="saffron" size={16} />
-            <Text variant="caption" tone="soft" className="shrink">
-              {label}
-            </Text>
-          </View>
+          <FactLabel label={label} icon={ICONS[kind]} />
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">
             <Text variant="heading">{value}</Text>
             {!!hint && (

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
 import { SearchField } from '@/components/ui/Field';
+import { OptionList } from '@/components/ui/OptionList';
 import { OptionRow } from '@/components/ui/Rows';
 import { EmptyState, Notice } from '@/components/ui/States';
 import { zoneName } from '@/core/cities/zone-name';
@@ -66,29 +66,22 @@ export function ZoneChoices({ onChosen }: { onChosen(): void }) {
     <>
       <SearchField label={t.searchZones} value={query} onChangeText={setQuery} />
       {state && state !== 'locating' && <Notice error message={t[state]} />}
-      <View
-        role="radiogroup"
-        aria-label={t.timeZone}
-        className="shrink overflow-hidden rounded-xl border border-hairline bg-card"
-      >
-        <FlatList
-          key={query}
-          data={findZones(query)}
-          keyboardShouldPersistTaps="handled"
-          windowSize={5}
-          ListHeaderComponent={query ? null : automatic}
-          ListEmptyComponent={<EmptyState icon="globe-outline" message={t.noZone} />}
-          renderItem={({ item: { zone, name, region } }) => (
-            <OptionRow
-              title={f.name(name)}
-              detail={f.name(region)}
-              selected={!located && zone === chosen && name.en === zoneName(zone).en}
-              className="-mt-px border-t border-hairline"
-              onPress={() => choose(zone)}
-            />
-          )}
-        />
-      </View>
+      <OptionList
+        label={t.timeZone}
+        key={query}
+        data={findZones(query)}
+        ListHeaderComponent={query ? null : automatic}
+        ListEmptyComponent={<EmptyState icon="globe-outline" message={t.noZone} />}
+        renderItem={({ item: { zone, name, region } }) => (
+          <OptionRow
+            title={f.name(name)}
+            detail={f.name(region)}
+            selected={!located && zone === chosen && name.en === zoneName(zone).en}
+            className="-mt-px border-t border-hairline"
+            onPress={() => choose(zone)}
+          />
+        )}
+      />
     </>
   );
 }

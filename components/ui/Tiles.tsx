@@ -12,6 +12,17 @@ export function FactTiles({ children }: { children: ReactNode }) {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }
 
+export function FactLabel({ label, icon }: { label: string; icon?: IconName }) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {icon && <Icon name={icon} tone="saffron" size={16} />}
+      <Text variant="caption" tone="soft" className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 export function FactTile({
   label,
   value,
@@ -25,12 +36,7 @@ export function FactTile({
 }) {
   return (
     <View className="min-w-[7rem] grow basis-2/5 rounded-lg bg-well px-3 py-2.5">
-      <View className="flex-row items-center gap-1.5">
-        {icon && <Icon name={icon} tone="saffron" size={16} />}
-        <Text variant="caption" tone="soft" className="shrink">
-          {label}
-        </Text>
-      </View>
+      <FactLabel label={label} icon={icon} />
       <Text variant="heading">{value}</Text>
       {!!hint && (
         <Text variant="caption" tone="soft">

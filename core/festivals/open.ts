@@ -2,21 +2,13 @@ import type { Calendar } from '../dates/calendar';
 import { weekdayOf } from '../dates/gregorian';
 import type { DayNumber } from '../dates/types';
 import { packInstant } from '../dates/zone';
+import { cached } from '../pack/cached';
 import { decodeIntegers, encodeIntegers } from '../pack/column';
 import type { AlmanacBase } from '../pack/types';
 import type { FestivalsSection, HolidaysSection } from './schema';
 import { HOLIDAY_BASES, type FestivalDay, type Festivals, type Holiday, type Holidays } from './types';
 
 const NONE: readonly never[] = [];
-
-function cached<K, V>(compute: (key: K) => V): (key: K) => V {
-  const values = new Map<K, V>();
-  return (key) => {
-    let value = values.get(key);
-    if (value === undefined) values.set(key, (value = compute(key)));
-    return value;
-  };
-}
 
 function grouped<K, T>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();

@@ -1,6 +1,7 @@
 import { isoDate, isoTime } from '../dates/iso';
 import type { DayNumber, Interval } from '../dates/types';
 import { packClock } from '../dates/zone';
+import { cached } from '../pack/cached';
 import type { AlmanacBase } from '../pack/types';
 import { decodeDays, decodeList } from './columns';
 import { CEREMONY_NAMES, windowReason } from './names';
@@ -38,20 +39,13 @@ function toMuhurat(
   };
 }
 
-function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new Map<Key, Value>();
-  return (key) => made.get(key) ?? made.set(key, make(key)).get(key)!;
-}
-
 export function openMuhurats({ lists }: MuhuratsSection, base: AlmanacBase): Muhurats {
   const { calendar } = base;
   const firstDayOf = (list: PackedList) => calendar.year(list.year).firstDay;
-  const publishedIn = remembered((year: number) => lists.filter((list) => list.year === year && list.source));
-  const daysOf = remembered((list: PackedList) => decodeDays(list, firstDayOf(list)));
-  const foundIn = remembered((list: PackedList) => decodeList(list, firstDayOf(list)));
-  const muhuratsOf = remembered((list: PackedList) =>
-    foundIn(list).map((found) => toMuhurat(base, list, found)),
-  );
+  const publishedIn = cached((year: number) => lists.filter((list) => list.year === year && list.source));
+  const daysOf = cached((list: PackedList) => decodeDays(list, firstDayOf(list)));
+  const foundIn = cached((list: PackedList) => decodeList(list, firstDayOf(list)));
+  const muhuratsOf = cached((list: PackedList) => foundIn(list).map((found) => toMuhurat(base, list, found)));
 
   const publishedAround = (day: DayNumber) =>
     calendar.hasDay(day) ? publishedIn(calendar.toBs(day).year) : [];
