@@ -14,6 +14,7 @@ import type { Rule, TithiRule } from './rule';
 const FIRST_LIGHT_MS = 96 * MINUTE_MS;
 const DASHAMI = 10;
 const DWADASHI = 12;
+const MONDAY_AND_SATURDAY = [1, 6];
 
 const range = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, at) => first + at);
@@ -34,11 +35,14 @@ function monthsOf({ panchanga }: LunarCalendar, lunarYear: number, rule: TithiRu
   return month ? [month] : [];
 }
 
-function tithiDay(almanac: LunarCalendar, month: LunarMonth, { tithi, part, laterDay }: TithiRule) {
-  const span = almanac.panchanga.tithiOf(month, tithi);
-  const day = dayKeeping(almanac, span, part);
-  if (day === undefined || !laterDay) return day;
-  return partOfDay(almanac.panchanga, day + 1, part).start < span.end ? day + 1 : day;
+function tithiDay(almanac: LunarCalendar, month: LunarMonth, rule: TithiRule) {
+  const { panchanga } = almanac;
+  const span = panchanga.tithiOf(month, rule.tithi);
+  const day = dayKeeping(almanac, span, rule.part);
+  if (day === undefined) return undefined;
+  const beginsOn = span.start < panchanga.sunrise(day) ? day - 1 : day;
+  if (rule.mondayOrSaturday && MONDAY_AND_SATURDAY.includes(weekdayOf(beginsOn))) return beginsOn;
+  return rule.laterDay && partOfDay(panchanga, day + 1, rule.part).start < span.end ? day + 1 : day;
 }
 
 /** The last day, up to `limit`, that keeps a tithi of either fortnight. */
