@@ -2,6 +2,9 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+// Expo's switch for an app without native tabs. It leaves their 1 MB icon font out of the Android build.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
+
 /** The bundler's settings, the same for the production project and the one in dev/. */
 module.exports = function metroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
