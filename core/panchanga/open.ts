@@ -2,28 +2,21 @@ import type { Calendar } from '../dates/calendar';
 import { DateError } from '../dates/errors';
 import type { DayNumber, Instant, Interval } from '../dates/types';
 import { packClock, packInstant } from '../dates/zone';
+import { cached } from '../pack/cached';
 import type { PackYear } from '../pack/schema';
 import type { LunarMonth, Panchanga, Series, Span } from './types';
 import { indexAt, YearColumns, type SunEvent } from './year-columns';
 
 export function openPanchanga(years: readonly PackYear[], calendar: Calendar): Panchanga {
-  const opened = new Map<number, Interval & { columns: YearColumns }>();
-  const lunarYears = new Map<number, readonly LunarMonth[]>();
+  const openYear = cached((bsYear: number) => {
+    const { firstDay, lastDay } = calendar.year(bsYear);
+    const columns = new YearColumns(years[bsYear - calendar.firstYear]!, firstDay);
+    return { start: packInstant(firstDay, 0), end: packInstant(lastDay + 1, 0), columns };
+  });
   let recent: ReturnType<typeof openYear> | undefined;
 
   function outOfRange(): never {
     throw new DateError(calendar.outOfRange('BS'));
-  }
-
-  function openYear(bsYear: number) {
-    let year = opened.get(bsYear);
-    if (!year) {
-      const { firstDay, lastDay } = calendar.year(bsYear);
-      const columns = new YearColumns(years[bsYear - calendar.firstYear]!, firstDay);
-      year = { start: packInstant(firstDay, 0), end: packInstant(lastDay + 1, 0), columns };
-      opened.set(bsYear, year);
-    }
-    return year;
   }
 
   /** The first and last years also answer for the margins beyond them. */
@@ -52,9 +45,7 @@ export function openPanchanga(years: readonly PackYear[], calendar: Calendar): P
     return spans;
   }
 
-  function lunarMonths(lunarYear: number): readonly LunarMonth[] {
-    const known = lunarYears.get(lunarYear);
-    if (known) return known;
+  const lunarMonths = cached((lunarYear: number): readonly LunarMonth[] => {
     const found: LunarMonth[] = [];
     for (const bsYear of [lunarYear - 1, lunarYear, lunarYear + 1]) {
       if (!calendar.hasYear(bsYear)) continue;
@@ -65,9 +56,8 @@ export function openPanchanga(years: readonly PackYear[], calendar: Calendar): P
           found.push(month);
       }
     }
-    lunarYears.set(lunarYear, found);
     return found;
-  }
+  });
 
   function lunarMonthAt(instant: Instant): LunarMonth {
     const { values, bounds } = columnsAt(instant).lunarMonths();
