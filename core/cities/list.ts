@@ -41,15 +41,16 @@ const abroad = [...ASIA_PACIFIC, ...EUROPE, ...NORTH_AMERICA].flatMap(({ code, n
   ),
 );
 
-const ENTRIES: readonly { city: City; names: string[] }[] = [...inNepal, ...abroad];
+/** Each city, with every name by which it is found. */
+export const CITY_ENTRIES: readonly { city: City; names: string[] }[] = [...inNepal, ...abroad];
 
-export const CITIES: readonly City[] = ENTRIES.map(({ city }) => city);
+export const CITIES: readonly City[] = CITY_ENTRIES.map(({ city }) => city);
 
-let search: ((query: string) => (typeof ENTRIES)[number][]) | undefined;
+let search: ((query: string) => (typeof CITY_ENTRIES)[number][]) | undefined;
 
 /** By town, district, state or country, in either script. */
 export function findCities(query: string): City[] {
-  search ??= createSearch(ENTRIES, ({ names }) => names);
+  search ??= createSearch(CITY_ENTRIES, ({ names }) => names);
   return search(query).map(({ city }) => city);
 }
 

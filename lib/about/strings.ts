@@ -43,7 +43,7 @@ export const aboutStrings = defineStrings({
         },
         other: {
           heading: 'Other data',
-          text: 'Exchange rates follow Nepal Rastra Bank’s table. Time zones come from the IANA database and country names are adapted from the Unicode CLDR. The verses are ancient, and each names its scripture.',
+          text: 'Exchange rates follow Nepal Rastra Bank’s table. Time zones come from the IANA database and the names of countries and zones are adapted from the Unicode CLDR. The verses are ancient, and each names its scripture.',
         },
         libraries: {
           heading: 'Software and type',
@@ -91,7 +91,7 @@ export const aboutStrings = defineStrings({
         },
         other: {
           heading: 'अन्य डेटा',
-          text: 'विनिमय दर नेपाल राष्ट्र बैंकको तालिकाअनुसार हुन्छ। समय क्षेत्र IANA बाट लिइएका हुन् भने देशका नाम Unicode CLDR मा आधारित छन्। मन्त्र र श्लोक प्राचीन हुन् र प्रत्येकको ग्रन्थ खुलाइएको छ।',
+          text: 'विनिमय दर नेपाल राष्ट्र बैंकको तालिकाअनुसार हुन्छ। समय क्षेत्र IANA बाट लिइएका हुन् भने देश र समय क्षेत्रका नाम Unicode CLDR मा आधारित छन्। मन्त्र र श्लोक प्राचीन हुन् र प्रत्येकको ग्रन्थ खुलाइएको छ।',
         },
         libraries: { heading: 'सफ्टवेयर र फन्ट', text: `${LIBRARIES}। यसको रूपरङ वैदिक पात्रो एपबाट प्रेरित छ।` },
       },

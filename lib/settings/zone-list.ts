@@ -1,9 +1,8 @@
-import { findCities } from '@/core/cities/list';
-import { zoneName } from '@/core/cities/zone-name';
+import { CITIES, CITY_ENTRIES } from '@/core/cities/list';
+import { zoneName, ZONES_BY_COUNTRY } from '@/core/cities/zone-name';
 import { isUsableZone, NEPAL_ZONE, RENAMED_ZONES } from '@/core/dates/zone';
 import type { Bilingual } from '@/core/text/language';
 import { createSearch } from '@/core/text/search';
-import countries from './zones.json';
 
 export interface ZoneOption {
   readonly zone: string;
@@ -11,29 +10,31 @@ export interface ZoneOption {
   readonly region: Bilingual;
 }
 
-/** Nepal comes first, then the places where Nepalis live, which are those that have a Nepali name. */
-const rank = ({ zone, name }: ZoneOption) => (zone === NEPAL_ZONE ? 0 : name.ne === name.en ? 2 : 1);
+const LIVED_IN = new Set(CITIES.map(({ zone }) => zone));
 
-const ZONES: ZoneOption[] = countries
-  .flatMap(({ zones, ...region }) => zones.map((zone) => ({ zone, region, name: zoneName(zone) })))
-  .sort((a, b) => rank(a) - rank(b));
+/** Nepal comes first, then the places where Nepalis live. */
+const rank = ({ zone }: ZoneOption) => (zone === NEPAL_ZONE ? 0 : LIVED_IN.has(zone) ? 1 : 2);
 
-const search = createSearch(ZONES, ({ zone, name, region }) => [
-  name.en,
-  name.ne,
-  region.en,
-  region.ne,
-  zone,
-]);
+const ZONES: ZoneOption[] = ZONES_BY_COUNTRY.flatMap(({ zones, ...region }) =>
+  Object.keys(zones).map((zone) => ({ zone, region, name: zoneName(zone) })),
+).sort((a, b) => rank(a) - rank(b));
+
+const isCity = ({ zone, name }: ZoneOption) =>
+  CITIES.some((city) => city.zone === zone && city.name.en === name.en);
+
+const search = createSearch<{ city: ZoneOption; names: string[] }>(
+  [
+    ...CITY_ENTRIES,
+    ...ZONES.filter((option) => !isCity(option)).map((city) => ({
+      city,
+      names: [city.name.en, city.name.ne, city.region.en, city.region.ne],
+    })),
+  ],
+  ({ city, names }) => [...names, city.zone],
+);
 
 /** Also finds cities that name no zone, such as Dallas. */
-export function findZones(query: string): ZoneOption[] {
-  if (!query.trim()) return ZONES;
-  const cities = findCities(query);
-  const isListed = ({ zone, name }: ZoneOption) =>
-    cities.some((city) => city.zone === zone && city.name.en === name.en);
-  return [...cities, ...search(query).filter((option) => !isListed(option))];
-}
+export const findZones = (query: string) => (query.trim() ? search(query).map(({ city }) => city) : ZONES);
 
 /** The name, present or former, under which this device knows a zone. */
 export function knownName(zone: string): string | undefined {
