@@ -8,6 +8,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import { PackWatcher } from '@/components/packs/PackWatcher';
+import { PhotoSweeper } from '@/components/palm/PhotoSweeper';
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { RuntimeContext } from '@/lib/runtime/runtime';
@@ -24,6 +25,7 @@ function BackgroundWork() {
     <>
       <ReminderScheduler />
       <PackWatcher />
+      <PhotoSweeper />
     </>
   );
 }

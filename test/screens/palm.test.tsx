@@ -184,3 +184,10 @@ test("the phone's own Back asks before an unsaved reading is lost", async () => 
   await press('Save');
   expect(kept(services)).toEqual(ONE_SAVED);
 });
+
+test('a photo left by a run that was killed goes at the next start', async () => {
+  const services = createStandIns();
+  services.photos.temporary.add('file:///cache/left.jpg');
+  await openApp('/', services);
+  expect(kept(services)).toEqual(NOTHING);
+});
