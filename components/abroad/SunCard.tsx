@@ -27,8 +27,13 @@ function OnePlace({ place, clock, facts }: PlaceFacts) {
         </Text>
       </View>
       <FactTiles>
-        {facts.map(({ kind, ...fact }) => (
-          <FactTile key={kind} icon={ICONS[kind]} {...fact} />
+        {facts.map(({ kind, hint, inNepal, ...fact }) => (
+          <FactTile
+            key={kind}
+            icon={ICONS[kind]}
+            hint={[hint, inNepal].filter(Boolean).join('\n')}
+            {...fact}
+          />
         ))}
       </FactTiles>
     </View>

@@ -1,7 +1,7 @@
 import { citySunDay, kathmanduSunDay, type SunDay } from '@/core/cities/city-day';
 import type { City } from '@/core/cities/types';
 import type { DayNumber, Instant } from '@/core/dates/types';
-import { isNepalZone, isUsableZone, wallClock } from '@/core/dates/zone';
+import { isNepalZone, isUsableZone, NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import type { Panchanga } from '@/core/panchanga/types';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { abroadStrings } from './strings';
@@ -12,6 +12,8 @@ export interface SunFact {
   readonly value: string;
   /** The date where it is not the day's own, or why there is no time. */
   readonly hint?: string;
+  /** A sunrise at noon puzzles people abroad, so Kathmandu's own clock is given too. */
+  readonly inNepal?: string;
 }
 
 export interface PlaceFacts {
@@ -54,12 +56,16 @@ export function sunFacts(
   f: Formatter,
 ): PlaceFacts[] {
   const t = abroadStrings[f.language];
-  const kathmandu = {
-    place: t.kathmandu,
-    clock: f.zoneLabel,
-    facts: factsOf(kathmanduSunDay(panchanga, day), day, f.zone, f),
-  };
-  if (!city) return [kathmandu];
+  const sun = kathmanduSunDay(panchanga, day);
+  const kathmandu = { place: t.kathmandu, clock: f.zoneLabel, facts: factsOf(sun, day, f.zone, f) };
+  if (!city) {
+    if (isNepalZone(f.zone)) return [kathmandu];
+    const atHome = factsOf(sun, day, NEPAL_ZONE, f);
+    const facts = kathmandu.facts.map((fact, at) =>
+      fact.kind.startsWith('sun') ? { ...fact, inNepal: t.inNepal(atHome[at]!.value) } : fact,
+    );
+    return [{ ...kathmandu, facts }];
+  }
 
   const place = f.name(city.name);
   const ownClock = isUsableZone(city.zone) && !(isNepalZone(city.zone) && isNepalZone(f.zone));
