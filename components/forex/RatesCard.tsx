@@ -74,6 +74,8 @@ const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose,
         <Icon name={pinned ? 'star' : 'star-outline'} tone={pinned ? 'saffron' : 'outline'} size={18} />
       </Touch>
       <Touch
+        role="radio"
+        aria-checked={chosen}
         aria-label={spokenLabel(
           `${currency}, ${name}, ${t.unit} ${unit}, ${t.buy} ${buy}, ${t.sell} ${sell}`,
           [name, currency, unit, buy, sell],
@@ -85,7 +87,10 @@ const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose,
           <Text variant="caption" tone="soft">
             {name}
           </Text>
-          <Text variant="label">{currency}</Text>
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="label">{currency}</Text>
+            {chosen && <Icon name="checkmark-circle" tone="brand" size={16} />}
+          </View>
         </Columns>
       </Touch>
     </View>

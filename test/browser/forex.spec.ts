@@ -1,7 +1,6 @@
 import { expect, test } from './backend';
 
-const usdRow = (page) =>
-  page.getByRole('button', { name: 'USD, US dollar, Unit 1, Buy 151.44, Sell 152.04' });
+const usdRow = (page) => page.getByRole('radio', { name: 'USD, US dollar, Unit 1, Buy 151.44, Sell 152.04' });
 
 test('rates that were fetched once show offline, with "Last updated"', async ({
   page,

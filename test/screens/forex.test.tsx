@@ -81,7 +81,7 @@ test('the calculator takes sums as typed, in both directions, for the unit', asy
   expect(screen.getByText('USD 1,500.50 =')).toBeTruthy();
   expect(screen.getByText('NPR 2,27,235.72')).toBeTruthy();
 
-  await press(/^JPY, /);
+  await press(/^JPY, /, 'radio');
   type('10000');
   expect(screen.getByText('NPR 9,490.00')).toBeTruthy();
   await press('Swap the currencies');
@@ -101,7 +101,7 @@ test('pins and the chosen currency outlast a restart', async () => {
   await press(/^अस्ट्रेलियाली डलर/, 'checkbox');
   await press(/^युरो/, 'checkbox');
   await press(/^युरो/, 'checkbox');
-  await press(/^INR, /);
+  await press(/^INR, /, 'radio');
   await restart(services);
   expect(listed().slice(0, 4)).toEqual(['AUD', 'INR', 'USD', 'EUR']);
   expect(screen.getByText('ने.रु. १६०.००')).toBeTruthy();
