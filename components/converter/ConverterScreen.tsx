@@ -7,7 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { DateSheet } from '@/components/ui/date-sheet/DateSheet';
-import { Field, PickerField } from '@/components/ui/Field';
+import { TypedDateField } from '@/components/ui/date-sheet/TypedDateField';
+import { PickerField } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { isoDate } from '@/core/dates/iso';
@@ -81,16 +82,7 @@ function Converter({ linked }: { linked: string }) {
         />
         <PickerField className="grow" label={common.day} value={f.number(date.day)} onPress={openSheet} />
       </View>
-      <Field
-        label={t.typed}
-        hint={t.example[date.era]}
-        value={text}
-        onChangeText={type}
-        maxLength={80}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <TypedDateField era={date.era} value={text} onChangeText={type} />
       {typeof outcome === 'number' ? (
         <Result day={outcome} era={date.era === 'BS' ? 'AD' : 'BS'} />
       ) : (

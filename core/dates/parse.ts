@@ -116,3 +116,9 @@ export function parseDate(text: string, era: Era, order?: DateOrder): CivilDate 
   if (!plain) return fromWords(latin, era, order);
   return fromNumbers(era, withFullYear(era, plain[1]!), plain[2]!, withFullYear(era, plain[3]!), order);
 }
+
+/** Reads text as `era`, unless it names the other one, as "1 May 2021" does. */
+export function parseEitherDate(text: string, era: Era): CivilDate | DateProblem {
+  const parsed = parseDate(text, era);
+  return isDateProblem(parsed) && parsed.kind === 'other-era' ? parseDate(text, parsed.written) : parsed;
+}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { DateProblem } from '@/core/dates/errors';
-import { isDateProblem, parseDate } from '@/core/dates/parse';
+import { isDateProblem, parseEitherDate } from '@/core/dates/parse';
 import type { CivilDate, Era } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useStartDay } from '@/lib/time/use-time';
@@ -16,8 +16,7 @@ interface Entry {
 /** Text that names its own era, such as "1 May 2021", turns the converter round. */
 function withText(date: CivilDate, text: string): Entry {
   if (!text.trim()) return { date, text };
-  let parsed = parseDate(text, date.era);
-  if (isDateProblem(parsed) && parsed.kind === 'other-era') parsed = parseDate(text, parsed.written);
+  const parsed = parseEitherDate(text, date.era);
   return isDateProblem(parsed) ? { date, text, problem: parsed } : { date: parsed, text };
 }
 

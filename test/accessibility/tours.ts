@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { abroadStrings } from '@/lib/abroad/strings';
 import { bulkStrings } from '@/lib/bulk/strings';
-import { converterStrings } from '@/lib/converter/strings';
 import { dateToolStrings } from '@/lib/date-tools/strings';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { forexStrings } from '@/lib/forex/strings';
@@ -49,7 +48,7 @@ export const OFFLINE_TOURS = {
     await press(words(commonStrings).choose.day);
     await inspect('date sheet');
     await visit('/converter');
-    await page.getByLabel(words(converterStrings).typed).fill('2083/9/32');
+    await page.getByLabel(words(commonStrings).typeDate).fill('2083/9/32');
     await inspect('impossible date');
   },
 

@@ -181,3 +181,19 @@ for (const language of ['en', 'ne'])
     await page.keyboard.press('Tab');
     await expect(page.locator('article')).toHaveCount(0);
   });
+
+test('at a desk, a birth date is typed into the date sheet, in either era', async ({ page, open }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await open('/date-tools');
+  await page.getByRole('button', { name: 'Date of birth' }).click();
+  const typed = page.getByLabel('Type or paste a date');
+
+  await typed.fill('२०८३/९/३२');
+  await typed.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('30 days');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeDisabled();
+
+  await typed.fill('1 May 2021');
+  await typed.press('Enter');
+  await expect(page.getByRole('button', { name: 'Date of birth: 18 Baisakh 2078' })).toBeVisible();
+});

@@ -68,7 +68,7 @@ describe('a day', () => {
 
 test('the converter reads what people type, or names the cause', async () => {
   await openApp('/converter');
-  const type = (text) => fireEvent.changeText(screen.getByLabelText('Or type or paste a date'), text);
+  const type = (text) => fireEvent.changeText(screen.getByLabelText('Type or paste a date'), text);
   for (const text of ['२०७८/१/१८', '18 Baisakh 2078', '2078.01.18']) {
     type(text);
     expect(screen.getByTestId('converted')).toHaveTextContent(/1 May 2021Saturday/);

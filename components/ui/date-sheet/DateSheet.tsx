@@ -1,12 +1,16 @@
 import { useState } from 'react';
+import type { DateProblem } from '@/core/dates/errors';
+import { isDateProblem, parseEitherDate } from '@/core/dates/parse';
 import type { CivilDate, Era } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useLayout } from '@/lib/theme/use-theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { Stepper } from '../Stepper';
 import { DayGrid, OptionGrid, sequence } from './Grids';
+import { TypedDateField } from './TypedDateField';
 
 const YEARS_A_PAGE = 20;
 
@@ -38,12 +42,15 @@ export function DateSheet<E extends Era>({
   const t = useStrings(commonStrings);
   const f = useFormat();
   const { calendar } = useAlmanac();
+  const { isWide } = useLayout();
+  const [typed, setTyped] = useState<{ text: string; problem?: DateProblem }>();
   const [changes, setChanges] = useState<Partial<CivilDate<E>>>({});
   const [listedYear, setListedYear] = useState<number>();
   const [wasVisible, setWasVisible] = useState(visible);
   if (visible !== wasVisible) {
     setWasVisible(visible);
     if (visible) {
+      setTyped(undefined);
       setChanges({});
       setListedYear(undefined);
     }
@@ -56,9 +63,24 @@ export function DateSheet<E extends Era>({
   const year = Math.min(Math.max(wanted.year, firstYear), lastYear);
   const days = calendar.daysInMonth(value.era, year, wanted.month) ?? UNKNOWN_MONTH_DAYS;
   const draft = { ...wanted, year, day: Math.min(wanted.day, days) };
-  const change = (part: Partial<CivilDate<E>>) => setChanges({ ...changes, ...part });
   const allowed = (date: CivilDate) =>
     pastEnds || mode !== 'day' || typeof calendar.locate(date) === 'number';
+  const ready = allowed(draft) && !typed?.problem;
+
+  function change(part: Partial<CivilDate<E>>) {
+    setTyped(undefined);
+    setChanges({ ...changes, ...part });
+  }
+
+  function type(text: string) {
+    if (!text.trim()) return setTyped({ text });
+    const parsed = parseEitherDate(text, value.era);
+    const day = isDateProblem(parsed) ? parsed : calendar.locate(parsed);
+    if (typeof day !== 'number') return setTyped({ text, problem: day });
+    setTyped({ text });
+    setChanges({ ...calendar.toDate(value.era, day), era: value.era });
+    setListedYear(undefined);
+  }
 
   const pageYear = listedYear ?? (mode === 'year' ? year : undefined);
   function yearPage(anchor: number) {
@@ -92,6 +114,7 @@ export function DateSheet<E extends Era>({
   }
 
   function finish() {
+    if (!ready) return;
     onDone(draft);
     onClose();
   }
@@ -101,8 +124,18 @@ export function DateSheet<E extends Era>({
       visible={visible}
       title={title ?? t.choose[mode]}
       onClose={onClose}
-      footer={<Button variant="primary" label={t.done} disabled={!allowed(draft)} onPress={finish} />}
+      footer={<Button variant="primary" label={t.done} disabled={!ready} onPress={finish} />}
     >
+      {/* At a desk, typing a date is quicker than finding its year. */}
+      {isWide && mode === 'day' && (
+        <TypedDateField
+          era={value.era}
+          value={typed?.text ?? ''}
+          error={typed?.problem && f.problem(typed.problem)}
+          onChangeText={type}
+          onSubmitEditing={finish}
+        />
+      )}
       {pageYear !== undefined ? (
         yearPage(pageYear)
       ) : (
