@@ -9,10 +9,12 @@ const variables = (colours) =>
 // NativeWind compiles this file once for each platform.
 const onPhone = (process.env.NATIVEWIND_OS ?? 'web') !== 'web';
 
-// Space, and text in the grid, stay in points. Other text follows a browser's text size by being in rem;
-// a phone enlarges points by itself.
+// Space stays in points. Text follows a browser's text size by being in rem; a phone enlarges points by
+// itself. In the grid and the tab bar it grows to 1.2× at most, and only as the screen is wider than 320.
 const fixed = (size, line) => [`${size}px`, `${line}px`];
 const scaling = onPhone ? fixed : (size, line) => [`${size / 16}rem`, `${line / 16}rem`];
+const cap = (size) => `min(${size / 16}rem, clamp(${size}px, ${size / 3.2}vw, ${(size * 12) / 10}px))`;
+const capped = onPhone ? fixed : (size, line) => [cap(size), cap(line)];
 
 module.exports = {
   content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
@@ -50,9 +52,10 @@ module.exports = {
       heading: scaling(16, 24),
       body: scaling(14, 22),
       caption: scaling(12, 19),
-      numeral: fixed(24, 35),
-      'numeral-wide': fixed(30, 44),
-      cell: fixed(11, 17),
+      small: scaling(11, 17),
+      numeral: capped(24, 35),
+      'numeral-wide': capped(30, 44),
+      cell: capped(11, 17),
     },
     // On phones the preset has a width of this name, which would rule all four sides of `border-hairline`.
     extend: { borderWidth: { hairline: undefined } },

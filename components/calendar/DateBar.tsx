@@ -44,7 +44,7 @@ function adSpan({ firstDay, days }: BsMonth, f: Formatter): string {
   const last = dayToAd(firstDay + days - 1);
   const firstYear = first.year === last.year ? '' : ` ${first.year}`;
   return f.digits(
-    `${f.name(adMonthShortName(first.month))}${firstYear} – ${f.name(adMonthShortName(last.month))} ${last.year}`,
+    `${f.name(adMonthShortName(first.month))}${firstYear} – ${f.name(adMonthShortName(last.month))}\u00a0${last.year}`,
   );
 }
 

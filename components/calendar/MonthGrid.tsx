@@ -82,7 +82,7 @@ export function Legend() {
       {entries.map(([label, mark]) => (
         <View key={mark} className="flex-row items-center gap-1.5">
           <View className={mark} />
-          <Text variant="cell" tone="soft">
+          <Text variant="small" tone="soft">
             {label}
           </Text>
         </View>

@@ -104,13 +104,15 @@ const MatchRow = memo(function MatchRow({
     );
   const { day, unsettled } = next;
   return (
-    <Row
-      {...row}
-      leading={<DateBlock day={day} />}
-      detail={`${f.bs(day)} · ${f.ad(day)}`}
-      trailing={false}
-      onPress={() => openDay(day)}
-    >
+    <Row {...row} leading={<DateBlock day={day} />} trailing={false} onPress={() => openDay(day)}>
+      {/* Apart, so that a line never ends between a day and its month. */}
+      <View className="flex-row flex-wrap">
+        {[`${f.bs(day)} · `, f.ad(day)].map((date) => (
+          <Text key={date} variant="caption" tone="soft">
+            {date}
+          </Text>
+        ))}
+      </View>
       <Text variant="caption" tone="saffron" className="font-semibold">
         {[f.daysAway(day - today), f.weekday(day), unsettled && t.mayMove].filter(Boolean).join(' · ')}
       </Text>

@@ -20,9 +20,9 @@ export function NextFestivalCard() {
   const { festival, day, sait, unsettled } = next;
   return (
     <Card className="gap-3" onPress={() => openDay(day)}>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <DateBlock day={day} />
-        <View className="flex-1">
+        <View className="min-w-[7.5rem] flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="caption" tone="soft">
               {t.nextFestival}

@@ -4,7 +4,7 @@ import { Icon } from '../ui/Icon';
 /** Stands where a row's date block would, so that undated rows line up with the rest. */
 export function NoDateBlock() {
   return (
-    <View className="min-w-14 items-center rounded-lg bg-well py-3.5">
+    <View className="min-w-[3.5rem] items-center rounded-lg bg-well py-3.5">
       <Icon name="hourglass-outline" tone="soft" />
     </View>
   );

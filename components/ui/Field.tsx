@@ -52,22 +52,30 @@ export function Field({
   );
 }
 
-export function SearchField(props: InputProps & { value: string; onChangeText(text: string): void }) {
+/** Its placeholder is our own text, since the system's is cut off where it should wrap. */
+export function SearchField({
+  placeholder,
+  ...props
+}: InputProps & { value: string; onChangeText(text: string): void }) {
   const t = useStrings(commonStrings);
   return (
     <View className="justify-center">
       <Input
         role="searchbox"
-        placeholder={props.label}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={80}
-        className="pl-10 pr-11"
+        className="absolute h-full pl-10 pr-11"
         {...props}
       />
-      <View className="pointer-events-none absolute left-3">
-        <Icon name="search-outline" tone="soft" />
+      <View aria-hidden className="pointer-events-none min-h-11 flex-row items-center py-2 pl-px pr-3">
+        <View className="w-10 items-center">
+          <Icon name="search-outline" tone="soft" />
+        </View>
+        <Text tone="soft" className={classes('shrink text-heading', props.value !== '' && 'opacity-0')}>
+          {placeholder ?? props.label}
+        </Text>
       </View>
       {props.value !== '' && (
         <IconButton

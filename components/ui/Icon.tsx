@@ -1,7 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { textSize } from '@/lib/theme/text-size';
 import { useColours, type ColourRole } from '@/lib/theme/use-theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Icons grow with the text, as far as a 44-point button has room. */
+const MOST_GROWTH = 1.4;
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({
@@ -13,5 +17,14 @@ export function Icon({
   tone?: ColourRole;
   size?: number;
 }) {
-  return <Ionicons name={name} size={size} color={useColours()[tone]} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      color={useColours()[tone]}
+      style={{ fontSize: textSize(size, MOST_GROWTH) }}
+      allowFontScaling
+      maxFontSizeMultiplier={MOST_GROWTH}
+      aria-hidden
+    />
+  );
 }

@@ -35,9 +35,9 @@ export function Row({
   const layout = classes('min-h-14 flex-row items-center gap-3 px-4 py-2.5', className);
   const content = (
     <>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         {icon ? <Icon name={icon} tone={tone ?? 'brand'} /> : leading}
-        <View className={leading ? 'min-w-[6rem] flex-1' : 'flex-1'}>
+        <View className={leading ? 'min-w-[6rem] flex-1' : 'min-w-[5rem] flex-1'}>
           <Text variant="label" tone={tone}>
             {title}
           </Text>

@@ -38,7 +38,7 @@ export function Stepper({ value, detail, previous, next, choose, className }: St
           <Icon name="chevron-down-outline" tone="soft" size={14} />
         </View>
         {!!detail && (
-          <Text variant="cell" tone="soft" className="-mt-0.5 text-center">
+          <Text variant="small" tone="soft" className="-mt-0.5 text-center">
             {detail}
           </Text>
         )}

@@ -9,6 +9,7 @@ const VARIANTS = {
   body: 'text-body font-normal',
   label: 'text-body font-semibold',
   caption: 'text-caption font-normal',
+  small: 'text-small font-normal',
   numeral: 'text-numeral font-bold',
   cell: 'text-cell font-normal',
 };

@@ -54,12 +54,15 @@ export function DateBlock({ day, holiday }: { day: DayNumber; holiday?: boolean 
   const date = calendar.toDate(calendar.hasDay(day) ? 'BS' : 'AD', day);
   return (
     <View
-      className={classes('min-w-14 items-center rounded-lg px-1 pb-1', holiday ? 'bg-red-wash' : 'bg-well')}
+      className={classes(
+        'min-w-[3.5rem] items-center rounded-lg px-1 pb-1',
+        holiday ? 'bg-red-wash' : 'bg-well',
+      )}
     >
-      <Text variant="numeral" tone={holiday ? 'red' : 'ink'}>
+      <Text variant="result" tone={holiday ? 'red' : 'ink'}>
         {f.number(date.day)}
       </Text>
-      <Text variant="cell" tone="soft" className="-mt-1.5">
+      <Text variant="small" tone="soft" className="-mt-[0.375rem]">
         {f.month(date.era, date.month)}
       </Text>
     </View>

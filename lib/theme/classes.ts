@@ -6,7 +6,18 @@ const merge = extendTailwindMerge({
     classGroups: {
       'font-size': [
         {
-          text: ['hero', 'result', 'title', 'heading', 'body', 'caption', 'numeral', 'numeral-wide', 'cell'],
+          text: [
+            'hero',
+            'result',
+            'title',
+            'heading',
+            'body',
+            'caption',
+            'small',
+            'numeral',
+            'numeral-wide',
+            'cell',
+          ],
         },
       ],
     },

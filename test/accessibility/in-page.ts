@@ -57,6 +57,15 @@ export function layoutFaults(root: Element) {
     }
   }
 
+  const pen = new OffscreenCanvas(1, 1).getContext('2d');
+  for (const input of [...root.querySelectorAll('input[placeholder]')].filter(shown)) {
+    const { fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
+    pen.font = `${fontSize} ${fontFamily}`;
+    const room = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    if (pen.measureText(input.placeholder).width > room + SLACK)
+      faults.add(`clipped hint: ${input.placeholder}`);
+  }
+
   words.sort((a, b) => a.line.top - b.line.top);
   words.forEach((word, index) => {
     for (let next = index + 1; words[next]?.line.top < word.line.bottom; next++) {

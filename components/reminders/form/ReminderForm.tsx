@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Labelled';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { DAY_MINUTES } from '@/core/dates/types';
@@ -32,7 +33,7 @@ import { leadLabel } from '@/lib/reminders/wording';
 import { useRuntime, useToast } from '@/lib/runtime/runtime';
 
 import { DraftDateField, type DraftProps } from './DraftDateField';
-import { Labelled } from './Labelled';
+
 import { LeaveGuard } from './LeaveGuard';
 import { NextDates } from './NextDates';
 import { TimeField } from './TimeSheet';
@@ -161,7 +162,7 @@ export function ReminderForm({
       <Field
         ref={titleInput}
         label={t.title}
-        placeholder={t.titleExample}
+        hint={t.titleExample}
         enterKeyHint="done"
         value={draft.title}
         error={attempt && !titled ? titleProblem : undefined}

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { OptionGrid, sequence } from '@/components/ui/date-sheet/Grids';
 import { PickerField } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Labelled';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { twoDigits } from '@/core/text/digits';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
-
-import { Labelled } from './Labelled';
 
 interface TimeSheetProps {
   visible: boolean;

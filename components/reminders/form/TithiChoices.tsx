@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
+import { Labelled } from '@/components/ui/Labelled';
 import { OptionRow, SwitchRow } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { isoDate } from '@/core/dates/iso';
@@ -20,7 +21,7 @@ import { joined, tithiLabel } from '@/lib/reminders/wording';
 import { useStartDay } from '@/lib/time/use-time';
 
 import { DraftDateField, type DraftProps } from './DraftDateField';
-import { Labelled } from './Labelled';
+
 import { TithiField } from './TithiField';
 
 function Occasion({ draft: { rite = 'puja', sorha = false }, onChange }: DraftProps) {

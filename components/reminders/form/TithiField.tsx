@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChoiceChips } from '@/components/ui/Choices';
 import { OptionGrid, sequence } from '@/components/ui/date-sheet/Grids';
 import { PickerField } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Labelled';
 import { Sheet } from '@/components/ui/Sheet';
 import { lunarMonthName, PAKSHA_NAMES, tithiName } from '@/core/names/panchanga';
 import { toAmanta, toPurnimanta } from '@/core/panchanga/lunar-date';
@@ -12,8 +13,6 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
 import { tithiLabel } from '@/lib/reminders/wording';
-
-import { Labelled } from './Labelled';
 
 /** Names a tithi as a patro prints it: purnimanta month, paksha, tithi. */
 export function TithiField({ value, onChange }: { value: string; onChange(tithiKey: string): void }) {
