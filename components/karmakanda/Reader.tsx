@@ -6,7 +6,7 @@ import type { WallClock } from '@/core/dates/zone';
 import type { KarmakandaText } from '@/core/karmakanda/open';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
-import { usePreference, usePreferences } from '@/lib/karmakanda/preferences';
+import { usePreference, usePreferences, useRoman } from '@/lib/karmakanda/preferences';
 import { indexOfRow, rowsOf } from '@/lib/karmakanda/rows';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 import { useLoaded } from '@/lib/karmakanda/use-loaded';
@@ -25,7 +25,8 @@ export function Reader({ text }: { text: KarmakandaText }) {
   const { system } = useServices();
   const { store, update } = usePreferences();
   const size = usePreference('size');
-  const roman = useLoaded(usePreference('roman') ? loadRoman : undefined);
+  const wantsRoman = useRoman();
+  const roman = useLoaded(wantsRoman ? loadRoman : undefined);
   const toRoman = roman.value?.toRoman;
   const [sheet, setSheet] = useState<'contents' | 'sankalpa'>();
   const [sankalpaTime, setSankalpaTime] = useState<WallClock>();
@@ -53,7 +54,11 @@ export function Reader({ text }: { text: KarmakandaText }) {
   return (
     <ReadingContext value={reading}>
       {/* Whatever changes the rows' heights lays the list out afresh, from the bookmark. */}
-      <ReaderList key={`${jumps} ${size} ${!!toRoman}`} rows={rows} startAt={place} onPlace={keepPlace} />
+      {wantsRoman && !toRoman && !roman.failed ? (
+        <View className="flex-1" />
+      ) : (
+        <ReaderList key={`${jumps} ${size} ${!!toRoman}`} rows={rows} startAt={place} onPlace={keepPlace} />
+      )}
       {roman.failed && (
         <View className="p-2">
           <Notice error message={t.romanNotOpened} action={{ label: common.retry, onPress: roman.retry }} />

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { useStrings } from '@/lib/i18n/use-i18n';
-import { TEXT_SIZES, usePreference, usePreferences } from '@/lib/karmakanda/preferences';
+import { TEXT_SIZES, usePreference, usePreferences, useRoman } from '@/lib/karmakanda/preferences';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 
 function SizeButton({ by }: { by: -1 | 1 }) {
@@ -27,7 +27,7 @@ export function ReaderBar({ onContents }: { onContents(): void }) {
   const t = useStrings(karmakandaStrings);
   const { bottom } = useSafeAreaInsets();
   const { update } = usePreferences();
-  const roman = usePreference('roman');
+  const roman = useRoman();
   return (
     <View className="border-t border-hairline bg-page" style={{ paddingBottom: bottom }}>
       <View className="w-full max-w-[680px] flex-row flex-wrap gap-2 self-center px-3 py-2">

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/date-sheet/DateControls';
 import { Field } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Labelled';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { isoTime } from '@/core/dates/iso';
@@ -30,16 +31,18 @@ function TimeChoice({ time, onTime }: TimeProps) {
   const { minute } = wallClock(useNow(), useZone());
   return (
     <>
-      <ChoiceChips
-        fill
-        label={t.when}
-        options={[
-          { value: false, label: t.now },
-          { value: true, label: t.anotherTime },
-        ]}
-        value={!!time}
-        onChange={(another) => onTime(another ? (time ?? { day, minute }) : undefined)}
-      />
+      <Labelled label={t.when}>
+        <ChoiceChips
+          fill
+          label={t.when}
+          options={[
+            { value: false, label: t.now },
+            { value: true, label: t.anotherTime },
+          ]}
+          value={!!time}
+          onChange={(another) => onTime(another ? (time ?? { day, minute }) : undefined)}
+        />
+      </Labelled>
       {time && (
         <>
           <DateField
@@ -78,20 +81,24 @@ function PerformerFields() {
       <Text variant="caption" tone="soft">
         {t.private}
       </Text>
-      <ChoiceChips
-        fill
-        label={t.speaker}
-        options={(['man', 'woman'] as const).map((value) => ({ value, label: t.speakers[value] }))}
-        value={performer.speaker}
-        onChange={(speaker) => update({ speaker })}
-      />
-      <ChoiceChips
-        fill
-        label={t.land}
-        options={(['nepal', 'abroad'] as const).map((value) => ({ value, label: t.lands[value] }))}
-        value={performer.land}
-        onChange={(land) => update({ land })}
-      />
+      <Labelled label={t.speaker}>
+        <ChoiceChips
+          fill
+          label={t.speaker}
+          options={(['man', 'woman'] as const).map((value) => ({ value, label: t.speakers[value] }))}
+          value={performer.speaker}
+          onChange={(speaker) => update({ speaker })}
+        />
+      </Labelled>
+      <Labelled label={t.land}>
+        <ChoiceChips
+          fill
+          label={t.land}
+          options={(['nepal', 'abroad'] as const).map((value) => ({ value, label: t.lands[value] }))}
+          value={performer.land}
+          onChange={(land) => update({ land })}
+        />
+      </Labelled>
     </>
   );
 }

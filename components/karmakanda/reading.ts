@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { TextStyle } from 'react-native';
 import type { WallClock } from '@/core/dates/zone';
 import type { KarmakandaText } from '@/core/karmakanda/open';
+import { textSize } from '@/lib/theme/text-size';
 
 /** What every row of the reader needs to know. */
 export interface Reading {
@@ -19,8 +20,8 @@ export const ReadingContext = createContext<Reading | undefined>(undefined);
 export const useReading = () => use(ReadingContext)!;
 
 const sized = (fontSize: number, leading: number): TextStyle => ({
-  fontSize: Math.round(fontSize),
-  lineHeight: Math.ceil(Math.round(fontSize) * leading),
+  fontSize: textSize(Math.round(fontSize)),
+  lineHeight: textSize(Math.ceil(Math.round(fontSize) * leading)),
 });
 
 /** The reader's type scale. Sanskrit stacks its conjuncts deep, so verses get the most leading. */

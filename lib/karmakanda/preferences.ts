@@ -1,13 +1,15 @@
 import { useStore } from 'zustand';
 import type { Performer } from '@/core/karmakanda/sankalpa';
 import { definePreferences, useRuntime } from '../runtime/runtime';
-import { isBoolean, isOneOf, isString } from '../runtime/stored-record';
+import { isOneOf, isString } from '../runtime/stored-record';
+import { useSetting } from '../settings/use-settings';
 
 export const TEXT_SIZES = [16, 18, 20, 22, 24, 27, 30];
 
 interface Preferences extends Omit<Performer, 'land'> {
   size: number;
-  roman: boolean;
+  /** Null follows the language. */
+  roman: boolean | null;
   favourites: readonly string[];
   /** By text: the key of the row that was at the top. */
   bookmarks: Readonly<Record<string, string>>;
@@ -26,7 +28,7 @@ const preferencesOf = definePreferences<Preferences>({
   version: 1,
   defaults: {
     size: 18,
-    roman: false,
+    roman: null,
     favourites: [],
     bookmarks: {},
     ticks: {},
@@ -38,7 +40,7 @@ const preferencesOf = definePreferences<Preferences>({
   },
   accepts: {
     size: isOneOf(TEXT_SIZES),
-    roman: isBoolean,
+    roman: isOneOf([true, false, null]),
     favourites: isStrings,
     bookmarks: isRecordOf(isString),
     ticks: isRecordOf(isStrings),
@@ -54,6 +56,12 @@ export const usePreferences = () => preferencesOf(useRuntime());
 
 export function usePreference<K extends keyof Preferences>(name: K): Preferences[K] {
   return useStore(usePreferences().store, (preferences) => preferences[name]);
+}
+
+/** Whoever reads the app in English may not read Devanagari, so Roman letters start switched on. */
+export function useRoman(): boolean {
+  const language = useSetting('language');
+  return usePreference('roman') ?? language === 'en';
 }
 
 export const toggled = (list: readonly string[], item: string) =>

@@ -47,15 +47,20 @@ test('the Rudri is drawn as it is read, and keeps its place', async ({ page, ope
 
   await jumpTo(page, 'Shatarudriya');
   const verse = page.getByText('प्रमुञ्च धन्वनस्त्वम');
-  await verse.evaluate((element) => element.scrollIntoView());
-  await expect.poll(() => page.evaluate(() => localStorage.karmakanda)).toContain('rudri-5/16.9"');
+  // It can reach the top only once the rows after it are drawn.
+  await expect(async () => {
+    await verse.evaluate((element) => element.scrollIntoView());
+    expect(await page.evaluate(() => localStorage.karmakanda)).toContain('rudri-5/16.9"');
+  }).toPass();
 
   await pressUntilDisabled(button(page, 'Larger text'));
   await expect(verse).toBeInViewport();
+  await expect(page.getByText('pramuncha dhanvanastvam')).toBeInViewport();
   await page.getByRole('switch', { name: 'Roman' }).click();
-  await expect(page.getByText('pramuncha dhanvanastvam')).toBeInViewport();
+  await expect(page.getByText('pramuncha dhanvanastvam')).toBeHidden();
+  await expect(verse).toBeInViewport();
   await page.reload();
-  await expect(page.getByText('pramuncha dhanvanastvam')).toBeInViewport();
+  await expect(verse).toBeInViewport();
 
   await jumpTo(page, 'Dakshina, tika and prasad');
   await jumpTo(page, 'Materials');
@@ -176,4 +181,12 @@ test('no conjunct or vowel sign is clipped at the smallest or the largest size',
       );
     expect(tooWide).toEqual([]);
   }
+});
+
+test('verses follow the browser’s text size', async ({ page, open }) => {
+  await open('/karmakanda/mahamrityunjaya');
+  const verse = page.getByTestId('verse').first();
+  await expect(verse).toHaveCSS('font-size', '18px');
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await expect(verse).toHaveCSS('font-size', '36px');
 });

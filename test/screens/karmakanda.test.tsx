@@ -33,6 +33,7 @@ test('a text is found as people type it, and stays a favourite', async () => {
 test('the size, Roman letters and ticks are remembered', async () => {
   const services = await openApp('/karmakanda/mahamrityunjaya');
   expect(screen.getByText(/त्र्यम्बकं यजामहे/)).toHaveStyle({ fontSize: 18 });
+  expect(screen.getByText(/tryambakam yajāmahe/)).toBeTruthy();
   await press(/Larger text/);
   await press('Roman', 'switch');
   await press('A rudraksha rosary', 'checkbox');
@@ -40,7 +41,7 @@ test('the size, Roman letters and ticks are remembered', async () => {
   screen.unmount();
   await openApp('/karmakanda/mahamrityunjaya', services);
   expect(screen.getByText(/त्र्यम्बकं यजामहे/)).toHaveStyle({ fontSize: 20 });
-  expect(screen.getByText(/tryambakam yajāmahe/)).toBeTruthy();
+  expect(screen.queryByText(/tryambakam yajāmahe/)).toBeNull();
   expect(screen.getByText('1 of 2 ready')).toBeTruthy();
   await press('Clear ticks');
   expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
