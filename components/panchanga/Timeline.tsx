@@ -17,7 +17,19 @@ const NAMED_SHARE = 0.27;
 const shareAt = ({ start, end }: Interval, instant: Instant) =>
   Math.min(Math.max((instant - start) / (end - start), 0), 1);
 
-function Band({ whole, parts }: { whole: Interval; parts: (Interval & { name: string })[] }) {
+const placeOf = (whole: Interval, instant: Instant) => ({
+  left: `${shareAt(whole, instant) * 100}%` as const,
+});
+type Place = ReturnType<typeof placeOf>;
+
+interface BandProps {
+  whole: Interval;
+  parts: (Interval & { name: string })[];
+  /** Where the present moment lies, on the day that holds it. */
+  now?: Place;
+}
+
+function Band({ whole, parts, now }: BandProps) {
   return (
     <View className="min-h-7 flex-row overflow-hidden rounded-lg border border-outline">
       {parts.map(({ start, end, name }, index) => {
@@ -36,24 +48,8 @@ function Band({ whole, parts }: { whole: Interval; parts: (Interval & { name: st
           </View>
         );
       })}
-    </View>
-  );
-}
-
-function NowMark({ whole }: { whole: Interval }) {
-  const t = useStrings(dayStrings);
-  const now = useNow();
-  if (now < whole.start || now >= whole.end) return null;
-  return (
-    <View
-      testID="now-mark"
-      className="absolute bottom-0 top-5 -ml-6 w-12 items-center"
-      style={{ left: `${shareAt(whole, now) * 100}%` }}
-    >
-      <View className="w-0.5 flex-1 bg-red opacity-60" />
-      <Text variant="cell" tone="red" className="font-semibold">
-        {t.now}
-      </Text>
+      {/* Two notches, since a line would strike through the names. */}
+      {now && <View className="absolute -ml-px h-full w-0.5 border-y-[6px] border-red" style={now} />}
     </View>
   );
 }
@@ -65,6 +61,8 @@ export function Timeline({ day }: { day: DayNumber }) {
   const { panchanga } = useAlmanac();
   const whole = sunDay(panchanga, day);
   const sunset = panchanga.sunset(day);
+  const present = useNow();
+  const now = present >= whole.start && present < whole.end ? placeOf(whole, present) : undefined;
   const bands = [
     { label: t.vara, parts: [{ ...whole, name: f.weekday(day) }] },
     ...BANDS.map((series) => ({
@@ -86,7 +84,7 @@ export function Timeline({ day }: { day: DayNumber }) {
             variant="cell"
             tone="soft"
             className="absolute -ml-6 w-12 text-center"
-            style={{ left: `${shareAt(whole, sunset) * 100}%` }}
+            style={placeOf(whole, sunset)}
           >
             {f.time(sunset)}
           </Text>
@@ -96,6 +94,7 @@ export function Timeline({ day }: { day: DayNumber }) {
         </View>
         <Band
           whole={whole}
+          now={now}
           parts={[
             { ...whole, end: sunset, name: t.daytime },
             { ...whole, start: sunset, name: t.night },
@@ -106,10 +105,20 @@ export function Timeline({ day }: { day: DayNumber }) {
             <Text variant="cell" tone="soft">
               {label}
             </Text>
-            <Band whole={whole} parts={parts} />
+            <Band whole={whole} parts={parts} now={now} />
           </View>
         ))}
-        <NowMark whole={whole} />
+        {now && (
+          <Text
+            testID="now-mark"
+            variant="cell"
+            tone="red"
+            className="absolute bottom-0 -ml-6 w-12 text-center font-semibold"
+            style={now}
+          >
+            {t.now}
+          </Text>
+        )}
       </View>
     </Card>
   );

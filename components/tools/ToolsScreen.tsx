@@ -11,13 +11,13 @@ import { TOOLS } from './tools';
 export function ToolsScreen() {
   const { screens } = useStrings(commonStrings);
   return (
-    <Screen kind="tab" title={screens.tools}>
+    <Screen kind="tab" width="cards" title={screens.tools}>
       <View className="flex-row flex-wrap gap-3">
         {TOOLS.map(({ key, href, icon }) => (
           <Card
             key={key}
             onPress={() => router.navigate(href)}
-            className="min-h-28 min-w-[6rem] grow basis-1/4 items-center justify-center gap-2 rounded-2xl px-0 py-2 md:min-h-40"
+            className="min-h-28 min-w-[6rem] grow basis-1/4 items-center gap-2 rounded-2xl px-0 pb-2 pt-4 md:min-h-40 md:basis-1/5 md:pt-10"
           >
             <View className="h-11 w-11 items-center justify-center rounded-full bg-brand-wash">
               <Icon name={icon} tone="brand" size={22} />
