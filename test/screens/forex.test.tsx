@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
 import { RATES } from '../stand-ins/replies';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
@@ -89,7 +90,7 @@ test('the calculator takes sums as typed, in both directions, for the unit', asy
   expect(screen.getByText('Selling rate: JPY 10 = NPR 9.53')).toBeTruthy();
 
   await press(/^Currency: /);
-  await press(/Kuwaiti dinar/, 'radio');
+  fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByRole('radio', { name: /Kuwaiti dinar/ }));
   expect(screen.getByText('KWD 20.189')).toBeTruthy();
   type('1.2.3');
   expect(screen.getByRole('alert')).toHaveTextContent(/out of place/);
