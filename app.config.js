@@ -109,7 +109,7 @@ module.exports = {
   },
   web: { output: 'single', favicon: './public/icon-192.png', themeColor: palette.light.brand },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     // A plugin's changes run after those of the plugins below it.
     withStorageForOldCameras,
     withOptionalHardware,

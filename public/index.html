@@ -23,5 +23,9 @@
   <body>
     <noscript>घडीपला चलाउन जाभास्क्रिप्ट चाहिन्छ। Ghadipala needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // The browser loads its locale data on first use. Here it does so while the app is still on its way.
+      Intl.DateTimeFormat().resolvedOptions();
+    </script>
   </body>
 </html>

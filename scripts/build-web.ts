@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 import palette from '@/lib/theme/palette.json';
@@ -19,10 +19,20 @@ const MANIFEST = {
   ],
 };
 
+/** The first screen waits for the fonts, so they are fetched beside the script and not after it. */
+function preloadFonts(output: string) {
+  const links = readdirSync(output, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.ttf'))
+    .map((file) => `<link rel="preload" as="font" crossorigin href="/${file.replaceAll(path.sep, '/')}">`);
+  const page = path.join(output, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${links.join('')}</body>`));
+}
+
 async function main(folder = 'dist') {
   const output = path.resolve(ROOT, folder);
   expo('export', '--platform', 'web', '--output-dir', output);
   writeFileSync(path.join(output, 'manifest.webmanifest'), JSON.stringify(MANIFEST));
+  preloadFonts(output);
 
   const { count, size, warnings } = await generateSW({
     swDest: path.join(output, 'service-worker.js'),
