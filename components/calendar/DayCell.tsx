@@ -12,11 +12,21 @@ import { calendarStrings, SHORT_TITHIS } from '@/lib/calendar/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
 
+export const CELL = 'w-[14.28%] border-l border-t border-hairline';
+
 export const MARKS = {
   holiday: 'h-[3px] bg-red',
   festival: 'h-1.5 w-1.5 rotate-45 bg-saffron',
   muhurat: 'h-1.5 w-1.5 rounded-full bg-green',
 };
+
+const Numeral = memo(function Numeral({ text, red }: { text: string; red: boolean }) {
+  return (
+    <Text variant="numeral" tone={red ? 'red' : 'ink'} className="-mb-1 md:text-numeral-wide">
+      {text}
+    </Text>
+  );
+});
 
 interface DayCellProps {
   glance: DayGlance;
@@ -49,6 +59,7 @@ export const DayCell = memo(function DayCell({
   const adDay = dayToAd(day).day;
   const shownTithi = f.language === 'en' && !roomy ? SHORT_TITHIS[tithiNameNumber(glance.tithi) - 1]! : tithi;
   const shownAd = adDay === 1 ? f.adShort(day) : f.number(adDay);
+  const numeral = f.number(bsDay);
   const named = roomy ? occasions.slice(0, 2) : [];
   const label = [
     f.bs(day),
@@ -64,25 +75,14 @@ export const DayCell = memo(function DayCell({
 
   return (
     <Touch
-      aria-label={spokenLabel(label.filter(Boolean).join(', '), [
-        shownTithi,
-        f.number(bsDay),
-        shownAd,
-        ...named,
-      ])}
+      aria-label={spokenLabel(label.filter(Boolean).join(', '), [shownTithi, numeral, shownAd, ...named])}
       onPress={() => onPress(day)}
-      className={`min-h-[76px] flex-1 items-center pb-1.5 pt-1 md:min-h-[104px] ${ground}`}
+      className={`${CELL} min-h-[77px] items-center pb-1.5 pt-1 md:min-h-[105px] ${ground}`}
     >
       <Text fit variant="cell" tone="soft" className="max-w-none">
         {shownTithi}
       </Text>
-      <Text
-        variant="numeral"
-        tone={national || dayOff ? 'red' : 'ink'}
-        className="-mb-1 md:text-numeral-wide"
-      >
-        {f.number(bsDay)}
-      </Text>
+      <Numeral text={numeral} red={national || dayOff} />
       <Text variant="cell" tone="soft">
         {shownAd}
       </Text>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { weekdayOf } from '@/core/dates/gregorian';
@@ -9,7 +10,7 @@ import { calendarStrings } from '@/lib/calendar/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useLayout } from '@/lib/theme/use-theme';
 import { useToday } from '@/lib/time/use-time';
-import { DayCell, MARKS } from './DayCell';
+import { CELL, DayCell, MARKS } from './DayCell';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -19,57 +20,57 @@ interface MonthGridProps {
   onPress(day: DayNumber): void;
 }
 
+const WeekdayStrip = memo(function WeekdayStrip() {
+  const f = useFormat();
+  return (
+    <View aria-hidden className="flex-row bg-well py-1.5">
+      {WEEKDAYS.map((weekday) => (
+        <Text key={weekday} variant="cell" tone="soft" className="flex-1 text-center font-semibold">
+          {f.name(weekdayShortName(weekday))}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+const BLANKS = WEEKDAYS.map((key) => <View key={key} className={`${CELL} bg-well`} />);
+
 export function MonthGrid({ days, selected, onPress }: MonthGridProps) {
   const f = useFormat();
   const today = useToday();
   const { holidays, muhurats } = useAlmanac();
   const { isTablet } = useLayout();
-  const blanks = weekdayOf(days[0]!.day);
-
-  // Cells are keyed by place, so a change of month rewrites them and mounts almost nothing.
-  function cell(week: number, weekday: number) {
-    const index = week * 7 + weekday - blanks;
-    const glance = days[index];
-    if (!glance) return <View key={weekday} className="flex-1 bg-well" />;
-    const { day } = glance;
-    return (
-      <DayCell
-        key={weekday}
-        glance={glance}
-        bsDay={index + 1}
-        dayOff={holidays.isWeeklyDayOff(day)}
-        muhurat={muhurats.isMarked(day)}
-        today={day === today}
-        selected={day === selected}
-        roomy={isTablet}
-        f={f}
-        onPress={onPress}
-      />
-    );
-  }
 
   return (
     <View
       testID="month-grid"
-      className="gap-px overflow-hidden border-y border-hairline bg-hairline web:select-none md:rounded-xl md:border"
+      className="overflow-hidden border-y border-hairline web:select-none md:rounded-xl md:border"
     >
-      <View aria-hidden className="flex-row bg-well py-1.5">
-        {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="cell" tone="soft" className="flex-1 text-center font-semibold">
-            {f.name(weekdayShortName(weekday))}
-          </Text>
+      <WeekdayStrip />
+      {/* One wrapping row, keyed by BS day, so that a change of month moves the cells and keeps their numerals. */}
+      <View className="-ml-px flex-row flex-wrap">
+        {BLANKS.slice(0, weekdayOf(days[0]!.day))}
+        {days.map((glance, index) => (
+          <DayCell
+            key={index}
+            glance={glance}
+            bsDay={index + 1}
+            dayOff={holidays.isWeeklyDayOff(glance.day)}
+            muhurat={muhurats.isMarked(glance.day)}
+            today={glance.day === today}
+            selected={glance.day === selected}
+            roomy={isTablet}
+            f={f}
+            onPress={onPress}
+          />
         ))}
+        {BLANKS.slice(weekdayOf(days[days.length - 1]!.day) + 1)}
       </View>
-      {WEEKDAYS.slice(0, Math.ceil((blanks + days.length) / 7)).map((week) => (
-        <View key={week} className="flex-row gap-px">
-          {WEEKDAYS.map((weekday) => cell(week, weekday))}
-        </View>
-      ))}
     </View>
   );
 }
 
-export function Legend() {
+export const Legend = memo(function Legend() {
   const t = useStrings(calendarStrings);
   const entries = [
     [t.holiday, `w-4 ${MARKS.holiday}`],
@@ -89,4 +90,4 @@ export function Legend() {
       ))}
     </View>
   );
-}
+});

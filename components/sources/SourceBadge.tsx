@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +9,7 @@ import { useFormat } from '@/lib/i18n/use-i18n';
 import { cautionOf, standingOf } from '@/lib/sources/status-text';
 
 /** Says how far a year can be trusted, and opens the page on sources. */
-export function SourceBadge({ year }: { year: number }) {
+export const SourceBadge = memo(function SourceBadge({ year }: { year: number }) {
   const f = useFormat();
   const status = useAlmanac().status(year);
   const caution = cautionOf(status, f);
@@ -33,4 +34,4 @@ export function SourceBadge({ year }: { year: number }) {
       <Icon name="chevron-forward-outline" tone="soft" size={16} />
     </Touch>
   );
-}
+});

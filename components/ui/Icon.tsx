@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { textSize } from '@/lib/theme/text-size';
 import { useColours, type ColourRole } from '@/lib/theme/use-theme';
 
@@ -8,7 +9,7 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 const MOST_GROWTH = 1.4;
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   tone = 'ink',
   size = 20,
@@ -27,4 +28,4 @@ export function Icon({
       aria-hidden
     />
   );
-}
+});

@@ -1,6 +1,8 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 
+const inBrowser = Platform.OS === 'web';
+
 const VARIANTS = {
   hero: 'text-hero font-bold',
   result: 'text-result font-bold',
@@ -40,12 +42,20 @@ export interface TextProps extends NativeTextProps {
 
 /** All the app's text. It follows the system's text size, to at most 1.2× in the grid and tab bar. */
 export function Text({ variant = 'body', tone = 'ink', level, fit, className, ...props }: TextProps) {
+  const look = classes('max-w-full', VARIANTS[variant], TONES[tone], className);
+  // Most text is only words, and React Native Web would spend four components on each.
+  if (inBrowser && !level && Object.keys(props).length === 1 && typeof props.children === 'string')
+    return (
+      <span dir="auto" className={classes('relative whitespace-pre-wrap break-words text-left', look)}>
+        {props.children}
+      </span>
+    );
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'cell' || variant === 'numeral' ? 1.2 : undefined}
-      className={classes('max-w-full', VARIANTS[variant], TONES[tone], className)}
+      className={look}
       {...(level && { role: 'heading', 'aria-level': level })}
-      {...(fit && Platform.OS !== 'web' && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+      {...(fit && !inBrowser && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       {...props}
     />
   );
