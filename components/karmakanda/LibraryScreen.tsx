@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/Field';
@@ -11,7 +11,8 @@ import type { CatalogEntry } from '@/core/karmakanda/schema';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { CATALOG, readerPath } from '@/lib/karmakanda/catalog';
-import { usePreference } from '@/lib/karmakanda/preferences';
+import { loadRoman } from '@/lib/karmakanda/load-roman';
+import { usePreference, useRoman } from '@/lib/karmakanda/preferences';
 import { findTexts } from '@/lib/karmakanda/search';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 
@@ -68,6 +69,11 @@ export function LibraryScreen() {
   const t = useStrings(karmakandaStrings);
   const { screens } = useStrings(commonStrings);
   const [query, setQuery] = useState('');
+  const roman = useRoman();
+  // Loaded while a text is being chosen. If that fails, the reader tries again and says so.
+  useEffect(() => {
+    if (roman) loadRoman().catch(() => undefined);
+  }, [roman]);
   return (
     <Screen kind="tool" title={screens.karmakanda}>
       <SearchField label={t.search} value={query} onChangeText={setQuery} />

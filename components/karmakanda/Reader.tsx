@@ -6,6 +6,7 @@ import type { WallClock } from '@/core/dates/zone';
 import type { KarmakandaText } from '@/core/karmakanda/open';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
+import { loadRoman } from '@/lib/karmakanda/load-roman';
 import { usePreference, usePreferences, useRoman } from '@/lib/karmakanda/preferences';
 import { indexOfRow, rowsOf } from '@/lib/karmakanda/rows';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
@@ -16,8 +17,6 @@ import { ReaderBar } from './ReaderBar';
 import { ReaderList } from './ReaderList';
 import { ReadingContext } from './reading';
 import { SankalpaSheet } from './SankalpaSheet';
-
-const loadRoman = () => import('@/core/karmakanda/roman');
 
 export function Reader({ text }: { text: KarmakandaText }) {
   const t = useStrings(karmakandaStrings);

@@ -1,0 +1,1 @@
+export const loadRoman = () => import('@/core/karmakanda/roman');
