@@ -1,6 +1,7 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const appConfig = require('./app.config');
 
 // Expo's switch for an app without native tabs. It leaves their 1 MB icon font out of the Android build.
 process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
@@ -9,8 +10,12 @@ process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
 module.exports = function metroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
-  // These are written into compiled modules, so a build must not reuse another's address or keys.
-  config.cacheVersion = `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_PACK_KEYS}`;
+  // These are written into compiled modules, so a build must not reuse another's address, keys or config.
+  config.cacheVersion = JSON.stringify([
+    process.env.EXPO_PUBLIC_API_URL,
+    process.env.EXPO_PUBLIC_PACK_KEYS,
+    appConfig,
+  ]);
   // A module runs when it is first used, so start-up pays only for the first screen.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
