@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { LastUpdated, NotDownloaded } from '@/components/downloads/DownloadStatus';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
@@ -14,6 +15,7 @@ import { rashifalStrings } from '@/lib/rashifal/strings';
 import { useReadingOfAll, type Reading } from '@/lib/rashifal/use-reading';
 import { useExchange } from '@/lib/runtime/use-exchange';
 import { useSetting, useUpdateSettings } from '@/lib/settings/use-settings';
+import { useReducedMotion } from '@/lib/theme/use-theme';
 import { ReadingCard } from './ReadingCard';
 import { SignGrid } from './SignGrid';
 
@@ -28,12 +30,25 @@ export function RashifalScreen() {
   const [sign, setSign] = useState(homeSign ?? 1);
   const { reading, download } = useReadingOfAll(period, sign);
 
+  const page = useRef<ScrollView>(null);
+  const signsHeight = useRef(0);
+  const { height } = useWindowDimensions();
+  const still = useReducedMotion();
+
+  function choose(chosen: number) {
+    setSign(chosen);
+    // With large text or on a small phone the signs fill the screen, and a tap would seem to do nothing.
+    if (signsHeight.current > height / 2)
+      page.current?.scrollTo({ y: signsHeight.current, animated: !still });
+  }
+
   const share = ({ date, text }: Reading) =>
     exchange.share(`${t.titleFor(f.name(rashiName(sign)))} · ${date}\n\n${text}`);
 
   return (
     <Screen
       kind="tool"
+      scrollRef={page}
       title={common.screens.rashifal}
       action={
         reading && (
@@ -41,15 +56,17 @@ export function RashifalScreen() {
         )
       }
     >
-      <Card className="overflow-hidden p-0">
-        <CardTabs
-          label={t.period}
-          options={PERIODS.map((value) => ({ value, label: f.name(PERIOD_NAMES[value]) }))}
-          value={period}
-          onChange={setPeriod}
-        />
-        <SignGrid value={sign} onChange={setSign} />
-      </Card>
+      <View onLayout={({ nativeEvent }) => (signsHeight.current = nativeEvent.layout.height)}>
+        <Card className="overflow-hidden p-0">
+          <CardTabs
+            label={t.period}
+            options={PERIODS.map((value) => ({ value, label: f.name(PERIOD_NAMES[value]) }))}
+            value={period}
+            onChange={setPeriod}
+          />
+          <SignGrid value={sign} onChange={choose} />
+        </Card>
+      </View>
       {reading || download.busy ? (
         <ReadingCard sign={sign} reading={reading} />
       ) : (

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToolMenu } from '@/components/tools/ToolMenu';
@@ -40,6 +40,7 @@ interface ScreenProps {
   width?: keyof typeof WIDTHS;
   /** False where the children bring their own list. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   onBack?: () => void;
   children: ReactNode;
 }
@@ -51,6 +52,7 @@ export function Screen({
   action,
   width,
   scroll = true,
+  scrollRef,
   onBack,
   children,
 }: ScreenProps) {
@@ -90,6 +92,7 @@ export function Screen({
           <View className="flex-1">
             {scroll ? (
               <ScrollView
+                ref={scrollRef}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[content, { gap: 12 }]}

@@ -65,3 +65,12 @@ test('a slow, refusing or garbled backend, or a sign-in page, never harms the sa
     expect(await saved()).toBe(before);
   }
 });
+
+test('with large text, choosing a sign brings its reading into view', async ({ page, open, backend: _ }) => {
+  await open('/rashifal', { now, settings });
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+  await expect(shown(page, today[0].textEn)).toBeVisible();
+  await expect(shown(page, today[0].textEn)).not.toBeInViewport();
+  await page.getByRole('radio', { name: 'Vrisha' }).click();
+  await expect(shown(page, today[1].textEn)).toBeInViewport();
+});
