@@ -66,7 +66,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={80}
-        className="absolute h-full pl-10 pr-11"
+        className="absolute inset-0 h-full pl-10 pr-11"
         {...props}
       />
       <View aria-hidden className="pointer-events-none min-h-11 flex-row items-center py-2 pl-px pr-3">

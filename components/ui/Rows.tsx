@@ -129,7 +129,7 @@ export function DetailRow({
   );
 }
 
-export function DetailValue({ value, hint }: { value: string; hint?: string }) {
+function DetailValue({ value, hint }: { value: string; hint?: string }) {
   return (
     <View>
       <Text variant="heading" className="text-right">

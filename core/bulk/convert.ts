@@ -9,7 +9,7 @@ import type { Almanac } from '../pack/types';
 import type { Sheet } from './sheet';
 
 /** How many rows, and how many bad rows, are kept for the screen. */
-export const PREVIEW_ROWS = 50;
+const PREVIEW_ROWS = 50;
 const BATCH_ROWS = 200;
 
 /** What a spreadsheet did to a date, or to the row around it. */

@@ -7,7 +7,7 @@ export const DESKTOP = { width: 1024, height: 768 };
 const onTop = (page) => page.locator('body, [role=dialog]').last();
 
 /** Waits until a sheet has stopped moving and a list has stopped growing. */
-export async function settle(page) {
+async function settle(page) {
   await page.evaluate(async () => {
     let changed = true;
     const observer = new MutationObserver(() => (changed = true));
