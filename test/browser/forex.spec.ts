@@ -28,7 +28,7 @@ test('rates that were fetched once show offline, with "Last updated"', async ({
   await expect(usdRow(page)).toBeVisible();
   await expect(page.getByText(/^Last updated 23 Poush 2083, 10:0\d · Offline$/)).toBeVisible();
 
-  await page.getByRole('button', { name: /^KRW, / }).click();
+  await page.getByRole('radio', { name: /^KRW, / }).click();
   await expect(page.getByLabel('Amount in KRW')).toBeInViewport();
   await page.getByLabel('Amount in KRW').fill('१५,००,०००');
   await expect(page.getByText('NPR 1,48,800.00')).toBeVisible();
