@@ -1,11 +1,68 @@
-import type { Photos } from '@/lib/services/photos';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
+import type { Photos, PhotoSource, PickedPhoto } from '@/lib/services/photos';
 
-/** Only the palm reader needs the picker and the manipulator, so they stay out of start-up. */
-const load = () => import('./photo-picker');
+/** Where in the cache the two libraries write, on both Android and iOS. */
+const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
-export function createPhotos(): Photos {
-  return {
-    pick: async (source, longestEdge) => (await load()).pickPhoto(source, longestEdge),
-    discardAll: async () => (await load()).discardPhotos(),
-  };
+const inBrowser = Platform.OS === 'web';
+const objectUrls: string[] = [];
+
+function removeCacheFolder(name: string) {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
 }
+
+/** Encoding the pixels afresh is what drops the metadata, so a small photo goes through this too. */
+async function shrink({ uri, width, height }: ImagePickerAsset, longestEdge: number) {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    if (Math.max(width, height) > longestEdge) {
+      context.resize(width >= height ? { width: longestEdge } : { height: longestEdge });
+    }
+    const image = await context.renderAsync();
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 }).finally(() => image.release());
+  } finally {
+    context.release();
+  }
+}
+
+async function formPartOf(uri: string): Promise<Blob> {
+  if (inBrowser) return (await fetch(uri)).blob();
+  // React Native's FormData takes a file as this record, which the DOM's types do not know.
+  return { uri, name: 'palm.jpg', type: 'image/jpeg' } as unknown as Blob;
+}
+
+async function pick(source: PhotoSource, longestEdge: number): Promise<PickedPhoto> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    return { kind: 'camera-denied' };
+  }
+  // The system's gallery picker needs no permission.
+  const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const original = (await launch({ mediaTypes: 'images', quality: 1 })).assets?.[0];
+  if (!original) return { kind: 'cancelled' };
+
+  try {
+    const { uri, width, height } = await shrink(original, longestEdge);
+    if (inBrowser) objectUrls.push(uri);
+    return { kind: 'picked', photo: { uri, width, height, formPart: await formPartOf(uri) } };
+  } finally {
+    // This is the picker's full-size copy in our cache, never the user's own file.
+    if (inBrowser) URL.revokeObjectURL(original.uri);
+    else new File(original.uri).delete();
+  }
+}
+
+async function discardAll() {
+  if (inBrowser) objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
+  else CACHE_FOLDERS.forEach(removeCacheFolder);
+}
+
+export const photos: Photos = { pick, discardAll };

@@ -6,7 +6,7 @@ import { createFiles } from './files';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPackTrust } from './pack-trust';
-import { createPhotos } from './photos';
+import { photos } from './photos';
 import { createPrinter } from './printer';
 import { clock, system } from './system';
 
@@ -19,7 +19,7 @@ export function deviceServices({ apiUrl, packKeys }: { apiUrl?: string; packKeys
     files: createFiles(),
     exchange,
     notifications: createNotifications(),
-    photos: createPhotos(),
+    photos,
     printer: createPrinter(),
     network: createNetwork(),
     api: createApi(apiUrl),

@@ -129,7 +129,6 @@ test('offline, submitting says that internet is needed and saves nothing; Retry 
   backend,
 }) => {
   await open('/palm');
-  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await submit(page, await drawHand());
   await expect(page.getByRole('alert')).toContainText('Palm reading needs internet.');
