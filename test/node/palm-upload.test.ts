@@ -7,6 +7,7 @@ import { MAX_BYTES } from '@/server/palm/limits';
 import { drawHand } from '../palm/drawn-hand';
 import { postPalm, readPalm } from '../palm/post-palm';
 import { startRealServer } from './real-server';
+import { until } from './until';
 
 let server, folder, photo;
 beforeAll(async () => {
@@ -100,7 +101,8 @@ test('uploads that are dropped halfway give their memory back', async () => {
     upload.destroy();
   }
   const padded = Buffer.concat([photo], MAX_BYTES);
-  expect(await readPalm(server.url, padded)).toMatchObject({ handFound: true });
+  // The server may still be reading what was sent before each drop. Leaked memory would keep it busy for good.
+  expect(await until(() => readPalm(server.url, padded))).toMatchObject({ handFound: true });
 });
 
 test('a flood gets quick 503s, and other routes answer before the queue clears', async () => {
