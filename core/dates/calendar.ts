@@ -1,7 +1,9 @@
-import { DateError, type DateProblem } from './errors';
+import { DateError, type DateProblem, type Unsettled } from './errors';
 import { adToDay, dayToAd, daysInAdMonth } from './gregorian';
 import { fromIsoDate, isoDate } from './iso';
-import { bsDate, type BsDate, type CivilDate, type DayNumber, type Era } from './types';
+import { bsDate, type BsDate, type CivilDate, type DayNumber, type Era, type TableStatus } from './types';
+
+const LONGEST_MONTH = 32;
 
 export interface BsMonth {
   readonly bsYear: number;
@@ -21,11 +23,21 @@ export class Calendar {
   private readonly starts: Int32Array;
   private readonly monthsPerDay: number;
   private readonly firstAdYear: number;
+  private readonly statuses: readonly TableStatus[];
   /** As `starts`, for the AD years that the calendar touches. */
   private adStarts: Int32Array | undefined;
 
-  /** `monthLengths` holds twelve numbers a year, from Baisakh of `firstYear`, which begins on `firstDay`. */
-  constructor(firstYear: number, firstDay: DayNumber, monthLengths: readonly number[]) {
+  /**
+   * `monthLengths` holds twelve numbers a year, from Baisakh of `firstYear`, which begins on `firstDay`.
+   * `statuses` holds one for each year.
+   */
+  constructor(
+    firstYear: number,
+    firstDay: DayNumber,
+    monthLengths: readonly number[],
+    statuses: readonly TableStatus[] = [],
+  ) {
+    this.statuses = statuses;
     this.starts = new Int32Array(monthLengths.length + 1);
     let next = (this.starts[0] = firstDay);
     monthLengths.forEach((length, index) => (this.starts[index + 1] = next += length));
@@ -80,10 +92,18 @@ export class Calendar {
     const index = (year - (era === 'BS' ? this.firstYear : this.firstAdYear)) * 12 + month - 1;
     if (!Number.isInteger(year) || index < 0 || index >= starts.length - 1) return this.outOfRange(era);
     const daysInMonth = starts[index + 1]! - starts[index]!;
-    if (!Number.isInteger(day) || day < 1 || day > daysInMonth)
+    // No table could have such a day, so this refusal rests on none.
+    if (!Number.isInteger(day) || day < 1 || day > LONGEST_MONTH)
       return { kind: 'no-such-day', date, daysInMonth };
+    if (day > daysInMonth) return { kind: 'no-such-day', date, daysInMonth, unsettled: this.unsettled(date) };
     const found = starts[index]! + day - 1;
     return this.hasDay(found) ? found : this.outOfRange(era);
+  }
+
+  /** Why the table may be wrong about a date's year, if it may. A refusal that rests on it says so. */
+  unsettled({ era, year }: CivilDate): Unsettled | undefined {
+    const status = era === 'BS' ? this.statuses[year - this.firstYear] : undefined;
+    return status === 'published' ? undefined : status;
   }
 
   /** Undefined for a BS year that the table lacks. */

@@ -1,23 +1,27 @@
+import { withoutEnding } from '../text/common-words';
+import { foldWords, soundOf } from '../text/spelling';
 import type { Era } from './types';
 
-/** A month of one era, or a word that adds nothing to a date, such as a weekday or "गते". */
-export type DateWord = { era: Era; month: number } | 'filler';
+type Role = 'filler' | 'opener' | 'closer' | 'month-end' | 'other-reckoning';
 
-/** One spelling stands for all that `fold` makes the same: Baisakh for Vaishakha, बैसाख for वैशाख. */
+/** A month of one era, or the part that another word plays in a date. */
+export type DateWord = { era: Era; month: number } | Role;
+
+/** One spelling stands for all that sound the same: Baisakh for Vaishakha and वैशाख. */
 const MONTHS: Record<Era, readonly string[]> = {
   BS: [
-    'baisakh baisak besakh baishak bai बैसाख बैसाक',
+    'baisakh besakh baisag bai बैसाख बैसाक',
     'jestha jeth jyestha jyaistha jaistha jes जेठ जेष्ठ जेष्ट ज्येष्ठ ज्येष्ट',
-    'asar asadh asa असार आसार असाढ आषाढ अषाड आषाड',
-    'shrawan saun sawan shraun shravn shr साउन सावन श्रावण श्रवण',
-    'bhadra bhadau bhado bhadrapad bha भदौ भदो भाद्र भाद्रपद',
-    'ashwin asoj asauj aswoj aso असोज आसोज असौज आश्विन अश्विन',
+    'asar asadh asarh asa असार आसार असाढ आषाढ अषाड आषाड',
+    'shrawan saun sawan shraun shrawn shrawun shr साउन सावन श्रावण श्रवण',
+    'bhadra bhadau bhadou bhado bhadrapad bha भदौ भदो भाद्र भाद्रपद',
+    'ashwin ashoin asoj asauj aswoj aso असोज आसोज असौज आश्विन अश्विन',
     'kartik kattik kartic kar कात्तिक कार्तिक कार्त्तिक कातिक',
-    'mangsir mansir mangshir marg margashirsha margasir mang man मंसिर मङ्सिर मङसिर मङ्गसिर मंगसिर मंग्सिर मन्सिर मार्ग मार्गशीर्ष',
-    'poush paush push posh pou पुस पौष',
+    'mangsir mansir mangsar marg margashirsha margasir mang man मंसिर मङ्सिर मङसिर मङ्गसिर मंगसिर मंग्सिर मन्सिर मार्ग मार्गशीर्ष',
+    'poush paush posh pou पुस पौष',
     'magh माघ',
     'falgun fagun fal फागुन फाल्गुन',
-    'chaitra chait cha chai चैत चैत्र',
+    'chaitra chait chet cha chai चैत चैत्र',
   ],
   AD: [
     'january jan जनवरी जन',
@@ -35,59 +39,58 @@ const MONTHS: Record<Era, readonly string[]> = {
   ],
 };
 
-const NEPALI_WEEKDAYS = 'आइत रवि सोम मङ्गल मंगल बुध बिही बृहस्पति शुक्र शनि';
-const ROMAN_WEEKDAYS = 'aaita aait ravi som soma mangal mangala budha budh bihi shukra shani';
+const NEPALI_WEEKDAYS = 'आइत आदित्य रवि सोम मङ्गल बुध बिही बिहि बृहस्पति गुरु शुक्र शनि शनिश्चर';
+const ROMAN_WEEKDAYS = 'aaita aait adit aditya ravi som mangal budh bihi shukra shani';
 
-const FILLERS = [
-  'sunday monday tuesday wednesday thursday friday saturday sun mon tue tues wed thu thur thurs fri sat',
-  'st nd rd th of the on at date dated miti sal gate gatey tarikh',
-  'मिति मितिः साल सालको महिना महिनाको गते गतेका गतेको दिन तारिख रोज शुभम् शुभम',
-  NEPALI_WEEKDAYS,
-  NEPALI_WEEKDAYS.replace(/\S+/g, '$&बार'),
-  ROMAN_WEEKDAYS,
-  ROMAN_WEEKDAYS.replace(/\S+/g, '$&bar'),
-].join(' ');
-
-const SAME_SOUND: Record<string, string> = {
-  ph: 'f',
-  ee: 'i',
-  oo: 'u',
-  h: '',
-  v: 'b',
-  w: 'b',
-  व: 'ब',
-  श: 'स',
-  ष: 'स',
-  ण: 'न',
-  ई: 'इ',
-  ऊ: 'उ',
-  'ी': 'ि',
-  'ू': 'ु',
-  'ँ': 'ं',
+const ROLES: Record<Role, readonly string[]> = {
+  filler: [
+    'sunday monday tuesday wednesday thursday friday saturday sun mon tue tues wed thu thur thurs fri sat',
+    'st nd rd th of the at in day month year sal tarikh born died from since until till',
+    'साल महिना दिन तारिख तारेख रोज शुभम् इति जन्म समय बिहान दिउँसो साँझ बेलुका राति',
+    NEPALI_WEEKDAYS.replace(/\S+/g, '$& $&बार'),
+    ROMAN_WEEKDAYS.replace(/\S+/g, '$& $&bar'),
+  ],
+  // Any words may stand before an opener ("फैसला मिति …") or after a closer ("… गते भएको").
+  opener: [': on date dated dob miti मिति जन्ममिति'],
+  closer: ['gate gatey ma ko गते मा को का देखि सम्म सम्ममा बाट'],
+  'month-end': ['end masanta मसान्त अन्त्य अन्तिम'],
+  // With another era or clock, the same figures may mean another day.
+  'other-reckoning': ['sambat saka hijri ns संवत् सं शाके utc gmt'],
 };
-const SOUNDS = new RegExp(Object.keys(SAME_SOUND).join('|'), 'g');
 
-function fold(word: string): string {
-  return word
-    .replace(SOUNDS, (sound) => SAME_SOUND[sound]!)
-    .replace(/([a-z])\1/g, '$1')
-    .replace(/(...)a$/, '$1');
-}
+/** Without its vowels a shorter word could be anything: "Amar" would be March. */
+const SHORTEST_FOLDED = 4;
 
-let meanings: Map<string, DateWord> | undefined;
+/** A word's keys, from the strictest to the loosest. */
+const KEYS: readonly ((word: string) => string | undefined)[] = [
+  (word) => word,
+  (word) => soundOf(word).replace(/(...)a$/, '$1'),
+  (word) => {
+    const folded = foldWords(word);
+    return folded.length >= SHORTEST_FOLDED ? folded : undefined;
+  },
+];
 
-function listMeanings(): Map<string, DateWord> {
+function listMeanings(keyOf: (typeof KEYS)[number]): Map<string, DateWord> {
   const list = new Map<string, DateWord>();
-  const add = (spellings: string, meaning: DateWord) =>
-    spellings.split(' ').forEach((word) => list.set(word, meaning).set(fold(word), meaning));
-  add(FILLERS, 'filler');
+  function add(spellings: string, meaning: DateWord) {
+    for (const key of spellings.split(' ').map(keyOf)) if (key) list.set(key, meaning);
+  }
+  for (const [role, lines] of Object.entries(ROLES)) add(lines.join(' '), role as Role);
   for (const era of ['BS', 'AD'] as const)
     MONTHS[era].forEach((spellings, index) => add(spellings, { era, month: index + 1 }));
   return list;
 }
 
-/** What a lower-case word means in a date. "Ash" means nothing, as it could be Ashadh or Ashwin. */
-export function readDateWord(word: string): DateWord | undefined {
-  meanings ??= listMeanings();
-  return meanings.get(word) ?? meanings.get(fold(word));
+const meanings: Map<string, DateWord>[] = [];
+
+function lookUp(word: string): DateWord | undefined {
+  for (const [level, keyOf] of KEYS.entries()) {
+    const meaning = (meanings[level] ??= listMeanings(keyOf)).get(keyOf(word) ?? '');
+    if (meaning) return meaning;
+  }
+  return undefined;
 }
+
+/** What a tidy word means in a date. "Ash" means nothing, as it could be Ashadh or Ashwin. */
+export const readDateWord = (word: string) => lookUp(word) ?? lookUp(withoutEnding(word));

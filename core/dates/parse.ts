@@ -1,6 +1,8 @@
 import { toLatinDigits } from '../text/digits';
-import { readDateWord } from './date-words';
+import type { Calendar } from './calendar';
+import { readPieces, type DatePieces } from './date-pieces';
 import type { DateProblem } from './errors';
+import { daysInAdMonth, weekdayOf } from './gregorian';
 import type { CivilDate, Era } from './types';
 
 /** How to read a date of three numbers that ends with its year. */
@@ -11,29 +13,6 @@ const SHORT_YEAR: DateProblem = { kind: 'short-year' };
 const LONGEST_DATE = 100;
 
 const PLAIN = /^(\d{1,4})[-/.।](\d\d?)[-/.।](\d{1,4})$/;
-
-/** Accents, the nukta, and the invisible marks that come along with copied text. */
-const IGNORED = /[\u0300-\u036f\u093c\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
-
-/** A time after the date. One in another zone may fall on another day in Nepal, so it is not passed over. */
-const TIME = /(?:\s|(\d)t)(?:00:00[:.0]*z|\d\d?:\d\d(?::\d\d(?:\.\d+)?)?\s*(?:[ap]\.?m\.?|बजे|\+05:?45)?)\s*$/;
-
-/** Deeds and court papers number the weekday: "रोज ७" is Saturday. */
-const NUMBERED_WEEKDAY = /(?:रोज|\broj) ?[1-7](?!\d)(?=\D*$)/;
-
-const ERA_MARKS: readonly (readonly [Era, RegExp])[] = [
-  [
-    'BS',
-    /(?:^|[^a-z])(?:[bv]\.? ?s|[bv]ikram sam[bvw]at)(?![a-z])|[वब]ि\.? ?सं?|(?:[वब]िक्रम |^[इई]ति |^)स(?:ं|म्)[वब]त्?/g,
-  ],
-  [
-    'AD',
-    /(?:^|[^a-z])(?:a\.? ?d|c\.? ?e)(?![a-z])|[ईइ]स्[वब]ी(?: स(?:ं|म्)[वब]त्?)?|(?:^|[^ा-ौम])[ईइ](?:\.? ?सं|\.)|सन्/g,
-  ],
-];
-
-/** A number, a word, or a character that is neither and no separator. */
-const TOKEN = /\d+|[a-z\u0900-\u0963]+|[^\s\-/.,:_|\\।()'"‘’\u2010-\u2015\u2212]/g;
 
 export const isDateProblem = (parsed: CivilDate | DateProblem): parsed is DateProblem => 'kind' in parsed;
 
@@ -66,59 +45,76 @@ function fromEightDigits(era: Era, digits: string, order?: DateOrder) {
   return parts ? fromNumbers(era, parts[1]!, parts[2]!, parts[3]!, order) : UNREADABLE;
 }
 
-function fromWords(text: string, era: Era, order?: DateOrder): CivilDate | DateProblem {
-  let rest = text
-    .normalize('NFKD')
-    .replace(IGNORED, '')
-    .toLowerCase()
-    .replace(TIME, '$1')
-    .replace(NUMBERED_WEEKDAY, '');
-  let otherEra: Era | undefined;
-  for (const [marked, mark] of ERA_MARKS) {
-    const unmarked = rest.replace(mark, (found) => `${/^\d/.test(found) ? found[0] : ''} `);
-    if (unmarked !== rest && marked !== era) otherEra = marked;
-    rest = unmarked;
-  }
+/** "असार मसान्त २०८०" or "२०८०/३ मसान्त". */
+function fromMonthEnd(era: Era, { numbers, month }: DatePieces, calendar?: Calendar) {
+  if (numbers.length !== (month ? 1 : 2)) return UNREADABLE;
+  const start = fromParts(era, withFullYear(era, numbers[0]!), month ?? Number(numbers[1]), '1');
+  if (isDateProblem(start)) return start;
+  if (era === 'AD') return { ...start, day: daysInAdMonth(start.year, start.month) };
+  if (!calendar) return { kind: 'needs-day' } as const;
+  const day = calendar.daysInMonth(era, start.year, start.month);
+  return day ? { ...start, day } : calendar.outOfRange(era);
+}
 
-  const numbers: string[] = [];
-  let month: number | undefined;
-  for (const token of rest.match(TOKEN) ?? []) {
-    if (token[0]! >= '0' && token[0]! <= '9') {
-      numbers.push(withFullYear(era, token));
-      continue;
-    }
-    const word = readDateWord(token);
-    if (word === 'filler') continue;
-    if (!word || month) return UNREADABLE;
-    month = word.month;
-    if (word.era !== era) otherEra = word.era;
+function fromPieces(era: Era, { numbers, month }: DatePieces, order?: DateOrder) {
+  const [first = '', second = '', third = ''] = numbers.map((digits) => withFullYear(era, digits));
+  if (month) {
+    if (numbers.length !== 2) return UNREADABLE;
+    return first.length > 2 ? fromParts(era, first, month, second) : fromParts(era, second, month, first);
   }
+  if (numbers.length === 3) return fromNumbers(era, first, second, third, order);
+  return numbers.length === 1 ? fromEightDigits(era, first, order) : UNREADABLE;
+}
 
-  const [first = '', second = '', third = ''] = numbers;
-  let date: CivilDate | DateProblem = UNREADABLE;
-  if (month && numbers.length === 2)
-    date = first.length > 2 ? fromParts(era, first, month, second) : fromParts(era, second, month, first);
-  else if (!month && numbers.length === 3) date = fromNumbers(era, first, second, third, order);
-  else if (!month && numbers.length === 1) date = fromEightDigits(era, first, order);
-  return otherEra && date !== UNREADABLE ? { kind: 'other-era', written: otherEra } : date;
+/** A fourth number that is not the date's weekday shows a slip somewhere, such as 2078/1/1/5 for the 15th. */
+function checkWeekday(date: CivilDate, written: number, calendar: Calendar): CivilDate | DateProblem {
+  const day = calendar.locate(date);
+  if (typeof day !== 'number' || weekdayOf(day) === written) return date;
+  return {
+    kind: 'wrong-weekday',
+    date,
+    written,
+    actual: weekdayOf(day),
+    unsettled: calendar.unsettled(date),
+  };
+}
+
+function fromWords(text: string, era: Era, order?: DateOrder, calendar?: Calendar): CivilDate | DateProblem {
+  const pieces = readPieces(text);
+  if (!pieces) return UNREADABLE;
+  const written = pieces.eras.find((named) => named !== era) ?? era;
+  const date: CivilDate | DateProblem = pieces.monthEnd
+    ? fromMonthEnd(written, pieces, calendar)
+    : fromPieces(written, pieces, order);
+  if (written !== era && date !== UNREADABLE) return { kind: 'other-era', written };
+  if (isDateProblem(date) || pieces.weekday === undefined || !calendar) return date;
+  return checkWeekday(date, pieces.weekday, calendar);
 }
 
 /**
  * Reads a date of the given era as people type it, in either script. It guesses nothing: a year such as 78
  * is refused, and so is 01/02/2078 without an `order`. A leading year is always followed by the month.
- * Whether the day exists is for `Calendar.locate` to say.
+ * Whether the day exists is for `Calendar.locate` to say. The `calendar` gives the day of a BS month's end
+ * (मसान्त), and checks a court date's weekday.
  */
-export function parseDate(text: string, era: Era, order?: DateOrder): CivilDate | DateProblem {
+export function parseDate(
+  text: string,
+  era: Era,
+  order?: DateOrder,
+  calendar?: Calendar,
+): CivilDate | DateProblem {
   const trimmed = text.trim();
   if (trimmed.length > LONGEST_DATE) return UNREADABLE;
   const latin = toLatinDigits(trimmed);
   const plain = PLAIN.exec(latin);
-  if (!plain) return fromWords(latin, era, order);
+  if (!plain) return fromWords(latin, era, order, calendar);
   return fromNumbers(era, withFullYear(era, plain[1]!), plain[2]!, withFullYear(era, plain[3]!), order);
 }
 
 /** Reads text as `era`, unless it names the other one, as "1 May 2021" does. */
-export function parseEitherDate(text: string, era: Era): CivilDate | DateProblem {
-  const parsed = parseDate(text, era);
-  return isDateProblem(parsed) && parsed.kind === 'other-era' ? parseDate(text, parsed.written) : parsed;
+export function parseEitherDate(text: string, era: Era, calendar?: Calendar): CivilDate | DateProblem {
+  const parsed = parseDate(text, era, undefined, calendar);
+  return isDateProblem(parsed) && parsed.kind === 'other-era'
+    ? parseDate(text, parsed.written, undefined, calendar)
+    : parsed;
 }

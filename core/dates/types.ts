@@ -6,6 +6,9 @@ export type Instant = number & { readonly unit?: 'millisecond' };
 
 export type Era = 'BS' | 'AD';
 
+/** How sure a BS year's month lengths are. */
+export type TableStatus = 'published' | 'disputed' | 'provisional';
+
 /** A date as it is written. Months and days count from 1. */
 export interface CivilDate<E extends Era = Era> {
   readonly era: E;

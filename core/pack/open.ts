@@ -23,7 +23,12 @@ function monthLengths(years: readonly PackYear[]): number[] {
 }
 
 export function openBase({ adStart, years }: Pick<Pack, 'adStart' | 'years'>): AlmanacBase {
-  const calendar = new Calendar(years[0]!.year, adToDay(fromIsoDate('AD', adStart)!), monthLengths(years));
+  const calendar = new Calendar(
+    years[0]!.year,
+    adToDay(fromIsoDate('AD', adStart)!),
+    monthLengths(years),
+    years.map(({ status }) => status.months),
+  );
   return {
     calendar,
     panchanga: openPanchanga(years, calendar),

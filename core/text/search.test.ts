@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { createSearch, foldSpelling } from './search';
+import { createSearch } from './search';
+import { foldSpelling } from './spelling';
 
 test.each([
   ['Dashain', 'dasain', 'दशैं', 'दसैँ', 'DASHAIN!'],

@@ -1,179 +1,77 @@
-import { toLatinDigits } from './digits';
+import { isCommonWord, withoutEnding } from './common-words';
+import { formsOf, scoreQuery, scoreWithSlip, scoreWord, type Forms } from './fit';
 
-/** Letters that Nepali speakers say, or spell in Roman, alike share one sound. */
-const CONSONANTS = soundsOf({
-  k: 'कख',
-  g: 'गघ',
-  c: 'चछ',
-  j: 'जझ',
-  t: 'टठतथ',
-  d: 'डढदध',
-  n: 'ङञणन',
-  p: 'पफ',
-  b: 'बभव',
-  m: 'म',
-  y: 'य',
-  r: 'र',
-  l: 'लळ',
-  s: 'शषस',
-  h: 'ह',
-});
-
-const VOWELS = soundsOf({
-  a: 'अआाॉऑ',
-  i: 'इईिी',
-  u: 'उऊुू',
-  ri: 'ऋृ',
-  e: 'एे',
-  ai: 'ऐै',
-  o: 'ओो',
-  au: 'औौ',
-  n: 'ंँ',
-  om: 'ॐ',
-});
-
-const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
-  [/([b-df-hj-np-tv-z])h+/g, '$1'],
-  [/x/g, 'ks'],
-  [/f/g, 'p'],
-  [/[vw]/g, 'b'],
-  [/z/g, 'j'],
-  [/q/g, 'k'],
-  [/jn/g, 'gy'],
-  [/ee|y/g, 'i'],
-  [/o[ou]/g, 'u'],
-  [/m(?=[bps])/g, 'n'],
-  [/ns/g, 's'],
-  [/([a-z])\1+/g, '$1'],
-  // Whether a consonant's own "a" is written is the commonest difference of all: Ram and Rama.
-  [/a/g, ''],
-];
-
-function soundsOf(letters: Record<string, string>): Map<string, string> {
-  return new Map(
-    Object.entries(letters).flatMap(([sound, group]) => [...group].map((letter) => [letter, sound])),
-  );
-}
-
-/** Lower case, without accents or punctuation, with single spaces and Latin digits. */
-function plain(text: string): string {
-  return toLatinDigits(text)
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|\u093c|\u200c|\u200d|['’]/g, '')
-    .replace(/[^a-z0-9\u0900-\u0963]+/g, ' ')
-    .trim();
-}
-
-function soundOf(plainText: string): string {
-  const roman = plainText.replace(/([क-ह])([\u093e-\u094d]?)|[\u0900-\u0963]/g, (letter, consonant, sign) =>
-    consonant
-      ? CONSONANTS.get(consonant)! + (sign ? (VOWELS.get(sign) ?? '') : 'a')
-      : (VOWELS.get(letter) ?? ''),
-  );
-  return RESPELLINGS.reduce((text, [pattern, sound]) => text.replace(pattern, sound), roman);
-}
-
-/** A key that the usual spellings of a name share in either script: "Dashain", "dasain" and "दशैं". */
-export function foldSpelling(text: string): string {
-  return soundOf(plain(text)).replace(/ /g, '');
-}
-
-/** Words run together, because people put the spaces in different places, and where each began or ended. */
-interface Phrase {
-  readonly words: readonly string[];
-  readonly joined: string;
-  readonly edges: readonly number[];
-}
-
-function phraseOf(text: string): Phrase {
-  const words = text.split(' ').filter(Boolean);
-  const edges = [0];
-  for (const word of words) edges.push(edges[edges.length - 1]! + word.length);
-  return { words, joined: words.join(''), edges };
-}
-
-function formsOf(text: string) {
-  const written = plain(text);
-  return { written: phraseOf(written), spoken: phraseOf(soundOf(written)) };
-}
-
-const FIT = { none: 0, inside: 1, wordStart: 2, word: 3, whole: 4 };
-const SHORTEST_INSIDE = 3;
-const SHORTEST_SPOKEN = 2;
-const SHORTEST_WITH_SLIP = 4;
 const LONGEST_QUERY = 100;
+const MOST_WORDS = 10;
+/** More than the closeness of all the fits together, so that the count of matching words decides first. */
+const MATCHING_WORD = 1000;
+const MATCHING_COMMON_WORD = 0.01;
 
-function fitOfPiece({ joined, edges }: Phrase, piece: string): number {
-  let best = FIT.none;
-  for (let at = joined.indexOf(piece); at >= 0; at = joined.indexOf(piece, at + 1)) {
-    const end = at + piece.length;
-    if (edges.includes(at)) {
-      if (edges.includes(end)) return piece === joined ? FIT.whole : FIT.word;
-      best = FIT.wordStart;
-    } else if (piece.length >= SHORTEST_INSIDE) {
-      // A word's last letters and the next word make no name: "dasain" is not in "Gobind Singh".
-      const straddles = edges.some((edge) => edge > at && edge < at + SHORTEST_INSIDE);
-      if (!straddles) best = Math.max(best, FIT.inside);
-    }
+/** Each item's names. A list of scores is in the same order. */
+type Index = readonly (readonly Forms[])[];
+
+/** Each item's best score, or nothing if no item fits. */
+function scoreAll(index: Index, query: Forms, score: typeof scoreQuery): number[] | undefined {
+  const scores = index.map((names) => names.reduce((best, name) => Math.max(best, score(name, query)), 0));
+  return scores.some(Boolean) ? scores : undefined;
+}
+
+/** Scores items by how many of the words they match, then by how closely, and by how rare those words are. */
+function scoreByWords(index: Index, words: readonly string[]): number[] | undefined {
+  const telling = words.every(isCommonWord) ? words : words.filter((word) => !isCommonWord(word));
+  const totals = index.map(() => 0);
+  for (const word of telling) {
+    const forms = formsOf(word);
+    const exact =
+      scoreAll(index, forms, scoreWord) ?? scoreAll(index, formsOf(withoutEnding(word)), scoreWord);
+    const scores = exact ?? scoreAll(index, forms, scoreWithSlip) ?? [];
+    const rarity = 1 / scores.filter(Boolean).length;
+    scores.forEach((score, at) => {
+      if (score) totals[at]! += MATCHING_WORD + score + rarity;
+    });
   }
-  return best;
+  if (!totals.some(Boolean)) return undefined;
+  for (const word of words.filter((each) => !telling.includes(each)))
+    scoreAll(index, formsOf(word), scoreWord)?.forEach((score, at) => {
+      if (score && totals[at]) totals[at] += MATCHING_COMMON_WORD;
+    });
+  // Beside an item that matches every word, those that match only some are noise.
+  const matchesAll = (total: number) => total >= telling.length * MATCHING_WORD;
+  return totals.some(matchesAll) ? totals.map((total) => (matchesAll(total) ? total : 0)) : totals;
 }
 
-/** The query fits as one piece, or word by word in any order. */
-function fitOf(name: Phrase, query: Phrase): number {
-  const together = fitOfPiece(name, query.joined);
-  if (query.words.length === 1) return together;
-  return Math.max(together, Math.min(...query.words.map((word) => fitOfPiece(name, word))));
-}
-
-/** Whether a word begins with the query but for one letter added, lost, changed or swapped. */
-function fitsWithSlip({ joined, edges }: Phrase, query: string): boolean {
-  return edges.some((start) => {
-    let same = 0;
-    while (same < query.length && joined[start + same] === query[same]) same++;
-    if (same === 0) return false;
-    const at = start + same;
-    const rest = query.slice(same + 1);
-    return (
-      joined.startsWith(rest, at) ||
-      joined.startsWith(rest, at + 1) ||
-      joined.startsWith(query.slice(same), at + 1) ||
-      joined.startsWith(rest.charAt(0) + query.charAt(same) + rest.slice(1), at)
-    );
-  });
+/** As `createSearch`, but keeps equal fits together, for a caller that orders them itself. */
+export function createGroupedSearch<T>(
+  items: readonly T[],
+  namesOf: (item: T) => readonly string[],
+): (query: string) => T[][] {
+  let index: Index | undefined;
+  return (query) => {
+    if (!query.trim()) return [[...items]];
+    const forms = formsOf(query.slice(0, LONGEST_QUERY));
+    if (!forms.written.joined) return [];
+    index ??= items.map((item) => namesOf(item).map(formsOf));
+    const scores =
+      scoreAll(index, forms, scoreQuery) ??
+      scoreByWords(index, forms.written.words.slice(0, MOST_WORDS)) ??
+      scoreAll(index, forms, scoreWithSlip) ??
+      [];
+    return [...new Set(scores)]
+      .filter(Boolean)
+      .sort((a, b) => b - a)
+      .map((score) => items.filter((_, at) => scores[at] === score));
+  };
 }
 
 /**
  * Returns a search that indexes the items' names when first used. It finds any usual spelling in Roman or
  * Devanagari, best fit first; equal fits, and everything for a blank query, keep the items' own order.
- * One slip of the finger is forgiven when nothing else fits.
+ * When no name holds the whole query, items rank by the words that match, and a slip of the finger is forgiven.
  */
 export function createSearch<T>(
   items: readonly T[],
   namesOf: (item: T) => readonly string[],
 ): (query: string) => T[] {
-  let index: { item: T; names: ReturnType<typeof formsOf>[] }[] | undefined;
-  return (query) => {
-    if (!query.trim()) return [...items];
-    const { written, spoken } = formsOf(query.slice(0, LONGEST_QUERY));
-    if (!written.joined) return [];
-    index ??= items.map((item) => ({ item, names: namesOf(item).map(formsOf) }));
-    const bySound = spoken.joined.length >= SHORTEST_SPOKEN;
-    const found: { item: T; score: number }[] = [];
-    for (const { item, names } of index) {
-      let score = 0;
-      for (const name of names) {
-        // Of two equal fits, the one spelt as typed comes first.
-        const asSpoken = bySound ? 2 * fitOf(name.spoken, spoken) - 1 : 0;
-        score = Math.max(score, 2 * fitOf(name.written, written), asSpoken);
-      }
-      if (score > 0) found.push({ item, score });
-    }
-    if (found.length > 0 || spoken.joined.length < SHORTEST_WITH_SLIP)
-      return found.sort((a, b) => b.score - a.score).map(({ item }) => item);
-    return index
-      .filter(({ names }) => names.some((name) => fitsWithSlip(name.spoken, spoken.joined)))
-      .map(({ item }) => item);
-  };
+  const search = createGroupedSearch(items, namesOf);
+  return (query) => search(query).flat();
 }

@@ -55,12 +55,23 @@ export function createFormatter({ language, numerals, zone, calendar }: FormatOp
         const { era, year, month: number, day } = problem.date;
         return words.noSuchDay(`${month(era, number)} ${year}`, problem.daysInMonth, day);
       }
+      case 'wrong-weekday':
+        return words.wrongWeekday(
+          date(problem.date),
+          weekdayName(problem.actual)[language],
+          weekdayName(problem.written)[language],
+        );
       case 'other-era':
         return words.otherEra(words[problem.written]);
       default:
         return words[problem.kind];
     }
   }
+
+  const caveat = (problem: DateProblem) =>
+    'unsettled' in problem && problem.unsettled
+      ? ` ${words.unsettled[problem.unsettled](problem.date.year)}`
+      : '';
 
   return {
     language,
@@ -97,6 +108,6 @@ export function createFormatter({ language, numerals, zone, calendar }: FormatOp
     daysAway: (days: number) => digits(words.daysAway(days)),
     /** "Nepal time" or "Sydney time". */
     zoneLabel: isNepalZone(zone) ? words.nepalTime : words.zoneTime(zoneName(zone)[language]),
-    problem: (problem: DateProblem) => digits(explain(problem)),
+    problem: (problem: DateProblem) => digits(explain(problem) + caveat(problem)),
   };
 }

@@ -7,7 +7,7 @@ import { PERIOD_NAMES, periodKeyOf, PERIODS, SIGNS, type Period } from '@/core/r
 import { WESTERN_NAMES } from '@/core/rashifal/signs';
 import { toLatinDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';
-import { foldSpelling } from '@/core/text/search';
+import { foldSpelling } from '@/core/text/spelling';
 
 export const OWN_TEXTS_FILE = 'rashifal.csv';
 
@@ -58,7 +58,7 @@ function readKey(period: Period, text: string, calendar: Calendar): string {
   if (period === 'yearly') whole = whole.replace(/^\d{4}$/, '$&-1-1');
   if (period === 'monthly')
     whole = whole.replace(/^(\d{4})\W(\d\d?|\D+)$/, '$1-$2-1').replace(/^\D+\d{4}$/, '1 $&');
-  const date = parseDate(whole, 'BS');
+  const date = parseDate(whole, 'BS', undefined, calendar);
   const found = isDateProblem(date) ? date : calendar.locate(date);
   if (typeof found !== 'number') throw new RowError(`The date is "${text}". ${new DateError(found).message}`);
   return periodKeyOf(period, calendar.toBs(found));
