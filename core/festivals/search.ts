@@ -1,8 +1,8 @@
-import { adToDay } from '../dates/gregorian';
 import type { DayNumber } from '../dates/types';
 import type { Almanac } from '../pack/types';
-import { toLatinDigits } from '../text/digits';
-import { createSearch } from '../text/search';
+import { createGroupedSearch } from '../text/search';
+import { plainWords } from '../text/spelling';
+import { takeYear } from './search-year';
 import type { Festival, FestivalDay } from './types';
 
 export interface FestivalMatch {
@@ -13,18 +13,7 @@ export interface FestivalMatch {
 
 type Searched = Pick<Almanac, 'calendar' | 'festivals'>;
 
-const YEAR = /\d{4}/;
-
-/** BS and AD years overlap, so a typed one means whichever is nearer to today. */
-function daysOfYear({ calendar }: Searched, year: number, today: DayNumber) {
-  const ad = {
-    firstDay: adToDay({ year, month: 1, day: 1 }),
-    lastDay: adToDay({ year, month: 12, day: 31 }),
-  };
-  if (!calendar.hasYear(year)) return ad;
-  const bs = calendar.year(year);
-  return Math.abs(bs.firstDay - today) <= Math.abs(ad.firstDay - today) ? bs : ad;
-}
+const namesOf = ({ festival: { name, alsoCalled = [] } }: FestivalMatch) => [name.en, name.ne, ...alsoCalled];
 
 const bySoonest = (a: FestivalMatch, b: FestivalMatch) =>
   (a.next?.day ?? Number.MAX_SAFE_INTEGER) - (b.next?.day ?? Number.MAX_SAFE_INTEGER);
@@ -50,24 +39,26 @@ export function createFestivalSearch(
   }
 
   const upcoming = matchesFrom(festivals.all(), today).sort(bySoonest);
-  const find = createSearch(upcoming, ({ festival: { name, alsoCalled = [] } }) => [
-    name.en,
-    name.ne,
-    ...alsoCalled,
-  ]);
+  const search = createGroupedSearch(upcoming, namesOf);
+  const find = (name: string) =>
+    name.trim() ? search(name) : [upcoming.filter(({ festival }) => festival.rank !== 'minor')];
+
+  /** The 15 of "Asar 15" is no year. */
+  function isPartOfName(digits: string, query: string): boolean {
+    const [best = []] = search(query);
+    return best.flatMap(namesOf).some((name) => plainWords(name).split(' ').includes(digits));
+  }
 
   return (query) => {
-    const text = toLatinDigits(query);
-    const name = text.replace(YEAR, ' ').trim();
-    const found = name ? find(name) : upcoming.filter(({ festival }) => festival.rank !== 'minor');
-    const year = YEAR.exec(text)?.[0];
-    if (!year) return found;
-    const { firstDay, lastDay } = daysOfYear(almanac, Number(year), today);
-    return matchesFrom(
-      found.map(({ festival }) => festival),
-      firstDay,
-    )
-      .filter(({ next }) => next && next.day <= lastDay)
-      .sort(bySoonest);
+    const year = takeYear(query, almanac.calendar, today);
+    if (!year || (year.digits.length === 2 && isPartOfName(year.digits, query))) return find(query).flat();
+    return find(year.name).flatMap((equalFits) =>
+      matchesFrom(
+        equalFits.map(({ festival }) => festival),
+        year.firstDay,
+      )
+        .filter(({ next }) => next && next.day <= year.lastDay)
+        .sort(bySoonest),
+    );
   };
 }
