@@ -13,6 +13,7 @@ const COMMANDS = new Map<string, (args: string[]) => void | Promise<void>>(
 const USAGE = `Usage: npm run -s almanac -- COMMAND
 
   build [--sources FOLDER] [--out FILE]   Build a pack from the source tables
+        [--today DATE]                    and name the holidays still undated by this BS date
   days FROM TO [--pack FILE]              Print each day between two BS dates, as JSON lines
   muhurats YEAR CEREMONY                  Print the days that the rules alone find, as JSON lines
   keygen --out FILE                       Make a key for signing packs

@@ -43,14 +43,14 @@ test('a published date replaces the rule’s, and takes its followers and its ho
 });
 
 test('a custom dates its own years and no others', () => {
-  const built = buildWith({ 'festivals/customs.csv': 'guriya,2085,2086,BS 04-01' });
+  const built = buildWith({ 'festivals/customs.csv': 'guriya,2085,2086,BS 04-05' });
   const dates = (festivals) =>
     [2084, 2085, 2086, 2087].map((year) => iso(festivals.next('guriya', calendar.year(year).firstDay)));
   const usual = dates(base.festivals);
   expect(dates(openFestivals(built.festivals, base))).toEqual([
     usual[0],
-    '2085-04-01',
-    '2086-04-01',
+    '2085-04-05',
+    '2086-04-05',
     usual[3],
   ]);
 });

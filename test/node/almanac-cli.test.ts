@@ -20,6 +20,14 @@ test('the bundled pack is what the sources give; if not, run `npm run almanac --
   expect(statSync(out).size).toBeLessThan(1_500_000);
 });
 
+test('the build names past holidays that are still undated, but none that is yet to come', () => {
+  const { stdout } = almanac(['build', '--out', join(folder, 'dated.json'), '--today', '2083-09-25']);
+  expect(stdout.match(/(?<=Overdue: ).* of \d+/g).sort()).toEqual([
+    ...[2080, 2081, 2082].map((year) => `Mohammad Jayanti of ${year}`),
+    ...[2081, 2082, 2083].map((year) => expect.stringMatching(`^Siruwa.* of ${year}`)),
+  ]);
+});
+
 test('a bad row stops the build with its file, line and cause, and leaves the last pack', () => {
   const [sources, out] = [join(folder, 'sources'), join(folder, 'kept.json')];
   cpSync(SOURCES, sources, { recursive: true });

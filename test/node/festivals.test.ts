@@ -1,5 +1,6 @@
 import { openPackFile, SOURCES } from '@/almanac/bundled';
 import { festivalDates } from '@/almanac/festivals/dates';
+import { overdueHolidays } from '@/almanac/festivals/overdue';
 import { readCustoms, readFestivals } from '@/almanac/festivals/tables';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
@@ -35,7 +36,7 @@ describe('the rules alone', () => {
 
   test.each([
     ['major', 0.98, 217, 217],
-    ['other', 0.95, 994, 1029],
+    ['other', 0.95, 999, 1029],
     ['sorhaShraddha', 0.95, 86, 89],
   ])('find as many printed dates as the docs say: %s', (group, floor, documentedHits, documentedTotal) => {
     const [hits, total] = [found(group, customs), pairs(printed[group]).length];
@@ -65,15 +66,15 @@ describe('the pack’s festivals', () => {
     ]);
   });
 
-  test('take the printed day where patros have changed their rule, and the tradition’s after it', () => {
-    expect([2083, 2084].flatMap((year) => datesOf('guriya', year))).toEqual([
-      '2083-04-01',
-      ...datesOf('nag-panchami', 2084),
-    ]);
-    expect([2083, 2084].flatMap((year) => datesOf('varaha-jayanti', year))).toEqual([
+  test('follow the latest patros where these have changed their rule, and the older ones before', () => {
+    expect([2083, 2084].flatMap((year) => datesOf('guriya', year))).toEqual(['2083-04-01', '2084-04-01']);
+    expect(datesOf('guriya', 2076)).toEqual(datesOf('nag-panchami', 2076));
+    expect([2080, 2083, 2084].flatMap((year) => datesOf('varaha-jayanti', year))).toEqual([
+      '2080-06-01',
       '2083-04-30',
-      '2084-05-17',
+      '2084-04-20',
     ]);
+    expect(almanac.entry(day('2084-04-20')).tithiNumber).toBe(3);
   });
 
   test('are over 150, named in both scripts, with two or three sentences for each major one', () => {
@@ -151,7 +152,7 @@ describe('the pack’s festivals', () => {
   });
 
   test('never guess an announced day', () => {
-    expect(daysOf('eid-al-fitr').map(iso)).toEqual(['2080-01-09', '2080-12-29', '2081-12-18']);
+    expect(daysOf('eid-al-fitr').map(iso)).toEqual(['2080-01-09', '2080-12-29', '2081-12-18', '2082-12-07']);
   });
 
   test('put Easter on its Sunday, the formula’s two exceptions included', () => {
@@ -173,7 +174,7 @@ describe('the pack’s festivals', () => {
       festival: { id: 'vijaya-dashami' },
       sait: Date.parse('2025-10-02T11:53+05:45'),
     });
-    expect(everyDay.filter(({ sait }) => sait)).toHaveLength(11);
+    expect(everyDay.filter(({ sait }) => sait)).toHaveLength(30);
     expect(almanac.entry(day('2083-01-18')).festivals.slice(0, 2)).toEqual(['buddha-jayanti', 'ubhauli']);
   });
 });
@@ -191,9 +192,33 @@ describe('the pack’s holidays', () => {
 
   test('put one that the notice left open on its reported day, or last without one', () => {
     expect(holidays.on(day('2082-02-24'))).toMatchObject([{ id: 'eid-al-adha', basis: 'reported' }]);
-    expect(holidays.inYear(2083).slice(-5)).toMatchObject(
-      Array(5).fill({ basis: 'undated', day: undefined }),
+    expect(holidays.inYear(2083).slice(-2)).toMatchObject(
+      Array(2).fill({ basis: 'undated', day: undefined }),
     );
+  });
+
+  test.each([
+    ['2081-01-11', 'qatar-state-visit', 'national'],
+    ['2081-08-03', 'national-mourning', 'national'],
+    ['2082-06-01', 'national-mourning', 'national'],
+    ['2082-06-19', 'heavy-rain', 'national'],
+    ['2082-06-20', 'heavy-rain', 'national'],
+    ['2082-12-07', 'eid-al-fitr', 'national'],
+    ['2083-02-14', 'eid-al-adha', 'national'],
+    ['2080-02-11', 'bhoto-jatra', 'kathmandu-valley'],
+    ['2081-04-20', 'bhoto-jatra', 'kathmandu-valley'],
+    ['2082-02-18', 'bhoto-jatra', 'kathmandu-valley'],
+    ['2083-03-06', 'bhoto-jatra', 'kathmandu-valley'],
+    ['2083-05-10', 'mohammad-jayanti', 'muslim'],
+  ])('include %s, declared after the notice: %s', (date, id, scope) => {
+    expect(holidays.on(day(date))).toMatchObject([{ id, scope: { id: scope }, basis: 'reported' }]);
+  });
+
+  test('are overdue once their time has come without a date or a notice', () => {
+    const overdueOn = (date) => overdueHolidays(almanac, day(date)).join('\n');
+    expect(overdueOn('2083-11-20')).not.toMatch(/Eid|2084/);
+    expect(overdueOn('2083-11-28')).toContain('Eid al-Fitr of 2083');
+    expect(overdueOn('2084-01-01')).toContain('2084 has begun');
   });
 
   test('are only expected until the notice is out, and then make no day a holiday', () => {
