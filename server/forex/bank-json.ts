@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { rateTableSchema, type Rate, type RateTable } from '@/core/api/forex';
-import { addRate, at, RatesError } from './rate-fields';
+import { addRate, at, checkYear, RatesError } from './rate-fields';
 
 /** Anything but a string or a number counts as missing. */
 const field = z.catch(
@@ -69,6 +69,7 @@ export function readBankJson(text: string, today: string): ReadRates {
   for (const { date, rates } of dated) {
     try {
       if (date > today) throw new RatesError('it has not begun in Nepal.');
+      checkYear(Number(date.slice(0, 4)));
       return { table: { publishedOn: date, rates: readRates(rates) }, passedOver };
     } catch (error) {
       if (!(error instanceof RatesError)) throw error;

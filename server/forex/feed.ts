@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from '@/core/dates/types';
 import type { ServerContext } from '../context';
 import { readBankJson } from './bank-json';
 import { nepalDate } from './nepal-date';
+import { lostCurrencies, mergeSameDay, wildRates } from './review';
 import { loadRates, saveRates } from './store';
 
 const DAYS_ASKED = 10;
@@ -45,11 +46,16 @@ async function download({ url, now }: Feed, timeoutMs: number, stopped: AbortSig
 }
 
 async function keep({ dataDir, now, log }: Feed, answer: string): Promise<void> {
-  const { table, passedOver } = readBankJson(answer, nepalDate(now()));
+  const { table: newest, passedOver } = readBankJson(answer, nepalDate(now()));
   if (passedOver.length > 0) log.warn({ causes: passedOver }, 'The rate feed has unusable days');
   const stored = await loadRates(dataDir);
-  if (stored && stored.publishedOn > table.publishedOn) return;
+  if (stored && stored.publishedOn > newest.publishedOn) return;
+  const table = mergeSameDay(stored, newest);
   if (JSON.stringify(stored) === JSON.stringify(table)) return;
+  const doubts = [...wildRates(stored, table), lostCurrencies(stored, table)].filter(Boolean);
+  if (doubts.length > 0) {
+    throw new Error(`${doubts.join(' ')} If that is right, import the day with "npm run forex".`);
+  }
   await saveRates(dataDir, table);
   log.info({ publishedOn: table.publishedOn }, 'New exchange rates');
 }

@@ -5,19 +5,23 @@ import { readSettings } from '../settings';
 import { readBankJson } from './bank-json';
 import { nepalDate } from './nepal-date';
 import { RatesError } from './rate-fields';
+import { lostCurrencies, mergeSameDay, wildRates } from './review';
 import { readSpreadsheet } from './spreadsheet';
 import { loadRates, saveRates } from './store';
 
 const MAX_FILE_MB = 5;
 
-const USAGE = `Usage: npm run forex -- FILE [--date YYYY-MM-DD] [--order day-first|month-first] [--older]
+const USAGE = `Usage: npm run forex -- FILE [OPTIONS]
 
 Imports exchange rates into DATA_DIR from Nepal Rastra Bank's JSON, or from a CSV
-with the columns date, currency, unit, buy and sell.
+with the columns date, currency, unit, buy and sell. Rates for the stored day
+correct the currencies that they list, and keep the rest.
 
-  --date   the AD day of a CSV that has no date column
-  --order  how to read a CSV's dates such as 01/04/2026
-  --older  replace the stored table even though its day is later`;
+  --date YYYY-MM-DD              the AD day of a CSV that has no date column
+  --order day-first|month-first  how to read a CSV's dates such as 01/04/2026
+  --older                        replace the stored table even though its day is later
+  --confirm                      take rates that were refused as unlikely
+  --drop-missing                 remove the stored currencies that the file leaves out`;
 
 async function main() {
   const { positionals, values } = parseArgs({
@@ -26,10 +30,12 @@ async function main() {
       date: { type: 'string' },
       order: { type: 'string' },
       older: { type: 'boolean' },
+      confirm: { type: 'boolean' },
+      'drop-missing': { type: 'boolean' },
       help: { type: 'boolean' },
     },
   });
-  const { date, order, older, help } = values;
+  const { date, order, older, confirm, 'drop-missing': dropMissing, help } = values;
   const [file, ...others] = positionals;
   if (help) return console.log(USAGE);
   if (!file || others.length > 0) throw new RatesError(`Name one file.\n\n${USAGE}`);
@@ -54,7 +60,13 @@ async function main() {
       `These rates are for ${table.publishedOn}, and the stored ones for ${stored.publishedOn}. Add --older to go back.`,
     );
   }
-  await saveRates(DATA_DIR, table);
+  const merged = dropMissing ? table : mergeSameDay(stored, table);
+  const wild = wildRates(stored, merged);
+  if (wild.length > 0 && !confirm)
+    throw new RatesError(`${wild.join('\n')}\nIf that is right, add --confirm.`);
+  const lost = lostCurrencies(stored, merged);
+  if (lost && !dropMissing) throw new RatesError(`${lost} List them, or add --drop-missing to remove them.`);
+  await saveRates(DATA_DIR, merged);
 
   for (const cause of passedOver) console.warn(`Passed over. ${cause}`);
   const price = (value: number) => formatPrice(value).padStart(10);
@@ -62,6 +74,8 @@ async function main() {
     console.log(`${currency} ${String(unit).padStart(5)} ${price(buy)} ${price(sell)}`);
   }
   console.log(`Imported these rates for ${table.publishedOn}.`);
+  const kept = merged.rates.length - table.rates.length;
+  if (kept > 0) console.log(`Kept the other ${kept} of that day.`);
 }
 
 main().catch((error: Error) => {

@@ -74,6 +74,13 @@ export function addRate(rates: Rate[], fields: RateFields): void {
   rates.push(rate);
 }
 
+/** Nobody publishes rates this old as current, so an earlier year is a slip. */
+const FIRST_YEAR = 2000;
+
+export function checkYear(year: number): void {
+  if (year < FIRST_YEAR) throw new RatesError(`the year ${year} is before ${FIRST_YEAR}.`);
+}
+
 /** Runs `read`, and puts `place` before the cause if it refuses. */
 export function at<T>(place: string, read: () => T): T {
   try {

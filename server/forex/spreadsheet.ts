@@ -5,7 +5,7 @@ import { daysInAdMonth } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
 import { isDateProblem, parseDate, type DateOrder } from '@/core/dates/parse';
 import type { ReadRates } from './bank-json';
-import { addRate, at, currencyCode, RatesError } from './rate-fields';
+import { addRate, at, checkYear, currencyCode, RatesError } from './rate-fields';
 
 const SHAPE = {
   required: ['currency', 'unit', 'buy', 'sell'],
@@ -34,6 +34,7 @@ function readDate(text: string, order?: DateOrder): string {
   if (date.day < 1 || date.day > daysInAdMonth(date.year, date.month)) {
     throw new RatesError(`date "${text}" is not a day of the AD calendar.`);
   }
+  checkYear(date.year);
   return isoDate(date);
 }
 

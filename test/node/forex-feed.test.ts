@@ -5,10 +5,18 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { followFeed, waitAfter } from '@/server/forex/feed';
 import { loadRates, saveRates } from '@/server/forex/store';
-import { RATES } from '../stand-ins/replies';
-import { bankDay, bankReply } from './bank-reply';
+import { RATES as ALL_RATES } from '../stand-ins/replies';
+import { bankDay, bankRate, bankReply } from './bank-reply';
 import { startRealServer } from './real-server';
 import { until } from './until';
+
+/** The two currencies that `bankDay` lists. */
+const RATES = { ...ALL_RATES, rates: ALL_RATES.rates.slice(0, 2) };
+const withRates =
+  (date, ...rates) =>
+  (response) =>
+    response.end(bankReply([{ date, rates }]));
+const USD = bankRate('USD', '151', '151.6');
 
 let answer: (response: ServerResponse) => void;
 let asked: string[];
@@ -56,6 +64,14 @@ test("asks for Nepal's last ten days, and takes each new day and each correction
   await until(async () => expect((await loadRates(dataDir)).rates[1].buy).toBe(151));
 });
 
+test('a correction of one currency keeps the others', async () => {
+  answer = withRates(RATES.publishedOn, USD);
+  follow();
+  await until(async () =>
+    expect((await loadRates(dataDir)).rates).toMatchObject([RATES.rates[0], { buy: 151 }]),
+  );
+});
+
 test('never goes back to an earlier day', async () => {
   answer = (response) => response.end(bankReply([bankDay('2026-03-31')]));
   follow();
@@ -68,6 +84,12 @@ test.each([
   ['an error status', (response) => response.writeHead(502).end(bankReply([bankDay('2026-04-05')])), '502'],
   ['an error in the body', (response) => response.end(bankReply(null, 400)), 'status 400'],
   ['no days', (response) => response.end(bankReply([])), 'No day'],
+  [
+    'a wild rate',
+    withRates('2026-04-05', bankRate('INR', '160', '160.15'), USD),
+    'INR at 160/160.15 for 1 is far',
+  ],
+  ['a day with a currency missing', withRates('2026-04-05', USD), 'leave out INR'],
   ['silence', () => {}, 'No whole answer'],
   ['a body that never ends', (response) => response.write('{"status":'), 'No whole answer'],
   ['a huge body', (response) => response.end(' '.repeat(2 ** 21)), 'maxContentLength'],
