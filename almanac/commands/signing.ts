@@ -1,5 +1,5 @@
-import { createPrivateKey, generateKeyPairSync, type KeyObject } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { createPrivateKey, generateKeyPairSync, randomUUID, type KeyObject } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import { MAX_PACK_BYTES } from '@/core/api/packs';
@@ -7,6 +7,19 @@ import { validatePack } from '@/core/pack/schema';
 import { BUNDLED_PACK } from '../bundled';
 import { InputError } from '../errors';
 import { publicKeyOf, signPack } from '../signing/sign';
+import { recordVersion, refuseUsedVersion } from '../signing/versions';
+
+/** Writes a draft and moves it into place, so that a full disk or a crash never leaves half a file. */
+function writeWhole(file: string, content: string | Buffer, mode?: number): void {
+  const draft = `${file}.${randomUUID()}.tmp`;
+  mkdirSync(dirname(file), { recursive: true });
+  try {
+    writeFileSync(draft, content, { mode, flush: true });
+    renameSync(draft, file);
+  } finally {
+    rmSync(draft, { force: true });
+  }
+}
 
 /** `almanac keygen --out FILE` */
 export function keygen(args: string[]): void {
@@ -16,8 +29,7 @@ export function keygen(args: string[]): void {
     throw new InputError(`${out} exists. A key is never overwritten; choose another name.`);
 
   const { privateKey } = generateKeyPairSync('ed25519');
-  mkdirSync(dirname(out), { recursive: true });
-  writeFileSync(out, privateKey.export({ type: 'pkcs8', format: 'pem' }), { mode: 0o600, flag: 'wx' });
+  writeWhole(out, privateKey.export({ type: 'pkcs8', format: 'pem' }), 0o600);
   console.log(`Wrote the private key to ${out}. Keep it secret, and off the server.`);
   console.log(`Build the app with its public key:\nEXPO_PUBLIC_PACK_KEYS=${publicKeyOf(privateKey)}`);
 }
@@ -61,7 +73,8 @@ export function sign(args: string[]): void {
   if (Buffer.byteLength(json) > MAX_PACK_BYTES) {
     throw new InputError(`The signed pack is over ${MAX_PACK_BYTES / 2 ** 20} MB, which the app refuses.`);
   }
-  mkdirSync(dirname(out), { recursive: true });
-  writeFileSync(out, json);
+  refuseUsedVersion(signed, key, out);
+  writeWhole(out, json);
+  recordVersion(signed, key);
   console.log(`Wrote ${out}: version ${version}, signed with key ${signed.keyId}.`);
 }

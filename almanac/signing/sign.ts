@@ -8,11 +8,13 @@ export function publicKeyOf(privateKey: KeyObject): string {
   return Buffer.from(x, 'base64url').toString('hex');
 }
 
+export const digestOf = (pack: string) => createHash('sha256').update(pack).digest('hex');
+
 export function signPack(pack: string, version: number, privateKey: KeyObject): SignedPack {
   const manifest = {
     version,
     keyId: keyIdOf(publicKeyOf(privateKey)),
-    digest: createHash('sha256').update(pack).digest('hex'),
+    digest: digestOf(pack),
   };
   const signature = sign(null, Buffer.from(manifestText(manifest)), privateKey).toString('hex');
   return { ...manifest, signature, pack };
