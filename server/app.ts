@@ -56,7 +56,7 @@ export async function buildServer(
 
   const context: ServerContext = { dataDir: settings.DATA_DIR, now };
   await app.register(async (limited) => {
-    limited.addHook('onRequest', limitRate(settings.RATE_LIMIT, now));
+    await limitRate(limited, settings);
     await limited.register(rashifalRoutes, context);
     await limited.register(forexRoutes, { ...context, feedUrl: settings.FOREX_FEED_URL });
     await limited.register(packRoutes, context);

@@ -3,10 +3,16 @@ import type { FastifyInstance } from 'fastify';
 
 const RECHECK_MS = 100;
 
+export interface WatchedFile<T> {
+  /** The last good reading, or undefined when there has been none or the file is gone. */
+  value: T | undefined;
+  /** The file is there, but could not be read or was refused. */
+  damaged: boolean;
+}
+
 /**
  * Follows a file in DATA_DIR that an operator or another replica may replace at any time. In the plugin's
- * handlers, the returned function gives what `read` made of it, or undefined when there is no such file. A
- * file that `read` refuses is logged once and leaves the last good value in use.
+ * handlers, the result holds what `read` made of it. A file that `read` refuses is logged once.
  *
  * It looks at the file when a request comes, since change events do not cross network file systems.
  */
@@ -14,8 +20,8 @@ export function watchFile<T>(
   plugin: FastifyInstance,
   path: string,
   read: (text: string) => T | Promise<T>,
-): () => T | undefined {
-  let value: T | undefined;
+): Readonly<WatchedFile<T>> {
+  const file: WatchedFile<T> = { value: undefined, damaged: false };
   let seen = '';
   let complaint = '';
   let looking: Promise<void> | undefined;
@@ -28,14 +34,17 @@ export function watchFile<T>(
       if (stamp !== seen) {
         const text = await readFile(path, 'utf8');
         seen = stamp;
-        value = await read(text);
+        file.value = await read(text);
+        file.damaged = false;
         complaint = '';
       }
     } catch (error) {
-      const { code, message } = error as NodeJS.ErrnoException;
-      if (code === 'ENOENT') {
-        value = undefined;
-        seen = '';
+      const { code, syscall, message } = error as NodeJS.ErrnoException;
+      // A fault of the disk may pass with no change to the file, so the next look reads it again.
+      if (syscall) seen = '';
+      file.damaged = code !== 'ENOENT';
+      if (!file.damaged) {
+        file.value = undefined;
       } else if (message !== complaint) {
         complaint = message;
         plugin.log.error({ file: path, cause: message }, 'A file was ignored');
@@ -49,5 +58,5 @@ export function watchFile<T>(
     if (performance.now() < nextLook) done();
     else void (looking ??= look()).then(() => done());
   });
-  return () => value;
+  return file;
 }

@@ -16,9 +16,11 @@ export async function forexRoutes(
   const stored = watchFile(app, ratesFile(dataDir), (text) => prepareJson(readStoredRates(text)));
 
   app.get('/forex', (_request, reply) => {
-    const table = stored();
-    if (!table) throw new HttpError(503, 'no-rates', 'No exchange rates have been imported yet.');
-    sendPrepared(reply, table, CACHING);
+    if (stored.value) return sendPrepared(reply, stored.value, CACHING);
+    const cause = stored.damaged
+      ? 'The stored rates are damaged. The log has the cause.'
+      : 'No exchange rates have been imported yet.';
+    throw new HttpError(503, 'no-rates', cause);
   });
 
   if (feedUrl) {

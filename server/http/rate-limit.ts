@@ -1,32 +1,49 @@
-import { normalizeIP } from '@fastify/rate-limit';
-import type { onRequestHookHandler } from 'fastify';
-import { LRUCache } from 'lru-cache';
-import { MINUTE_MS, type Instant } from '@/core/dates/types';
+import proxyAddr from '@fastify/proxy-addr';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Settings } from '../settings';
 import { HttpError } from './errors';
 
-/** The quietest caller is forgotten first, and it is the furthest from the limit. */
-const CALLERS_REMEMBERED = 5000;
+/** A CDN would keep one caller's counts with the answer, and show them to everyone. */
+const NO_COUNTS = { 'x-ratelimit-limit': false, 'x-ratelimit-remaining': false, 'x-ratelimit-reset': false };
 
-/**
- * Refuses an address that has had its requests for the minute. An IPv6 caller counts by its /64.
- *
- * @fastify/rate-limit's own hook takes three promises for each request, which puts a small answer under
- * half the speed of a bare server.
- */
-export function limitRate(perMinute: number, now: () => Instant): onRequestHookHandler {
-  const callers = new LRUCache<string, { since: Instant; count: number }>({ max: CALLERS_REMEMBERED });
-  return ({ ip = '' }, reply, done) => {
-    const address = ip.includes(':') ? normalizeIP(ip) : ip;
-    const time = now();
-    let minute = callers.get(address);
-    if (!minute || time < minute.since || time >= minute.since + MINUTE_MS)
-      callers.set(address, (minute = { since: time, count: 0 }));
-    if (++minute.count <= perMinute) return done();
+const UNNAMED_CALLERS =
+  'Requests from a TRUST_PROXY address name no outside caller, so they are not rate-limited. Have the proxy send X-Forwarded-For.';
+const UNLISTED_PROXY =
+  'An address that forwards for others reached the rate limit. If it is your proxy or CDN, add it to TRUST_PROXY.';
 
-    const seconds = Math.ceil((minute.since + MINUTE_MS - time) / 1000);
-    void reply.header('retry-after', seconds);
-    done(
-      new HttpError(429, 'rate-limited', `Too many requests from this address. Try again in ${seconds} s.`),
-    );
-  };
+/** `ips` holds the socket's address, then each forwarded one up to the first that is not trusted. */
+function forwardsForOthers({ headers, ips = [] }: FastifyRequest): boolean {
+  const forwarded = headers['x-forwarded-for'];
+  return forwarded !== undefined && String(forwarded).split(',').length >= ips.length;
+}
+
+/** Limits each caller on the routes that are added after it. An IPv6 caller counts by its /64. */
+export async function limitRate(app: FastifyInstance, { RATE_LIMIT, TRUST_PROXY }: Settings): Promise<void> {
+  const isProxy = proxyAddr.compile(TRUST_PROXY);
+  const warned = new Set<string>();
+  function warnOnce(message: string) {
+    if (!warned.has(message)) app.log.warn(message);
+    warned.add(message);
+  }
+
+  await app.register(rateLimit, {
+    max: RATE_LIMIT,
+    timeWindow: '1 minute',
+    addHeaders: NO_COUNTS,
+    addHeadersOnExceeding: NO_COUNTS,
+    // A caller that has already hung up has no address.
+    keyGenerator: ({ ip = '' }) => normalizeIP(ip),
+    // A proxy's own address stands for all its users, so a limit on it would let one lock out the rest.
+    allowList({ ip }) {
+      const unnamed = isProxy(ip, 0);
+      if (unnamed) warnOnce(UNNAMED_CALLERS);
+      return unnamed;
+    },
+    onExceeded(request) {
+      if (forwardsForOthers(request)) warnOnce(UNLISTED_PROXY);
+    },
+    errorResponseBuilder: (_request, { after }) =>
+      new HttpError(429, 'rate-limited', `Too many requests from this address. Try again in ${after}.`),
+  });
 }

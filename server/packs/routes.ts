@@ -15,7 +15,10 @@ const CACHING = 'public, max-age=0, s-maxage=60';
 function readSignedPack(text: string) {
   const { data: signed } = signedPackSchema.safeParse(JSON.parse(text));
   if (!signed) throw new Error('It is not a signed pack. Publish the file that "almanac sign" writes.');
-  if (createHash('sha256').update(signed.pack).digest('hex') !== signed.digest) {
+  if (
+    createHash('sha256').update(signed.pack).digest('hex') !== signed.digest ||
+    JSON.parse(signed.pack).version !== signed.version
+  ) {
     throw new Error('It was changed after it was signed.');
   }
   return { version: signed.version, answer: prepareJson(signed) };
@@ -27,11 +30,12 @@ export async function packRoutes(app: FastifyInstance, { dataDir }: ServerContex
 
   app.get('/packs/latest', (request, reply) => {
     const { after } = readQuery(packQuerySchema, request);
-    const pack = published();
-    if (after !== undefined && (pack?.version ?? 0) <= after) {
-      return void reply.code(204).header('cache-control', CACHING).send();
-    }
-    if (!pack) throw new HttpError(404, 'no-pack', 'No pack has been published.');
-    sendPrepared(reply, pack.answer, CACHING);
+    const { value: pack, damaged } = published;
+    if (pack && pack.version > (after ?? 0)) return sendPrepared(reply, pack.answer, CACHING);
+    // The damaged file may be a newer pack, so nobody can be told that they are up to date.
+    if (damaged)
+      throw new HttpError(503, 'damaged-pack', 'The published pack is damaged. The log has the cause.');
+    if (after === undefined) throw new HttpError(404, 'no-pack', 'No pack has been published.');
+    void reply.code(204).header('cache-control', CACHING).send();
   });
 }

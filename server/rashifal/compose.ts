@@ -4,7 +4,7 @@ import type { DayNumber } from '@/core/dates/types';
 import type { AlmanacBase } from '@/core/pack/types';
 import { keyStart, SIGNS } from '@/core/rashifal/period';
 import { dailyReading } from './daily';
-import { chartOn } from './gochara';
+import { chartsOn } from './gochara';
 import { monthlyReading } from './monthly';
 import { yearlyReading } from './yearly';
 
@@ -26,7 +26,10 @@ export function composeRashifal(
   periodKey: string,
 ): Rashifal[] {
   const days = daysOf(calendar, period, periodKey);
-  const charted = days.map((day) => ({ date: calendar.toBs(day), chart: chartOn(panchanga, day) }));
+  const charted = chartsOn(panchanga, days).map((chart, index) => ({
+    date: calendar.toBs(days[index]!),
+    chart,
+  }));
   const read = {
     daily: (sign: number) => dailyReading(charted[0]!.chart, days[0]!, sign),
     monthly: (sign: number) => monthlyReading(charted, sign),

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { runCommand } from '@/test/node/real-server';
+import { until } from '@/test/node/until';
 import { nextPack } from '@/test/stand-ins/packs';
 import { buildServer } from '../app';
 import { readSettings } from '../settings';
@@ -16,7 +17,10 @@ let dataDir, app, url, log;
 beforeEach(async () => {
   dataDir = mkdtempSync(join(tmpdir(), 'rashifal-'));
   log = '';
-  app = await buildServer(readSettings({ DATA_DIR: dataDir }), { logTo: { write: (line) => (log += line) } });
+  app = await buildServer(readSettings({ DATA_DIR: dataDir }), {
+    now: () => Date.parse('2027-01-09T06:00Z'),
+    logTo: { write: (line) => (log += line) },
+  });
   url = await app.listen({ host: '127.0.0.1', port: 0 });
 });
 afterEach(async () => {
@@ -91,4 +95,23 @@ test("keys follow a published pack's month table", async () => {
   });
   await put('signed-pack.json', JSON.stringify(corrected));
   expect((await get('period=daily&key=2084-03-32')).status).toBe(200);
+});
+
+test("a caller who asks for every year waits or is turned away, and today's readings go first", async () => {
+  const statuses = [];
+  const years = Array.from({ length: 60 }, async (_, index) => {
+    const response = await get(`period=yearly&key=${2000 + index}&sign=1`);
+    statuses.push(response.status);
+    expect(await response.json()).toMatchObject(
+      response.ok ? { periodKey: `${2000 + index}` } : { code: 'busy' },
+    );
+  });
+  await until(() => expect(statuses).toContain(503));
+
+  const current = ['daily&key=2083-09-25', 'monthly&key=2083-09', 'yearly&key=2083'];
+  for (const texts of await Promise.all(current.map((query) => read(`period=${query}`)))) {
+    expect(texts).toHaveLength(12);
+  }
+  expect(years.length - statuses.length).toBeGreaterThan(10);
+  await Promise.all(years);
 });

@@ -1,0 +1,49 @@
+import { LRUCache } from 'lru-cache';
+import type { Rashifal, RashifalQuery } from '@/core/api/rashifal';
+import { DateError } from '@/core/dates/errors';
+import type { Almanac } from '@/core/pack/types';
+import { HttpError } from '../http/errors';
+import { prepareJson, type Prepared } from '../http/prepared';
+import { composeRashifal } from './compose';
+import { readOwnTexts, slotOf, type OwnTable } from './own-texts';
+
+/** About a year of daily readings, or thirty yearly ones. */
+const CACHED_CHARACTERS = 2_500_000;
+
+/** The answers that follow from one pack and one state of the astrologer's file. */
+export function createEdition(almanac: Almanac, table: OwnTable | undefined) {
+  const own = readOwnTexts(table ?? [], almanac.calendar);
+
+  function write({ period, key }: RashifalQuery): Rashifal[] {
+    try {
+      return composeRashifal(almanac, period, key).map((composed) => {
+        const text = own.texts.get(slotOf(key, composed.sign));
+        return { ...composed, textNe: text?.ne || composed.textNe, textEn: text?.en || composed.textEn };
+      });
+    } catch (error) {
+      throw error instanceof DateError
+        ? new HttpError(400, 'bad-request', `key is not in the calendar. ${error.message}`)
+        : error;
+    }
+  }
+
+  function createCache() {
+    const periods = new LRUCache<string, { texts: Rashifal[]; answers: Prepared[] }>({
+      maxSize: CACHED_CHARACTERS,
+      sizeCalculation: ({ texts }) =>
+        texts.reduce((sum, { textNe, textEn }) => sum + textNe.length + textEn.length, 0),
+    });
+    return {
+      ready: ({ key, sign = 0 }: RashifalQuery) => periods.get(key)?.answers[sign],
+      answer(query: RashifalQuery): Prepared {
+        const { key, sign = 0 } = query;
+        let period = periods.get(key);
+        if (!period) periods.set(key, (period = { texts: write(query), answers: [] }));
+        return (period.answers[sign] ??= prepareJson(sign ? period.texts[sign - 1] : period.texts));
+      },
+    };
+  }
+
+  // Kept apart, so that a walk through other periods cannot push out the ones that every phone wants.
+  return { almanac, table, faults: own.faults, current: createCache(), others: createCache() };
+}
