@@ -12,6 +12,7 @@ import { convert, exchangeOf, type Direction } from '@/core/forex/convert';
 import { currencyName, decimalsOf, RUPEE } from '@/core/forex/currencies';
 import { forexStrings } from '@/lib/forex/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 
 /** What an empty field stands for when rupees are being changed. */
 const SAMPLE_RUPEES = 1000;
@@ -28,12 +29,12 @@ interface CalculatorProps {
 export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
   const t = useStrings(forexStrings);
   const f = useFormat();
-  const [typed, setTyped] = useState('');
-  const [direction, setDirection] = useState<Direction>('to-rupees');
+  const [typed, setTyped] = useKeptState('forex.amount', '');
+  const [direction, setDirection] = useKeptState<Direction>('forex.direction', 'to-rupees');
 
   const { from, to, price } = exchangeOf(rate, direction);
   const sample = `${from === RUPEE ? SAMPLE_RUPEES : rate.unit}`;
-  const parsed = parseAmount(typed);
+  const parsed = parseAmount(typed, decimalsOf(from));
   const error = parsed.kind === 'amount' || parsed.kind === 'empty' ? undefined : t.problems[parsed.kind];
   const amount = parsed.kind === 'amount' ? parsed.value : sample;
   const given = formatAmount(amount, amount.includes('.') ? decimalsOf(from) : 0);

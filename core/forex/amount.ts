@@ -3,7 +3,7 @@ import { toLatinDigits } from '../text/digits';
 /** A number written out in full, such as "1500.5". Money is never held as a binary fraction. */
 export type Decimal = string;
 
-export type AmountProblem = 'empty' | 'unreadable' | 'separators' | 'negative' | 'too-long';
+export type AmountProblem = 'empty' | 'unreadable' | 'separators' | 'no-decimals' | 'negative' | 'too-long';
 
 export type ParsedAmount = { kind: 'amount'; value: Decimal } | { kind: AmountProblem };
 
@@ -31,8 +31,14 @@ const NOTATIONS = [
 /** "1500,000" is more likely a million and a half, badly grouped, than a decimal comma. */
 const DOUBTFUL = /^\d{4,},\d{3}$/;
 
-/** Reads a sum as people type it: "१,५००.५०", "Rs. 1,50,000/-", "१५००।५०", "1 500,50". */
-export function parseAmount(typed: string): ParsedAmount {
+/** No currency has four decimals, so "1,5000" is badly grouped too. A rate may have them. */
+const LONG_GROUP = /,\d{4,}$/;
+
+/**
+ * Reads a sum as people type it: "१,५००.५०", "Rs. 1,50,000/-", "१५००।५०", "1 500,50". For money, give the
+ * currency's `decimals`. Where it has none, "50.000" may mean fifty thousand, so only ".00" may follow.
+ */
+export function parseAmount(typed: string, decimals?: number): ParsedAmount {
   if (typed.length > LONGEST_TEXT) return { kind: 'too-long' };
   const text = toLatinDigits(typed.normalize('NFKC').replace(INVISIBLE, '')).trim();
   if (text === '') return { kind: 'empty' };
@@ -44,6 +50,8 @@ export function parseAmount(typed: string): ParsedAmount {
 
   const match = NOTATIONS.map((notation) => notation.exec(bare)).find(Boolean);
   if (!match || DOUBTFUL.test(bare)) return { kind: 'separators' };
+  if (decimals !== undefined && LONG_GROUP.test(bare)) return { kind: 'separators' };
+  if (decimals === 0 && match[2] && !/[.।]00?$/.test(bare)) return { kind: 'no-decimals' };
   const whole = (match[1] ?? '').replace(/\D/g, '').replace(/^0+/, '') || '0';
   const fraction = (match[2] ?? '').replace(/0+$/, '');
   if (whole.length > MOST_DIGITS || fraction.length > MOST_DIGITS) return { kind: 'too-long' };

@@ -43,6 +43,20 @@ describe('parseAmount', () => {
     ['1,'.repeat(50_000), 'too-long'],
   ])('refuses case %#', (text, kind) => expect(parseAmount(text)).toEqual({ kind }));
 
+  test.each([
+    ['1,5000', 2, { kind: 'separators' }],
+    ['१०,००००', 3, { kind: 'separators' }],
+    ['1.500,0000', 2, { kind: 'separators' }],
+    ['50.000', 0, { kind: 'no-decimals' }],
+    ['50,00', 0, { kind: 'no-decimals' }],
+    ['50,000.00', 0, { value: '50000' }],
+    ['1.500.000', 0, { value: '1500000' }],
+    ['50.125', 3, { value: '50.125' }],
+    ['151,4425', undefined, { value: '151.4425' }],
+  ])('%s with %s decimals gives %j', (text, decimals, parsed) =>
+    expect(parseAmount(text, decimals)).toMatchObject(parsed),
+  );
+
   test('reads back any sum as Intl writes it, in either script', () => {
     const formats = ['en-IN', 'en-US', 'de-DE', 'fr-FR', 'de-CH', 'ne-NP'].map(
       (locale) => new Intl.NumberFormat(locale, { minimumFractionDigits: 2 }),

@@ -21,6 +21,7 @@ export const forexStrings = defineStrings({
     problems: {
       unreadable: 'Use digits only, such as 1,500.50.',
       separators: 'A comma or point is out of place. Write it as 1,500.50.',
+      'no-decimals': 'This currency has no decimals. Write a whole amount, such as 50,000.',
       negative: 'The amount cannot be below zero.',
       'too-long': `Use at most ${MOST_DIGITS} digits.`,
     },
@@ -43,6 +44,7 @@ export const forexStrings = defineStrings({
     problems: {
       unreadable: 'अङ्क मात्र लेख्नुहोस्, जस्तै 1,500.50।',
       separators: 'अल्पविराम वा दशमलवको ठाउँ मिलेन। यसरी लेख्नुहोस्: 1,500.50।',
+      'no-decimals': 'यो मुद्रामा दशमलव हुँदैन। पूर्ण रकम लेख्नुहोस्, जस्तै 50,000।',
       negative: 'रकम शून्यभन्दा कम हुन सक्दैन।',
       'too-long': `बढीमा ${MOST_DIGITS} अङ्क लेख्नुहोस्।`,
     },

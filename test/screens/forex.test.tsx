@@ -97,6 +97,18 @@ test('the calculator takes sums as typed, in both directions, for the unit', asy
   expect(screen.getByText('KWD —')).toBeTruthy();
 });
 
+test.each([
+  ['USD', '1,5000', /out of place/],
+  ['USD', '10,0000', /out of place/],
+  ['JPY', '50.000', /has no decimals/],
+])('the calculator refuses %s %s, which could be two sums', async (code, typed, cause) => {
+  await openApp('/forex', online());
+  await press(new RegExp(`^${code}, `), 'radio');
+  fireEvent.changeText(screen.getByLabelText(/^Amount in/), typed);
+  expect(screen.getByRole('alert')).toHaveTextContent(cause);
+  expect(screen.getByText('NPR —')).toBeTruthy();
+});
+
 test('pins and the chosen currency outlast a restart', async () => {
   const services = await openApp('/forex', online({ language: 'ne' }));
   await press(/^अस्ट्रेलियाली डलर/, 'checkbox');
