@@ -1,8 +1,9 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { ChoiceChips, type ChoiceProps } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { likeliestColumn } from '@/core/bulk/columns';
+import type { BulkChoices } from '@/core/bulk/reading';
 import type { Sheet } from '@/core/bulk/sheet';
 import type { DateOrder } from '@/core/dates/parse';
 import type { Era } from '@/core/dates/types';
@@ -23,13 +24,25 @@ function Question<T>(props: ChoiceProps<T> & { fill?: boolean }) {
   );
 }
 
-/** Asks for the column and the era. Nothing is converted until the user has stated the era. */
-export function BulkQuestions({ sheet }: { sheet: Sheet }) {
+export interface Answers extends Partial<BulkChoices> {
+  /** The user has said that the dates are in the chosen era, though they look like the other's. */
+  insisted?: boolean;
+}
+
+interface BulkQuestionsProps {
+  sheet: Sheet;
+  answers: Answers;
+  onAnswer(answers: Answers): void;
+}
+
+/** Nothing is converted until the user has stated the era, and the column is beyond doubt. */
+export function BulkQuestions({ sheet, answers, onAnswer }: BulkQuestionsProps) {
   const t = useStrings(bulkStrings);
   const f = useFormat();
-  const [picked, setPicked] = useState<number>();
-  const [era, setEra] = useState<Era>();
-  const column = sheet.columns.find(({ index }) => index === picked)?.index ?? sheet.likeliest;
+  const { era, order, insisted } = answers;
+  const column =
+    sheet.columns.find(({ index }) => index === answers.column) ?? likeliestColumn(sheet.columns, era);
+  const otherEra = !insisted && column?.era !== era ? column?.era : undefined;
   const columns = sheet.columns.map(({ index, heading, example }) => ({
     value: index,
     label: `${f.number(index + 1)} · ${heading || example}`,
@@ -37,36 +50,67 @@ export function BulkQuestions({ sheet }: { sheet: Sheet }) {
 
   return (
     <>
-      {columns.length > 1 && (
-        <Question label={t.column} options={columns} value={column} onChange={setPicked} />
-      )}
       <Question
         fill
         label={t.era}
         options={ERAS.map((value) => ({ value, label: t.ways[value] }))}
         value={era}
-        onChange={setEra}
+        onChange={(value) => onAnswer({ column: answers.column, era: value })}
       />
-      {era && <Conversion key={column} sheet={sheet} column={column} era={era} />}
+      {columns.length > 1 && (
+        <Question
+          label={t.column}
+          options={columns}
+          value={column?.index}
+          onChange={(index) => onAnswer({ era, column: index })}
+        />
+      )}
+      {era && !column && <Notice message={t.columnHint} />}
+      {era && otherEra && (
+        <Notice
+          message={t.otherEra(f.era(otherEra), t.ways[otherEra])}
+          action={{ label: t.insist(f.era(era)), onPress: () => onAnswer({ ...answers, insisted: true }) }}
+        />
+      )}
+      {era && column && !otherEra && (
+        <Conversion
+          key={`${column.index} ${era}`}
+          sheet={sheet}
+          choices={{ column: column.index, era, order }}
+          onOrder={(value) => onAnswer({ ...answers, order: value })}
+        />
+      )}
     </>
   );
 }
 
-function Conversion({ sheet, column, era }: { sheet: Sheet; column: number; era: Era }) {
+interface ConversionProps {
+  sheet: Sheet;
+  choices: BulkChoices;
+  onOrder(order: DateOrder): void;
+}
+
+function Conversion({ sheet, choices, onOrder }: ConversionProps) {
   const t = useStrings(bulkStrings);
-  const [order, setOrder] = useState<DateOrder>();
-  const step = useConversion(sheet, { column, era, order });
+  const f = useFormat();
+  const { era, order } = choices;
+  const step = useConversion(sheet, choices);
   const ambiguous = step?.done ? step.value.ambiguous : undefined;
 
   return (
     <>
+      {sheet.headerLine > 0 && (
+        <Text variant="caption" tone="soft">
+          {t.headerAt(f.number(sheet.headerLine))}
+        </Text>
+      )}
       {!!(order ?? ambiguous) && (
         <Question
           fill
           label={t.order}
           options={ORDERS.map((value) => ({ value, label: t.orders[value] }))}
           value={order}
-          onChange={setOrder}
+          onChange={onOrder}
         />
       )}
       {!!ambiguous && <Notice message={t.orderHint(ambiguous)} />}

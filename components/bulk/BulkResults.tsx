@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Choices';
+import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
 import type { BulkResult, BulkRow } from '@/core/bulk/convert';
@@ -25,12 +26,13 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
   const { exchange } = useServices();
   const { copy } = useExchange();
   const { busy, run } = useTask();
-  const [wantsFailures, setWantsFailures] = useState(false);
+  const [wantsFlagged, setWantsFlagged] = useState(false);
 
-  const { converted, failed } = result;
+  const { converted, failed, doubtful, emptyRows, guarded } = result;
+  const flagged = failed + doubtful;
   const target = era === 'BS' ? 'AD' : 'BS';
-  const onlyFailures = wantsFailures && failed > 0;
-  const rows = onlyFailures ? result.firstFailures : result.firstRows;
+  const onlyFlagged = wantsFlagged && flagged > 0;
+  const rows = onlyFlagged ? result.firstFlagged : result.firstRows;
   const file = { name: `dates-${era}-to-${target}.csv`, mimeType: CSV_MIME_TYPE, text: result.csv };
 
   return (
@@ -38,6 +40,10 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
       <View role="status" className="flex-row flex-wrap gap-2">
         <Pill icon="checkmark-outline" label={t.converted(f.number(converted))} />
         {failed > 0 && <Pill tone="red" icon="alert-circle-outline" label={t.failed(f.number(failed))} />}
+        {doubtful > 0 && (
+          <Pill tone="saffron" icon="information-circle-outline" label={t.doubtful(f.number(doubtful))} />
+        )}
+        {emptyRows > 0 && <Pill tone="soft" label={t.emptyRows(f.number(emptyRows))} />}
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button
@@ -58,13 +64,14 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
       <Text variant="caption" tone="soft">
         {t.takeHint}
       </Text>
-      {failed > 0 && converted > 0 && (
+      {guarded && <Notice message={t.guarded(f.number(guarded.cells), f.number(guarded.firstLine))} />}
+      {flagged > 0 && converted > doubtful && (
         <Chip
           className="self-start"
           icon="funnel-outline"
-          label={t.onlyFailures}
-          selected={onlyFailures}
-          onPress={() => setWantsFailures(!onlyFailures)}
+          label={t.onlyFlagged}
+          selected={onlyFlagged}
+          onPress={() => setWantsFlagged(!onlyFlagged)}
         />
       )}
       <Card role="table" aria-label={t.result} className="overflow-hidden p-0">
@@ -85,7 +92,7 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
           <ResultRow key={index} {...row} striped={index % 2 === 1} />
         ))}
       </Card>
-      {rows.length < (onlyFailures ? failed : converted + failed) && (
+      {rows.length < (onlyFlagged ? flagged : converted + failed) && (
         <Text variant="caption" tone="soft">
           {t.firstOnly(f.number(rows.length))}
         </Text>
@@ -100,17 +107,26 @@ const ResultRow = memo(function ResultRow({
   date,
   weekday,
   note,
+  flagged,
+  otherCells,
   striped,
 }: BulkRow & { striped: boolean }) {
   const f = useFormat();
+  const plain = striped ? 'bg-well' : 'bg-card';
+  const wash = date ? 'bg-saffron-wash' : 'bg-red-wash';
   return (
-    <View role="row" className={classes(ROW, date ? (striped ? 'bg-well' : 'bg-card') : 'bg-red-wash')}>
+    <View role="row" className={classes(ROW, flagged ? wash : plain)}>
       <Text role="cell" variant="caption" tone="soft" className={LINE}>
         {f.number(line)}
       </Text>
-      <Text role="cell" numberOfLines={4} className={CELL}>
-        {input}
-      </Text>
+      <View role="cell" className={CELL}>
+        <Text numberOfLines={4}>{input || '—'}</Text>
+        {!!otherCells && (
+          <Text variant="caption" tone="soft" numberOfLines={2}>
+            {otherCells}
+          </Text>
+        )}
+      </View>
       <View role="cell" className={CELL}>
         {!!date && <Text variant="label">{f.digits(date)}</Text>}
         <Text variant="caption" tone={date ? 'soft' : 'red'}>

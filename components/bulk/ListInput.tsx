@@ -10,8 +10,6 @@ import { useServices, useToast } from '@/lib/runtime/runtime';
 
 export interface ListSource {
   text: string;
-  /** Goes up for each new list, so that answers about one list are never taken for the next. */
-  serial: number;
   /** Set for a file or a long paste, which is shown by name and not in the field. */
   name?: string;
   refusal?: SheetProblem;
@@ -26,21 +24,21 @@ const CSV_TYPES = ['text/*', 'text/csv', 'application/csv', 'application/vnd.ms-
 interface ListInputProps {
   source: ListSource;
   lines?: number;
-  onChange(source: ListSource): void;
+  onType(text: string): void;
+  onReplace(source: ListSource): void;
 }
 
-export function ListInput({ source, lines, onChange }: ListInputProps) {
+export function ListInput({ source, lines, onType, onReplace }: ListInputProps) {
   const t = useStrings(bulkStrings);
   const f = useFormat();
   const { exchange } = useServices();
   const toast = useToast();
-  const replace = (next: Omit<ListSource, 'serial'>) => onChange({ ...next, serial: source.serial + 1 });
 
   async function openFile() {
     try {
       const file = await exchange.pickFile({ mimeTypes: CSV_TYPES, maxBytes: MAX_MEGABYTES * 1e6 });
-      if (file.kind === 'picked') replace({ name: file.name, text: file.text });
-      if (file.kind === 'too-large') replace({ name: file.name, text: '', refusal: file });
+      if (file.kind === 'picked') onReplace({ name: file.name, text: file.text });
+      if (file.kind === 'too-large') onReplace({ name: file.name, text: '', refusal: file });
     } catch {
       toast({ message: t.notOpened, tone: 'error' });
     }
@@ -54,7 +52,10 @@ export function ListInput({ source, lines, onChange }: ListInputProps) {
       const pasted = event.clipboardData?.getData('text') ?? '';
       if (pasted.length <= LONGEST_EDITABLE) return;
       event.preventDefault();
-      replace({ name: t.pasted, text: value.slice(0, selectionStart) + pasted + value.slice(selectionEnd) });
+      onReplace({
+        name: t.pasted,
+        text: value.slice(0, selectionStart) + pasted + value.slice(selectionEnd),
+      });
     };
   }
 
@@ -67,7 +68,7 @@ export function ListInput({ source, lines, onChange }: ListInputProps) {
           title={source.name}
           detail={lines ? t.lines(f.number(lines)) : undefined}
         />
-        <IconButton label={t.remove} icon="close-outline" onPress={() => replace({ text: '' })} />
+        <IconButton label={t.remove} icon="close-outline" onPress={() => onReplace({ text: '' })} />
       </Card>
     );
 
@@ -80,7 +81,7 @@ export function ListInput({ source, lines, onChange }: ListInputProps) {
         hint={source.text ? undefined : t.hint}
         value={source.text}
         onChangeText={(text) =>
-          text.length > LONGEST_EDITABLE ? replace({ name: t.pasted, text }) : onChange({ ...source, text })
+          text.length > LONGEST_EDITABLE ? onReplace({ name: t.pasted, text }) : onType(text)
         }
         multiline
         autoCapitalize="none"

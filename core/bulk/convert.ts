@@ -1,32 +1,23 @@
-import { readRows, type CsvRow } from '../csv/rows';
-import { BYTE_ORDER_MARK, writeRows } from '../csv/write';
+import { isBlank, type CsvRow } from '../csv/rows';
+import { BYTE_ORDER_MARK, needsGuard, writeRows, type Cells } from '../csv/write';
 import type { DateProblem } from '../dates/errors';
 import { weekdayOf } from '../dates/gregorian';
 import { isoDate } from '../dates/iso';
-import { isDateProblem, parseDate, type DateOrder } from '../dates/parse';
-import type { DayNumber, Era } from '../dates/types';
+import type { DayNumber } from '../dates/types';
 import type { Almanac } from '../pack/types';
+import { findDoubts, type Doubt } from './doubts';
+import { readDate, type BulkChoices, type CellFault, type Reading } from './reading';
 import type { Sheet } from './sheet';
 
-/** How many rows, and how many bad rows, are kept for the screen. */
+/** How many rows, and how many flagged rows, are kept for the screen. */
 const PREVIEW_ROWS = 50;
 const BATCH_ROWS = 200;
-
-/** What a spreadsheet did to a date, or to the row around it. */
-export type CellFault = 'serial-number' | 'lost-letters' | 'stray-quote' | 'extra-cells';
-
-export interface BulkChoices {
-  readonly column: number;
-  /** The era in which the dates are written. */
-  readonly era: Era;
-  readonly order?: DateOrder;
-}
 
 /** The user's language, for the three columns that are added. */
 export interface BulkWords {
   readonly headings: readonly [date: string, weekday: string, note: string];
   readonly weekdays: readonly string[];
-  readonly notes: Readonly<Record<CellFault | 'disputed' | 'provisional', string>>;
+  readonly notes: Readonly<Record<CellFault | Doubt | 'disputed' | 'provisional', string>>;
   explain(problem: DateProblem): string;
 }
 
@@ -37,44 +28,46 @@ export interface BulkRow {
   readonly date: string;
   readonly weekday: string;
   readonly note: string;
+  /** Not converted, or converted with a doubt. */
+  readonly flagged: boolean;
+  /** The rest of a flagged row, by which the user can tell whose it is. */
+  readonly otherCells: string;
 }
 
 export interface BulkResult {
   converted: number;
   failed: number;
+  /** How many of the converted dates should be checked. */
+  doubtful: number;
+  /** Rows below the header with nothing in any cell. */
+  emptyRows: number;
+  /** The user's cells that the CSV keeps from running as formulas. */
+  guarded?: { cells: number; firstLine: number };
   /** The first date that waits for the order of day and month. */
   ambiguous?: string;
   firstRows: BulkRow[];
-  firstFailures: BulkRow[];
+  firstFlagged: BulkRow[];
   /** The added columns alone, row for row, to paste beside the dates. */
   clipboard: string;
   /** The whole sheet, with the added columns after the dates. */
   csv: string;
 }
 
-type DateTables = Pick<Almanac, 'calendar' | 'status'>;
-
-function locate(
-  { calendar }: DateTables,
-  sheet: Sheet,
-  row: CsvRow,
-  { column, era, order }: BulkChoices,
-): DayNumber | DateProblem | CellFault {
-  // An unquoted separator earlier in the row would put another cell in the dates' place.
-  if (column > 0 && row.cells.length > sheet.width && row.cells.slice(sheet.width).some(Boolean))
-    return row.strayQuote ? 'stray-quote' : 'extra-cells';
-  const cell = row.cells[column]!;
-  const parsed = parseDate(cell, era, order);
-  if (!isDateProblem(parsed)) return calendar.locate(parsed);
-  if (/^\d{5}(?:[.,]\d+)?$/.test(cell)) return 'serial-number';
-  return cell.includes('???') ? 'lost-letters' : parsed;
-}
-
 const NOTHING_ADDED = ['', '', ''] as const;
 
-/** Converts a sheet's column. Between batches it yields the share done, 0–1, so that a screen can draw. */
+function widen({ untrimmed }: CsvRow, column: number, added: Cells): Cells {
+  const cells = [...untrimmed];
+  while (cells.length <= column) cells.push('');
+  cells.splice(column + 1, 0, ...added);
+  return cells;
+}
+
+/**
+ * Converts a sheet's column. It reads every date before it writes any, because a date is judged by the
+ * others. Between batches it yields the share done, 0–1, so that a screen can draw.
+ */
 export function* convertSheet(
-  almanac: DateTables,
+  almanac: Pick<Almanac, 'calendar' | 'status'>,
   sheet: Sheet,
   choices: BulkChoices,
   words: BulkWords,
@@ -84,64 +77,72 @@ export function* convertSheet(
   const result: BulkResult = {
     converted: 0,
     failed: 0,
+    doubtful: 0,
+    emptyRows: 0,
     firstRows: [],
-    firstFailures: [],
+    firstFlagged: [],
     clipboard: '',
     csv: '',
   };
 
-  function convert(row: CsvRow, input: string): BulkRow {
-    const { line } = row;
-    const found = locate(almanac, sheet, row, choices);
-    if (typeof found === 'number') {
-      result.converted++;
-      const bs = calendar.toBs(found);
-      const { months } = almanac.status(bs.year);
-      const date = isoDate(era === 'AD' ? bs : calendar.toDate('AD', found));
-      return {
-        line,
-        input,
-        date,
-        weekday: words.weekdays[weekdayOf(found)]!,
-        note: months === 'published' ? '' : words.notes[months],
-      };
-    }
-    const note = typeof found === 'string' ? words.notes[found] : words.explain(found);
-    const failure = { line, input, date: '', weekday: '', note };
-    if (result.failed++ < PREVIEW_ROWS) result.firstFailures.push(failure);
-    if (typeof found === 'object' && found.kind === 'ambiguous-order') result.ambiguous ??= input;
-    return failure;
+  const rows: CsvRow[] = [];
+  const readings: (Reading | undefined)[] = [];
+  for (const row of sheet.rows()) {
+    const inBody = row.line > sheet.headerLine;
+    const empty = isBlank(row);
+    if (inBody && empty) result.emptyRows++;
+    readings.push(inBody && !empty ? readDate(calendar, row, sheet.width, choices) : undefined);
+    if (rows.push(row) % BATCH_ROWS === 0) yield row.line / sheet.lastLine / 2;
+  }
+  const doubtsAbout = findDoubts(readings.filter((reading) => !!reading));
+
+  function answer(day: DayNumber, doubts: readonly Doubt[]) {
+    result.converted++;
+    if (doubts.length > 0) result.doubtful++;
+    const bs = calendar.toBs(day);
+    const { months } = almanac.status(bs.year);
+    const notes = months === 'published' ? doubts : [...doubts, months];
+    return {
+      date: isoDate(era === 'AD' ? bs : calendar.toDate('AD', day)),
+      weekday: words.weekdays[weekdayOf(day)]!,
+      note: notes.map((note) => words.notes[note]).join(' '),
+      flagged: doubts.length > 0,
+    };
   }
 
-  function addedTo(row: CsvRow): readonly string[] {
-    if (row.line === sheet.headerLine) return words.headings;
-    const input = row.cells[column];
-    if (!input || row.line < sheet.headerLine) return NOTHING_ADDED;
-    const converted = convert(row, input);
-    if (result.firstRows.length < PREVIEW_ROWS) result.firstRows.push(converted);
-    return [converted.date, converted.weekday, converted.note];
+  function refusal(cause: DateProblem | CellFault, input: string) {
+    result.failed++;
+    if (typeof cause === 'object' && cause.kind === 'ambiguous-order') result.ambiguous ??= input;
+    const note = typeof cause === 'string' ? words.notes[cause] : words.explain(cause);
+    return { date: '', weekday: '', note, flagged: true };
+  }
+
+  function addedTo({ line, cells }: CsvRow, reading?: Reading): Cells {
+    if (!reading) return line === sheet.headerLine ? words.headings : NOTHING_ADDED;
+    const { found } = reading;
+    const input = cells[column] ?? '';
+    const added = typeof found === 'number' ? answer(found, doubtsAbout(reading)) : refusal(found, input);
+    const keepIn = (list: BulkRow[]) => {
+      const others = added.flagged ? cells.filter((cell, index) => cell && index !== column) : [];
+      list.push({ line, input, ...added, otherCells: others.join(' · ') });
+    };
+    if (result.firstRows.length < PREVIEW_ROWS) keepIn(result.firstRows);
+    if (added.flagged && result.firstFlagged.length < PREVIEW_ROWS) keepIn(result.firstFlagged);
+    return [added.date, added.weekday, added.note];
   }
 
   const clipboard: string[] = [];
   const csv = [BYTE_ORDER_MARK];
-  function write(batch: readonly CsvRow[]) {
-    const added = batch.map(addedTo);
-    const widened = batch.map((row, index) => {
-      const cells = [...row.cells];
-      while (cells.length <= column) cells.push('');
-      cells.splice(column + 1, 0, ...added[index]!);
-      return cells;
-    });
+  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+    if (start > 0) yield (1 + start / rows.length) / 2;
+    const batch = rows.slice(start, start + BATCH_ROWS);
+    const added = batch.map((row, index) => addedTo(row, readings[start + index]));
+    const widened = batch.map((row, index) => widen(row, column, added[index]!));
     clipboard.push(writeRows(added, '\t'));
     csv.push(writeRows(widened, ','));
+    for (const { line, untrimmed } of batch)
+      for (const cell of untrimmed)
+        if (needsGuard(cell)) (result.guarded ??= { cells: 0, firstLine: line }).cells++;
   }
-
-  const batch: CsvRow[] = [];
-  for (const row of readRows(sheet.text, sheet.delimiter)) {
-    if (batch.push(row) < BATCH_ROWS) continue;
-    write(batch.splice(0));
-    yield row.line / sheet.lastLine;
-  }
-  write(batch);
   return { ...result, clipboard: clipboard.join(''), csv: csv.join('') };
 }

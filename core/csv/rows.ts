@@ -6,6 +6,8 @@ export interface CsvRow {
   readonly line: number;
   /** Trimmed. */
   readonly cells: readonly string[];
+  /** The same cells with their spaces, for writing the row back as it was. */
+  readonly untrimmed: readonly string[];
   /** The line has a quotation mark that nothing closes, and was split as if it had none. */
   readonly strayQuote: boolean;
 }
@@ -49,7 +51,9 @@ function findDelimiter(text: string): Delimiter {
   return best;
 }
 
-const trimmed = (cells: string[]) => cells.map((cell) => cell.trim());
+function rowOf(line: number, untrimmed: string[], strayQuote: boolean): CsvRow {
+  return { line, cells: untrimmed.map((cell) => cell.trim()), untrimmed, strayQuote };
+}
 
 function endOfLine(text: string, from: number): number {
   const end = text.indexOf('\n', from);
@@ -64,7 +68,7 @@ function parseWellQuoted(text: string, delimiter: string, firstLine: number) {
     newline: '\n',
     step({ data, errors, meta }, parser) {
       if (errors.length > 0 || read.length === text.length) return parser.abort();
-      read.rows.push({ line: read.nextLine, cells: trimmed(data), strayQuote: false });
+      read.rows.push(rowOf(read.nextLine, data, false));
       read.nextLine += breaksBetween(text, read.length, meta.cursor);
       read.length = meta.cursor;
     },
@@ -94,7 +98,7 @@ export function* readRows(source: string, delimiter?: Delimiter): Generator<CsvR
     if (read.rows.length > 0) continue;
     // A stray quote would swallow the rows below it, so its line is taken alone.
     const end = endOfLine(text, position);
-    yield { line: line++, cells: trimmed(text.slice(position, end).split(separator)), strayQuote: true };
+    yield rowOf(line++, text.slice(position, end).replace('\n', '').split(separator), true);
     position = end;
   }
 }

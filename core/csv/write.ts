@@ -7,18 +7,27 @@ export const CSV_MIME_TYPE = 'text/csv';
 /** Excel reads a file as UTF-8 only when it begins with this mark. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
-/** What a spreadsheet would run. A plain signed number is harmless, and stays a number. */
-const FORMULA = /^(?![+-]\d[\d.]*$)(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
+/** What a spreadsheet would run. A dash, a signed number or a phone number can name no cell or function. */
+const FORMULA = /^\s*(?![+-][\d०-९\s+\-.,/()]*$)[=+\-@＝＋－＠]/;
 
-/** Where lists are separated by semicolons, Excel begins a new cell here, whatever our quotes say. */
-const INNER_FORMULA = /([;\t\r\n])(?="*[=+\-@])/g;
+/**
+ * Where lists are separated by semicolons, Excel begins a new cell after these, whatever our quotes say.
+ * A sign there is mostly a bullet. It counts only before a call, a link to a program or a sheet, or a
+ * quote or last operator that would join it to the next cell.
+ */
+const INNER_FORMULA =
+  /([;\t\r\n])(?="*(?:=|(?=[+\-@])(?:(?!\1)[^])*(?:\w\(|[|"]|![\w$]|[-+*/^&=<>(,@] *$)))/g;
+
+/** Whether the cell is written with an apostrophe, which keeps it as text. */
+export const needsGuard = (cell: string) => FORMULA.test(cell) || cell.search(INNER_FORMULA) !== -1;
 
 /** A cell without any of these is written as it stands, which is most cells and several times faster. */
 const NEEDS_CARE = /[",;\t\r\n\uFEFF]|^[\s=+\-@＝＋－＠]| $/;
 
 function writeCell(cell: string, delimiter: string): string {
   if (cell === '' || !NEEDS_CARE.test(cell)) return cell;
-  return Papa.unparse([[cell.replace(INNER_FORMULA, "$1'")]], { delimiter, escapeFormulae: FORMULA });
+  const quotes = /[;\t]/.test(cell);
+  return Papa.unparse([[cell.replace(INNER_FORMULA, "$&'")]], { delimiter, quotes, escapeFormulae: FORMULA });
 }
 
 /** Rows as lines, each ended; with tabs they paste into a spreadsheet. Formulas get a leading apostrophe. */

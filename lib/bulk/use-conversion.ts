@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { convertSheet, type BulkChoices, type BulkResult } from '@/core/bulk/convert';
+import { convertSheet, type BulkResult } from '@/core/bulk/convert';
+import type { BulkChoices } from '@/core/bulk/reading';
 import type { Sheet } from '@/core/bulk/sheet';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat } from '@/lib/i18n/use-i18n';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { openPackFile } from '@/almanac/bundled';
+import { likeliestColumn } from '@/core/bulk/columns';
 import { convertSheet } from '@/core/bulk/convert';
 import { MAX_ROWS, openSheet } from '@/core/bulk/sheet';
 import { isoDate } from '@/core/dates/iso';
@@ -16,7 +17,7 @@ function convert(text, { era = 'BS', order = undefined, column = undefined } = {
   const work = convertSheet(
     almanac,
     sheet,
-    { era, order, column: column ?? sheet.likeliest },
+    { era, order, column: column ?? likeliestColumn(sheet.columns, era)?.index ?? 0 },
     bulkWords(f, era),
   );
   let step = work.next();
@@ -41,6 +42,9 @@ test.each([
   ['cells pasted from a sheet', TABLE.replaceAll(',', '\t')],
   ['every cell quoted', TABLE.replace(/[^,\n]+/g, '"$&"')],
   ['titles, a dated line and empty rows', `Shree School,,\nDate: 2083-01-05,,\n,,\n${TABLE},,\n,,\n`],
+  ['a column under a dated title', `Printed on 2083-08-02\nBorn\n${LIST}`],
+  ['two columns under a labelled date', 'Date:,2083-08-02\nPupil,Born\nA,2078-01-18\nB,2082-03-32'],
+  ['a court date and a month’s end', 'मिति\n२०७८।१।१८।७\n२०८२ असार मसान्त'],
   ['no header', TABLE.slice(TABLE.indexOf('1'))],
   ['dates that Excel took for its own', '1/18/2078 0:00\n2082-03-32'],
 ])('reads %s', (_, text) => expect(answers(text)).toEqual(['2021-05-01', '2025-07-16']));
@@ -71,10 +75,71 @@ test('each bad row names its cause and spoils no other', () => {
   expect(answers(text)).toEqual(expected.map((cause) => expect.stringContaining(cause)));
 });
 
-test('a bad first row is reported, not taken for a heading', () => {
-  expect(convert(`2078-01\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
-  expect(convert(`Baisakh 2078\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
-  expect(convert(`Date\nunknown\n${LIST}`)).toMatchObject({ converted: 2, failed: 1 });
+test.each([
+  `2078-01\n${LIST}`,
+  `Baisakh 2078\n${LIST}`,
+  `2078-01 BS\n${LIST}`,
+  `unknown\n${LIST}`,
+  `ask the guardian\n${LIST}`,
+  `मिति थाहा छैन\n${LIST}`,
+  `Date\nunknown\n${LIST}`,
+  `Date\nno date\n${LIST}`,
+  '2078-01-18\nexpires soon\n2079-01-18',
+  'Asha,see file\nBina,2078-01-18\nChet,2079-01-18',
+  '1,Asha,,absent\n2,Bina,2078-01-18,40\n3,Chet,2079-01-18,50',
+  '1,Asha,see file,absent\n2,Bina,2078-01-18,40\n3,Chet,2079-01-18,50',
+])('a bad row is reported, not taken for a heading: %j', (text) =>
+  expect(convert(text)).toMatchObject({ converted: 2, failed: 1 }),
+);
+
+test('the header is found under any titles, whatever its headings', () => {
+  const titles = fc.shuffledSubarray([
+    'Himal Academy',
+    '2083 admissions,,,',
+    'Grade:,7,Session:,2083',
+    'Himal Academy,,,Printed: 2083/08/02',
+    'Himal Academy,,मिति: २०८३/०८/०२,',
+    'Ward 4,Date,2083-08-02,',
+    ',,,',
+  ]);
+  const headers = fc.constantFrom(
+    'Roll,Pupil,Born,2nd Test',
+    'Roll,Pupil,1st dose date,2082',
+    'क्र.सं.,नाम,जन्म मिति,१ नं. वडा',
+    'id,name,dob_bs,marks',
+  );
+  fc.assert(
+    fc.property(titles, headers, (above, header) => {
+      const text = [...above, header, '1,Asha,2072-02-11,61', '2,Bina,2072-06-20,75'].join('\n');
+      expect(openSheet(text).headerLine).toBe(above.length + 1);
+      expect(convert(text)).toMatchObject({ converted: 2, failed: 0 });
+    }),
+    seeded,
+  );
+});
+
+test.each([
+  ['Date (A.D.),Date (B.S.)\n1980-05-01,2037-01-19', 1, 0],
+  ['dobAD,dobBS\n1980-05-01,2037-01-19', 1, 0],
+  ['मिति (वि.सं.),मिति (ई.सं.)\n2037-01-19,1980-05-01', 0, 1],
+  ['English date,Nepali date\n1980-05-01,2037-01-19', 1, 0],
+  ['Date,Date (BS)\n1980-05-01,2037-01-19', 1, 0],
+  ['1 May 1980,2037-01-19', 1, undefined],
+  ['2021-05-01,2078-01-18', undefined, 0],
+  ['Born,Joined\n2055-01-01,2078-01-18', undefined, undefined],
+  ['Date (AD),Date (BS)\n,2078-01-18', 1, 1],
+  ['Date (AD),Date (BS)\n2021-05-01,65032', 1, 0],
+])('in %j, BS dates are in column %s and AD dates in %s', (text, bs, ad) => {
+  const { columns } = openSheet(text);
+  expect(['BS', 'AD'].map((era) => likeliestColumn(columns, era)?.index)).toEqual([bs, ad]);
+});
+
+test('dates spread over a lifetime, or in two large groups, raise no doubt', () => {
+  const doubtful = (...years) => convert(years.map((year) => `${year}-01-18`).join('\n')).doubtful;
+  expect(doubtful(2010, 2025, 2041, 2058, 2075)).toBe(0);
+  expect(doubtful(2040, 2042, 2071, 2073)).toBe(0);
+  expect(doubtful(2010, 2075)).toBe(0);
+  expect(doubtful(2015, 2072, 2073, 2099)).toBe(2);
 });
 
 test('finds a column of ruined dates by its heading', () => {
@@ -95,7 +160,7 @@ test('keeps every row and cell, marks provisional years and defuses formulas', (
     'Joined,AD date,Weekday,Note,Name',
     `2078-01-18,2021-05-01,Saturday,,"'=1+1"`,
     ',,,',
-    ',,,,Gita',
+    ',,,This row has no date.,Gita',
     `2084-01-01,2027-04-14,Wednesday,${note},"राई, हरि"`,
     '',
   ]);
