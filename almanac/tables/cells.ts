@@ -32,14 +32,14 @@ export function choice<const T extends string>(choices: readonly T[]): Cell<T> {
   return (cell) => byName.get(plainName(cell)) ?? expected(`one of ${choices.join(', ')}`);
 }
 
-function dateIn(era: Era, cell: string): CivilDate {
-  const date = parseDate(cell, era);
+function dateIn(era: Era, cell: string, calendar?: Calendar): CivilDate {
+  const date = parseDate(cell, era, undefined, calendar);
   if (isDateProblem(date)) throw new DateError(date);
   return date;
 }
 
 export function bsDay(calendar: Calendar): Cell<DayNumber> {
-  return (cell) => calendar.toDay(dateIn('BS', cell));
+  return (cell) => calendar.toDay(dateIn('BS', cell, calendar));
 }
 
 export const adDay: Cell<DayNumber> = (cell) => {

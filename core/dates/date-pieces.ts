@@ -38,7 +38,7 @@ const TOKEN = /\d+|[a-z\u0900-\u0963]+|[^\s\-/.,;_|\\।॥÷·•()[\]'"‘’�
 const withSimpleWords = (text: string) =>
   text
     .replace(/\bdate of [a-z]+\b|\bend date\b|अन्तिम मिति|\bd\.o\.b\b/, 'date')
-    .replace(/\blast day\b|मसान्त/, ' end ');
+    .replace(/\blast day\b|अन्तिम (?:दिन|गते)|मसान्त/, ' end ');
 
 /** Nothing, if the text has two months, or an unknown word that could be part of the date. */
 export function readPieces(text: string): DatePieces | undefined {
@@ -56,7 +56,7 @@ export function readPieces(text: string): DatePieces | undefined {
   const closer = words.indexOf('closer', inDate.lastIndexOf(true));
   const near = words.slice(opener + 1, closer < 0 ? undefined : closer);
   const [named, secondMonth] = words.filter((word) => typeof word === 'object');
-  if (near.includes(undefined) || words.includes('other-reckoning') || secondMonth) return undefined;
+  if (near.includes(undefined) || words.includes('other-day') || secondMonth) return undefined;
 
   return {
     numbers: tokens.filter((_, at) => words[at] === 'number'),

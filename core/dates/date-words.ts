@@ -2,7 +2,7 @@ import { withoutEnding } from '../text/common-words';
 import { foldWords, soundOf } from '../text/spelling';
 import type { Era } from './types';
 
-type Role = 'filler' | 'opener' | 'closer' | 'month-end' | 'other-reckoning';
+type Role = 'filler' | 'opener' | 'closer' | 'month-end' | 'other-day';
 
 /** A month of one era, or the part that another word plays in a date. */
 export type DateWord = { era: Era; month: number } | Role;
@@ -53,9 +53,12 @@ const ROLES: Record<Role, readonly string[]> = {
   // Any words may stand before an opener ("फैसला मिति …") or after a closer ("… गते भएको").
   opener: [': on date dated dob miti मिति जन्ममिति'],
   closer: ['gate gatey ma ko गते मा को का देखि सम्म सम्ममा बाट'],
-  'month-end': ['end masanta मसान्त अन्त्य अन्तिम'],
-  // With another era or clock, the same figures may mean another day.
-  'other-reckoning': ['sambat saka hijri ns संवत् सं शाके utc gmt'],
+  'month-end': ['end masanta मसान्त अन्त्य'],
+  // Another era, another clock, or a count from the date: the figures alone would give the wrong day.
+  'other-day': [
+    'sambat saka hijri ns संवत् सं शाके utc gmt',
+    'before after week अघि अगाडि अघिल्लो पछि भोलिपल्ट पर्सिपल्ट साता हप्ता',
+  ],
 };
 
 /** Without its vowels a shorter word could be anything: "Amar" would be March. */

@@ -69,3 +69,37 @@ test('a clock outside the pack still gets an answer', () => {
   expect(createFestivalSearch(almanac, calendar.lastDay + 500)('teej')[0].next).toBeUndefined();
   expect(calendar.toBs(createFestivalSearch(almanac, -50_000)('teej')[0].next.day).year).toBe(1970);
 });
+
+test.each([
+  ['vijaya-dashami', ['दशैंको टीका', 'dashainko tika', 'when is dashain', 'दशैं कहिले हो', '२०८४ सालको दशैं']],
+  ['teej', ['तीज पर्व', 'teej 84', 'teej puja', 'teej 208']],
+  ['chhath', ['chhath 2084', 'छठको मिति', 'छठ २०८४']],
+  ['kag-tihar', ['tihar parva', 'tihar in nepal']],
+  ['poush-putrada-ekadashi', ['ekadashi vrat', 'next ekadashi']],
+  ['indra-jatra', ['indra jatra kathmandu']],
+])('%s stays first among extra words', (id, queries) => {
+  expect(queries.map((query) => [query, ids(query)[0]])).toEqual(queries.map((query) => [query, id]));
+});
+
+test('no extra word or year takes first place from a major festival', () => {
+  const queries = almanac.festivals
+    .all()
+    .filter(({ rank }) => rank === 'major')
+    .flatMap(({ id, name }) =>
+      [`when is ${name.en}`, `${name.en} 2084`, `${name.ne} कहिले हो`, `${name.ne} ०८४`].map((query) => ({
+        id,
+        query,
+      })),
+    );
+  expect(queries.filter(({ id, query }) => ids(query)[0] !== id)).toEqual([]);
+});
+
+test('a year may be short or name its era, and a number in a name is no year', () => {
+  for (const year of ['81', '०८१', '24', '2081 BS', 'सन् २०२४', '2081/82'])
+    expect([year, dates(`bhai tika ${year}`)[0]]).toEqual([year, '2081-07-18']);
+  expect(dates('bhai tika 2030 BS')[0]).toMatch(/^2030/);
+  expect(dates('bhai tika 2500 BS')).toEqual([]);
+  expect(dates('asar 15')).toEqual(['2084-03-15']);
+  expect(dates('asar 15 2080')).toEqual(['2080-03-15']);
+  expect(ids('festivals of 2084')).toEqual(ids('2084'));
+});

@@ -4,10 +4,10 @@ const COMMON_WORDS = new Set(
     'a an the of in on at for to and is it when what which how do does this next date dates day year time',
     'festival festivals holiday ceremony ritual rite text method city town district state municipality near',
     'ko ka ki ma ra ho cha chha kahile kaile kun kati kasari garne parcha parchha gate din sal miti barsa',
-    'parva parba chad puja pooja vidhi bidhi mantra katha path paath vrat vrata brata barta samagri sait',
+    'parva parba chad puja pooja vidhi bidhi mantra katha path paath vrat vrata brata barta samagri sait mela',
     'को का की मा र हो छ कहिले कुन कति कसरी गर्ने पर्छ गते दिन साल सालको मिति यो वर्ष',
     'पर्व चाड चाडपर्व बिदा पूजा पुजा विधि बिधि मन्त्र कथा पाठ व्रत ब्रत सामग्री साइत',
-    'सहर शहर जिल्ला नगरपालिका महानगरपालिका बजार',
+    'मेला सहर शहर जिल्ला नगरपालिका महानगरपालिका बजार नेपाल nepal',
   ].flatMap((line) => line.split(' ')),
 );
 

@@ -51,7 +51,9 @@ function fitOfPiece({ joined, edges }: Phrase, piece: string): number {
 function fitOf(name: Phrase, query: Phrase): number {
   const together = fitOfPiece(name, query.joined);
   if (query.words.length === 1) return together;
-  return Math.max(together, Math.min(...query.words.map((word) => fitOfPiece(name, word))));
+  const apart = Math.min(...query.words.map((word) => fitOfPiece(name, word)));
+  // A short word turns up inside a long one by chance: "vrat" in "Hariparivartini".
+  return apart > FIT.inside ? Math.max(together, apart) : together;
 }
 
 /** Whether a word begins with the query but for one letter added, lost, changed or swapped. */

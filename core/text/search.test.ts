@@ -53,3 +53,33 @@ test('any name finds itself, and no query throws', () => {
     { seed: 2083 },
   );
 });
+
+test.each([
+  ['होली', 'ह\u093e\u0947ली'],
+  ['औंसी', 'अ\u093e\u0948ंसी'],
+  ['दशैं', 'दश\u0902\u0948'],
+  ['कृष्ण', 'कृष्ण\u094d\u093e'],
+  ['तीज', 'त\u0940\u0940ज'],
+  ['Vishwakarma', 'Bishwokarma'],
+])('%s has the same key however its letters were typed', (usual, typed) => {
+  expect(foldSpelling(typed)).toBe(foldSpelling(usual));
+});
+
+test('names rank by how many words match', () => {
+  expect(search('new york pizza')).toEqual(['New York']);
+  expect(search('chhath ganesh chaturthi lorem')[0]).toBe('Ganesh Chaturthi');
+  expect(search('new yrok')).toEqual(['New York']);
+  expect(search('lorem ipsum')).toEqual([]);
+});
+
+test('a name stays first whatever extra words stand round it', () => {
+  const extras = fc.array(fc.constantFrom('when', 'is', 'पर्व', 'ko', 'lorem', 'city', '?', '7'), {
+    maxLength: 3,
+  });
+  fc.assert(
+    fc.property(fc.constantFrom(...names), extras, extras, (name, before, after) => {
+      expect(search([...before, name, ...after].join(' '))[0]).toBe(name);
+    }),
+    { seed: 2083 },
+  );
+});

@@ -16,15 +16,19 @@ function scoreAll(index: Index, query: Forms, score: typeof scoreQuery): number[
   return scores.some(Boolean) ? scores : undefined;
 }
 
+function scoreOneWord(index: Index, word: string): number[] {
+  const forms = formsOf(word);
+  const stem = formsOf(withoutEnding(word));
+  const scores = scoreAll(index, forms, (name) => Math.max(scoreWord(name, forms), scoreWord(name, stem)));
+  return scores ?? (isCommonWord(word) ? [] : (scoreAll(index, forms, scoreWithSlip) ?? []));
+}
+
 /** Scores items by how many of the words they match, then by how closely, and by how rare those words are. */
 function scoreByWords(index: Index, words: readonly string[]): number[] | undefined {
   const telling = words.every(isCommonWord) ? words : words.filter((word) => !isCommonWord(word));
   const totals = index.map(() => 0);
   for (const word of telling) {
-    const forms = formsOf(word);
-    const exact =
-      scoreAll(index, forms, scoreWord) ?? scoreAll(index, formsOf(withoutEnding(word)), scoreWord);
-    const scores = exact ?? scoreAll(index, forms, scoreWithSlip) ?? [];
+    const scores = scoreOneWord(index, word);
     const rarity = 1 / scores.filter(Boolean).length;
     scores.forEach((score, at) => {
       if (score) totals[at]! += MATCHING_WORD + score + rarity;

@@ -5,6 +5,6 @@ import type { DayNumber } from '@/core/dates/types';
 
 /** The day that a link's BS date names, or why it names none. */
 export function linkedDay(calendar: Calendar, parameter: unknown): DayNumber | DateProblem {
-  const date = parseDate(String(parameter), 'BS');
+  const date = parseDate(String(parameter), 'BS', undefined, calendar);
   return isDateProblem(date) ? date : calendar.locate(date);
 }

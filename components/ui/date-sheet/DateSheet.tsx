@@ -74,7 +74,7 @@ export function DateSheet<E extends Era>({
 
   function type(text: string) {
     if (!text.trim()) return setTyped({ text });
-    const parsed = parseEitherDate(text, value.era);
+    const parsed = parseEitherDate(text, value.era, calendar);
     const day = isDateProblem(parsed) ? parsed : calendar.locate(parsed);
     if (typeof day !== 'number') return setTyped({ text, problem: day });
     setTyped({ text });
