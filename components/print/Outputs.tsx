@@ -21,6 +21,7 @@ import type { Press } from '@/lib/print/page';
 import { panchangaTable } from '@/lib/print/panchanga-table';
 import type { Selection } from '@/lib/print/selection';
 import { wallCalendar } from '@/lib/print/wall-calendar';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { FileButtons, PrintButtons } from './OutputButtons';
 
 interface OutputProps {
@@ -70,7 +71,7 @@ export function MonthOutput({ press, selection, onChange }: OutputProps) {
 export function YearOutput({ press, selection: { what, year, ceremony }, onChange }: OutputProps) {
   const { almanac, f, t } = press;
   const { noticeNotOut } = useStrings(festivalStrings);
-  const [withMinor, setWithMinor] = useState(false);
+  const [withMinor, setWithMinor] = useKeptState('print.withMinor', false);
   const list = useMemo(() => {
     if (what === 'holidays') return holidaysOf(press, year);
     return what === 'festivals' ? festivalsOf(press, year, withMinor) : muhuratsOf(press, year, ceremony);

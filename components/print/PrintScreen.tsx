@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { RowsCard } from '@/components/ui/Card';
 import { OptionRow } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
+import { isoMonth } from '@/core/dates/iso';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -21,6 +22,9 @@ const ICONS = {
   muhurats: 'sparkles-outline',
 } as const;
 
+const putInLink = ({ what, year, month, ceremony }: Selection) =>
+  router.setParams({ what, ceremony, month: isoMonth(year, month), year: undefined });
+
 export function PrintScreen() {
   const common = useStrings(commonStrings);
   const t = useStrings(printStrings);
@@ -36,19 +40,18 @@ export function PrintScreen() {
           action={{ label: t.startOver, onPress: () => router.replace('/print') }}
         />
       ) : (
-        <Chooser key={JSON.stringify(params)} linked={linked} />
+        <Chooser selection={linked} />
       )}
     </Screen>
   );
 }
 
-function Chooser({ linked }: { linked: Selection }) {
+function Chooser({ selection }: { selection: Selection }) {
   const t = useStrings(printStrings);
   const f = useFormat();
   const almanac = useAlmanac();
   const press = useMemo(() => createPress(almanac, f), [almanac, f]);
-  const [selection, setSelection] = useState(linked);
-  const change = (part: Partial<Selection>) => setSelection({ ...selection, ...part });
+  const change = (part: Partial<Selection>) => putInLink({ ...selection, ...part });
   const Output = selection.what === 'calendar' || selection.what === 'panchanga' ? MonthOutput : YearOutput;
   return (
     <>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { LastUpdated, NotDownloaded } from '@/components/downloads/DownloadStatus';
 import { Screen } from '@/components/shell/Screen';
@@ -14,6 +14,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { useReadingOfAll, type Reading } from '@/lib/rashifal/use-reading';
 import { useExchange } from '@/lib/runtime/use-exchange';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useSetting, useUpdateSettings } from '@/lib/settings/use-settings';
 import { useReducedMotion } from '@/lib/theme/use-theme';
 import { ReadingCard } from './ReadingCard';
@@ -26,8 +27,8 @@ export function RashifalScreen() {
   const exchange = useExchange();
   const homeSign = useSetting('homeSign');
   const update = useUpdateSettings();
-  const [period, setPeriod] = useState<Period>('daily');
-  const [sign, setSign] = useState(homeSign ?? 1);
+  const [period, setPeriod] = useKeptState<Period>('rashifal.period', 'daily');
+  const [sign, setSign] = useKeptState('rashifal.sign', homeSign ?? 1);
   const { reading, download } = useReadingOfAll(period, sign);
 
   const page = useRef<ScrollView>(null);

@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { LANGUAGES } from '@/core/text/language';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { faultStrings } from '@/lib/i18n/fault-strings';
+import { openTab } from './TabBar';
 
 const inBoth = (key: 'retry' | 'goHome') =>
   LANGUAGES.map((language) => commonStrings[language][key]).join(' · ');
@@ -15,7 +16,7 @@ const inBoth = (key: 'retry' | 'goHome') =>
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => hideSplash(), []);
   function goHome() {
-    router.replace('/');
+    openTab('/');
     void retry();
   }
   return (

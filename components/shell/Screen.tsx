@@ -2,6 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LastLinkKeeper } from '@/components/tools/last-link';
 import { ToolMenu } from '@/components/tools/ToolMenu';
 import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +11,7 @@ import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
 import { useTabBarTop } from './TabBar';
+import { useSystemBack } from './use-system-back';
 
 const WIDTHS = { prose: 680, cards: 1040, full: 1400 };
 
@@ -62,6 +64,8 @@ export function Screen({
   const content = useContentStyle(width);
   // A browser would otherwise let the keyboard reach the screens that lie beneath this one.
   const focused = useIsFocused();
+  const back = onBack ?? (() => goBack(kind === 'tool' ? '/tools' : '/'));
+  useSystemBack(focused && kind !== 'tab' ? back : undefined);
 
   return (
     <View
@@ -69,15 +73,10 @@ export function Screen({
       className={classes('flex-1 bg-page', !focused && 'web:invisible')}
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
+      {kind === 'tool' && <LastLinkKeeper />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="min-h-16 flex-row items-center gap-1 border-b border-hairline px-2 py-1">
-          {kind !== 'tab' && (
-            <IconButton
-              label={t.back}
-              icon="arrow-back-outline"
-              onPress={onBack ?? (() => goBack(kind === 'tool' ? '/tools' : '/'))}
-            />
-          )}
+          {kind !== 'tab' && <IconButton label={t.back} icon="arrow-back-outline" onPress={back} />}
           {typeof title === 'string' ? (
             <Text variant="title" level={1} className={classes('flex-1', kind === 'tab' && 'pl-2')}>
               {title}

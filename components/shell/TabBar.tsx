@@ -35,8 +35,10 @@ export const useTabBarTop = () => useSafeAreaInsets().bottom + LIFT + HEIGHT;
 
 /** Goes to a tab from anywhere, closing the screens that lie over the tabs. */
 export function openTab(href: string) {
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+  // After a link there are no tabs beneath, and this puts them in the screen's place.
+  router.dismissTo(href);
+  // Among the tabs themselves there is nothing to dismiss, and only this has an effect.
+  router.navigate(href);
 }
 
 export function TabBar() {

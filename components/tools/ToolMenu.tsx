@@ -6,11 +6,13 @@ import { Touch } from '@/components/ui/Touch';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
+import { useLastLink } from './last-link';
 import { TOOLS } from './tools';
 
 /** The list of tools beside a tool on a wide screen. */
 export function ToolMenu() {
   const { screens } = useStrings(commonStrings);
+  const lastLink = useLastLink();
   const path = usePathname();
   return (
     <View role="navigation" aria-label={screens.tools} className="w-56 border-r border-hairline">
@@ -22,7 +24,7 @@ export function ToolMenu() {
               key={key}
               role="link"
               aria-current={current ? 'page' : undefined}
-              onPress={() => !current && router.replace(href)}
+              onPress={() => !current && router.replace(lastLink(href))}
               className={classes(
                 'min-h-11 flex-row items-center gap-3 rounded-lg px-3',
                 current ? 'bg-saffron-wash' : 'bg-page',

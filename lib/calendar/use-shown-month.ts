@@ -15,7 +15,8 @@ function useMonthLink() {
   const [seen, setSeen] = useState(inRoute);
   if (String(seen) !== String(inRoute)) {
     setSeen(inRoute);
-    setMonth(inRoute);
+    // The tab's own link names no month, and leaves the Calendar where it was.
+    if (inRoute !== undefined) setMonth(inRoute);
   }
   useEffect(() => {
     if (month === seen) return;
@@ -25,7 +26,7 @@ function useMonthLink() {
   return [month, setMonth] as const;
 }
 
-/** The month in the Calendar's link. Without one it follows today. */
+/** The month last chosen or linked to. Without one it follows today. */
 export function useShownMonth() {
   const { calendar } = useAlmanac();
   const current = calendar.toBs(useStartDay());
