@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { holidayRuns } from '@/core/festivals/holiday-runs';
+import { holidaysFor } from '@/core/festivals/scopes';
 import type { HolidayScope } from '@/core/festivals/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
@@ -9,7 +10,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useStartDay } from '@/lib/time/use-time';
 import { useContentStyle } from '../shell/Screen';
 import { RowsCard, Section } from '../ui/Card';
-import { EmptyState, Notice } from '../ui/States';
+import { Notice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { HolidayRow } from './HolidayRow';
 
@@ -18,11 +19,10 @@ const UNDATED = 0;
 interface HolidayListProps {
   year: number;
   scope: HolidayScope | undefined;
-  onShowAll(): void;
 }
 
-/** A year's holidays by month. This year's whole list opens at the month of the next one. */
-export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
+/** A year's holidays by month. This year's list opens at the month of the next one. */
+export function HolidayList({ year, scope }: HolidayListProps) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
   const { calendar, festivals, holidays } = useAlmanac();
@@ -32,16 +32,13 @@ export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
   const opened = useRef(false);
 
   const source = holidays.source(year);
-  const runs = holidayRuns(holidays.inYear(year).filter((holiday) => !scope || holiday.scope === scope));
+  const runs = holidayRuns(holidaysFor(holidays, year, scope));
   const monthOf = ({ day }: { day?: number }) => (day === undefined ? UNDATED : calendar.toBs(day).month);
   const months = [...new Set(runs.map(monthOf))];
   const thisYear = calendar.toBs(today).year;
   // Without a notice the list stays at its top, where it says so.
   const upcoming =
-    source &&
-    !scope &&
-    year === thisYear &&
-    runs.find(({ day, days }) => day !== undefined && day + days > today);
+    source && year === thisYear && runs.find(({ day, days }) => day !== undefined && day + days > today);
   const monday = today - weekdayOf(today) + 1;
   const weekend = Array.from({ length: 7 }, (_, at) => monday + at).filter(holidays.isWeeklyDayOff);
 
@@ -55,13 +52,6 @@ export function HolidayList({ year, scope, onShowAll }: HolidayListProps) {
       {!source && <Notice message={t.noticeNotOut(f.number(year))} />}
       {!source && festivals.inYear(year).some(({ unsettled }) => unsettled) && (
         <Notice message={t.unsettled} />
-      )}
-      {runs.length === 0 && (
-        <EmptyState
-          icon="flag-outline"
-          message={t.noneInScope}
-          action={{ label: t.showAll, onPress: onShowAll }}
-        />
       )}
       {months.map((month) => (
         <View key={month} onLayout={upcoming && month === monthOf(upcoming) ? openAt : undefined}>

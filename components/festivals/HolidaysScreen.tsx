@@ -34,18 +34,20 @@ export function HolidaysScreen() {
       title={common.screens.holidays}
       kind="tool"
       scroll={false}
-      action={listed && <ExportButton list="holidays" year={year} />}
+      action={listed && <ExportButton list="holidays" year={year} scope={scope?.id} />}
     >
       {known && (
         <View style={[content, { paddingBottom: 8 }]}>
           <View className="flex-row flex-wrap gap-2">
             <YearStepper year={year} onChange={showYear} className="max-w-full grow-[100] basis-56" />
-            {listed && <ScopeFilter value={scope} onChange={(chosen) => showScope(chosen?.id)} />}
+            {listed && (
+              <ScopeFilter className="grow" value={scope} onChange={(chosen) => showScope(chosen?.id)} />
+            )}
           </View>
         </View>
       )}
       {listed ? (
-        <HolidayList key={`${year} ${scope?.id}`} year={year} scope={scope} onShowAll={() => showScope()} />
+        <HolidayList key={`${year} ${scope?.id}`} year={year} scope={scope} />
       ) : (
         <EmptyState
           icon="flag-outline"

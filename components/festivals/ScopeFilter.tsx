@@ -10,10 +10,11 @@ import { Sheet } from '../ui/Sheet';
 interface ScopeFilterProps {
   /** Undefined for all scopes. */
   value: HolidayScope | undefined;
+  className?: string;
   onChange(scope: HolidayScope | undefined): void;
 }
 
-export function ScopeFilter({ value, onChange }: ScopeFilterProps) {
+export function ScopeFilter({ value, className, onChange }: ScopeFilterProps) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
   const { holidays } = useAlmanac();
@@ -23,7 +24,7 @@ export function ScopeFilter({ value, onChange }: ScopeFilterProps) {
     <>
       <Button
         icon="funnel-outline"
-        className="grow"
+        className={className}
         variant={value ? 'primary' : 'secondary'}
         label={labelOf(value)}
         aria-label={`${t.scope}: ${labelOf(value)}`}

@@ -8,11 +8,14 @@ interface ExportButtonProps {
   list: 'holidays' | 'festivals' | 'muhurats';
   year: number;
   ceremony?: Ceremony;
+  /** The id of the group whose holidays are shown. */
+  scope?: string;
 }
 
 /** A header's action that opens Print and export on the list being shown. */
-export function ExportButton({ list, year, ceremony }: ExportButtonProps) {
+export function ExportButton({ list, year, ceremony, scope }: ExportButtonProps) {
   const { screens } = useStrings(commonStrings);
-  const link = `/print?what=${list}&year=${year}${ceremony ? `&ceremony=${ceremony}` : ''}`;
+  const filter = (ceremony ? `&ceremony=${ceremony}` : '') + (scope ? `&scope=${scope}` : '');
+  const link = `/print?what=${list}&year=${year}${filter}`;
   return <IconButton label={screens.print} icon="download-outline" onPress={() => router.navigate(link)} />;
 }

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { ScopeFilter } from '@/components/festivals/ScopeFilter';
 import { RowsCard } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { YearStepper } from '@/components/ui/date-sheet/DateControls';
@@ -68,18 +69,23 @@ export function MonthOutput({ press, selection, onChange }: OutputProps) {
   );
 }
 
-export function YearOutput({ press, selection: { what, year, ceremony }, onChange }: OutputProps) {
+export function YearOutput({ press, selection, onChange }: OutputProps) {
   const { almanac, f, t } = press;
+  const { what, year, ceremony } = selection;
+  const scope = almanac.holidays.scopes().find(({ id }) => id === selection.scope);
   const { noticeNotOut } = useStrings(festivalStrings);
   const [withMinor, setWithMinor] = useKeptState('print.withMinor', false);
   const list = useMemo(() => {
-    if (what === 'holidays') return holidaysOf(press, year);
+    if (what === 'holidays') return holidaysOf(press, year, scope);
     return what === 'festivals' ? festivalsOf(press, year, withMinor) : muhuratsOf(press, year, ceremony);
-  }, [press, what, year, withMinor, ceremony]);
+  }, [press, what, year, withMinor, ceremony, scope]);
 
   return (
     <>
       <YearStepper year={year} onChange={(chosen) => onChange({ year: chosen })} />
+      {what === 'holidays' && (
+        <ScopeFilter value={scope} onChange={(chosen) => onChange({ scope: chosen?.id })} />
+      )}
       {what === 'festivals' && (
         <RowsCard>
           <SwitchRow title={t.withMinor} value={withMinor} onChange={setWithMinor} />
@@ -97,7 +103,7 @@ export function YearOutput({ press, selection: { what, year, ceremony }, onChang
         <Notice message={t.nothing} />
       ) : (
         <>
-          {what === 'holidays' && <PrintButtons makeJob={() => holidayList(press, year)} />}
+          {what === 'holidays' && <PrintButtons makeJob={() => holidayList(press, year, scope)} />}
           <FileButtons press={press} list={list} />
           <Text
             variant="caption"

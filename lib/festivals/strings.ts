@@ -29,8 +29,6 @@ export const festivalStrings = defineStrings({
     until: (date: string) => `to ${date}`,
     scope: 'Holidays for',
     allScopes: 'All',
-    showAll: 'Show all holidays',
-    noneInScope: 'No holiday is listed for this group in this year.',
     undated: 'Date announced separately',
     noticeNotOut: (year: string) =>
       `The government’s notice for ${year} is not out yet. These are the usual holidays, on their expected days.`,
@@ -66,8 +64,6 @@ export const festivalStrings = defineStrings({
     until: (date) => `${date}सम्म`,
     scope: 'कसका लागि बिदा',
     allScopes: 'सबै',
-    showAll: 'सबै बिदा हेर्नुहोस्',
-    noneInScope: 'यो साल यस समूहका लागि कुनै बिदा छैन।',
     undated: 'मिति छुट्टै तोकिने बिदा',
     noticeNotOut: (year) =>
       `${year} सालको बिदाको सरकारी सूचना आइसकेको छैन। यहाँ हरेक वर्ष दिइने बिदा सम्भावित मितिमा देखाइएका छन्।`,

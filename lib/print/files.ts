@@ -48,7 +48,7 @@ export function icsFile(press: Press, list: YearList, now: Instant): TextFile {
     ];
     return [
       {
-        id: `${list.name}-${key}-${turn}`,
+        id: `${list.partOf ?? list.name}-${key}-${turn}`,
         title: joined([name, ...qualifiers], ' · '),
         description: joined(lines, '\n'),
         when: { day },

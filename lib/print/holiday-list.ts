@@ -1,9 +1,11 @@
 import { dayToAd } from '@/core/dates/gregorian';
 import type { DayNumber } from '@/core/dates/types';
 import { holidayRuns, type HolidayRun } from '@/core/festivals/holiday-runs';
-import { NATIONAL } from '@/core/festivals/types';
+import { holidaysFor } from '@/core/festivals/scopes';
+import { NATIONAL, type HolidayScope } from '@/core/festivals/types';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { markup } from './html';
+import { holidayFileName } from './lists';
 import { printPage, type Press } from './page';
 
 const CSS = `
@@ -26,21 +28,22 @@ ${remark && markup`<span class="soft">· ${remark}</span>`}</td><td>${f.name(sco
 <td>${span(f.adShort)} ${f.number(dayToAd(last).year)}</td>${about}</tr>`;
 }
 
-export function holidayList(press: Press, year: number) {
+export function holidayList(press: Press, year: number, scope?: HolidayScope) {
   const { almanac, f, t } = press;
   const words = festivalStrings[f.language];
   const { firstDay, lastDay } = almanac.calendar.year(year);
   const issuer = almanac.holidays.source(year);
   const mayMove = almanac.festivals.inYear(year).some(({ unsettled }) => unsettled);
+  const dates = `${f.ad(firstDay)} – ${f.ad(lastDay)}`;
   return printPage(press, {
-    name: `holidays-${year}`,
+    name: holidayFileName(year, scope),
     orientation: 'portrait',
     year,
     title: (issuer ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year)),
-    subtitle: `${f.ad(firstDay)} – ${f.ad(lastDay)}`,
+    subtitle: scope ? `${f.name(scope.name)} · ${dates}` : dates,
     css: CSS,
     headings: [t.columns.bs, t.columns.weekday, t.columns.ad, t.columns.holiday, t.columns.scope],
-    rows: holidayRuns(almanac.holidays.inYear(year)).map((run) => row(press, run)),
+    rows: holidayRuns(holidaysFor(almanac.holidays, year, scope)).map((run) => row(press, run)),
     notes: issuer
       ? [words.source(f.name(issuer), f.number(year))]
       : [words.noticeNotOut(f.number(year)), ...(mayMove ? [words.unsettled] : [])],

@@ -1,5 +1,6 @@
 import type { DayNumber } from '@/core/dates/types';
-import { NATIONAL } from '@/core/festivals/types';
+import { holidaysFor } from '@/core/festivals/scopes';
+import { NATIONAL, type HolidayScope } from '@/core/festivals/types';
 import { CEREMONY_NAMES } from '@/core/muhurat/names';
 import type { Ceremony } from '@/core/muhurat/types';
 import { festivalStrings } from '@/lib/festivals/strings';
@@ -20,20 +21,27 @@ export interface ListEntry {
 /** A year's holidays, festivals or muhurats, in words and ready to become a file. */
 export interface YearList {
   name: string;
+  /** The name of the whole list, if this is part of one. They share event ids, so importing both doubles nothing. */
+  partOf?: string;
   title: string;
   year: number;
   headings: [name: string, detail: string];
   entries: ListEntry[];
 }
 
-export function holidaysOf({ almanac, f, t }: Press, year: number): YearList {
+export const holidayFileName = (year: number, scope?: HolidayScope) =>
+  scope ? `holidays-${year}-${scope.id}` : `holidays-${year}`;
+
+export function holidaysOf({ almanac, f, t }: Press, year: number, scope?: HolidayScope): YearList {
   const words = festivalStrings[f.language];
+  const title = (almanac.holidays.hasNotice(year) ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year));
   return {
-    name: `holidays-${year}`,
-    title: (almanac.holidays.hasNotice(year) ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year)),
+    name: holidayFileName(year, scope),
+    partOf: holidayFileName(year),
+    title: scope ? `${title}: ${f.name(scope.name)}` : title,
     year,
     headings: [t.columns.holiday, t.columns.scope],
-    entries: almanac.holidays.inYear(year).map(({ id, day, name, scope, basis }) => ({
+    entries: holidaysFor(almanac.holidays, year, scope).map(({ id, day, name, scope, basis }) => ({
       key: id,
       day,
       name: f.name(name),

@@ -12,11 +12,13 @@ export interface Selection {
   year: number;
   month: number;
   ceremony: Ceremony;
+  /** The id of a holiday group. Without one that the pack knows, every group's holidays are listed. */
+  scope?: string;
 }
 
 export type LinkParams = Partial<Record<keyof Selection, string | string[]>>;
 
-/** Reads a link's `what`, `year`, `month` (2083-09) and `ceremony`. Those left out follow `today`. */
+/** Reads a link's `what`, `year`, `month` (2083-09), `ceremony` and `scope`. Dates left out follow `today`. */
 export function readSelection(
   params: LinkParams,
   calendar: Calendar,
@@ -27,7 +29,8 @@ export function readSelection(
   const month = params.month ?? (params.year && `${params.year}-01`);
   const date = month ? fromIsoDate('BS', toLatinDigits(`${month}-01`)) : today;
   if (!what || !ceremony || !date || date.month < 1 || date.month > 12) return 'bad-link';
+  const scope = params.scope?.toString();
   return calendar.hasYear(date.year)
-    ? { what, ceremony, year: date.year, month: date.month }
+    ? { what, ceremony, scope, year: date.year, month: date.month }
     : 'no-such-year';
 }

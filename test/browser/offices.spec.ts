@@ -141,13 +141,15 @@ test('holidays download offline as .ics and CSV', async ({ page, context, open }
   expect(await download(page, 'CSV')).toContain('2082-01-01,2025-04-14,Monday,Nepali New Year,Nationwide');
 });
 
-// 32 days in six rows; Tihar in six rows; four fortnights; Dashain with Tihar; the longest list.
+// 32 days in six rows; Tihar in six rows; four fortnights; Dashain with Tihar; the longest lists.
 const FULLEST_PAGES = [
   ['what=calendar&month=2084-04', [842, 595]],
   ['what=calendar&month=2082-07', [842, 595]],
   ['what=panchanga&month=2083-03', [595, 842]],
   ['what=panchanga&month=2083-07', [595, 842]],
   ['what=holidays&year=2084', [595, 842]],
+  ['what=holidays&year=2081', [595, 842]],
+  ['what=holidays&year=2082', [595, 842]],
 ];
 
 for (const language of ['en', 'ne'])
