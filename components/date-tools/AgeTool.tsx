@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
@@ -17,6 +16,7 @@ import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dateToolStrings } from '@/lib/date-tools/strings';
 import { useDuration } from '@/lib/date-tools/use-duration';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useToday } from '@/lib/time/use-time';
 import { Answer, DateFields, Doubts, type ToolProps } from './parts';
 
@@ -52,7 +52,10 @@ function Birthdays({ birth, from }: { birth: DayNumber; from: DayNumber }) {
   const f = useFormat();
   const almanac = useAlmanac();
   const tithis = tithisTouching(almanac.panchanga, birth);
-  const [tithiKey, setTithiKey] = useState(tithis.find(({ atSunrise }) => atSunrise)!.key);
+  const [tithiKey, setTithiKey] = useKeptState(
+    `date-tools.tithi.${birth}`,
+    tithis.find(({ atSunrise }) => atSunrise)!.key,
+  );
   const { month, tithi, adhik } = fromTithiKey(tithiKey);
   const byDate = nextBirthday(almanac, birth, from);
   const byTithi = nextBirthday(almanac, birth, from, tithiKey);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { ChoiceChips } from '@/components/ui/Choices';
@@ -7,6 +6,7 @@ import type { Era } from '@/core/dates/types';
 import { dateToolStrings } from '@/lib/date-tools/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useStartDay } from '@/lib/time/use-time';
 import { AgeTool } from './AgeTool';
 import { BetweenTool } from './BetweenTool';
@@ -31,14 +31,13 @@ export function DateToolsScreen() {
   const t = useStrings(dateToolStrings);
   const f = useFormat();
   const today = useStartDay();
-  const [tool, setTool] = useState<ToolName>('age');
-  const [entries, setEntries] = useState<Entries>({
+  const [tool, setTool] = useKeptState<ToolName>('date-tools.tool', 'age');
+  const [entries, setEntries] = useKeptState<Entries>('date-tools.entries', {
     era: 'BS',
     ageOn: today,
     from: today,
     count: '',
     direction: 1,
-    scopes: [],
   });
   const change = (part: Partial<Entries>) => setEntries((before) => ({ ...before, ...part }));
   const Tool = TOOLS[tool];

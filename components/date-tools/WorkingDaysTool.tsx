@@ -1,80 +1,45 @@
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
-import { PickerField } from '@/components/ui/Field';
-import { DetailRow, Row, SwitchRow } from '@/components/ui/Rows';
-import { Sheet } from '@/components/ui/Sheet';
+import { DetailRow, Row } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
-import { workingDays } from '@/core/date-tools/working-days';
+import { workingDays, type DayOfHolidays, type YearRun } from '@/core/date-tools/working-days';
 import type { DayNumber } from '@/core/dates/types';
-import { NATIONAL, type Holiday } from '@/core/festivals/types';
+import { NATIONAL } from '@/core/festivals/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dateToolStrings } from '@/lib/date-tools/strings';
 import { useDuration } from '@/lib/date-tools/use-duration';
-import { commonStrings } from '@/lib/i18n/common-strings';
+import { useHolidayGroups } from '@/lib/date-tools/use-holiday-groups';
+import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { HolidayGroupsField } from './HolidayGroupsField';
 import { Answer, DateFields, type ToolProps } from './parts';
+
+/** About a year's holidays. A working life has a thousand. */
+const ROWS_AT_A_TIME = 40;
 
 export function WorkingDaysTool(props: ToolProps) {
   const t = useStrings(dateToolStrings);
-  const { from, to, scopes } = props.entries;
+  const { from, to } = props.entries;
   return (
     <>
       <DateFields {...props} labels={{ from: t.from, to: t.to }} />
-      <ScopesField {...props} />
-      {to !== undefined && <Count from={from} to={to} scopes={scopes} />}
+      <HolidayGroupsField />
+      {to !== undefined && <Count from={from} to={to} />}
     </>
   );
 }
 
-function ScopesField({ entries: { scopes }, onChange }: ToolProps) {
-  const t = useStrings(dateToolStrings);
-  const common = useStrings(commonStrings);
-  const f = useFormat();
-  const all = useAlmanac().holidays.scopes();
-  const [open, setOpen] = useState(false);
-  const applies = (id: string) => id === NATIONAL || scopes.includes(id);
-  const close = () => setOpen(false);
-  return (
-    <>
-      <PickerField
-        label={t.scopes}
-        value={all.flatMap(({ id, name }) => (applies(id) ? [f.name(name)] : [])).join(' · ')}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        visible={open}
-        title={t.scopes}
-        onClose={close}
-        footer={<Button variant="primary" label={common.done} onPress={close} />}
-      >
-        <RowsCard>
-          {all.map(({ id, name }) => (
-            <SwitchRow
-              key={id}
-              title={f.name(name)}
-              value={applies(id)}
-              disabled={id === NATIONAL}
-              onChange={(on) =>
-                onChange({ scopes: on ? [...scopes, id] : scopes.filter((other) => other !== id) })
-              }
-            />
-          ))}
-        </RowsCard>
-      </Sheet>
-    </>
-  );
-}
-
-function Count({ from, to, scopes }: { from: DayNumber; to: DayNumber; scopes: readonly string[] }) {
+function Count({ from, to }: { from: DayNumber; to: DayNumber }) {
   const t = useStrings(dateToolStrings);
   const f = useFormat();
   const duration = useDuration();
   const almanac = useAlmanac();
+  const { scopes } = useHolidayGroups();
   const count = useMemo(() => workingDays(almanac, from, to, scopes), [almanac, from, to, scopes]);
-  const names = (holidays: readonly Holiday[]) =>
-    [...new Set(holidays.map(({ name }) => f.name(name)))].join(', ');
-  const unknown = count.unknownYears.map(({ first, last }) => (first === last ? first : `${first}–${last}`));
+  const yearsIn = (runs: readonly YearRun[]) =>
+    f.digits(runs.map(({ first, last }) => (first === last ? first : `${first}–${last}`)).join(', '));
+  const undated = count.undated.map(({ holiday, years }) => `${f.name(holiday.name)} ${yearsIn(years)}`);
 
   return (
     <>
@@ -83,19 +48,39 @@ function Count({ from, to, scopes }: { from: DayNumber; to: DayNumber; scopes: r
         <DetailRow label={t.weeklyOff} value={f.number(count.weeklyDaysOff)} />
         <DetailRow label={t.holidays} value={f.number(count.closures.length)} />
       </Answer>
-      {unknown.length > 0 && <Notice message={t.unknown(f.digits(unknown.join(', ')))} />}
-      {count.undated.map(({ year, holidays }) => (
-        <Notice key={year} message={t.undated(f.number(year), names(holidays))} />
-      ))}
-      {count.closures.length > 0 && (
-        <Section title={t.holidays}>
-          <RowsCard>
-            {count.closures.map(({ day, holidays }) => (
-              <Row key={day} title={names(holidays)} detail={`${f.weekday(day)}, ${f.bs(day)}`} />
-            ))}
-          </RowsCard>
-        </Section>
-      )}
+      {count.unknownYears.length > 0 && <Notice message={t.unknown(yearsIn(count.unknownYears))} />}
+      {count.expectedYears.length > 0 && <Notice message={t.expected(yearsIn(count.expectedYears))} />}
+      {undated.length > 0 && <Notice message={t.undated(undated.join('; '))} />}
+      <HolidayDays title={t.holidays} days={count.closures} />
+      <HolidayDays title={t.offForOthers} days={count.offForOthers} />
     </>
+  );
+}
+
+const once = (words: readonly (string | false)[]) => [...new Set(words.filter(Boolean))];
+
+function HolidayDays({ title, days }: { title: string; days: readonly DayOfHolidays[] }) {
+  const t = useStrings(dateToolStrings);
+  const { expected } = useStrings(festivalStrings);
+  const f = useFormat();
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  if (days.length === 0) return null;
+  return (
+    <Section title={title}>
+      <RowsCard>
+        {days.slice(0, shown).map(({ day, holidays }) => (
+          <Row
+            key={day}
+            title={once(holidays.map(({ name }) => f.name(name))).join(', ')}
+            detail={once([
+              `${f.weekday(day)}, ${f.bs(day)}`,
+              ...holidays.map(({ scope }) => scope.id !== NATIONAL && f.name(scope.name)),
+              ...holidays.map(({ basis }) => basis === 'expected' && expected),
+            ]).join(' · ')}
+          />
+        ))}
+      </RowsCard>
+      {days.length > shown && <Button label={t.showMore} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />}
+    </Section>
   );
 }

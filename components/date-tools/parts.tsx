@@ -18,7 +18,6 @@ export interface Entries {
   to?: DayNumber;
   count: string;
   direction: 1 | -1;
-  scopes: readonly string[];
 }
 
 export interface ToolProps {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { openPackFile } from '@/almanac/bundled';
 import { isoDate } from '../dates/iso';
+import { withScope } from '../festivals/scopes';
 import { tithisTouching } from '../reminders/tithi-key';
 import { nextBirthday } from './birthday';
 import { fiscalYearOf } from './fiscal-year';
@@ -72,7 +73,7 @@ describe('working days', () => {
   test('Kartik 2083 loses nine weekend days and nine more to Dashain and Tihar', () => {
     const kartik = count('2083-07-01', '2083-07-30');
     expect(kartik).toMatchObject({ total: 30, weeklyDaysOff: 9, working: 12, unknownYears: [] });
-    expect(kartik.undated[0].holidays.map(({ id }) => id)).toContain('eid-al-fitr');
+    expect(kartik.undated.map(({ holiday }) => holiday.id)).toEqual(['eid-al-fitr']);
   });
 
   test('Sunday is a working day until the weekend changed', () => {
@@ -85,22 +86,37 @@ describe('working days', () => {
     expect(count('2083-05-29', '2083-05-29', ['women']).working).toBe(0);
   });
 
-  test('names the years without a notice, and takes out no expected holiday', () => {
-    expect(count('2077-05-01', '2084-02-01').unknownYears).toEqual([
-      { first: 2077, last: 2079 },
-      { first: 2084, last: 2084 },
-    ]);
-    expect(count('2084-01-01', '2084-12-01').closures).toEqual([]);
+  test.each([
+    [[], '2082-11-18', '2082-11-19'],
+    [['education'], '2082-11-18', '2082-11-19'],
+    [['terai'], '2082-11-19', '2082-11-18'],
+    [['siruwa-districts'], '2082-11-19', '2082-11-18'],
+  ])('the groups %j have one day off for Holi', (scopes, off, worked) =>
+    expect(count('2082-11-18', '2082-11-19', scopes)).toMatchObject({
+      closures: [{ day: day(off) }],
+      offForOthers: [{ day: day(worked) }],
+    }),
+  );
+
+  test('names the years without a notice', () => {
+    expect(count('2077-05-01', '2085-02-01')).toMatchObject({
+      unknownYears: [{ first: 2077, last: 2079 }],
+      expectedYears: [{ first: 2084, last: 2085 }],
+    });
   });
 
   test('agrees with counting day by day, in either direction', () => {
     const anyDay = between('2079-06-01', '2084-06-01');
-    const anyScopes = fc.subarray(holidays.scopes().map(({ id }) => id));
+    const anyScopes = fc
+      .subarray(holidays.scopes().map(({ id }) => id))
+      .map((ids) => ids.reduce(withScope, ['hills']));
     fc.assert(
       fc.property(anyDay, anyDay, anyScopes, (one, other, scopes) => {
         let working = 0;
         for (let each = Math.min(one, other); each <= Math.max(one, other); each++) {
-          const closed = holidays.on(each).some(({ scope }) => ['national', ...scopes].includes(scope.id));
+          const closed = holidays
+            .inYear(calendar.toBs(each).year)
+            .some((holiday) => holiday.day === each && ['national', ...scopes].includes(holiday.scope.id));
           if (!closed && !holidays.isWeeklyDayOff(each)) working++;
         }
         expect(workingDays(almanac, one, other, scopes).working).toBe(working);

@@ -55,8 +55,12 @@ export const dateToolStrings = defineStrings({
     holidays: 'Holidays on working days',
     unknown: (years: string) =>
       `The holidays of ${years} are not known, so only weekly days off are taken out there.`,
-    undated: (year: string, names: string) =>
-      `Not taken out, because the notice for ${year} gives no date: ${names}.`,
+    expected: (years: string) =>
+      `The holiday notice for ${years} is not out, so the usual holidays are taken out on their expected days.`,
+    undated: (names: string) => `Not taken out, because no date is known: ${names}.`,
+    region: 'Your region, which sets the day off for Holi',
+    offForOthers: 'Counted as working days: holidays of other groups',
+    showMore: 'Show more',
     begins: 'Begins',
     ends: 'Ends',
     quarter: 'Quarter',
@@ -114,7 +118,11 @@ export const dateToolStrings = defineStrings({
     weeklyOff: 'साप्ताहिक बिदा',
     holidays: 'कार्यदिनमा परेका बिदा',
     unknown: (years) => `${years} सालका सार्वजनिक बिदा थाहा नभएकाले त्यस अवधिमा साप्ताहिक बिदा मात्र घटाइएको छ।`,
-    undated: (year, names) => `${year} सालको सूचनामा मिति नतोकिएकाले नघटाइएका बिदा: ${names}।`,
+    expected: (years) => `${years} सालको बिदाको सूचना नआएकाले हरेक वर्ष दिइने बिदा सम्भावित मितिमा घटाइएका छन्।`,
+    undated: (names) => `मिति थाहा नभएकाले नघटाइएका बिदा: ${names}।`,
+    region: 'तपाईंको क्षेत्र (होलीको बिदा यसैअनुसार हुन्छ)',
+    offForOthers: 'कार्यदिनमै गनिएका अरू समूहका बिदा',
+    showMore: 'थप हेर्नुहोस्',
     begins: 'सुरु',
     ends: 'अन्त्य',
     quarter: 'त्रैमासिक',
