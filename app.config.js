@@ -4,14 +4,16 @@ const { version, description } = require('./package.json');
 
 const id = 'app.ghadipala.patro';
 
-/** Its private half is in this repository, so anyone could sign a pack for a build that trusted it. */
-const DEV_KEY_ID = 'be7936bdbb22f3aa';
+/** Their private halves are in this repository or its history, so anyone could sign a pack with them. */
+const EXPOSED_KEYS = { be7936bdbb22f3aa: 'development', '7b4922883e47d5cc': 'test' };
 
 // Every build reads this file, so a bad key stops it here. The entry is not printed: it may be a secret.
 for (const key of process.env.EXPO_PUBLIC_PACK_KEYS?.toLowerCase().match(/[^\s,]+/g) ?? []) {
   if (!/^[0-9a-f]{64}$/.test(key))
     throw new Error('Each key in EXPO_PUBLIC_PACK_KEYS must be 64 hex digits.');
-  if (key.startsWith(DEV_KEY_ID)) throw new Error('EXPO_PUBLIC_PACK_KEYS must not list the development key.');
+  const exposed = EXPOSED_KEYS[key.slice(0, 16)];
+  if (exposed)
+    throw new Error(`EXPO_PUBLIC_PACK_KEYS must not list the ${exposed} key, whose private half is public.`);
 }
 
 const permissionTexts = {

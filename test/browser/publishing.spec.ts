@@ -1,8 +1,8 @@
 import { appendFileSync, copyFileSync, cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { TEST_PACK_KEY } from '@/dev/test-pack-key';
 import { runCommand } from '../node/real-server';
 import { TEST_NOW } from '../support/moment';
+import { trustKey } from '../support/pack-key';
 import { expect, test } from './backend';
 
 async function almanac(...args: string[]) {
@@ -50,14 +50,10 @@ test('the operator\'s page leads to a badge that says "Certified"', async ({
     await page.getByRole('button', { name: 'Check for updates' }).click();
   }
 
-  // A build only inlines EXPO_PUBLIC_PACK_KEYS, so putting the new key in its place spares a second build.
   const [, publicKey] = /EXPO_PUBLIC_PACK_KEYS=(\w+)/.exec(await almanac('keygen', '--out', key));
-  await page.route('**/_expo/**/*.js', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, body: (await response.text()).replace(TEST_PACK_KEY, publicKey) });
-  });
+  await trustKey(page, publicKey);
 
-  // The weekly check must not take the pack before the button does.
+  // The check on opening must not take the pack before the button does.
   const checked = JSON.stringify({ version: 1, checkedAt: Date.parse(TEST_NOW) });
   await page.addInitScript((text) => localStorage.setItem('pack-checks', text), checked);
 

@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { DEV_PACK_KEY } from '@/dev/pack-key';
 import { expo } from '@/scripts/expo';
+import { SAMPLE_PACK_KEY } from '../stand-ins/pack-trust';
 
 const config = JSON.parse(expo('config', '--type', 'introspect', '--json'));
 const { android, ios } = config._internal.modResults;
@@ -74,7 +75,7 @@ test('no hardware is required, and no phone language mirrors the layout', () => 
   expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
 });
 
-test('a build stops at a malformed pack key, or the development one', () => {
+test('a build stops at a malformed pack key, or one whose private half was ever committed', () => {
   const load = (keys: string) =>
     spawnSync(process.execPath, ['app.config.js'], {
       env: { ...process.env, EXPO_PUBLIC_PACK_KEYS: keys },
@@ -84,4 +85,15 @@ test('a build stops at a malformed pack key, or the development one', () => {
   expect(load(`${key}, ${key.toUpperCase()}`).status).toBe(0);
   expect(load(`${key},${key.slice(1)}`).stderr).toMatch(/^Error: .*64 hex digits/m);
   expect(load(`${key} ${DEV_PACK_KEY.toUpperCase()}`).stderr).toMatch(/^Error: .*development key/m);
+  expect(load(`${SAMPLE_PACK_KEY},${key}`).stderr).toMatch(/^Error: .*test key/m);
+});
+
+test('the web build itself refuses such a key, and writes nothing', () => {
+  const { status, stderr } = spawnSync('npm run -s build:web -- build/refused', {
+    env: { ...process.env, EXPO_PUBLIC_PACK_KEYS: SAMPLE_PACK_KEY },
+    encoding: 'utf8',
+    shell: true,
+  });
+  expect(stderr).toContain('must not list the test key');
+  expect([status, existsSync('build/refused/index.html')]).toEqual([1, false]);
 });

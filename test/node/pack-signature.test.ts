@@ -6,7 +6,7 @@ import { openPack } from '@/core/pack/open';
 import { verifyPack } from '@/lib/packs/verify';
 import firstPack from '../fixtures/stored/pack-v1.json';
 import { createPackTrustStandIn } from '../stand-ins/pack-trust';
-import { nextPack, TEST_KEY, TEST_KEY_FILE } from '../stand-ins/packs';
+import { nextPack, TEST_KEY } from '../stand-ins/packs';
 import { runCommand } from './real-server';
 
 test('a pack with any one character changed is refused', async () => {
@@ -69,9 +69,9 @@ test('a signed pack with any one value replaced is refused, or can be read from 
 
 test.each([
   [['keygen'], 'Say where the private key goes'],
-  [['keygen', '--out', TEST_KEY_FILE], 'A key is never overwritten'],
+  [['keygen', '--out', 'dev/signing-key.pem'], 'A key is never overwritten'],
   [['sign', '--key', 'LICENSE'], 'is not an Ed25519 private key'],
-  [['sign', '--key', TEST_KEY_FILE, '--pack', 'package.json'], 'This is not an almanac pack'],
+  [['sign', '--key', 'dev/signing-key.pem', '--pack', 'package.json'], 'This is not an almanac pack'],
 ])('almanac refuses case %#, naming the cause', async (args, cause) => {
   expect(await runCommand('almanac/cli.ts', args)).toMatchObject({
     code: 1,

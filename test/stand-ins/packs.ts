@@ -1,12 +1,10 @@
-import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { BUNDLED_PACK } from '@/almanac/bundled';
 import { signPack } from '@/almanac/signing/sign';
 import type { Pack } from '@/core/pack/schema';
+import { TEST_KEY } from './pack-trust';
 
-export const TEST_KEY_FILE = join(__dirname, '../../dev/test-signing-key.pem');
-export const TEST_KEY = createPrivateKey(readFileSync(TEST_KEY_FILE));
+export { TEST_KEY };
 
 /** The bundled pack, one version on and changed by `edit`, signed. */
 export function nextPack(edit: (pack: Pack) => unknown = () => {}, key = TEST_KEY) {

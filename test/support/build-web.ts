@@ -1,12 +1,12 @@
 import { execSync } from 'node:child_process';
-import { TEST_PACK_KEY } from '@/dev/test-pack-key';
+import { PLACEHOLDER_KEY } from './pack-key';
 import { WEB_BUILD } from './site';
 
 /** Makes the production web build that browser tests run on. REUSE_BUILD=1 keeps the last one. */
 export default function buildWeb() {
   if (process.env.REUSE_BUILD) return;
   execSync(`npm run -s build:web -- ${WEB_BUILD}`, {
-    env: { ...process.env, EXPO_PUBLIC_API_URL: '/api', EXPO_PUBLIC_PACK_KEYS: TEST_PACK_KEY },
+    env: { ...process.env, EXPO_PUBLIC_API_URL: '/api', EXPO_PUBLIC_PACK_KEYS: PLACEHOLDER_KEY },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
