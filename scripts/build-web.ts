@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { generateSW } from 'workbox-build';
 import palette from '@/lib/theme/palette.json';
 import { description } from '@/package.json';
 import { expo, ROOT } from './expo';
+import { writeServiceWorker } from './service-worker';
 
 const MANIFEST = {
   name: 'Ghadipala',
@@ -34,25 +34,7 @@ async function main(folder = 'dist') {
   writeFileSync(path.join(output, 'manifest.webmanifest'), JSON.stringify(MANIFEST));
   preloadFonts(output);
 
-  const { count, size, warnings } = await generateSW({
-    swDest: path.join(output, 'service-worker.js'),
-    globDirectory: output,
-    globPatterns: ['**/*'],
-    // This also replaces the default, which would leave out the fonts under assets/node_modules.
-    globIgnores: ['metadata.json'],
-    maximumFileSizeToCacheInBytes: 10_000_000,
-    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
-    navigateFallback: '/index.html',
-    importScripts: ['/worker-events.js'],
-    runtimeCaching: [
-      { urlPattern: /\/_expo\/static\//, handler: 'CacheFirst', options: { cacheName: 'last-version' } },
-    ],
-    skipWaiting: true,
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-  });
-  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  const { count, size } = await writeServiceWorker(output);
   console.log(`Wrote ${count} files, ${(size / 1e6).toFixed(1)} MB, to ${folder}.`);
 }
 

@@ -1,11 +1,33 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
+import { writeServiceWorker } from '@/scripts/service-worker';
 import { startSite, WEB_BUILD } from '../support/site';
 
 test.use({ serviceWorkers: 'allow' });
 
 const controlled = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
+
+const SCRIPTS = '_expo/static/js/web';
+const scriptNamed = (folder, start) =>
+  `${SCRIPTS}/${readdirSync(`${folder}/${SCRIPTS}`).find((name) => name.startsWith(start))}`;
+
+function copyOfBuild(info) {
+  const folder = info.outputPath('site');
+  cpSync(WEB_BUILD, folder, { recursive: true });
+  const read = (file) => readFileSync(`${folder}/${file}`, 'utf8');
+  const write = (file, text) => writeFileSync(`${folder}/${file}`, text);
+  return { folder, read, write, rewrite: (file, from, to) => write(file, read(file).replace(from, to)) };
+}
+
+/** Looks for a new version, and gives the state in which its worker ends. */
+const update = (page) =>
+  page.evaluate(async () => {
+    const { installing } = await (await navigator.serviceWorker.ready).update();
+    while (!['activated', 'redundant'].includes(installing.state))
+      await new Promise((changed) => installing.addEventListener('statechange', changed));
+    return installing.state;
+  });
 
 test('once opened, the app installs and starts with no network at all', async ({ page, context }) => {
   const site = await startSite();
@@ -31,23 +53,16 @@ test('a new version leaves an open window working, and runs from the next openin
   page,
   context,
 }, info) => {
-  const folder = info.outputPath('site');
-  cpSync(WEB_BUILD, folder, { recursive: true });
-  const rewrite = (file, from, to) =>
-    writeFileSync(`${folder}/${file}`, readFileSync(`${folder}/${file}`, 'utf8').replace(from, to));
+  const { folder, rewrite } = copyOfBuild(info);
   const site = await startSite(folder);
   await page.goto(`${site.url}/settings`);
   await page.getByRole('radio', { name: 'Dark' }).click();
   await controlled(page);
 
   rewrite('index.html', '<title>Ghadipala', '<title>Next');
-  rewrite('service-worker.js', /("index\.html",\s*"?revision"?:\s*")\w+/, '$1next');
   // The next version no longer has the script of one ritual text.
-  const [entry, script] = /\{url:"([^"]*\/mahamrityunjaya-[^"]*)".*?\},/.exec(
-    readFileSync(`${folder}/service-worker.js`, 'utf8'),
-  );
-  rewrite('service-worker.js', entry, '');
-  rmSync(`${folder}/${script}`);
+  rmSync(`${folder}/${scriptNamed(folder, 'mahamrityunjaya-')}`);
+  await writeServiceWorker(folder);
   await page.evaluate(() =>
     navigator.serviceWorker.addEventListener('controllerchange', () => (window.replaced = true)),
   );
@@ -69,5 +84,49 @@ test('a new version leaves an open window working, and runs from the next openin
   await page.goto(`${site.url}/settings`);
   await expect(page).toHaveTitle('Next');
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  site.close();
+});
+
+test('a visit in the middle of an upload keeps no wrong file', async ({ page }, info) => {
+  const { folder, read, write, rewrite } = copyOfBuild(info);
+  const site = await startSite(folder);
+  await page.goto(site.url);
+  await controlled(page);
+  async function expectToOpen(title) {
+    await page.reload();
+    await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+    await expect(page).toHaveTitle(title, { timeout: 1000 });
+  }
+
+  const oldPage = read('index.html');
+  const oldScript = oldPage.match(/_expo[^"]+\.js/g).at(-1);
+  const script = oldScript.replace(/[0-9a-f]{32}/, 'a'.repeat(32));
+  write(script, read(oldScript));
+  rewrite('index.html', oldScript, script);
+  rewrite('index.html', '<title>Ghadipala', '<title>Next');
+  await writeServiceWorker(folder);
+  const [newPage, code] = [read('index.html'), read(script)];
+
+  write('index.html', oldPage);
+  expect(await update(page)).toBe('redundant');
+  write('index.html', newPage);
+
+  // The host answers for a missing script with index.html.
+  rmSync(`${folder}/${script}`);
+  expect(await update(page)).toBe('redundant');
+  expect(await page.evaluate(async (url) => (await fetch(url)).text(), `/${script}`)).toBe(newPage);
+  await expectToOpen(/Ghadipala/);
+  expect(
+    await page.evaluate((url) => caches.match(url, { ignoreSearch: true }), `/${script}`),
+  ).toBeUndefined();
+
+  write(script, code.slice(0, code.length / 2));
+  expect(await update(page)).toBe('redundant');
+
+  write(script, code);
+  await expect(async () => {
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    await expectToOpen('Next');
+  }).toPass({ timeout: 60_000 });
   site.close();
 });
