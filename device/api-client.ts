@@ -60,9 +60,14 @@ export function createApiClient(baseURL: string, timeout = TIMEOUT_MS): Api {
     }
     const cancel = () => stop('cancelled');
     const deadline = setTimeout(() => stop('timeout'), limits.ms);
+    // A pack's longer limit is for a slow connection, not a dead one.
+    const awaitMore = () => setTimeout(() => stop('timeout'), timeout);
+    let silence = awaitMore();
     signal?.addEventListener('abort', cancel);
 
     let begun = false;
+    // axios throttles progress, so a last report may come after the end.
+    let ended = false;
     let response: AxiosResponse<string>;
     try {
       response = await http.request<string>({
@@ -71,13 +76,17 @@ export function createApiClient(baseURL: string, timeout = TIMEOUT_MS): Api {
         onDownloadProgress(progress) {
           const size = sizeSoFar(progress);
           begun ||= size > 0;
+          clearTimeout(silence);
+          if (!ended) silence = awaitMore();
           if (size > limits.bytes) stop('too-large');
         },
       });
     } catch {
       throw new ApiError(stoppedFor ?? (begun ? 'cut-off' : 'unreachable'));
     } finally {
+      ended = true;
       clearTimeout(deadline);
+      clearTimeout(silence);
       signal?.removeEventListener('abort', cancel);
     }
 

@@ -23,21 +23,27 @@ export function LastUpdated({ download }: { download: Downloaded<unknown> }) {
       <Text variant="caption" tone="soft">
         {problem === 'offline' ? `${updated} · ${t.offline}` : updated}
       </Text>
-      {problem && problem !== 'offline' && !download.busy && (
+      {problem && problem !== 'offline' && (
         <Notice error message={causes[problem]} action={{ label: retry, onPress: refresh }} />
       )}
     </View>
   );
 }
 
-/** Stands in place of content that has never been downloaded. */
+/** Stands in place of content that has never been downloaded. Any cause but being offline comes first. */
 export function NotDownloaded({ download, message }: { download: Downloaded<unknown>; message: string }) {
   const { problem, refresh } = download;
   const { retry } = useStrings(commonStrings);
   const causes = useStrings(downloadStrings);
+  const t = useStrings(copyStrings);
   return (
     <View>
-      {problem && problem !== 'offline' && <Notice error message={causes[problem]} />}
+      {problem && problem !== 'offline' && (
+        <Notice
+          error
+          message={problem === 'refused' ? `${causes.refused} ${t.notYourConnection}` : causes[problem]}
+        />
+      )}
       <EmptyState
         icon="cloud-offline-outline"
         message={message}

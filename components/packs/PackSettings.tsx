@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
@@ -8,13 +9,19 @@ import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { packStrings } from '@/lib/packs/strings';
 import { packUpdatesOf, type UpdateOutcome } from '@/lib/packs/updates';
+import { onChanceToConnect } from '@/lib/query/connection';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 export function PackSettings() {
   const t = useStrings(packStrings);
   const f = useFormat();
   const { version, calendar } = useAlmanac();
-  const { data: outcome, isPending, mutate } = useMutation({ mutationFn: packUpdatesOf(useRuntime()).check });
+  const runtime = useRuntime();
+  const { data: outcome, isPending, mutate } = useMutation({ mutationFn: packUpdatesOf(runtime).check });
+  // Finishes the check that was asked for, so that "offline" does not outlast its cause.
+  useEffect(() => {
+    if (outcome === 'offline') return onChanceToConnect(runtime.services, () => mutate());
+  }, [outcome, mutate, runtime]);
 
   return (
     <Section title={t.title}>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { MINUTE_MS } from '@/core/dates/types';
 import { packUpdatesOf } from '@/lib/packs/updates';
 import { onChanceToConnect } from '@/lib/query/connection';
 import { useRuntime } from '@/lib/runtime/runtime';
@@ -6,7 +7,10 @@ import { useRuntime } from '@/lib/runtime/runtime';
 /** Whoever has just opened the app gets it to themselves first. */
 const PAUSE_MS = 5000;
 
-/** Makes the quiet weekly check for a new pack. */
+/** For the office computer that never closes the page. */
+const WHILE_OPEN_MS = 60 * MINUTE_MS;
+
+/** Quietly looks for a new pack, if one is due, whenever the app opens or reconnects. */
 export function PackWatcher() {
   const runtime = useRuntime();
   useEffect(() => {
@@ -19,11 +23,10 @@ export function PackWatcher() {
     }
     checkSoon();
     const stop = onChanceToConnect(runtime.services, checkSoon);
-    // For the office computer that never closes the page.
-    const stopDays = runtime.moment.subscribe((now, before) => now.today !== before.today && checkSoon());
+    const hourly = setInterval(checkSoon, WHILE_OPEN_MS);
     return () => {
       stop();
-      stopDays();
+      clearInterval(hourly);
       clearTimeout(timer);
     };
   }, [runtime]);

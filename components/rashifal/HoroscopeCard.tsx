@@ -8,6 +8,7 @@ import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { rashiName } from '@/core/names/panchanga';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { downloadStrings } from '@/lib/query/strings';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { useReading } from '@/lib/rashifal/use-reading';
 import { useSetting } from '@/lib/settings/use-settings';
@@ -16,8 +17,10 @@ import { SignGlyph } from './SignGlyph';
 
 function DailyCard({ sign }: { sign: number }) {
   const t = useStrings(rashifalStrings);
+  const causes = useStrings(downloadStrings);
   const f = useFormat();
   const { reading, download } = useReading('daily', sign);
+  const { problem = 'offline' } = download;
   return (
     <Card className="gap-2" onPress={() => router.navigate('/rashifal')}>
       <View className="flex-row items-center gap-2">
@@ -37,7 +40,7 @@ function DailyCard({ sign }: { sign: number }) {
       ) : download.busy ? (
         <Skeleton blocks={['h-4', 'h-4', 'h-4 w-2/3']} />
       ) : (
-        <Text tone="soft">{t.connectOnce}</Text>
+        <Text tone="soft">{problem === 'offline' ? t.connectOnce : causes[problem]}</Text>
       )}
     </Card>
   );

@@ -5,7 +5,8 @@ export const packStrings = defineStrings({
   en: {
     title: 'Calendar data',
     version: (version: string) => `Data pack version ${version}`,
-    covers: (years: string) => `Covers BS ${years}. The app looks for a new pack once a week.`,
+    covers: (years: string) =>
+      `Covers BS ${years}. While in use, the app looks for a new pack every six hours.`,
     check: 'Check for updates',
     installed: (version: string) => `Updated to version ${version}.`,
     upToDate: 'Your calendar data is up to date.',
@@ -24,7 +25,7 @@ export const packStrings = defineStrings({
   ne: {
     title: 'पात्रोको डेटा',
     version: (version: string) => `डेटा प्याक संस्करण ${version}`,
-    covers: (years: string) => `वि.सं. ${years} समेटिएको छ। एपले हप्तामा एक पटक नयाँ प्याक खोज्छ।`,
+    covers: (years: string) => `वि.सं. ${years} समेटिएको छ। एप चलाउँदा यसले हरेक छ घण्टामा नयाँ प्याक खोज्छ।`,
     check: 'अद्यावधिक जाँच्नुहोस्',
     installed: (version: string) => `संस्करण ${version} मा अद्यावधिक भयो।`,
     upToDate: 'तपाईंसँग पात्रोको पछिल्लो डेटा छ।',

@@ -1,12 +1,15 @@
-import { DAY_MS, MINUTE_MS, type Instant } from '@/core/dates/types';
-import { problemOf, type DownloadProblem } from '@/lib/query/connection';
+import { MINUTE_MS, type Instant } from '@/core/dates/types';
+import { problemOf, whileConnected, type DownloadProblem } from '@/lib/query/connection';
 import { perRuntime, type Runtime } from '@/lib/runtime/runtime';
 import { openStoredRecord } from '@/lib/runtime/stored-record';
 import { STORED_PACK, toStoredPack } from './stored-pack';
 import type { PackRefusal } from './verify';
 
-const WEEK_MS = 7 * DAY_MS;
-const RETRY_MS = 60 * MINUTE_MS;
+/** Short, because holidays are declared as late as the night before. */
+const FRESH_MS = 6 * 60 * MINUTE_MS;
+
+/** Keeps a switch between apps from downloading the same unusable pack each time. */
+const REST_MS = 10 * MINUTE_MS;
 
 export type UpdateFailure = PackRefusal | DownloadProblem | 'not-saved';
 export type UpdateOutcome = 'installed' | 'up-to-date' | UpdateFailure;
@@ -14,7 +17,9 @@ export type UpdateOutcome = 'installed' | 'up-to-date' | UpdateFailure;
 /** Rejects only when no whole answer came. Screens get the new pack once it is safely stored. */
 async function update({ services, pack }: Runtime): Promise<UpdateOutcome> {
   const current = pack.getState().almanac;
-  const signed = await services.api.latestPack(current.version);
+  const signed = await whileConnected(services, (signal) =>
+    services.api.latestPack(current.version, { signal }),
+  );
   if (!signed) return 'up-to-date';
 
   const { verifyPack } = await import('./verify');
@@ -38,7 +43,7 @@ export const packUpdatesOf = perRuntime((runtime) => {
     () => undefined,
   );
   let running: Promise<UpdateOutcome> | undefined;
-  let triedAt = 0;
+  let refusedAt = 0;
 
   const versionInUse = () => `${runtime.pack.getState().almanac.version}`;
 
@@ -46,10 +51,12 @@ export const packUpdatesOf = perRuntime((runtime) => {
   const isReplaced = () => ![versionInUse(), ''].includes(runtime.settings.store.getState().dataPackVersion);
 
   async function run(): Promise<UpdateOutcome> {
-    triedAt = clock.now();
     try {
       const outcome = await update(runtime);
-      if (outcome === 'not-saved') return outcome;
+      if (outcome !== 'installed' && outcome !== 'up-to-date') {
+        refusedAt = clock.now();
+        return outcome;
+      }
       if (outcome === 'installed' || isReplaced())
         await runtime.settings.update({ dataPackVersion: versionInUse() });
       await checks.update({ checkedAt: clock.now() });
@@ -67,8 +74,8 @@ export const packUpdatesOf = perRuntime((runtime) => {
 
   async function checkIfDue(): Promise<void> {
     await checks.loaded;
-    const isChecked = isWithin(WEEK_MS, checks.store.getState().checkedAt) && !isReplaced();
-    if (isChecked || isWithin(RETRY_MS, triedAt)) return;
+    const isChecked = isWithin(FRESH_MS, checks.store.getState().checkedAt) && !isReplaced();
+    if (isChecked || isWithin(REST_MS, refusedAt)) return;
     if (await network.isOnline()) await check();
   }
 

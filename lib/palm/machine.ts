@@ -1,5 +1,6 @@
 import { assertEvent, assign, fromCallback, fromPromise, setup, type EventObject } from 'xstate';
 import { palmAnalysisSchema, PHOTO_EDGE, type Hand, type PalmAnalysis } from '@/core/api/palm';
+import { whileConnected } from '@/lib/query/connection';
 import type { Photo, PhotoSource, PickedPhoto } from '@/lib/services/photos';
 import type { Services } from '@/lib/services/services';
 import { canRetry, failureOf, type Failure } from './failure';
@@ -50,11 +51,8 @@ export function createPalmMachine(services: Services, history: History, onSaved:
       upload: fromCallback<EventObject, { photo: Photo; hand: Hand }>(({ input, sendBack }) => {
         const report: (event: PalmEvent) => void = sendBack;
         const request = new AbortController();
-        api
-          .readPalm(input, {
-            signal: request.signal,
-            onProgress: (sent) => report({ type: 'progress', sent }),
-          })
+        const onProgress = (sent: number) => report({ type: 'progress', sent });
+        whileConnected(services, (signal) => api.readPalm(input, { signal, onProgress }), request.signal)
           .then((answer) =>
             report(
               answer.handFound
@@ -62,7 +60,9 @@ export function createPalmMachine(services: Services, history: History, onSaved:
                 : { type: 'failed', failure: answer.reason },
             ),
           )
-          .catch((error: unknown) => report({ type: 'failed', failure: failureOf(error) }));
+          .catch(async (error: unknown) =>
+            report({ type: 'failed', failure: await failureOf(error, services) }),
+          );
         return () => request.abort();
       }),
 

@@ -38,11 +38,15 @@ export const palmStrings = defineStrings({
       },
       offline: {
         title: 'Palm reading needs internet.',
-        detail: 'The server could not be reached. Nothing was saved.',
+        detail: 'This device is offline. Nothing was saved.',
+      },
+      unreachable: {
+        title: 'The server could not be reached.',
+        detail: 'Nothing was saved. Try again in a while.',
       },
       timeout: {
         title: 'The reading took too long.',
-        detail: 'No answer came in 30 seconds. Check your connection.',
+        detail: 'No answer came in 30 seconds. Nothing was saved.',
       },
       busy: { title: 'The server is busy.', detail: 'Try again in a moment.' },
       server: { title: 'The server gave no reading.', detail: 'Try again later.' },
@@ -100,9 +104,13 @@ export const palmStrings = defineStrings({
       'bad-photo': { title: 'सर्भरले यो फोटो पढ्न सकेन।', detail: 'फोटो धेरै ठूलो, धेरै सानो वा बिग्रिएको छ।' },
       offline: {
         title: 'हस्तरेखा हेर्न इन्टरनेट चाहिन्छ।',
-        detail: 'सर्भरसँग सम्पर्क हुन सकेन। केही पनि सुरक्षित गरिएको छैन।',
+        detail: 'यो उपकरण इन्टरनेटमा जोडिएको छैन। केही पनि सुरक्षित गरिएको छैन।',
       },
-      timeout: { title: 'फलादेश आउन धेरै समय लाग्यो।', detail: '30 सेकेन्डसम्म जवाफ आएन। इन्टरनेट जाँच्नुहोस्।' },
+      unreachable: {
+        title: 'सर्भरसँग सम्पर्क हुन सकेन।',
+        detail: 'केही पनि सुरक्षित गरिएको छैन। केही बेरपछि फेरि प्रयास गर्नुहोस्।',
+      },
+      timeout: { title: 'फलादेश आउन धेरै समय लाग्यो।', detail: '30 सेकेन्डसम्म जवाफ आएन। केही पनि सुरक्षित गरिएको छैन।' },
       busy: { title: 'सर्भर व्यस्त छ।', detail: 'एकैछिनमा फेरि प्रयास गर्नुहोस्।' },
       server: { title: 'सर्भरबाट फलादेश आएन।', detail: 'केही बेरपछि फेरि प्रयास गर्नुहोस्।' },
     },

@@ -9,6 +9,7 @@ const clientOf = perRuntime(
       defaultOptions: {
         // A request is always tried, since the system is sometimes wrong about being offline.
         queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+        mutations: { networkMode: 'always' },
       },
     }),
 );

@@ -23,6 +23,14 @@ export const downloadStrings = defineStrings<Record<DownloadProblem, string>>({
 });
 
 export const copyStrings = defineStrings({
-  en: { lastUpdated: (when: string) => `Last updated ${when}`, offline: 'Offline' },
-  ne: { lastUpdated: (when: string) => `पछिल्लो अद्यावधिक: ${when}`, offline: 'अफलाइन' },
+  en: {
+    lastUpdated: (when: string) => `Last updated ${when}`,
+    offline: 'Offline',
+    notYourConnection: 'Your connection is working.',
+  },
+  ne: {
+    lastUpdated: (when: string) => `पछिल्लो अद्यावधिक: ${when}`,
+    offline: 'अफलाइन',
+    notYourConnection: 'तपाईंको इन्टरनेटमा समस्या छैन।',
+  },
 });

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { MINUTE_MS, type Instant } from '@/core/dates/types';
 import { useRuntime } from '@/lib/runtime/runtime';
 import type { Api } from '@/lib/services/api';
-import { problemOf, type DownloadProblem } from './connection';
+import { problemOf, whileConnected, type DownloadProblem } from './connection';
 import { readCopy, writeCopy, type Copy } from './saved-copy';
 
 const RETRY_MS = 5 * MINUTE_MS;
@@ -24,7 +24,7 @@ export interface Downloaded<T> {
   copy?: Copy<T>;
   /** Storage is being read, or the backend asked. */
   busy: boolean;
-  /** Why the last request failed. Without a copy, there is always either this or `busy`. */
+  /** Why the last request failed, until the next begins. Without a copy, there is either this or `busy`. */
   problem?: DownloadProblem;
   refresh(): void;
 }
@@ -51,7 +51,8 @@ export function useDownload<T>({ slot, edition, fetch, accepts, isFresh }: Downl
   const { isFetching, error, refetch } = useQuery<Instant, Error & { problem: DownloadProblem }>({
     queryKey: [slot, 'download', edition],
     async queryFn({ client, signal }) {
-      const value = await fetch(api, signal).catch(async (cause: unknown) => {
+      const answer = whileConnected(services, (stop) => fetch(api, stop), signal);
+      const value = await answer.catch(async (cause: unknown) => {
         throw Object.assign(new Error('A download failed.'), { problem: await problemOf(cause, services) });
       });
       const fetched = { value, fetchedAt: clock.now() };
@@ -59,14 +60,15 @@ export function useDownload<T>({ slot, edition, fetch, accepts, isFresh }: Downl
       client.setQueryData(copyKey, fetched);
       return fetched.fetchedAt;
     },
-    enabled: due,
+    // A failed refresh of a fresh copy is tried again too, or its message would outlast its cause.
+    enabled: ({ state }) => due || state.status === 'error',
     refetchInterval: RETRY_MS,
   });
 
   return {
     copy: copy ?? undefined,
     busy: isFetching || (!copy && !error),
-    problem: error?.problem,
+    problem: isFetching ? undefined : error?.problem,
     refresh: () => void refetch({ cancelRefetch: false }),
   };
 }

@@ -45,3 +45,11 @@ describe.each([
     await expect(call(createApiClient(stopped.url))).rejects.toMatchObject({ problem: 'unreachable' });
   });
 });
+
+test('a silent server gets no longer for a pack than for anything else', async () => {
+  backend.fault = 'timeout';
+  const api = createApiClient(backend.url, 50);
+  const ended = [api.latestPack(0).catch(() => 'pack'), api.forex().catch(() => 'forex')];
+  expect(await Promise.race(ended)).toBe('pack');
+  await Promise.all(ended);
+});

@@ -3,11 +3,10 @@ import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { publicKeyOf, signPack } from '@/almanac/signing/sign';
 import { version as BUNDLED } from '@/assets/pack.json';
-import { TEST_PACK_KEY } from '@/dev/test-pack-key';
 import { createPackTrust } from '@/device/pack-trust';
 import { loadAlmanac } from '@/lib/packs/load-almanac';
 import { STORED_PACK, toStoredPack } from '@/lib/packs/stored-pack';
-import { createPackTrustStandIn } from '../stand-ins/pack-trust';
+import { createPackTrustStandIn, TEST_PACK_KEY } from '../stand-ins/pack-trust';
 import { nextPack, TEST_KEY } from '../stand-ins/packs';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
@@ -87,41 +86,70 @@ test('each refusal has its own message, and leaves the current pack', async () =
   api.pack = NEXT;
   files.failing.writes = true;
   await expectRefusal('could not be saved');
-  act(() => network.setOnline(false));
   for (const [state, message] of [
     ['cut-off', 'cut off'],
     ['too-large', 'larger than the app allows'],
-    ['unreachable', 'device is offline'],
+    ['unreachable', 'server could not be reached'],
   ]) {
     api.state = state;
     await expectRefusal(message);
   }
+  act(() => network.setOnline(false));
+  await expectRefusal('device is offline');
 });
 
-test('checks quietly a week after the stored sample says it last did, and sooner after a failure', async () => {
+/** Returns to the app at a time in January 2027, and counts the checks so far. */
+async function checksBy(services, time: string) {
+  services.clock.set(`2027-01-${time}+05:45`);
+  act(() => services.clock.resume());
+  await settle(6000);
+  return checks(services);
+}
+
+test('asks quietly on opening once the last answer, as in the stored sample, is over six hours old', async () => {
   const services = offering(NEXT);
   services.storage.items.set('pack-checks', sample('pack-checks-v1.json'));
   await openApp('/settings', services);
-  async function checksBy(time: string) {
-    services.clock.set(`2027-01-${time}+05:45`);
-    act(() => services.clock.resume());
-    await settle(6000);
-    return checks(services);
-  }
 
-  expect(await checksBy('08T08:59')).toBe(0);
-  services.api.state = 'garbled';
-  expect(await checksBy('08T09:01')).toBe(1);
-  expect(await checksBy('08T09:30')).toBe(1);
+  expect(await checksBy(services, '01T14:59')).toBe(0);
+  services.api.state = 'refused';
+  expect(await checksBy(services, '01T15:01')).toBe(1);
   services.api.state = 'online';
-  expect(await checksBy('08T10:02')).toBe(2);
+  expect(await checksBy(services, '01T15:02')).toBe(2);
   expectVersion(NEXT.version);
   expect(screen.queryByText(/Updated to|unchanged/)).toBeNull();
-  expect(await checksBy('15T10:00')).toBe(2);
-  expect(await checksBy('15T10:03')).toBe(3);
+  expect(await checksBy(services, '01T21:01')).toBe(2);
+  expect(await checksBy(services, '01T21:03')).toBe(3);
 });
 
-test('a pack that is damaged after it was installed is fetched again without waiting a week', async () => {
+test('a refused pack is no answer, so the corrected one comes at a later opening', async () => {
+  const services = await openApp('/settings', offering(nextPack(undefined, DEV_KEY)));
+  expect(await checksBy(services, '07T21:00')).toBe(1);
+  expect(await checksBy(services, '07T21:01')).toBe(1);
+  expect(await checksBy(services, '07T21:11')).toBe(2);
+
+  services.api.pack = NEXT;
+  screen.unmount();
+  await openApp('/settings', services);
+  await settle(6000);
+  expectVersion(NEXT.version);
+});
+
+test('a check ends when the connection drops, and is finished when it returns', async () => {
+  const { api, network } = await openApp('/settings', offering(NEXT));
+  api.state = 'waiting';
+  await press('Check for updates');
+  act(() => network.setOnline(false));
+  await settle();
+  expect(screen.getByRole('alert')).toHaveTextContent(/This device is offline/);
+
+  api.state = 'online';
+  act(() => network.setOnline(true));
+  await settle();
+  expect(screen.getByText(`Updated to version ${NEXT.version}.`)).toBeTruthy();
+});
+
+test('a pack that is damaged after it was installed is fetched again at the next opening', async () => {
   const services = await openApp('/settings', offering(NEXT));
   await press('Check for updates');
   screen.unmount();

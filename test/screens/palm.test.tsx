@@ -90,7 +90,8 @@ test.each([
 });
 
 test.each([
-  ['unreachable', 'Palm reading needs internet.'],
+  ['unreachable', 'The server could not be reached.'],
+  ['cut-off', 'The server gave no reading.'],
   ['timeout', 'The reading took too long.'],
   ['refused', 'The server is busy.'],
   ['garbled', 'The server gave no reading.'],
