@@ -14,7 +14,7 @@ export const aboutStrings = defineStrings({
         },
         server: {
           heading: 'What reaches our server',
-          text: 'The app asks our server for horoscopes and exchange rates when it shows them, and once a week for a newer calendar. All twelve signs are fetched together, so the server does not learn yours. Like any server it sees your internet address, which it does not log.',
+          text: 'The app asks our server for horoscopes and exchange rates when it shows them, and about every six hours, while it is in use, for a newer calendar. All twelve signs are fetched together, so the server does not learn yours. Like any server it sees your internet address, which it does not log.',
         },
         palm: {
           heading: 'Palm photos',
@@ -62,7 +62,7 @@ export const aboutStrings = defineStrings({
         },
         server: {
           heading: 'हाम्रो सर्भरमा के पुग्छ',
-          text: 'राशिफल र विनिमय दर देखाउँदा, अनि नयाँ पात्रो आए-नआएको हेर्न हप्तामा एक पटक एपले हाम्रो सर्भरलाई सोध्छ। बाह्रै राशि एकसाथ ल्याइने भएकाले सर्भरलाई तपाईंको राशि थाहा हुँदैन। अरू सर्भरले जस्तै यसले तपाईंको इन्टरनेट ठेगाना देख्छ, तर त्यसको अभिलेख राख्दैन।',
+          text: 'राशिफल र विनिमय दर देखाउँदा, अनि नयाँ पात्रो आए-नआएको हेर्न (एप चलाएका बेला) करिब छ-छ घण्टामा एपले हाम्रो सर्भरलाई सोध्छ। बाह्रै राशि एकसाथ ल्याइने भएकाले सर्भरलाई तपाईंको राशि थाहा हुँदैन। अरू सर्भरले जस्तै यसले तपाईंको इन्टरनेट ठेगाना देख्छ, तर त्यसको अभिलेख राख्दैन।',
         },
         palm: {
           heading: 'हातको फोटो',

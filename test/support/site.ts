@@ -7,7 +7,8 @@ export const WEB_BUILD = 'build/web';
 
 /** Serves a web build on loopback. Calls to /api are cut off until `backend` holds a server's address. */
 export async function startSite(folder = WEB_BUILD) {
-  const serveFile = sirv(folder, { single: true, dev: true });
+  // Like many hosts, it answers with index.html for any missing file, even a script.
+  const serveFile = sirv(folder, { single: true, ignores: false, dev: true });
   const server = createServer((incoming, reply) => {
     if (!incoming.url?.startsWith('/api/')) return serveFile(incoming, reply);
     if (!site.backend) return void reply.destroy();
