@@ -22,8 +22,8 @@ const ICONS = {
   muhurats: 'sparkles-outline',
 } as const;
 
-const putInLink = ({ what, year, month, ceremony }: Selection) =>
-  router.setParams({ what, ceremony, month: isoMonth(year, month), year: undefined });
+const putInLink = ({ year, month, ...choices }: Selection) =>
+  router.setParams({ ...choices, month: isoMonth(year, month), year: undefined });
 
 export function PrintScreen() {
   const common = useStrings(commonStrings);
