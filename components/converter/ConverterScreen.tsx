@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useOpenDay } from '@/components/day/use-open-day';
@@ -55,11 +54,11 @@ function Result({ day, era }: { day: DayNumber; era: Era }) {
   );
 }
 
-function Converter({ linked }: { linked: string }) {
+function Converter() {
   const t = useStrings(converterStrings);
   const common = useStrings(commonStrings);
   const f = useFormat();
-  const { date, text, outcome, type, pick, turn } = useConverter(linked);
+  const { date, text, outcome, type, finishTyping, pick, turn } = useConverter();
   const [picking, setPicking] = useState(false);
   const openSheet = () => setPicking(true);
   const hasMonth = date.month >= 1 && date.month <= 12;
@@ -82,8 +81,12 @@ function Converter({ linked }: { linked: string }) {
         />
         <PickerField className="grow" label={common.day} value={f.number(date.day)} onPress={openSheet} />
       </View>
-      <TypedDateField era={date.era} value={text} onChangeText={type} />
-      {typeof outcome === 'number' ? (
+      <TypedDateField era={date.era} value={text} onChangeText={type} onBlur={finishTyping} />
+      {outcome === undefined ? (
+        <Text tone="soft" className="py-6 text-center">
+          {t.keepTyping}
+        </Text>
+      ) : typeof outcome === 'number' ? (
         <Result day={outcome} era={date.era === 'BS' ? 'AD' : 'BS'} />
       ) : (
         <Notice error message={f.problem(outcome)} />
@@ -102,10 +105,9 @@ function Converter({ linked }: { linked: string }) {
 
 export function ConverterScreen() {
   const { screens } = useStrings(commonStrings);
-  const linked = String(useLocalSearchParams().date ?? '');
   return (
     <Screen kind="tool" title={screens.converter}>
-      <Converter key={linked} linked={linked} />
+      <Converter />
     </Screen>
   );
 }

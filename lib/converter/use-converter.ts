@@ -1,44 +1,59 @@
-import { useState } from 'react';
-import type { DateProblem } from '@/core/dates/errors';
-import { isDateProblem, parseEitherDate } from '@/core/dates/parse';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 import type { CivilDate, Era } from '@/core/dates/types';
+import { isUnfinished, wasPasted } from '@/core/dates/typing';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useStartDay } from '@/lib/time/use-time';
+import { withText, withTextSoFar, type Entry } from './entry';
 
-interface Entry {
-  /** What the pickers show. Its era is the direction. */
-  readonly date: CivilDate;
-  readonly text: string;
-  /** Why the text is not a date. */
-  readonly problem?: DateProblem;
-}
+/** After this long without a key, the last word is read as it stands. */
+const PAUSE_MS = 1000;
 
-/** Text that names its own era, such as "1 May 2021", turns the converter round. */
-function withText(date: CivilDate, text: string): Entry {
-  if (!text.trim()) return { date, text };
-  const parsed = parseEitherDate(text, date.era);
-  return isDateProblem(parsed) ? { date, text, problem: parsed } : { date: parsed, text };
-}
-
-export function useConverter(linked: string) {
+export function useConverter() {
   const { calendar } = useAlmanac();
   const startDay = useStartDay();
-  const [entry, setEntry] = useState(() => withText(calendar.toBs(startDay), linked));
-  const outcome = entry.problem ?? calendar.locate(entry.date);
+  const linked = String(useLocalSearchParams().date ?? '');
+  const [kept, keep] = useKeptState<Entry>('converter.entry');
+  const given = kept && !linked ? kept : withText(calendar.toBs(startDay), linked);
+
+  const [stage, setStage] = useState<'typing' | 'paused' | 'finished'>('finished');
+  useEffect(() => {
+    if (stage !== 'typing') return;
+    const timer = setTimeout(() => setStage('paused'), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [stage, given.text]);
+
+  const { date, text, problem } = stage === 'typing' ? given : withText(given.date, given.text);
+  const outcome = problem ?? calendar.locate(date);
+  const waiting = stage !== 'finished' && typeof outcome !== 'number' && isUnfinished(outcome);
+
+  function enter(entry: Entry, typing = false) {
+    keep(entry);
+    setStage(typing ? 'typing' : 'finished');
+    if (linked) router.setParams({ date: undefined });
+  }
+  const pick = (picked: CivilDate) => enter({ date: picked, text: '' });
 
   return {
-    date: entry.date,
-    text: entry.text,
-    /** The day, or why there is none. */
-    outcome,
-    type: (text: string) => setEntry(withText(entry.date, text)),
-    pick: (date: CivilDate) => setEntry({ date, text: '' }),
-    /** Typed figures are read again in the new era; otherwise the result becomes the input. */
+    date,
+    text,
+    /** The day, or why there is none. Nothing while a date is half typed. */
+    outcome: waiting ? undefined : outcome,
+    type(typed: string) {
+      if (wasPasted(text, typed)) enter(withText(date, typed));
+      else enter(withTextSoFar(given.date, typed), true);
+    },
+    finishTyping: () => setStage('finished'),
+    pick,
+    /** The result becomes the input. Text that gave no result was perhaps meant for the other era. */
     turn(era: Era) {
-      if (era === entry.date.era) return;
-      const sameDay = calendar.toDate(era, typeof outcome === 'number' ? outcome : startDay);
-      const reread = withText(sameDay, entry.text === linked ? '' : entry.text);
-      setEntry(reread.date.era === era ? reread : { date: sameDay, text: '' });
+      if (era === date.era) return;
+      if (typeof outcome === 'number') return pick(calendar.toDate(era, outcome));
+      const today = calendar.toDate(era, startDay);
+      const reread = withText(today, text);
+      if (reread.date.era === era) enter(reread);
+      else pick(today);
     },
   };
 }

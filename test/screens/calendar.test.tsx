@@ -78,7 +78,7 @@ test('the converter reads what people type, or names the cause', async () => {
     ['03/04/2080', /Either number/],
     ['2083-13-01', /no month 13/],
     ['1969-12-01', /not available/],
-    ['soon', /could not be read/],
+    ['in 10 days', /could not be read/],
   ]) {
     type(text);
     expect(screen.getByRole('alert')).toHaveTextContent(cause);

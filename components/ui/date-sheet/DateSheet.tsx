@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { DateProblem } from '@/core/dates/errors';
 import { isDateProblem, parseEitherDate } from '@/core/dates/parse';
 import type { CivilDate, Era } from '@/core/dates/types';
+import { isUnfinished, wasPasted } from '@/core/dates/typing';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -43,7 +44,7 @@ export function DateSheet<E extends Era>({
   const f = useFormat();
   const { calendar } = useAlmanac();
   const { isWide } = useLayout();
-  const [typed, setTyped] = useState<{ text: string; problem?: DateProblem }>();
+  const [typed, setTyped] = useState<{ text: string; problem?: DateProblem; halfTyped?: boolean }>();
   const [changes, setChanges] = useState<Partial<CivilDate<E>>>({});
   const [listedYear, setListedYear] = useState<number>();
   const [wasVisible, setWasVisible] = useState(visible);
@@ -76,7 +77,10 @@ export function DateSheet<E extends Era>({
     if (!text.trim()) return setTyped({ text });
     const parsed = parseEitherDate(text, value.era, calendar);
     const day = isDateProblem(parsed) ? parsed : calendar.locate(parsed);
-    if (typeof day !== 'number') return setTyped({ text, problem: day });
+    if (typeof day !== 'number') {
+      const halfTyped = isUnfinished(day) && !wasPasted(typed?.text ?? '', text);
+      return setTyped({ text, problem: day, halfTyped });
+    }
     setTyped({ text });
     setChanges({ ...calendar.toDate(value.era, day), era: value.era });
     setListedYear(undefined);
@@ -131,8 +135,9 @@ export function DateSheet<E extends Era>({
         <TypedDateField
           era={value.era}
           value={typed?.text ?? ''}
-          error={typed?.problem && f.problem(typed.problem)}
+          error={typed?.problem && !typed.halfTyped ? f.problem(typed.problem) : undefined}
           onChangeText={type}
+          onBlur={() => setTyped((last) => last && { ...last, halfTyped: false })}
           onSubmitEditing={finish}
         />
       )}
