@@ -15,7 +15,7 @@ export function useConverter() {
   const startDay = useStartDay();
   const linked = String(useLocalSearchParams().date ?? '');
   const [kept, keep] = useKeptState<Entry>('converter.entry');
-  const given = kept && !linked ? kept : withText(calendar.toBs(startDay), linked);
+  const given = kept && !linked ? kept : withText(calendar, calendar.toBs(startDay), linked);
 
   const [stage, setStage] = useState<'typing' | 'paused' | 'finished'>('finished');
   useEffect(() => {
@@ -24,7 +24,7 @@ export function useConverter() {
     return () => clearTimeout(timer);
   }, [stage, given.text]);
 
-  const { date, text, problem } = stage === 'typing' ? given : withText(given.date, given.text);
+  const { date, text, problem } = stage === 'typing' ? given : withText(calendar, given.date, given.text);
   const outcome = problem ?? calendar.locate(date);
   const waiting = stage !== 'finished' && typeof outcome !== 'number' && isUnfinished(outcome);
 
@@ -41,8 +41,8 @@ export function useConverter() {
     /** The day, or why there is none. Nothing while a date is half typed. */
     outcome: waiting ? undefined : outcome,
     type(typed: string) {
-      if (wasPasted(text, typed)) enter(withText(date, typed));
-      else enter(withTextSoFar(given.date, typed), true);
+      if (wasPasted(text, typed)) enter(withText(calendar, date, typed));
+      else enter(withTextSoFar(calendar, given.date, typed), true);
     },
     finishTyping: () => setStage('finished'),
     pick,
@@ -51,7 +51,7 @@ export function useConverter() {
       if (era === date.era) return;
       if (typeof outcome === 'number') return pick(calendar.toDate(era, outcome));
       const today = calendar.toDate(era, startDay);
-      const reread = withText(today, text);
+      const reread = withText(calendar, today, text);
       if (reread.date.era === era) enter(reread);
       else pick(today);
     },
