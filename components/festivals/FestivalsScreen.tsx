@@ -1,10 +1,11 @@
-import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { createFestivalSearch, type FestivalMatch } from '@/core/festivals/search';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { classes } from '@/lib/theme/classes';
 import { useStartDay, useToday } from '@/lib/time/use-time';
 import { ExportButton } from '../print/ExportButton';
@@ -25,7 +26,7 @@ export function FestivalsScreen() {
   const today = useToday();
   const thisYear = almanac.calendar.toBs(useStartDay()).year;
   const content = useContentStyle();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useKeptState('festivals.query', '');
   const query = useDeferredValue(typed.trim());
   const search = useMemo(() => createFestivalSearch(almanac, today), [almanac, today]);
   const matches = useMemo(() => search(query), [search, query]);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/Field';
@@ -15,6 +15,7 @@ import { loadRoman } from '@/lib/karmakanda/load-roman';
 import { usePreference, useRoman } from '@/lib/karmakanda/preferences';
 import { findTexts } from '@/lib/karmakanda/search';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 
 function Entries({ entries }: { entries: readonly CatalogEntry[] }) {
   const f = useFormat();
@@ -68,7 +69,7 @@ function Matches({ query }: { query: string }) {
 export function LibraryScreen() {
   const t = useStrings(karmakandaStrings);
   const { screens } = useStrings(commonStrings);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useKeptState('karmakanda.query', '');
   const roman = useRoman();
   // Loaded while a text is being chosen. If that fails, the reader tries again and says so.
   useEffect(() => {

@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { LastUpdated, NotDownloaded } from '@/components/downloads/DownloadStatus';
 import { Screen } from '@/components/shell/Screen';
@@ -8,13 +9,12 @@ import { CardTabs } from '@/components/ui/Choices';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { rashiName } from '@/core/names/panchanga';
-import { PERIOD_NAMES, PERIODS, type Period } from '@/core/rashifal/period';
+import { PERIOD_NAMES, PERIODS } from '@/core/rashifal/period';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { useReadingOfAll, type Reading } from '@/lib/rashifal/use-reading';
 import { useExchange } from '@/lib/runtime/use-exchange';
-import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useSetting, useUpdateSettings } from '@/lib/settings/use-settings';
 import { useReducedMotion } from '@/lib/theme/use-theme';
 import { ReadingCard } from './ReadingCard';
@@ -27,8 +27,10 @@ export function RashifalScreen() {
   const exchange = useExchange();
   const homeSign = useSetting('homeSign');
   const update = useUpdateSettings();
-  const [period, setPeriod] = useKeptState<Period>('rashifal.period', 'daily');
-  const [sign, setSign] = useKeptState('rashifal.sign', homeSign ?? 1);
+  const params = useLocalSearchParams();
+  const period = PERIODS.find((each) => each === params.period) ?? 'daily';
+  const [firstSign] = useState(homeSign ?? 1);
+  const sign = /^([1-9]|1[0-2])$/.test(`${params.sign}`) ? Number(params.sign) : firstSign;
   const { reading, download } = useReadingOfAll(period, sign);
 
   const page = useRef<ScrollView>(null);
@@ -37,7 +39,7 @@ export function RashifalScreen() {
   const still = useReducedMotion();
 
   function choose(chosen: number) {
-    setSign(chosen);
+    router.setParams({ sign: `${chosen}` });
     // With large text or on a small phone the signs fill the screen, and a tap would seem to do nothing.
     if (signsHeight.current > height / 2)
       page.current?.scrollTo({ y: signsHeight.current, animated: !still });
@@ -63,7 +65,7 @@ export function RashifalScreen() {
             label={t.period}
             options={PERIODS.map((value) => ({ value, label: f.name(PERIOD_NAMES[value]) }))}
             value={period}
-            onChange={setPeriod}
+            onChange={(chosen) => router.setParams({ period: chosen })}
           />
           <SignGrid value={sign} onChange={choose} />
         </Card>

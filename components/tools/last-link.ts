@@ -1,4 +1,4 @@
-import { useGlobalSearchParams, usePathname, type UnknownOutputParams } from 'expo-router';
+import { useLocalSearchParams, useRoute, type UnknownOutputParams } from 'expo-router';
 import { useEffect } from 'react';
 import { perRuntime, useRuntime } from '@/lib/runtime/runtime';
 
@@ -7,8 +7,8 @@ const lastParamsOf = perRuntime(() => new Map<string, UnknownOutputParams>());
 /** Notes the open tool's link, which holds choices such as the year and the ceremony. */
 export function LastLinkKeeper() {
   const lastParams = lastParamsOf(useRuntime());
-  const path = usePathname();
-  const params = useGlobalSearchParams();
+  const path = `/${useRoute().name.replace(/\/index$/, '')}`;
+  const params = useLocalSearchParams();
   useEffect(() => void lastParams.set(path, params), [lastParams, params, path]);
   return null;
 }
