@@ -12,6 +12,9 @@ const NO_VALUE =
 const NAMES_BS = /\b(?:[bv] ?s|[bv]ikram|nepali)\b|(?:^| )[वब]ि ?सं?(?: |$)|[वब]िक्रम|नेपाली/;
 const NAMES_AD = /\b(?:a ?d|english|gregorian)\b|(?:^| )(?:[ईइ](?: ?सं?)?|सन्)(?: |$)|[ईइ]स्[वब]ी|अ(?:ं|ङ्)ग्रेजी/;
 
+/** "Nepali date" names an era, but "Nepali" alone heads a pupil's marks. */
+const LANGUAGE = /nepali|english|नेपाली|ग्रेजी/;
+
 /** "dateAD", "date_ad" and "Date (AD)" all give "date ad". */
 const wordsOf = (cell: string) =>
   cell
@@ -28,6 +31,7 @@ export const isCommonHeading = (cell: string) => isWording(cell) && COMMON_HEADI
 /** The era that a heading names, if it names only one. */
 export function eraNamedBy(heading: string): Era | undefined {
   const words = wordsOf(heading);
+  if (LANGUAGE.test(words) && !DATE_WORD.test(words)) return undefined;
   const bs = NAMES_BS.test(words);
   if (bs === NAMES_AD.test(words)) return undefined;
   return bs ? 'BS' : 'AD';
