@@ -4,6 +4,7 @@ import { LocalTithiNote } from '@/components/abroad/LocalTithiNote';
 import { SunCard } from '@/components/abroad/SunCard';
 import { DayFestivals } from '@/components/festivals/DayFestivals';
 import { DayMuhurats } from '@/components/muhurat/DayMuhurats';
+import { DayReminderButton } from '@/components/muhurat/DayReminderButton';
 import { SourceBadge } from '@/components/sources/SourceBadge';
 import { Button } from '@/components/ui/Button';
 import { isoDate } from '@/core/dates/iso';
@@ -30,13 +31,7 @@ export function DayDetail({ day }: { day: DayNumber }) {
       <MoonAndSeason day={day} />
       <SourceBadge year={date.year} />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="primary"
-          icon="notifications-outline"
-          label={t.addReminder}
-          className="grow"
-          onPress={() => router.navigate(`/reminder/new?date=${isoDate(date)}`)}
-        />
+        <DayReminderButton day={day} label={t.addReminder} />
         <Button
           icon="swap-horizontal-outline"
           label={t.convert}

@@ -1,20 +1,24 @@
 import { View } from 'react-native';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { Pill } from '@/components/ui/Tiles';
 import type { DayNumber } from '@/core/dates/types';
 import { CEREMONY_NAMES } from '@/core/muhurat/names';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { muhuratsOfDay } from '@/lib/muhurat/of-day';
+import { muhuratStrings } from '@/lib/muhurat/strings';
 import { calculatedNote } from '@/lib/muhurat/wording';
 import { RemindButton } from './RemindButton';
 import { Windows } from './Windows';
 
-/** Day Detail's published muhurats. */
+/** Day Detail's muhurats. A possible day keeps its label. */
 export function DayMuhurats({ day }: { day: DayNumber }) {
+  const t = useStrings(muhuratStrings);
   const { screens } = useStrings(commonStrings);
   const f = useFormat();
-  const muhurats = useAlmanac().muhurats.on(day);
+  const muhurats = muhuratsOfDay(useAlmanac(), day);
   if (muhurats.length === 0) return null;
   return (
     <Section title={screens.muhurat}>
@@ -22,9 +26,14 @@ export function DayMuhurats({ day }: { day: DayNumber }) {
         {muhurats.map((muhurat) => (
           <View key={muhurat.id} className="px-4 pb-3 pt-1">
             <View className="-mr-3 flex-row items-center justify-between">
-              <Text variant="label" className="shrink">
-                {f.name(CEREMONY_NAMES[muhurat.rite])}
-              </Text>
+              <View className="shrink flex-row flex-wrap items-center gap-x-2">
+                <Text variant="label">{f.name(CEREMONY_NAMES[muhurat.rite])}</Text>
+                {muhurat.standing === 'possible' && (
+                  <View>
+                    <Pill tone="saffron" label={t.possibleDay} />
+                  </View>
+                )}
+              </View>
               <RemindButton muhurat={muhurat} />
             </View>
             <Windows muhurat={muhurat} />
@@ -32,6 +41,7 @@ export function DayMuhurats({ day }: { day: DayNumber }) {
         ))}
       </RowsCard>
       <Text variant="caption" tone="soft">
+        {muhurats.some(({ standing }) => standing === 'possible') && `${t.possibleDayNote} `}
         {calculatedNote(f)}
       </Text>
     </Section>

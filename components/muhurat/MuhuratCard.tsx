@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useOpenDay } from '@/components/day/use-open-day';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -33,7 +33,6 @@ export const MuhuratCard = memo(function MuhuratCard({
   const t = useStrings(muhuratStrings);
   const f = useFormat();
   const runtime = useRuntime();
-  const openDay = useOpenDay();
   const starred = useIsShortlisted(muhurat.id);
   const possible = muhurat.standing === 'possible';
   const tags = [
@@ -42,6 +41,8 @@ export const MuhuratCard = memo(function MuhuratCard({
     monthOfLife && t.monthsOfLife[monthOfLife],
   ].filter((tag) => typeof tag === 'string');
 
+  const openDay = () => router.navigate(`/day/${muhurat.bsDate}?muhurat=${muhurat.rite}`);
+
   async function toggleStar() {
     const saved = await setShortlisted(runtime, [muhurat.id], !starred);
     if (saved && !starred) onShortlisted();
@@ -49,7 +50,7 @@ export const MuhuratCard = memo(function MuhuratCard({
 
   return (
     <Card className={classes('flex-1 p-0', possible && 'border-dashed border-outline')}>
-      <Touch className="grow gap-2.5 p-3" onPress={() => openDay(muhurat.day)}>
+      <Touch className="grow gap-2.5 p-3" onPress={openDay}>
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 pr-20">
           <DateBlock day={muhurat.day} />
           <View className="min-w-[5.5rem] flex-1">

@@ -4,15 +4,17 @@ import type { Muhurat } from '@/core/muhurat/types';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { reminderLink, subjectOf } from '@/lib/muhurat/wording';
+import { useServices } from '@/lib/runtime/runtime';
 
 export function RemindButton({ muhurat }: { muhurat: Muhurat }) {
   const t = useStrings(muhuratStrings);
   const f = useFormat();
+  const { clock } = useServices();
   return (
     <IconButton
       label={t.remind(subjectOf(muhurat, f))}
       icon="notifications-outline"
-      onPress={() => router.navigate(reminderLink(muhurat, f))}
+      onPress={() => router.navigate(reminderLink(muhurat, clock.now(), f))}
     />
   );
 }

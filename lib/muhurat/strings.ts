@@ -23,6 +23,7 @@ export const muhuratStrings = defineStrings({
     possibleDay: 'Possible day',
     possibleNote:
       'These are found by rule, not published. The published list will leave some out and may add others, so ask your priest before you book.',
+    possibleDayNote: 'A possible day is found by rule, not published. Ask your priest before you book.',
     weekends: 'Weekends',
     clearFilters: 'Clear filters',
     allPassed: 'All of these dates have passed.',
@@ -40,6 +41,8 @@ export const muhuratStrings = defineStrings({
     },
     remind: (subject: string) => `Add reminder: ${subject}`,
     reminderTitle: (rite: string) => `${rite} muhurat`,
+    remindOfWhat: 'What is the reminder for?',
+    somethingElse: 'Something else',
     birthDate: 'Child’s birth date',
     born: (date: string) => `Born ${date}`,
     child: 'Child',
@@ -85,6 +88,8 @@ export const muhuratStrings = defineStrings({
     possibleDay: 'सम्भावित दिन',
     possibleNote:
       'यी नियमअनुसार निकालिएका दिन हुन्, प्रकाशित साइत होइनन्। प्रकाशित सूचीमा थपघट हुने भएकाले मिति पक्का गर्नुअघि पुरोहितसँग सोध्नुहोस्।',
+    possibleDayNote:
+      'सम्भावित दिन नियमअनुसार निकालिएको हो, प्रकाशित साइत होइन। मिति पक्का गर्नुअघि पुरोहितसँग सोध्नुहोस्।',
     weekends: 'सप्ताहान्त',
     clearFilters: 'छनोट हटाउनुहोस्',
     allPassed: 'यी सबै मिति बितिसकेका छन्।',
@@ -102,6 +107,8 @@ export const muhuratStrings = defineStrings({
     },
     remind: (subject) => `सम्झना थप्नुहोस्: ${subject}`,
     reminderTitle: (rite) => `${rite}को साइत`,
+    remindOfWhat: 'केको सम्झना राख्ने?',
+    somethingElse: 'अरू नै कुरा',
     birthDate: 'बच्चाको जन्ममिति',
     born: (date) => `जन्म ${date}`,
     child: 'बच्चा',

@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { DayNumber } from '@/core/dates/types';
 import { feedingMonthOn, feedingMonths, type Child } from '@/core/muhurat/pasni';
 import type { Ceremony, Rite } from '@/core/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useNow, useToday } from '@/lib/time/use-time';
 
 export interface Baby {
@@ -21,13 +22,13 @@ export function useFinder(
   const { calendar, holidays, muhurats } = useAlmanac();
   const today = useToday();
   const now = useNow();
-  const [weekendsOnly, setWeekendsOnly] = useState(false);
-  const [otherRite, setOtherRite] = useState<Rite>();
-  const [baby, setBaby] = useState<Baby>();
+  const [weekendsOnly, setWeekendsOnly] = useKeptState('muhurat.weekendsOnly', false);
+  const [otherRite, setOtherRite] = useKeptState<Rite>('muhurat.otherRite');
+  const [baby, setBaby] = useKeptState<Baby>('muhurat.baby');
   // Each list is asked for afresh, so that possible days are never taken for published ones.
   const list = `${ceremony} ${year}`;
-  const [possibleShownFor, setPossibleShownFor] = useState<string>();
-  const [earlierShownFor, setEarlierShownFor] = useState<string>();
+  const [possibleShownFor, setPossibleShownFor] = useKeptState('muhurat.possibleShownFor', '');
+  const [earlierShownFor, setEarlierShownFor] = useKeptState('muhurat.earlierShownFor', '');
 
   const months = useMemo(
     () => (ceremony === 'pasni' && baby ? feedingMonths(calendar, baby.birth, baby.child) : undefined),

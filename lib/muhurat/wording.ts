@@ -1,3 +1,4 @@
+import type { Instant } from '@/core/dates/types';
 import { isNepalZone } from '@/core/dates/zone';
 import { CEREMONY_NAMES, windowReason } from '@/core/muhurat/names';
 import type { Muhurat } from '@/core/muhurat/types';
@@ -23,15 +24,17 @@ export function calculatedNote(f: Formatter): string {
   return t.calculated(f.zoneLabel) + (isNepalZone(f.zone) ? '' : ` ${t.elsewhere}`);
 }
 
-export function reminderLink(muhurat: Muhurat, f: Formatter) {
+export function reminderTitle(muhurat: Muhurat, f: Formatter): string {
   const title = muhuratStrings[f.language].reminderTitle(f.name(CEREMONY_NAMES[muhurat.rite]));
+  return withStanding(title, muhurat, f);
+}
+
+/** Starts a reminder at the first window that opens at `from` or later, or else at the day's first. */
+export function reminderLink(muhurat: Muhurat, from: Instant, f: Formatter) {
+  const { start } = muhurat.windows.find((window) => window.start >= from) ?? muhurat.windows[0]!;
   return {
     pathname: '/reminder/new',
-    params: {
-      date: muhurat.bsDate,
-      title: withStanding(title, muhurat, f),
-      at: `${muhurat.windows[0]!.start}`,
-    },
+    params: { date: muhurat.bsDate, title: reminderTitle(muhurat, f), at: `${start}` },
   };
 }
 

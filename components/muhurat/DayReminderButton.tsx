@@ -1,0 +1,67 @@
+import { router, useLocalSearchParams, type Href } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { RowsCard } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Rows';
+import { Sheet } from '@/components/ui/Sheet';
+import { isoDate } from '@/core/dates/iso';
+import type { DayNumber } from '@/core/dates/types';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { muhuratsOfDay } from '@/lib/muhurat/of-day';
+import { muhuratStrings } from '@/lib/muhurat/strings';
+import { reminderLink, reminderTitle } from '@/lib/muhurat/wording';
+import { useServices } from '@/lib/runtime/runtime';
+
+/**
+ * Day Detail's "Add reminder". On a day that was opened from a muhurat's card, it is for that muhurat.
+ * On any other day that has muhurats, it asks.
+ */
+export function DayReminderButton({ day, label }: { day: DayNumber; label: string }) {
+  const t = useStrings(muhuratStrings);
+  const f = useFormat();
+  const almanac = useAlmanac();
+  const { clock } = useServices();
+  const link = useLocalSearchParams();
+  const [asking, setAsking] = useState(false);
+  const muhurats = muhuratsOfDay(almanac, day);
+  const plainReminder = `/reminder/new?date=${isoDate(almanac.calendar.toBs(day))}`;
+
+  function open(form: Href) {
+    setAsking(false);
+    router.navigate(form);
+  }
+
+  function add() {
+    const meant = muhurats.find(({ rite }) => rite === link.muhurat);
+    if (meant) open(reminderLink(meant, clock.now(), f));
+    else if (muhurats.length > 0) setAsking(true);
+    else open(plainReminder);
+  }
+
+  return (
+    <>
+      <Button variant="primary" icon="notifications-outline" label={label} className="grow" onPress={add} />
+      <Sheet
+        visible={asking}
+        title={t.remindOfWhat}
+        onClose={() => setAsking(false)}
+        footer={<Button icon="create-outline" label={t.somethingElse} onPress={() => open(plainReminder)} />}
+      >
+        <RowsCard>
+          {muhurats.flatMap((muhurat) =>
+            muhurat.windows.map((window) => (
+              <Row
+                key={`${muhurat.id} ${window.start}`}
+                icon="time-outline"
+                title={reminderTitle(muhurat, f)}
+                detail={f.timeRange(window, day)}
+                onPress={() => open(reminderLink(muhurat, window.start, f))}
+              />
+            )),
+          )}
+        </RowsCard>
+      </Sheet>
+    </>
+  );
+}
