@@ -16,11 +16,10 @@ import {
   type BackupProblem,
   type Merge,
 } from '@/core/reminders/backup';
-import { YEARS_AHEAD } from '@/core/reminders/plan';
 import type { Reminder } from '@/core/reminders/reminder';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { remindersAsIcs } from '@/lib/reminders/calendar-file';
+import { remindersAsIcs, YEARS_EXPORTED } from '@/lib/reminders/calendar-file';
 import { schedulerOf } from '@/lib/reminders/scheduler';
 import { reminderSettingsStrings } from '@/lib/reminders/settings-strings';
 import { saveOrReport, useReminders } from '@/lib/reminders/use-reminders';
@@ -138,7 +137,7 @@ export function BackupCard() {
         <Row
           icon="calendar-outline"
           title={t.exportIcs}
-          detail={t.exportHint(f.number(YEARS_AHEAD))}
+          detail={t.exportHint(f.number(YEARS_EXPORTED))}
           onPress={exportIcs}
         />
       </RowsCard>

@@ -16,7 +16,7 @@ export function NextRemindersCard() {
   const status = useReminders('status');
   const permission = useReminders('permission') ?? 'granted';
   const shifted = useShifts().length > 0;
-  const next = useAgenda().upcoming.slice(0, 3);
+  const next = useAgenda().next.slice(0, 3);
   if (status === 'loading') return null;
 
   const warning =

@@ -22,7 +22,7 @@ function Opened({ heading, id, link }: { heading: string; id?: string; link: Dra
     id === 'new' ? undefined : reminders.find((reminder) => reminder.id === id),
   );
   const [draft] = useState(() => {
-    if (id !== 'new') return saved && draftOf(saved, present.almanac);
+    if (id !== 'new') return saved && draftOf(saved, present);
     const festival = present.almanac.festivals.byId(link.festival ?? '');
     return newDraft({ ...link, title: link.title ?? (festival && f.name(festival.name)) }, present);
   });

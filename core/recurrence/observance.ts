@@ -70,7 +70,7 @@ export function dayKeeping(almanac: LunarCalendar, tithi: Interval, part: DayPar
 }
 
 /** The day that keeps a tithi of one given month, as for "every Purnima". */
-function observanceIn(
+export function observanceIn(
   almanac: LunarCalendar,
   month: LunarMonth,
   tithi: number,

@@ -1,5 +1,5 @@
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from '../dates/types';
-import { instantAt, NEPAL_OFFSET, NEPAL_ZONE, offsetAt } from '../dates/zone';
+import { instantAt, NEPAL_OFFSET, NEPAL_ZONE, offsetAt, wallClock } from '../dates/zone';
 import type { Almanac } from '../pack/types';
 import { occurrencesBetween, savedDay, type Occurrence } from './occurrences';
 import { minuteOf, type Reminder, type Rule, type Timing } from './reminder';
@@ -28,6 +28,10 @@ export function eventInstant({ time, nepalTime }: Timing, day: DayNumber, ownZon
   const clocksChange = midnight(day + 1, zone) - start !== DAY_MS;
   return clocksChange ? instantAt({ day, minute }, zone) : start + minute * MINUTE_MS;
 }
+
+/** The event on the user's own clock. One that is set in Nepal time can fall on another date there. */
+export const eventClock = (timing: Timing, day: DayNumber, zone: string) =>
+  wallClock(eventInstant(timing, day, zone), zone);
 
 /** When one of a reminder's days rings: at its lead or, once that has passed, at the event. */
 export function ringOf(timing: Timing, day: DayNumber, { now, zone }: Present) {
@@ -62,25 +66,36 @@ export interface AgendaItem {
   readonly occurrence?: Occurrence;
 }
 
-/** Every reminder once: upcoming ones nearest first, past ones latest first. */
-export function agendaOf(reminders: readonly Reminder[], present: Present) {
-  const nepalAhead = NEPAL_OFFSET - offsetAt(present.now, present.zone);
-  const upcoming: (Required<AgendaItem> & { order: number })[] = [];
+/**
+ * Every reminder once: upcoming ones nearest first, past ones latest first. A date holds until the user's
+ * day ends, behind those of today that are yet to ring. `next` is what Home shows: the upcoming ones, with
+ * the one-off reminders that rang today.
+ */
+export function agendaOf(reminders: readonly Reminder[], { almanac, now, zone }: Present) {
+  const nepalAhead = NEPAL_OFFSET - offsetAt(now, zone);
+  const today = wallClock(now, zone).day;
+  const endOfToday = (today + 1) * DAY_MINUTES - 0.5;
+  const next: (Required<AgendaItem> & { order: number; over: boolean })[] = [];
   const past: Required<AgendaItem>[] = [];
   const undated: AgendaItem[] = [];
   for (const reminder of reminders) {
-    const [occurrence] = coming(reminder, 1, present);
+    const once = reminder.repeat === 'none';
+    const holds = ({ day }: Occurrence) => day > today + 1 || eventClock(reminder, day, zone).day >= today;
+    const [occurrence] = occurrencesBetween(almanac, reminder, today - 1, Infinity, 1, holds);
     if (occurrence) {
+      const { day } = occurrence;
+      const rung = day <= today + 1 && eventInstant(reminder, day, zone) <= now;
       const minute = minuteOf(reminder.time) - (reminder.nepalTime ? nepalAhead : 0);
-      upcoming.push({ reminder, occurrence, order: occurrence.day * DAY_MINUTES + minute });
+      const over = rung && once;
+      next.push({ reminder, occurrence, over, order: rung ? endOfToday : day * DAY_MINUTES + minute });
+      if (over) past.push({ reminder, occurrence });
     } else {
-      const day =
-        reminder.repeat === 'none' ? savedDay(present.almanac.calendar, reminder.bsDate) : undefined;
+      const day = once ? savedDay(almanac.calendar, reminder.bsDate) : undefined;
       if (day === undefined) undated.push({ reminder });
       else past.push({ reminder, occurrence: { day } });
     }
   }
-  upcoming.sort((a, b) => a.order - b.order);
+  next.sort((a, b) => a.order - b.order);
   past.sort((a, b) => b.occurrence.day - a.occurrence.day);
-  return { upcoming, undated, past };
+  return { next, upcoming: next.filter(({ over }) => !over), undated, past };
 }

@@ -44,7 +44,7 @@ test('any link gives a draft that can be saved, or none', () => {
       const draft = newDraft({ ...params, title: 'Puja' }, present);
       return (
         !draft ||
-        almanac.calendar.hasDay(almanac.calendar.dayOfIso(aReminder(settled(draft, almanac)).bsDate))
+        almanac.calendar.hasDay(almanac.calendar.dayOfIso(aReminder(settled(draft, present)).bsDate))
       );
     }),
     { seed: 4, numRuns: 500 },
@@ -52,15 +52,15 @@ test('any link gives a draft that can be saved, or none', () => {
 });
 
 test('a moved year outlives other edits, but not another rule', () => {
-  const draft = draftOf(aReminder({ repeat: 'yearlyBs' }), almanac);
+  const draft = draftOf(aReminder({ repeat: 'yearlyBs' }), present);
   const [first] = coming(draft, 1, present);
   expect([-30, 61].map((days) => movedTo(draft, first, first.day + days, present))).toEqual([
     undefined,
     undefined,
   ]);
 
-  const moved = changed(draft, { moves: movedTo(draft, first, first.day + 1, present) });
-  const movesAfter = (change) => settled(changed(moved, change), almanac).moves;
+  const moved = changed(draft, { moves: movedTo(draft, first, first.day + 1, present) }, present);
+  const movesAfter = (change) => settled(changed(moved, change, present), present).moves;
   expect(movesAfter({ time: '09:00', bsDate: draft.bsDate })).toEqual([
     { from: '2083-10-10', to: '2083-10-11' },
   ]);

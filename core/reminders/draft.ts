@@ -4,27 +4,62 @@ import { NEPAL_ZONE, wallClock } from '../dates/zone';
 import type { Almanac } from '../pack/types';
 import { eventInstant, type Present } from './agenda';
 import { SAME_YEAR_DAYS, savedDay, type Occurrence } from './occurrences';
-import type { Move, Rule, Timing } from './reminder';
+import type { Move, Reminder, Rule, Timing } from './reminder';
 import { tithisTouching, type TithiOfDay } from './tithi-key';
 
-/** A reminder as the form holds it. Choices that its repeat has no use for are kept until it is saved. */
-export interface Draft extends Rule, Timing {
+/** What saving a draft keeps. */
+export interface Settled extends Rule, Timing {
   title: string;
-  /** The user named the tithi, and did not take it from the date. */
-  named?: boolean;
 }
+
+/**
+ * A reminder as the form holds it. Choices that it has no use for at present are kept until it is saved,
+ * so that a look at another option loses nothing.
+ */
+export interface Draft extends Omit<Settled, 'moves' | 'fromDeath'> {
+  /** The user names the tithi, as `namedTithi`, and does not take it from the date, as `tithiKey`. */
+  named: boolean;
+  namedTithi?: string;
+  /** The date had come when it was chosen. A shraddha's is then the death's, and otherwise the rite's own. */
+  dateHadCome: boolean;
+  /** Until then, the time follows the date and the repeat. */
+  timeChosen: boolean;
+  /** Moved years, under the rule that they were moved from. */
+  movesByRule: Readonly<Record<string, Move[] | undefined>>;
+}
+
+export type DraftChange = Partial<Draft & Pick<Rule, 'moves'>>;
 
 /** What a link to a new reminder can fill in. `at` is an instant in milliseconds. */
 export type DraftLink = Partial<Record<'date' | 'title' | 'festival' | 'at', string>>;
 
 export const USUAL_MINUTE = 7 * 60;
 
+const FIRST_TITHI = '01-01';
+
+/** The next hour suits a one-off reminder for today. Any other rings in the morning, before its rite. */
+function suggestedTime({ bsDate, repeat }: Rule, { almanac, now, zone }: Present): string {
+  const { day, minute } = wallClock(now, zone);
+  if (repeat !== 'none' || savedDay(almanac.calendar, bsDate) !== day) return isoTime(USUAL_MINUTE);
+  const nextHour = Math.min(minute - (minute % 60) + 60, DAY_MINUTES - 1);
+  return isoTime(Math.max(nextHour, USUAL_MINUTE));
+}
+
+/** Whether a date has begun, here or in Nepal. */
+function hasCome(bsDate: string, { almanac, now, zone }: Present): boolean {
+  const day = savedDay(almanac.calendar, bsDate);
+  return day !== undefined && [zone, NEPAL_ZONE].some((place) => day <= wallClock(now, place).day);
+}
+
+/** Today, or the nearest day that the pack has. */
+const startDay = ({ almanac: { calendar }, now, zone }: Present): DayNumber =>
+  Math.min(Math.max(wallClock(now, zone).day, calendar.firstDay), calendar.lastDay);
+
 /** Undefined when the link names a date, moment or festival that the pack lacks. */
-export function newDraft(link: DraftLink, { almanac, now, zone }: Present): Draft | undefined {
-  const { calendar, festivals } = almanac;
-  const clock = wallClock(now, zone);
+export function newDraft(link: DraftLink, present: Present): Draft | undefined {
+  const { calendar, festivals } = present.almanac;
   const moment = link.at ? wallClock(Number(link.at), NEPAL_ZONE) : undefined;
-  let day: DayNumber = Math.min(Math.max(clock.day, calendar.firstDay), calendar.lastDay);
+  let day = startDay(present);
   if (link.festival) {
     if (!festivals.byId(link.festival)) return undefined;
     day = festivals.next(link.festival, day)?.day ?? day;
@@ -38,15 +73,21 @@ export function newDraft(link: DraftLink, { almanac, now, zone }: Present): Draf
   day = moment?.day ?? day;
   if (!calendar.hasDay(day)) return undefined;
 
-  const nextHour = Math.min(clock.minute - (clock.minute % 60) + 60, DAY_MINUTES - 1);
-  return {
-    title: link.title ?? '',
+  const rule: Rule = {
     bsDate: isoDate(calendar.toBs(day)),
-    time: isoTime(moment?.minute ?? (day === clock.day ? Math.max(nextHour, USUAL_MINUTE) : USUAL_MINUTE)),
-    nepalTime: moment !== undefined,
-    leadMinutes: moment ? DAY_MINUTES : 0,
     repeat: link.festival ? 'festival' : 'none',
     festivalId: link.festival,
+  };
+  return {
+    ...rule,
+    title: link.title ?? '',
+    time: moment ? isoTime(moment.minute) : suggestedTime(rule, present),
+    timeChosen: moment !== undefined,
+    nepalTime: moment !== undefined,
+    leadMinutes: moment ? DAY_MINUTES : 0,
+    named: false,
+    dateHadCome: hasCome(rule.bsDate, present),
+    movesByRule: {},
   };
 }
 
@@ -55,27 +96,48 @@ export function tithisOfDraft({ calendar, panchanga }: Almanac, { bsDate }: Rule
   return day === undefined ? [] : tithisTouching(panchanga, day);
 }
 
-export function draftOf(reminder: Draft, almanac: Almanac): Draft {
-  const fromDate = tithisOfDraft(almanac, reminder).some(({ key }) => key === reminder.tithiKey);
-  return { ...reminder, named: reminder.tithiKey !== undefined && !fromDate };
-}
-
 /**
  * A puja takes the tithi that the patro prints for its day unless the user says otherwise. A shraddha
  * goes by the moment of death, which we cannot guess, so with two tithis it has none until one is chosen.
  */
 export function chosenTithi(draft: Draft, almanac: Almanac): string | undefined {
-  if (draft.tithiKey) return draft.tithiKey;
+  const chosen = (draft.named && draft.namedTithi) || draft.tithiKey;
+  if (chosen) return chosen;
   const tithis = tithisOfDraft(almanac, draft);
-  if (draft.rite === 'shraddha' && tithis.length > 1) return undefined;
-  return tithis.find(({ atSunrise }) => atSunrise)?.key;
+  const printed = tithis.find(({ atSunrise }) => atSunrise)?.key;
+  // The picker of names needs a tithi to start from.
+  if (draft.named) return printed ?? FIRST_TITHI;
+  return draft.rite === 'shraddha' && tithis.length > 1 ? undefined : printed;
 }
 
-/** What saving the draft keeps. Undefined while its tithi is yet to be chosen. */
-export function settled(draft: Draft, almanac: Almanac): Omit<Draft, 'named'> | undefined {
+const ruleName = (draft: Draft, almanac: Almanac) =>
+  [draft.repeat, draft.bsDate, draft.repeat === 'yearlyTithi' && chosenTithi(draft, almanac)].join();
+
+const withMoves = (draft: Draft, moves: Move[] | undefined, almanac: Almanac): Draft =>
+  moves ? { ...draft, movesByRule: { ...draft.movesByRule, [ruleName(draft, almanac)]: moves } } : draft;
+
+export function draftOf({ moves, fromDeath = false, tithiKey, ...saved }: Reminder, present: Present): Draft {
+  const { almanac } = present;
+  const named = tithiKey !== undefined && !tithisOfDraft(almanac, saved).some(({ key }) => key === tithiKey);
+  const whenMade = { ...present, now: Date.parse(saved.createdAt) };
+  const draft = {
+    ...saved,
+    ...(named ? { namedTithi: tithiKey } : { tithiKey }),
+    named,
+    dateHadCome: saved.rite === 'shraddha' ? fromDeath : hasCome(saved.bsDate, whenMade),
+    timeChosen: true,
+    movesByRule: {},
+  };
+  return withMoves(draft, moves, almanac);
+}
+
+/** Undefined while the draft's tithi is yet to be chosen. */
+export function settled(draft: Draft, present: Present): Settled | undefined {
+  const { almanac } = present;
   const { title, bsDate, time, leadMinutes, repeat, rite = 'puja' } = draft;
-  const sorha = (repeat === 'yearlyTithi' && rite === 'shraddha' && draft.sorha) || undefined;
-  const moves = draft.moves?.filter((move) => sorha || !move.sorha);
+  const shraddha = repeat === 'yearlyTithi' && rite === 'shraddha';
+  const sorha = (shraddha && draft.sorha) || undefined;
+  const moves = draft.movesByRule[ruleName(draft, almanac)]?.filter((move) => sorha || !move.sorha);
   const nepalTime = draft.nepalTime || undefined;
   const common = {
     title,
@@ -88,22 +150,36 @@ export function settled(draft: Draft, almanac: Almanac): Omit<Draft, 'named'> | 
   };
   if (repeat === 'festival') return { ...common, festivalId: draft.festivalId };
   if (repeat !== 'yearlyTithi') return common;
+
   const tithiKey = chosenTithi(draft, almanac);
-  const monthRule = (!draft.named && draft.monthRule) || 'lunar';
-  return tithiKey ? { ...common, tithiKey, rite, sorha, monthRule } : undefined;
+  if (!tithiKey) return undefined;
+  const byTithi = { ...common, tithiKey, rite, sorha };
+  if (draft.named) {
+    // A named tithi is kept from now on, so a later date must not hold it back.
+    const today = isoDate(almanac.calendar.toBs(startDay(present)));
+    return { ...byTithi, bsDate: bsDate < today ? bsDate : today, monthRule: 'lunar' };
+  }
+  const fromDeath = (shraddha && draft.dateHadCome) || undefined;
+  return { ...byTithi, fromDeath, monthRule: draft.monthRule ?? 'lunar' };
 }
 
-/** Applies a change. Another date has other tithis, and another rule has none of the old one's moved years. */
-export function changed(draft: Draft, change: Partial<Draft>): Draft {
+/** Applies a change, and what follows from it. */
+export function changed(draft: Draft, { moves, ...change }: DraftChange, present: Present): Draft {
   const next = { ...draft, ...change };
-  if (next.bsDate !== draft.bsDate)
-    return { ...draft, tithiKey: undefined, named: false, moves: [], ...change };
-  return next.repeat === draft.repeat && next.tithiKey === draft.tithiKey ? next : { ...next, moves: [] };
+  if (next.bsDate !== draft.bsDate) {
+    // Another date has other tithis.
+    next.tithiKey = undefined;
+    next.named = false;
+    next.dateHadCome = hasCome(next.bsDate, present);
+  }
+  if (change.time) next.timeChosen = true;
+  if (!next.timeChosen && (change.bsDate || change.repeat)) next.time = suggestedTime(next, present);
+  return withMoves(next, moves, present.almanac);
 }
 
 /** The draft's moves with one year put on `to`. Undefined for a day that is past, or too far to be that year's. */
 export function movedTo(
-  draft: Draft,
+  draft: Settled,
   occurrence: Occurrence,
   to: DayNumber,
   { almanac: { calendar }, now, zone }: Present,

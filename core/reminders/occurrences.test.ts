@@ -5,7 +5,7 @@ import { openPackFile } from '@/almanac/bundled';
 import { isoDate } from '../dates/iso';
 import { packClock } from '../dates/zone';
 import { toAmanta } from '../panchanga/lunar-date';
-import { nextOccurrences, occurrencesBetween } from './occurrences';
+import { nextOccurrences, occurrencesBetween, skippedYears } from './occurrences';
 import { tithisTouching, toTithiKey } from './tithi-key';
 
 const almanac = openPackFile();
@@ -41,6 +41,40 @@ describe('yearly by tithi', () => {
   test('the calendar-month rule finds the tithi in the same BS month', () => {
     const rule = byTithi('2080-07-07', { monthRule: 'calendar' });
     expect(next(rule, '2080-01-01', 2)).toEqual(['2080-07-07', '2081-07-26']);
+  });
+
+  test('the calendar-month rule keeps a tithi as the lunar one does, and names every year that it skips', () => {
+    const picked = fc.integer({ min: day('2040-01-01'), max: day('2082-01-01') });
+    fc.assert(
+      fc.property(picked, fc.constantFrom('puja', 'shraddha'), (start, rite) => {
+        const lunar = byTithi(iso({ day: start }), { rite });
+        const rule = { ...lunar, monthRule: 'calendar' };
+        const found = occurrencesBetween(almanac, rule, day('2083-01-01'), day('2093-01-01') - 1);
+        for (const one of found) {
+          const near = occurrencesBetween(almanac, lunar, one.day - 5, one.day + 5);
+          expect(near.filter((other) => other.day !== one.day)).toEqual([]);
+        }
+        const years = found.map((one) => calendar.toBs(one.day).year);
+        expect([...years, ...skippedYears(almanac, rule, day('2083-01-01'), 10)].sort()).toEqual(
+          Array.from({ length: 10 }, (_, index) => 2083 + index),
+        );
+      }),
+      { seed: 4, numRuns: 200 },
+    );
+  });
+
+  test('the first shraddha comes about a year after a death on any tithi', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: day('2080-01-01'), max: day('2090-01-01') }), (died) => {
+        for (const { key } of tithisTouching(panchanga, died)) {
+          const rule = byTithi(iso({ day: died }), { rite: 'shraddha', fromDeath: true, tithiKey: key });
+          const [first] = nextOccurrences(almanac, rule, died - 1, 1);
+          expect(first.day - died).toBeGreaterThan(320);
+          expect(first.day - died).toBeLessThan(390);
+        }
+      }),
+      { seed: 4, numRuns: 200 },
+    );
   });
 
   test('Bhadra Krishna Aunsi by sunrise is Kushe Aunsi', () => {

@@ -4,7 +4,7 @@ import { bsDate, type BsDate, type DayNumber } from '../dates/types';
 import type { Festival } from '../festivals/types';
 import { tithiName } from '../names/panchanga';
 import type { Almanac } from '../pack/types';
-import { observanceDay } from '../recurrence/observance';
+import { observanceDay, observanceIn, type DayPart } from '../recurrence/observance';
 import type { Move, Rule } from './reminder';
 import { fromTithiKey } from './tithi-key';
 
@@ -54,21 +54,6 @@ export function isProvisional(almanac: Almanac, day: DayNumber): boolean {
 const on = (day: DayNumber | undefined, sorha?: true): Occurrence[] =>
   day === undefined ? [] : [sorha ? { day, sorha } : { day }];
 
-/** The first day of a BS month that has the tithi at sunrise. Some months have none. */
-function inCalendarMonth({ calendar, panchanga }: Almanac, first: BsDate, tithi: number, year: number) {
-  if (!calendar.hasYear(year)) return undefined;
-  const { firstDay, days } = calendar.month(year, first.month);
-  // A month can hold a tithi twice; in the first year the user's own date is meant.
-  for (
-    let day = firstDay + (year === first.year ? Math.max(first.day - 2, 0) : 0);
-    day < firstDay + days;
-    day++
-  ) {
-    if (panchanga.at('tithi', panchanga.sunrise(day)).number === tithi) return day;
-  }
-  return undefined;
-}
-
 /** The fortnight has no Purnima, so that shraddha goes to Aunsi, the day of all ancestors. */
 function sorhaDay(almanac: Almanac, ownTithi: number, year: number): DayNumber | undefined {
   const tithi = ownTithi > 15 ? ownTithi : ownTithi + 15;
@@ -100,21 +85,57 @@ function shared(almanac: Almanac, name: string, inYear: DaysOfYear) {
   };
 }
 
+const decidingPart = ({ rite }: Rule): DayPart => (rite === 'shraddha' ? 'midday' : 'sunrise');
+
+/** The first day of the date's BS month that keeps the tithi. A short month may have none. */
+function inCalendarMonth(almanac: Almanac, rule: Rule, first: BsDate): DaysOfYear {
+  const { calendar, panchanga } = almanac;
+  const { tithi } = fromTithiKey(rule.tithiKey!);
+  const part = decidingPart(rule);
+  const monthly = shared(almanac, `monthly ${part} ${tithi}`, (lunarYear) =>
+    panchanga.lunarMonths(lunarYear).flatMap((month) => on(observanceIn(almanac, month, tithi, part))),
+  );
+  return (year) => {
+    if (!calendar.hasYear(year)) return [];
+    const { firstDay, days } = calendar.month(year, first.month);
+    // A month can hold a tithi twice. In the first year, the one at the user's own date is meant.
+    const ownDay = firstDay + first.day - 1;
+    const [from, to] = year === first.year ? [ownDay - 2, ownDay + 2] : [firstDay, firstDay + days - 1];
+    return on([...monthly(year - 1), ...monthly(year)].find(({ day }) => day >= from && day <= to)?.day);
+  };
+}
+
+/** Of the next `count` years, those in which "same calendar month" finds no day. No other rule skips one. */
+export function skippedYears(almanac: Almanac, rule: Rule, today: DayNumber, count: number): number[] {
+  const { calendar } = almanac;
+  if (rule.repeat !== 'yearlyTithi' || rule.monthRule !== 'calendar' || !calendar.hasDay(today)) return [];
+  const first = fromIsoDate('BS', rule.bsDate)!;
+  const inYear = inCalendarMonth(almanac, rule, first);
+  const now = calendar.toBs(today);
+  const start = Math.max(now.month > first.month ? now.year + 1 : now.year, first.year + 1);
+  return Array.from({ length: count }, (_, index) => start + index).filter(
+    (year) => calendar.hasYear(year) && inYear(year).length === 0,
+  );
+}
+
 function byTithi(almanac: Almanac, rule: Rule, first: BsDate): DaysOfYear {
   const { month, tithi, adhik } = fromTithiKey(rule.tithiKey!);
-  const part = rule.rite === 'shraddha' ? 'midday' : 'sunrise';
-  const lunar = shared(almanac, `${part} ${rule.tithiKey}`, (year) =>
-    on(observanceDay(almanac, year, { month, tithi, adhik, part })),
-  );
+  const part = decidingPart(rule);
+  const annual =
+    rule.monthRule === 'calendar'
+      ? inCalendarMonth(almanac, rule, first)
+      : shared(almanac, `${part} ${rule.tithiKey}`, (year) =>
+          on(observanceDay(almanac, year, { month, tithi, adhik, part })),
+        );
   const sorha =
     rule.sorha && shared(almanac, `sorha ${tithi}`, (year) => on(sorhaDay(almanac, tithi, year), true));
-  const start = (dayInYear(almanac.calendar, first, first.year) ?? -Infinity) - SAME_YEAR_DAYS;
+  const ownDay = dayInYear(almanac.calendar, first, first.year) ?? -Infinity;
 
   return (year) => {
-    const days =
-      rule.monthRule === 'calendar' ? on(inCalendarMonth(almanac, first, tithi, year)) : lunar(year);
-    const annual = days[0] && days[0].day < start ? [] : days;
-    return sorha ? annual.concat(sorha(year)) : annual;
+    const days = annual(year).filter(({ day }) => day >= ownDay - SAME_YEAR_DAYS);
+    if (sorha) days.push(...sorha(year));
+    // The tithi of a death often runs on into the next day, which is no anniversary of it.
+    return rule.fromDeath ? days.filter(({ day }) => day > ownDay + SAME_YEAR_DAYS) : days;
   };
 }
 

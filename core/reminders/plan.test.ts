@@ -1,10 +1,12 @@
+import fc from 'fast-check';
+
 import { openPackFile } from '@/almanac/bundled';
 import { TEST_NOW } from '@/test/support/moment';
 import { aReminder } from '@/test/support/reminders';
 
 import { isoDate } from '../dates/iso';
 import { DAY_MS } from '../dates/types';
-import { agendaOf } from './agenda';
+import { agendaOf, coming } from './agenda';
 import { planNotifications } from './plan';
 
 const almanac = openPackFile();
@@ -70,19 +72,41 @@ test('Nepal time rings at the same moment anywhere, and is listed in that order'
   ]);
 });
 
-test('the nearest fill the limit, and a lone reminder is set ten years ahead', () => {
+test('the nearest fill the limit', () => {
   const reminders = daily(100);
   const { rings } = planNotifications([...reminders].reverse(), undefined, 64, present);
   expect(rings.map(({ reminder }) => reminder)).toEqual(reminders.slice(0, 64));
-  expect(planNotifications([aReminder({ repeat: 'yearlyBs' })], undefined, 64, present).rings).toHaveLength(
-    10,
+});
+
+test('notifications reach a year ahead, and to a next date beyond it', () => {
+  const reminders = [aReminder({ repeat: 'ekadashi' }), aReminder({ id: 'b', bsDate: '2099-01-01' })];
+  const [far, last] = planNotifications(reminders, undefined, 64, present).rings.toReversed();
+  expect(far.reminder.id).toBe('b');
+  expect((last.at - now) / DAY_MS).toBeGreaterThan(349);
+  expect((last.at - now) / DAY_MS).toBeLessThanOrEqual(366);
+});
+
+test('at any moment, a yearly reminder has one notification, for its next date', () => {
+  const rule = fc.constantFrom(
+    { repeat: 'yearlyBs' },
+    { repeat: 'yearlyTithi', rite: 'shraddha', tithiKey: '09-17' },
+    { repeat: 'festival', festivalId: 'vijaya-dashami' },
+  );
+  fc.assert(
+    fc.property(rule, fc.nat(100_000), fc.nat(10_080), (fields, hours, leadMinutes) => {
+      const reminder = aReminder({ ...fields, leadMinutes });
+      const then = { ...present, now: now + (hours * DAY_MS) / 24 };
+      const { rings } = planNotifications([reminder], undefined, 64, then);
+      expect(rings.map(({ occurrence }) => occurrence)).toEqual(coming(reminder, 1, then));
+    }),
+    { seed: 4, numRuns: 1000 },
   );
 });
 
 test.each([
   ['none where the coming year fills the limit', daily(70), 64, 0],
   ['only what the coming year leaves', daily(60), 60, 4],
-  ['a fortnight ahead of later years’ repeats', daily(10), 50, 14],
+  ['the room that later years do not take', daily(30), 30, 34],
   [
     'none from reminders that are years away',
     daily(64, 'none').map((reminder) => ({ ...reminder, bsDate: '2088-01-01' })),
@@ -96,10 +120,14 @@ test.each([
   expect(mornings).toHaveLength(morningCount);
 });
 
-test.each(['1900-01-01', '2060-01-01'])('a clock outside the pack, at %s, plans nothing', (date) => {
+test.each([
+  ['1900-01-01', 2],
+  ['2160-01-01', 0],
+])('a clock outside the pack, at %s, plans %i next dates and no mornings', (date, count) => {
   const reminders = [aReminder({ repeat: 'ekadashi' }), aReminder({ id: 'b', repeat: 'yearlyBs' })];
-  expect(planNotifications(reminders, '06:00', 64, { ...present, now: Date.parse(date) })).toEqual({
-    rings: [],
-    mornings: [],
+  const { rings, mornings } = planNotifications(reminders, '06:00', 64, {
+    ...present,
+    now: Date.parse(date),
   });
+  expect([rings.length, mornings]).toEqual([count, []]);
 });

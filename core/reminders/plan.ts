@@ -1,6 +1,6 @@
 import { DAY_MS, type DayNumber, type Instant } from '../dates/types';
 import { instantAt, wallClock } from '../dates/zone';
-import { earliestDay, ringOf, type Present } from './agenda';
+import { coming, earliestDay, ringOf, type Present } from './agenda';
 import { occurrenceKey, occurrencesBetween, type Occurrence } from './occurrences';
 import { MAX_LEAD_DAYS, minuteOf, type Reminder } from './reminder';
 
@@ -21,36 +21,53 @@ export interface Plan {
   readonly mornings: readonly Morning[];
 }
 
-export const YEARS_AHEAD = 10;
+const YEAR_DAYS = 366;
+export const YEAR_MS = YEAR_DAYS * DAY_MS;
 
-/** How many days ahead to look. A longer look is taken only when the shorter leaves room. */
-const LOOKS = [30, 400, YEARS_AHEAD * 366];
+/** With many reminders this many days fill the system's room, and the rest of the year needs no look. */
+const FIRST_LOOK_DAYS = 30;
 
-export const YEAR_MS = 366 * DAY_MS;
-const FEWEST_MORNINGS = 14;
+/** A date this long after the one before it is the next year's, even where a priest moved one of them. */
+const NEXT_YEAR_GAP_DAYS = 200;
+
 const MOST_MORNINGS = 45;
 
 export const occurrenceId = ({ notificationId }: Reminder, occurrence: Occurrence) =>
   notificationId + occurrenceKey(occurrence);
 
-function nearestRings(reminders: readonly Reminder[], limit: number, present: Present): Ring[] {
+function ringFor(reminder: Reminder, occurrence: Occurrence, present: Present): Ring {
+  const { at, leadPassed } = ringOf(reminder, occurrence.day, present);
+  // Under another id, so that it does not replace a lead that the system is late with.
+  const id = occurrenceId(reminder, occurrence) + (leadPassed ? '.event' : '');
+  return { id, at, reminder, occurrence };
+}
+
+/** A yearly date has one ring, though a lunar year is short enough to bring it round twice. */
+function ringsWithin(days: number, reminder: Reminder, present: Present): Ring[] {
   const { almanac, now } = present;
-  let rings: Ring[] = [];
-  for (const days of LOOKS) {
-    const until = now + days * DAY_MS;
-    const lastDay = earliestDay(until) + 2 + MAX_LEAD_DAYS;
-    rings = [];
-    for (const reminder of reminders) {
-      for (const occurrence of occurrencesBetween(almanac, reminder, earliestDay(now), lastDay)) {
-        const { at, leadPassed } = ringOf(reminder, occurrence.day, present);
-        if (at <= now || at > until) continue;
-        // Under another id, so that it does not replace a lead that the system is late with.
-        const id = occurrenceId(reminder, occurrence) + (leadPassed ? '.event' : '');
-        rings.push({ id, at, reminder, occurrence });
-      }
-    }
-    if (rings.length >= limit) break;
+  const until = now + days * DAY_MS;
+  const lastDay = earliestDay(until) + 2 + MAX_LEAD_DAYS;
+  const rings: Ring[] = [];
+  for (const occurrence of occurrencesBetween(almanac, reminder, earliestDay(now), lastDay)) {
+    const previous = rings.findLast((ring) => ring.occurrence.sorha === occurrence.sorha)?.occurrence;
+    if (previous && occurrence.day - previous.day > NEXT_YEAR_GAP_DAYS) continue;
+    const ring = ringFor(reminder, occurrence, present);
+    if (ring.at > now && ring.at <= until) rings.push(ring);
   }
+  return rings;
+}
+
+/** The coming year's rings or, failing those, the next one, however far off. */
+function ringsOfYear(reminder: Reminder, present: Present): Ring[] {
+  const rings = ringsWithin(YEAR_DAYS, reminder, present);
+  return rings.length > 0
+    ? rings
+    : coming(reminder, 1, present).map((occurrence) => ringFor(reminder, occurrence, present));
+}
+
+function nearestRings(reminders: readonly Reminder[], limit: number, present: Present): Ring[] {
+  const soon = reminders.flatMap((reminder) => ringsWithin(FIRST_LOOK_DAYS, reminder, present));
+  const rings = soon.length >= limit ? soon : reminders.flatMap((reminder) => ringsOfYear(reminder, present));
   return rings.sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1)).slice(0, limit);
 }
 
@@ -74,18 +91,6 @@ export function planNotifications(
   present: Present,
 ): Plan {
   const rings = nearestRings(reminders, limit, present);
-  if (morningTime === undefined) return { rings, mornings: [] };
-
-  const isSpare = (ring: Ring) =>
-    ring.at > present.now + YEAR_MS &&
-    rings.some(
-      ({ reminder, occurrence, at }) =>
-        reminder === ring.reminder && !occurrence.sorha === !ring.occurrence.sorha && at < ring.at,
-    );
-  const free = limit - rings.length;
-  const spare = rings.filter(isSpare).reverse();
-  const room = Math.min(Math.max(free, FEWEST_MORNINGS), free + spare.length, MOST_MORNINGS);
-  const mornings = nextMornings(morningTime, room, present);
-  const deferred = spare.slice(0, Math.max(mornings.length - free, 0));
-  return { rings: rings.filter((ring) => !deferred.includes(ring)), mornings };
+  const room = Math.min(limit - rings.length, MOST_MORNINGS);
+  return { rings, mornings: morningTime === undefined ? [] : nextMornings(morningTime, room, present) };
 }

@@ -39,6 +39,8 @@ const fields = z.object({
   repeat: z.enum(REPEATS),
   tithiKey: z.optional(z.string().check(z.regex(TITHI_KEY))),
   rite: z.optional(z.enum(['puja', 'shraddha'])),
+  /** The date is that of the death, so the first shraddha comes a year later. */
+  fromDeath: z.optional(z.boolean()),
   /** Also ring on the tithi's day in Sorha Shraddha. */
   sorha: z.optional(z.boolean()),
   monthRule: z.optional(z.enum(['lunar', 'calendar'])),
@@ -66,7 +68,7 @@ export type MonthRule = NonNullable<Reminder['monthRule']>;
 /** The part of a reminder that decides its days. */
 export type Rule = Pick<
   Reminder,
-  'bsDate' | 'repeat' | 'tithiKey' | 'rite' | 'sorha' | 'monthRule' | 'festivalId' | 'moves'
+  'bsDate' | 'repeat' | 'tithiKey' | 'rite' | 'fromDeath' | 'sorha' | 'monthRule' | 'festivalId' | 'moves'
 >;
 
 /** The part of a reminder that decides the moment at which it rings. */

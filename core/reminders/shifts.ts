@@ -8,7 +8,10 @@ import type { Reminder } from './reminder';
 /** As many dates as the form showed. */
 const DATES_WATCHED = 3;
 
-/** A date that a new pack moved, or took away if there is no `to`. */
+/** Dates stay on record on both sides of today, since the clock may be wrong and be put right later. */
+const DATES_KEPT = 2 * DATES_WATCHED;
+
+/** A date that a new pack or release moved, or took away if there is no `to`. */
 const shiftSchema = z.object({ from: z.int(), to: z.optional(z.int()) });
 
 const entrySchema = z.object({
@@ -24,8 +27,8 @@ type Entry = z.infer<typeof entrySchema>;
 export const expectedDatesSchema = z.object({ packVersion: z.int(), entries: z.array(entrySchema) });
 export type ExpectedDates = z.infer<typeof expectedDatesSchema>;
 
-function firstShift(almanac: Almanac, reminder: Reminder, expected: readonly DayNumber[], today: DayNumber) {
-  for (const from of expected.filter((day) => day >= today)) {
+function firstShift(almanac: Almanac, reminder: Reminder, expected: DayNumber[], next: DayNumber[]) {
+  for (const from of expected.filter((day) => !next.includes(day))) {
     const near = occurrencesBetween(almanac, reminder, from - SAME_YEAR_DAYS, from + SAME_YEAR_DAYS)
       .map(({ day }) => day)
       .sort((a, b) => Math.abs(a - from) - Math.abs(b - from));
@@ -34,26 +37,28 @@ function firstShift(almanac: Almanac, reminder: Reminder, expected: readonly Day
   return undefined;
 }
 
-/** Brings the expected dates up to date and notes those that a new pack moved. Returns `known` if it holds. */
+function reviewed(entry: Entry | undefined, reminder: Reminder, almanac: Almanac, today: DayNumber): Entry {
+  const { id, updatedAt } = reminder;
+  const next = nextOccurrences(almanac, reminder, today, DATES_WATCHED).map(({ day }) => day);
+  if (entry?.updatedAt !== updatedAt) return { id, updatedAt, days: [...new Set(next)] };
+
+  const passed = entry.days.filter((day) => day < today);
+  const expected = entry.days.filter((day) => day >= today);
+  const shift = firstShift(almanac, reminder, expected, next);
+  const ahead = [...new Set(shift ? next : [...next, ...expected])];
+  const days = [...passed.slice(-DATES_KEPT), ...ahead.slice(0, DATES_KEPT)];
+  return days.join() === entry.days.join() ? entry : { id, updatedAt, days, shift: shift ?? entry.shift };
+}
+
+/** Brings the expected dates up to date and notes those that have moved. Returns `known` if it holds. */
 export function reviewDates(
   known: ExpectedDates | undefined,
   reminders: readonly Reminder[],
   almanac: Almanac,
   today: DayNumber,
 ): ExpectedDates | undefined {
-  const samePack = known?.packVersion === almanac.version;
   const byId = new Map(known?.entries.map((entry) => [entry.id, entry]));
-  let changed = byId.size !== reminders.length;
-
-  const entries = reminders.map((reminder): Entry => {
-    const { id, updatedAt } = reminder;
-    const found = byId.get(id);
-    const entry = found?.updatedAt === updatedAt ? found : undefined;
-    if (entry && samePack && (entry.days[0] ?? today) >= today) return entry;
-    changed = true;
-    const days = nextOccurrences(almanac, reminder, today, DATES_WATCHED).map(({ day }) => day);
-    const shift = entry && !samePack ? firstShift(almanac, reminder, entry.days, today) : undefined;
-    return { id, updatedAt, days, shift: shift ?? entry?.shift };
-  });
-  return changed ? { packVersion: almanac.version, entries } : known;
+  const entries = reminders.map((reminder) => reviewed(byId.get(reminder.id), reminder, almanac, today));
+  const holds = byId.size === entries.length && entries.every((entry) => entry === byId.get(entry.id));
+  return holds ? known : { packVersion: almanac.version, entries };
 }

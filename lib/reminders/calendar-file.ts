@@ -2,12 +2,14 @@ import { MINUTE_MS } from '@/core/dates/types';
 import { writeIcs, type IcsEvent } from '@/core/export/ics';
 import { earliestDay, eventInstant, ringOf, type Present } from '@/core/reminders/agenda';
 import { isProvisional, occurrencesBetween } from '@/core/reminders/occurrences';
-import { occurrenceId, YEARS_AHEAD } from '@/core/reminders/plan';
+import { occurrenceId } from '@/core/reminders/plan';
 import type { Reminder } from '@/core/reminders/reminder';
 import type { Formatter } from '@/lib/i18n/formatter';
 
 import { reminderStrings } from './strings';
 import { headline, joined, repeatLabel } from './wording';
+
+export const YEARS_EXPORTED = 10;
 
 /** The reminders' coming dates as an .ics file, or undefined if they have none. */
 export function remindersAsIcs(reminders: readonly Reminder[], present: Present, f: Formatter) {
@@ -16,7 +18,7 @@ export function remindersAsIcs(reminders: readonly Reminder[], present: Present,
   const from = earliestDay(now);
   const events: IcsEvent[] = [];
   for (const reminder of reminders) {
-    for (const occurrence of occurrencesBetween(almanac, reminder, from, from + YEARS_AHEAD * 366)) {
+    for (const occurrence of occurrencesBetween(almanac, reminder, from, from + YEARS_EXPORTED * 366)) {
       const { day } = occurrence;
       const start = eventInstant(reminder, day, zone);
       if (start <= now) continue;

@@ -7,7 +7,7 @@ import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { formatterOf } from '@/lib/i18n/use-i18n';
-import { useRuntime, type Runtime } from '@/lib/runtime/runtime';
+import { useRuntime, type Runtime, type Toast } from '@/lib/runtime/runtime';
 import { useNow, useZone } from '@/lib/time/use-time';
 
 import { remindersOf, type RemindersState, type SaveOutcome } from './store';
@@ -56,24 +56,35 @@ export async function saveOrReport(runtime: Runtime, reminders: readonly Reminde
   return outcome === 'saved';
 }
 
-/** Deletes at once, offers to undo it, and resolves to whether it was deleted. */
+/** The deleted reminders that a toast's button brings back. */
+const undoable = new WeakMap<Toast, readonly Reminder[]>();
+
+/**
+ * Deletes at once, offers to undo it, and resolves to whether it was deleted. An offer that is still on
+ * screen is taken into the new one, so that Undo brings back all of a run of deletes.
+ */
 export async function deleteWithUndo(runtime: Runtime, reminder: Reminder): Promise<boolean> {
   const f = formatterOf(runtime);
   const t = { ...commonStrings[f.language], ...reminderStrings[f.language] };
   const { remove, save } = remindersOf(runtime);
 
-  async function undo() {
-    const outcome = await save([reminder]);
-    if (outcome === 'saved') return;
-    const action = { label: t.retry, onPress: undo };
-    runtime.toasts.setState({ toast: { message: explainUnsaved(outcome, f), tone: 'error', action } });
+  const deleted = await remove(reminder.id);
+  const showing = runtime.toasts.getState().toast;
+  const earlier = ((showing && undoable.get(showing)) ?? []).filter(({ id }) => id !== reminder.id);
+  const gone = deleted ? [...earlier, reminder] : earlier;
+
+  function offer(label: string, message: Toast) {
+    const toast = gone.length > 0 ? { ...message, action: { label, onPress: undo } } : message;
+    undoable.set(toast, gone);
+    runtime.toasts.setState({ toast });
   }
 
-  const deleted = await remove(reminder.id);
-  runtime.toasts.setState({
-    toast: deleted
-      ? { message: t.deleted(reminder.title), action: { label: t.undo, onPress: undo } }
-      : { message: t.notDeleted, tone: 'error' },
-  });
+  async function undo() {
+    const outcome = await save(gone);
+    if (outcome !== 'saved') offer(t.retry, { message: explainUnsaved(outcome, f), tone: 'error' });
+  }
+
+  const done = gone.length > 1 ? t.deletedMany(f.number(gone.length)) : t.deleted(reminder.title);
+  offer(t.undo, deleted ? { message: done } : { message: t.notDeleted, tone: 'error' });
   return deleted;
 }

@@ -1,10 +1,10 @@
 import { fromIsoDate } from '@/core/dates/iso';
-import { DAY_MINUTES } from '@/core/dates/types';
+import { DAY_MINUTES, type DayNumber } from '@/core/dates/types';
 import { isNepalZone } from '@/core/dates/zone';
 import type { Almanac } from '@/core/pack/types';
 import { lunarDateName } from '@/core/panchanga/lunar-date';
-import type { AgendaItem } from '@/core/reminders/agenda';
-import type { Timing } from '@/core/reminders/reminder';
+import { eventClock, type AgendaItem } from '@/core/reminders/agenda';
+import type { Rule, Timing } from '@/core/reminders/reminder';
 import { fromTithiKey } from '@/core/reminders/tithi-key';
 import { dateStrings } from '@/lib/i18n/date-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
@@ -47,6 +47,20 @@ export function repeatLabel({ reminder, occurrence }: AgendaItem, almanac: Alman
 /** "07:00", or "07:00 Nepal time" where that is not the user's own. */
 export function timeLabel({ time, nepalTime }: Timing, f: Formatter): string {
   return f.digits(time) + (nepalTime && !isNepalZone(f.zone) ? ` ${dateStrings[f.language].nepalTime}` : '');
+}
+
+/** Beside a local time abroad: "10:52 Nepal time", with Nepal's date where that is another. */
+export function nepalTimeNote(timing: Timing, day: DayNumber, f: Formatter): string | undefined {
+  if (!timing.nepalTime || isNepalZone(f.zone)) return undefined;
+  const sameDate = eventClock(timing, day, f.zone).day === day;
+  return sameDate ? timeLabel(timing, f) : `${f.bsShort(day)}, ${timeLabel(timing, f)}`;
+}
+
+/** Names the years in which a rule's calendar month lacks its tithi. */
+export function skipNote({ bsDate }: Rule, years: readonly number[], f: Formatter): string | undefined {
+  if (years.length === 0) return undefined;
+  const month = f.month('BS', fromIsoDate('BS', bsDate)!.month);
+  return reminderStrings[f.language].skips(years.map(f.number).join(', '), month);
 }
 
 export function leadLabel(minutes: number, f: Formatter): string {

@@ -1,6 +1,6 @@
 import { DateField } from '@/components/ui/date-sheet/DateControls';
 import { isoDate } from '@/core/dates/iso';
-import type { Draft } from '@/core/reminders/draft';
+import type { Draft, DraftChange } from '@/core/reminders/draft';
 import { savedDay } from '@/core/reminders/occurrences';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useStrings } from '@/lib/i18n/use-i18n';
@@ -8,7 +8,7 @@ import { formStrings } from '@/lib/reminders/form-strings';
 
 export interface DraftProps {
   draft: Draft;
-  onChange(change: Partial<Draft>): void;
+  onChange(change: DraftChange): void;
 }
 
 export function DraftDateField({ draft, onChange, className }: DraftProps & { className?: string }) {

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { BsDate } from '@/core/dates/types';
 import { isNepalZone, wallClock } from '@/core/dates/zone';
 import { coming, ringOf } from '@/core/reminders/agenda';
-import { movedTo } from '@/core/reminders/draft';
+import { movedTo, type Settled } from '@/core/reminders/draft';
 import { isProvisional, SAME_YEAR_DAYS, type Occurrence } from '@/core/reminders/occurrences';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
@@ -22,7 +22,7 @@ import { joined, leadLabel } from '@/lib/reminders/wording';
 import type { DraftProps } from './DraftDateField';
 
 /** The next three dates, each of which a family can move, and when the first will ring. */
-export function NextDates({ draft, onChange }: DraftProps) {
+export function NextDates({ draft, onChange }: { draft: Settled } & Pick<DraftProps, 'onChange'>) {
   const t = useStrings(formStrings);
   const words = useStrings(reminderStrings);
   const f = useFormat();

@@ -28,7 +28,7 @@ import { formStrings } from '@/lib/reminders/form-strings';
 import { schedulerOf } from '@/lib/reminders/scheduler';
 import { remindersOf, type SaveOutcome } from '@/lib/reminders/store';
 import { reminderStrings } from '@/lib/reminders/strings';
-import { deleteWithUndo, explainUnsaved } from '@/lib/reminders/use-reminders';
+import { deleteWithUndo, explainUnsaved, usePresent } from '@/lib/reminders/use-reminders';
 import { leadLabel } from '@/lib/reminders/wording';
 import { useRuntime, useToast } from '@/lib/runtime/runtime';
 
@@ -115,7 +115,7 @@ export function ReminderForm({
   const t = useStrings(formStrings);
   const common = useStrings(commonStrings);
   const f = useFormat();
-  const almanac = useAlmanac();
+  const present = usePresent();
   const runtime = useRuntime();
   const toast = useToast();
   const titleInput = useRef<TextInput>(null);
@@ -131,7 +131,7 @@ export function ReminderForm({
     if (exit === 'list') openTab('/reminders');
   }, [exit]);
 
-  const fields = settled(draft, almanac);
+  const fields = settled(draft, present);
   const titled = titleSchema.safeParse(draft.title).success;
   const titleProblem = draft.title.trim() === '' ? t.noTitle : t.longTitle(f.number(MAX_TITLE_LENGTH));
 

@@ -5,24 +5,26 @@ import { ChoiceChips } from '@/components/ui/Choices';
 import { Labelled } from '@/components/ui/Labelled';
 import { OptionRow, SwitchRow } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
-import { isoDate } from '@/core/dates/iso';
+import { Text } from '@/components/ui/Text';
 import type { Instant } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import { coming } from '@/core/reminders/agenda';
-import { chosenTithi, tithisOfDraft } from '@/core/reminders/draft';
-import { savedDay } from '@/core/reminders/occurrences';
-import type { MonthRule } from '@/core/reminders/reminder';
+import { chosenTithi, settled, tithisOfDraft } from '@/core/reminders/draft';
+import { savedDay, skippedYears } from '@/core/reminders/occurrences';
 import { fromTithiKey, type TithiOfDay } from '@/core/reminders/tithi-key';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
 import { usePresent } from '@/lib/reminders/use-reminders';
-import { joined, tithiLabel } from '@/lib/reminders/wording';
-import { useStartDay } from '@/lib/time/use-time';
+import { joined, skipNote, tithiLabel } from '@/lib/reminders/wording';
+import { useToday } from '@/lib/time/use-time';
 
 import { DraftDateField, type DraftProps } from './DraftDateField';
 
 import { TithiField } from './TithiField';
+
+/** How far ahead the form names the years that a rule skips. */
+const YEARS_CHECKED = 10;
 
 function Occasion({ draft: { rite = 'puja', sorha = false }, onChange }: DraftProps) {
   const t = useStrings(formStrings);
@@ -93,22 +95,33 @@ function MonthRules({ draft, onChange }: DraftProps) {
   const t = useStrings(formStrings);
   const f = useFormat();
   const present = usePresent();
-  const datesBy = (monthRule: MonthRule) =>
-    coming({ ...draft, monthRule, sorha: false, moves: [] }, 3, present).map(({ day }) => f.bs(day));
+  const today = useToday();
+  const fields = settled(draft, present);
+  if (!fields) return null;
   return (
     <Labelled label={t.monthRule}>
       <RowsCard role="radiogroup" aria-label={t.monthRule}>
-        {(['lunar', 'calendar'] as const).map((monthRule) => (
-          <OptionRow
-            key={monthRule}
-            title={t.monthRules[monthRule]}
-            detail={datesBy(monthRule)
-              .map((date) => date.replace(/ /g, '\u00a0'))
-              .join(', ')}
-            selected={monthRule === (draft.monthRule ?? 'lunar')}
-            onPress={() => onChange({ monthRule })}
-          />
-        ))}
+        {(['lunar', 'calendar'] as const).map((monthRule) => {
+          const rule = { ...fields, monthRule, sorha: false, moves: undefined };
+          const skips = skipNote(rule, skippedYears(present.almanac, rule, today, YEARS_CHECKED), f);
+          return (
+            <OptionRow
+              key={monthRule}
+              title={t.monthRules[monthRule]}
+              detail={coming(rule, 3, present)
+                .map(({ day }) => f.bs(day).replace(/ /g, '\u00a0'))
+                .join(', ')}
+              selected={monthRule === fields.monthRule}
+              onPress={() => onChange({ monthRule })}
+            >
+              {monthRule === 'calendar' && (
+                <Text variant="caption" tone={skips ? 'saffron' : 'soft'}>
+                  {skips ?? t.maySkip}
+                </Text>
+              )}
+            </OptionRow>
+          );
+        })}
       </RowsCard>
     </Labelled>
   );
@@ -117,22 +130,7 @@ function MonthRules({ draft, onChange }: DraftProps) {
 /** All that "yearly by tithi" asks. */
 export function TithiChoices({ draft, onChange }: DraftProps) {
   const t = useStrings(formStrings);
-  const almanac = useAlmanac();
-  const today = isoDate(almanac.calendar.toBs(useStartDay()));
-  const tithiKey = chosenTithi(draft, almanac);
-
-  function setNamed(named: boolean) {
-    if (named === !!draft.named) return;
-    if (!named) return onChange({ named, tithiKey: undefined });
-    // A named tithi is kept from now on, so a later date must not hold it back.
-    const bsDate = draft.bsDate < today && tithisOfDraft(almanac, draft).length > 0 ? draft.bsDate : today;
-    onChange({
-      named,
-      bsDate,
-      tithiKey: tithiKey ?? chosenTithi({ ...draft, bsDate, rite: 'puja' }, almanac),
-    });
-  }
-
+  const tithiKey = chosenTithi(draft, useAlmanac());
   return (
     <>
       <Occasion draft={draft} onChange={onChange} />
@@ -144,17 +142,17 @@ export function TithiChoices({ draft, onChange }: DraftProps) {
             { value: false, label: t.fromDate },
             { value: true, label: t.byName },
           ]}
-          value={!!draft.named}
-          onChange={setNamed}
+          value={draft.named}
+          onChange={(named) => onChange({ named })}
         />
       </Labelled>
       {draft.named && tithiKey ? (
-        <TithiField value={tithiKey} onChange={(key) => onChange({ tithiKey: key })} />
+        <TithiField value={tithiKey} onChange={(namedTithi) => onChange({ namedTithi })} />
       ) : (
         <>
           <DraftDateField draft={draft} onChange={onChange} />
           <TithisOfDate draft={draft} onChange={onChange} />
-          {tithiKey && <MonthRules draft={{ ...draft, tithiKey }} onChange={onChange} />}
+          <MonthRules draft={draft} onChange={onChange} />
         </>
       )}
       {tithiKey && fromTithiKey(tithiKey).adhik && <Notice message={t.adhikHint} />}

@@ -2,8 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { changed, type Draft } from '@/core/reminders/draft';
+import { changed, type Draft, type DraftChange } from '@/core/reminders/draft';
 import { formStrings } from '@/lib/reminders/form-strings';
+import { usePresent } from '@/lib/reminders/use-reminders';
 import { perRuntime, useRuntime } from '@/lib/runtime/runtime';
 
 const unsavedDraftsOf = perRuntime(() => new Map<string, Draft>());
@@ -14,6 +15,7 @@ const unsavedDraftsOf = perRuntime(() => new Map<string, Draft>());
  */
 export function useDraft(initial: Draft, finished: boolean) {
   const runtime = useRuntime();
+  const present = usePresent();
   const drafts = unsavedDraftsOf(runtime);
   const [params] = useState(useLocalSearchParams());
   const link = JSON.stringify(Object.entries(params).sort());
@@ -42,7 +44,7 @@ export function useDraft(initial: Draft, finished: boolean) {
     draft,
     unsaved,
     resumed: resumed !== undefined,
-    onChange: (change: Partial<Draft>) => setDraft((last) => changed(last, change)),
+    onChange: (change: DraftChange) => setDraft((last) => changed(last, change, present)),
     discard: () => drafts.delete(link),
   };
 }

@@ -1,0 +1,61 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { createStandIns } from '../stand-ins/services';
+import { openApp, press, settle } from '../support/open-app';
+import { phoneWith, resumeAt, ringDays } from '../support/reminder-phone';
+import { aReminder } from '../support/reminders';
+
+test('a possible day opens with its window and label, and Add reminder is for that window', async () => {
+  const phone = await openApp('/muhurat?year=2084');
+  await press('Show possible days');
+  await press(/23 April 2027/);
+  expect(screen).toHavePathname('/day/2084-01-10');
+  expect(screen.getByText('14:43 – 15:33')).toBeTruthy();
+  expect(screen.getAllByText('Possible day')).not.toHaveLength(0);
+  await press('Add reminder');
+  await press('Save');
+  expect(phone.notifications.scheduled()).toMatchObject([
+    { title: 'Bibaha muhurat (Possible day)', body: 'Tomorrow, 14:43 · Friday, 10 Baisakh 2084' },
+  ]);
+});
+
+test('a published day offers its windows, and one after midnight leads back to the day that lists it', async () => {
+  const { notifications } = await openApp('/day/2083-10-04');
+  await press('Add reminder');
+  await press(/5 Magh, 03:44/);
+  await press('Save');
+  const [notice] = notifications.scheduled();
+  expect(notice.body).toBe('Tomorrow, 03:44 · Tuesday, 5 Magh 2083');
+  act(() => notifications.tap(notice));
+  await settle();
+  expect(screen).toHavePathname('/day/2083-10-04');
+});
+
+test('an ordinary reminder in that same night opens its own day', async () => {
+  const phone = await openApp('/reminders', phoneWith(aReminder({ bsDate: '2083-10-05', time: '04:00' })));
+  expect(ringDays(phone)).toEqual(['2083-10-05']);
+});
+
+test('a muhurat day can take a reminder for something else', async () => {
+  await openApp('/day/2083-10-04');
+  await press('Add reminder');
+  await press('Something else');
+  expect(screen.getByRole('button', { name: /^Date.*4 Magh 2083/ })).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Time: 07:00' })).toBeTruthy();
+});
+
+test('abroad, a local time goes with the local weekday, in the notification and the list', async () => {
+  const phone = await openApp(
+    '/day/2083-10-12?muhurat=bibaha',
+    createStandIns({ timeZone: 'America/Los_Angeles' }),
+  );
+  await press('Add reminder');
+  await press('Save');
+  expect(phone.notifications.scheduled()).toMatchObject([
+    { body: 'Tomorrow, 21:07 · Monday, 11 Magh 2083 · 12 Magh, 10:52 Nepal time', path: '/day/2083-10-12' },
+  ]);
+  await resumeAt(phone, '2027-01-25T09:00-08:00');
+  expect(screen.getByRole('button', { name: /Bibaha muhurat/ })).toHaveTextContent(
+    /Mon, 25 January 2027 · 21:07 · 12 Magh, 10:52 Nepal time.*Today/,
+  );
+});
