@@ -1,6 +1,7 @@
 import { rateSchema, type Rate } from '@/core/api/forex';
 import { parseAmount } from '@/core/forex/amount';
-import { CURRENCY_NAMES, RUPEE } from '@/core/forex/currencies';
+import { RUPEE } from '@/core/forex/currencies';
+import { currencyCode } from './currency-code';
 
 /** What is wrong with a file or a feed's answer, in words for the operator. */
 export class RatesError extends Error {
@@ -8,32 +9,6 @@ export class RatesError extends Error {
 }
 
 export type RateFields = Readonly<Record<keyof Rate, string>>;
-
-/** Where the bank's name differs from ours. */
-const BANK_NAMES = {
-  EUR: 'European Euro',
-  GBP: 'UK Pound Sterling',
-  SAR: 'Saudi Arabian Riyal',
-  SEK: 'Swedish Kroner',
-  DKK: 'Danish Kroner',
-  KWD: 'Kuwaity Dinar',
-  BHD: 'Bahrain Dinar',
-};
-
-const nameKey = (name: string) => name.toLowerCase().replace(/[\s.]/g, '');
-
-const CODE_BY_NAME = new Map([
-  ...Object.entries(CURRENCY_NAMES).flatMap(([code, names]) =>
-    Object.values(names).map((name) => [nameKey(name), code] as const),
-  ),
-  ...Object.entries(BANK_NAMES).map(([code, name]) => [nameKey(name), code] as const),
-]);
-
-/** Reads "USD", "usd", "USD (U.S. Dollar)", "US dollar (USD)" or a name alone. */
-export function currencyCode(text: string): string | undefined {
-  const code = /^([a-z]{3})\s*(?:\(.*\))?$/i.exec(text) ?? /\(([a-z]{3})\)$/i.exec(text);
-  return code?.[1]?.toUpperCase() ?? CODE_BY_NAME.get(nameKey(text));
-}
 
 function readNumber(field: keyof Rate, text: string): number {
   if (/^[1-9१-९][\d०-९]{0,2},[\d०-९]{3}$/.test(text) && field !== 'unit') {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { rateTableSchema } from '@/core/api/forex';
 import { CsvError } from '@/core/csv/errors';
+import { CURRENCY_NAMES } from '@/core/forex/currencies';
 import { bankDay, bankRate, bankReply } from '@/test/node/bank-reply';
 import { readBankJson } from './bank-json';
 import { nepalDate } from './nepal-date';
@@ -124,5 +125,22 @@ test.each([
       return rateTableSchema.safeParse(table).success;
     }),
     { seed: 2083, numRuns: 1500 },
+  );
+});
+
+test.each([
+  ['युरोपियन युरो', 'EUR'],
+  ['यूरोपियन यूरो', 'EUR'],
+  ['युके पाउण्ड स्टर्लिङ', 'GBP'],
+  ['अष्ट्रेलियन डलर', 'AUD'],
+  ['सिंगापुर डलर', 'SGD'],
+  ['मलेशियन रिंगेट', 'MYR'],
+  ['U.S. Dollar', 'USD'],
+  ...Object.entries(CURRENCY_NAMES)
+    .filter(([code]) => code !== 'NPR')
+    .flatMap(([code, names]) => Object.values(names).map((name) => [name, code])),
+])('a sheet may name a currency %s', (name, code) => {
+  expect(JSON.stringify(readSpreadsheet(`${HEADER}2026-04-01,${name},1,173.69,174.38`, TODAY))).toContain(
+    `"currency":"${code}"`,
   );
 });

@@ -5,7 +5,8 @@ import { daysInAdMonth } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
 import { isDateProblem, parseDate, type DateOrder } from '@/core/dates/parse';
 import type { ReadRates } from './bank-json';
-import { addRate, at, checkYear, currencyCode, RatesError } from './rate-fields';
+import { currencyCode } from './currency-code';
+import { addRate, at, checkYear, RatesError } from './rate-fields';
 
 const SHAPE = {
   required: ['currency', 'unit', 'buy', 'sell'],
