@@ -248,3 +248,8 @@ describe('the pack’s holidays', () => {
     expect([-1, 0, 1].map((step) => holidays.isWeeklyDayOff(day(sunday) + step))).toEqual([true, off, false]);
   });
 });
+
+test('Chhath 2070 is on its published day, and Kharna on the day before', () => {
+  expect(datesOf('chhath', '2070')).toEqual(['2070-07-22']);
+  expect(datesOf('chhath-kharna', '2070')).toEqual(['2070-07-21']);
+});
