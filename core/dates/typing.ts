@@ -5,7 +5,6 @@ import type { DateProblem } from './errors';
 export const isUnfinished = (problem: DateProblem) =>
   problem.kind === 'unreadable' ||
   problem.kind === 'short-year' ||
-  problem.kind === 'needs-day' ||
   (problem.kind === 'no-such-day' && problem.date.day === 0);
 
 /** A phone reports no paste. Its keyboard adds a character or a word at a time, so anything more is one. */
