@@ -23,7 +23,7 @@ const mayImport = {
   device: ['lib', 'core'],
   core: [],
   almanac: ['core'],
-  server: ['almanac', 'core'],
+  server: ['core'],
 };
 
 const zones = [
@@ -33,7 +33,6 @@ const zones = [
       .filter((other) => other !== folder && !allowed.includes(other))
       .map((other) => `./${other}`),
   })),
-  { target: './server', from: './almanac', except: ['./sky'] },
   { target: ['./index.ts', './start.tsx', './routes.tsx'], from: ['./dev', './test'] },
 ];
 

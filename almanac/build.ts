@@ -1,7 +1,7 @@
 import { join } from 'node:path';
-import { PACK_FORMAT } from '@/core/pack/format';
-import { openBase } from '@/core/pack/open';
-import { validatePack, type Pack } from '@/core/pack/schema';
+import { PACK_FORMAT } from '@/core/almanac/pack/format';
+import { openBase } from '@/core/almanac/pack/open';
+import { validatePack, type Pack } from '@/core/almanac/pack/schema';
 import { InputError } from './errors';
 import { buildFestivals } from './festivals/build';
 import { buildMuhurats } from './muhurat/build';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { openPack } from '@/core/pack/open';
-import type { Almanac } from '@/core/pack/types';
+import { openPack } from '@/core/almanac/pack/open';
+import type { Almanac } from '@/core/almanac/pack/types';
 import { InputError } from './errors';
 
 export const SOURCES = join(__dirname, 'sources');

@@ -1,5 +1,5 @@
 import { DateError } from '@/core/dates/errors';
-import { PackError } from '@/core/pack/format';
+import { PackError } from '@/core/almanac/pack/format';
 import { build } from './commands/build';
 import { days } from './commands/days';
 import { muhurats } from './commands/muhurats';

@@ -3,12 +3,12 @@ import { Calendar } from '@/core/dates/calendar';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
 import { packInstant } from '@/core/dates/zone';
-import { bsMonthName } from '@/core/names/calendar';
-import { rashiName } from '@/core/names/panchanga';
-import { METHODS, MONTH_STATUSES, PANCHANGA_STATUSES } from '@/core/pack/format';
-import type { Approval, YearStatus } from '@/core/pack/types';
+import { bsMonthName } from '@/core/dates/names';
+import { rashiName } from '@/core/almanac/panchanga/names';
+import { METHODS, MONTH_STATUSES, PANCHANGA_STATUSES } from '@/core/almanac/pack/format';
+import type { Approval, YearStatus } from '@/core/almanac/pack/types';
 import { InputError } from './errors';
-import { sunLongitude } from './sky/surya-siddhanta';
+import { sunLongitude } from '@/core/sky/surya-siddhanta';
 import * as cell from './tables/cells';
 import { readTable, refuse, refuseRepeats, type Cell, type Row } from './tables/table';
 

@@ -1,1 +1,1 @@
-export { BulkConvertScreen as default } from '@/components/bulk/BulkConvertScreen';
+export { BulkConvertScreen as default } from '@/components/office/bulk/BulkConvertScreen';

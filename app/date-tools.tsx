@@ -1,1 +1,1 @@
-export { DateToolsScreen as default } from '@/components/date-tools/DateToolsScreen';
+export { DateToolsScreen as default } from '@/components/office/date-tools/DateToolsScreen';

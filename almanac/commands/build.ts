@@ -2,7 +2,7 @@ import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import { packClock } from '@/core/dates/zone';
-import { openPack } from '@/core/pack/open';
+import { openPack } from '@/core/almanac/pack/open';
 import { buildPack } from '../build';
 import { BUNDLED_PACK, SOURCES } from '../bundled';
 import { overdueHolidays } from '../festivals/overdue';

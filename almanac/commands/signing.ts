@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, rmSync, writeFileSync 
 import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
 import { MAX_PACK_BYTES } from '@/core/api/packs';
-import { validatePack } from '@/core/pack/schema';
+import { validatePack } from '@/core/almanac/pack/schema';
 import { BUNDLED_PACK } from '../bundled';
 import { InputError } from '../errors';
 import { publicKeyOf, signPack } from '../signing/sign';

@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { isoDate } from '@/core/dates/iso';
 import { packInstant } from '@/core/dates/zone';
-import { openFestivals, openHolidays } from '@/core/festivals/open';
-import { checkFestivals } from '@/core/festivals/schema';
-import { encodeIntegers } from '@/core/pack/column';
+import { openFestivals, openHolidays } from '@/core/almanac/festivals/open';
+import { checkFestivals } from '@/core/almanac/festivals/schema';
+import { encodeIntegers } from '@/core/almanac/columns/column';
 import { openPackFile, SOURCES } from '../bundled';
 import { buildFestivals } from './build';
 

@@ -1,8 +1,8 @@
 import type { DayNumber } from '@/core/dates/types';
 import { packClock } from '@/core/dates/zone';
-import type { FestivalsSection, HolidaysSection } from '@/core/festivals/schema';
-import { FESTIVAL_RANKS } from '@/core/festivals/types';
-import { encodeIntegers } from '@/core/pack/column';
+import type { FestivalsSection, HolidaysSection } from '@/core/almanac/festivals/schema';
+import { FESTIVAL_RANKS } from '@/core/almanac/festivals/types';
+import { encodeIntegers } from '@/core/almanac/columns/column';
 import type { BuildContext } from '../context';
 import { festivalDates } from './dates';
 import { buildHolidays } from './holidays';

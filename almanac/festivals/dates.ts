@@ -1,5 +1,5 @@
 import type { DayNumber } from '@/core/dates/types';
-import type { LunarCalendar } from '@/core/recurrence/observance';
+import type { LunarCalendar } from '@/core/almanac/observance/observance';
 import { refuse } from '../tables/table';
 import { ruleDays } from './rule-days';
 import type { CustomRow, FestivalRow, PublishedRow } from './tables';

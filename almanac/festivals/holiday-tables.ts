@@ -1,5 +1,5 @@
 import { isoDate } from '@/core/dates/iso';
-import { weekdayName } from '@/core/names/calendar';
+import { weekdayName } from '@/core/dates/names';
 import type { BuildContext } from '../context';
 import * as cell from '../tables/cells';
 import { readTable, refuse, refuseRepeats, type Cell } from '../tables/table';

@@ -1,7 +1,7 @@
 import type { DayNumber } from '@/core/dates/types';
-import type { HolidaysSection } from '@/core/festivals/schema';
-import { HOLIDAY_BASES, NATIONAL, type HolidayBasis } from '@/core/festivals/types';
-import { encodeIntegers } from '@/core/pack/column';
+import type { HolidaysSection } from '@/core/almanac/festivals/schema';
+import { HOLIDAY_BASES, NATIONAL, type HolidayBasis } from '@/core/almanac/festivals/types';
+import { encodeIntegers } from '@/core/almanac/columns/column';
 import type { BuildContext } from '../context';
 import { refuse } from '../tables/table';
 import {

@@ -1,5 +1,5 @@
 import type { DayNumber } from '@/core/dates/types';
-import type { Almanac } from '@/core/pack/types';
+import type { Almanac } from '@/core/almanac/pack/types';
 
 /** The soonest that a yearly holiday comes round again, as the Eids do. */
 const LUNAR_YEAR = 354;

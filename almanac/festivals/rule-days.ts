@@ -1,13 +1,13 @@
 import { adToDay, dayToAd, weekdayOf } from '@/core/dates/gregorian';
 import { bsDate, MINUTE_MS, type DayNumber, type Era } from '@/core/dates/types';
-import type { LunarMonth } from '@/core/panchanga/types';
+import type { LunarMonth } from '@/core/almanac/panchanga/types';
 import {
   dayKeeping,
   monthKeeping,
   partOfDay,
   type DayPart,
   type LunarCalendar,
-} from '@/core/recurrence/observance';
+} from '@/core/almanac/observance/observance';
 import type { Rule, TithiRule } from './rule';
 
 /** Arunodaya: four ghadis before sunrise. */

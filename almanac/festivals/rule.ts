@@ -1,8 +1,8 @@
 import type { Era } from '@/core/dates/types';
 import { daysInAdMonth } from '@/core/dates/gregorian';
-import { lunarMonthName } from '@/core/names/panchanga';
-import { toAmanta } from '@/core/panchanga/lunar-date';
-import { DAY_PARTS, type DayPart } from '@/core/recurrence/observance';
+import { lunarMonthName } from '@/core/almanac/panchanga/names';
+import { toAmanta } from '@/core/almanac/panchanga/lunar-date';
+import { DAY_PARTS, type DayPart } from '@/core/almanac/observance/observance';
 import { toLatinDigits } from '@/core/text/digits';
 import { InputError } from '../errors';
 import * as cell from '../tables/cells';

@@ -1,5 +1,5 @@
 import { isoDate } from '@/core/dates/iso';
-import { FESTIVAL_RANKS, FESTIVAL_SERIES } from '@/core/festivals/types';
+import { FESTIVAL_RANKS, FESTIVAL_SERIES } from '@/core/almanac/festivals/types';
 import type { BuildContext } from '../context';
 import { InputError } from '../errors';
 import * as cell from '../tables/cells';

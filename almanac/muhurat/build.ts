@@ -1,6 +1,6 @@
-import { encodeList } from '@/core/muhurat/columns';
-import type { MuhuratsSection, PackedList } from '@/core/muhurat/schema';
-import { NAMED_CEREMONIES, RITES } from '@/core/muhurat/types';
+import { encodeList } from '@/core/almanac/muhurat/columns';
+import type { MuhuratsSection, PackedList } from '@/core/almanac/muhurat/schema';
+import { NAMED_CEREMONIES, RITES } from '@/core/almanac/muhurat/types';
 import type { BuildContext } from '../context';
 import * as cell from '../tables/cells';
 import { readTable } from '../tables/table';

@@ -1,28 +1,28 @@
-import { karanaName } from '@/core/names/panchanga';
-import { GRAHAS, type Graha } from '../sky/planets';
-import type { Moment } from './moments';
+import { karanaName } from '@/core/almanac/panchanga/names';
+import { GRAHAS, type Graha } from '@/core/sky/planets';
+import type { Stretch } from './stretches';
 
 /** Something that a good moment has to meet. */
-export type Condition = (moment: Moment) => boolean;
+export type Condition = (stretch: Stretch) => boolean;
 
 export const MALEFICS = ['sun', 'mars', 'saturn', 'rahu', 'ketu'] as const;
 
 export const all =
   (...conditions: Condition[]): Condition =>
-  (moment) =>
-    conditions.every((holds) => holds(moment));
+  (stretch) =>
+    conditions.every((holds) => holds(stretch));
 
 export const oneOf =
   (element: 'tithi' | 'nakshatra' | 'yoga' | 'lagna', numbers: readonly number[]): Condition =>
-  (moment) =>
-    numbers.includes(moment[element]);
+  (stretch) =>
+    numbers.includes(stretch[element]);
 
-export const noneOf: typeof oneOf = (element, numbers) => (moment) => !numbers.includes(moment[element]);
+export const noneOf: typeof oneOf = (element, numbers) => (stretch) => !numbers.includes(stretch[element]);
 
 export const keptOut =
   (grahas: readonly Graha[], houses: readonly number[]): Condition =>
-  (moment) =>
-    grahas.every((graha) => !houses.includes(moment.house(graha)));
+  (stretch) =>
+    grahas.every((graha) => !houses.includes(stretch.house(graha)));
 
 export const emptyHouse = (house: number) => keptOut(GRAHAS, [house]);
 
@@ -50,10 +50,10 @@ const FACING: Readonly<Record<number, number>> = {
 };
 
 /** No malefic stands in the Moon's nakshatra (yuti) or in the one that faces it (vedha). */
-export const unafflicted: Condition = (moment) =>
+export const unafflicted: Condition = (stretch) =>
   MALEFICS.every((graha) => {
-    const longitude = moment.longitude(graha);
+    const longitude = stretch.longitude(graha);
     const own = Math.floor((longitude * 27) / 360) + 1;
     const inDiagram = longitude >= ABHIJIT.from && longitude < ABHIJIT.to ? ABHIJIT.number : own;
-    return own !== moment.nakshatra && inDiagram !== FACING[moment.nakshatra];
+    return own !== stretch.nakshatra && inDiagram !== FACING[stretch.nakshatra];
   });

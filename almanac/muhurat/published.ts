@@ -1,7 +1,7 @@
 import type { Calendar } from '@/core/dates/calendar';
 import type { DayNumber } from '@/core/dates/types';
-import { RITES, type MuhuratSource, type Rite } from '@/core/muhurat/types';
-import { bsMonthName } from '@/core/names/calendar';
+import { RITES, type MuhuratSource, type Rite } from '@/core/almanac/muhurat/types';
+import { bsMonthName } from '@/core/dates/names';
 import { InputError } from '../errors';
 import * as cell from '../tables/cells';
 import { readTable, refuse, refuseRepeats, type Cell } from '../tables/table';

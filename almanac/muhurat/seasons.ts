@@ -1,7 +1,7 @@
 import { SearchLunarEclipse } from 'astronomy-engine';
 import { MINUTE_MS, type DayNumber } from '@/core/dates/types';
-import type { Panchanga } from '@/core/panchanga/types';
-import { kalamsha } from '../sky/horizon';
+import type { Panchanga } from '@/core/almanac/panchanga/types';
+import { kalamsha } from '@/core/sky/horizon';
 
 /** The only numbers that are fitted to the published lists. */
 export interface Thresholds {

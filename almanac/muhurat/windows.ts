@@ -1,14 +1,14 @@
 import { MINUTE_MS, type DayNumber, type Interval } from '@/core/dates/types';
-import { bitsOfRules, rulesOfBits } from '@/core/muhurat/columns';
+import { bitsOfRules, rulesOfBits } from '@/core/almanac/muhurat/columns';
 import {
   WINDOW_RULES,
   type MuhuratDay,
   type Rite,
   type TimeWindow,
   type WindowRule,
-} from '@/core/muhurat/types';
-import type { Panchanga } from '@/core/panchanga/types';
-import { momentsOf, nearestMinute } from './moments';
+} from '@/core/almanac/muhurat/types';
+import type { Panchanga } from '@/core/almanac/panchanga/types';
+import { stretchesOf, nearestMinute } from './stretches';
 import { RULES } from './rules';
 
 /** One ghadi: nothing shorter is of use to a ceremony. */
@@ -34,11 +34,11 @@ function hoursOf(panchanga: Panchanga, rite: Rite, day: DayNumber): Interval {
 /** The hours of a day that are open to a rite, with what speaks against each part of them. */
 export function judgeDay(panchanga: Panchanga, rite: Rite, day: DayNumber): JudgedMoment[] {
   const conditions = RULES[rite].window;
-  return momentsOf(panchanga, day, hoursOf(panchanga, rite, day)).map((moment) => ({
-    start: moment.start,
-    end: moment.end,
-    lagna: moment.lagna,
-    broken: bitsOfRules(WINDOW_RULES.filter((rule) => conditions[rule]?.(moment) === false)),
+  return stretchesOf(panchanga, day, hoursOf(panchanga, rite, day)).map((stretch) => ({
+    start: stretch.start,
+    end: stretch.end,
+    lagna: stretch.lagna,
+    broken: bitsOfRules(WINDOW_RULES.filter((rule) => conditions[rule]?.(stretch) === false)),
   }));
 }
 

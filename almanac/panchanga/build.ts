@@ -1,11 +1,11 @@
 import type { Calendar } from '@/core/dates/calendar';
 import type { Instant } from '@/core/dates/types';
 import { packClock, packInstant } from '@/core/dates/zone';
-import { encodeMoments, encodeSpans } from '@/core/pack/column';
-import { MARGIN_DAYS, type StoredSeries } from '@/core/pack/format';
-import { SHORTEST_MONTH } from '@/core/pack/open';
-import type { PackYear } from '@/core/pack/schema';
-import { indexAt, type SunEvent } from '@/core/panchanga/year-columns';
+import { encodeMoments, encodeSpans } from '@/core/almanac/columns/column';
+import { MARGIN_DAYS, type StoredSeries } from '@/core/almanac/pack/format';
+import { SHORTEST_MONTH } from '@/core/almanac/pack/open';
+import type { PackYear } from '@/core/almanac/pack/schema';
+import { indexAt, type SunEvent } from '@/core/almanac/panchanga/year-columns';
 import type { SourceYear } from '../years';
 import { calculateSky, type Sky } from './calculate';
 import { lunarMonthsOf, type LunarMonths } from './lunar-months';

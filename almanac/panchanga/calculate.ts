@@ -1,11 +1,11 @@
 import type { Calendar } from '@/core/dates/calendar';
 import { DAY_MS, MINUTE_MS, type DayNumber, type Instant, type Interval } from '@/core/dates/types';
 import { packClock, packInstant } from '@/core/dates/zone';
-import { CYCLES, MARGIN_DAYS, type StoredSeries } from '@/core/pack/format';
-import type { SunEvent } from '@/core/panchanga/year-columns';
-import { kathmanduSunTimes } from '@/core/sun/sun-times';
-import { LUMINARIES, type Luminaries, type Method } from '../sky/methods';
-import { siderealLongitude, siderealSign } from '../sky/planets';
+import { CYCLES, MARGIN_DAYS, type StoredSeries } from '@/core/almanac/pack/format';
+import type { SunEvent } from '@/core/almanac/panchanga/year-columns';
+import { kathmanduSunTimes } from '@/core/sky/sun-times';
+import { LUMINARIES, type Luminaries, type Method } from '@/core/sky/methods';
+import { siderealLongitude, siderealSign } from '@/core/sky/planets';
 
 /** A series over the whole calendar: `numbers[i]` holds from `bounds[i]` up to `bounds[i + 1]`. */
 export interface Timeline {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { isoTime } from '@/core/dates/iso';
-import { tithiName } from '@/core/names/panchanga';
+import { tithiName } from '@/core/almanac/panchanga/names';
 import { toDevanagariDigits } from '@/core/text/digits';
 import * as cell from './cells';
 

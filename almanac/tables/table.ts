@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { CsvError } from '@/core/csv/errors';
-import type { CsvRow } from '@/core/csv/rows';
-import { readTable as readCsv } from '@/core/csv/table';
+import { CsvError } from '@/core/files/csv/errors';
+import type { CsvRow } from '@/core/files/csv/rows';
+import { readTable as readCsv } from '@/core/files/csv/table';
 import { DateError } from '@/core/dates/errors';
 import { InputError } from '../errors';
 

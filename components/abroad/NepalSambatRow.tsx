@@ -1,6 +1,6 @@
 import { DetailRow } from '@/components/ui/Rows';
 import type { DayNumber } from '@/core/dates/types';
-import { nepalSambat } from '@/core/panchanga/nepal-sambat';
+import { nepalSambat } from '@/core/almanac/panchanga/nepal-sambat';
 import { abroadStrings } from '@/lib/abroad/strings';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

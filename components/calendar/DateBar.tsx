@@ -7,7 +7,7 @@ import { Touch } from '@/components/ui/Touch';
 import type { BsMonth } from '@/core/dates/calendar';
 import { dayToAd } from '@/core/dates/gregorian';
 import { bsDate } from '@/core/dates/types';
-import { adMonthShortName } from '@/core/names/calendar';
+import { adMonthShortName } from '@/core/dates/names';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { calendarStrings } from '@/lib/calendar/strings';
 import type { useShownMonth } from '@/lib/calendar/use-shown-month';

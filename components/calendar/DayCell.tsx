@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { dayToAd } from '@/core/dates/gregorian';
 import type { DayNumber } from '@/core/dates/types';
-import { tithiName, tithiNameNumber } from '@/core/names/panchanga';
+import { tithiName, tithiNameNumber } from '@/core/almanac/panchanga/names';
 import { holidayLabel } from '@/lib/calendar/holiday-label';
 import type { DayGlance } from '@/lib/calendar/month';
 import { calendarStrings, SHORT_TITHIS } from '@/lib/calendar/strings';

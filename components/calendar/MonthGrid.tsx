@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { weekdayOf } from '@/core/dates/gregorian';
 import type { DayNumber } from '@/core/dates/types';
-import { weekdayShortName } from '@/core/names/calendar';
+import { weekdayShortName } from '@/core/dates/names';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import type { DayGlance } from '@/lib/calendar/month';
 import { calendarStrings } from '@/lib/calendar/strings';

@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Text, type Tone } from '@/components/ui/Text';
 import type { DayNumber } from '@/core/dates/types';
-import { PAKSHA_NAMES, pakshaOf, tithiName } from '@/core/names/panchanga';
+import { PAKSHA_NAMES, pakshaOf, tithiName } from '@/core/almanac/panchanga/names';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { holidayLabel } from '@/lib/calendar/holiday-label';
 import { glanceAt } from '@/lib/calendar/month';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
-import { NATIONAL, type FestivalDay, type Holiday } from '@/core/festivals/types';
+import { NATIONAL, type FestivalDay, type Holiday } from '@/core/almanac/festivals/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

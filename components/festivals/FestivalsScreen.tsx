@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
-import { createFestivalSearch, type FestivalMatch } from '@/core/festivals/search';
+import { createFestivalSearch, type FestivalMatch } from '@/core/almanac/festivals/search';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';

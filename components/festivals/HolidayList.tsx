@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { weekdayOf } from '@/core/dates/gregorian';
-import { holidayRuns } from '@/core/festivals/holiday-runs';
-import { holidaysFor } from '@/core/festivals/scopes';
-import type { HolidayScope } from '@/core/festivals/types';
+import { holidayRuns } from '@/core/almanac/festivals/holiday-runs';
+import { holidaysFor } from '@/core/almanac/festivals/scopes';
+import type { HolidayScope } from '@/core/almanac/festivals/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import type { HolidayRun } from '@/core/festivals/holiday-runs';
-import { NATIONAL } from '@/core/festivals/types';
+import type { HolidayRun } from '@/core/almanac/festivals/holiday-runs';
+import { NATIONAL } from '@/core/almanac/festivals/types';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { Row } from '../ui/Rows';

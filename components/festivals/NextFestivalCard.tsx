@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { nextMajorFestival } from '@/core/festivals/next-major';
+import { nextMajorFestival } from '@/core/almanac/festivals/next-major';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

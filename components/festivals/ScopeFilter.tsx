@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { HolidayScope } from '@/core/festivals/types';
+import type { HolidayScope } from '@/core/almanac/festivals/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -3,12 +3,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import type { ReaderRow } from '@/lib/karmakanda/rows';
+import type { RiteListItem } from '@/lib/karmakanda/rows';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 
 interface ContentsSheetProps {
   visible: boolean;
-  rows: readonly ReaderRow[];
+  rows: readonly RiteListItem[];
   /** The index of the row that is being read. */
   place: number;
   onChoose(key: string): void;

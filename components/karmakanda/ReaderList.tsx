@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useContentStyle } from '@/components/shell/Screen';
-import type { ReaderRow } from '@/lib/karmakanda/rows';
+import type { RiteListItem } from '@/lib/karmakanda/rows';
 import { useGrowingList } from '@/lib/karmakanda/use-growing-list';
 import { About } from './About';
 import { Materials } from './Materials';
 import { SankalpaCard } from './SankalpaCard';
 import { StepHeading, VerseBlock } from './Steps';
 
-const RowView = memo(function RowView({ row }: { row: ReaderRow }) {
+const RowView = memo(function RowView({ row }: { row: RiteListItem }) {
   switch (row.kind) {
     case 'about':
       return <About />;
@@ -24,7 +24,7 @@ const RowView = memo(function RowView({ row }: { row: ReaderRow }) {
 });
 
 interface ReaderListProps {
-  rows: readonly ReaderRow[];
+  rows: readonly RiteListItem[];
   /** The row to open at. Later values are ignored. */
   startAt: number;
   onPlace(key: string): void;

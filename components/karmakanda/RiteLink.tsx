@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
-import { ritesOf, type Ceremony, type Rite } from '@/core/muhurat/types';
+import { ritesOf, type Ceremony, type Rite } from '@/core/almanac/muhurat/types';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { CATALOG, readerPath } from '@/lib/karmakanda/catalog';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';

@@ -3,7 +3,7 @@ import { RowsCard, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
 import type { DayNumber } from '@/core/dates/types';
-import { CEREMONY_NAMES } from '@/core/muhurat/names';
+import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

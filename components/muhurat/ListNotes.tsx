@@ -1,7 +1,7 @@
 import { Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import type { Ceremony } from '@/core/muhurat/types';
+import type { Ceremony } from '@/core/almanac/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { muhuratStrings } from '@/lib/muhurat/strings';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { IconButton } from '@/components/ui/Button';
-import type { Muhurat } from '@/core/muhurat/types';
+import type { Muhurat } from '@/core/almanac/muhurat/types';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { reminderLink, subjectOf } from '@/lib/muhurat/wording';

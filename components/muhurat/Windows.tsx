@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
-import { windowReason } from '@/core/muhurat/names';
-import type { Muhurat } from '@/core/muhurat/types';
+import { windowReason } from '@/core/almanac/muhurat/names';
+import type { Muhurat } from '@/core/almanac/muhurat/types';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { relaxedNote } from '@/lib/muhurat/wording';
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { IconButton } from '@/components/ui/Button';
-import type { Ceremony } from '@/core/muhurat/types';
+import type { Ceremony } from '@/core/almanac/muhurat/types';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { csvFile, icsFile } from '@/lib/print/files';
 import type { YearList } from '@/lib/print/lists';
-import type { Press } from '@/lib/print/page';
+import type { PrintContext } from '@/lib/print/page';
 import { printStrings } from '@/lib/print/strings';
 import { useTask } from '@/lib/print/use-task';
 import { useServices } from '@/lib/runtime/runtime';
@@ -41,7 +41,7 @@ const FORMATS = [
   { format: 'csv', icon: 'grid-outline', makeFile: csvFile },
 ] as const;
 
-export function FileButtons({ press, list }: { press: Press; list: YearList }) {
+export function FileButtons({ context, list }: { context: PrintContext; list: YearList }) {
   const t = useStrings(printStrings);
   const { exchange, clock } = useServices();
   const { busy, run } = useTask<'ics' | 'csv'>();
@@ -54,7 +54,9 @@ export function FileButtons({ press, list }: { press: Press; list: YearList }) {
           icon={icon}
           label={t[format]}
           busy={busy === format}
-          onPress={() => run(format, t.notSaved, () => exchange.saveFile(makeFile(press, list, clock.now())))}
+          onPress={() =>
+            run(format, t.notSaved, () => exchange.saveFile(makeFile(context, list, clock.now())))
+          }
         />
       ))}
     </View>

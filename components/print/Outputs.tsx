@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/States';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { bsDate, type BsDate, type DayNumber } from '@/core/dates/types';
-import { CEREMONY_NAMES } from '@/core/muhurat/names';
-import { CEREMONIES } from '@/core/muhurat/types';
+import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
+import { CEREMONIES } from '@/core/almanac/muhurat/types';
 import { calendarStrings } from '@/lib/calendar/strings';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -18,7 +18,7 @@ import { useStrings } from '@/lib/i18n/use-i18n';
 import { holidayList } from '@/lib/print/holiday-list';
 import { festivalsOf, holidaysOf, muhuratsOf } from '@/lib/print/lists';
 import { monthCautions, monthTitle } from '@/lib/print/month';
-import type { Press } from '@/lib/print/page';
+import type { PrintContext } from '@/lib/print/page';
 import { panchangaTable } from '@/lib/print/panchanga-table';
 import type { Selection } from '@/lib/print/selection';
 import { wallCalendar } from '@/lib/print/wall-calendar';
@@ -26,16 +26,16 @@ import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { FileButtons, PrintButtons } from './OutputButtons';
 
 interface OutputProps {
-  press: Press;
+  context: PrintContext;
   selection: Selection;
   onChange(part: Partial<Selection>): void;
 }
 
-export function MonthOutput({ press, selection, onChange }: OutputProps) {
+export function MonthOutput({ context, selection, onChange }: OutputProps) {
   const common = useStrings(commonStrings);
   const { previousMonth, nextMonth } = useStrings(calendarStrings);
   const [choosing, setChoosing] = useState(false);
-  const { calendar } = press.almanac;
+  const { calendar } = context.almanac;
   const month = calendar.month(selection.year, selection.month);
   const goTo = (date: BsDate) => onChange({ year: date.year, month: date.month });
   const stepTo = (label: string, day: DayNumber) => ({
@@ -47,7 +47,7 @@ export function MonthOutput({ press, selection, onChange }: OutputProps) {
   return (
     <>
       <Stepper
-        value={monthTitle(press, month)}
+        value={monthTitle(context, month)}
         previous={stepTo(previousMonth, month.firstDay - 1)}
         next={stepTo(nextMonth, month.firstDay + month.days)}
         choose={{ label: common.choose.month, onPress: () => setChoosing(true) }}
@@ -60,25 +60,25 @@ export function MonthOutput({ press, selection, onChange }: OutputProps) {
         onClose={() => setChoosing(false)}
       />
       <PrintButtons
-        makeJob={() => (selection.what === 'calendar' ? wallCalendar : panchangaTable)(press, month)}
+        makeJob={() => (selection.what === 'calendar' ? wallCalendar : panchangaTable)(context, month)}
       />
-      {monthCautions(press, month).map((caution) => (
+      {monthCautions(context, month).map((caution) => (
         <Notice key={caution} message={caution} />
       ))}
     </>
   );
 }
 
-export function YearOutput({ press, selection, onChange }: OutputProps) {
-  const { almanac, f, t } = press;
+export function YearOutput({ context, selection, onChange }: OutputProps) {
+  const { almanac, f, t } = context;
   const { what, year, ceremony } = selection;
   const scope = almanac.holidays.scopes().find(({ id }) => id === selection.scope);
   const { noticeNotOut } = useStrings(festivalStrings);
   const [withMinor, setWithMinor] = useKeptState('print.withMinor', false);
   const list = useMemo(() => {
-    if (what === 'holidays') return holidaysOf(press, year, scope);
-    return what === 'festivals' ? festivalsOf(press, year, withMinor) : muhuratsOf(press, year, ceremony);
-  }, [press, what, year, withMinor, ceremony, scope]);
+    if (what === 'holidays') return holidaysOf(context, year, scope);
+    return what === 'festivals' ? festivalsOf(context, year, withMinor) : muhuratsOf(context, year, ceremony);
+  }, [context, what, year, withMinor, ceremony, scope]);
 
   return (
     <>
@@ -103,8 +103,8 @@ export function YearOutput({ press, selection, onChange }: OutputProps) {
         <Notice message={t.nothing} />
       ) : (
         <>
-          {what === 'holidays' && <PrintButtons makeJob={() => holidayList(press, year, scope)} />}
-          <FileButtons press={press} list={list} />
+          {what === 'holidays' && <PrintButtons makeJob={() => holidayList(context, year, scope)} />}
+          <FileButtons context={context} list={list} />
           <Text
             variant="caption"
             tone="soft"

@@ -8,7 +8,7 @@ import { isoMonth } from '@/core/dates/iso';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { createPress } from '@/lib/print/page';
+import { createPrintContext } from '@/lib/print/page';
 import { readSelection, SUBJECTS, type Selection } from '@/lib/print/selection';
 import { printStrings } from '@/lib/print/strings';
 import { useStartDay } from '@/lib/time/use-time';
@@ -50,7 +50,7 @@ function Chooser({ selection }: { selection: Selection }) {
   const t = useStrings(printStrings);
   const f = useFormat();
   const almanac = useAlmanac();
-  const press = useMemo(() => createPress(almanac, f), [almanac, f]);
+  const context = useMemo(() => createPrintContext(almanac, f), [almanac, f]);
   const change = (part: Partial<Selection>) => putInLink({ ...selection, ...part });
   const Output = selection.what === 'calendar' || selection.what === 'panchanga' ? MonthOutput : YearOutput;
   return (
@@ -66,7 +66,7 @@ function Chooser({ selection }: { selection: Selection }) {
           />
         ))}
       </RowsCard>
-      <Output press={press} selection={selection} onChange={change} />
+      <Output context={context} selection={selection} onChange={change} />
     </>
   );
 }

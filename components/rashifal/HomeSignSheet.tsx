@@ -3,7 +3,7 @@ import { RowsCard } from '@/components/ui/Card';
 import { OptionRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { SIGNS } from '@/core/rashifal/period';
+import { SIGNS } from '@/core/api/rashifal-period';
 import { nameSyllables } from '@/core/rashifal/signs';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { signTitle } from '@/lib/rashifal/sign-title';

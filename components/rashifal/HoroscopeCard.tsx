@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Rows';
 import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { rashiName } from '@/core/names/panchanga';
+import { rashiName } from '@/core/almanac/panchanga/names';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { downloadStrings } from '@/lib/query/strings';
 import { rashifalStrings } from '@/lib/rashifal/strings';

@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { rashiName } from '@/core/names/panchanga';
-import { SIGNS } from '@/core/rashifal/period';
+import { rashiName } from '@/core/almanac/panchanga/names';
+import { SIGNS } from '@/core/api/rashifal-period';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { classes } from '@/lib/theme/classes';

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { isoDate } from '@/core/dates/iso';
-import { ICS_MIME_TYPE } from '@/core/export/ics';
+import { ICS_MIME_TYPE } from '@/core/files/ics';
 import {
   MAX_BACKUP_BYTES,
   mergeById,

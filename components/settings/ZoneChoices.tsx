@@ -3,7 +3,7 @@ import { SearchField } from '@/components/ui/Field';
 import { OptionList } from '@/components/ui/OptionList';
 import { OptionRow } from '@/components/ui/Rows';
 import { EmptyState, Notice } from '@/components/ui/States';
-import { zoneName } from '@/core/cities/zone-name';
+import { zoneName } from '@/core/places/zone-name';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useServices } from '@/lib/runtime/runtime';
 import { DEVICE_ZONE } from '@/lib/settings/settings';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { KEY_FORMS, PERIODS } from '../rashifal/period';
+import { KEY_FORMS, PERIODS } from './rashifal-period';
 
-export type { Period } from '../rashifal/period';
+export type { Period } from './rashifal-period';
 
 const SIGN_RULE = 'must be a whole number from 1 to 12';
 const KEY_RULE = 'must be a BS day (2083-09-23), month (2083-09) or year (2083), to match the period';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { openPackFile } from '@/almanac/bundled';
-import { bsMonthName } from '../names/calendar';
+import { bsMonthName } from './names';
 import { adToDay, dayToAd, daysInAdMonth, weekdayOf } from './gregorian';
 import { fromIsoDate, isoDate, isoTime } from './iso';
 import { parseDate } from './parse';

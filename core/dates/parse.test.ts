@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { adMonthName, adMonthShortName, bsMonthName, weekdayName, weekdayShortName } from '../names/calendar';
-import { lunarMonthName } from '../names/panchanga';
+import { adMonthName, adMonthShortName, bsMonthName, weekdayName, weekdayShortName } from './names';
+import { lunarMonthName } from '../almanac/panchanga/names';
 import { toDevanagariDigits } from '../text/digits';
 import { isDateProblem, parseDate } from './parse';
 import { adDate, bsDate } from './types';

@@ -1,7 +1,7 @@
 import type { DayNumber } from '../dates/types';
-import type { FestivalDay } from '../festivals/types';
-import { ceremonyOf, type Muhurat, type Rite } from '../muhurat/types';
-import type { Almanac } from '../pack/types';
+import type { FestivalDay } from '../almanac/festivals/types';
+import { ceremonyOf, type Muhurat, type Rite } from '../almanac/muhurat/types';
+import type { Almanac } from '../almanac/pack/types';
 
 /** A rite's first published muhurat on or after `from`, in that year or the next. */
 export function nextMuhurat(

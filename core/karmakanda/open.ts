@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { ceremonyOf, type Ceremony } from '../muhurat/types';
+import { ceremonyOf, type Ceremony } from '../almanac/muhurat/types';
 import type { Bilingual } from '../text/language';
 import {
   sankalpaSchema,

@@ -1,10 +1,10 @@
 import { weekdayOf } from '../dates/gregorian';
 import type { DayNumber, Instant } from '../dates/types';
-import { karanaName, pakshaOf, tithiNameNumber } from '../names/panchanga';
-import type { Almanac } from '../pack/types';
-import { ayanaOf, rituOf } from '../panchanga/day-parts';
-import { lunarDateAt, toPurnimanta } from '../panchanga/lunar-date';
-import type { Series } from '../panchanga/types';
+import { karanaName, pakshaOf, tithiNameNumber } from '../almanac/panchanga/names';
+import type { Almanac } from '../almanac/pack/types';
+import { ayanaOf, rituOf } from '../almanac/panchanga/day-parts';
+import { lunarDateAt, toPurnimanta } from '../almanac/panchanga/lunar-date';
+import type { Series } from '../almanac/panchanga/types';
 import type { SankalpaForm } from './open';
 import type { SankalpaWording } from './schema';
 import { samvatsaraOf, yearInWords } from './years';
@@ -19,7 +19,7 @@ export interface Performer {
 }
 
 /** An instant, with the civil day on which it falls and that day's sunrise where the performer is. */
-export interface Moment {
+export interface RiteTime {
   readonly instant: Instant;
   readonly day: DayNumber;
   readonly sunrise: Instant;
@@ -34,7 +34,7 @@ export interface Phrase {
 function timeWords(
   wording: SankalpaWording,
   { calendar, panchanga }: Almanac,
-  { instant, day, sunrise }: Moment,
+  { instant, day, sunrise }: RiteTime,
 ) {
   const { year } = calendar.toBs(day);
   const at = (series: Series) => panchanga.at(series, instant).number;
@@ -81,7 +81,7 @@ function performerWords(wording: SankalpaWording, { gotra, name, place, speaker,
 export function composeSankalpa(
   { wording, intention }: SankalpaForm,
   almanac: Almanac,
-  moment: Moment,
+  moment: RiteTime,
   performer: Performer,
 ): Phrase[][] {
   const words: Record<string, string | undefined> = {

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { RITES } from '../muhurat/types';
+import { RITES } from '../almanac/muhurat/types';
 import { GROUPS } from './groups';
 
 const written = (pattern: RegExp, fault: string) => z.string().check(z.regex(pattern, fault));

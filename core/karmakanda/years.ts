@@ -1,4 +1,4 @@
-import type { LunarMonth } from '../panchanga/types';
+import type { LunarMonth } from '../almanac/panchanga/types';
 
 const CHAITRA = 12;
 

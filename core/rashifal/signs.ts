@@ -1,4 +1,4 @@
-import { numberedNames } from '../names/list';
+import { numberedNames } from '../text/name-list';
 
 /** What English speakers call each rashi, from Mesha. */
 export const WESTERN_NAMES = [

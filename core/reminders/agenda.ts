@@ -1,6 +1,6 @@
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from '../dates/types';
 import { instantAt, NEPAL_OFFSET, NEPAL_ZONE, offsetAt, wallClock } from '../dates/zone';
-import type { Almanac } from '../pack/types';
+import type { Almanac } from '../almanac/pack/types';
 import { occurrencesBetween, savedDay, type Occurrence } from './occurrences';
 import { minuteOf, type Reminder, type Rule, type Timing } from './reminder';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { openPackFile } from '@/almanac/bundled';
-import { TEST_NOW } from '@/test/support/moment';
+import { TEST_NOW } from '@/test/support/now';
 import { aReminder } from '@/test/support/reminders';
 
 import { coming } from './agenda';

@@ -1,7 +1,7 @@
 import { fromIsoDate, isoDate, isoTime } from '../dates/iso';
 import { DAY_MINUTES, type DayNumber } from '../dates/types';
 import { NEPAL_ZONE, wallClock } from '../dates/zone';
-import type { Almanac } from '../pack/types';
+import type { Almanac } from '../almanac/pack/types';
 import { eventInstant, type Present } from './agenda';
 import { SAME_YEAR_DAYS, savedDay, type Occurrence } from './occurrences';
 import type { Move, Reminder, Rule, Timing } from './reminder';

@@ -4,7 +4,7 @@ import { openPackFile } from '@/almanac/bundled';
 
 import { isoDate } from '../dates/iso';
 import { packClock } from '../dates/zone';
-import { toAmanta } from '../panchanga/lunar-date';
+import { toAmanta } from '../almanac/panchanga/lunar-date';
 import { nextOccurrences, occurrencesBetween, skippedYears } from './occurrences';
 import { tithisTouching, toTithiKey } from './tithi-key';
 

@@ -1,10 +1,10 @@
 import type { Calendar } from '../dates/calendar';
 import { fromIsoDate } from '../dates/iso';
 import { bsDate, type BsDate, type DayNumber } from '../dates/types';
-import type { Festival } from '../festivals/types';
-import { tithiName } from '../names/panchanga';
-import type { Almanac } from '../pack/types';
-import { observanceDay, observanceIn, type DayPart } from '../recurrence/observance';
+import type { Festival } from '../almanac/festivals/types';
+import { tithiName } from '../almanac/panchanga/names';
+import type { Almanac } from '../almanac/pack/types';
+import { observanceDay, observanceIn, type DayPart } from '../almanac/observance/observance';
 import type { Move, Rule } from './reminder';
 import { fromTithiKey } from './tithi-key';
 

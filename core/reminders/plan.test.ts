@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import { openPackFile } from '@/almanac/bundled';
-import { TEST_NOW } from '@/test/support/moment';
+import { TEST_NOW } from '@/test/support/now';
 import { aReminder } from '@/test/support/reminders';
 
 import { isoDate } from '../dates/iso';
 import { DAY_MS } from '../dates/types';
 import { agendaOf, coming } from './agenda';
-import { planNotifications } from './plan';
+import { chooseNotifications } from './plan';
 
 const almanac = openPackFile();
 const now = Date.parse(TEST_NOW);
@@ -56,14 +56,14 @@ test.each([
   ],
 ])('%s', (_, zone, adDate, time, leadMinutes, ringsAt) => {
   const reminder = aReminder({ bsDate: bsOf(adDate), time, leadMinutes });
-  const { rings } = planNotifications([reminder], undefined, 64, { ...present, zone });
+  const { rings } = chooseNotifications([reminder], undefined, 64, { ...present, zone });
   expect(rings.map(({ at }) => at)).toEqual([Date.parse(ringsAt)]);
 });
 
 test('Nepal time rings at the same moment anywhere, and is listed in that order', () => {
   const inChicago = { ...present, zone: 'America/Chicago' };
   const reminders = [aReminder({ id: 'local' }), aReminder({ id: 'nepal', time: '11:00', nepalTime: true })];
-  expect(planNotifications(reminders, undefined, 64, inChicago).rings[0].at).toBe(
+  expect(chooseNotifications(reminders, undefined, 64, inChicago).rings[0].at).toBe(
     Date.parse('2027-01-24T11:00+05:45'),
   );
   expect(agendaOf(reminders, inChicago).upcoming.map(({ reminder }) => reminder.id)).toEqual([
@@ -74,13 +74,13 @@ test('Nepal time rings at the same moment anywhere, and is listed in that order'
 
 test('the nearest fill the limit', () => {
   const reminders = daily(100);
-  const { rings } = planNotifications([...reminders].reverse(), undefined, 64, present);
+  const { rings } = chooseNotifications([...reminders].reverse(), undefined, 64, present);
   expect(rings.map(({ reminder }) => reminder)).toEqual(reminders.slice(0, 64));
 });
 
 test('notifications reach a year ahead, and to a next date beyond it', () => {
   const reminders = [aReminder({ repeat: 'ekadashi' }), aReminder({ id: 'b', bsDate: '2099-01-01' })];
-  const [far, last] = planNotifications(reminders, undefined, 64, present).rings.toReversed();
+  const [far, last] = chooseNotifications(reminders, undefined, 64, present).rings.toReversed();
   expect(far.reminder.id).toBe('b');
   expect((last.at - now) / DAY_MS).toBeGreaterThan(349);
   expect((last.at - now) / DAY_MS).toBeLessThanOrEqual(366);
@@ -96,7 +96,7 @@ test('at any moment, a yearly reminder has one notification, for its next date',
     fc.property(rule, fc.nat(100_000), fc.nat(10_080), (fields, hours, leadMinutes) => {
       const reminder = aReminder({ ...fields, leadMinutes });
       const then = { ...present, now: now + (hours * DAY_MS) / 24 };
-      const { rings } = planNotifications([reminder], undefined, 64, then);
+      const { rings } = chooseNotifications([reminder], undefined, 64, then);
       expect(rings.map(({ occurrence }) => occurrence)).toEqual(coming(reminder, 1, then));
     }),
     { seed: 4, numRuns: 1000 },
@@ -115,8 +115,8 @@ test.each([
   ],
   ['the free room', daily(3, 'none'), 3, 45],
 ])('mornings get %s', (_, reminders, ringCount, morningCount) => {
-  const { rings, mornings } = planNotifications(reminders, '06:00', 64, present);
-  expect(rings).toEqual(planNotifications(reminders, undefined, 64, present).rings.slice(0, ringCount));
+  const { rings, mornings } = chooseNotifications(reminders, '06:00', 64, present);
+  expect(rings).toEqual(chooseNotifications(reminders, undefined, 64, present).rings.slice(0, ringCount));
   expect(mornings).toHaveLength(morningCount);
 });
 
@@ -125,7 +125,7 @@ test.each([
   ['2160-01-01', 0],
 ])('a clock outside the pack, at %s, plans %i next dates and no mornings', (date, count) => {
   const reminders = [aReminder({ repeat: 'ekadashi' }), aReminder({ id: 'b', repeat: 'yearlyBs' })];
-  const { rings, mornings } = planNotifications(reminders, '06:00', 64, {
+  const { rings, mornings } = chooseNotifications(reminders, '06:00', 64, {
     ...present,
     now: Date.parse(date),
   });

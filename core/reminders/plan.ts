@@ -84,7 +84,7 @@ function nextMornings(time: string, count: number, { almanac, now, zone }: Prese
  * What should be waiting in a system that holds `limit` notifications. Mornings get the room that is left
  * once every reminder has its next date and all its dates of the coming year.
  */
-export function planNotifications(
+export function chooseNotifications(
   reminders: readonly Reminder[],
   morningTime: string | undefined,
   limit: number,

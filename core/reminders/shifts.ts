@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { DayNumber } from '../dates/types';
-import type { Almanac } from '../pack/types';
+import type { Almanac } from '../almanac/pack/types';
 import { nextOccurrences, occurrencesBetween, SAME_YEAR_DAYS } from './occurrences';
 import type { Reminder } from './reminder';
 

@@ -1,6 +1,6 @@
 import { DAY_MINUTES, type DayNumber } from '../dates/types';
 import { instantAt, NEPAL_ZONE } from '../dates/zone';
-import type { Panchanga, Span } from '../panchanga/types';
+import type { Panchanga, Span } from '../almanac/panchanga/types';
 import { twoDigits } from '../text/digits';
 
 /** A tithi (1–30) of an amanta month (1 is Vaishakha). */

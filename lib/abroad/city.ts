@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
-import { KATHMANDU_ID } from '@/core/cities/city-day';
-import type { City } from '@/core/cities/types';
+import { KATHMANDU_ID } from '@/core/day/city-day';
+import type { City } from '@/core/places/types';
 import { definePreferences, useRuntime } from '@/lib/runtime/runtime';
 import { isString } from '@/lib/runtime/stored-record';
 

@@ -1,7 +1,7 @@
-import { differingTithi } from '@/core/cities/city-day';
-import type { City } from '@/core/cities/types';
+import { differingTithi } from '@/core/day/city-day';
+import type { City } from '@/core/places/types';
 import type { DayNumber } from '@/core/dates/types';
-import { CEREMONY_NAMES } from '@/core/muhurat/names';
+import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import {
   PAKSHA_NAMES,
   karanaName,
@@ -9,11 +9,11 @@ import {
   pakshaOf,
   tithiName,
   yogaName,
-} from '@/core/names/panchanga';
-import type { Almanac } from '@/core/pack/types';
-import { lunarDateName } from '@/core/panchanga/lunar-date';
-import { nepalSambat } from '@/core/panchanga/nepal-sambat';
-import type { Panchanga } from '@/core/panchanga/types';
+} from '@/core/almanac/panchanga/names';
+import type { Almanac } from '@/core/almanac/pack/types';
+import { lunarDateName } from '@/core/almanac/panchanga/lunar-date';
+import { nepalSambat } from '@/core/almanac/panchanga/nepal-sambat';
+import type { Panchanga } from '@/core/almanac/panchanga/types';
 import type { Bilingual } from '@/core/text/language';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';

@@ -1,8 +1,8 @@
-import { citySunDay, kathmanduSunDay, type SunDay } from '@/core/cities/city-day';
-import type { City } from '@/core/cities/types';
+import { citySunDay, kathmanduSunDay, type SunDay } from '@/core/day/city-day';
+import type { City } from '@/core/places/types';
 import type { DayNumber, Instant } from '@/core/dates/types';
 import { isNepalZone, isUsableZone, NEPAL_ZONE, wallClock } from '@/core/dates/zone';
-import type { Panchanga } from '@/core/panchanga/types';
+import type { Panchanga } from '@/core/almanac/panchanga/types';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { abroadStrings } from './strings';
 

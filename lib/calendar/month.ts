@@ -1,6 +1,6 @@
 import type { DayNumber } from '@/core/dates/types';
-import { NATIONAL, type Festival, type Holiday } from '@/core/festivals/types';
-import type { Almanac } from '@/core/pack/types';
+import { NATIONAL, type Festival, type Holiday } from '@/core/almanac/festivals/types';
+import type { Almanac } from '@/core/almanac/pack/types';
 import { toLatinDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';
 

@@ -1,5 +1,5 @@
 import type { DayNumber, Interval } from '@/core/dates/types';
-import type { Panchanga } from '@/core/panchanga/types';
+import type { Panchanga } from '@/core/almanac/panchanga/types';
 
 /** A patro's day: from its sunrise in Kathmandu to the next. */
 export const sunDay = (panchanga: Panchanga, day: DayNumber): Interval => ({

@@ -1,4 +1,4 @@
-import { zoneName } from '@/core/cities/zone-name';
+import { zoneName } from '@/core/places/zone-name';
 import type { Calendar } from '@/core/dates/calendar';
 import type { DateProblem } from '@/core/dates/errors';
 import { dayToAd, weekdayOf } from '@/core/dates/gregorian';
@@ -11,7 +11,7 @@ import {
   bsMonthName,
   weekdayName,
   weekdayShortName,
-} from '@/core/names/calendar';
+} from '@/core/dates/names';
 import { toDevanagariDigits, toLatinDigits, type NumeralStyle } from '@/core/text/digits';
 import type { Bilingual, Language } from '@/core/text/language';
 import { dateStrings } from './date-strings';

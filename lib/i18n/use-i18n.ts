@@ -45,7 +45,7 @@ const sharedFormatter = perRuntime(() => {
 export function formatterOf(runtime: Runtime): Formatter {
   const { language, numerals } = runtime.settings.store.getState();
   const { calendar } = runtime.pack.getState().almanac;
-  return sharedFormatter(runtime)({ language, numerals, zone: runtime.moment.getState().zone, calendar });
+  return sharedFormatter(runtime)({ language, numerals, zone: runtime.present.getState().zone, calendar });
 }
 
 export function useFormat(): Formatter {

@@ -1,7 +1,7 @@
 import { instantAt, isNepalZone, wallClock, type WallClock } from '@/core/dates/zone';
 import type { SankalpaForm } from '@/core/karmakanda/open';
 import { composeSankalpa, type Performer } from '@/core/karmakanda/sankalpa';
-import { sunTimes } from '@/core/sun/sun-times';
+import { sunTimes } from '@/core/sky/sun-times';
 import { useCity } from '../abroad/city';
 import { useAlmanac } from '../almanac/use-almanac';
 import { useNow, useZone } from '../time/use-time';

@@ -1,6 +1,6 @@
 import type { DayNumber } from '@/core/dates/types';
-import { NAMED_CEREMONIES, type Muhurat } from '@/core/muhurat/types';
-import type { Almanac } from '@/core/pack/types';
+import { NAMED_CEREMONIES, type Muhurat } from '@/core/almanac/muhurat/types';
+import type { Almanac } from '@/core/almanac/pack/types';
 
 /** What Day Detail lists: the published muhurats, then the ceremonies for which it is a possible day. */
 export function muhuratsOfDay({ muhurats }: Almanac, day: DayNumber): Muhurat[] {

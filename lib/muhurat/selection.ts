@@ -1,5 +1,5 @@
 import type { Calendar } from '@/core/dates/calendar';
-import { CEREMONIES, type Ceremony, type Muhurat } from '@/core/muhurat/types';
+import { CEREMONIES, type Ceremony, type Muhurat } from '@/core/almanac/muhurat/types';
 import { toLatinDigits } from '@/core/text/digits';
 
 type Parameter = string | string[] | undefined;

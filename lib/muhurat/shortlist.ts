@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { fromIsoDate } from '@/core/dates/iso';
-import { RITES, type Muhurat } from '@/core/muhurat/types';
-import type { Almanac } from '@/core/pack/types';
+import { RITES, type Muhurat } from '@/core/almanac/muhurat/types';
+import type { Almanac } from '@/core/almanac/pack/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { definePreferences, useRuntime, type Runtime } from '@/lib/runtime/runtime';
 import { isString } from '@/lib/runtime/stored-record';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { DayNumber } from '@/core/dates/types';
-import { feedingMonthOn, feedingMonths, type Child } from '@/core/muhurat/pasni';
-import type { Ceremony, Rite } from '@/core/muhurat/types';
+import { feedingMonthOn, feedingMonths, type Child } from '@/core/almanac/muhurat/pasni';
+import type { Ceremony, Rite } from '@/core/almanac/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useNow, useToday } from '@/lib/time/use-time';

@@ -1,7 +1,7 @@
 import type { Instant } from '@/core/dates/types';
 import { isNepalZone } from '@/core/dates/zone';
-import { CEREMONY_NAMES, windowReason } from '@/core/muhurat/names';
-import type { Muhurat } from '@/core/muhurat/types';
+import { CEREMONY_NAMES, windowReason } from '@/core/almanac/muhurat/names';
+import type { Muhurat } from '@/core/almanac/muhurat/types';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { muhuratStrings } from './strings';
 

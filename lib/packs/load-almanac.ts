@@ -1,7 +1,7 @@
 import bundledPack from '@/assets/pack.json';
 import { keyIdOf } from '@/core/api/pack-manifest';
-import { openPack } from '@/core/pack/open';
-import type { Almanac } from '@/core/pack/types';
+import { openPack } from '@/core/almanac/pack/open';
+import type { Almanac } from '@/core/almanac/pack/types';
 import type { Services } from '@/lib/services/services';
 import { fromStoredPack, STORED_PACK } from './stored-pack';
 

@@ -2,9 +2,9 @@ import { ed25519 } from '@noble/curves/ed25519.js';
 import { asciiToBytes, hexToBytes } from '@noble/curves/utils.js';
 import { isPublicKey, keyIdOf, manifestText } from '@/core/api/pack-manifest';
 import type { SignedPack } from '@/core/api/packs';
-import { PackError, type PackProblem } from '@/core/pack/format';
-import { validatePack } from '@/core/pack/schema';
-import type { Almanac } from '@/core/pack/types';
+import { PackError, type PackProblem } from '@/core/almanac/pack/format';
+import { validatePack } from '@/core/almanac/pack/schema';
+import type { Almanac } from '@/core/almanac/pack/types';
 import type { PackTrust } from '../services/pack-trust';
 
 export type PackRefusal = PackProblem | 'unknown-key' | 'bad-signature' | 'not-newer' | 'lost-years';

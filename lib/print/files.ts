@@ -1,25 +1,25 @@
-import { CSV_MIME_TYPE, writeCsv } from '@/core/csv/write';
+import { CSV_MIME_TYPE, writeCsv } from '@/core/files/csv/write';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
 import type { Instant } from '@/core/dates/types';
-import { ICS_MIME_TYPE, writeIcs, type IcsEvent } from '@/core/export/ics';
+import { ICS_MIME_TYPE, writeIcs, type IcsEvent } from '@/core/files/ics';
 import type { TextFile } from '@/lib/services/exchange';
 import { standingOf } from '@/lib/sources/status-text';
 import type { ListEntry, YearList } from './lists';
-import type { Press } from './page';
+import type { PrintContext } from './page';
 
 const joined = (parts: readonly (string | false | undefined)[], separator: string) =>
   parts.filter(Boolean).join(separator);
 
 /** Rows get sorted and events are read alone, so each says when its year is unchecked. */
-function noteOf({ almanac, f }: Press, { year }: YearList, { note }: ListEntry): string {
+function noteOf({ almanac, f }: PrintContext, { year }: YearList, { note }: ListEntry): string {
   const status = almanac.status(year);
   return joined([note, status.panchanga !== 'checked' && standingOf(status, f)], ' · ');
 }
 
 /** Its dates are in Latin digits whatever the setting, so that a spreadsheet can sort them. */
-export function csvFile(press: Press, list: YearList): TextFile {
-  const { almanac, f, t } = press;
+export function csvFile(context: PrintContext, list: YearList): TextFile {
+  const { almanac, f, t } = context;
   const header = [t.columns.bs, t.columns.ad, t.columns.weekday, ...list.headings, t.columns.note];
   const rows = list.entries.map((entry) => {
     const { day } = entry;
@@ -27,14 +27,14 @@ export function csvFile(press: Press, list: YearList): TextFile {
       day === undefined
         ? ['', '', '']
         : [isoDate(almanac.calendar.toBs(day)), isoDate(dayToAd(day)), f.weekday(day)];
-    return [...when, entry.name, entry.detail, noteOf(press, list, entry)];
+    return [...when, entry.name, entry.detail, noteOf(context, list, entry)];
   });
   return { name: `${list.name}.csv`, mimeType: CSV_MIME_TYPE, text: writeCsv([header, ...rows]) };
 }
 
 /** One all-day event for each entry that has a date. */
-export function icsFile(press: Press, list: YearList, now: Instant): TextFile {
-  const { f } = press;
+export function icsFile(context: PrintContext, list: YearList, now: Instant): TextFile {
+  const { f } = context;
   const seen = new Map<string, number>();
   const events = list.entries.flatMap((entry): IcsEvent[] => {
     const { key, day, name, qualifiers, detail } = entry;
@@ -44,7 +44,7 @@ export function icsFile(press: Press, list: YearList, now: Instant): TextFile {
     const lines = [
       `${f.bs(day)} ${f.era('BS')}`,
       detail && `${list.headings[1]}: ${detail}`,
-      noteOf(press, list, entry),
+      noteOf(context, list, entry),
     ];
     return [
       {

@@ -1,12 +1,12 @@
 import { dayToAd } from '@/core/dates/gregorian';
 import type { DayNumber } from '@/core/dates/types';
-import { holidayRuns, type HolidayRun } from '@/core/festivals/holiday-runs';
-import { holidaysFor } from '@/core/festivals/scopes';
-import { NATIONAL, type HolidayScope } from '@/core/festivals/types';
+import { holidayRuns, type HolidayRun } from '@/core/almanac/festivals/holiday-runs';
+import { holidaysFor } from '@/core/almanac/festivals/scopes';
+import { NATIONAL, type HolidayScope } from '@/core/almanac/festivals/types';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { markup } from './html';
 import { holidayFileName } from './lists';
-import { printPage, type Press } from './page';
+import { printPage, type PrintContext } from './page';
 
 const CSS = `
 table{font-size:8pt;line-height:11.5pt}
@@ -15,7 +15,7 @@ td{padding:.5mm 1.2mm}
 td:nth-child(-n+3){white-space:nowrap}
 tbody tr:nth-child(even){background:var(--well)}`;
 
-function row({ f }: Press, { day, days, name, scope, basis }: HolidayRun) {
+function row({ f }: PrintContext, { day, days, name, scope, basis }: HolidayRun) {
   const words = festivalStrings[f.language];
   const remark = days > 1 ? words.days(f.number(days)) : basis === 'reported' && words.reported;
   const about = markup`<td>${scope.id === NATIONAL ? markup`<b>${f.name(name)}</b>` : f.name(name)}
@@ -28,14 +28,14 @@ ${remark && markup`<span class="soft">· ${remark}</span>`}</td><td>${f.name(sco
 <td>${span(f.adShort)} ${f.number(dayToAd(last).year)}</td>${about}</tr>`;
 }
 
-export function holidayList(press: Press, year: number, scope?: HolidayScope) {
-  const { almanac, f, t } = press;
+export function holidayList(context: PrintContext, year: number, scope?: HolidayScope) {
+  const { almanac, f, t } = context;
   const words = festivalStrings[f.language];
   const { firstDay, lastDay } = almanac.calendar.year(year);
   const issuer = almanac.holidays.source(year);
   const mayMove = almanac.festivals.inYear(year).some(({ unsettled }) => unsettled);
   const dates = `${f.ad(firstDay)} – ${f.ad(lastDay)}`;
-  return printPage(press, {
+  return printPage(context, {
     name: holidayFileName(year, scope),
     orientation: 'portrait',
     year,
@@ -43,7 +43,7 @@ export function holidayList(press: Press, year: number, scope?: HolidayScope) {
     subtitle: scope ? `${f.name(scope.name)} · ${dates}` : dates,
     css: CSS,
     headings: [t.columns.bs, t.columns.weekday, t.columns.ad, t.columns.holiday, t.columns.scope],
-    rows: holidayRuns(holidaysFor(almanac.holidays, year, scope)).map((run) => row(press, run)),
+    rows: holidayRuns(holidaysFor(almanac.holidays, year, scope)).map((run) => row(context, run)),
     notes: issuer
       ? [words.source(f.name(issuer), f.number(year))]
       : [words.noticeNotOut(f.number(year)), ...(mayMove ? [words.unsettled] : [])],

@@ -1,11 +1,11 @@
 import type { DayNumber } from '@/core/dates/types';
-import { holidaysFor } from '@/core/festivals/scopes';
-import { NATIONAL, type HolidayScope } from '@/core/festivals/types';
-import { CEREMONY_NAMES } from '@/core/muhurat/names';
-import type { Ceremony } from '@/core/muhurat/types';
+import { holidaysFor } from '@/core/almanac/festivals/scopes';
+import { NATIONAL, type HolidayScope } from '@/core/almanac/festivals/types';
+import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
+import type { Ceremony } from '@/core/almanac/muhurat/types';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { muhuratStrings } from '@/lib/muhurat/strings';
-import type { Press } from './page';
+import type { PrintContext } from './page';
 
 export interface ListEntry {
   /** Names the thing and not its day, so that a festival which moves is updated on the next import. */
@@ -32,7 +32,7 @@ export interface YearList {
 export const holidayFileName = (year: number, scope?: HolidayScope) =>
   scope ? `holidays-${year}-${scope.id}` : `holidays-${year}`;
 
-export function holidaysOf({ almanac, f, t }: Press, year: number, scope?: HolidayScope): YearList {
+export function holidaysOf({ almanac, f, t }: PrintContext, year: number, scope?: HolidayScope): YearList {
   const words = festivalStrings[f.language];
   const title = (almanac.holidays.hasNotice(year) ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year));
   return {
@@ -52,7 +52,7 @@ export function holidaysOf({ almanac, f, t }: Press, year: number, scope?: Holid
   };
 }
 
-export function festivalsOf({ almanac, f, t }: Press, year: number, withMinor: boolean): YearList {
+export function festivalsOf({ almanac, f, t }: PrintContext, year: number, withMinor: boolean): YearList {
   const { mayMove } = festivalStrings[f.language];
   return {
     name: `festivals-${year}`,
@@ -75,7 +75,7 @@ export function festivalsOf({ almanac, f, t }: Press, year: number, withMinor: b
 
 /** Published days only: away from the app, a merely possible day would pass for one. */
 export function muhuratsOf(
-  { almanac: { muhurats }, f, t }: Press,
+  { almanac: { muhurats }, f, t }: PrintContext,
   year: number,
   ceremony: Ceremony,
 ): YearList {

@@ -1,24 +1,24 @@
 import type { BsMonth } from '@/core/dates/calendar';
 import type { DayNumber } from '@/core/dates/types';
-import { NATIONAL } from '@/core/festivals/types';
+import { NATIONAL } from '@/core/almanac/festivals/types';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { markup, type Markup } from './html';
-import type { Press } from './page';
+import type { PrintContext } from './page';
 
 export const daysOf = ({ firstDay, days }: BsMonth) =>
   Array.from({ length: days }, (_, index) => firstDay + index);
 
-export const monthTitle = ({ f }: Press, month: BsMonth) =>
+export const monthTitle = ({ f }: PrintContext, month: BsMonth) =>
   `${f.month('BS', month.bsMonth)} ${f.number(month.bsYear)}`;
 
-export const adSpan = ({ f }: Press, { firstDay, days }: BsMonth) =>
+export const adSpan = ({ f }: PrintContext, { firstDay, days }: BsMonth) =>
   `${f.ad(firstDay)} – ${f.ad(firstDay + days - 1)}`;
 
-export const isNationalHoliday = ({ almanac }: Press, day: DayNumber) =>
+export const isNationalHoliday = ({ almanac }: PrintContext, day: DayNumber) =>
   almanac.holidays.on(day).some(({ scope }) => scope.id === NATIONAL);
 
 /** A day's festivals, then its holidays with whom they are for. */
-export function eventsOn({ almanac, f }: Press, day: DayNumber, { withMinor = false } = {}): Markup[] {
+export function eventsOn({ almanac, f }: PrintContext, day: DayNumber, { withMinor = false } = {}): Markup[] {
   const holidays = almanac.holidays.on(day);
   const festivals = almanac.festivals
     .on(day)
@@ -35,7 +35,7 @@ export function eventsOn({ almanac, f }: Press, day: DayNumber, { withMinor = fa
 }
 
 /** What a reader must know before trusting the month's festivals and holidays. */
-export function monthCautions({ almanac, f, t }: Press, month: BsMonth): string[] {
+export function monthCautions({ almanac, f, t }: PrintContext, month: BsMonth): string[] {
   const cautions = almanac.holidays.hasNotice(month.bsYear) ? [] : [t.holidaysUnknown];
   const mayMove = daysOf(month).some((day) => almanac.festivals.on(day).some(({ unsettled }) => unsettled));
   return mayMove ? [...cautions, festivalStrings[f.language].unsettled] : cautions;

@@ -1,5 +1,5 @@
 import { NEPAL_ZONE } from '@/core/dates/zone';
-import type { Almanac } from '@/core/pack/types';
+import type { Almanac } from '@/core/almanac/pack/types';
 import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
 import { PRINT_FONTS, type PrintJob } from '@/lib/services/printer';
 import { cautionOf, standingOf } from '@/lib/sources/status-text';
@@ -8,10 +8,10 @@ import { Markup, markup } from './html';
 import { printStrings } from './strings';
 
 /** What every printout and exported file is made from. */
-export type Press = ReturnType<typeof createPress>;
+export type PrintContext = ReturnType<typeof createPrintContext>;
 
 /** Paper and files travel, so their times are Nepal's wherever they were made. */
-export function createPress(
+export function createPrintContext(
   almanac: Almanac,
   { language, numerals }: Pick<Formatter, 'language' | 'numerals'>,
 ) {
@@ -55,7 +55,7 @@ footer>b{margin-left:8mm;font-size:10pt;color:var(--brand)}
 .red{color:var(--red)}`;
 
 /** A table on one A4 sheet, whose foot says how far the year can be trusted. */
-export function printPage({ almanac, f, t }: Press, page: Page): PrintJob {
+export function printPage({ almanac, f, t }: PrintContext, page: Page): PrintJob {
   const { name, orientation } = page;
   const headings = page.headings.map((heading) => markup`<th>${heading}</th>`);
   const status = almanac.status(page.year);

@@ -9,11 +9,11 @@ import {
   pakshaOf,
   tithiName,
   yogaName,
-} from '@/core/names/panchanga';
-import { lunarDateAt, shownMonthName } from '@/core/panchanga/lunar-date';
+} from '@/core/almanac/panchanga/names';
+import { lunarDateAt, shownMonthName } from '@/core/almanac/panchanga/lunar-date';
 import { markup } from './html';
 import { adSpan, daysOf, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
-import { printPage, type Press } from './page';
+import { printPage, type PrintContext } from './page';
 
 const CSS = `
 table{height:100%;font-size:6.75pt;line-height:8.5pt}
@@ -40,7 +40,7 @@ const ELEMENTS = [
 
 /** What holds at sunrise, then any other that also ends before the next sunrise and so has no day of its own. */
 function elementCell(
-  { almanac: { panchanga }, f, t }: Press,
+  { almanac: { panchanga }, f, t }: PrintContext,
   day: DayNumber,
   [series, nameOf]: (typeof ELEMENTS)[number],
 ) {
@@ -56,13 +56,13 @@ function elementCell(
   return markup`<td>${lines}</td>`;
 }
 
-function fortnightOf({ almanac: { panchanga }, f, t }: Press, day: DayNumber): string {
+function fortnightOf({ almanac: { panchanga }, f, t }: PrintContext, day: DayNumber): string {
   const { month, tithi } = lunarDateAt(panchanga, panchanga.sunrise(day));
   return t.fortnight(f.name(shownMonthName(month, tithi)), f.name(PAKSHA_NAMES[pakshaOf(tithi)]));
 }
 
-export function panchangaTable(press: Press, month: BsMonth) {
-  const { almanac, f, t } = press;
+export function panchangaTable(context: PrintContext, month: BsMonth) {
+  const { almanac, f, t } = context;
   const { columns } = t;
   const headings = [
     columns.date,
@@ -71,24 +71,24 @@ export function panchangaTable(press: Press, month: BsMonth) {
     columns.events,
   ];
   const rows = daysOf(month).map((day, index) => {
-    const fortnight = fortnightOf(press, day);
-    const opens = index === 0 || fortnight !== fortnightOf(press, day - 1);
-    const dayOff = isNationalHoliday(press, day) || almanac.holidays.isWeeklyDayOff(day);
+    const fortnight = fortnightOf(context, day);
+    const opens = index === 0 || fortnight !== fortnightOf(context, day - 1);
+    const dayOff = isNationalHoliday(context, day) || almanac.holidays.isWeeklyDayOff(day);
     return markup`${opens && markup`<tr><th colspan="${`${headings.length}`}">${fortnight}</th></tr>`}
 <tr><td><p><b class="${dayOff && 'red'}">${f.number(index + 1)}</b> <span>${f.weekdayShort(day)}<br>${f.adShort(day)}</span></p></td>
-${ELEMENTS.map((element) => elementCell(press, day, element))}
-<td>${f.time(almanac.panchanga.sunrise(day))}<br>${f.time(almanac.panchanga.sunset(day))}</td><td>${eventsOn(press, day, { withMinor: true })}</td></tr>`;
+${ELEMENTS.map((element) => elementCell(context, day, element))}
+<td>${f.time(almanac.panchanga.sunrise(day))}<br>${f.time(almanac.panchanga.sunset(day))}</td><td>${eventsOn(context, day, { withMinor: true })}</td></tr>`;
   });
 
-  return printPage(press, {
+  return printPage(context, {
     name: `panchanga-${isoMonth(month.bsYear, month.bsMonth)}`,
     orientation: 'portrait',
     year: month.bsYear,
-    title: t.panchangaOf(monthTitle(press, month)),
-    subtitle: adSpan(press, month),
+    title: t.panchangaOf(monthTitle(context, month)),
+    subtitle: adSpan(context, month),
     css: CSS,
     headings,
     rows,
-    notes: [t.panchangaKey, ...monthCautions(press, month)],
+    notes: [t.panchangaKey, ...monthCautions(context, month)],
   });
 }

@@ -1,7 +1,7 @@
 import type { Calendar } from '@/core/dates/calendar';
 import { fromIsoDate } from '@/core/dates/iso';
 import type { BsDate } from '@/core/dates/types';
-import { CEREMONIES, type Ceremony } from '@/core/muhurat/types';
+import { CEREMONIES, type Ceremony } from '@/core/almanac/muhurat/types';
 import { toLatinDigits } from '@/core/text/digits';
 
 export const SUBJECTS = ['calendar', 'panchanga', 'holidays', 'festivals', 'muhurats'] as const;

@@ -2,12 +2,12 @@ import type { BsMonth } from '@/core/dates/calendar';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { isoMonth } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
-import { CEREMONY_NAMES } from '@/core/muhurat/names';
-import { weekdayName } from '@/core/names/calendar';
-import { PAKSHA_NAMES, tithiName } from '@/core/names/panchanga';
+import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
+import { weekdayName } from '@/core/dates/names';
+import { PAKSHA_NAMES, tithiName } from '@/core/almanac/panchanga/names';
 import { markup } from './html';
 import { adSpan, daysOf, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
-import { printPage, type Press } from './page';
+import { printPage, type PrintContext } from './page';
 
 const CSS = `
 h1{font-size:28pt}
@@ -25,18 +25,18 @@ td>span{display:block}
 /** As on a printed patro, the month's days for these stand under the grid. */
 const LISTED_RITES = ['bibaha', 'bratabandha', 'pasni'] as const;
 
-function cell(press: Press, day: DayNumber, date: number) {
-  const { almanac, f } = press;
+function cell(context: PrintContext, day: DayNumber, date: number) {
+  const { almanac, f } = context;
   const { paksha, tithiNumber } = almanac.entry(day);
-  const holiday = isNationalHoliday(press, day);
+  const holiday = isNationalHoliday(context, day);
   const dayOff = holiday || almanac.holidays.isWeeklyDayOff(day);
   const opensFortnight = date === 1 || almanac.entry(day - 1).paksha !== paksha;
   return markup`<td class="${holiday && 'holiday'}"><div><b class="${dayOff && 'red'}">${f.number(date)}</b>
 <p class="soft"><b>${f.adShort(day)}</b><br>${opensFortnight && `${f.name(PAKSHA_NAMES[paksha])} `}${f.name(tithiName(tithiNumber))}</p></div>
-${eventsOn(press, day)}</td>`;
+${eventsOn(context, day)}</td>`;
 }
 
-function muhuratNotes({ almanac, f, t }: Press, month: BsMonth): string[] {
+function muhuratNotes({ almanac, f, t }: PrintContext, month: BsMonth): string[] {
   return LISTED_RITES.flatMap((rite) => {
     const dates = daysOf(month)
       .filter((day) => almanac.muhurats.on(day).some((muhurat) => muhurat.rite === rite))
@@ -45,8 +45,8 @@ function muhuratNotes({ almanac, f, t }: Press, month: BsMonth): string[] {
   });
 }
 
-export function wallCalendar(press: Press, month: BsMonth) {
-  const { f, t } = press;
+export function wallCalendar(context: PrintContext, month: BsMonth) {
+  const { f, t } = context;
   const blanks = weekdayOf(month.firstDay);
   const weekdays = [0, 1, 2, 3, 4, 5, 6];
   const weeks = Math.ceil((blanks + month.days) / 7);
@@ -54,21 +54,21 @@ export function wallCalendar(press: Press, month: BsMonth) {
     const cells = weekdays.map((weekday) => {
       const date = week * 7 + weekday - blanks + 1;
       return date >= 1 && date <= month.days
-        ? cell(press, month.firstDay + date - 1, date)
+        ? cell(context, month.firstDay + date - 1, date)
         : markup`<td></td>`;
     });
     return markup`<tr>${cells}</tr>`;
   });
 
-  return printPage(press, {
+  return printPage(context, {
     name: `calendar-${isoMonth(month.bsYear, month.bsMonth)}`,
     orientation: 'landscape',
     year: month.bsYear,
-    title: monthTitle(press, month),
-    subtitle: adSpan(press, month),
+    title: monthTitle(context, month),
+    subtitle: adSpan(context, month),
     css: `${CSS}td{height:${120 / weeks}mm}`,
     headings: weekdays.map((weekday) => f.name(weekdayName(weekday))),
     rows,
-    notes: [...muhuratNotes(press, month), t.calendarKey, ...monthCautions(press, month)],
+    notes: [...muhuratNotes(context, month), t.calendarKey, ...monthCautions(context, month)],
   });
 }

@@ -31,7 +31,7 @@ export interface Downloaded<T> {
 
 /** Something from the backend, kept on the device and fetched again when it is no longer fresh. */
 export function useDownload<T>({ slot, edition, fetch, accepts, isFresh }: Download<T>): Downloaded<T> {
-  const { services, moment } = useRuntime();
+  const { services, present } = useRuntime();
   const { api, clock, storage } = services;
   const copyKey = [slot, 'copy'];
 
@@ -43,7 +43,7 @@ export function useDownload<T>({ slot, edition, fetch, accepts, isFresh }: Downl
   });
 
   // Judged again as each minute passes. A copy from the future was made under a wrong clock.
-  const due = useStore(moment, () => {
+  const due = useStore(present, () => {
     const now = clock.now();
     return copy !== undefined && (!copy || copy.fetchedAt > now || !isFresh(copy, now));
   });

@@ -1,4 +1,4 @@
-import { rashiName } from '@/core/names/panchanga';
+import { rashiName } from '@/core/almanac/panchanga/names';
 import { WESTERN_NAMES } from '@/core/rashifal/signs';
 import type { Bilingual } from '@/core/text/language';
 

@@ -1,6 +1,6 @@
 import type { Rashifal } from '@/core/api/rashifal';
 import { wallClock } from '@/core/dates/zone';
-import { KEY_FORMS, keyStart, periodKeyOf, SIGNS, type Period } from '@/core/rashifal/period';
+import { KEY_FORMS, keyStart, periodKeyOf, SIGNS, type Period } from '@/core/api/rashifal-period';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useDownload, type Downloaded } from '@/lib/query/use-download';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/core/dates/types';
-import { writeIcs, type IcsEvent } from '@/core/export/ics';
+import { writeIcs, type IcsEvent } from '@/core/files/ics';
 import { earliestDay, eventInstant, ringOf, type Present } from '@/core/reminders/agenda';
 import { isProvisional, occurrencesBetween } from '@/core/reminders/occurrences';
 import { occurrenceId } from '@/core/reminders/plan';

@@ -1,8 +1,8 @@
 import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
-import type { Almanac } from '@/core/pack/types';
-import { lunarDateAt, lunarDateName } from '@/core/panchanga/lunar-date';
+import type { Almanac } from '@/core/almanac/pack/types';
+import { lunarDateAt, lunarDateName } from '@/core/almanac/panchanga/lunar-date';
 import { eventClock, eventInstant } from '@/core/reminders/agenda';
 import type { Morning, Ring } from '@/core/reminders/plan';
 import type { Formatter } from '@/lib/i18n/formatter';

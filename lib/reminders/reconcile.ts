@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 import { DAY_MS } from '@/core/dates/types';
-import { planNotifications, YEAR_MS } from '@/core/reminders/plan';
+import { chooseNotifications, YEAR_MS } from '@/core/reminders/plan';
 import { notificationIdOf } from '@/core/reminders/reminder';
 import { reviewDates } from '@/core/reminders/shifts';
 import { formatterOf } from '@/lib/i18n/use-i18n';
@@ -46,7 +46,7 @@ export async function reconcile(runtime: Runtime): Promise<void> {
   if (status !== 'ready') return;
 
   const { almanac } = runtime.pack.getState();
-  const { zone, today } = runtime.moment.getState();
+  const { zone, today } = runtime.present.getState();
   const morning = morningOf(runtime);
   const [permission, pending] = await Promise.all([
     notifications.permission(),
@@ -68,7 +68,7 @@ export async function reconcile(runtime: Runtime): Promise<void> {
   const { enabled, time } = morning.store.getState();
   const granted = permission === 'granted';
   const { rings, mornings } = granted
-    ? planNotifications(reminders, enabled ? time : undefined, room, { almanac, now, zone })
+    ? chooseNotifications(reminders, enabled ? time : undefined, room, { almanac, now, zone })
     : { rings: [], mornings: [] };
   const f = formatterOf(runtime);
   const done = await makePending(notifications, managed, [

@@ -7,7 +7,7 @@ import { morningOf, remindersOf } from './store';
 
 /** Decides when the reconciler runs: one run at a time, and once more if anything changed meanwhile. */
 export const schedulerOf = perRuntime((runtime) => {
-  const { services, settings, pack, moment } = runtime;
+  const { services, settings, pack, present } = runtime;
   const { store, load } = remindersOf(runtime);
   const morning = morningOf(runtime).store;
   const reportFailure = () => store.setState({ unscheduled: true });
@@ -34,8 +34,8 @@ export const schedulerOf = perRuntime((runtime) => {
     pack.getState().almanac,
     settings.store.getState().language,
     settings.store.getState().numerals,
-    moment.getState().zone,
-    moment.getState().today,
+    present.getState().zone,
+    present.getState().today,
   ];
 
   return {
@@ -56,7 +56,7 @@ export const schedulerOf = perRuntime((runtime) => {
         void run();
       }
       const stops = [
-        ...[store, morning, pack, settings.store, moment].map((source) => source.subscribe(runIfChanged)),
+        ...[store, morning, pack, settings.store, present].map((source) => source.subscribe(runIfChanged)),
         services.clock.onResume(refresh),
         services.notifications.onPermissionChange?.(run),
       ];

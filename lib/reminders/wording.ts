@@ -1,8 +1,8 @@
 import { fromIsoDate } from '@/core/dates/iso';
 import { DAY_MINUTES, type DayNumber } from '@/core/dates/types';
 import { isNepalZone } from '@/core/dates/zone';
-import type { Almanac } from '@/core/pack/types';
-import { lunarDateName } from '@/core/panchanga/lunar-date';
+import type { Almanac } from '@/core/almanac/pack/types';
+import { lunarDateName } from '@/core/almanac/panchanga/lunar-date';
 import { eventClock, type AgendaItem } from '@/core/reminders/agenda';
 import type { Rule, Timing } from '@/core/reminders/reminder';
 import { fromTithiKey } from '@/core/reminders/tithi-key';

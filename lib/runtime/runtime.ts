@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Almanac } from '@/core/pack/types';
+import type { Almanac } from '@/core/almanac/pack/types';
 import type { Services } from '@/lib/services/services';
 import type { Settings } from '@/lib/settings/settings';
-import type { Moment } from '@/lib/time/moment';
+import type { Present } from '@/lib/time/present';
 import { openStoredRecord, type RecordFormat, type StoredRecord } from './stored-record';
 
 export interface Toast {
@@ -17,7 +17,7 @@ export interface Runtime {
   readonly services: Services;
   readonly settings: StoredRecord<Settings>;
   readonly pack: StoreApi<{ almanac: Almanac }>;
-  readonly moment: StoreApi<Moment>;
+  readonly present: StoreApi<Present>;
   readonly toasts: StoreApi<{ toast?: Toast }>;
   /** Tells the user that a change could not be saved. */
   reportUnsaved(): void;

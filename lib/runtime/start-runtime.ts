@@ -3,7 +3,7 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { loadAlmanac } from '@/lib/packs/load-almanac';
 import type { Services } from '@/lib/services/services';
 import { settingsFormat } from '@/lib/settings/settings';
-import { readMoment } from '@/lib/time/moment';
+import { readPresent } from '@/lib/time/present';
 import type { Runtime, Toast } from './runtime';
 import { sealable } from './sealable';
 import { openStoredRecord } from './stored-record';
@@ -39,7 +39,7 @@ export async function startRuntime(device: Services, onReplaced: (next: Runtime)
     services,
     settings,
     pack: createStore(() => ({ almanac })),
-    moment: createStore(() => readMoment(services, settings.store.getState())),
+    present: createStore(() => readPresent(services, settings.store.getState())),
     toasts: createStore(() => ({})),
     reportUnsaved,
     async eraseAll() {

@@ -1,6 +1,6 @@
 import { use, useEffect, useState } from 'react';
 import { ServicesContext } from '@/lib/services/services';
-import { followClock } from '@/lib/time/moment';
+import { followClock } from '@/lib/time/present';
 import type { Runtime } from './runtime';
 import { startRuntime } from './start-runtime';
 

@@ -1,5 +1,5 @@
-import { CITIES } from '@/core/cities/list';
-import { zoneName } from '@/core/cities/zone-name';
+import { CITIES } from '@/core/places/list';
+import { zoneName } from '@/core/places/zone-name';
 import { findZones } from './zone-list';
 
 test('every zone has a Nepali name, spelt as in the list of cities', () => {

@@ -1,5 +1,5 @@
-import { CITIES, CITY_ENTRIES } from '@/core/cities/list';
-import { zoneName, ZONES_BY_COUNTRY } from '@/core/cities/zone-name';
+import { CITIES, CITY_ENTRIES } from '@/core/places/list';
+import { zoneName, ZONES_BY_COUNTRY } from '@/core/places/zone-name';
 import { isUsableZone, NEPAL_ZONE, RENAMED_ZONES } from '@/core/dates/zone';
 import type { Bilingual } from '@/core/text/language';
 import { createSearch } from '@/core/text/search';

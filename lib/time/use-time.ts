@@ -2,12 +2,12 @@ import { useStore } from 'zustand';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 /** The civil date in the chosen zone. A wrong clock can put it outside the pack. */
-export const useToday = () => useStore(useRuntime().moment, (moment) => moment.today);
+export const useToday = () => useStore(useRuntime().present, (present) => present.today);
 
-export const useZone = () => useStore(useRuntime().moment, (moment) => moment.zone);
+export const useZone = () => useStore(useRuntime().present, (present) => present.zone);
 
 /** Redraws its screen each minute. */
-export const useNow = () => useStore(useRuntime().moment, (moment) => moment.now);
+export const useNow = () => useStore(useRuntime().present, (present) => present.now);
 
 /** Today, or the nearest day that the pack covers: where pickers and lists start. */
 export function useStartDay() {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { rateTableSchema } from '@/core/api/forex';
-import { CsvError } from '@/core/csv/errors';
+import { CsvError } from '@/core/files/csv/errors';
 import { CURRENCY_NAMES } from '@/core/forex/currencies';
 import { bankDay, bankRate, bankReply } from '@/test/node/bank-reply';
 import { readBankJson } from './bank-json';

@@ -1,5 +1,5 @@
 import type { Rate } from '@/core/api/forex';
-import { readTable } from '@/core/csv/table';
+import { readTable } from '@/core/files/csv/table';
 import { DateError } from '@/core/dates/errors';
 import { daysInAdMonth } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';

@@ -1,8 +1,8 @@
 import bundledPack from '@/assets/pack.json';
 import { signedPackSchema } from '@/core/api/packs';
-import { openPack } from '@/core/pack/open';
-import { validatePack } from '@/core/pack/schema';
-import type { Almanac } from '@/core/pack/types';
+import { openPack } from '@/core/almanac/pack/open';
+import { validatePack } from '@/core/almanac/pack/schema';
+import type { Almanac } from '@/core/almanac/pack/types';
 
 export const BUNDLED_ALMANAC = openPack(bundledPack);
 

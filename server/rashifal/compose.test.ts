@@ -1,8 +1,8 @@
 import { openPackFile } from '@/almanac/bundled';
 import { isoDate, isoMonth } from '@/core/dates/iso';
-import { bsMonthName } from '@/core/names/calendar';
-import { rashiName } from '@/core/names/panchanga';
-import { SIGNS } from '@/core/rashifal/period';
+import { bsMonthName } from '@/core/dates/names';
+import { rashiName } from '@/core/almanac/panchanga/names';
+import { SIGNS } from '@/core/api/rashifal-period';
 import { composeRashifal } from './compose';
 import { transitOf } from './gochara';
 import { LUCKY_COLOURS } from './prose/moon';

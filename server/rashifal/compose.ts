@@ -1,8 +1,8 @@
 import type { Period, Rashifal } from '@/core/api/rashifal';
 import type { Calendar } from '@/core/dates/calendar';
 import type { DayNumber } from '@/core/dates/types';
-import type { AlmanacBase } from '@/core/pack/types';
-import { keyStart, SIGNS } from '@/core/rashifal/period';
+import type { AlmanacBase } from '@/core/almanac/pack/types';
+import { keyStart, SIGNS } from '@/core/api/rashifal-period';
 import { dailyReading } from './daily';
 import { chartsOn } from './gochara';
 import { monthlyReading } from './monthly';

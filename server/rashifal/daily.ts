@@ -1,4 +1,4 @@
-import type { Graha } from '@/almanac/sky/planets';
+import type { Graha } from '@/core/sky/planets';
 import type { DayNumber } from '@/core/dates/types';
 import type { Bilingual } from '@/core/text/language';
 import { strengthOf, transitOf, type Chart } from './gochara';

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Rashifal, RashifalQuery } from '@/core/api/rashifal';
 import { DateError } from '@/core/dates/errors';
-import type { Almanac } from '@/core/pack/types';
+import type { Almanac } from '@/core/almanac/pack/types';
 import { HttpError } from '../http/errors';
 import { prepareJson, type Prepared } from '../http/prepared';
 import { composeRashifal } from './compose';

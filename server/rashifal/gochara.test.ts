@@ -1,4 +1,4 @@
-import { siderealSign } from '@/almanac/sky/planets';
+import { siderealSign } from '@/core/sky/planets';
 import { BUNDLED_ALMANAC } from './almanac';
 import { chartsOn } from './gochara';
 

@@ -1,6 +1,6 @@
-import { GRAHAS, siderealLongitude, type Graha } from '@/almanac/sky/planets';
+import { GRAHAS, siderealLongitude, type Graha } from '@/core/sky/planets';
 import { DAY_MS, type DayNumber, type Instant } from '@/core/dates/types';
-import type { Panchanga } from '@/core/panchanga/types';
+import type { Panchanga } from '@/core/almanac/panchanga/types';
 
 /** Each graha's sign, 1–12. */
 export type Chart = Readonly<Record<Graha, number>>;

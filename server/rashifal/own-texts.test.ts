@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { rashiName } from '@/core/names/panchanga';
+import { rashiName } from '@/core/almanac/panchanga/names';
 import { BUNDLED_ALMANAC } from './almanac';
 import { readOwnTexts } from './own-texts';
 

@@ -1,9 +1,9 @@
-import { readTable } from '@/core/csv/table';
+import { readTable } from '@/core/files/csv/table';
 import type { Calendar } from '@/core/dates/calendar';
 import { DateError } from '@/core/dates/errors';
 import { isDateProblem, parseDate } from '@/core/dates/parse';
-import { rashiName } from '@/core/names/panchanga';
-import { PERIOD_NAMES, periodKeyOf, PERIODS, SIGNS, type Period } from '@/core/rashifal/period';
+import { rashiName } from '@/core/almanac/panchanga/names';
+import { PERIOD_NAMES, periodKeyOf, PERIODS, SIGNS, type Period } from '@/core/api/rashifal-period';
 import { WESTERN_NAMES } from '@/core/rashifal/signs';
 import { toLatinDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';

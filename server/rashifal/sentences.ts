@@ -1,8 +1,8 @@
-import type { Graha } from '@/almanac/sky/planets';
+import type { Graha } from '@/core/sky/planets';
 import type { BsDate } from '@/core/dates/types';
-import { bsMonthName } from '@/core/names/calendar';
-import { numberedNames } from '@/core/names/list';
-import { rashiName } from '@/core/names/panchanga';
+import { bsMonthName } from '@/core/dates/names';
+import { numberedNames } from '@/core/text/name-list';
+import { rashiName } from '@/core/almanac/panchanga/names';
 import { toDevanagariDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';
 import type { Transit } from './gochara';

@@ -1,4 +1,4 @@
-import type { Graha } from '@/almanac/sky/planets';
+import type { Graha } from '@/core/sky/planets';
 import type { BsDate } from '@/core/dates/types';
 import { transitOf, type Chart, type Transit } from './gochara';
 

@@ -1,4 +1,4 @@
-import { bsMonthName } from '@/core/names/calendar';
+import { bsMonthName } from '@/core/dates/names';
 import type { Bilingual } from '@/core/text/language';
 import { strengthOf, transitOf, type Transit } from './gochara';
 import { JUPITER } from './prose/jupiter';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { abroadStrings } from '@/lib/abroad/strings';
-import { bulkStrings } from '@/lib/bulk/strings';
-import { dateToolStrings } from '@/lib/date-tools/strings';
+import { bulkStrings } from '@/lib/office/bulk/strings';
+import { dateToolStrings } from '@/lib/office/date-tools/strings';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { forexStrings } from '@/lib/forex/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';

@@ -1,7 +1,7 @@
 import { appendFileSync, copyFileSync, cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { runCommand } from '../node/real-server';
-import { TEST_NOW } from '../support/moment';
+import { TEST_NOW } from '@/test/support/now';
 import { trustKey } from '../support/pack-key';
 import { expect, test } from './backend';
 

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { openPackFile } from '@/almanac/bundled';
-import { likeliestColumn } from '@/core/bulk/columns';
-import { convertSheet } from '@/core/bulk/convert';
-import { MAX_ROWS, openSheet } from '@/core/bulk/sheet';
+import { likeliestColumn } from '@/core/office/bulk/columns';
+import { convertSheet } from '@/core/office/bulk/convert';
+import { MAX_ROWS, openSheet } from '@/core/office/bulk/sheet';
 import { isoDate } from '@/core/dates/iso';
-import { bulkWords } from '@/lib/bulk/words';
-import { createPress } from '@/lib/print/page';
+import { bulkWords } from '@/lib/office/bulk/words';
+import { createPrintContext } from '@/lib/print/page';
 
 const almanac = openPackFile();
-const { f } = createPress(almanac, { language: 'en', numerals: 'latin' });
+const { f } = createPrintContext(almanac, { language: 'en', numerals: 'latin' });
 const seeded = { seed: 2083, numRuns: 150 };
 
 function convert(text, { era = 'BS', order = undefined, column = undefined } = {}) {

@@ -1,12 +1,12 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { Body, Observer, SearchAltitude } from 'astronomy-engine';
 import { openPackFile } from '@/almanac/bundled';
-import { citySunDay, differingTithi, kathmanduSunDay } from '@/core/cities/city-day';
-import { CITIES, citiesOfZone, findCities } from '@/core/cities/list';
+import { citySunDay, differingTithi, kathmanduSunDay } from '@/core/day/city-day';
+import { CITIES, citiesOfZone, findCities } from '@/core/places/list';
 import { DAY_MS, MINUTE_MS } from '@/core/dates/types';
 import { instantAt, isNepalZone, offsetAt } from '@/core/dates/zone';
-import { nepalSambat } from '@/core/panchanga/nepal-sambat';
-import { KATHMANDU } from '@/core/sun/sun-times';
+import { nepalSambat } from '@/core/almanac/panchanga/nepal-sambat';
+import { KATHMANDU } from '@/core/sky/sun-times';
 
 const { calendar, panchanga, festivals } = openPackFile();
 const dayOf = (ad) => Date.parse(ad) / DAY_MS;

@@ -4,7 +4,7 @@ import { overdueHolidays } from '@/almanac/festivals/overdue';
 import { readCustoms, readFestivals } from '@/almanac/festivals/tables';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
-import { holidayRuns } from '@/core/festivals/holiday-runs';
+import { holidayRuns } from '@/core/almanac/festivals/holiday-runs';
 import printed from '../fixtures/festivals/printed.json';
 
 const almanac = openPackFile();

@@ -5,7 +5,7 @@ import { nextFestivalDays, nextMuhurat } from '@/core/karmakanda/next-dates';
 import { openText } from '@/core/karmakanda/open';
 import { toRoman } from '@/core/karmakanda/roman';
 import { catalogSchema } from '@/core/karmakanda/schema';
-import { NAMED_CEREMONIES } from '@/core/muhurat/types';
+import { NAMED_CEREMONIES } from '@/core/almanac/muhurat/types';
 import { CATALOG } from '@/lib/karmakanda/catalog';
 import { BUNDLED_FILES } from '@/lib/karmakanda/files';
 import { rowsOf } from '@/lib/karmakanda/rows';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { openPackFile } from '@/almanac/bundled';
 import { signPack } from '@/almanac/signing/sign';
 import { signedPackSchema } from '@/core/api/packs';
-import { openPack } from '@/core/pack/open';
+import { openPack } from '@/core/almanac/pack/open';
 import { verifyPack } from '@/lib/packs/verify';
 import firstPack from '../fixtures/stored/pack-v1.json';
 import { createPackTrustStandIn } from '../stand-ins/pack-trust';

@@ -6,26 +6,26 @@ import { bsDate } from '@/core/dates/types';
 import { csvFile, icsFile } from '@/lib/print/files';
 import { holidayList } from '@/lib/print/holiday-list';
 import { festivalsOf, holidaysOf, muhuratsOf } from '@/lib/print/lists';
-import { createPress } from '@/lib/print/page';
+import { createPrintContext } from '@/lib/print/page';
 import { panchangaTable } from '@/lib/print/panchanga-table';
 import { readSelection } from '@/lib/print/selection';
 import { wallCalendar } from '@/lib/print/wall-calendar';
 
 const almanac = openPackFile();
 const { calendar } = almanac;
-const inEnglish = (source) => createPress(source, { language: 'en', numerals: 'latin' });
+const inEnglish = (source) => createPrintContext(source, { language: 'en', numerals: 'latin' });
 const english = inEnglish(almanac);
-const nepali = createPress(almanac, { language: 'ne', numerals: 'devanagari' });
+const nepali = createPrintContext(almanac, { language: 'ne', numerals: 'devanagari' });
 
 const textOf = (job) => job.html.replace(/(<[^>]*>|\s)+/g, ' ');
-const printouts = (press, year) => [
-  wallCalendar(press, calendar.month(year, 7)),
-  panchangaTable(press, calendar.month(year, 7)),
-  holidayList(press, year),
+const printouts = (context, year) => [
+  wallCalendar(context, calendar.month(year, 7)),
+  panchangaTable(context, calendar.month(year, 7)),
+  holidayList(context, year),
 ];
 
-const eventsOf = (press, list) =>
-  new ICAL.Component(ICAL.parse(icsFile(press, list, 0).text)).getAllSubcomponents('vevent').map((part) => {
+const eventsOf = (context, list) =>
+  new ICAL.Component(ICAL.parse(icsFile(context, list, 0).text)).getAllSubcomponents('vevent').map((part) => {
     const { uid, summary, description, startDate } = new ICAL.Event(part);
     return { uid, summary, description, date: startDate.toString() };
   });
@@ -102,8 +102,8 @@ describe('printouts', () => {
 
   test('a name from a pack stays text', () => {
     const festival = { id: 'fair', rank: 'major', name: { en: '<img src=x> & "fair"' } };
-    const press = inEnglish({ ...almanac, festivals: { on: (day) => [{ day, festival }] } });
-    expect(wallCalendar(press, calendar.month(2083, 7)).html).toContain(
+    const context = inEnglish({ ...almanac, festivals: { on: (day) => [{ day, festival }] } });
+    expect(wallCalendar(context, calendar.month(2083, 7)).html).toContain(
       '&#60;img src=x&#62; &#38; &#34;fair',
     );
   });

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { request } from 'node:http';
 import fc from 'fast-check';
-import { openPack } from '@/core/pack/open';
+import { openPack } from '@/core/almanac/pack/open';
 import { verifyPack } from '@/lib/packs/verify';
 import { buildServer } from '@/server/app';
 import { saveRates } from '@/server/forex/store';

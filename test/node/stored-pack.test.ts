@@ -1,5 +1,5 @@
-import { CEREMONIES } from '@/core/muhurat/types';
-import { validatePack } from '@/core/pack/schema';
+import { CEREMONIES } from '@/core/almanac/muhurat/types';
+import { validatePack } from '@/core/almanac/pack/schema';
 import sample from '../fixtures/stored/pack-v1.json';
 
 test('a pack of format 1 opens whole', () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { TEST_NOW } from '../support/moment';
+import { TEST_NOW } from '@/test/support/now';
 import { createApiStandIn } from './api';
 import { createNetworkStandIn } from './network';
 import { createNotificationsStandIn } from './notifications';

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { TEST_NOW } from './moment';
+import { TEST_NOW } from './now';
 import { startSite } from './site';
 
 export { expect };

@@ -12,7 +12,7 @@ import { SwitchRow } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { DAY_MINUTES } from '@/core/dates/types';
 import { isNepalZone } from '@/core/dates/zone';
-import { FESTIVAL_SERIES } from '@/core/festivals/types';
+import { FESTIVAL_SERIES } from '@/core/almanac/festivals/types';
 import { settled, type Draft } from '@/core/reminders/draft';
 import {
   MAX_TITLE_LENGTH,

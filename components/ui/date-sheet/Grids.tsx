@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { weekdayOf } from '@/core/dates/gregorian';
 import type { CivilDate } from '@/core/dates/types';
-import { weekdayShortName } from '@/core/names/calendar';
+import { weekdayShortName } from '@/core/dates/names';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -21,7 +21,7 @@ export interface OpenPalm {
 }
 
 /** A glance uses the rough landmark model, and a look the full one. */
-type Eyes = Record<'glance' | 'look', (crop: Crop) => Promise<Sighting>>;
+type Landmarkers = Record<'glance' | 'look', (crop: Crop) => Promise<Sighting>>;
 
 /** How far the landmarks moved between two looks, in palm lengths. */
 function drift(before: Sighting, after: Sighting): number {
@@ -30,7 +30,7 @@ function drift(before: Sighting, after: Sighting): number {
 }
 
 /** Glances until the hand stands about upright in its crop, or is lost. */
-async function aim({ glance }: Eyes, crop: Crop): Promise<Sighting> {
+async function aim({ glance }: Landmarkers, crop: Crop): Promise<Sighting> {
   for (let round = 1; ; round++) {
     const sighting = await glance(crop);
     const next = cropAround(sighting.landmarks);
@@ -41,13 +41,13 @@ async function aim({ glance }: Eyes, crop: Crop): Promise<Sighting> {
 }
 
 /** Crops around what was last seen, and looks again: a real hand stays put, and a false one wanders. */
-async function settle(eyes: Eyes, crop: Crop): Promise<Sighting | null> {
-  const rough = await aim(eyes, crop);
+async function settle(landmarkers: Landmarkers, crop: Crop): Promise<Sighting | null> {
+  const rough = await aim(landmarkers, crop);
   for (let round = 0, last = rough; round < 3 && last.presence >= 0.5; round++) {
-    const next = await eyes.look(cropAround(last.landmarks));
+    const next = await landmarkers.look(cropAround(last.landmarks));
     if (next.presence >= 0.8 && drift(last, next) <= 0.08) {
       const plainlyPalm = Math.min(rough.palmChance, next.palmChance) > 0.7;
-      return plainlyPalm ? next : withSecondOpinions(eyes, next);
+      return plainlyPalm ? next : withSecondOpinions(landmarkers, next);
     }
     last = next;
   }
@@ -55,7 +55,7 @@ async function settle(eyes: Eyes, crop: Crop): Promise<Sighting | null> {
 }
 
 /** Either model alone sometimes takes a back for a palm, and the veins of a back trace well as lines. */
-async function withSecondOpinions({ glance, look }: Eyes, sighting: Sighting): Promise<Sighting> {
+async function withSecondOpinions({ glance, look }: Landmarkers, sighting: Sighting): Promise<Sighting> {
   const crop = cropAround(sighting.landmarks);
   const mirror = { ...crop, mirrored: true };
   const opinions = [sighting, await look(mirror), await glance(crop), await glance(mirror)];
@@ -77,7 +77,7 @@ export async function findPalm(models: HandModels, picture: Picture): Promise<Op
   const gain = exposure(picture);
   const centre = { x: picture.width / 2, y: picture.height / 2 };
   const side = Math.max(picture.width, picture.height);
-  const eyes: Eyes = {
+  const landmarkers: Landmarkers = {
     glance: (crop) => sightHand(models.roughLandmarks, picture, gain, crop),
     look: (crop) => sightHand(models.landmarks, picture, gain, crop),
   };
@@ -85,7 +85,7 @@ export async function findPalm(models: HandModels, picture: Picture): Promise<Op
 
   async function palmAmong(crops: Crop[]) {
     for (const crop of crops) {
-      const sighting = await settle(eyes, crop);
+      const sighting = await settle(landmarkers, crop);
       const verdict = sighting && judge(sighting);
       if (typeof verdict === 'string') refusal ??= verdict;
       else if (verdict) return verdict;

@@ -1,0 +1,75 @@
+import { weekdayOf } from '@/core/dates/gregorian';
+import { DAY_MS, MINUTE_MS, type DayNumber, type Instant, type Interval } from '@/core/dates/types';
+import type { Panchanga } from '@/core/almanac/panchanga/types';
+import { lagnaStarts } from '@/core/sky/horizon';
+import { siderealLongitude, type Graha } from '@/core/sky/planets';
+import { sunLongitude } from '@/core/sky/surya-siddhanta';
+
+/** A stretch of a day in which the lagna and the panchanga's elements stay the same. */
+export interface Stretch extends Interval {
+  /** The vara, which lasts until the next sunrise. */
+  readonly weekday: number;
+  readonly tithi: number;
+  readonly nakshatra: number;
+  readonly yoga: number;
+  readonly karana: number;
+  readonly lagna: number;
+  longitude(graha: Exclude<Graha, 'moon'>): number;
+  /** Whole signs, counted from the lagna as 1. */
+  house(graha: Graha): number;
+}
+
+const CHANGING = ['tithi', 'nakshatra', 'yoga', 'karana', 'moonSign', 'sunSign'] as const;
+
+const dailyLongitudes = new Map<string, number>();
+
+function dailyLongitude(graha: Graha, day: number): number {
+  const key = graha + day;
+  if (!dailyLongitudes.has(key)) dailyLongitudes.set(key, siderealLongitude(graha, day * DAY_MS));
+  return dailyLongitudes.get(key)!;
+}
+
+/** Planets move evenly enough within a day to be read off between two midnights, at a fraction of the cost. */
+function longitudeAt(graha: Exclude<Graha, 'moon'>, instant: Instant): number {
+  if (graha === 'sun') return sunLongitude(instant);
+  const day = Math.floor(instant / DAY_MS);
+  const from = dailyLongitude(graha, day);
+  const motion = ((dailyLongitude(graha, day + 1) - from + 540) % 360) - 180;
+  return (from + motion * (instant / DAY_MS - day) + 360) % 360;
+}
+
+export const nearestMinute = (instant: Instant): Instant => Math.round(instant / MINUTE_MS) * MINUTE_MS;
+
+/** Cuts some hours of a day, a whole day at most, wherever something that a rule looks at changes. */
+export function stretchesOf(panchanga: Panchanga, day: DayNumber, hours: Interval): Stretch[] {
+  const oneTurn = lagnaStarts(hours.start - DAY_MS / 4);
+  const lagnas = [...oneTurn, ...lagnaStarts(oneTurn[11]!.start + MINUTE_MS)].map(({ sign, start }) => ({
+    sign,
+    start: nearestMinute(start),
+  }));
+  const changes = [...lagnas, ...CHANGING.flatMap((series) => panchanga.during(series, hours))]
+    .map(({ start }) => start)
+    .filter((start) => start > hours.start && start < hours.end);
+  const starts = [...new Set([hours.start, ...changes])].sort((a, b) => a - b);
+
+  return starts.map((start, index) => {
+    const end = starts[index + 1] ?? hours.end;
+    const at = (series: (typeof CHANGING)[number]) => panchanga.at(series, start).number;
+    const lagna = lagnas.findLast((rising) => rising.start <= start)!.sign;
+    const longitude: Stretch['longitude'] = (graha) => longitudeAt(graha, (start + end) / 2);
+    const signOf = (graha: Graha) =>
+      graha === 'sun' || graha === 'moon' ? at(`${graha}Sign`) : Math.floor(longitude(graha) / 30) + 1;
+    return {
+      start,
+      end,
+      weekday: weekdayOf(day),
+      tithi: at('tithi'),
+      nakshatra: at('nakshatra'),
+      yoga: at('yoga'),
+      karana: at('karana'),
+      lagna,
+      longitude,
+      house: (graha) => ((signOf(graha) - lagna + 12) % 12) + 1,
+    };
+  });
+}

@@ -1,0 +1,108 @@
+import type { Calendar } from '../../dates/calendar';
+import { weekdayOf } from '../../dates/gregorian';
+import type { DayNumber } from '../../dates/types';
+import { packInstant } from '../../dates/zone';
+import { cached } from '../columns/cached';
+import { decodeIntegers, encodeIntegers } from '../columns/column';
+import type { AlmanacBase } from '../pack/types';
+import type { FestivalsSection, HolidaysSection } from './schema';
+import { HOLIDAY_BASES, type FestivalDay, type Festivals, type Holiday, type Holidays } from './types';
+
+const NONE: readonly never[] = [];
+
+function grouped<K, T>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
+/** Look-ups that decode a year when it is first asked for. Outside the calendar there is nothing. */
+function byYearAndDay<T extends { day?: DayNumber }>(calendar: Calendar, decode: (bsYear: number) => T[]) {
+  const inYear = cached((bsYear: number): readonly T[] => (calendar.hasYear(bsYear) ? decode(bsYear) : NONE));
+  const byDay = cached((bsYear: number) => grouped(inYear(bsYear), ({ day }) => day));
+  const on = (day: DayNumber) => (calendar.hasDay(day) && byDay(calendar.toBs(day).year).get(day)) || NONE;
+  return { inYear, on };
+}
+
+export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBase): Festivals {
+  const { inYear, on } = byYearAndDay(calendar, (bsYear) => {
+    const { firstDay, lastDay } = calendar.year(bsYear);
+    const saits = section.saits.filter(({ day }) => day >= firstDay && day <= lastDay);
+    const open = section.unsettled.find(({ from, to }) => from <= lastDay && to >= firstDay);
+    const column = decodeIntegers(section.years[bsYear - calendar.firstYear]!);
+    const days: FestivalDay[] = [];
+    for (let at = 0, day = firstDay; at < column.length; at += 2) {
+      day += column[at]!;
+      const festival = section.list[column[at + 1]!]!;
+      const unsettled = open && day >= open.from && day <= open.to && festival.dating === 'lunar';
+      days.push(unsettled ? { festival, day, unsettled } : { festival, day });
+    }
+    for (const { id, day, minute } of saits) {
+      const at = days.findIndex((each) => each.day === day && each.festival.id === id);
+      if (at >= 0) days[at] = { ...days[at]!, sait: packInstant(day, minute) };
+    }
+    return days;
+  });
+  const byFestival = cached((bsYear: number) => grouped(inYear(bsYear), ({ festival }) => festival.id));
+  let places: Map<string, number> | undefined;
+  const placeOf = (id: string) =>
+    (places ??= new Map(section.list.map((each, at) => [each.id, at]))).get(id) ?? -1;
+
+  return {
+    all: () => section.list,
+    byId: (id) => section.list[placeOf(id)],
+    on,
+    inYear,
+    next(id, from) {
+      if (from > calendar.lastDay || placeOf(id) < 0) return undefined;
+      const code = encodeIntegers([placeOf(id)]);
+      const first = from < calendar.firstDay ? calendar.firstYear : calendar.toBs(from).year;
+      for (let year = first; year <= calendar.lastYear; year++) {
+        // A column without the festival's code need not be decoded, which spares every year for an Eid.
+        if (!section.years[year - calendar.firstYear]!.includes(code)) continue;
+        const found = byFestival(year)
+          .get(id)
+          ?.find(({ day }) => day >= from);
+        if (found) return found;
+      }
+      return undefined;
+    },
+  };
+}
+
+export function openHolidays(section: HolidaysSection, { calendar }: AlmanacBase): Holidays {
+  const yearOf = (bsYear: number) => section.years.find(({ year }) => year === bsYear);
+  const { inYear, on } = byYearAndDay(calendar, (bsYear) => {
+    const dayBefore = calendar.year(bsYear).firstDay - 1;
+    const column = decodeIntegers(yearOf(bsYear)?.days ?? '');
+    const days: Holiday[] = [];
+    for (let at = 0; at < column.length; at += 3) {
+      const holiday = section.list[column[at + 1]!]!;
+      days.push({
+        ...holiday,
+        scope: section.scopes.find(({ id }) => id === holiday.scope)!,
+        day: column[at] ? dayBefore + column[at]! : undefined,
+        basis: HOLIDAY_BASES[column[at + 2]!]!,
+      });
+    }
+    return days;
+  });
+
+  return {
+    scopes: () => section.scopes,
+    hasNotice: (bsYear) => yearOf(bsYear)?.source !== undefined,
+    source: (bsYear) => yearOf(bsYear)?.source,
+    firstYear: section.years[0]?.year ?? calendar.firstYear,
+    on: (day) => (on(day)[0]?.basis === 'expected' ? NONE : on(day)),
+    inYear,
+    isWeeklyDayOff(day) {
+      let weekdays: readonly number[] = NONE;
+      for (const weekend of section.weekends) if (weekend.from <= day) weekdays = weekend.weekdays;
+      return weekdays.includes(weekdayOf(day));
+    },
+  };
+}

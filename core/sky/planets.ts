@@ -1,0 +1,58 @@
+import { Body, GeoVector, RotateVector, Rotation_EQJ_ECL, SphereFromVector } from 'astronomy-engine';
+import { DAY_MS, type Instant } from '../dates/types';
+
+export const GRAHAS = [
+  'sun',
+  'moon',
+  'mars',
+  'mercury',
+  'jupiter',
+  'venus',
+  'saturn',
+  'rahu',
+  'ketu',
+] as const;
+export type Graha = (typeof GRAHAS)[number];
+
+const BODIES = {
+  sun: Body.Sun,
+  moon: Body.Moon,
+  mars: Body.Mars,
+  mercury: Body.Mercury,
+  jupiter: Body.Jupiter,
+  venus: Body.Venus,
+  saturn: Body.Saturn,
+};
+
+const J2000 = Date.UTC(2000, 0, 1, 12);
+const LAHIRI_AT_J2000 = 23.857092;
+const TO_J2000_ECLIPTIC = Rotation_EQJ_ECL();
+
+const centuries = (instant: Instant) => (instant - J2000) / (36_525 * DAY_MS);
+const withinCircle = (degrees: number) => ((degrees % 360) + 360) % 360;
+
+/** The Lahiri ayanamsa: how many degrees the start of Mesha lies past the mean equinox. */
+export function ayanamsa(instant: Instant): number {
+  const t = centuries(instant);
+  return LAHIRI_AT_J2000 + (5028.796195 * t + 1.1054348 * t * t) / 3600;
+}
+
+/** Almanacs take the Moon's mean node for Rahu. */
+function rahu(instant: Instant): number {
+  const t = centuries(instant);
+  return 125.0445479 - 1934.1362891 * t + 0.0020754 * t * t - ayanamsa(instant);
+}
+
+/** Degrees from the start of Mesha, by modern astronomy, as seen from the Earth's centre. */
+export function siderealLongitude(graha: Graha, instant: Instant): number {
+  if (graha === 'rahu') return withinCircle(rahu(instant));
+  if (graha === 'ketu') return withinCircle(rahu(instant) + 180);
+  // The ecliptic of J2000 is fixed to the stars, so the ayanamsa of that one moment serves for all time.
+  const position = RotateVector(TO_J2000_ECLIPTIC, GeoVector(BODIES[graha], new Date(instant), true));
+  return withinCircle(SphereFromVector(position).lon - LAHIRI_AT_J2000);
+}
+
+/** 1 is Mesha. */
+export function siderealSign(graha: Graha, instant: Instant): number {
+  return Math.floor(siderealLongitude(graha, instant) / 30) + 1;
+}
