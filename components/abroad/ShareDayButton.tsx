@@ -5,7 +5,7 @@ import { dayText } from '@/lib/abroad/day-text';
 import { abroadStrings } from '@/lib/abroad/strings';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { useExchange } from '@/lib/runtime/use-exchange';
+import { useExchange } from '@/lib/sharing/use-exchange';
 
 export function ShareDayButton({ day }: { day: DayNumber }) {
   const t = useStrings(abroadStrings);

@@ -17,7 +17,7 @@ import { converterStrings } from '@/lib/converter/strings';
 import { useConverter } from '@/lib/converter/use-converter';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { useExchange } from '@/lib/runtime/use-exchange';
+import { useExchange } from '@/lib/sharing/use-exchange';
 import { cautionOf } from '@/lib/sources/status-text';
 
 const ERAS = ['BS', 'AD'] as const;

@@ -11,7 +11,7 @@ import { setShortlisted, useShortlist } from '@/lib/muhurat/shortlist';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { shortlistText, subjectOf } from '@/lib/muhurat/wording';
 import { useRuntime, useToast } from '@/lib/runtime/runtime';
-import { useExchange } from '@/lib/runtime/use-exchange';
+import { useExchange } from '@/lib/sharing/use-exchange';
 
 export function ShortlistSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
   const t = useStrings(muhuratStrings);

@@ -3,7 +3,7 @@ import { Row } from '@/components/ui/Rows';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { signTitle } from '@/lib/rashifal/sign-title';
 import { rashifalStrings } from '@/lib/rashifal/strings';
-import { useSetting } from '@/lib/settings/use-settings';
+import { useSetting } from '@/lib/runtime/use-settings';
 import { HomeSignSheet } from './HomeSignSheet';
 
 export function HomeSignRow() {

@@ -8,7 +8,7 @@ import { nameSyllables } from '@/core/rashifal/signs';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { signTitle } from '@/lib/rashifal/sign-title';
 import { rashifalStrings } from '@/lib/rashifal/strings';
-import { useSetting, useUpdateSettings } from '@/lib/settings/use-settings';
+import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
 import { SignGlyph } from './SignGlyph';
 
 export function HomeSignSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {

@@ -11,7 +11,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { downloadStrings } from '@/lib/query/strings';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { useReading } from '@/lib/rashifal/use-reading';
-import { useSetting } from '@/lib/settings/use-settings';
+import { useSetting } from '@/lib/runtime/use-settings';
 import { HomeSignSheet } from './HomeSignSheet';
 import { SignGlyph } from './SignGlyph';
 

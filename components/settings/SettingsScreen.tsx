@@ -18,9 +18,9 @@ import { aboutStrings } from '@/lib/about/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useRuntime } from '@/lib/runtime/runtime';
-import { DEVICE_ZONE, THEMES, usualNumerals } from '@/lib/settings/settings';
+import { DEVICE_ZONE, THEMES, usualNumerals } from '@/lib/runtime/settings';
 import { settingsStrings } from '@/lib/settings/strings';
-import { useSetting, useUpdateSettings } from '@/lib/settings/use-settings';
+import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
 import { sourcesStrings } from '@/lib/sources/strings';
 import { ZoneChoices } from './ZoneChoices';
 

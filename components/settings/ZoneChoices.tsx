@@ -6,9 +6,9 @@ import { EmptyState, Notice } from '@/components/ui/States';
 import { zoneName } from '@/core/places/zone-name';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useServices } from '@/lib/runtime/runtime';
-import { DEVICE_ZONE } from '@/lib/settings/settings';
+import { DEVICE_ZONE } from '@/lib/runtime/settings';
 import { settingsStrings } from '@/lib/settings/strings';
-import { useSetting, useUpdateSettings } from '@/lib/settings/use-settings';
+import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
 import { findZones, knownName } from '@/lib/settings/zone-list';
 
 export function ZoneChoices({ onChosen }: { onChosen(): void }) {

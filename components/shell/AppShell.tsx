@@ -12,7 +12,7 @@ import { PhotoSweeper } from '@/components/palm/PhotoSweeper';
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { RuntimeContext } from '@/lib/runtime/runtime';
-import { useStartedRuntime } from '@/lib/runtime/use-started-runtime';
+import { useStartedRuntime } from '@/lib/startup/use-started-runtime';
 import { CrashScreen } from './CrashScreen';
 import { TabBar } from './TabBar';
 import { Themed } from './Themed';

@@ -4,7 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme, rem } from 'nativewind';
 import { useLayoutEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { Appearance, Platform, useWindowDimensions } from 'react-native';
-import { useSetting } from '@/lib/settings/use-settings';
+import { useSetting } from '@/lib/runtime/use-settings';
 import palette from '@/lib/theme/palette.json';
 import { SchemeContext } from '@/lib/theme/use-theme';
 

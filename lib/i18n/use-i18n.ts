@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { NumeralStyle } from '@/core/text/digits';
 import { perRuntime, useRuntime, type Runtime } from '@/lib/runtime/runtime';
-import { useSetting } from '@/lib/settings/use-settings';
+import { useSetting } from '@/lib/runtime/use-settings';
 import { useZone } from '@/lib/time/use-time';
 import { createFormatter, digitsIn, type FormatOptions, type Formatter } from './formatter';
 import type { Catalogue } from './strings';

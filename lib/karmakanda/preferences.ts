@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import type { Performer } from '@/core/karmakanda/sankalpa';
 import { definePreferences, useRuntime } from '../runtime/runtime';
 import { isOneOf, isString } from '../runtime/stored-record';
-import { useSetting } from '../settings/use-settings';
+import { useSetting } from '@/lib/runtime/use-settings';
 
 export const TEXT_SIZES = [16, 18, 20, 22, 24, 27, 30];
 

@@ -1,6 +1,6 @@
 import { Calendar } from '@/core/dates/calendar';
-import { startRuntime } from '@/lib/runtime/start-runtime';
-import { followClock } from '@/lib/time/present';
+import { startRuntime } from '@/lib/startup/start-runtime';
+import { followClock } from '@/lib/runtime/present';
 import stored from '@/test/fixtures/stored/reminders-v1.json';
 import { createNotificationsStandIn } from '@/test/stand-ins/notifications';
 import { createStandIns } from '@/test/stand-ins/services';

@@ -2,8 +2,8 @@ import { createContext, use } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Almanac } from '@/core/almanac/pack/types';
 import type { Services } from '@/lib/services/services';
-import type { Settings } from '@/lib/settings/settings';
-import type { Present } from '@/lib/time/present';
+import type { Settings } from './settings';
+import type { Present } from './present';
 import { openStoredRecord, type RecordFormat, type StoredRecord } from './stored-record';
 
 export interface Toast {

@@ -13,7 +13,7 @@ import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useTask } from '@/lib/print/use-task';
 import { useServices } from '@/lib/runtime/runtime';
-import { useExchange } from '@/lib/runtime/use-exchange';
+import { useExchange } from '@/lib/sharing/use-exchange';
 import { classes } from '@/lib/theme/classes';
 
 const ROW = 'min-h-11 flex-row flex-wrap content-center items-center gap-x-2 px-3 py-1.5';

@@ -1,6 +1,6 @@
 import { NUMERAL_STYLES, type NumeralStyle } from '@/core/text/digits';
 import { LANGUAGES, type Language } from '@/core/text/language';
-import { isBoolean, isOneOf, isString, type RecordFormat } from '@/lib/runtime/stored-record';
+import { isBoolean, isOneOf, isString, type RecordFormat } from './stored-record';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 

@@ -2,11 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { loadAlmanac } from '@/lib/packs/load-almanac';
 import type { Services } from '@/lib/services/services';
-import { settingsFormat } from '@/lib/settings/settings';
-import { readPresent } from '@/lib/time/present';
-import type { Runtime, Toast } from './runtime';
+import { settingsFormat } from '@/lib/runtime/settings';
+import { readPresent } from '@/lib/runtime/present';
+import type { Runtime, Toast } from '@/lib/runtime/runtime';
 import { sealable } from './sealable';
-import { openStoredRecord } from './stored-record';
+import { openStoredRecord } from '@/lib/runtime/stored-record';
 
 async function erase({ storage, files, exchange, notifications, photos }: Services): Promise<boolean> {
   const outcomes = await Promise.allSettled([

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { openStoredRecord } from '@/lib/runtime/stored-record';
+import { openStoredRecord } from './stored-record';
 import { createStorageStandIn } from '@/test/stand-ins/storage';
 import { settingsFormat } from './settings';
 

@@ -1,6 +1,6 @@
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
-import { useServices, useToast } from './runtime';
+import { useServices, useToast } from '@/lib/runtime/runtime';
 
 /** Copying and sharing text, each telling the user how it went. */
 export function useExchange() {

@@ -1,7 +1,7 @@
 import { use, useEffect, useState } from 'react';
 import { ServicesContext } from '@/lib/services/services';
-import { followClock } from '@/lib/time/present';
-import type { Runtime } from './runtime';
+import { followClock } from '@/lib/runtime/present';
+import type { Runtime } from '@/lib/runtime/runtime';
 import { startRuntime } from './start-runtime';
 
 /** Starts the runtime on the entry point's services. `generation` grows each time it is replaced. */

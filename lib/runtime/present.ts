@@ -1,8 +1,8 @@
 import { MINUTE_MS, type DayNumber, type Instant } from '@/core/dates/types';
 import { isUsableZone, NEPAL_ZONE, wallClock } from '@/core/dates/zone';
-import type { Runtime } from '@/lib/runtime/runtime';
+import type { Runtime } from './runtime';
 import type { Services } from '@/lib/services/services';
-import { DEVICE_ZONE, type Settings } from '@/lib/settings/settings';
+import { DEVICE_ZONE, type Settings } from './settings';
 
 export interface Present {
   readonly now: Instant;

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useRuntime } from '@/lib/runtime/runtime';
+import { useRuntime } from './runtime';
 import type { Settings } from './settings';
 
 export function useSetting<K extends keyof Settings>(name: K): Settings[K] {
