@@ -6,7 +6,7 @@ import { packInstant } from '@/core/dates/zone';
 import { bsMonthName } from '@/core/dates/names';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import { METHODS, MONTH_STATUSES, PANCHANGA_STATUSES } from '@/core/almanac/pack/format';
-import type { Approval, YearStatus } from '@/core/almanac/pack/types';
+import type { Approval, YearStatus } from '@/core/almanac/panchanga/types';
 import { InputError } from './errors';
 import { sunLongitude } from '@/core/sky/surya-siddhanta';
 import * as cell from './tables/cells';

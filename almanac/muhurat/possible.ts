@@ -1,7 +1,7 @@
 import { weekdayOf } from '@/core/dates/gregorian';
 import { MINUTE_MS } from '@/core/dates/types';
 import type { MuhuratDay, Rite, WindowRule } from '@/core/almanac/muhurat/types';
-import type { AlmanacBase } from '@/core/almanac/pack/types';
+import type { AlmanacBase } from '@/core/almanac/panchanga/types';
 import { RULES } from './rules';
 import { THRESHOLDS } from './seasons';
 import { bestWindows, judgeDay, windowsWith } from './windows';

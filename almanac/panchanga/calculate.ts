@@ -1,8 +1,8 @@
 import type { Calendar } from '@/core/dates/calendar';
 import { DAY_MS, MINUTE_MS, type DayNumber, type Instant, type Interval } from '@/core/dates/types';
 import { packClock, packInstant } from '@/core/dates/zone';
-import { CYCLES, MARGIN_DAYS, type StoredSeries } from '@/core/almanac/pack/format';
-import type { SunEvent } from '@/core/almanac/panchanga/year-columns';
+import { MARGIN_DAYS } from '@/core/almanac/pack/format';
+import { CYCLES, type StoredSeries, type SunEvent } from '@/core/almanac/panchanga/year-columns';
 import { kathmanduSunTimes } from '@/core/sky/sun-times';
 import { LUMINARIES, type Luminaries, type Method } from '@/core/sky/methods';
 import { siderealLongitude, siderealSign } from '@/core/sky/planets';

@@ -1,9 +1,8 @@
 import type { Instant } from '../dates/types';
-import type { YearStatus } from '../almanac/pack/types';
 import { siderealLongitude } from './planets';
 import { moonLongitude, sunLongitude } from './surya-siddhanta';
 
-export type Method = YearStatus['method'];
+export type Method = 'surya-siddhanta' | 'modern';
 
 /** The Sun's and Moon's sidereal longitudes, in degrees. */
 export type Luminaries = Record<'sun' | 'moon', (instant: Instant) => number>;

@@ -1,4 +1,4 @@
-import type { YearStatus } from '@/core/almanac/pack/types';
+import type { YearStatus } from '@/core/almanac/panchanga/types';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { statusStrings } from './status-strings';
 

@@ -1,7 +1,7 @@
 import type { Period, Rashifal } from '@/core/api/rashifal';
 import type { Calendar } from '@/core/dates/calendar';
 import type { DayNumber } from '@/core/dates/types';
-import type { AlmanacBase } from '@/core/almanac/pack/types';
+import type { AlmanacBase } from '@/core/almanac/panchanga/types';
 import { keyStart, SIGNS } from '@/core/api/rashifal-period';
 import { dailyReading } from './daily';
 import { chartsOn } from './gochara';

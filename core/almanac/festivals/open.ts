@@ -4,7 +4,7 @@ import type { DayNumber } from '../../dates/types';
 import { packInstant } from '../../dates/zone';
 import { cached } from '../columns/cached';
 import { decodeIntegers, encodeIntegers } from '../columns/column';
-import type { AlmanacBase } from '../pack/types';
+import type { AlmanacBase } from '../panchanga/types';
 import type { FestivalsSection, HolidaysSection } from './schema';
 import { HOLIDAY_BASES, type FestivalDay, type Festivals, type Holiday, type Holidays } from './types';
 

@@ -1,9 +1,9 @@
+import type { Calendar } from '../../dates/calendar';
 import type { DayNumber } from '../../dates/types';
-import type { Almanac } from '../pack/types';
 import { createGroupedSearch } from '../../text/search';
 import { plainWords } from '../../text/spelling';
 import { takeYear } from './search-year';
-import type { Festival, FestivalDay } from './types';
+import type { Festival, FestivalDay, Festivals } from './types';
 
 export interface FestivalMatch {
   readonly festival: Festival;
@@ -11,7 +11,10 @@ export interface FestivalMatch {
   readonly next?: FestivalDay;
 }
 
-type Searched = Pick<Almanac, 'calendar' | 'festivals'>;
+interface Searched {
+  readonly calendar: Calendar;
+  readonly festivals: Festivals;
+}
 
 const namesOf = ({ festival: { name, alsoCalled = [] } }: FestivalMatch) => [name.en, name.ne, ...alsoCalled];
 

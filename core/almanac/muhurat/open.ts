@@ -2,7 +2,7 @@ import { isoDate, isoTime } from '../../dates/iso';
 import type { DayNumber, Interval } from '../../dates/types';
 import { packClock } from '../../dates/zone';
 import { cached } from '../columns/cached';
-import type { AlmanacBase } from '../pack/types';
+import type { AlmanacBase } from '../panchanga/types';
 import { decodeDays, decodeList } from './columns';
 import { CEREMONY_NAMES, windowReason } from './names';
 import type { MuhuratsSection, PackedList } from './schema';

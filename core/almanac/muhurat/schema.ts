@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import type { AlmanacBase } from '../pack/types';
+import type { AlmanacBase } from '../panchanga/types';
 import { decodeList } from './columns';
 import { RITES } from './types';
 

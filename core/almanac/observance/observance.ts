@@ -1,8 +1,7 @@
 import type { DayNumber, Instant, Interval } from '../../dates/types';
 import { packClock } from '../../dates/zone';
-import type { Almanac } from '../pack/types';
 import { daylightOf, partOf } from '../panchanga/day-parts';
-import type { LunarMonth, Panchanga } from '../panchanga/types';
+import type { AlmanacBase, LunarMonth, Panchanga } from '../panchanga/types';
 
 /** The part of the day that a tithi must cover for that day to keep it. */
 export const DAY_PARTS = [
@@ -18,7 +17,7 @@ export const DAY_PARTS = [
 export type DayPart = (typeof DAY_PARTS)[number];
 
 /** All that these rules need of an almanac. */
-export type LunarCalendar = Pick<Almanac, 'calendar' | 'panchanga'>;
+export type LunarCalendar = Pick<AlmanacBase, 'calendar' | 'panchanga'>;
 
 /** Something kept once in every lunar year. */
 export interface YearlyTithi {

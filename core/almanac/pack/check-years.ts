@@ -3,8 +3,15 @@ import { DAY_MS, type DayNumber, type Interval } from '../../dates/types';
 import { packInstant } from '../../dates/zone';
 import { numberAfter } from '../panchanga/lunar-date';
 import type { LunarMonth } from '../panchanga/types';
-import { indexAt, YearColumns, type Run } from '../panchanga/year-columns';
-import { CYCLES, MARGIN_DAYS, STORED_SERIES, type StoredSeries } from './format';
+import {
+  CYCLES,
+  indexAt,
+  STORED_SERIES,
+  YearColumns,
+  type Run,
+  type StoredSeries,
+} from '../panchanga/year-columns';
+import { MARGIN_DAYS } from './format';
 import type { PackYear } from './schema';
 
 /** Well beyond what any method gives, in days. */

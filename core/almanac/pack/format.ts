@@ -8,18 +8,6 @@ export const MONTH_STATUSES = ['published', 'disputed', 'provisional'] as const;
 export const PANCHANGA_STATUSES = ['checked', 'calculated', 'provisional'] as const;
 export const METHODS = ['surya-siddhanta', 'modern'] as const;
 
-/** How many values each stored series has. Tithis are not stored: each is two karanas. */
-export const CYCLES = {
-  karana: 60,
-  nakshatra: 27,
-  yoga: 27,
-  moonSign: 12,
-  sunSign: 12,
-  jupiterSign: 12,
-} as const;
-export type StoredSeries = keyof typeof CYCLES;
-export const STORED_SERIES = Object.keys(CYCLES) as StoredSeries[];
-
 export type PackProblem = 'newer-format' | 'bad-schema';
 
 export class PackError extends Error {

@@ -8,7 +8,8 @@ import { openPanchanga } from '../panchanga/open';
 import { dayEntry } from './entry';
 import { PACK_FORMAT, PackError } from './format';
 import type { Pack, PackYear } from './schema';
-import type { Almanac, AlmanacBase } from './types';
+import type { Almanac } from './types';
+import type { AlmanacBase } from '../panchanga/types';
 
 /** A year's months are twelve digits, each the month's days beyond this. */
 export const SHORTEST_MONTH = 29;

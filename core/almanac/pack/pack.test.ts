@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { BUNDLED_PACK } from '@/almanac/bundled';
 import { decodeIntegers, decodeMoments, encodeIntegers, encodeMoments } from '../columns/column';
-import { PackError, STORED_SERIES } from './format';
+import { PackError } from './format';
+import { STORED_SERIES } from '../panchanga/year-columns';
 import { openPack } from './open';
 import { validatePack } from './schema';
 

@@ -1,24 +1,8 @@
-import type { Calendar } from '../../dates/calendar';
 import type { DayNumber, Instant } from '../../dates/types';
 import type { Festivals, Holidays } from '../festivals/types';
 import type { Muhurats } from '../muhurat/types';
 import type { Paksha } from '../panchanga/names';
-import type { Panchanga } from '../panchanga/types';
-
-export interface Approval {
-  readonly authority: string;
-  readonly reference: string;
-  /** BS "YYYY-MM-DD". */
-  readonly date: string;
-}
-
-/** How far a year's figures can be trusted. */
-export interface YearStatus {
-  readonly months: 'published' | 'disputed' | 'provisional';
-  readonly panchanga: 'checked' | 'calculated' | 'provisional';
-  readonly method: 'surya-siddhanta' | 'modern';
-  readonly approval?: Approval;
-}
+import type { AlmanacBase } from '../panchanga/types';
 
 /** A Nepal day, with the elements that hold at sunrise in Kathmandu. */
 export interface DayEntry {
@@ -45,14 +29,6 @@ export interface DayEntry {
   readonly nakshatraEnd: Instant;
   readonly yogaEnd: Instant;
   readonly karanaEnd: Instant;
-}
-
-/** The part of a pack on which its festivals, holidays and muhurats stand. */
-export interface AlmanacBase {
-  readonly calendar: Calendar;
-  readonly panchanga: Panchanga;
-  /** Throws a `DateError` for a year that the pack lacks. */
-  status(bsYear: number): YearStatus;
 }
 
 /** An opened pack. A year is decoded when something first asks for it. */

@@ -3,11 +3,10 @@ import { DateError } from '../../dates/errors';
 import type { DayNumber, Instant, Interval } from '../../dates/types';
 import { packClock, packInstant } from '../../dates/zone';
 import { cached } from '../columns/cached';
-import type { PackYear } from '../pack/schema';
 import type { LunarMonth, Panchanga, Series, Span } from './types';
-import { indexAt, YearColumns, type SunEvent } from './year-columns';
+import { indexAt, YearColumns, type StoredYear, type SunEvent } from './year-columns';
 
-export function openPanchanga(years: readonly PackYear[], calendar: Calendar): Panchanga {
+export function openPanchanga(years: readonly StoredYear[], calendar: Calendar): Panchanga {
   const openYear = cached((bsYear: number) => {
     const { firstDay, lastDay } = calendar.year(bsYear);
     const columns = new YearColumns(years[bsYear - calendar.firstYear]!, firstDay);

@@ -1,4 +1,6 @@
+import type { Calendar } from '../../dates/calendar';
 import type { DayNumber, Instant, Interval } from '../../dates/types';
+import type { Method } from '../../sky/methods';
 
 /** What changes at known moments: tithi 1–30, nakshatra and yoga 1–27, karana 1–60, signs 1–12. */
 export type Series = 'tithi' | 'nakshatra' | 'yoga' | 'karana' | 'moonSign' | 'sunSign' | 'jupiterSign';
@@ -31,4 +33,27 @@ export interface Panchanga {
   /** The months of a lunar year that touch the calendar, in order. */
   lunarMonths(lunarYear: number): readonly LunarMonth[];
   tithiOf(month: LunarMonth, tithi: number): Span;
+}
+
+export interface Approval {
+  readonly authority: string;
+  readonly reference: string;
+  /** BS "YYYY-MM-DD". */
+  readonly date: string;
+}
+
+/** How far a year's figures can be trusted. */
+export interface YearStatus {
+  readonly months: 'published' | 'disputed' | 'provisional';
+  readonly panchanga: 'checked' | 'calculated' | 'provisional';
+  readonly method: Method;
+  readonly approval?: Approval;
+}
+
+/** The part of a pack on which its festivals, holidays and muhurats stand. */
+export interface AlmanacBase {
+  readonly calendar: Calendar;
+  readonly panchanga: Panchanga;
+  /** Throws a `DateError` for a year that the pack lacks. */
+  status(bsYear: number): YearStatus;
 }

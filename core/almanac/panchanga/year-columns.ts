@@ -1,8 +1,6 @@
 import { DAY_MS, type DayNumber, type Instant } from '../../dates/types';
 import { packClock, packInstant } from '../../dates/zone';
 import { decodeMoments, decodeSpans } from '../columns/column';
-import { CYCLES } from '../pack/format';
-import type { PackYear } from '../pack/schema';
 import type { LunarMonth, Series } from './types';
 
 /** Value `i` holds from `bounds[i]` up to `bounds[i + 1]`. */
@@ -12,6 +10,21 @@ export interface Run<T> {
 }
 
 export type SunEvent = 'sunrise' | 'sunset';
+
+/** How many values each stored series has. Tithis are not stored: each is two karanas. */
+export const CYCLES = {
+  karana: 60,
+  nakshatra: 27,
+  yoga: 27,
+  moonSign: 12,
+  sunSign: 12,
+  jupiterSign: 12,
+} as const;
+export type StoredSeries = keyof typeof CYCLES;
+export const STORED_SERIES = Object.keys(CYCLES) as StoredSeries[];
+
+/** A year's columns, as the pack spells them. */
+export type StoredYear = { year: number } & Record<SunEvent | StoredSeries | 'lunarMonth', string>;
 
 const YEAR_MS = 365.2588 * DAY_MS;
 
@@ -30,13 +43,13 @@ export function indexAt(bounds: ArrayLike<Instant>, instant: Instant): number {
 
 /** One year of a pack. Each column is decoded when it is first read. */
 export class YearColumns {
-  private readonly stored: PackYear;
+  private readonly stored: StoredYear;
   private readonly origin: Instant;
   private readonly runs: Partial<Record<Series, Run<number>>> = {};
   private readonly sun: Partial<Record<SunEvent, { firstDay: DayNumber; moments: Float64Array }>> = {};
   private months: Run<LunarMonth> | undefined;
 
-  constructor(stored: PackYear, firstDay: DayNumber) {
+  constructor(stored: StoredYear, firstDay: DayNumber) {
     this.stored = stored;
     this.origin = packInstant(firstDay, 0);
   }
