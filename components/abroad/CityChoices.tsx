@@ -4,7 +4,7 @@ import { OptionList } from '@/components/ui/OptionList';
 import { OptionRow } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { KATHMANDU_ID } from '@/core/day/city-day';
+import { KATHMANDU_ID } from '@/core/day/sun';
 import { CITIES, citiesOfZone, findCities } from '@/core/places/list';
 import { cityChoiceOf, useCity } from '@/lib/abroad/city';
 import { abroadStrings } from '@/lib/abroad/strings';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { LocalTithiNote } from '@/components/abroad/LocalTithiNote';
-import { SunCard } from '@/components/abroad/SunCard';
+import { LocalTithiNote } from './CityTithiNote';
+import { SunCard } from './SunCard';
 import { DayFestivals } from '@/components/festivals/DayFestivals';
 import { DayMuhurats } from '@/components/muhurat/DayMuhurats';
 import { DayReminderButton } from '@/components/muhurat/DayReminderButton';

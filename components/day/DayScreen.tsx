@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ShareDayButton } from '@/components/abroad/ShareDayButton';
+import { ShareDayButton } from './ShareDayButton';
 import { Screen } from '@/components/shell/Screen';
 import { openTab } from '@/components/shell/TabBar';
 import { EmptyState } from '@/components/ui/States';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { SunCard } from '@/components/abroad/SunCard';
+import { SunCard } from '@/components/day/SunCard';
 import { Hero } from '@/components/day/Hero';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { NextFestivalCard } from '@/components/festivals/NextFestivalCard';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { SunCard } from '@/components/abroad/SunCard';
+import { SunCard } from '@/components/day/SunCard';
 import { TodayLeaf } from '@/components/calendar/DateBar';
 import { FiveElements } from '@/components/day/Elements';
 import { MoonAndSeason } from '@/components/day/MoonAndSeason';

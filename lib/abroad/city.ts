@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { KATHMANDU_ID } from '@/core/day/city-day';
+import { KATHMANDU_ID } from '@/core/day/sun';
 import type { City } from '@/core/places/types';
 import { definePreferences, useRuntime } from '@/lib/runtime/runtime';
 import { isString } from '@/lib/runtime/stored-record';

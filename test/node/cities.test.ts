@@ -1,7 +1,7 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { Body, Observer, SearchAltitude } from 'astronomy-engine';
 import { openPackFile } from '@/almanac/bundled';
-import { citySunDay, differingTithi, kathmanduSunDay } from '@/core/day/city-day';
+import { citySunDay, differingTithi, kathmanduSunDay } from '@/core/day/sun';
 import { CITIES, citiesOfZone, findCities } from '@/core/places/list';
 import { DAY_MS, MINUTE_MS } from '@/core/dates/types';
 import { instantAt, isNepalZone, offsetAt } from '@/core/dates/zone';

@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/ui/Button';
 import type { DayNumber } from '@/core/dates/types';
 import { useCity } from '@/lib/abroad/city';
-import { dayText } from '@/lib/abroad/day-text';
+import { dayText } from '@/lib/day/message';
 import { abroadStrings } from '@/lib/abroad/strings';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

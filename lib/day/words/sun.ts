@@ -1,10 +1,10 @@
-import { citySunDay, kathmanduSunDay, type SunDay } from '@/core/day/city-day';
+import { citySunDay, kathmanduSunDay, type SunDay } from '@/core/day/sun';
 import type { City } from '@/core/places/types';
 import type { DayNumber, Instant } from '@/core/dates/types';
 import { isNepalZone, isUsableZone, NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import type { Panchanga } from '@/core/almanac/panchanga/types';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { abroadStrings } from './strings';
+import { abroadStrings } from '@/lib/abroad/strings';
 
 export interface SunFact {
   readonly kind: 'sunrise' | 'sunset' | 'rahuKaal' | 'abhijit';

@@ -5,10 +5,10 @@ import { Text } from '@/components/ui/Text';
 import { FactLabel, FactTile, FactTiles } from '@/components/ui/Tiles';
 import type { DayNumber } from '@/core/dates/types';
 import { useCity } from '@/lib/abroad/city';
-import { sunFacts, type PlaceFacts, type SunFact } from '@/lib/abroad/sun-facts';
+import { sunFacts, type PlaceFacts, type SunFact } from '@/lib/day/words/sun';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat } from '@/lib/i18n/use-i18n';
-import { CityInvitation } from './CityInvitation';
+import { CityInvitation } from '@/components/abroad/CityInvitation';
 
 const ICONS: Record<SunFact['kind'], IconName> = {
   sunrise: 'sunny-outline',

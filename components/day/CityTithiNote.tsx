@@ -1,7 +1,7 @@
 import { Notice } from '@/components/ui/States';
 import type { DayNumber } from '@/core/dates/types';
 import { useCity } from '@/lib/abroad/city';
-import { localTithiLine } from '@/lib/abroad/day-text';
+import { localTithiLine } from '@/lib/day/message';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat } from '@/lib/i18n/use-i18n';
 

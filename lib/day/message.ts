@@ -1,4 +1,4 @@
-import { differingTithi } from '@/core/day/city-day';
+import { differingTithi } from '@/core/day/sun';
 import type { City } from '@/core/places/types';
 import type { DayNumber } from '@/core/dates/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
@@ -19,8 +19,8 @@ import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { cautionOf, standingOf } from '@/lib/sources/status-text';
-import { abroadStrings } from './strings';
-import { sunFacts } from './sun-facts';
+import { abroadStrings } from '@/lib/abroad/strings';
+import { sunFacts } from './words/sun';
 
 /** One line, where the tithi at the city's own sunrise is not Nepal's for that date. */
 export function localTithiLine(
