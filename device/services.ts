@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/lib/services/services';
 import { createApi } from './api';
-import { exchange } from './exchange';
+import { clipboard } from './clipboard';
+import { filePicker } from './file-picker';
 import { createFiles } from './files';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPackTrust } from './pack-trust';
 import { photos } from './photos';
 import { createPrinter } from './printer';
+import { sharing } from './sharing';
 import { clock, system } from './system';
 
 /** The real services, given the backend's address and the keys that may sign a pack. */
@@ -17,7 +19,9 @@ export function deviceServices({ apiUrl, packKeys }: { apiUrl?: string; packKeys
     system,
     storage: AsyncStorage,
     files: createFiles(),
-    exchange,
+    clipboard,
+    sharing,
+    filePicker,
     notifications: createNotifications(),
     photos,
     printer: createPrinter(),

@@ -17,7 +17,7 @@ import { converterStrings } from '@/lib/converter/strings';
 import { useConverter } from '@/lib/converter/use-converter';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { useExchange } from '@/lib/sharing/use-exchange';
+import { useCopyText } from '@/lib/sharing/use-sharing';
 import { cautionOf } from '@/lib/sources/status-text';
 
 const ERAS = ['BS', 'AD'] as const;
@@ -27,7 +27,7 @@ function Result({ day, era }: { day: DayNumber; era: Era }) {
   const common = useStrings(commonStrings);
   const f = useFormat();
   const almanac = useAlmanac();
-  const { copy } = useExchange();
+  const copy = useCopyText();
   const openDay = useOpenDay();
   const date = almanac.calendar.toDate(era, day);
   const caution = cautionOf(almanac.status(almanac.calendar.toBs(day).year), f);

@@ -5,14 +5,14 @@ import { dayText } from '@/lib/day/message';
 import { abroadStrings } from '@/lib/abroad/strings';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { useExchange } from '@/lib/sharing/use-exchange';
+import { useShareText } from '@/lib/sharing/use-sharing';
 
 export function ShareDayButton({ day }: { day: DayNumber }) {
   const t = useStrings(abroadStrings);
   const f = useFormat();
   const almanac = useAlmanac();
   const city = useCity();
-  const { share } = useExchange();
+  const share = useShareText();
   return (
     <IconButton
       label={t.shareDay}

@@ -11,7 +11,7 @@ import { setShortlisted, useShortlist } from '@/lib/muhurat/shortlist';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { shortlistText, subjectOf } from '@/lib/muhurat/wording';
 import { useRuntime, useToast } from '@/lib/runtime/runtime';
-import { useExchange } from '@/lib/sharing/use-exchange';
+import { useShareText } from '@/lib/sharing/use-sharing';
 
 export function ShortlistSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
   const t = useStrings(muhuratStrings);
@@ -19,12 +19,12 @@ export function ShortlistSheet({ visible, onClose }: { visible: boolean; onClose
   const f = useFormat();
   const runtime = useRuntime();
   const toast = useToast();
-  const exchange = useExchange();
+  const shareText = useShareText();
   const entries = useShortlist();
   const muhurats = entries.flatMap(({ muhurat }) => muhurat ?? []);
 
   // The sheet closes afterwards: on iOS, a share sheet goes away with the modal that it was opened from.
-  const share = () => void exchange.share(shortlistText(muhurats, f)).then(onClose);
+  const share = () => void shareText(shortlistText(muhurats, f)).then(onClose);
 
   function clear() {
     const ids = entries.map(({ id }) => id);

@@ -43,7 +43,7 @@ const FORMATS = [
 
 export function FileButtons({ context, list }: { context: PrintContext; list: YearList }) {
   const t = useStrings(printStrings);
-  const { exchange, clock } = useServices();
+  const { sharing, clock } = useServices();
   const { busy, run } = useTask<'ics' | 'csv'>();
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -55,7 +55,7 @@ export function FileButtons({ context, list }: { context: PrintContext; list: Ye
           label={t[format]}
           busy={busy === format}
           onPress={() =>
-            run(format, t.notSaved, () => exchange.saveFile(makeFile(context, list, clock.now())))
+            run(format, t.notSaved, () => sharing.saveFile(makeFile(context, list, clock.now())))
           }
         />
       ))}

@@ -14,7 +14,7 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { useReadingOfAll, type Reading } from '@/lib/rashifal/use-reading';
-import { useExchange } from '@/lib/sharing/use-exchange';
+import { useShareText } from '@/lib/sharing/use-sharing';
 import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
 import { useReducedMotion } from '@/lib/theme/use-theme';
 import { ReadingCard } from './ReadingCard';
@@ -24,7 +24,7 @@ export function RashifalScreen() {
   const common = useStrings(commonStrings);
   const t = useStrings(rashifalStrings);
   const f = useFormat();
-  const exchange = useExchange();
+  const shareText = useShareText();
   const homeSign = useSetting('homeSign');
   const update = useUpdateSettings();
   const params = useLocalSearchParams();
@@ -46,7 +46,7 @@ export function RashifalScreen() {
   }
 
   const share = ({ date, text }: Reading) =>
-    exchange.share(`${t.titleFor(f.name(rashiName(sign)))} · ${date}\n\n${text}`);
+    shareText(`${t.titleFor(f.name(rashiName(sign)))} · ${date}\n\n${text}`);
 
   return (
     <Screen

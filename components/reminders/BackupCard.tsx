@@ -86,13 +86,13 @@ export function BackupCard() {
   const today = isoDate(almanac.calendar.toBs(useStartDay()));
   const [opened, setOpened] = useState<Merge | Problem>();
   const [showing, setShowing] = useState(false);
-  const { exchange, clock } = runtime.services;
+  const { sharing, filePicker, clock } = runtime.services;
   // A merge with reminders that could not be read might replace a later edit with an earlier one.
   if (status === 'failed') return <FaultBanners />;
 
-  function saveFile(extension: string, mimeType: string, text: string) {
-    exchange
-      .saveFile({ name: `ghadipala-reminders-${today}.${extension}`, mimeType, text })
+  function saveFile(extension: string, mimeType: string, content: string) {
+    sharing
+      .saveFile({ name: `ghadipala-reminders-${today}.${extension}`, mimeType, content })
       .catch(() => toast({ message: t.fileNotSaved, tone: 'error' }));
   }
 
@@ -108,11 +108,11 @@ export function BackupCard() {
   }
 
   async function openBackup() {
-    const file = await exchange
-      .pickFile({ mimeTypes: BACKUP_TYPES, maxBytes: MAX_BACKUP_BYTES })
+    const file = await filePicker
+      .pickText({ mimeTypes: BACKUP_TYPES, maxBytes: MAX_BACKUP_BYTES })
       .catch(() => ({ kind: 'unopened' }) as const);
     if (file.kind === 'cancelled') return;
-    const read = file.kind === 'picked' ? readBackup(file.text) : file;
+    const read = file.kind === 'picked' ? readBackup(file.content) : file;
     setOpened(Array.isArray(read) ? mergeById(reminders, read) : read);
     setShowing(true);
   }

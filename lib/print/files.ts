@@ -3,7 +3,7 @@ import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
 import type { Instant } from '@/core/dates/types';
 import { ICS_MIME_TYPE, writeIcs, type IcsEvent } from '@/core/files/ics';
-import type { TextFile } from '@/lib/services/exchange';
+import type { FileToSave } from '@/lib/services/sharing';
 import { standingOf } from '@/lib/sources/status-text';
 import type { ListEntry, YearList } from './lists';
 import type { PrintContext } from './page';
@@ -18,7 +18,7 @@ function noteOf({ almanac, f }: PrintContext, { year }: YearList, { note }: List
 }
 
 /** Its dates are in Latin digits whatever the setting, so that a spreadsheet can sort them. */
-export function csvFile(context: PrintContext, list: YearList): TextFile {
+export function csvFile(context: PrintContext, list: YearList): FileToSave {
   const { almanac, f, t } = context;
   const header = [t.columns.bs, t.columns.ad, t.columns.weekday, ...list.headings, t.columns.note];
   const rows = list.entries.map((entry) => {
@@ -29,11 +29,11 @@ export function csvFile(context: PrintContext, list: YearList): TextFile {
         : [isoDate(almanac.calendar.toBs(day)), isoDate(dayToAd(day)), f.weekday(day)];
     return [...when, entry.name, entry.detail, noteOf(context, list, entry)];
   });
-  return { name: `${list.name}.csv`, mimeType: CSV_MIME_TYPE, text: writeCsv([header, ...rows]) };
+  return { name: `${list.name}.csv`, mimeType: CSV_MIME_TYPE, content: writeCsv([header, ...rows]) };
 }
 
 /** One all-day event for each entry that has a date. */
-export function icsFile(context: PrintContext, list: YearList, now: Instant): TextFile {
+export function icsFile(context: PrintContext, list: YearList, now: Instant): FileToSave {
   const { f } = context;
   const seen = new Map<string, number>();
   const events = list.entries.flatMap((entry): IcsEvent[] => {
@@ -58,6 +58,6 @@ export function icsFile(context: PrintContext, list: YearList, now: Instant): Te
   return {
     name: `${list.name}.ics`,
     mimeType: ICS_MIME_TYPE,
-    text: writeIcs({ name: list.title, now, events }),
+    content: writeIcs({ name: list.title, now, events }),
   };
 }

@@ -1,11 +1,13 @@
 import { createContext } from 'react';
 import type { Api } from './api';
-import type { Exchange } from './exchange';
+import type { Clipboard } from './clipboard';
+import type { FilePicker } from './file-picker';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PackTrust } from './pack-trust';
 import type { Photos } from './photos';
 import type { Printer } from './printer';
+import type { Sharing } from './sharing';
 import type { FileStore, KeyValueStorage } from './storage';
 import type { Clock, System } from './system';
 
@@ -15,7 +17,9 @@ export interface Services {
   readonly system: System;
   readonly storage: KeyValueStorage;
   readonly files: FileStore;
-  readonly exchange: Exchange;
+  readonly clipboard: Clipboard;
+  readonly sharing: Sharing;
+  readonly filePicker: FilePicker;
   readonly notifications: Notifications;
   readonly photos: Photos;
   readonly printer: Printer;

@@ -8,10 +8,10 @@ import type { Runtime, Toast } from '@/lib/runtime/runtime';
 import { sealable } from './sealable';
 import { openStoredRecord } from '@/lib/runtime/stored-record';
 
-async function erase({ storage, files, exchange, notifications, photos }: Services): Promise<boolean> {
+async function erase({ storage, files, sharing, notifications, photos }: Services): Promise<boolean> {
   const outcomes = await Promise.allSettled([
     notifications.cancelAll(),
-    exchange.forgetSavedFiles(),
+    sharing.forgetSavedFiles(),
     photos.discardAll(),
     storage.getAllKeys().then((keys) => (keys.length > 0 ? storage.multiRemove(keys) : undefined)),
     files.list().then((names) => Promise.all(names.map((name) => files.remove(name)))),

@@ -3,13 +3,17 @@ import { openApp, press } from '../support/open-app';
 
 /** Opens these lines as a file and asks for AD dates. Returns a way to save, which gives the CSV's rows. */
 async function convertFile(...lines: string[]) {
-  const { exchange } = await openApp('/bulk-convert');
-  exchange.pickFile.mockResolvedValueOnce({ kind: 'picked', name: 'list.csv', text: lines.join('\r\n') });
+  const { filePicker, sharing } = await openApp('/bulk-convert');
+  filePicker.pickText.mockResolvedValueOnce({
+    kind: 'picked',
+    name: 'list.csv',
+    content: lines.join('\r\n'),
+  });
   await press('Open a CSV file');
   await press('BS to AD', 'radio');
   return async () => {
     await press('Save as CSV');
-    return exchange.saveFile.mock.lastCall[0].text.slice(1, -2).split('\r\n');
+    return sharing.saveFile.mock.lastCall[0].content.slice(1, -2).split('\r\n');
   };
 }
 

@@ -23,22 +23,22 @@ describe('a group’s holidays', () => {
   });
 
   test('are what its printout and files hold, under the event ids of the whole list', async () => {
-    const { printer, exchange } = await openApp('/holidays?scope=education');
+    const { printer, sharing } = await openApp('/holidays?scope=education');
     await press('Print and export');
     for (const name of ['Print', 'Spreadsheet (CSV)', 'Calendar file (.ics)']) await press(name);
     await press('Holidays for: Schools and colleges');
     await press('All', 'radio');
     await press('Calendar file (.ics)');
 
-    const [csv, ics, wholeIcs] = exchange.saveFile.mock.calls.map(([file]) => file);
+    const [csv, ics, wholeIcs] = sharing.saveFile.mock.calls.map(([file]) => file);
     expect(csv.name).toBe('holidays-2083-education.csv');
     expect(printer.jobs[0].html).toMatch(/<header>.*Schools and colleges.*<\/header>/s);
-    for (const text of [printer.jobs[0].html, csv.text, ics.text]) {
+    for (const text of [printer.jobs[0].html, csv.content, ics.content]) {
       expect(text).toMatch(/Dashain holiday.*Basanta Panchami.*Hill districts/s);
       expect(text).not.toContain('Teej');
     }
-    const ids = ({ text }) => text.match(/^UID:.*/gm);
-    expect(wholeIcs.text).toContain('Teej');
+    const ids = ({ content }) => content.match(/^UID:.*/gm);
+    expect(wholeIcs.content).toContain('Teej');
     expect(ids(wholeIcs)).toEqual(expect.arrayContaining(ids(ics)));
   });
 });

@@ -10,7 +10,7 @@ function phoneWith(stored, options = {}) {
   return services;
 }
 
-const shared = ({ exchange }) => exchange.shareText.mock.calls[0][0];
+const shared = ({ sharing }) => sharing.shareText.mock.calls[0][0];
 
 test('a stored shortlist of version 1 opens whole, and clearing it can be undone', async () => {
   const services = await openApp('/muhurat', phoneWith({ 'muhurat-shortlist': storedShortlist }));

@@ -17,15 +17,15 @@ test('a phone prints or shares the chosen month, once for a double tap', async (
 });
 
 test('a failed print or save is told, and can be tried again', async () => {
-  const { printer, exchange } = await openApp('/print?what=holidays');
+  const { printer, sharing } = await openApp('/print?what=holidays');
   printer.failure = new Error('No print service');
   await press('Print');
   expect(screen.getByText(/The page could not be made/)).toBeVisible();
-  exchange.saveFile.mockRejectedValueOnce(new Error('Disk full'));
+  sharing.saveFile.mockRejectedValueOnce(new Error('Disk full'));
   await press('Spreadsheet (CSV)');
   expect(screen.getByText(/The file could not be saved/)).toBeVisible();
   await press('Spreadsheet (CSV)');
-  expect(exchange.saveFile).toHaveBeenCalledTimes(2);
+  expect(sharing.saveFile).toHaveBeenCalledTimes(2);
 });
 
 test('a link to a year outside the pack offers a way on', async () => {
@@ -36,21 +36,21 @@ test('a link to a year outside the pack offers a way on', async () => {
 });
 
 test('a file that fails to open leaves typed dates, and a new list is asked its own era', async () => {
-  const { exchange } = await openApp('/bulk-convert');
+  const { filePicker } = await openApp('/bulk-convert');
   fireEvent.changeText(screen.getByLabelText('Dates, one on each line'), '2030-01-18');
   await press('BS to AD', 'radio');
-  exchange.pickFile.mockRejectedValueOnce(new Error('Unreadable'));
+  filePicker.pickText.mockRejectedValueOnce(new Error('Unreadable'));
   await press('Open a CSV file');
   expect(screen.getByText(/The file could not be opened/)).toBeVisible();
   expect(screen.getByText('1 converted')).toBeVisible();
 
-  exchange.pickFile.mockResolvedValueOnce({ kind: 'picked', name: 'visas.csv', text: '2030-01-18' });
+  filePicker.pickText.mockResolvedValueOnce({ kind: 'picked', name: 'visas.csv', content: '2030-01-18' });
   await press('Open a CSV file');
   expect(screen.getByRole('radio', { name: 'BS to AD' })).not.toBeChecked();
   expect(screen.queryByText('1 converted')).toBeNull();
 
   await press('Remove this list');
-  exchange.pickFile.mockResolvedValueOnce({ kind: 'too-large', name: 'census.csv' });
+  filePicker.pickText.mockResolvedValueOnce({ kind: 'too-large', name: 'census.csv' });
   await press('Open a CSV file');
   expect(screen.getByText(/larger than 20 MB/)).toBeVisible();
 });

@@ -39,7 +39,7 @@ test('one visit online keeps every sign and period for later', async () => {
   expect(screen.getByText('The monthly reading of sign 7 for 2083-09.')).toBeTruthy();
   await press('Yearly', 'tab');
   await press('Share');
-  expect(services.exchange.shareText).toHaveBeenCalledWith(
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
     'Rashifal · Tula · Year 2083 BS\n\nThe yearly reading of sign 7 for 2083.',
   );
   expect(services.api.calls.filter((call) => call.startsWith('rashifal'))).toHaveLength(3);

@@ -231,11 +231,11 @@ test('a restore changes nothing until its preview is confirmed, and nothing from
   const before = new Map(phone.storage.items);
   for (const [file, shown] of [
     [{ kind: 'too-large' }, /too large/],
-    [{ kind: 'picked', text: text.replace('"version": 1', '"version": 2') }, /newer version/],
-    [{ kind: 'picked', text: text.replace('Rudri', '') }, /Reminder 2 .* “title”/],
-    [{ kind: 'picked', text }, 'Rudri'],
+    [{ kind: 'picked', content: text.replace('"version": 1', '"version": 2') }, /newer version/],
+    [{ kind: 'picked', content: text.replace('Rudri', '') }, /Reminder 2 .* “title”/],
+    [{ kind: 'picked', content: text }, 'Rudri'],
   ]) {
-    phone.exchange.pickFile.mockResolvedValue(file);
+    phone.filePicker.pickText.mockResolvedValue(file);
     await press('Restore from a backup');
     expect(screen.getByText(shown)).toBeTruthy();
     expect(phone.storage.items).toEqual(before);

@@ -42,12 +42,15 @@ export function createStandIns({
     },
     storage: createStorageStandIn(),
     files: createFilesStandIn(),
-    exchange: {
-      copy: jest.fn(async () => undefined),
+    clipboard: { copy: jest.fn(async () => undefined) },
+    sharing: {
       shareText: jest.fn(async () => 'shared'),
       saveFile: jest.fn(async () => undefined),
       forgetSavedFiles: jest.fn(async () => undefined),
-      pickFile: jest.fn(async () => ({ kind: 'cancelled' })),
+    },
+    filePicker: {
+      pickText: jest.fn(async () => ({ kind: 'cancelled' })),
+      pickBytes: jest.fn(async () => ({ kind: 'cancelled' })),
     },
     notifications: createNotificationsStandIn(),
     photos: createPhotosStandIn(),

@@ -13,7 +13,7 @@ import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useTask } from '@/lib/print/use-task';
 import { useServices } from '@/lib/runtime/runtime';
-import { useExchange } from '@/lib/sharing/use-exchange';
+import { useCopyText } from '@/lib/sharing/use-sharing';
 import { classes } from '@/lib/theme/classes';
 
 const ROW = 'min-h-11 flex-row flex-wrap content-center items-center gap-x-2 px-3 py-1.5';
@@ -23,8 +23,8 @@ const CELL = 'min-w-[6rem] flex-1';
 export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
   const t = useStrings(bulkStrings);
   const f = useFormat();
-  const { exchange } = useServices();
-  const { copy } = useExchange();
+  const { sharing } = useServices();
+  const copy = useCopyText();
   const { busy, run } = useTask();
   const [wantsFlagged, setWantsFlagged] = useState(false);
 
@@ -33,7 +33,7 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
   const target = era === 'BS' ? 'AD' : 'BS';
   const onlyFlagged = wantsFlagged && flagged > 0;
   const rows = onlyFlagged ? result.firstFlagged : result.firstRows;
-  const file = { name: `dates-${era}-to-${target}.csv`, mimeType: CSV_MIME_TYPE, text: result.csv };
+  const file = { name: `dates-${era}-to-${target}.csv`, mimeType: CSV_MIME_TYPE, content: result.csv };
 
   return (
     <Section title={t.result}>
@@ -58,7 +58,7 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
           icon="download-outline"
           label={t.save}
           busy={!!busy}
-          onPress={() => run('save', t.notSaved, () => exchange.saveFile(file))}
+          onPress={() => run('save', t.notSaved, () => sharing.saveFile(file))}
         />
       </View>
       <Text variant="caption" tone="soft">

@@ -31,13 +31,13 @@ interface ListInputProps {
 export function ListInput({ source, lines, onType, onReplace }: ListInputProps) {
   const t = useStrings(bulkStrings);
   const f = useFormat();
-  const { exchange } = useServices();
+  const { filePicker } = useServices();
   const toast = useToast();
 
   async function openFile() {
     try {
-      const file = await exchange.pickFile({ mimeTypes: CSV_TYPES, maxBytes: MAX_MEGABYTES * 1e6 });
-      if (file.kind === 'picked') onReplace({ name: file.name, text: file.text });
+      const file = await filePicker.pickText({ mimeTypes: CSV_TYPES, maxBytes: MAX_MEGABYTES * 1e6 });
+      if (file.kind === 'picked') onReplace({ name: file.name, text: file.content });
       if (file.kind === 'too-large') onReplace({ name: file.name, text: '', refusal: file });
     } catch {
       toast({ message: t.notOpened, tone: 'error' });
