@@ -1,5 +1,26 @@
-import type { Calendar } from './calendar';
+import { toLatinDigits } from '../text/digits';
+import type { BsMonth, Calendar } from './calendar';
 import type { BsDate, DayNumber } from './types';
+
+export interface YearMonth {
+  readonly year: number;
+  readonly month: number;
+}
+
+/** Reads a link's "2083-09". */
+export function parseMonth(text: unknown): YearMonth | undefined {
+  const match = typeof text === 'string' && /^(\d{4})[-/.](0?[1-9]|1[0-2])$/.exec(toLatinDigits(text.trim()));
+  return match ? { year: Number(match[1]), month: Number(match[2]) } : undefined;
+}
+
+export function addMonths({ year, month }: YearMonth, count: number): YearMonth {
+  const index = year * 12 + month - 1 + count;
+  return { year: Math.floor(index / 12), month: (index % 12) + 1 };
+}
+
+export function daysOfMonth({ firstDay, days }: BsMonth): DayNumber[] {
+  return Array.from({ length: days }, (_, index) => firstDay + index);
+}
 
 export interface BsSpan {
   readonly years: number;
@@ -9,8 +30,8 @@ export interface BsSpan {
 
 /** The same day of a later month, or that month's last day where it has no such day. */
 function monthsAfter(calendar: Calendar, date: BsDate, months: number): DayNumber {
-  const index = date.month - 1 + months;
-  const { firstDay, days } = calendar.month(date.year + Math.floor(index / 12), (index % 12) + 1);
+  const { year, month } = addMonths(date, months);
+  const { firstDay, days } = calendar.month(year, month);
   return firstDay + Math.min(date.day, days) - 1;
 }
 

@@ -1,24 +1,8 @@
+import { daysOfMonth, type YearMonth } from '@/core/dates/months';
 import type { DayNumber } from '@/core/dates/types';
 import { NATIONAL, type Festival, type Holiday } from '@/core/almanac/festivals/types';
 import type { Almanac } from '@/core/almanac/pack/types';
-import { toLatinDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';
-
-export interface YearMonth {
-  readonly year: number;
-  readonly month: number;
-}
-
-/** Reads a link's "2083-09". */
-export function parseMonth(text: unknown): YearMonth | undefined {
-  const match = typeof text === 'string' && /^(\d{4})[-/.](0?[1-9]|1[0-2])$/.exec(toLatinDigits(text.trim()));
-  return match ? { year: Number(match[1]), month: Number(match[2]) } : undefined;
-}
-
-export function addMonths({ year, month }: YearMonth, count: number): YearMonth {
-  const index = year * 12 + month - 1 + count;
-  return { year: Math.floor(index / 12), month: (index % 12) + 1 };
-}
 
 /** What the grid and the hero show of a day. Minor observances are left to Day Detail. */
 export interface DayGlance {
@@ -48,6 +32,5 @@ export function glanceAt(almanac: Almanac, day: DayNumber): DayGlance {
 }
 
 export function glanceAtMonth(almanac: Almanac, { year, month }: YearMonth): DayGlance[] {
-  const { firstDay, days } = almanac.calendar.month(year, month);
-  return Array.from({ length: days }, (_, index) => glanceAt(almanac, firstDay + index));
+  return daysOfMonth(almanac.calendar.month(year, month)).map((day) => glanceAt(almanac, day));
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { isoMonth } from '@/core/dates/iso';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useStartDay } from '@/lib/time/use-time';
-import { addMonths, parseMonth, type YearMonth } from './month';
+import { addMonths, parseMonth, type YearMonth } from '@/core/dates/months';
 
 const LINK_DELAY_MS = 150;
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { openPackFile } from '@/almanac/bundled';
 import { isoDate, isoMonth } from '@/core/dates/iso';
 import { toDevanagariDigits } from '@/core/text/digits';
-import { addMonths, parseMonth } from '@/lib/calendar/month';
+import { addMonths, parseMonth } from '@/core/dates/months';
 import { linkedDay } from './linked-day';
 
 const { calendar } = openPackFile();

@@ -1,12 +1,10 @@
 import type { BsMonth } from '@/core/dates/calendar';
+import { daysOfMonth } from '@/core/dates/months';
 import type { DayNumber } from '@/core/dates/types';
 import { NATIONAL } from '@/core/almanac/festivals/types';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { markup, type Markup } from './html';
 import type { PrintContext } from './page';
-
-export const daysOf = ({ firstDay, days }: BsMonth) =>
-  Array.from({ length: days }, (_, index) => firstDay + index);
 
 export const monthTitle = ({ f }: PrintContext, month: BsMonth) =>
   `${f.month('BS', month.bsMonth)} ${f.number(month.bsYear)}`;
@@ -37,6 +35,8 @@ export function eventsOn({ almanac, f }: PrintContext, day: DayNumber, { withMin
 /** What a reader must know before trusting the month's festivals and holidays. */
 export function monthCautions({ almanac, f, t }: PrintContext, month: BsMonth): string[] {
   const cautions = almanac.holidays.hasNotice(month.bsYear) ? [] : [t.holidaysUnknown];
-  const mayMove = daysOf(month).some((day) => almanac.festivals.on(day).some(({ unsettled }) => unsettled));
+  const mayMove = daysOfMonth(month).some((day) =>
+    almanac.festivals.on(day).some(({ unsettled }) => unsettled),
+  );
   return mayMove ? [...cautions, festivalStrings[f.language].unsettled] : cautions;
 }

@@ -1,5 +1,6 @@
 import type { BsMonth } from '@/core/dates/calendar';
 import { isoMonth } from '@/core/dates/iso';
+import { daysOfMonth } from '@/core/dates/months';
 import type { DayNumber } from '@/core/dates/types';
 import { wallClock } from '@/core/dates/zone';
 import {
@@ -12,7 +13,7 @@ import {
 } from '@/core/almanac/panchanga/names';
 import { lunarDateAt, shownMonthName } from '@/core/almanac/panchanga/lunar-date';
 import { markup } from './html';
-import { adSpan, daysOf, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
+import { adSpan, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
 import { printPage, type PrintContext } from './page';
 
 const CSS = `
@@ -70,7 +71,7 @@ export function panchangaTable(context: PrintContext, month: BsMonth) {
     columns.sun,
     columns.events,
   ];
-  const rows = daysOf(month).map((day, index) => {
+  const rows = daysOfMonth(month).map((day, index) => {
     const fortnight = fortnightOf(context, day);
     const opens = index === 0 || fortnight !== fortnightOf(context, day - 1);
     const dayOff = isNationalHoliday(context, day) || almanac.holidays.isWeeklyDayOff(day);

@@ -1,12 +1,13 @@
 import type { BsMonth } from '@/core/dates/calendar';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { isoMonth } from '@/core/dates/iso';
+import { daysOfMonth } from '@/core/dates/months';
 import type { DayNumber } from '@/core/dates/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import { weekdayName } from '@/core/dates/names';
 import { PAKSHA_NAMES, tithiName } from '@/core/almanac/panchanga/names';
 import { markup } from './html';
-import { adSpan, daysOf, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
+import { adSpan, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
 import { printPage, type PrintContext } from './page';
 
 const CSS = `
@@ -38,7 +39,7 @@ ${eventsOn(context, day)}</td>`;
 
 function muhuratNotes({ almanac, f, t }: PrintContext, month: BsMonth): string[] {
   return LISTED_RITES.flatMap((rite) => {
-    const dates = daysOf(month)
+    const dates = daysOfMonth(month)
       .filter((day) => almanac.muhurats.on(day).some((muhurat) => muhurat.rite === rite))
       .map((day) => f.number(day - month.firstDay + 1));
     return dates.length > 0 ? [t.muhuratDays(f.name(CEREMONY_NAMES[rite]), dates.join(', '))] : [];
