@@ -8,7 +8,7 @@ import { festivalDates } from './dates';
 import { buildHolidays } from './holidays';
 import type { Rule } from './rule';
 import { lunarYearsOf } from './rule-days';
-import { readAbout, readCustoms, readFestivals, readPublished } from './tables';
+import { readAbout, readFestivals, readPublished } from './tables';
 
 /** Tihar's first days fall just before the new moon, and would move with its last. */
 const DAYS_BEFORE_NEW_MOON = 4;
@@ -60,7 +60,7 @@ export function buildFestivals(context: BuildContext): {
   );
   const about = readAbout(context, festivals);
   const published = readPublished(context, festivals);
-  const daysOf = festivalDates(context, festivals, readCustoms(context, festivals), published);
+  const daysOf = festivalDates(context, festivals, published);
   return {
     festivals: {
       list: festivals.map((row) => ({

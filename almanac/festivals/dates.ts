@@ -2,7 +2,7 @@ import type { DayNumber } from '@/core/dates/types';
 import type { LunarCalendar } from '@/core/almanac/observance/observance';
 import { refuse } from '../tables/table';
 import { ruleDays } from './rule-days';
-import type { CustomRow, FestivalRow, PublishedRow } from './tables';
+import type { FestivalRow, PublishedRow } from './tables';
 
 /** A ruling on an adhik month can move a festival by one lunar month. Further than that is a slip. */
 const FURTHEST_MOVE = 35;
@@ -38,7 +38,6 @@ function withPublished(
 export function festivalDates(
   almanac: LunarCalendar,
   festivals: readonly FestivalRow[],
-  customs: readonly CustomRow[],
   published: readonly PublishedRow[],
 ): (id: string) => readonly DayNumber[] {
   const known = new Map<string, DayNumber[]>();
@@ -47,14 +46,8 @@ export function festivalDates(
     if (!days) {
       const festival = festivals.find((each) => each.id === id)!;
       const { when, since = 0 } = festival;
-      const own = customs.filter((row) => row.festival === festival);
-      const ruleIn = (year: number) =>
-        own.find((row) => row.first_year <= year && year <= row.last_year)?.when ?? when;
-      const byRule = [when, ...own.map((row) => row.when)].flatMap((rule) =>
-        ruleDays(almanac, rule, daysOf).filter((day) => {
-          const { year } = almanac.calendar.toBs(day);
-          return year >= since && ruleIn(year) === rule;
-        }),
+      const byRule = ruleDays(almanac, when, daysOf).filter(
+        (day) => almanac.calendar.toBs(day).year >= since,
       );
       days = withPublished(
         festival,

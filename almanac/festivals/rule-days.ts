@@ -14,7 +14,6 @@ import type { Rule, TithiRule } from './rule';
 const FIRST_LIGHT_MS = 96 * MINUTE_MS;
 const DASHAMI = 10;
 const DWADASHI = 12;
-const MONDAY_AND_SATURDAY = [1, 6];
 
 const range = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, at) => first + at);
@@ -40,8 +39,6 @@ function tithiDay(almanac: LunarCalendar, month: LunarMonth, rule: TithiRule) {
   const span = panchanga.tithiOf(month, rule.tithi);
   const day = dayKeeping(almanac, span, rule.part);
   if (day === undefined) return undefined;
-  const beginsOn = span.start < panchanga.sunrise(day) ? day - 1 : day;
-  if (rule.mondayOrSaturday && MONDAY_AND_SATURDAY.includes(weekdayOf(beginsOn))) return beginsOn;
   return rule.laterDay && partOfDay(panchanga, day + 1, rule.part).start < span.end ? day + 1 : day;
 }
 

@@ -17,8 +17,6 @@ export interface TithiRule {
   readonly laterDay: boolean;
   /** In a year with an adhik month of this name, do not wait for the regular one. */
   readonly adhikFirst: boolean;
-  /** When the tithi begins on a Monday or a Saturday, take that day whatever part it covers. */
-  readonly mondayOrSaturday: boolean;
 }
 
 export type Rule =
@@ -49,7 +47,7 @@ function tithiNumber(words: string): number {
 
 function tithiRule(monthText: string, tithiText: string, rest: string): TithiRule {
   const [part = '', ...notes] = rest.split(/ ?[;,] ?/);
-  const options = notes.map(cell.choice(['later day', 'adhik first', 'Monday or Saturday first']));
+  const options = notes.map(cell.choice(['later day', 'adhik first']));
   const name = cell.choice([...MONTHS, 'every', 'adhik'])(monthText);
   const tithi = tithiNumber(tithiText);
   return {
@@ -59,7 +57,6 @@ function tithiRule(monthText: string, tithiText: string, rest: string): TithiRul
     part: dayPart(part),
     laterDay: options.includes('later day'),
     adhikFirst: options.includes('adhik first'),
-    mondayOrSaturday: options.includes('Monday or Saturday first'),
   };
 }
 

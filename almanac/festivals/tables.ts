@@ -29,7 +29,6 @@ export function listOf<T>(read: Cell<T>): Cell<T[]> {
 }
 
 export type FestivalRow = ReturnType<typeof readFestivals>[number];
-export type CustomRow = ReturnType<typeof readCustoms>[number];
 export type PublishedRow = ReturnType<typeof readPublished>[number];
 
 export const festivalOf = (festivals: readonly FestivalRow[]) => rowOf(festivals, 'festivals.csv');
@@ -68,29 +67,6 @@ export function readAbout({ sources }: BuildContext, festivals: readonly Festiva
   const about = new Map(rows.map((row) => [row.festival.id, { ne: row.about_ne, en: row.about_en }]));
   const bare = festivals.find((festival) => festival.rank === 'major' && !about.has(festival.id));
   return bare ? refuse(bare, 'A major festival needs its sentences in about.csv.') : about;
-}
-
-/** Years in which patros date a festival by another rule than its usual one. */
-export function readCustoms({ sources, calendar }: BuildContext, festivals: readonly FestivalRow[]) {
-  const year = cell.integer(calendar.firstYear, calendar.lastYear);
-  const rows = readTable(sources, 'festivals/customs.csv', {
-    festival: festivalOf(festivals),
-    first_year: year,
-    last_year: year,
-    when: readRule,
-  });
-  for (const row of rows) {
-    if (row.last_year < row.first_year) refuse(row, 'last_year: Expected the first year or a later one.');
-    if ('to' in row.when) refuse(row, 'when: A custom cannot follow another festival.');
-    const first = rows.find(
-      (other) =>
-        other.festival === row.festival &&
-        other.first_year <= row.last_year &&
-        row.first_year <= other.last_year,
-    )!;
-    if (first !== row) refuse(row, `Line ${first.line} has a rule for some of these years.`);
-  }
-  return rows;
 }
 
 export function readPublished({ sources, calendar }: BuildContext, festivals: readonly FestivalRow[]) {
