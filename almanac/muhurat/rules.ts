@@ -65,7 +65,7 @@ const HOUSE = {
   },
 } as const;
 
-/** docs/muhurats.md gives these in words. */
+/** docs/engineering/muhurats.md gives these in words. */
 export const RULES: Record<Rite, RiteRules> = {
   bibaha: {
     months: [1, 2, 3, 8, 10, 11],

@@ -18,7 +18,7 @@ export const sourcesStrings = defineStrings({
       },
       checks: {
         heading: 'What it was checked against',
-        text: 'We compared over 2,000 days with the figures that Nepali publishers put online. The tithi agreed on all but two, when it ended within a minute of sunrise. For a wedding or a shraddha that hangs on a few minutes, ask your priest.',
+        text: 'We compared over 2,000 days with the figures that Nepali patros have published online; we saw no printed copy. The tithi agreed on all but two, when it ended within a minute of sunrise. For a wedding or a shraddha that hangs on a few minutes, ask your priest.',
       },
     },
     months: 'Month lengths',
@@ -51,7 +51,7 @@ export const sourcesStrings = defineStrings({
       },
       checks: {
         heading: 'केसँग भिडाइएको छ',
-        text: 'नेपाली प्रकाशकहरूले अनलाइन राखेका २,००० भन्दा बढी दिनको पञ्चाङ्गसँग हामीले भिडायौं। दुई दिनबाहेक सबैमा तिथि मिल्यो; ती दुई दिन तिथि सूर्योदयको एक मिनेटभित्रै सकिएको थियो। केही मिनेटकै अन्तरले विवाह वा श्राद्धको दिन फरक पर्ने भए पुरोहितसँग सोध्नुहोस्।',
+        text: 'नेपाली पात्रोहरूले अनलाइन प्रकाशित गरेका २,००० भन्दा बढी दिनको पञ्चाङ्गसँग हामीले भिडायौं; छापिएको पात्रो भने हेरेका छैनौं। दुई दिनबाहेक सबैमा तिथि मिल्यो; ती दुई दिन तिथि सूर्योदयको एक मिनेटभित्रै सकिएको थियो। केही मिनेटकै अन्तरले विवाह वा श्राद्धको दिन फरक पर्ने भए पुरोहितसँग सोध्नुहोस्।',
       },
     },
     months: 'महिनाका दिन',

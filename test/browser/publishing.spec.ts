@@ -11,7 +11,7 @@ async function almanac(...args: string[]) {
   return stdout;
 }
 
-/** Steps 1 and 2 of "Publishing a pack" in docs/backend.md, for the first year that is still provisional. */
+/** The edits of docs/operating/almanac-tables.md, for the first year that is still provisional. */
 function editTables(sources: string) {
   const read = (table: string) => readFileSync(join(sources, table), 'utf8');
   const add = (table: string, row: string) => appendFileSync(join(sources, table), `${row}\n`);
