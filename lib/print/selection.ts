@@ -1,8 +1,7 @@
 import type { Calendar } from '@/core/dates/calendar';
-import { fromIsoDate } from '@/core/dates/iso';
+import { parseMonth } from '@/core/dates/months';
 import type { BsDate } from '@/core/dates/types';
 import { CEREMONIES, type Ceremony } from '@/core/almanac/muhurat/types';
-import { toLatinDigits } from '@/core/text/digits';
 
 export const SUBJECTS = ['calendar', 'panchanga', 'holidays', 'festivals', 'muhurats'] as const;
 export type Subject = (typeof SUBJECTS)[number];
@@ -27,8 +26,8 @@ export function readSelection(
   const what = SUBJECTS.find((each) => each === (params.what ?? 'calendar'));
   const ceremony = CEREMONIES.find((each) => each === (params.ceremony ?? 'bibaha'));
   const month = params.month ?? (params.year && `${params.year}-01`);
-  const date = month ? fromIsoDate('BS', toLatinDigits(`${month}-01`)) : today;
-  if (!what || !ceremony || !date || date.month < 1 || date.month > 12) return 'bad-link';
+  const date = month ? parseMonth(`${month}`) : today;
+  if (!what || !ceremony || !date) return 'bad-link';
   const scope = params.scope?.toString();
   return calendar.hasYear(date.year)
     ? { what, ceremony, scope, year: date.year, month: date.month }
