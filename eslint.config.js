@@ -1,40 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
-
-const folders = [
-  'app',
-  'components',
-  'lib',
-  'device',
-  'core',
-  'almanac',
-  'server',
-  'dev',
-  'test',
-  'bench',
-  'scripts',
-];
-
-/** What each shipping folder may import besides itself. */
-const mayImport = {
-  app: ['components', 'lib', 'core'],
-  components: ['lib', 'core'],
-  lib: ['core'],
-  device: ['lib', 'core'],
-  core: [],
-  almanac: ['core'],
-  server: ['core'],
-};
-
-const zones = [
-  ...Object.entries(mayImport).map(([folder, allowed]) => ({
-    target: `./${folder}`,
-    from: folders
-      .filter((other) => other !== folder && !allowed.includes(other))
-      .map((other) => `./${other}`),
-  })),
-  { target: ['./index.ts', './start.tsx', './routes.tsx'], from: ['./dev', './test'] },
-];
+const zones = require('./scripts/lint/import-order');
+const noCycle = require('./scripts/lint/no-cycle');
 
 const tests = ['test/**', '**/*.test.{ts,tsx}'];
 
@@ -96,6 +63,12 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       '@typescript-eslint/no-explicit-any': 'error',
     },
+  },
+  {
+    files: ['{core,lib}/**/*.{ts,tsx}'],
+    ignores: tests,
+    plugins: { ghadipala: { rules: { 'no-cycle': noCycle } } },
+    rules: { 'ghadipala/no-cycle': 'error' },
   },
   {
     files: ['core/**/*.ts'],

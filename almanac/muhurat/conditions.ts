@@ -1,5 +1,5 @@
 import { karanaName } from '@/core/almanac/panchanga/names';
-import { GRAHAS, type Graha } from '@/core/sky/planets';
+import { GRAHAS, type Graha } from '@/core/sky/grahas';
 import type { Stretch } from './stretches';
 
 /** Something that a good moment has to meet. */

@@ -2,6 +2,7 @@ import { SearchLunarEclipse } from 'astronomy-engine';
 import { MINUTE_MS, type DayNumber } from '@/core/dates/types';
 import type { Panchanga } from '@/core/almanac/panchanga/types';
 import { kalamsha } from '@/core/sky/horizon';
+import { KATHMANDU } from '@/core/sky/sun-times';
 
 /** The only numbers that are fitted to the published lists. */
 export interface Thresholds {
@@ -41,7 +42,7 @@ export const kshayaMonth: Season = (panchanga, day) => panchanga.lunarMonthAt(pa
 /** Guru or Shukra asta: the planet is lost in the Sun's light. */
 export const planetSet: Season = (panchanga, day, thresholds) =>
   (['jupiter', 'venus'] as const).some(
-    (planet) => kalamsha(planet, panchanga.sunset(day)) < thresholds[planet],
+    (planet) => kalamsha(planet, panchanga.sunset(day), KATHMANDU) < thresholds[planet],
   );
 
 /** The Earth's shadow falls on the Moon that night. The Sun's eclipses need no rule: they come at Aunsi. */

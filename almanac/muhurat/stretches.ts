@@ -2,7 +2,9 @@ import { weekdayOf } from '@/core/dates/gregorian';
 import { DAY_MS, MINUTE_MS, type DayNumber, type Instant, type Interval } from '@/core/dates/types';
 import type { Panchanga } from '@/core/almanac/panchanga/types';
 import { lagnaStarts } from '@/core/sky/horizon';
-import { siderealLongitude, type Graha } from '@/core/sky/planets';
+import { siderealLongitude } from '@/core/sky/planets';
+import { KATHMANDU } from '@/core/sky/sun-times';
+import type { Graha } from '@/core/sky/grahas';
 import { sunLongitude } from '@/core/sky/surya-siddhanta';
 
 /** A stretch of a day in which the lagna and the panchanga's elements stay the same. */
@@ -42,11 +44,13 @@ export const nearestMinute = (instant: Instant): Instant => Math.round(instant /
 
 /** Cuts some hours of a day, a whole day at most, wherever something that a rule looks at changes. */
 export function stretchesOf(panchanga: Panchanga, day: DayNumber, hours: Interval): Stretch[] {
-  const oneTurn = lagnaStarts(hours.start - DAY_MS / 4);
-  const lagnas = [...oneTurn, ...lagnaStarts(oneTurn[11]!.start + MINUTE_MS)].map(({ sign, start }) => ({
-    sign,
-    start: nearestMinute(start),
-  }));
+  const oneTurn = lagnaStarts(hours.start - DAY_MS / 4, KATHMANDU);
+  const lagnas = [...oneTurn, ...lagnaStarts(oneTurn[11]!.start + MINUTE_MS, KATHMANDU)].map(
+    ({ sign, start }) => ({
+      sign,
+      start: nearestMinute(start),
+    }),
+  );
   const changes = [...lagnas, ...CHANGING.flatMap((series) => panchanga.during(series, hours))]
     .map(({ start }) => start)
     .filter((start) => start > hours.start && start < hours.end);

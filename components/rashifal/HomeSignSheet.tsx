@@ -4,7 +4,7 @@ import { OptionRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { SIGNS } from '@/core/api/rashifal-period';
-import { nameSyllables } from '@/core/rashifal/signs';
+import { nameSyllables } from '@/core/almanac/panchanga/rashi-names';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { signTitle } from '@/lib/rashifal/sign-title';
 import { rashifalStrings } from '@/lib/rashifal/strings';

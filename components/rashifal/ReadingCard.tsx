@@ -3,7 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
-import { nameSyllables } from '@/core/rashifal/signs';
+import { nameSyllables } from '@/core/almanac/panchanga/rashi-names';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { signTitle } from '@/lib/rashifal/sign-title';
 import { rashifalStrings } from '@/lib/rashifal/strings';

@@ -1,25 +1,31 @@
 import { Body, Equator, Observer, SiderealTime } from 'astronomy-engine';
 import { DAY_MS, type Instant } from '../dates/types';
-import { KATHMANDU } from './sun-times';
 import { ayanamsa } from './planets';
+import type { Place } from './sun-times';
 
 const DEGREE = Math.PI / 180;
 const TILT = 23.437 * DEGREE;
 const DEGREES_PER_DAY = 360.985647;
-const OBSERVER = new Observer(KATHMANDU.latitude, KATHMANDU.longitude, 0);
 
-/** How far the sky turns between a point's rising over Kathmandu and its crossing the meridian, in degrees. */
-const halfArc = (declination: number) =>
-  Math.acos(-Math.tan(KATHMANDU.latitude * DEGREE) * Math.tan(declination * DEGREE)) / DEGREE;
+/**
+ * How far the sky turns between a point's rising and its crossing the meridian, in degrees.
+ * NaN for a point that is always up there, or never.
+ */
+const halfArc = (declination: number, { latitude }: Place) =>
+  Math.acos(-Math.tan(latitude * DEGREE) * Math.tan(declination * DEGREE)) / DEGREE;
 
-/** When each sign (1 is Mesha) next begins to rise over Kathmandu, which makes it the lagna. Soonest first. */
-export function lagnaStarts(after: Instant): { sign: number; start: Instant }[] {
-  const meridian = SiderealTime(new Date(after)) * 15 + KATHMANDU.longitude;
+/**
+ * When each sign (1 is Mesha) next begins to rise, which makes it the lagna. Soonest first.
+ * Empty inside the polar circles, where some signs never rise and others rise backwards.
+ */
+export function lagnaStarts(after: Instant, place: Place): { sign: number; start: Instant }[] {
+  if (Math.abs(place.latitude) >= 90 - TILT / DEGREE) return [];
+  const meridian = SiderealTime(new Date(after)) * 15 + place.longitude;
   return Array.from({ length: 12 }, (_, index) => {
     const tropical = (index * 30 + ayanamsa(after)) * DEGREE;
     const ascension = Math.atan2(Math.sin(tropical) * Math.cos(TILT), Math.cos(tropical)) / DEGREE;
     const declination = Math.asin(Math.sin(tropical) * Math.sin(TILT)) / DEGREE;
-    const toTurn = (ascension - halfArc(declination) - meridian + 1080) % 360;
+    const toTurn = (ascension - halfArc(declination, place) - meridian + 1080) % 360;
     return { sign: index + 1, start: after + (toTurn / DEGREES_PER_DAY) * DAY_MS };
   }).sort((a, b) => a.start - b.start);
 }
@@ -27,11 +33,13 @@ export function lagnaStarts(after: Instant): { sign: number; start: Instant }[] 
 /**
  * The kalamsha: how long a planet rises before the Sun or sets after it, in degrees of the sky's turning
  * (four minutes each). It is the Surya Siddhanta's measure of whether the planet can be seen.
+ * NaN where the Sun or the planet does not rise and set that day.
  */
-export function kalamsha(planet: 'jupiter' | 'venus', instant: Instant): number {
-  const place = (body: Body) => Equator(body, new Date(instant), OBSERVER, true, true);
-  const sun = place(Body.Sun);
-  const body = place(planet === 'venus' ? Body.Venus : Body.Jupiter);
+export function kalamsha(planet: 'jupiter' | 'venus', instant: Instant, place: Place): number {
+  const observer = new Observer(place.latitude, place.longitude, 0);
+  const position = (body: Body) => Equator(body, new Date(instant), observer, true, true);
+  const sun = position(Body.Sun);
+  const body = position(planet === 'venus' ? Body.Venus : Body.Jupiter);
   const apart = (((body.ra - sun.ra) * 15 + 540) % 360) - 180;
-  return Math.abs(apart) + halfArc(body.dec) - halfArc(sun.dec);
+  return Math.abs(apart) + halfArc(body.dec, place) - halfArc(sun.dec, place);
 }

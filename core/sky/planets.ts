@@ -1,18 +1,6 @@
 import { Body, GeoVector, RotateVector, Rotation_EQJ_ECL, SphereFromVector } from 'astronomy-engine';
 import { DAY_MS, type Instant } from '../dates/types';
-
-export const GRAHAS = [
-  'sun',
-  'moon',
-  'mars',
-  'mercury',
-  'jupiter',
-  'venus',
-  'saturn',
-  'rahu',
-  'ketu',
-] as const;
-export type Graha = (typeof GRAHAS)[number];
+import { signOf, withinCircle, type Graha } from './grahas';
 
 const BODIES = {
   sun: Body.Sun,
@@ -29,7 +17,6 @@ const LAHIRI_AT_J2000 = 23.857092;
 const TO_J2000_ECLIPTIC = Rotation_EQJ_ECL();
 
 const centuries = (instant: Instant) => (instant - J2000) / (36_525 * DAY_MS);
-const withinCircle = (degrees: number) => ((degrees % 360) + 360) % 360;
 
 /** The Lahiri ayanamsa: how many degrees the start of Mesha lies past the mean equinox. */
 export function ayanamsa(instant: Instant): number {
@@ -54,5 +41,5 @@ export function siderealLongitude(graha: Graha, instant: Instant): number {
 
 /** 1 is Mesha. */
 export function siderealSign(graha: Graha, instant: Instant): number {
-  return Math.floor(siderealLongitude(graha, instant) / 30) + 1;
+  return signOf(siderealLongitude(graha, instant));
 }

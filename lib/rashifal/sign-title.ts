@@ -1,5 +1,5 @@
 import { rashiName } from '@/core/almanac/panchanga/names';
-import { WESTERN_NAMES } from '@/core/rashifal/signs';
+import { WESTERN_NAMES } from '@/core/almanac/panchanga/rashi-names';
 import type { Bilingual } from '@/core/text/language';
 
 /** "तुला", or "Tula (Libra)" for readers who know the signs by their English names. */

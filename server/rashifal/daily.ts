@@ -1,7 +1,8 @@
-import type { Graha } from '@/core/sky/planets';
+import type { Chart } from '@/core/sky/chart';
+import type { Graha } from '@/core/sky/grahas';
 import type { DayNumber } from '@/core/dates/types';
 import type { Bilingual } from '@/core/text/language';
-import { strengthOf, transitOf, type Chart } from './gochara';
+import { strengthOf, transitOf } from './gochara';
 import { FAMILY } from './prose/daily-family';
 import { MONEY } from './prose/daily-money';
 import { VIGOUR } from './prose/daily-vigour';

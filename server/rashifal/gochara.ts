@@ -1,9 +1,7 @@
-import { GRAHAS, siderealLongitude, type Graha } from '@/core/sky/planets';
-import { DAY_MS, type DayNumber, type Instant } from '@/core/dates/types';
+import { chartsAt, type Chart } from '@/core/sky/chart';
+import { GRAHAS, houseFrom, type Graha } from '@/core/sky/grahas';
+import type { DayNumber } from '@/core/dates/types';
 import type { Panchanga } from '@/core/almanac/panchanga/types';
-
-/** Each graha's sign, 1–12. */
-export type Chart = Readonly<Record<Graha, number>>;
 
 /** One graha, as a rashi meets it. */
 export interface Transit {
@@ -36,52 +34,17 @@ const KIN: Partial<Record<Graha, Graha>> = { sun: 'saturn', saturn: 'sun', moon:
 
 const WEAKEST_HOUSES = [4, 8, 12];
 
-/** A little over the most degrees that each moves in a day, forwards or back. */
-const TOP_SPEED = {
-  mars: 0.9,
-  mercury: 2.4,
-  jupiter: 0.27,
-  venus: 1.4,
-  saturn: 0.15,
-  rahu: 0.06,
-  ketu: 0.06,
-};
-
-/** Placing a planet is costly, so it is placed again only once it could have reached an edge of its sign. */
-function signsAt(graha: keyof typeof TOP_SPEED, instants: readonly Instant[]): number[] {
-  let sign = 0;
-  let holdsUntil = -Infinity;
-  return instants.map((instant) => {
-    if (instant >= holdsUntil) {
-      const longitude = siderealLongitude(graha, instant);
-      const toEdge = Math.min(longitude % 30, 30 - (longitude % 30));
-      sign = Math.floor(longitude / 30) + 1;
-      holdsUntil = instant + (toEdge / TOP_SPEED[graha]) * DAY_MS;
-    }
-    return sign;
-  });
-}
-
 /**
  * A chart for each of `days`, which must be in order, at sunrise in Kathmandu. The Sun and Moon are the
  * pack's, so a reading agrees with the app's panchanga.
  */
 export function chartsOn(panchanga: Panchanga, days: readonly DayNumber[]): Chart[] {
   const sunrises = days.map((day) => panchanga.sunrise(day));
-  const courses = GRAHAS.map((graha) => ({
-    graha,
-    signs:
-      graha === 'sun' || graha === 'moon'
-        ? sunrises.map((sunrise) => panchanga.at(`${graha}Sign`, sunrise).number)
-        : signsAt(graha, sunrises),
-  }));
-  return days.map(
-    (_, index) => Object.fromEntries(courses.map(({ graha, signs }) => [graha, signs[index]])) as Chart,
-  );
+  return chartsAt(sunrises, (luminary, sunrise) => panchanga.at(`${luminary}Sign`, sunrise).number);
 }
 
 export function transitOf(chart: Chart, graha: Graha, rashi: number): Transit {
-  const houseOf = (other: Graha) => ((chart[other] - rashi + 12) % 12) + 1;
+  const houseOf = (other: Graha) => houseFrom(rashi, chart[other]);
   const house = houseOf(graha);
   const cancelledFrom = FAVOURABLE[graha][house];
   const vedha = cancelledFrom

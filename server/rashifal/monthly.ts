@@ -1,4 +1,4 @@
-import type { Graha } from '@/core/sky/planets';
+import type { Graha } from '@/core/sky/grahas';
 import type { Bilingual } from '@/core/text/language';
 import { strengthOf, transitOf } from './gochara';
 import { MARS } from './prose/mars';

@@ -4,7 +4,7 @@ import { DateError } from '@/core/dates/errors';
 import { isDateProblem, parseDate } from '@/core/dates/parse';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import { PERIOD_NAMES, periodKeyOf, PERIODS, SIGNS, type Period } from '@/core/api/rashifal-period';
-import { WESTERN_NAMES } from '@/core/rashifal/signs';
+import { WESTERN_NAMES } from '@/core/almanac/panchanga/rashi-names';
 import { toLatinDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';
 import { foldSpelling } from '@/core/text/spelling';

@@ -1,4 +1,4 @@
-import type { Graha } from '@/core/sky/planets';
+import type { Graha } from '@/core/sky/grahas';
 import type { BsDate } from '@/core/dates/types';
 import { bsMonthName } from '@/core/dates/names';
 import { numberedNames } from '@/core/text/name-list';

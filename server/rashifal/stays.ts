@@ -1,6 +1,7 @@
-import type { Graha } from '@/core/sky/planets';
+import type { Chart } from '@/core/sky/chart';
+import type { Graha } from '@/core/sky/grahas';
 import type { BsDate } from '@/core/dates/types';
-import { transitOf, type Chart, type Transit } from './gochara';
+import { transitOf, type Transit } from './gochara';
 
 export interface ChartedDay {
   readonly date: BsDate;
