@@ -5,14 +5,14 @@ import { csvFile, icsFile } from '@/lib/print/files';
 import type { YearList } from '@/lib/print/lists';
 import type { PrintContext } from '@/lib/print/page';
 import { printStrings } from '@/lib/print/strings';
-import { useTask } from '@/lib/print/use-task';
+import { useAction } from '@/lib/query/use-action';
 import { useServices } from '@/lib/runtime/runtime';
 import type { PrintJob } from '@/lib/services/printer';
 
 export function PrintButtons({ makeJob }: { makeJob(): PrintJob }) {
   const t = useStrings(printStrings);
   const { print, sharePdf } = useServices().printer;
-  const { busy, run } = useTask<'print' | 'pdf'>();
+  const { start, pendingInput } = useAction((output: typeof print) => output(makeJob()), t.notPrinted);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -20,16 +20,16 @@ export function PrintButtons({ makeJob }: { makeJob(): PrintJob }) {
         variant="primary"
         icon="print-outline"
         label={sharePdf ? t.print : t.printOrPdf}
-        busy={busy === 'print'}
-        onPress={() => run('print', t.notPrinted, () => print(makeJob()))}
+        busy={pendingInput === print}
+        onPress={() => start(print)}
       />
       {sharePdf && (
         <Button
           className="grow"
           icon="document-outline"
           label={t.pdf}
-          busy={busy === 'pdf'}
-          onPress={() => run('pdf', t.notPrinted, () => sharePdf(makeJob()))}
+          busy={pendingInput === sharePdf}
+          onPress={() => start(sharePdf)}
         />
       )}
     </View>
@@ -44,7 +44,10 @@ const FORMATS = [
 export function FileButtons({ context, list }: { context: PrintContext; list: YearList }) {
   const t = useStrings(printStrings);
   const { sharing, clock } = useServices();
-  const { busy, run } = useTask<'ics' | 'csv'>();
+  const { start, pendingInput } = useAction(
+    (makeFile: typeof icsFile) => sharing.saveFile(makeFile(context, list, clock.now())),
+    t.notSaved,
+  );
   return (
     <View className="flex-row flex-wrap gap-2">
       {FORMATS.map(({ format, icon, makeFile }) => (
@@ -53,10 +56,8 @@ export function FileButtons({ context, list }: { context: PrintContext; list: Ye
           className="grow"
           icon={icon}
           label={t[format]}
-          busy={busy === format}
-          onPress={() =>
-            run(format, t.notSaved, () => sharing.saveFile(makeFile(context, list, clock.now())))
-          }
+          busy={pendingInput === makeFile}
+          onPress={() => start(makeFile)}
         />
       ))}
     </View>

@@ -11,7 +11,7 @@ import { CSV_MIME_TYPE } from '@/core/files/csv/write';
 import type { Era } from '@/core/dates/types';
 import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { useTask } from '@/lib/print/use-task';
+import { useAction } from '@/lib/query/use-action';
 import { useServices } from '@/lib/runtime/runtime';
 import { useCopyText } from '@/lib/sharing/use-sharing';
 import { classes } from '@/lib/theme/classes';
@@ -25,7 +25,6 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
   const f = useFormat();
   const { sharing } = useServices();
   const copy = useCopyText();
-  const { busy, run } = useTask();
   const [wantsFlagged, setWantsFlagged] = useState(false);
 
   const { converted, failed, doubtful, emptyRows, guarded } = result;
@@ -34,6 +33,7 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
   const onlyFlagged = wantsFlagged && flagged > 0;
   const rows = onlyFlagged ? result.firstFlagged : result.firstRows;
   const file = { name: `dates-${era}-to-${target}.csv`, mimeType: CSV_MIME_TYPE, content: result.csv };
+  const saving = useAction(() => sharing.saveFile(file), t.notSaved);
 
   return (
     <Section title={t.result}>
@@ -57,8 +57,8 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
           className="grow"
           icon="download-outline"
           label={t.save}
-          busy={!!busy}
-          onPress={() => run('save', t.notSaved, () => sharing.saveFile(file))}
+          busy={saving.isPending}
+          onPress={saving.start}
         />
       </View>
       <Text variant="caption" tone="soft">
