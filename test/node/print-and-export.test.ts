@@ -25,10 +25,12 @@ const printouts = (context, year) => [
 ];
 
 const eventsOf = (context, list) =>
-  new ICAL.Component(ICAL.parse(icsFile(context, list, 0).text)).getAllSubcomponents('vevent').map((part) => {
-    const { uid, summary, description, startDate } = new ICAL.Event(part);
-    return { uid, summary, description, date: startDate.toString() };
-  });
+  new ICAL.Component(ICAL.parse(icsFile(context, list, 0).content))
+    .getAllSubcomponents('vevent')
+    .map((part) => {
+      const { uid, summary, description, startDate } = new ICAL.Event(part);
+      return { uid, summary, description, date: startDate.toString() };
+    });
 
 describe('files', () => {
   test('holidays read back as all-day events that say whom they are for', () => {
@@ -52,7 +54,7 @@ describe('files', () => {
     ['muhurats', muhuratsOf(english, 2083, 'other')],
   ])('the two files of %s hold the same dates, and no event shares an id', (_, list) => {
     const events = eventsOf(english, list);
-    const { data } = Papa.parse(csvFile(english, list).text, { header: true, skipEmptyLines: true });
+    const { data } = Papa.parse(csvFile(english, list).content, { header: true, skipEmptyLines: true });
     expect(events.length).toBeGreaterThan(10);
     expect(data.map((row) => row['AD date']).filter(Boolean)).toEqual(events.map(({ date }) => date));
     expect(new Set(events.map(({ uid }) => uid)).size).toBe(events.length);
