@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/lib/services/services';
 import { createApi } from './api';
 import { clipboard } from './clipboard';
@@ -10,6 +9,7 @@ import { createPackTrust } from './pack-trust';
 import { photos } from './photos';
 import { createPrinter } from './printer';
 import { sharing } from './sharing';
+import { createStorage } from './storage';
 import { clock, system } from './system';
 
 /** The real services, given the backend's address and the keys that may sign a pack. */
@@ -17,7 +17,7 @@ export function deviceServices({ apiUrl, packKeys }: { apiUrl?: string; packKeys
   return {
     clock,
     system,
-    storage: AsyncStorage,
+    storage: createStorage(),
     files: createFiles(),
     clipboard,
     sharing,

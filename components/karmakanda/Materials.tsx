@@ -5,8 +5,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { toggled, usePreference, usePreferences } from '@/lib/karmakanda/preferences';
+import { usePreference, usePreferences } from '@/lib/karmakanda/preferences';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
+import { withListed } from '@/lib/storage/record';
 import { useReaderType, useReading } from './reading';
 
 export function Materials() {
@@ -17,7 +18,8 @@ export function Materials() {
   const { update } = usePreferences();
   const ticks = usePreference('ticks');
   const ticked = materials.map(({ ne }) => ne).filter((name) => ticks[id]?.includes(name));
-  const setTicked = (names: readonly string[]) => update({ ticks: { ...ticks, [id]: names } });
+  const setTicked = (names: readonly string[], on: boolean) =>
+    update((saved) => ({ ticks: { ...saved.ticks, [id]: withListed(saved.ticks[id] ?? [], names, on) } }));
   return (
     <View className="gap-2 pt-6">
       <View className="min-h-11 flex-row flex-wrap items-center gap-x-1">
@@ -26,7 +28,7 @@ export function Materials() {
         </Text>
         <Text tone="soft">{t.ready(f.number(ticked.length), f.number(materials.length))}</Text>
         {ticked.length > 0 && (
-          <IconButton icon="refresh-outline" label={t.clearTicks} onPress={() => setTicked([])} />
+          <IconButton icon="refresh-outline" label={t.clearTicks} onPress={() => setTicked(ticked, false)} />
         )}
       </View>
       <RowsCard>
@@ -37,7 +39,7 @@ export function Materials() {
               key={material.ne}
               role="checkbox"
               aria-checked={checked}
-              onPress={() => setTicked(toggled(ticked, material.ne))}
+              onPress={() => setTicked([material.ne], !checked)}
               className="min-h-11 flex-row items-center gap-3 px-3 py-2"
             >
               <Icon

@@ -44,7 +44,7 @@ export function Reader({ text }: { text: KarmakandaText }) {
     (key: string) => {
       const { bookmarks } = store.getState();
       if ((bookmarks[text.id] ?? rows[0]?.key) !== key)
-        update({ bookmarks: { ...bookmarks, [text.id]: key } });
+        update((saved) => ({ bookmarks: { ...saved.bookmarks, [text.id]: key } }));
     },
     [rows, store, text.id, update],
   );

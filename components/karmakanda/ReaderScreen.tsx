@@ -10,9 +10,10 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { CATALOG } from '@/lib/karmakanda/catalog';
 import { BUNDLED_FILES } from '@/lib/karmakanda/files';
-import { toggled, usePreference, usePreferences } from '@/lib/karmakanda/preferences';
+import { usePreference, usePreferences } from '@/lib/karmakanda/preferences';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 import { useLoaded } from '@/lib/karmakanda/use-loaded';
+import { withListed } from '@/lib/storage/record';
 import { Reader } from './Reader';
 
 const backToLibrary = () => goBack('/karmakanda');
@@ -26,7 +27,7 @@ function FavouriteButton({ id }: { id: string }) {
     <IconButton
       label={chosen ? t.removeFavourite : t.addFavourite}
       icon={chosen ? 'star' : 'star-outline'}
-      onPress={() => update({ favourites: toggled(favourites, id) })}
+      onPress={() => update((saved) => ({ favourites: withListed(saved.favourites, [id], !chosen) }))}
     />
   );
 }

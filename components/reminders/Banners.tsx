@@ -1,8 +1,8 @@
 import { Notice } from '@/components/ui/States';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { expectedDatesOf } from '@/lib/reminders/records';
 import { schedulerOf } from '@/lib/reminders/scheduler';
-import { remindersOf } from '@/lib/reminders/store';
 import { reminderStrings } from '@/lib/reminders/strings';
 import { useReminders, useShifts } from '@/lib/reminders/use-reminders';
 import { useRuntime } from '@/lib/runtime/runtime';
@@ -30,7 +30,7 @@ export function PermissionBanner({ needed }: { needed: boolean }) {
 export function ShiftsBanner() {
   const t = useStrings(reminderStrings);
   const f = useFormat();
-  const { expect } = remindersOf(useRuntime());
+  const { update } = expectedDatesOf(useRuntime());
   const shifts = useShifts();
   if (shifts.length === 0) return null;
 
@@ -41,13 +41,7 @@ export function ShiftsBanner() {
       : t.shiftedTo(title, f.ad(from), `${f.ad(to)} (${f.bs(to)})`),
   );
   const dismiss = () =>
-    expect(
-      ({ expected }) =>
-        expected && {
-          ...expected,
-          entries: expected.entries.map((entry) => ({ ...entry, shift: undefined })),
-        },
-    );
+    update(({ entries }) => ({ entries: entries.map((entry) => ({ ...entry, shift: undefined })) }));
   return (
     <Notice
       icon="swap-horizontal-outline"

@@ -9,17 +9,17 @@ import { USUAL_MINUTE } from '@/core/reminders/draft';
 import { MAJOR_FESTIVALS_ID, reminderSchema } from '@/core/reminders/reminder';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { morningOf } from '@/lib/reminders/records';
 import { schedulerOf } from '@/lib/reminders/scheduler';
 import { reminderSettingsStrings } from '@/lib/reminders/settings-strings';
-import { morningOf } from '@/lib/reminders/store';
 import { reminderStrings } from '@/lib/reminders/strings';
 import { deleteWithUndo, saveOrReport, useReminders } from '@/lib/reminders/use-reminders';
 import { joined, leadLabel, timeLabel } from '@/lib/reminders/wording';
 import { useRuntime } from '@/lib/runtime/runtime';
 import { useStartDay } from '@/lib/time/use-time';
 
-import { BackupCard } from './BackupCard';
-import { PermissionBanner } from './Banners';
+import { FaultBanners, PermissionBanner } from './Banners';
+import { ExportRow } from './ExportRow';
 import { TimeSheet } from './form/TimeSheet';
 
 export function ReminderSettings() {
@@ -31,6 +31,7 @@ export function ReminderSettings() {
   const { askPermission } = schedulerOf(runtime);
   const { store, update } = morningOf(runtime);
   const morning = useStore(store);
+  const failed = useReminders('status') === 'failed';
   const noRoom = useReminders('noRoomForMornings');
   const major = useReminders('reminders').find(({ id }) => id === MAJOR_FESTIVALS_ID);
   const [picking, setPicking] = useState(false);
@@ -81,9 +82,10 @@ export function ReminderSettings() {
             onPress={() => setPicking(true)}
           />
         )}
+        {!failed && <ExportRow />}
       </RowsCard>
       {(morning.enabled || major) && <PermissionBanner needed />}
-      <BackupCard />
+      {failed && <FaultBanners />}
       <TimeSheet
         visible={picking}
         title={t.morningTime}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { CityRow } from '@/components/abroad/CityRow';
+import { BackupSettings } from '@/components/backup/BackupSettings';
 import { PackSettings } from '@/components/packs/PackSettings';
 import { HomeSignRow } from '@/components/rashifal/HomeSignRow';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
@@ -150,6 +151,7 @@ export function SettingsScreen() {
         </RowsCard>
       </Section>
       <ReminderSettings />
+      <BackupSettings />
       <PackSettings />
       <Section title={t.about}>
         <RowsCard>

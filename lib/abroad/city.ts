@@ -1,24 +1,29 @@
+import * as z from 'zod/mini';
 import { useStore } from 'zustand';
 import { KATHMANDU_ID } from '@/core/day/sun';
 import type { City } from '@/core/places/types';
-import { definePreferences, useRuntime } from '@/lib/runtime/runtime';
-import { isString } from '@/lib/runtime/stored-record';
+import { useRuntime } from '@/lib/runtime/runtime';
+import { defineRecord } from '@/lib/storage/define';
 
-const isWithin = (degrees: unknown, limit: number) =>
-  typeof degrees === 'number' && Math.abs(degrees) <= limit;
+const bilingual = z.object({ ne: z.string(), en: z.string() });
+const degrees = (limit: number) => z.number().check(z.gte(-limit), z.lte(limit));
 
-function isCity(value: unknown): boolean {
-  const { id, name, region, zone, latitude, longitude } = (value ?? {}) as Partial<City>;
-  const texts = [id, zone, name?.ne, name?.en, region?.ne, region?.en];
-  return texts.every(isString) && isWithin(latitude, 90) && isWithin(longitude, 180);
-}
+const citySchema: z.ZodMiniType<City> = z.object({
+  id: z.string(),
+  name: bilingual,
+  region: bilingual,
+  zone: z.string(),
+  latitude: degrees(90),
+  longitude: degrees(180),
+});
 
 /** The whole city is stored, so that Home needs no list to show it. Null until the user has chosen. */
-export const cityChoiceOf = definePreferences<{ city: City | null }>({
+export const cityChoiceOf = defineRecord({
   key: 'city',
   version: 1,
+  schema: z.object({ city: z.nullable(citySchema) }),
   defaults: { city: null },
-  accepts: { city: isCity },
+  backup: { name: { en: 'City', ne: 'सहर' } },
 });
 
 /** The city whose times show beside Kathmandu's, if any. */

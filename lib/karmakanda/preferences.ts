@@ -1,31 +1,34 @@
+import * as z from 'zod/mini';
 import { useStore } from 'zustand';
-import type { Performer } from '@/core/karmakanda/sankalpa';
-import { definePreferences, useRuntime } from '../runtime/runtime';
-import { isOneOf, isString } from '../runtime/stored-record';
+import { useRuntime } from '@/lib/runtime/runtime';
 import { useSetting } from '@/lib/runtime/use-settings';
+import { defineRecord } from '@/lib/storage/define';
 
 export const TEXT_SIZES = [16, 18, 20, 22, 24, 27, 30];
 
-interface Preferences extends Omit<Performer, 'land'> {
-  size: number;
+const preferencesSchema = z.object({
+  size: z.literal(TEXT_SIZES),
   /** Null follows the language. */
-  roman: boolean | null;
-  favourites: readonly string[];
+  roman: z.nullable(z.boolean()),
+  favourites: z.array(z.string()),
   /** By text: the key of the row that was at the top. */
-  bookmarks: Readonly<Record<string, string>>;
+  bookmarks: z.record(z.string(), z.string()),
   /** By text: the Nepali names of the ticked materials. */
-  ticks: Readonly<Record<string, readonly string[]>>;
+  ticks: z.record(z.string(), z.array(z.string())),
+  gotra: z.string(),
+  name: z.string(),
+  place: z.string(),
+  speaker: z.enum(['man', 'woman']),
   /** Null follows the time zone. */
-  land: Performer['land'] | null;
-}
+  land: z.nullable(z.enum(['nepal', 'abroad'])),
+});
 
-const isStrings = (value: unknown) => Array.isArray(value) && value.every(isString);
-const isRecordOf = (accepts: (value: unknown) => boolean) => (value: unknown) =>
-  typeof value === 'object' && value !== null && Object.values(value).every(accepts);
+type Preferences = z.infer<typeof preferencesSchema>;
 
-const preferencesOf = definePreferences<Preferences>({
+export const karmakandaPreferencesOf = defineRecord({
   key: 'karmakanda',
   version: 1,
+  schema: preferencesSchema,
   defaults: {
     size: 18,
     roman: null,
@@ -38,21 +41,17 @@ const preferencesOf = definePreferences<Preferences>({
     speaker: 'man',
     land: null,
   },
-  accepts: {
-    size: isOneOf(TEXT_SIZES),
-    roman: isOneOf([true, false, null]),
-    favourites: isStrings,
-    bookmarks: isRecordOf(isString),
-    ticks: isRecordOf(isStrings),
-    gotra: isString,
-    name: isString,
-    place: isString,
-    speaker: isOneOf(['man', 'woman']),
-    land: isOneOf(['nepal', 'abroad', null]),
+  backup: {
+    name: { en: 'Karmakanda favourites, ticks and names', ne: 'कर्मकाण्डका मनपर्ने पाठ, सामग्री र नाम' },
+    // A sankalpa must not take one person's name with another's gotra.
+    takenWhole: [
+      ['gotra', 'name', 'speaker'],
+      ['place', 'land'],
+    ],
   },
 });
 
-export const usePreferences = () => preferencesOf(useRuntime());
+export const usePreferences = () => karmakandaPreferencesOf(useRuntime());
 
 export function usePreference<K extends keyof Preferences>(name: K): Preferences[K] {
   return useStore(usePreferences().store, (preferences) => preferences[name]);
@@ -63,6 +62,3 @@ export function useRoman(): boolean {
   const language = useSetting('language');
   return usePreference('roman') ?? language === 'en';
 }
-
-export const toggled = (list: readonly string[], item: string) =>
-  list.includes(item) ? list.filter((each) => each !== item) : [...list, item];

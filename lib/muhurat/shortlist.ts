@@ -1,26 +1,25 @@
 import { useMemo } from 'react';
+import * as z from 'zod/mini';
 import { useStore } from 'zustand';
 import { fromIsoDate } from '@/core/dates/iso';
 import { RITES, type Muhurat } from '@/core/almanac/muhurat/types';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
-import { definePreferences, useRuntime, type Runtime } from '@/lib/runtime/runtime';
-import { isString } from '@/lib/runtime/stored-record';
+import { useRuntime, type Runtime } from '@/lib/runtime/runtime';
+import { defineRecord } from '@/lib/storage/define';
+import { withListed } from '@/lib/storage/record';
 
 /** Only ids are stored, so a shortlisted day follows the pack when its list is published. */
-const shortlistOf = definePreferences<{ ids: readonly string[] }>({
+export const shortlistOf = defineRecord({
   key: 'muhurat-shortlist',
   version: 1,
+  schema: z.object({ ids: z.array(z.string()) }),
   defaults: { ids: [] },
-  accepts: { ids: (value) => Array.isArray(value) && value.every(isString) },
+  backup: { name: { en: 'Muhurat shortlist', ne: 'रोजेका साइत' } },
 });
 
-export async function setShortlisted(runtime: Runtime, changed: readonly string[], listed: boolean) {
-  const { store, loaded, update } = shortlistOf(runtime);
-  await loaded;
-  const others = store.getState().ids.filter((id) => !changed.includes(id));
-  return update({ ids: listed ? [...others, ...changed] : others });
-}
+export const setShortlisted = (runtime: Runtime, changed: readonly string[], listed: boolean) =>
+  shortlistOf(runtime).update(({ ids }) => ({ ids: withListed(ids, changed, listed) }));
 
 export const useIsShortlisted = (id: string) =>
   useStore(shortlistOf(useRuntime()).store, ({ ids }) => ids.includes(id));

@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Instant } from '@/core/dates/types';
 import { problemOf, whileConnected, type DownloadProblem } from '@/lib/query/connection';
 import { perRuntime, type Runtime } from '@/lib/runtime/runtime';
-import { openStoredRecord } from '@/lib/runtime/stored-record';
+import { packChecksOf } from './checks';
 import { STORED_PACK, toStoredPack } from './stored-pack';
 import type { PackRefusal } from './verify';
 
@@ -35,13 +35,8 @@ async function update({ services, pack }: Runtime): Promise<UpdateOutcome> {
 }
 
 export const packUpdatesOf = perRuntime((runtime) => {
-  const { clock, network, storage } = runtime.services;
-  const checks = openStoredRecord<{ checkedAt: Instant }>(
-    storage,
-    { key: 'pack-checks', version: 1, defaults: { checkedAt: 0 }, accepts: { checkedAt: Number.isInteger } },
-    // Losing this date only brings the next check forward.
-    () => undefined,
-  );
+  const { clock, network } = runtime.services;
+  const checks = packChecksOf(runtime);
   let running: Promise<UpdateOutcome> | undefined;
   let refusedAt = 0;
 

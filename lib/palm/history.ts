@@ -1,56 +1,30 @@
-import { createStore } from 'zustand/vanilla';
 import type { PalmAnalysis } from '@/core/api/palm';
-import { perRuntime } from '@/lib/runtime/runtime';
+import { perRuntime, type Runtime } from '@/lib/runtime/runtime';
 import type { Photo } from '@/lib/services/photos';
-import type { Services } from '@/lib/services/services';
-import { parseReading, writeReading, type PalmReading } from './reading';
+import { createQueue } from '@/lib/storage/writes';
+import { readingsOf, type PalmReading } from './reading';
 
-/** Each reading has a key of its own, so that damage to one costs no other. */
-const KEY_PREFIX = 'palm.';
 const PHOTO_PREFIX = 'palm-';
 
 const photoName = (id: string) => `${PHOTO_PREFIX}${id}.jpg`;
 
-interface HistoryState {
-  status: 'loading' | 'ready' | 'failed';
-  /** Newest first. */
-  readings: PalmReading[];
-  /** The ids of records that could not be opened. They are kept until the user deletes them. */
-  unreadable: string[];
-}
-
-export function openHistory({ storage, files, clock, system }: Services) {
-  const store = createStore<HistoryState>(() => ({ status: 'loading', readings: [], unreadable: [] }));
-
-  let queue: Promise<void> = Promise.resolve();
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const done = queue.then(work);
-    queue = done.catch(() => undefined);
-    return done;
-  }
+/** The saved readings, kept in step with the files of their photos. */
+function openHistory(runtime: Runtime) {
+  const { files, clock, system } = runtime.services;
+  const readings = readingsOf(runtime);
+  const inTurn = createQueue();
 
   /** A save that was cut short leaves a photo without a record. */
-  async function removeStrayPhotos(ids: string[]) {
-    const kept = new Set(ids.map(photoName));
+  async function removeStrayPhotos() {
+    const { items, unreadableIds } = readings.store.getState();
+    const kept = new Set([...items.map(({ id }) => id), ...unreadableIds].map(photoName));
     for (const name of await files.list()) {
       if (name.startsWith(PHOTO_PREFIX) && !kept.has(name)) await files.remove(name);
     }
   }
 
   async function load() {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-    const records = (await storage.multiGet(keys)).map(([key, text]) => ({
-      id: key.slice(KEY_PREFIX.length),
-      reading: parseReading(text ?? ''),
-    }));
-    store.setState({
-      status: 'ready',
-      readings: records
-        .flatMap(({ reading }) => reading ?? [])
-        .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
-      unreadable: records.filter(({ reading }) => !reading).map(({ id }) => id),
-    });
-    await removeStrayPhotos(records.map(({ id }) => id)).catch(() => undefined);
+    if (await readings.load()) await removeStrayPhotos().catch(() => undefined);
   }
 
   async function save(analysis: PalmAnalysis, { uri, width, height }: Photo) {
@@ -64,36 +38,33 @@ export function openHistory({ storage, files, clock, system }: Services) {
     };
     try {
       await files.copyIn(reading.photoUri, uri);
-      await storage.setItem(KEY_PREFIX + id, writeReading(reading));
+      if ((await readings.save([reading])) !== 'saved') throw new Error('The reading was not stored.');
     } catch (error) {
       await files.remove(reading.photoUri);
       throw error;
     }
-    store.setState(({ readings }) => ({ readings: [reading, ...readings] }));
   }
 
+  /** Resolves to whether all are gone. */
   async function remove(ids: readonly string[]) {
     for (const id of ids) {
       // The photo goes first: if that fails, the reading is still listed and can be deleted again.
       await files.remove(photoName(id));
-      await storage.removeItem(KEY_PREFIX + id);
-      store.setState(({ readings, unreadable }) => ({
-        readings: readings.filter((reading) => reading.id !== id),
-        unreadable: unreadable.filter((other) => other !== id),
-      }));
+      if (!(await readings.remove(id))) return false;
     }
+    return true;
   }
 
   return {
-    store,
-    load: () => inTurn(load).catch(() => store.setState({ status: 'failed' })),
+    store: readings.store,
+    load: () => inTurn(load),
     save: (analysis: PalmAnalysis, photo: Photo) => inTurn(() => save(analysis, photo)),
-    remove: (ids: readonly string[]) => inTurn(() => remove(ids)),
+    remove: (ids: readonly string[]) => inTurn(() => remove(ids)).catch(() => false),
     /** Resolves once all that was asked so far has succeeded or failed. */
-    settled: () => queue,
+    settled: () => inTurn(async () => undefined),
   };
 }
 
 export type History = ReturnType<typeof openHistory>;
 
-export const historyOf = perRuntime(({ services }) => openHistory(services));
+export const historyOf = perRuntime(openHistory);

@@ -17,15 +17,14 @@ export function useHistory() {
 
   /** Tells the user how it went, and resolves to whether the readings are gone. */
   async function remove(ids: readonly string[]): Promise<boolean> {
-    const gone = await history.remove(ids).then(
-      () => true,
-      () => false,
-    );
+    const gone = await history.remove(ids);
     toast(gone ? { message: t.deleted } : { message: t.notDeleted, tone: 'error' });
     return gone;
   }
 
-  return { ...useStore(history.store), reload: history.load, remove };
+  const { status, items, unreadableIds } = useStore(history.store);
+  const newestFirst = [...items].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+  return { status, readings: newestFirst, unreadable: unreadableIds, reload: history.load, remove };
 }
 
 /** Null until the photo is found, and if it is lost; the reading opens without it. */

@@ -3,7 +3,8 @@ import { shallow } from 'zustand/shallow';
 import { perRuntime } from '@/lib/runtime/runtime';
 
 import { nameChannels, reconcile } from './reconcile';
-import { morningOf, remindersOf } from './store';
+import { morningOf } from './records';
+import { remindersOf } from './store';
 
 /** Decides when the reconciler runs: one run at a time, and once more if anything changed meanwhile. */
 export const schedulerOf = perRuntime((runtime) => {
@@ -25,7 +26,7 @@ export const schedulerOf = perRuntime((runtime) => {
     return queue;
   }
 
-  /** Reads storage again first, since another browser tab may have changed it. */
+  /** Reads storage again first, since the last read may have failed. */
   const refresh = () => load().then(run);
 
   const inputs = () => [

@@ -1,24 +1,18 @@
 import { createStore } from 'zustand';
 
 import type { Instant } from '@/core/dates/types';
-import { MAX_REMINDERS, timeSchema, type Reminder } from '@/core/reminders/reminder';
+import type { Reminder } from '@/core/reminders/reminder';
 import type { ExpectedDates } from '@/core/reminders/shifts';
-import { definePreferences, perRuntime } from '@/lib/runtime/runtime';
-import { isBoolean } from '@/lib/runtime/stored-record';
+import { perRuntime } from '@/lib/runtime/runtime';
 import type { NotificationPermission } from '@/lib/services/notifications';
+import type { CollectionState } from '@/lib/storage/collection';
 
-import {
-  readExpectedDates,
-  readReminders,
-  removeReminder,
-  writeExpectedDates,
-  writeReminders,
-} from './records';
+import { expectedDatesOf, storedRemindersOf } from './records';
 
-export interface RemindersState {
-  status: 'loading' | 'ready' | 'failed';
+export { morningOf } from './records';
+
+export interface RemindersState extends Omit<CollectionState<Reminder>, 'items'> {
   reminders: readonly Reminder[];
-  unreadableIds: readonly string[];
   expected?: ExpectedDates;
   permission?: NotificationPermission;
   /** The system refused to set or cancel a notification. */
@@ -28,73 +22,31 @@ export interface RemindersState {
   noRoomForMornings?: boolean;
 }
 
-export type SaveOutcome = 'saved' | 'too-many' | 'failed';
+const stateOf = perRuntime(() =>
+  createStore<RemindersState>(() => ({ status: 'loading', reminders: [], unreadableIds: [] })),
+);
 
-export const morningOf = definePreferences({
-  key: 'reminders.morning',
-  version: 1,
-  defaults: { enabled: false, time: '06:00' },
-  accepts: { enabled: isBoolean, time: (value) => timeSchema.safeParse(value).success },
+/** Storage is opened by the first load or save, so that Home is drawn before any reminder is read. */
+const followedCollectionOf = perRuntime((runtime) => {
+  const { setState } = stateOf(runtime);
+  const collection = storedRemindersOf(runtime);
+  collection.store.subscribe(({ items, ...state }) => setState({ ...state, reminders: items }));
+  expectedDatesOf(runtime).store.subscribe((expected) => setState({ expected }));
+  return collection;
 });
 
-/** The user's reminders. A change shows only once it is stored; notifications follow from what shows. */
-export const remindersOf = perRuntime(({ services: { storage, clock } }) => {
-  const store = createStore<RemindersState>(() => ({ status: 'loading', reminders: [], unreadableIds: [] }));
-  let queue: Promise<unknown> = Promise.resolve();
+/** The user's reminders and how their notifications stand. Notifications follow from what shows here. */
+export const remindersOf = perRuntime((runtime) => ({
+  store: stateOf(runtime),
+  load: () => followedCollectionOf(runtime).load(),
+  save: (changed: readonly Reminder[]) => followedCollectionOf(runtime).save(changed),
+  remove: (id: string) => followedCollectionOf(runtime).remove(id),
 
-  function inTurn<T>(work: () => Promise<T>, onFailure: () => T): Promise<T> {
-    const outcome = queue.then(work).catch(onFailure);
-    queue = outcome;
-    return outcome;
-  }
-
-  return {
-    store,
-
-    load: () =>
-      inTurn(
-        async () => {
-          const [records, expected] = await Promise.all([readReminders(storage), readExpectedDates(storage)]);
-          store.setState({ status: 'ready', ...records, expected });
-        },
-        () => store.setState(({ status }) => ({ status: status === 'ready' ? status : 'failed' })),
-      ),
-
-    save: (changed: readonly Reminder[]) =>
-      inTurn<SaveOutcome>(
-        async () => {
-          const state = store.getState();
-          const ids = new Set(changed.map(({ id }) => id));
-          const reminders = [...state.reminders.filter(({ id }) => !ids.has(id)), ...changed];
-          if (reminders.length > MAX_REMINDERS) return 'too-many';
-          await writeReminders(storage, changed, clock.now());
-          store.setState({ reminders, unreadableIds: state.unreadableIds.filter((id) => !ids.has(id)) });
-          return 'saved';
-        },
-        () => 'failed',
-      ),
-
-    /** Resolves to whether it was deleted. */
-    remove: (id: string) =>
-      inTurn(
-        async () => {
-          await removeReminder(storage, id);
-          store.setState(({ reminders }) => ({ reminders: reminders.filter((other) => other.id !== id) }));
-          return true;
-        },
-        () => false,
-      ),
-
-    /** A failed write needs no message: the next start works the same dates out again. */
-    expect: (update: (state: RemindersState) => ExpectedDates | undefined) =>
-      inTurn(
-        async () => {
-          const expected = update(store.getState());
-          if (!expected || expected === store.getState().expected) return;
-          store.setState({ expected });
-          await writeExpectedDates(storage, expected);
-        },
-        () => undefined,
-      ),
-  };
-});
+  async expect(review: (state: RemindersState) => ExpectedDates | undefined) {
+    const { load, update } = expectedDatesOf(runtime);
+    if (!(await load())) return;
+    const state = stateOf(runtime).getState();
+    const expected = review(state);
+    if (expected && expected !== state.expected) await update(expected);
+  },
+}));

@@ -8,9 +8,10 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { formatterOf } from '@/lib/i18n/use-i18n';
 import { useRuntime, type Runtime, type Toast } from '@/lib/runtime/runtime';
+import type { SaveOutcome } from '@/lib/storage/collection';
 import { useNow, useZone } from '@/lib/time/use-time';
 
-import { remindersOf, type RemindersState, type SaveOutcome } from './store';
+import { remindersOf, type RemindersState } from './store';
 import { reminderStrings } from './strings';
 
 export function useReminders<K extends keyof RemindersState>(name: K): RemindersState[K] {

@@ -1,16 +1,8 @@
-import { MINUTE_MS, type DayNumber, type Instant } from '@/core/dates/types';
+import { MINUTE_MS } from '@/core/dates/types';
 import { isUsableZone, NEPAL_ZONE, wallClock } from '@/core/dates/zone';
-import type { Runtime } from './runtime';
+import type { Present, Runtime } from './runtime';
 import type { Services } from '@/lib/services/services';
 import { DEVICE_ZONE, type Settings } from './settings';
-
-export interface Present {
-  readonly now: Instant;
-  /** The zone in use, which the runtime is known to accept. */
-  readonly zone: string;
-  /** The civil date in that zone. */
-  readonly today: DayNumber;
-}
 
 /** A zone that the runtime rejects gives way to the device's, and that to Nepal's, which needs no tables. */
 function usableZone({ system }: Services, chosen: string): string {

@@ -1,10 +1,19 @@
 import { createContext, use } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Almanac } from '@/core/almanac/pack/types';
+import type { DayNumber, Instant } from '@/core/dates/types';
 import type { Services } from '@/lib/services/services';
+import type { StoredRecord } from '@/lib/storage/record';
+import type { Records } from '@/lib/storage/records';
 import type { Settings } from './settings';
-import type { Present } from './present';
-import { openStoredRecord, type RecordFormat, type StoredRecord } from './stored-record';
+
+export interface Present {
+  readonly now: Instant;
+  /** The zone in use, which the runtime is known to accept. */
+  readonly zone: string;
+  /** The civil date in that zone. */
+  readonly today: DayNumber;
+}
 
 export interface Toast {
   message: string;
@@ -15,12 +24,11 @@ export interface Toast {
 /** All the state of a running app. "Delete all local data" replaces it with a new one. */
 export interface Runtime {
   readonly services: Services;
+  readonly records: Records;
   readonly settings: StoredRecord<Settings>;
   readonly pack: StoreApi<{ almanac: Almanac }>;
   readonly present: StoreApi<Present>;
   readonly toasts: StoreApi<{ toast?: Toast }>;
-  /** Tells the user that a change could not be saved. */
-  reportUnsaved(): void;
   /** Deletes everything that the app has stored or scheduled, then starts afresh. */
   eraseAll(): Promise<void>;
 }
@@ -42,11 +50,6 @@ export function perRuntime<T>(create: (runtime: Runtime) => T): (runtime: Runtim
     if (!made.has(runtime)) made.set(runtime, create(runtime));
     return made.get(runtime) as T;
   };
-}
-
-/** A feature's own stored preferences. */
-export function definePreferences<T extends object>(format: RecordFormat<T>) {
-  return perRuntime((runtime) => openStoredRecord(runtime.services.storage, format, runtime.reportUnsaved));
 }
 
 const showToastOf = perRuntime((runtime) => (toast: Toast) => runtime.toasts.setState({ toast }));

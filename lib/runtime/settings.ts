@@ -1,35 +1,39 @@
+import * as z from 'zod/mini';
 import { NUMERAL_STYLES, type NumeralStyle } from '@/core/text/digits';
 import { LANGUAGES, type Language } from '@/core/text/language';
-import { isBoolean, isOneOf, isString, type RecordFormat } from './stored-record';
+import { defineRecord } from '@/lib/storage/define';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 
 /** The `timeZone` that follows the device. */
 export const DEVICE_ZONE = 'device';
 
-export interface Settings {
-  language: Language;
-  numerals: NumeralStyle;
-  theme: (typeof THEMES)[number];
-  /** The sign whose horoscope Home shows, 1–12. */
-  homeSign: number | null;
+const settingsSchema = z.object({
+  language: z.enum(LANGUAGES),
+  numerals: z.enum(NUMERAL_STYLES),
+  theme: z.enum(THEMES),
+  /** The sign whose horoscope Home shows. */
+  homeSign: z.nullable(z.int().check(z.gte(1), z.lte(12))),
   /** An IANA name, or DEVICE_ZONE. */
-  timeZone: string;
+  timeZone: z.string(),
   /** Whether `timeZone` was found from the location. */
-  useLocation: boolean;
+  useLocation: z.boolean(),
   /** The version of the last pack that was downloaded; empty before the first. */
-  dataPackVersion: string;
-}
+  dataPackVersion: z.string(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
 
 export const usualNumerals = (language: Language): NumeralStyle =>
   language === 'ne' ? 'devanagari' : 'latin';
 
-export function settingsFormat(deviceLanguage: string): RecordFormat<Settings> {
-  const language = deviceLanguage === 'ne' ? 'ne' : 'en';
-  return {
-    key: 'settings',
-    version: 1,
-    defaults: {
+export const settingsOf = defineRecord({
+  key: 'settings',
+  version: 1,
+  schema: settingsSchema,
+  defaults({ system }): Settings {
+    const language = system.language() === 'ne' ? 'ne' : 'en';
+    return {
       language,
       numerals: usualNumerals(language),
       theme: 'system',
@@ -37,15 +41,14 @@ export function settingsFormat(deviceLanguage: string): RecordFormat<Settings> {
       timeZone: DEVICE_ZONE,
       useLocation: false,
       dataPackVersion: '',
-    },
-    accepts: {
-      language: isOneOf(LANGUAGES),
-      numerals: isOneOf(NUMERAL_STYLES),
-      theme: isOneOf(THEMES),
-      homeSign: isOneOf([null, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]),
-      timeZone: isString,
-      useLocation: isBoolean,
-      dataPackVersion: isString,
-    },
-  };
-}
+    };
+  },
+  backup: {
+    name: { en: 'Settings', ne: 'सेटिङ' },
+    deviceOnly: ['dataPackVersion'],
+    takenWhole: [
+      ['language', 'numerals'],
+      ['timeZone', 'useLocation'],
+    ],
+  },
+});

@@ -7,6 +7,10 @@ export interface KeyValueStorage {
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiSet(pairs: [string, string][]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
+  /** In a browser: calls back with each key that another tab changes, or null for all. Returns the way to stop. */
+  onChangeElsewhere?: (listener: (key: string | null) => void) => () => void;
+  /** In a browser: asks it not to clear the app's data when it needs room. It may refuse. */
+  askToPersist?: () => void;
 }
 
 /** The app's private, lasting files: packs and photos. Names are flat, such as "pack.json". */

@@ -21,6 +21,8 @@ export function sealable(services: Services): { services: Services; seal(): Prom
     services: {
       ...services,
       storage: {
+        onChangeElsewhere: storage.onChangeElsewhere,
+        askToPersist: storage.askToPersist,
         getItem: (key) => storage.getItem(key),
         getAllKeys: () => storage.getAllKeys(),
         multiGet: (keys) => storage.multiGet(keys),

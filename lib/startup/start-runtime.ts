@@ -2,11 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { loadAlmanac } from '@/lib/packs/load-almanac';
 import type { Services } from '@/lib/services/services';
-import { settingsFormat } from '@/lib/runtime/settings';
+import { settingsOf } from '@/lib/runtime/settings';
 import { readPresent } from '@/lib/runtime/present';
 import type { Runtime, Toast } from '@/lib/runtime/runtime';
+import { openRecords } from '@/lib/storage/records';
 import { sealable } from './sealable';
-import { openStoredRecord } from '@/lib/runtime/stored-record';
 
 async function erase({ storage, files, sharing, notifications, photos }: Services): Promise<boolean> {
   const outcomes = await Promise.allSettled([
@@ -27,21 +27,17 @@ function announce(runtime: Runtime, key: 'notSaved' | 'erased' | 'notErased', to
 /** Reads the settings and the pack. `onReplaced` gets the runtime that follows an erase. */
 export async function startRuntime(device: Services, onReplaced: (next: Runtime) => void): Promise<Runtime> {
   const { services, seal } = sealable(device);
-  const reportUnsaved = () => announce(runtime, 'notSaved', 'error');
-  const settings = openStoredRecord(
-    services.storage,
-    settingsFormat(services.system.language()),
-    reportUnsaved,
-  );
+  const records = openRecords(services, () => announce(runtime, 'notSaved', 'error'));
+  const settings = settingsOf({ records });
   const [almanac] = await Promise.all([loadAlmanac(services), settings.loaded]);
 
   const runtime: Runtime = {
     services,
+    records,
     settings,
     pack: createStore(() => ({ almanac })),
     present: createStore(() => readPresent(services, settings.store.getState())),
     toasts: createStore(() => ({})),
-    reportUnsaved,
     async eraseAll() {
       await seal();
       const erased = await erase(device);

@@ -17,6 +17,7 @@ export function useStartedRuntime() {
     startRuntime(services, adopt).then(adopt, setFailure);
   }, [services]);
   useEffect(() => started && followClock(started.runtime), [started]);
+  useEffect(() => started?.runtime.records.followOtherTabs(), [started]);
 
   if (failure) throw failure;
   return started;

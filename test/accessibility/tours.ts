@@ -11,7 +11,7 @@ import { palmStrings } from '@/lib/palm/strings';
 import { printStrings } from '@/lib/print/strings';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { formStrings } from '@/lib/reminders/form-strings';
-import { reminderSettingsStrings } from '@/lib/reminders/settings-strings';
+import { backupStrings } from '@/lib/backup/strings';
 import { reminderStrings } from '@/lib/reminders/strings';
 import { settingsStrings } from '@/lib/settings/strings';
 import { drawHand } from '../palm/drawn-hand';
@@ -89,7 +89,7 @@ export const OFFLINE_TOURS = {
   },
 
   async 'the list of reminders'({ page, visit, open, inspect, press, pickFile, words }) {
-    const t = words(reminderSettingsStrings);
+    const t = words(backupStrings);
     await visit('/reminders');
     await open('/settings');
     await pickFile(t.restore, 'backup.json', BACKUP);

@@ -109,9 +109,9 @@ test('a backup restores, backs up the same, and exports dates that a parser read
   ]);
   await chooser.setFiles(BACKUP);
   await button(page, 'Restore').click();
-  await expect(page.getByText('Reminders restored: 7')).toBeVisible();
+  await expect(page.getByText('The backup was restored.')).toBeVisible();
 
-  expect(JSON.parse(await download(/Back up/)).reminders).toEqual(
+  expect(JSON.parse(await download(/Back up/)).records.reminder.items).toEqual(
     JSON.parse(readFileSync(BACKUP, 'utf8')).reminders,
   );
   const events = new ICAL.Component(ICAL.parse(await download(/Export to another/))).getAllSubcomponents(

@@ -26,11 +26,12 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
 import { schedulerOf } from '@/lib/reminders/scheduler';
-import { remindersOf, type SaveOutcome } from '@/lib/reminders/store';
+import { remindersOf } from '@/lib/reminders/store';
 import { reminderStrings } from '@/lib/reminders/strings';
 import { deleteWithUndo, explainUnsaved, usePresent } from '@/lib/reminders/use-reminders';
 import { leadLabel } from '@/lib/reminders/wording';
 import { useRuntime, useToast } from '@/lib/runtime/runtime';
+import type { SaveOutcome } from '@/lib/storage/collection';
 
 import { DraftDateField, type DraftProps } from './DraftDateField';
 

@@ -1,22 +1,23 @@
+import * as z from 'zod/mini';
 import { useStore } from 'zustand';
 import { DEFAULT_REGION, withScope } from '@/core/almanac/festivals/scopes';
-import { definePreferences, useRuntime } from '@/lib/runtime/runtime';
-import { isString } from '@/lib/runtime/stored-record';
+import { useRuntime } from '@/lib/runtime/runtime';
+import { defineRecord } from '@/lib/storage/define';
+import { withListed } from '@/lib/storage/record';
 
-const holidayGroupsOf = definePreferences<{ scopes: readonly string[] }>({
+export const holidayGroupsOf = defineRecord({
   key: 'holiday-groups',
   version: 1,
+  schema: z.object({ scopes: z.array(z.string()) }),
   defaults: { scopes: [DEFAULT_REGION] },
-  accepts: { scopes: (value) => Array.isArray(value) && value.every(isString) },
+  // Joining two lists could name two regions.
+  backup: { name: { en: 'Holiday groups', ne: 'बिदा पाउने समूह' }, takenWhole: [['scopes']] },
 });
 
 /** The ids of the region and groups whose holidays the user has off, and a way to switch one. */
 export function useHolidayGroups() {
-  const { store, loaded, update } = holidayGroupsOf(useRuntime());
-  async function choose(id: string, on: boolean) {
-    await loaded;
-    const { scopes } = store.getState();
-    await update({ scopes: on ? withScope(scopes, id) : scopes.filter((other) => other !== id) });
-  }
+  const { store, update } = holidayGroupsOf(useRuntime());
+  const choose = (id: string, on: boolean) =>
+    update(({ scopes }) => ({ scopes: on ? withScope(scopes, id) : withListed(scopes, [id], false) }));
   return { scopes: useStore(store).scopes, choose };
 }

@@ -1,0 +1,38 @@
+import { Row } from '@/components/ui/Rows';
+import { isoDate } from '@/core/dates/iso';
+import { ICS_MIME_TYPE } from '@/core/files/ics';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { remindersAsIcs, YEARS_EXPORTED } from '@/lib/reminders/calendar-file';
+import { reminderSettingsStrings } from '@/lib/reminders/settings-strings';
+import { useReminders } from '@/lib/reminders/use-reminders';
+import { useServices, useToast } from '@/lib/runtime/runtime';
+import { useStartDay } from '@/lib/time/use-time';
+
+/** Saves the reminders' coming dates as a file for another calendar. */
+export function ExportRow() {
+  const t = useStrings(reminderSettingsStrings);
+  const f = useFormat();
+  const almanac = useAlmanac();
+  const toast = useToast();
+  const reminders = useReminders('reminders');
+  const name = `ghadipala-reminders-${isoDate(almanac.calendar.toBs(useStartDay()))}.ics`;
+  const { sharing, clock } = useServices();
+
+  function exportIcs() {
+    const content = remindersAsIcs(reminders, { almanac, now: clock.now(), zone: f.zone }, f);
+    if (!content) return toast({ message: t.nothingComing });
+    sharing
+      .saveFile({ name, mimeType: ICS_MIME_TYPE, content })
+      .catch(() => toast({ message: t.fileNotSaved, tone: 'error' }));
+  }
+
+  return (
+    <Row
+      icon="calendar-outline"
+      title={t.exportIcs}
+      detail={t.exportHint(f.number(YEARS_EXPORTED))}
+      onPress={exportIcs}
+    />
+  );
+}

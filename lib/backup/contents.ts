@@ -1,0 +1,26 @@
+import { cityChoiceOf } from '@/lib/abroad/city';
+import { forexPreferencesOf } from '@/lib/forex/preferences';
+import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
+import { shortlistOf } from '@/lib/muhurat/shortlist';
+import { holidayGroupsOf } from '@/lib/office/date-tools/use-holiday-groups';
+import { readingsOf } from '@/lib/palm/reading';
+import { morningOf, storedRemindersOf } from '@/lib/reminders/records';
+import { settingsOf } from '@/lib/runtime/settings';
+import { collectionSection } from './collection-section';
+import { recordSection } from './record-section';
+
+/**
+ * All that a backup holds, in the order of a restore's preview. A module runs only when it is first used,
+ * so a declaration cannot announce itself; a test fails if one is missing here.
+ */
+export const BACKUP_SECTIONS = [
+  collectionSection(storedRemindersOf),
+  recordSection(morningOf),
+  recordSection(shortlistOf),
+  recordSection(karmakandaPreferencesOf),
+  collectionSection(readingsOf),
+  recordSection(forexPreferencesOf),
+  recordSection(holidayGroupsOf),
+  recordSection(cityChoiceOf),
+  recordSection(settingsOf),
+];

@@ -1,0 +1,66 @@
+import { defineStrings } from '@/lib/i18n/strings';
+
+export const backupStrings = defineStrings({
+  en: {
+    title: 'Backup',
+    backUp: 'Back up your data',
+    backUpHint: 'All that you made here, in a file to keep or take to a new phone. Palm photos are left out.',
+    nothingToSave: 'There is nothing to back up yet.',
+    notRead: 'This device’s storage could not be read, so no backup was made. Try again.',
+    fileNotSaved: 'The file could not be saved.',
+    leftBehind: (count: string) => `Saved items that this version cannot read were left out: ${count}`,
+    restore: 'Restore from a backup',
+    counts: { added: 'New', updated: 'Newer in the backup', kept: 'Already here' },
+    willRestore: 'Will be restored',
+    nothingToAdd: 'Nothing to add',
+    mergeNote:
+      'Nothing on this device is deleted. Lists are joined, the later edit of a reminder is kept, and choices already made here stay. A backup holds no palm photos.',
+    nothingNew: 'This backup has nothing to add. Choices already made on this device stay.',
+    confirmRestore: 'Restore',
+    restored: 'The backup was restored.',
+    unchanged: 'Nothing was changed.',
+    problems: {
+      unopened: 'The file could not be opened.',
+      'not-a-backup': 'This is not a Ghadipala backup. Choose the .json file just as the app saved it.',
+      'cut-short': 'This backup is damaged or cut short.',
+      newer: 'This backup is from a newer version. Update the app, then try again.',
+      'too-large': 'This file is too large to be a backup.',
+      storage: 'This device’s storage is full or could not be read. Free some storage and try again.',
+    },
+    tooMany: (section: string, limit: string) =>
+      `${section}: with this backup there would be more than the ${limit} that the app can keep.`,
+    numbered: (section: string, position: string) => `${section}, no. ${position}`,
+    badField: (place: string, field: string) =>
+      `${place}: “${field}” is missing, repeated or wrong in this backup.`,
+  },
+  ne: {
+    title: 'ब्याकअप',
+    backUp: 'डेटा ब्याकअप गर्नुहोस्',
+    backUpHint: 'तपाईंले यहाँ राखेका सबै कुरा, साँच्न वा नयाँ फोनमा लैजान मिल्ने फाइलमा। हत्केलाका फोटो यसमा पर्दैनन्।',
+    nothingToSave: 'ब्याकअप गर्न अहिले केही छैन।',
+    notRead: 'यो उपकरणको भण्डारण पढ्न नसकिएकाले ब्याकअप बनेन। फेरि प्रयास गर्नुहोस्।',
+    fileNotSaved: 'फाइल सुरक्षित हुन सकेन।',
+    leftBehind: (count) => `यो संस्करणले पढ्न नसकेका ${count} वटा कुरा ब्याकअपमा परेनन्।`,
+    restore: 'ब्याकअपबाट फर्काउनुहोस्',
+    counts: { added: 'नयाँ', updated: 'ब्याकअपमा पछि सच्याइएका', kept: 'पहिल्यै भएका' },
+    willRestore: 'फर्काइनेछ',
+    nothingToAdd: 'थप्नुपर्ने केही छैन',
+    mergeNote:
+      'यो उपकरणबाट केही मेटिँदैन। सूचीहरू जोडिन्छन्, सम्झनामा पछिल्लो सम्पादन रहन्छ र यहाँ रोजिसकेका कुरा फेरिँदैनन्। ब्याकअपमा हत्केलाका फोटो हुँदैनन्।',
+    nothingNew: 'यो ब्याकअपबाट थप्नुपर्ने केही छैन। यो उपकरणमा रोजिसकेका कुरा फेरिँदैनन्।',
+    confirmRestore: 'फर्काउनुहोस्',
+    restored: 'ब्याकअपबाट डेटा फर्काइयो।',
+    unchanged: 'केही पनि बदलिएन।',
+    problems: {
+      unopened: 'फाइल खोल्न सकिएन।',
+      'not-a-backup': 'यो घडीपलाको ब्याकअप होइन। एपले बनाएको .json फाइल जस्ताको तस्तै छान्नुहोस्।',
+      'cut-short': 'यो ब्याकअप बिग्रिएको वा अधुरो छ।',
+      newer: 'यो ब्याकअप नयाँ संस्करणको हो। एप अद्यावधिक गरेर फेरि प्रयास गर्नुहोस्।',
+      'too-large': 'यो फाइल धेरै ठूलो छ; ब्याकअप यति ठूलो हुँदैन।',
+      storage: 'यो उपकरणको भण्डारण भरिएको छ वा पढ्न सकिएन। केही ठाउँ खाली गरेर फेरि प्रयास गर्नुहोस्।',
+    },
+    tooMany: (section, limit) => `${section}: यो ब्याकअप थप्दा एपमा अटाउने ${limit} वटाभन्दा धेरै हुन्छ।`,
+    numbered: (section, position) => `${section} नं. ${position}`,
+    badField: (place, field) => `${place}: यो ब्याकअपमा “${field}” छुटेको, दोहोरिएको वा गलत छ।`,
+  },
+});
