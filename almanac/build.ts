@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { PACK_FORMAT } from '@/core/almanac/pack/format';
-import { openBase } from '@/core/almanac/pack/open';
-import { validatePack, type Pack } from '@/core/almanac/pack/schema';
+import { openBase } from '@/core/almanac/pack/base';
+import { validatePack } from '@/core/almanac/pack/schema';
+import type { Pack } from '@/core/almanac/pack/types';
 import { InputError } from './errors';
 import { buildFestivals } from './festivals/build';
 import { buildMuhurats } from './muhurat/build';

@@ -7,9 +7,12 @@ import { InputError } from './errors';
 export const SOURCES = join(__dirname, 'sources');
 export const BUNDLED_PACK = join(__dirname, '../assets/pack.json');
 
+const readJson = (file: string): unknown => JSON.parse(readFileSync(file, 'utf8'));
+
+/** Another pack than the bundled one opens as it would in the app, with its gaps filled. */
 export function openPackFile(file = BUNDLED_PACK): Almanac {
   try {
-    return openPack(JSON.parse(readFileSync(file, 'utf8')));
+    return openPack(readJson(file), file === BUNDLED_PACK ? undefined : readJson(BUNDLED_PACK));
   } catch (error) {
     throw error instanceof SyntaxError ? new InputError(`${file} is not an almanac pack.`) : error;
   }

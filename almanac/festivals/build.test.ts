@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { isoDate } from '@/core/dates/iso';
 import { packInstant } from '@/core/dates/zone';
 import { openFestivals, openHolidays } from '@/core/almanac/festivals/open';
-import { checkFestivals } from '@/core/almanac/festivals/schema';
+import { checkFestivals, checkHolidays } from '@/core/almanac/festivals/check';
 import { encodeIntegers } from '@/core/almanac/columns/column';
 import { openPackFile, SOURCES } from '../bundled';
 import { buildFestivals } from './build';
@@ -76,10 +76,12 @@ test.each([
 
 test('a pack whose columns point outside their lists or years is refused', () => {
   const { festivals, holidays } = buildWith({});
-  const withFestivals = (column) => () =>
-    checkFestivals({ ...festivals, years: festivals.years.with(3, encodeIntegers(column)) }, holidays, base);
-  const withHolidays = (column) => () =>
-    checkFestivals(festivals, { ...holidays, years: [{ year: 2083, days: encodeIntegers(column) }] }, base);
+  const withFestivals = (column) => () => [
+    ...checkFestivals({ ...festivals, years: festivals.years.with(3, encodeIntegers(column)) }, base),
+  ];
+  const withHolidays = (column) => () => [
+    ...checkHolidays({ ...holidays, years: [{ year: 2083, days: encodeIntegers(column) }] }, base),
+  ];
   expect(withFestivals([5, 0])).not.toThrow();
   for (const column of [[5, 9999], [400, 0], [5]]) expect(withFestivals(column)).toThrow();
   expect(withHolidays([5, 0, 0])).not.toThrow();

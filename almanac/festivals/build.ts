@@ -2,7 +2,7 @@ import type { DayNumber } from '@/core/dates/types';
 import { packClock } from '@/core/dates/zone';
 import type { FestivalsSection, HolidaysSection } from '@/core/almanac/festivals/schema';
 import { FESTIVAL_RANKS } from '@/core/almanac/festivals/types';
-import { encodeIntegers } from '@/core/almanac/columns/column';
+import { encodeFestivals } from '@/core/almanac/festivals/columns';
 import type { BuildContext } from '../context';
 import { festivalDates } from './dates';
 import { buildHolidays } from './holidays';
@@ -37,16 +37,12 @@ function yearColumns(
   { calendar }: BuildContext,
   daysByFestival: readonly (readonly DayNumber[])[],
 ): string[] {
-  const entries = daysByFestival
-    .flatMap((days, place) => days.map((day) => ({ day, place })))
-    .sort((a, b) => a.day - b.day);
+  const entries = daysByFestival.flatMap((days, place) => days.map((day) => ({ day, place })));
   const columns: string[] = [];
   for (let year = calendar.firstYear; year <= calendar.lastYear; year++) {
     const { firstDay, lastDay } = calendar.year(year);
     const own = entries.filter(({ day }) => day >= firstDay && day <= lastDay);
-    columns.push(
-      encodeIntegers(own.flatMap(({ day, place }, at) => [day - (own[at - 1]?.day ?? firstDay), place])),
-    );
+    columns.push(encodeFestivals(own, firstDay));
   }
   return columns;
 }

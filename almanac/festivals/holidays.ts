@@ -1,7 +1,7 @@
 import type { DayNumber } from '@/core/dates/types';
 import type { HolidaysSection } from '@/core/almanac/festivals/schema';
-import { HOLIDAY_BASES, NATIONAL, type HolidayBasis } from '@/core/almanac/festivals/types';
-import { encodeIntegers } from '@/core/almanac/columns/column';
+import { NATIONAL, type HolidayBasis } from '@/core/almanac/festivals/types';
+import { encodeHolidays } from '@/core/almanac/festivals/columns';
 import type { BuildContext } from '../context';
 import { refuse } from '../tables/table';
 import {
@@ -75,19 +75,10 @@ export function buildHolidays(
   ];
 
   function column(year: number): string {
-    const { firstDay, lastDay } = calendar.year(year);
-    const order = ({ day = lastDay + 1, holiday }: DayOff) =>
-      day * holidays.length + holidays.indexOf(holiday);
-    return encodeIntegers(
-      daysOff
-        .filter((dayOff) => dayOff.year === year)
-        .sort((a, b) => order(a) - order(b))
-        .flatMap(({ day = firstDay - 1, holiday, basis }) => [
-          day - firstDay + 1,
-          holidays.indexOf(holiday),
-          HOLIDAY_BASES.indexOf(basis),
-        ]),
-    );
+    const entries = daysOff
+      .filter((dayOff) => dayOff.year === year)
+      .map(({ day, holiday, basis }) => ({ day, basis, place: holidays.indexOf(holiday) }));
+    return encodeHolidays(entries, calendar.year(year));
   }
 
   return {

@@ -5,7 +5,7 @@ import { SearchMoonPhase } from 'astronomy-engine';
 import { isoDate, isoTime } from '@/core/dates/iso';
 import { packClock, packInstant } from '@/core/dates/zone';
 import { checkYears } from '@/core/almanac/pack/check-years';
-import { openBase } from '@/core/almanac/pack/open';
+import { openBase } from '@/core/almanac/pack/base';
 import { SOURCES } from '../bundled';
 import { readYears } from '../years';
 import { buildYears } from './build';

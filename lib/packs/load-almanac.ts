@@ -15,10 +15,10 @@ async function loadDownloaded({ files, packTrust }: Services): Promise<Almanac |
     await files.remove(STORED_PACK);
     return undefined;
   }
-  return (await packTrust.digest(pack)) === digest ? openPack(JSON.parse(pack)) : undefined;
+  return (await packTrust.digest(pack)) === digest ? openPack(JSON.parse(pack), bundledPack) : undefined;
 }
 
-/** The downloaded pack if it is whole, trusted and newer; otherwise the one that came with the app. */
+/** The pack that came with the app, under the downloaded one if that is whole, trusted and newer. */
 export async function loadAlmanac(services: Services): Promise<Almanac> {
   return (await loadDownloaded(services).catch(() => undefined)) ?? openPack(bundledPack);
 }

@@ -1,13 +1,35 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { asciiToBytes, hexToBytes } from '@noble/curves/utils.js';
+import bundledPack from '@/assets/pack.json';
 import { isPublicKey, keyIdOf, manifestText } from '@/core/api/pack-manifest';
 import type { SignedPack } from '@/core/api/packs';
-import { PackError, type PackProblem } from '@/core/almanac/pack/format';
-import { validatePack } from '@/core/almanac/pack/schema';
+import { FIRST_RELEASE, PackError, type PackProblem } from '@/core/almanac/pack/format';
+import { openPack } from '@/core/almanac/pack/open';
+import { checkPack } from '@/core/almanac/pack/schema';
 import type { Almanac } from '@/core/almanac/pack/types';
+import { runInSlices } from '../runtime/run-in-slices';
 import type { PackTrust } from '../services/pack-trust';
 
 export type PackRefusal = PackProblem | 'unknown-key' | 'bad-signature' | 'not-newer' | 'lost-years';
+
+// The library's default table pays off over many signatures. For our one, it costs more than the check.
+ed25519.Point.BASE.precompute(1);
+
+function* readContent(signed: SignedPack, current: Almanac): Generator<void, Almanac | PackRefusal> {
+  try {
+    const pack = yield* checkPack(JSON.parse(signed.pack));
+    if (pack.version !== signed.version) return 'bad-schema';
+    yield;
+    const almanac = openPack(pack, bundledPack);
+    const { firstYear, lastYear } = current.calendar;
+    const holds = (wanted: number) => pack.years.some(({ year }) => year === wanted);
+    // It may borrow only the later years, which an older builder did not know.
+    const isWhole = holds(firstYear) && holds(Math.min(lastYear, FIRST_RELEASE.lastYear));
+    return isWhole && almanac.calendar.hasYear(lastYear) ? almanac : 'lost-years';
+  } catch (error) {
+    return error instanceof PackError ? error.problem : 'bad-schema';
+  }
+}
 
 /** The opened pack if it may replace `current`, or why not. Nothing in it is read until its signature holds. */
 export async function verifyPack(
@@ -23,14 +45,7 @@ export async function verifyPack(
   }
   if ((await trust.digest(signed.pack)) !== signed.digest) return 'bad-signature';
   if (signed.version <= current.version) return 'not-newer';
-
-  let almanac: Almanac;
-  try {
-    almanac = validatePack(JSON.parse(signed.pack));
-  } catch (error) {
-    return error instanceof PackError ? error.problem : 'bad-schema';
-  }
-  if (almanac.version !== signed.version) return 'bad-schema';
-  const { firstYear, lastYear } = current.calendar;
-  return almanac.calendar.hasYear(firstYear) && almanac.calendar.hasYear(lastYear) ? almanac : 'lost-years';
+  return new Promise((resolve) =>
+    runInSlices(readContent(signed, current), (step) => step.done && resolve(step.value)),
+  );
 }

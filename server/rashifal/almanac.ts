@@ -9,5 +9,5 @@ export const BUNDLED_ALMANAC = openPack(bundledPack);
 /** The almanac that phones have once they take this signed pack, so that a BS key means the same day to both. */
 export function almanacAfter(signedPack: string): Almanac {
   const { version, pack } = signedPackSchema.parse(JSON.parse(signedPack));
-  return version > BUNDLED_ALMANAC.version ? validatePack(JSON.parse(pack)) : BUNDLED_ALMANAC;
+  return version > BUNDLED_ALMANAC.version ? validatePack(JSON.parse(pack), bundledPack) : BUNDLED_ALMANAC;
 }

@@ -56,9 +56,9 @@ test('a signed pack with any one value replaced is refused, or can be read from 
         const almanac = await verifyPack(signPack(JSON.stringify(pack), version, TEST_KEY), current, trust);
         if (typeof almanac === 'string') return;
         const { calendar, entry } = almanac;
-        const days = Array.from(
-          { length: calendar.lastDay - calendar.firstDay + 1 },
-          (_, n) => calendar.firstDay + n,
+        // The sample's two years, and a month of the bundled ones at each end where it borrows them.
+        const days = Array.from({ length: 791 }, (_, n) => calendar.year(2082).firstDay - 30 + n).filter(
+          (day) => calendar.hasDay(day),
         );
         expect(days.filter((day) => calendar.dayOfIso(entry(day).bsDate) !== day)).toEqual([]);
       },

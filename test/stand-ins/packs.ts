@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { BUNDLED_PACK } from '@/almanac/bundled';
 import { signPack } from '@/almanac/signing/sign';
-import type { Pack } from '@/core/almanac/pack/schema';
+import type { Pack } from '@/core/almanac/pack/types';
 import { TEST_KEY } from './pack-trust';
 
 export { TEST_KEY };

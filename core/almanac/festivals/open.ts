@@ -3,10 +3,11 @@ import { weekdayOf } from '../../dates/gregorian';
 import type { DayNumber } from '../../dates/types';
 import { packInstant } from '../../dates/zone';
 import { cached } from '../columns/cached';
-import { decodeIntegers, encodeIntegers } from '../columns/column';
+import { encodeIntegers } from '../columns/column';
 import type { AlmanacBase } from '../panchanga/types';
+import { decodeFestivals, decodeHolidays } from './columns';
 import type { FestivalsSection, HolidaysSection } from './schema';
-import { HOLIDAY_BASES, type FestivalDay, type Festivals, type Holiday, type Holidays } from './types';
+import type { FestivalDay, Festivals, Holiday, Holidays } from './types';
 
 const NONE: readonly never[] = [];
 
@@ -33,14 +34,12 @@ export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBa
     const { firstDay, lastDay } = calendar.year(bsYear);
     const saits = section.saits.filter(({ day }) => day >= firstDay && day <= lastDay);
     const open = section.unsettled.find(({ from, to }) => from <= lastDay && to >= firstDay);
-    const column = decodeIntegers(section.years[bsYear - calendar.firstYear]!);
-    const days: FestivalDay[] = [];
-    for (let at = 0, day = firstDay; at < column.length; at += 2) {
-      day += column[at]!;
-      const festival = section.list[column[at + 1]!]!;
+    const column = section.years.at(bsYear - calendar.firstYear)!;
+    const days = decodeFestivals(column, firstDay).map(({ day, place }): FestivalDay => {
+      const festival = section.list[place]!;
       const unsettled = open && day >= open.from && day <= open.to && festival.dating === 'lunar';
-      days.push(unsettled ? { festival, day, unsettled } : { festival, day });
-    }
+      return unsettled ? { festival, day, unsettled } : { festival, day };
+    });
     for (const { id, day, minute } of saits) {
       const at = days.findIndex((each) => each.day === day && each.festival.id === id);
       if (at >= 0) days[at] = { ...days[at]!, sait: packInstant(day, minute) };
@@ -63,7 +62,7 @@ export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBa
       const first = from < calendar.firstDay ? calendar.firstYear : calendar.toBs(from).year;
       for (let year = first; year <= calendar.lastYear; year++) {
         // A column without the festival's code need not be decoded, which spares every year for an Eid.
-        if (!section.years[year - calendar.firstYear]!.includes(code)) continue;
+        if (!section.years.at(year - calendar.firstYear)!.includes(code)) continue;
         const found = byFestival(year)
           .get(id)
           ?.find(({ day }) => day >= from);
@@ -76,28 +75,21 @@ export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBa
 
 export function openHolidays(section: HolidaysSection, { calendar }: AlmanacBase): Holidays {
   const yearOf = (bsYear: number) => section.years.find(({ year }) => year === bsYear);
-  const { inYear, on } = byYearAndDay(calendar, (bsYear) => {
-    const dayBefore = calendar.year(bsYear).firstDay - 1;
-    const column = decodeIntegers(yearOf(bsYear)?.days ?? '');
-    const days: Holiday[] = [];
-    for (let at = 0; at < column.length; at += 3) {
-      const holiday = section.list[column[at + 1]!]!;
-      days.push({
-        ...holiday,
-        scope: section.scopes.find(({ id }) => id === holiday.scope)!,
-        day: column[at] ? dayBefore + column[at]! : undefined,
-        basis: HOLIDAY_BASES[column[at + 2]!]!,
-      });
-    }
-    return days;
-  });
+  const { inYear, on } = byYearAndDay(calendar, (bsYear) =>
+    decodeHolidays(yearOf(bsYear)?.days ?? '', calendar.year(bsYear).firstDay).map(
+      ({ day, place, basis }): Holiday => {
+        const holiday = section.list[place]!;
+        return { ...holiday, scope: section.scopes.find(({ id }) => id === holiday.scope)!, day, basis };
+      },
+    ),
+  );
 
   return {
     scopes: () => section.scopes,
     hasNotice: (bsYear) => yearOf(bsYear)?.source !== undefined,
     source: (bsYear) => yearOf(bsYear)?.source,
     firstYear: section.years[0]?.year ?? calendar.firstYear,
-    on: (day) => (on(day)[0]?.basis === 'expected' ? NONE : on(day)),
+    on: (day) => on(day).filter(({ basis }) => basis !== 'expected'),
     inYear,
     isWeeklyDayOff(day) {
       let weekdays: readonly number[] = NONE;

@@ -5,18 +5,20 @@ import { RITES } from './types';
 
 const name = z.string().check(z.minLength(1));
 
-export const muhuratsSchema = z.object({
-  lists: z.array(
-    z.object({
-      year: z.int(),
-      rite: z.enum(RITES),
-      /** A list without one holds possible days. */
-      source: z.optional(z.object({ publisher: z.object({ ne: name, en: name }), partial: z.boolean() })),
-      days: z.string(),
-      windows: z.string(),
-    }),
-  ),
-});
+export const muhuratsSchema = z.lazy(() =>
+  z.object({
+    lists: z.array(
+      z.object({
+        year: z.int(),
+        rite: z.enum(RITES),
+        /** A list without one holds possible days. */
+        source: z.optional(z.object({ publisher: z.object({ ne: name, en: name }), partial: z.boolean() })),
+        days: z.string(),
+        windows: z.string(),
+      }),
+    ),
+  }),
+);
 
 export type MuhuratsSection = z.infer<typeof muhuratsSchema>;
 export type PackedList = MuhuratsSection['lists'][number];

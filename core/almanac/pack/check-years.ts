@@ -12,7 +12,7 @@ import {
   type StoredSeries,
 } from '../panchanga/year-columns';
 import { MARGIN_DAYS } from './format';
-import type { PackYear } from './schema';
+import type { PackYear } from './years-schema';
 
 /** Well beyond what any method gives, in days. */
 const LONGEST_SPAN: Record<StoredSeries, number> = {
@@ -106,9 +106,9 @@ function checkYear(
 }
 
 /** Throws, naming the year and column, unless every column decodes, covers its year and joins its neighbours. */
-export function checkYears(years: readonly PackYear[], calendar: Calendar): void {
+export function* checkYears(years: readonly PackYear[], calendar: Calendar) {
   let before: YearColumns | undefined;
-  years.forEach((stored, index) => {
+  for (const [index, stored] of years.entries()) {
     const bsYear = calendar.firstYear + index;
     const columns = new YearColumns(stored, calendar.year(bsYear).firstDay);
     try {
@@ -118,5 +118,6 @@ export function checkYears(years: readonly PackYear[], calendar: Calendar): void
       throw new Error(`BS ${bsYear}: ${(error as Error).message}`);
     }
     before = columns;
-  });
+    yield;
+  }
 }

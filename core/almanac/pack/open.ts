@@ -1,76 +1,44 @@
-import { Calendar } from '../../dates/calendar';
-import { DateError } from '../../dates/errors';
-import { adToDay } from '../../dates/gregorian';
-import { fromIsoDate } from '../../dates/iso';
-import { openFestivals, openHolidays } from '../festivals/open';
-import { openMuhurats } from '../muhurat/open';
-import { openPanchanga } from '../panchanga/open';
+import type { Section } from '../panchanga/section';
+import { openBase } from './base';
 import { dayEntry } from './entry';
-import { PACK_FORMAT, PackError } from './format';
-import type { Pack, PackYear } from './schema';
-import type { Almanac } from './types';
-import type { AlmanacBase } from '../panchanga/types';
+import { asPackError, checkFormat } from './format';
+import { layOver } from './overlay';
+import * as sections from './sections';
+import type { Almanac, OpenedSections, Pack, SectionName } from './types';
 
-/** A year's months are twelve digits, each the month's days beyond this. */
-export const SHORTEST_MONTH = 29;
+export const SECTIONS = Object.entries(sections) as [SectionName, Section<unknown, unknown>][];
 
-function monthLengths(years: readonly PackYear[]): number[] {
-  const lengths: number[] = [];
-  const shift = SHORTEST_MONTH - '0'.charCodeAt(0);
-  for (const { months } of years) {
-    for (let month = 0; month < 12; month++) lengths.push(months.charCodeAt(month) + shift);
-  }
-  return lengths;
+/** All that `pack` has, and whatever it lacks from `bundled`: years, sections, and parts of sections. */
+function filled(pack: Pack, bundled: Pack): Pack {
+  const { joined, overlay } = layOver(pack, bundled);
+  const parts = SECTIONS.map(([name, { fill }]) => [
+    name,
+    pack[name] ? fill(pack[name], bundled[name], overlay) : bundled[name],
+  ]);
+  return { ...pack, ...joined, ...Object.fromEntries(parts) };
 }
 
-export function openBase({ adStart, years }: Pick<Pack, 'adStart' | 'years'>): AlmanacBase {
-  const calendar = new Calendar(
-    years[0]!.year,
-    adToDay(fromIsoDate('AD', adStart)!),
-    monthLengths(years),
-    years.map(({ status }) => status.months),
-  );
-  return {
-    calendar,
-    panchanga: openPanchanga(years, calendar),
-    status(bsYear) {
-      const year = years[bsYear - calendar.firstYear];
-      if (!year) throw new DateError(calendar.outOfRange('BS'));
-      return year.status;
-    },
-  };
-}
-
-/** Runs `read` on what claims to be a pack of our format. Whatever goes wrong comes out as a `PackError`. */
-export function readingPack<T>(json: unknown, read: (pack: Pack) => T): T {
-  const format = (json as Partial<Pack> | null | undefined)?.format;
-  if (typeof format === 'number' && format > PACK_FORMAT)
-    throw new PackError(
-      'newer-format',
-      `The pack has format ${format}; this app reads format ${PACK_FORMAT}.`,
-    );
-  if (format !== PACK_FORMAT) throw new PackError('bad-schema', 'This is not an almanac pack.');
+/**
+ * Opens a pack that is trusted: the bundled one, or one that has passed `checkPack`. Any other than the
+ * bundled one may come from an older builder, and needs `bundled` to fill its gaps.
+ */
+export function openPack(json: unknown, bundled?: unknown): Almanac {
+  checkFormat(json);
   try {
-    return read(json as Pack);
-  } catch (error) {
-    throw error instanceof PackError
-      ? error
-      : new PackError('bad-schema', `The pack is damaged. ${(error as Error).message}`);
-  }
-}
-
-/** Opens a pack that is trusted: the bundled one, or one that has passed `validatePack`. */
-export function openPack(json: unknown): Almanac {
-  return readingPack(json, (pack) => {
+    const pack = bundled ? filled(json as Pack, bundled as Pack) : (json as Pack);
     const base = openBase(pack);
+    const opened = SECTIONS.filter(([name]) => pack[name]).map(([name, { open }]) => [
+      name,
+      open(pack[name], base),
+    ]);
     const almanac: Almanac = {
       ...base,
+      ...(Object.fromEntries(opened) as OpenedSections),
       version: pack.version,
-      festivals: openFestivals(pack.festivals, base),
-      holidays: openHolidays(pack.holidays, base),
-      muhurats: openMuhurats(pack.muhurats, base),
       entry: (day) => dayEntry(almanac, day),
     };
     return almanac;
-  });
+  } catch (error) {
+    throw asPackError(error);
+  }
 }

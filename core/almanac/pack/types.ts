@@ -1,8 +1,19 @@
 import type { DayNumber, Instant } from '../../dates/types';
-import type { Festivals, Holidays } from '../festivals/types';
-import type { Muhurats } from '../muhurat/types';
 import type { Paksha } from '../panchanga/names';
 import type { AlmanacBase } from '../panchanga/types';
+import type * as sections from './sections';
+import type { PackBase } from './years-schema';
+
+type Sections = typeof sections;
+export type SectionName = keyof Sections;
+type StoredSections = { [Name in SectionName]: Parameters<Sections[Name]['open']>[0] };
+export type OpenedSections = { readonly [Name in SectionName]: ReturnType<Sections[Name]['open']> };
+
+/** A pack as today's builder writes it. */
+export interface Pack extends PackBase, StoredSections {
+  format: number;
+  version: number;
+}
 
 /** A Nepal day, with the elements that hold at sunrise in Kathmandu. */
 export interface DayEntry {
@@ -32,10 +43,7 @@ export interface DayEntry {
 }
 
 /** An opened pack. A year is decoded when something first asks for it. */
-export interface Almanac extends AlmanacBase {
+export interface Almanac extends AlmanacBase, OpenedSections {
   readonly version: number;
-  readonly festivals: Festivals;
-  readonly holidays: Holidays;
-  readonly muhurats: Muhurats;
   entry(day: DayNumber): DayEntry;
 }

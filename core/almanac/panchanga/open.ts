@@ -50,7 +50,8 @@ export function openPanchanga(years: readonly StoredYear[], calendar: Calendar):
       if (!calendar.hasYear(bsYear)) continue;
       const { start, end, columns } = openYear(bsYear);
       for (const month of Array.from(columns.lunarMonths().values)) {
-        const isNew = month.start !== found[found.length - 1]?.start;
+        // Both years hold the month that joins them, at slightly different times if they come from two packs.
+        const isNew = (month.start + month.end) / 2 > (found.at(-1)?.end ?? -Infinity);
         if (isNew && month.lunarYear === lunarYear && month.end > start && month.start < end)
           found.push(month);
       }

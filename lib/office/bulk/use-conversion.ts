@@ -4,7 +4,7 @@ import type { BulkChoices } from '@/core/office/bulk/reading';
 import type { Sheet } from '@/core/office/bulk/sheet';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat } from '@/lib/i18n/use-i18n';
-import { runInSlices } from './run-in-slices';
+import { runInSlices } from '@/lib/runtime/run-in-slices';
 import { bulkWords } from './words';
 
 /** Converts afresh whenever the sheet or a choice changes. Gives the share done, then the result. */

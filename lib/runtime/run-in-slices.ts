@@ -2,9 +2,9 @@
 const SLICE_MS = 30;
 
 /** Runs work a slice at a time, letting the screen draw between slices. Returns a way to stop it. */
-export function runInSlices<Result>(
-  work: Iterator<number, Result>,
-  report: (step: IteratorResult<number, Result>) => void,
+export function runInSlices<Progress, Result>(
+  work: Iterator<Progress, Result>,
+  report: (step: IteratorResult<Progress, Result>) => void,
 ): () => void {
   let timer = setTimeout(function slice() {
     const deadline = performance.now() + SLICE_MS;

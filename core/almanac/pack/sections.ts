@@ -1,0 +1,3 @@
+// Each name exported here is a field of the pack, and of the almanac that it opens into.
+export { festivals, holidays } from '../festivals/section';
+export { muhurats } from '../muhurat/section';
