@@ -31,7 +31,9 @@ const followedCollectionOf = perRuntime((runtime) => {
   const { setState } = stateOf(runtime);
   const collection = storedRemindersOf(runtime);
   collection.store.subscribe(({ items, ...state }) => setState({ ...state, reminders: items }));
-  expectedDatesOf(runtime).store.subscribe((expected) => setState({ expected }));
+  const { store: dates } = expectedDatesOf(runtime);
+  setState({ expected: dates.getState() });
+  dates.subscribe((expected) => setState({ expected }));
   return collection;
 });
 

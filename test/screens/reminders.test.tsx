@@ -205,6 +205,13 @@ test('Home shows the next three, and tells of a moved date until it has been see
   expect(phone.storage.items.get('reminders.expected')).not.toContain('shift');
 });
 
+test('a link straight to the list also tells of a moved date', async () => {
+  const phone = phoneWith();
+  Object.entries(stored).forEach(([key, record]) => phone.storage.items.set(key, JSON.stringify(record)));
+  await openApp('/reminders', phone);
+  expect(screen.getByText(/“Aama’s birthday” moved from/)).toBeTruthy();
+});
+
 test('Settings switches on festivals and mornings, and deleting all data cancels them', async () => {
   const phone = await openApp('/settings');
   await press(/All major festivals/, 'switch');
