@@ -38,7 +38,9 @@ export function collectionSection<T extends Item>(collectionOf: DeclaredCollecti
       const { load, store } = collectionOf(runtime);
       if (!(await load())) throw new BackupError({ kind: 'storage' });
       const { items, unreadableIds } = store.getState();
-      const content = items.length > 0 ? { version: format.version, items } : undefined;
+      // Sorted, so that the same data always gives the same file.
+      const sorted = [...items].sort((a, b) => (a.id < b.id ? -1 : 1));
+      const content = items.length > 0 ? { version: format.version, items: sorted } : undefined;
       return { content, unreadable: unreadableIds.length };
     },
 

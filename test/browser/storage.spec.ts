@@ -90,7 +90,6 @@ test('a backup brings back all that was deleted, in both tabs', async ({ page, o
     const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Back up/).click()]);
     const path = await download.path();
     const { records } = JSON.parse(readFileSync(path, 'utf8'));
-    Object.values(records).forEach(({ items }) => items?.sort((a, b) => a.id.localeCompare(b.id)));
     return { path, records };
   }
   const before = await backUp();
