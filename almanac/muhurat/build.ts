@@ -9,9 +9,9 @@ import { readPublishedLists } from './published';
 import { bestWindows, judgeDay } from './windows';
 
 export function buildMuhurats(context: BuildContext): MuhuratsSection {
-  const { sources, calendar, panchanga } = context;
+  const { sources, calendar } = context;
   const lists = readPublishedLists(sources, calendar).map(({ year, rite, source, days }): PackedList => {
-    const found = days.map((day) => bestWindows(day, judgeDay(panchanga, rite, day)));
+    const found = days.map((day) => bestWindows(day, judgeDay(context, rite, day)));
     return { year, rite, source, ...encodeList(found, calendar.year(year).firstDay) };
   });
 

@@ -11,11 +11,12 @@ const FORGIVEN: readonly WindowRule[] = ['houses', 'yoga'];
 
 /** The days of a year that the rules alone find for a rite. */
 export function possibleDays(
-  { calendar, panchanga }: Pick<AlmanacBase, 'calendar' | 'panchanga'>,
+  almanac: AlmanacBase,
   year: number,
   rite: Rite,
   thresholds = THRESHOLDS,
 ): MuhuratDay[] {
+  const { calendar, panchanga } = almanac;
   const { months, weekdays, closed, fromSunrise } = RULES[rite];
   const leastMinutes = rite === 'bibaha' ? thresholds.weddingMinutes : 1;
   const { firstDay, lastDay } = calendar.year(year);
@@ -25,7 +26,7 @@ export function possibleDays(
     if (weekdays && !weekdays.includes(weekdayOf(day))) continue;
     if (closed.some((season) => season(panchanga, day, thresholds))) continue;
     // On a sankranti, the Sun spends part of the day in the sign of the month next door.
-    const moments = judgeDay(panchanga, rite, day).filter(
+    const moments = judgeDay(almanac, rite, day).filter(
       ({ start }) => !months || months.includes(panchanga.at('sunSign', start).number),
     );
     const windows = windowsWith(moments, FORGIVEN);

@@ -1,11 +1,11 @@
 import { weekdayOf } from '@/core/dates/gregorian';
 import { DAY_MS, MINUTE_MS, type DayNumber, type Instant, type Interval } from '@/core/dates/types';
-import type { Panchanga } from '@/core/almanac/panchanga/types';
+import type { AlmanacBase } from '@/core/almanac/panchanga/types';
 import { lagnaStarts } from '@/core/sky/horizon';
+import { LUMINARIES } from '@/core/sky/methods';
 import { siderealLongitude } from '@/core/sky/planets';
 import { KATHMANDU } from '@/core/sky/sun-times';
 import type { Graha } from '@/core/sky/grahas';
-import { sunLongitude } from '@/core/sky/surya-siddhanta';
 
 /** A stretch of a day in which the lagna and the panchanga's elements stay the same. */
 export interface Stretch extends Interval {
@@ -32,8 +32,7 @@ function dailyLongitude(graha: Graha, day: number): number {
 }
 
 /** Planets move evenly enough within a day to be read off between two midnights, at a fraction of the cost. */
-function longitudeAt(graha: Exclude<Graha, 'moon'>, instant: Instant): number {
-  if (graha === 'sun') return sunLongitude(instant);
+function planetLongitude(graha: Exclude<Graha, 'sun' | 'moon'>, instant: Instant): number {
   const day = Math.floor(instant / DAY_MS);
   const from = dailyLongitude(graha, day);
   const motion = ((dailyLongitude(graha, day + 1) - from + 540) % 360) - 180;
@@ -43,7 +42,13 @@ function longitudeAt(graha: Exclude<Graha, 'moon'>, instant: Instant): number {
 export const nearestMinute = (instant: Instant): Instant => Math.round(instant / MINUTE_MS) * MINUTE_MS;
 
 /** Cuts some hours of a day, a whole day at most, wherever something that a rule looks at changes. */
-export function stretchesOf(panchanga: Panchanga, day: DayNumber, hours: Interval): Stretch[] {
+export function stretchesOf(
+  { calendar, panchanga, status }: AlmanacBase,
+  day: DayNumber,
+  hours: Interval,
+): Stretch[] {
+  // The Sun has to be the one from which the year's tithis and sankrantis were worked out.
+  const { sun } = LUMINARIES[status(calendar.toBs(day).year).method];
   const oneTurn = lagnaStarts(hours.start - DAY_MS / 4, KATHMANDU);
   const lagnas = [...oneTurn, ...lagnaStarts(oneTurn[11]!.start + MINUTE_MS, KATHMANDU)].map(
     ({ sign, start }) => ({
@@ -60,7 +65,9 @@ export function stretchesOf(panchanga: Panchanga, day: DayNumber, hours: Interva
     const end = starts[index + 1] ?? hours.end;
     const at = (series: (typeof CHANGING)[number]) => panchanga.at(series, start).number;
     const lagna = lagnas.findLast((rising) => rising.start <= start)!.sign;
-    const longitude: Stretch['longitude'] = (graha) => longitudeAt(graha, (start + end) / 2);
+    const middle = (start + end) / 2;
+    const longitude: Stretch['longitude'] = (graha) =>
+      graha === 'sun' ? sun(middle) : planetLongitude(graha, middle);
     const signOf = (graha: Graha) =>
       graha === 'sun' || graha === 'moon' ? at(`${graha}Sign`) : Math.floor(longitude(graha) / 30) + 1;
     return {

@@ -7,7 +7,7 @@ import {
   type TimeWindow,
   type WindowRule,
 } from '@/core/almanac/muhurat/types';
-import type { Panchanga } from '@/core/almanac/panchanga/types';
+import type { AlmanacBase, Panchanga } from '@/core/almanac/panchanga/types';
 import { stretchesOf, nearestMinute } from './stretches';
 import { RULES } from './rules';
 
@@ -32,9 +32,9 @@ function hoursOf(panchanga: Panchanga, rite: Rite, day: DayNumber): Interval {
 }
 
 /** The hours of a day that are open to a rite, with what speaks against each part of them. */
-export function judgeDay(panchanga: Panchanga, rite: Rite, day: DayNumber): JudgedMoment[] {
+export function judgeDay(almanac: AlmanacBase, rite: Rite, day: DayNumber): JudgedMoment[] {
   const conditions = RULES[rite].window;
-  return stretchesOf(panchanga, day, hoursOf(panchanga, rite, day)).map((stretch) => ({
+  return stretchesOf(almanac, day, hoursOf(almanac.panchanga, rite, day)).map((stretch) => ({
     start: stretch.start,
     end: stretch.end,
     lagna: stretch.lagna,
