@@ -8,10 +8,10 @@ import { SourceBadge } from '@/components/sources/SourceBadge';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState, Notice } from '@/components/ui/States';
 import type { DayNumber } from '@/core/dates/types';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
-import { glanceAtMonth } from '@/lib/calendar/month';
+import { monthAt } from '@/core/day/day';
 import { calendarStrings } from '@/lib/calendar/strings';
 import { useShownMonth } from '@/lib/calendar/use-shown-month';
+import { useDayContext } from '@/lib/day/use-day';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
@@ -42,7 +42,7 @@ export function CalendarScreen() {
 function Month() {
   const t = useStrings(calendarStrings);
   const { yearUnavailable } = useStrings(commonStrings);
-  const almanac = useAlmanac();
+  const context = useDayContext();
   const today = useToday();
   const { isWide } = useLayout();
   const openDay = useOpenDay();
@@ -51,12 +51,12 @@ function Month() {
   const { year, month } = navigation.shown;
 
   const days = useMemo(
-    () => (almanac.calendar.hasYear(year) ? glanceAtMonth(almanac, { year, month }) : []),
-    [almanac, month, year],
+    () => (context.almanac.calendar.hasYear(year) ? monthAt(context, { year, month }) : []),
+    [context, month, year],
   );
   // The grid is drawn first; the list beneath it follows a moment later.
   const listed = useDeferredValue(days, []);
-  const inPane = isWide ? (days.find(({ day }) => day === (picked ?? today)) ?? days[0])?.day : undefined;
+  const inPane = isWide ? (days.find(({ number }) => number === (picked ?? today)) ?? days[0]) : undefined;
   const choose = isWide ? setPicked : openDay;
 
   function goToToday() {
@@ -71,7 +71,7 @@ function Month() {
         {navigation.badLink && <Notice message={t.badMonth} />}
         <MonthSwipe onStep={navigation.step}>
           {days.length > 0 ? (
-            <MonthGrid days={days} selected={inPane} onPress={choose} />
+            <MonthGrid days={days} selected={inPane?.number} onPress={choose} />
           ) : (
             <EmptyState icon="calendar-outline" message={yearUnavailable} />
           )}
@@ -84,7 +84,7 @@ function Month() {
           </>
         )}
       </View>
-      {inPane !== undefined && (
+      {inPane && (
         <View className="w-[360px] gap-3">
           <DayDetail day={inPane} />
         </View>

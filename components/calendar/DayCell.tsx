@@ -5,10 +5,14 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { dayToAd } from '@/core/dates/gregorian';
 import type { DayNumber } from '@/core/dates/types';
-import { tithiName, tithiNameNumber } from '@/core/almanac/panchanga/names';
-import { holidayLabel } from '@/lib/calendar/holiday-label';
-import type { DayGlance } from '@/lib/calendar/month';
-import { calendarStrings, SHORT_TITHIS } from '@/lib/calendar/strings';
+import type { Day } from '@/core/day/day';
+import { mainFestivals } from '@/core/day/festivals';
+import { holidayReach, isDayOff } from '@/core/day/holidays';
+import { hasMuhuratMark } from '@/core/day/muhurats';
+import { calendarStrings } from '@/lib/calendar/strings';
+import { holidayLabel } from '@/lib/day/words/holidays';
+import { occasionNames } from '@/lib/day/words/occasions';
+import { tithiCellNames, tithiWords } from '@/lib/day/words/tithi';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
 
@@ -29,10 +33,7 @@ const Numeral = memo(function Numeral({ text, red }: { text: string; red: boolea
 });
 
 interface DayCellProps {
-  glance: DayGlance;
-  bsDay: number;
-  dayOff: boolean;
-  muhurat: boolean;
+  day: Day;
   today: boolean;
   selected: boolean;
   roomy: boolean;
@@ -41,51 +42,48 @@ interface DayCellProps {
   onPress(day: DayNumber): void;
 }
 
-export const DayCell = memo(function DayCell({
-  glance,
-  bsDay,
-  dayOff,
-  muhurat,
-  today,
-  selected,
-  roomy,
-  f,
-  onPress,
-}: DayCellProps) {
-  const { day, holiday } = glance;
+export const DayCell = memo(function DayCell({ day, today, selected, roomy, f, onPress }: DayCellProps) {
+  const { number, date } = day;
+  const holiday = holidayReach(day);
   const national = holiday === 'national';
-  const tithi = f.name(tithiName(glance.tithi));
-  const occasions = glance.occasions.map(f.name);
-  const adDay = dayToAd(day).day;
-  const shownTithi = f.language === 'en' && !roomy ? SHORT_TITHIS[tithiNameNumber(glance.tithi) - 1]! : tithi;
-  const shownAd = adDay === 1 ? f.adShort(day) : f.number(adDay);
-  const numeral = f.number(bsDay);
+  const muhurat = hasMuhuratMark(day);
+  const occasions = occasionNames(day, f);
+  const [tithi, skippedTithi] = tithiCellNames(day, f, { narrow: !roomy });
+  const adDay = dayToAd(number).day;
+  const shownAd = adDay === 1 ? f.adShort(number) : f.number(adDay);
+  const numeral = f.number(date.day);
   const named = roomy ? occasions.slice(0, 2) : [];
+  const shown = [tithi, numeral, shownAd, ...(skippedTithi ? [skippedTithi] : []), ...named];
   const label = [
-    f.bs(day),
-    f.weekday(day),
-    f.ad(day),
+    f.date(date),
+    f.weekday(number),
+    f.ad(number),
     today && commonStrings[f.language].today,
-    tithi,
+    ...tithiWords(day, f).names,
     ...occasions,
-    holidayLabel(glance, f),
+    holidayLabel(day, f),
     muhurat && calendarStrings[f.language].muhurat,
   ];
   const ground = national ? 'bg-red-wash' : today ? 'bg-brand-wash' : 'bg-card';
 
   return (
     <Touch
-      aria-label={spokenLabel(label.filter(Boolean).join(', '), [shownTithi, numeral, shownAd, ...named])}
-      onPress={() => onPress(day)}
+      aria-label={spokenLabel(label.filter(Boolean).join(', '), shown)}
+      onPress={() => onPress(number)}
       className={`${CELL} min-h-[77px] items-center pb-1.5 pt-1 md:min-h-[105px] ${ground}`}
     >
       <Text fit variant="cell" tone="soft" className="max-w-none">
-        {shownTithi}
+        {tithi}
       </Text>
-      <Numeral text={numeral} red={national || dayOff} />
+      <Numeral text={numeral} red={isDayOff(day)} />
       <Text variant="cell" tone="soft">
         {shownAd}
       </Text>
+      {!!skippedTithi && (
+        <Text fit variant="cell" tone="soft" className="max-w-none pb-1">
+          {skippedTithi}
+        </Text>
+      )}
       {named.length > 0 && (
         <Text
           variant="cell"
@@ -98,7 +96,7 @@ export const DayCell = memo(function DayCell({
       {(today || selected) && (
         <View className={`absolute inset-0 border-2 ${today ? 'border-brand' : 'border-saffron'}`} />
       )}
-      {glance.festivals.length > 0 && <View className={`absolute bottom-1.5 left-1 ${MARKS.festival}`} />}
+      {mainFestivals(day).length > 0 && <View className={`absolute bottom-1.5 left-1 ${MARKS.festival}`} />}
       {muhurat && <View className={`absolute bottom-1.5 right-1 ${MARKS.muhurat}`} />}
       {holiday && <View className={`absolute bottom-0 ${national ? 'w-full' : 'w-3'} ${MARKS.holiday}`} />}
     </Touch>

@@ -4,8 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { weekdayOf } from '@/core/dates/gregorian';
 import type { DayNumber } from '@/core/dates/types';
 import { weekdayShortName } from '@/core/dates/names';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
-import type { DayGlance } from '@/lib/calendar/month';
+import type { Day } from '@/core/day/day';
 import { calendarStrings } from '@/lib/calendar/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useLayout } from '@/lib/theme/use-theme';
@@ -15,7 +14,7 @@ import { CELL, DayCell, MARKS } from './DayCell';
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 interface MonthGridProps {
-  days: readonly DayGlance[];
+  days: readonly Day[];
   selected?: DayNumber;
   onPress(day: DayNumber): void;
 }
@@ -38,7 +37,6 @@ const BLANKS = WEEKDAYS.map((key) => <View key={key} className={`${CELL} bg-well
 export function MonthGrid({ days, selected, onPress }: MonthGridProps) {
   const f = useFormat();
   const today = useToday();
-  const { holidays, muhurats } = useAlmanac();
   const { isTablet } = useLayout();
 
   return (
@@ -49,22 +47,19 @@ export function MonthGrid({ days, selected, onPress }: MonthGridProps) {
       <WeekdayStrip />
       {/* One wrapping row, keyed by BS day, so that a change of month moves the cells and keeps their numerals. */}
       <View className="-ml-px flex-row flex-wrap">
-        {BLANKS.slice(0, weekdayOf(days[0]!.day))}
-        {days.map((glance, index) => (
+        {BLANKS.slice(0, weekdayOf(days[0]!.number))}
+        {days.map((day) => (
           <DayCell
-            key={index}
-            glance={glance}
-            bsDay={index + 1}
-            dayOff={holidays.isWeeklyDayOff(glance.day)}
-            muhurat={muhurats.isMarked(glance.day)}
-            today={glance.day === today}
-            selected={glance.day === selected}
+            key={day.date.day}
+            day={day}
+            today={day.number === today}
+            selected={day.number === selected}
             roomy={isTablet}
             f={f}
             onPress={onPress}
           />
         ))}
-        {BLANKS.slice(weekdayOf(days[days.length - 1]!.day) + 1)}
+        {BLANKS.slice(weekdayOf(days[days.length - 1]!.number) + 1)}
       </View>
     </View>
   );

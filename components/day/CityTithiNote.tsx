@@ -1,11 +1,9 @@
 import { Notice } from '@/components/ui/States';
-import type { DayNumber } from '@/core/dates/types';
-import { useCity } from '@/lib/abroad/city';
-import { localTithiLine } from '@/lib/day/message';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { Day } from '@/core/day/day';
+import { cityTithiLine } from '@/lib/day/words/city-tithi';
 import { useFormat } from '@/lib/i18n/use-i18n';
 
-export function LocalTithiNote({ day }: { day: DayNumber }) {
-  const line = localTithiLine(useAlmanac().panchanga, useCity(), day, useFormat());
+export function CityTithiNote({ day }: { day: Day }) {
+  const line = cityTithiLine(day, useFormat());
   return line ? <Notice icon="location-outline" message={line} /> : null;
 }

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Text, type Tone } from '@/components/ui/Text';
-import type { DayNumber } from '@/core/dates/types';
-import { PAKSHA_NAMES, pakshaOf, tithiName } from '@/core/almanac/panchanga/names';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
-import { holidayLabel } from '@/lib/calendar/holiday-label';
-import { glanceAt } from '@/lib/calendar/month';
+import type { Day } from '@/core/day/day';
 import { dayStrings } from '@/lib/day/strings';
+import { holidayLabel } from '@/lib/day/words/holidays';
+import { occasionNames } from '@/lib/day/words/occasions';
+import { tithiWords } from '@/lib/day/words/tithi';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import palette from '@/lib/theme/palette.json';
 import { SHADOWS } from '@/lib/theme/use-theme';
@@ -24,15 +23,15 @@ function HeroPill({ label, tone = 'white' }: { label: string; tone?: Tone }) {
   );
 }
 
-export function Hero({ day, onPress }: { day: DayNumber; onPress?: () => void }) {
+export function Hero({ day, onPress }: { day: Day; onPress?: () => void }) {
   const t = useStrings(dayStrings);
   const f = useFormat();
-  const almanac = useAlmanac();
   const today = useToday();
   const blend = useId();
-  const date = almanac.calendar.toBs(day);
-  const glance = glanceAt(almanac, day);
-  const holiday = holidayLabel(glance, f);
+  const { date, number } = day;
+  const tithi = tithiWords(day, f);
+  const occasions = occasionNames(day, f);
+  const holiday = holidayLabel(day, f);
 
   return (
     <Card testID="hero" onPress={onPress} className="bg-night p-0" style={SHADOWS.floating}>
@@ -57,21 +56,23 @@ export function Hero({ day, onPress }: { day: DayNumber; onPress?: () => void })
         <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-3">
           <View className="max-w-full">
             <Text variant="label" tone="hero-soft">
-              {f.daysAway(day - today)}
+              {f.daysAway(number - today)}
             </Text>
             <Text variant="hero" tone="white">{`${f.month('BS', date.month)} ${f.number(date.day)}`}</Text>
-            <Text tone="white">{`${f.weekday(day)}, ${f.number(date.year)} ${f.era('BS')}`}</Text>
-            <Text tone="hero-soft">{f.ad(day)}</Text>
+            <Text tone="white">{`${f.weekday(number)}, ${f.number(date.year)} ${f.era('BS')}`}</Text>
+            <Text tone="hero-soft">{f.ad(number)}</Text>
           </View>
           <View className="min-w-[7.5rem] flex-1 flex-row flex-wrap justify-end gap-2">
-            <HeroPill label={t.paksha(f.name(PAKSHA_NAMES[pakshaOf(glance.tithi)]))} />
-            <HeroPill label={f.name(tithiName(glance.tithi))} />
+            <HeroPill label={t.paksha(tithi.paksha)} />
+            {tithi.names.map((name) => (
+              <HeroPill key={name} label={name} />
+            ))}
           </View>
         </View>
-        {glance.occasions.length > 0 && (
+        {occasions.length > 0 && (
           <View className="flex-row flex-wrap gap-2">
-            {glance.occasions.map((name) => (
-              <HeroPill key={name.en} label={f.name(name)} />
+            {occasions.map((name) => (
+              <HeroPill key={name} label={name} />
             ))}
             {holiday && <HeroPill label={holiday} tone="hero-red" />}
           </View>

@@ -1,23 +1,15 @@
 import { IconButton } from '@/components/ui/Button';
-import type { DayNumber } from '@/core/dates/types';
-import { useCity } from '@/lib/abroad/city';
-import { dayText } from '@/lib/day/message';
-import { abroadStrings } from '@/lib/abroad/strings';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { Day } from '@/core/day/day';
+import { dayMessage } from '@/lib/day/message';
+import { dayStrings } from '@/lib/day/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useShareText } from '@/lib/sharing/use-sharing';
 
-export function ShareDayButton({ day }: { day: DayNumber }) {
-  const t = useStrings(abroadStrings);
+export function ShareDayButton({ day }: { day: Day }) {
+  const t = useStrings(dayStrings);
   const f = useFormat();
-  const almanac = useAlmanac();
-  const city = useCity();
   const share = useShareText();
   return (
-    <IconButton
-      label={t.shareDay}
-      icon="share-social-outline"
-      onPress={() => void share(dayText(almanac, city, day, f))}
-    />
+    <IconButton label={t.share} icon="share-social-outline" onPress={() => void share(dayMessage(day, f))} />
   );
 }

@@ -3,10 +3,8 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { FactLabel, FactTile, FactTiles } from '@/components/ui/Tiles';
-import type { DayNumber } from '@/core/dates/types';
-import { useCity } from '@/lib/abroad/city';
-import { sunFacts, type PlaceFacts, type SunFact } from '@/lib/day/words/sun';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { Day } from '@/core/day/day';
+import { sunWords, type PlaceFacts, type SunFact } from '@/lib/day/words/sun';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { CityInvitation } from '@/components/abroad/CityInvitation';
 
@@ -69,14 +67,14 @@ function PlaceColumn({ place, clock, facts }: PlaceFacts) {
 }
 
 interface SunCardProps {
-  day: DayNumber;
+  day: Day;
   abhijit?: boolean;
   onPress?: () => void;
 }
 
 /** Sunrise, sunset and Rahu kaal in Kathmandu, and beside them the user's city's. */
 export function SunCard({ day, abhijit, onPress }: SunCardProps) {
-  const places = sunFacts(useAlmanac().panchanga, useCity(), day, useFormat());
+  const places = sunWords(day, useFormat());
   const Place = places.length > 1 ? PlaceColumn : OnePlace;
   return (
     <View>

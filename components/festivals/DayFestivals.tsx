@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { isoDate } from '@/core/dates/iso';
-import type { DayNumber } from '@/core/dates/types';
 import { NATIONAL, type FestivalDay, type Holiday } from '@/core/almanac/festivals/types';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { Day } from '@/core/day/day';
+import { festivalMayMove, festivalsOf, vaishnavasFastNextDay } from '@/core/day/festivals';
+import { holidaysOf } from '@/core/day/holidays';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { RiteLink } from '../karmakanda/RiteLink';
@@ -15,18 +16,16 @@ import { Pill } from '../ui/Tiles';
 import { Sait } from './Sait';
 
 /** Every festival of a day. A holiday shows under its festival, or alone where it has none. */
-export function DayFestivals({ day }: { day: DayNumber }) {
+export function DayFestivals({ day }: { day: Day }) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
-  const { calendar, festivals, holidays } = useAlmanac();
-  if (!calendar.hasDay(day)) return null;
-  const kept = festivals.on(day);
-  const daysOff = holidays.inYear(calendar.toBs(day).year).filter((holiday) => holiday.day === day);
+  const kept = festivalsOf(day);
+  const daysOff = holidaysOf(day);
   if (kept.length + daysOff.length === 0) return null;
   const alone = daysOff.filter(({ festivalId }) => !kept.some(({ festival }) => festival.id === festivalId));
   return (
     <Section title={daysOff.length > 0 ? t.festivalsAndHolidays : t.festivals}>
-      {kept.some(({ unsettled }) => unsettled) && <Notice message={t.unsettled} />}
+      {festivalMayMove(day) && <Notice message={t.unsettled} />}
       <RowsCard>
         {alone.map((holiday) => (
           <View
@@ -41,6 +40,7 @@ export function DayFestivals({ day }: { day: DayNumber }) {
           <FestivalEntry
             key={each.festival.id}
             {...each}
+            day={day}
             holidays={daysOff.filter(({ festivalId }) => festivalId === each.festival.id)}
           />
         ))}
@@ -49,12 +49,15 @@ export function DayFestivals({ day }: { day: DayNumber }) {
   );
 }
 
-function FestivalEntry({ festival, day, sait, holidays }: FestivalDay & { holidays: readonly Holiday[] }) {
+interface FestivalEntryProps extends Pick<FestivalDay, 'festival' | 'sait'> {
+  day: Day;
+  holidays: readonly Holiday[];
+}
+
+function FestivalEntry({ festival, day, sait, holidays }: FestivalEntryProps) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
-  const { calendar, festivals } = useAlmanac();
   const name = f.name(festival.name);
-  const vaishnavasWait = festivals.on(day + 1).some((next) => next.festival.vaishnavaOf === festival.id);
   return (
     <View className="gap-2 px-4 py-3">
       <View className="flex-row items-center gap-2">
@@ -65,15 +68,13 @@ function FestivalEntry({ festival, day, sait, holidays }: FestivalDay & { holida
           label={t.remind(name)}
           icon="notifications-outline"
           className="-my-2.5 -mr-2.5"
-          onPress={() =>
-            router.navigate(`/reminder/new?date=${isoDate(calendar.toBs(day))}&festival=${festival.id}`)
-          }
+          onPress={() => router.navigate(`/reminder/new?date=${isoDate(day.date)}&festival=${festival.id}`)}
         />
       </View>
       {holidays.length > 0 && <HolidayPills holidays={holidays} />}
       {festival.about && <Text tone="soft">{f.name(festival.about)}</Text>}
-      {vaishnavasWait && <Text tone="soft">{t.smartaDay}</Text>}
-      {sait !== undefined && <Sait at={sait} day={day} />}
+      {vaishnavasFastNextDay(day, festival) && <Text tone="soft">{t.smartaDay}</Text>}
+      {sait !== undefined && <Sait at={sait} day={day.number} />}
       <RiteLink festival={festival.id} />
     </View>
   );

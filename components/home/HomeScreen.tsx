@@ -11,7 +11,9 @@ import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
+import { yearStatusOf } from '@/core/day/year';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useDay } from '@/lib/day/use-day';
 import { homeStrings } from '@/lib/home/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -32,30 +34,33 @@ function NepalDate({ today }: { today: DayNumber }) {
   );
 }
 
-function Today() {
-  const t = useStrings(homeStrings);
-  const { yearUnavailable } = useStrings(commonStrings);
-  const f = useFormat();
-  const almanac = useAlmanac();
-  const today = useToday();
+function TodayCards({ today }: { today: DayNumber }) {
+  const day = useDay(today);
   const openDay = useOpenDay();
-  if (!almanac.calendar.hasDay(today))
-    return <EmptyState icon="time-outline" message={`${yearUnavailable} ${t.wrongClock(f.ad(today))}`} />;
-
-  const caution = cautionOf(almanac.status(almanac.calendar.toBs(today).year), f);
+  const caution = cautionOf(yearStatusOf(day), useFormat());
   return (
     <>
-      <Hero day={today} onPress={() => openDay(today)} />
+      <Hero day={day} onPress={() => openDay(today)} />
       <NepalDate today={today} />
       {caution && (
         <Text variant="caption" tone="soft" className="text-center">
           {caution}
         </Text>
       )}
-      <SunCard day={today} onPress={() => router.navigate('/panchanga')} />
+      <SunCard day={day} onPress={() => router.navigate('/panchanga')} />
       <NextFestivalCard />
     </>
   );
+}
+
+function Today() {
+  const t = useStrings(homeStrings);
+  const { yearUnavailable } = useStrings(commonStrings);
+  const f = useFormat();
+  const { calendar } = useAlmanac();
+  const today = useToday();
+  if (calendar.hasDay(today)) return <TodayCards today={today} />;
+  return <EmptyState icon="time-outline" message={`${yearUnavailable} ${t.wrongClock(f.ad(today))}`} />;
 }
 
 export function HomeScreen() {

@@ -2,23 +2,22 @@ import { View } from 'react-native';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
-import type { DayNumber } from '@/core/dates/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { Day } from '@/core/day/day';
+import { muhuratsOf } from '@/core/day/muhurats';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { muhuratsOfDay } from '@/lib/muhurat/of-day';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { calculatedNote } from '@/lib/muhurat/wording';
 import { RemindButton } from './RemindButton';
 import { Windows } from './Windows';
 
 /** Day Detail's muhurats. A possible day keeps its label. */
-export function DayMuhurats({ day }: { day: DayNumber }) {
+export function DayMuhurats({ day }: { day: Day }) {
   const t = useStrings(muhuratStrings);
   const { screens } = useStrings(commonStrings);
   const f = useFormat();
-  const muhurats = muhuratsOfDay(useAlmanac(), day);
+  const muhurats = muhuratsOf(day);
   if (muhurats.length === 0) return null;
   return (
     <Section title={screens.muhurat}>

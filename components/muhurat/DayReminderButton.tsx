@@ -5,10 +5,9 @@ import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { isoDate } from '@/core/dates/iso';
-import type { DayNumber } from '@/core/dates/types';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { Day } from '@/core/day/day';
+import { muhuratsOf } from '@/core/day/muhurats';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { muhuratsOfDay } from '@/lib/muhurat/of-day';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { reminderLink, reminderTitle } from '@/lib/muhurat/wording';
 import { useServices } from '@/lib/runtime/runtime';
@@ -17,15 +16,14 @@ import { useServices } from '@/lib/runtime/runtime';
  * Day Detail's "Add reminder". On a day that was opened from a muhurat's card, it is for that muhurat.
  * On any other day that has muhurats, it asks.
  */
-export function DayReminderButton({ day, label }: { day: DayNumber; label: string }) {
+export function DayReminderButton({ day, label }: { day: Day; label: string }) {
   const t = useStrings(muhuratStrings);
   const f = useFormat();
-  const almanac = useAlmanac();
   const { clock } = useServices();
   const link = useLocalSearchParams();
   const [asking, setAsking] = useState(false);
-  const muhurats = muhuratsOfDay(almanac, day);
-  const plainReminder = `/reminder/new?date=${isoDate(almanac.calendar.toBs(day))}`;
+  const muhurats = muhuratsOf(day);
+  const plainReminder = `/reminder/new?date=${isoDate(day.date)}`;
 
   function open(form: Href) {
     setAsking(false);
@@ -55,7 +53,7 @@ export function DayReminderButton({ day, label }: { day: DayNumber; label: strin
                 key={`${muhurat.id} ${window.start}`}
                 icon="time-outline"
                 title={reminderTitle(muhurat, f)}
-                detail={f.timeRange(window, day)}
+                detail={f.timeRange(window, day.number)}
                 onPress={() => open(reminderLink(muhurat, window.start, f))}
               />
             )),

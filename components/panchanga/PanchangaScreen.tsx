@@ -17,6 +17,7 @@ import type { BsDate } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { linkedDay } from '@/lib/day/linked-day';
 import { dayStrings } from '@/lib/day/strings';
+import { useDay } from '@/lib/day/use-day';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useStartDay, useToday } from '@/lib/time/use-time';
@@ -35,8 +36,8 @@ export function PanchangaScreen() {
   const [picking, setPicking] = useState(false);
 
   const wanted = link ? linkedDay(calendar, link) : calendar.locate(dayToAd(today));
-  const day = typeof wanted === 'number' ? wanted : startDay;
-  const date = calendar.toBs(day);
+  const day = useDay(typeof wanted === 'number' ? wanted : startDay);
+  const { date, number } = day;
   const step = (label: string, to: number) => ({
     label,
     disabled: !calendar.hasDay(to),
@@ -51,9 +52,9 @@ export function PanchangaScreen() {
         <Stepper
           className="flex-1"
           value={f.date(date)}
-          detail={`${f.weekdayShort(day)}, ${f.ad(day)}`}
-          previous={step(t.previousDay, day - 1)}
-          next={step(t.nextDay, day + 1)}
+          detail={`${f.weekdayShort(number)}, ${f.ad(number)}`}
+          previous={step(t.previousDay, number - 1)}
+          next={step(t.nextDay, number + 1)}
           choose={{ label: choose.day, onPress: () => setPicking(true) }}
         />
       </View>

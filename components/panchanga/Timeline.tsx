@@ -1,15 +1,14 @@
 import { View } from 'react-native';
-import { SERIES_NAMES } from '@/components/day/Elements';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { DayNumber, Instant, Interval } from '@/core/dates/types';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { Instant, Interval } from '@/core/dates/types';
+import type { Day } from '@/core/day/day';
+import { CHANGING_ELEMENTS, spansOf } from '@/core/day/elements';
+import { kathmanduDaylight, sunriseToSunrise } from '@/core/day/sun';
 import { dayStrings } from '@/lib/day/strings';
-import { sunDay } from '@/lib/day/sun-day';
+import { elementStrings, spanName } from '@/lib/day/words/elements';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useNow } from '@/lib/time/use-time';
-
-const BANDS = ['tithi', 'nakshatra', 'yoga', 'karana'] as const;
 
 /** The least share of the day that has room for a name on a phone. The table names them all. */
 const NAMED_SHARE = 0.27;
@@ -55,21 +54,19 @@ function Band({ whole, parts, now }: BandProps) {
 }
 
 /** The day from sunrise to sunrise, with a band for each element. */
-export function Timeline({ day }: { day: DayNumber }) {
+export function Timeline({ day }: { day: Day }) {
   const t = useStrings(dayStrings);
   const f = useFormat();
-  const { panchanga } = useAlmanac();
-  const whole = sunDay(panchanga, day);
-  const sunset = panchanga.sunset(day);
+  const labels = useStrings(elementStrings);
+  const whole = sunriseToSunrise(day);
+  const sunset = kathmanduDaylight(day).end;
   const present = useNow();
   const now = present >= whole.start && present < whole.end ? placeOf(whole, present) : undefined;
   const bands = [
-    { label: t.vara, parts: [{ ...whole, name: f.weekday(day) }] },
-    ...BANDS.map((series) => ({
-      label: t[series],
-      parts: panchanga
-        .during(series, whole)
-        .map((span) => ({ ...span, name: f.name(SERIES_NAMES[series](span.number)) })),
+    { label: labels.vara, parts: [{ ...whole, name: f.weekday(day.number) }] },
+    ...CHANGING_ELEMENTS.map((series) => ({
+      label: labels[series],
+      parts: spansOf(day, series).map((span) => ({ ...span, name: spanName(series, span, f) })),
     })),
   ];
 

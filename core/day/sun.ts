@@ -1,8 +1,8 @@
+import { abhijit, daylightOf, rahuKaal } from '../almanac/panchanga/day-parts';
 import { weekdayOf } from '../dates/gregorian';
-import { MINUTE_MS, type DayNumber, type Instant, type Interval } from '../dates/types';
-import { abhijit, rahuKaal } from '../almanac/panchanga/day-parts';
-import type { Panchanga } from '../almanac/panchanga/types';
-import { sunTimes, type Place, type SunTimes } from '../sky/sun-times';
+import { MINUTE_MS, type Instant, type Interval } from '../dates/types';
+import { sunTimes, type SunTimes } from '../sky/sun-times';
+import { oncePerDay, type Day } from './day';
 
 /** The pack already has this city's times. */
 export const KATHMANDU_ID = 'np-kathmandu';
@@ -14,28 +14,31 @@ export interface SunDay extends SunTimes {
   readonly abhijit?: Interval;
 }
 
-function withParts(times: SunTimes, day: DayNumber): SunDay {
+/** A patro's day: from its sunrise in Kathmandu to the next. */
+export const sunriseToSunrise = ({ almanac: { panchanga }, number }: Day): Interval => ({
+  start: panchanga.sunrise(number),
+  end: panchanga.sunrise(number + 1),
+});
+
+export const kathmanduDaylight = ({ almanac, number }: Day) => daylightOf(almanac.panchanga, number);
+
+function withParts(times: SunTimes, { number }: Day): SunDay {
   const { sunrise: start, sunset: end } = times;
   if (start === undefined || end === undefined) return times;
-  return { ...times, rahuKaal: rahuKaal({ start, end }, weekdayOf(day)), abhijit: abhijit({ start, end }) };
+  const daylight = { start, end };
+  return { ...times, rahuKaal: rahuKaal(daylight, weekdayOf(number)), abhijit: abhijit(daylight) };
 }
 
-export function kathmanduSunDay(panchanga: Panchanga, day: DayNumber): SunDay {
-  return withParts({ sunrise: panchanga.sunrise(day), sunset: panchanga.sunset(day), upAtNoon: true }, day);
+export function kathmanduSun(day: Day): SunDay {
+  const { start, end } = kathmanduDaylight(day);
+  return withParts({ sunrise: start, sunset: end, upAtNoon: true }, day);
 }
 
 const toMinute = (instant: Instant | undefined) => instant && Math.round(instant / MINUTE_MS) * MINUTE_MS;
 
-/** A city's own day of that date. */
-export function citySunDay(city: Place, day: DayNumber): SunDay {
-  const { sunrise, sunset, upAtNoon } = sunTimes(city, day);
+/** The city's own sun on that date, if there is a city. */
+export const citySun = oncePerDay((day): SunDay | undefined => {
+  if (!day.city) return undefined;
+  const { sunrise, sunset, upAtNoon } = sunTimes(day.city, day.number);
   return withParts({ sunrise: toMinute(sunrise), sunset: toMinute(sunset), upAtNoon }, day);
-}
-
-/** The tithi at a city's own sunrise, if it has one and the tithi is not Nepal's for that date. */
-export function differingTithi(panchanga: Panchanga, city: Place, day: DayNumber): number | undefined {
-  const { sunrise } = citySunDay(city, day);
-  if (sunrise === undefined) return undefined;
-  const local = panchanga.at('tithi', sunrise).number;
-  return local === panchanga.at('tithi', panchanga.sunrise(day)).number ? undefined : local;
-}
+});

@@ -1,7 +1,7 @@
 import type { BsMonth } from '@/core/dates/calendar';
-import { daysOfMonth } from '@/core/dates/months';
-import type { DayNumber } from '@/core/dates/types';
-import { NATIONAL } from '@/core/almanac/festivals/types';
+import { monthAt } from '@/core/day/day';
+import { festivalMayMove } from '@/core/day/festivals';
+import type { EventWords } from '@/lib/day/words/occasions';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { markup, type Markup } from './html';
 import type { PrintContext } from './page';
@@ -12,31 +12,21 @@ export const monthTitle = ({ f }: PrintContext, month: BsMonth) =>
 export const adSpan = ({ f }: PrintContext, { firstDay, days }: BsMonth) =>
   `${f.ad(firstDay)} – ${f.ad(firstDay + days - 1)}`;
 
-export const isNationalHoliday = ({ almanac }: PrintContext, day: DayNumber) =>
-  almanac.holidays.on(day).some(({ scope }) => scope.id === NATIONAL);
+export const printedDays = ({ almanac }: PrintContext, { bsYear, bsMonth }: BsMonth) =>
+  monthAt({ almanac }, { year: bsYear, month: bsMonth });
 
-/** A day's festivals, then its holidays with whom they are for. */
-export function eventsOn({ almanac, f }: PrintContext, day: DayNumber, { withMinor = false } = {}): Markup[] {
-  const holidays = almanac.holidays.on(day);
-  const festivals = almanac.festivals
-    .on(day)
-    .filter(({ festival }) => withMinor || festival.rank !== 'minor')
-    .filter(({ festival }) => !holidays.some((each) => each.festivalId === festival.id))
-    .map(({ festival }) => markup`<span>${f.name(festival.name)}</span>`);
-  const daysOff = [...new Set(holidays.map(({ name }) => f.name(name)))].map((name) => {
-    const scopes = holidays
-      .filter((each) => f.name(each.name) === name && each.scope.id !== NATIONAL)
-      .map(({ scope }) => f.name(scope.name));
-    return markup`<span class="red"><b>${name}</b>${scopes.length > 0 && ` (${scopes.join(', ')})`}</span>`;
-  });
-  return [...festivals, ...daysOff];
-}
+/** A day's festivals, then its holidays in bold. */
+export const eventsMarkup = (events: readonly EventWords[]): Markup[] =>
+  events.map(({ name, isHoliday, groups }) =>
+    isHoliday
+      ? markup`<span class="red"><b>${name}</b>${groups.length > 0 && ` (${groups.join(', ')})`}</span>`
+      : markup`<span>${name}</span>`,
+  );
 
 /** What a reader must know before trusting the month's festivals and holidays. */
-export function monthCautions({ almanac, f, t }: PrintContext, month: BsMonth): string[] {
+export function monthCautions(context: PrintContext, month: BsMonth): string[] {
+  const { almanac, f, t } = context;
   const cautions = almanac.holidays.hasNotice(month.bsYear) ? [] : [t.holidaysUnknown];
-  const mayMove = daysOfMonth(month).some((day) =>
-    almanac.festivals.on(day).some(({ unsettled }) => unsettled),
-  );
+  const mayMove = printedDays(context, month).some(festivalMayMove);
   return mayMove ? [...cautions, festivalStrings[f.language].unsettled] : cautions;
 }

@@ -1,19 +1,15 @@
 import type { BsMonth } from '@/core/dates/calendar';
 import { isoMonth } from '@/core/dates/iso';
-import { daysOfMonth } from '@/core/dates/months';
-import type { DayNumber } from '@/core/dates/types';
 import { wallClock } from '@/core/dates/zone';
-import {
-  karanaName,
-  nakshatraName,
-  PAKSHA_NAMES,
-  pakshaOf,
-  tithiName,
-  yogaName,
-} from '@/core/almanac/panchanga/names';
-import { lunarDateAt, shownMonthName } from '@/core/almanac/panchanga/lunar-date';
+import type { Day } from '@/core/day/day';
+import { CHANGING_ELEMENTS, courseOf } from '@/core/day/elements';
+import { isDayOff } from '@/core/day/holidays';
+import { kathmanduDaylight } from '@/core/day/sun';
+import { elementStrings, spanName, type NamedSeries } from '@/lib/day/words/elements';
+import { eventWords } from '@/lib/day/words/occasions';
+import { lunarMonthWords, tithiWords } from '@/lib/day/words/tithi';
 import { markup } from './html';
-import { adSpan, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
+import { adSpan, eventsMarkup, monthCautions, monthTitle, printedDays } from './month';
 import { printPage, type PrintContext } from './page';
 
 const CSS = `
@@ -32,53 +28,38 @@ td>span+span::before{content:' · ';color:var(--soft)}
 i{display:inline-block;width:1.2mm;font-style:normal}
 tbody th{height:4mm;background:var(--brand-wash);color:var(--brand)}`;
 
-const ELEMENTS = [
-  ['tithi', tithiName],
-  ['nakshatra', nakshatraName],
-  ['yoga', yogaName],
-  ['karana', karanaName],
-] as const;
-
-/** What holds at sunrise, then any other that also ends before the next sunrise and so has no day of its own. */
-function elementCell(
-  { almanac: { panchanga }, f, t }: PrintContext,
-  day: DayNumber,
-  [series, nameOf]: (typeof ELEMENTS)[number],
-) {
-  const nextSunrise = panchanga.sunrise(day + 1);
-  const lines = panchanga
-    .during(series, { start: panchanga.sunrise(day), end: nextSunrise })
-    .filter((span, index) => index === 0 || span.end <= nextSunrise)
-    .map(({ number, end }) => {
-      const ends = end <= nextSunrise;
-      const afterMidnight = ends && wallClock(end, f.zone).day > day;
-      return markup`<p>${f.name(nameOf(number))} <span>${ends ? f.time(end) : t.allDay}<i>${afterMidnight && '+'}</i></span></p>`;
-    });
+/** What holds at sunrise, then any that is skipped. The one after those is on the next row. */
+function elementCell({ f, t }: PrintContext, day: Day, series: NamedSeries) {
+  const { atSunrise, skipped, lastsAllDay } = courseOf(day, series);
+  const lines = [atSunrise, ...skipped].map((span) => {
+    const afterMidnight = !lastsAllDay && wallClock(span.end, f.zone).day > day.number;
+    return markup`<p>${spanName(series, span, f)} <span>${lastsAllDay ? t.allDay : f.time(span.end)}<i>${afterMidnight && '+'}</i></span></p>`;
+  });
   return markup`<td>${lines}</td>`;
 }
 
-function fortnightOf({ almanac: { panchanga }, f, t }: PrintContext, day: DayNumber): string {
-  const { month, tithi } = lunarDateAt(panchanga, panchanga.sunrise(day));
-  return t.fortnight(f.name(shownMonthName(month, tithi)), f.name(PAKSHA_NAMES[pakshaOf(tithi)]));
+function dayRow(context: PrintContext, day: Day) {
+  const { f } = context;
+  const daylight = kathmanduDaylight(day);
+  return markup`<tr><td><p><b class="${isDayOff(day) && 'red'}">${f.number(day.date.day)}</b> <span>${f.weekdayShort(day.number)}<br>${f.adShort(day.number)}</span></p></td>
+${CHANGING_ELEMENTS.map((series) => elementCell(context, day, series))}
+<td>${f.time(daylight.start)}<br>${f.time(daylight.end)}</td><td>${eventsMarkup(eventWords(day, f, { withMinor: true }))}</td></tr>`;
 }
 
 export function panchangaTable(context: PrintContext, month: BsMonth) {
-  const { almanac, f, t } = context;
-  const { columns } = t;
+  const { f, t } = context;
   const headings = [
-    columns.date,
-    ...ELEMENTS.map(([series]) => columns[series]),
-    columns.sun,
-    columns.events,
+    t.columns.date,
+    ...CHANGING_ELEMENTS.map((series) => elementStrings[f.language][series]),
+    t.columns.sun,
+    t.columns.events,
   ];
-  const rows = daysOfMonth(month).map((day, index) => {
-    const fortnight = fortnightOf(context, day);
-    const opens = index === 0 || fortnight !== fortnightOf(context, day - 1);
-    const dayOff = isNationalHoliday(context, day) || almanac.holidays.isWeeklyDayOff(day);
-    return markup`${opens && markup`<tr><th colspan="${`${headings.length}`}">${fortnight}</th></tr>`}
-<tr><td><p><b class="${dayOff && 'red'}">${f.number(index + 1)}</b> <span>${f.weekdayShort(day)}<br>${f.adShort(day)}</span></p></td>
-${ELEMENTS.map((element) => elementCell(context, day, element))}
-<td>${f.time(almanac.panchanga.sunrise(day))}<br>${f.time(almanac.panchanga.sunset(day))}</td><td>${eventsOn(context, day, { withMinor: true })}</td></tr>`;
+  const days = printedDays(context, month);
+  const fortnights = days.map((day) => t.fortnight(lunarMonthWords(day, f).value, tithiWords(day, f).paksha));
+  const rows = days.map((day, index) => {
+    const opens = fortnights[index] !== fortnights[index - 1];
+    return markup`${opens && markup`<tr><th colspan="${`${headings.length}`}">${fortnights[index]}</th></tr>`}
+${dayRow(context, day)}`;
   });
 
   return printPage(context, {

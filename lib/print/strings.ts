@@ -34,7 +34,7 @@ export const printStrings = defineStrings({
     fortnight: (month: string, paksha: string) => `${month} ${paksha} paksha`,
     allDay: 'all day',
     calendarKey:
-      'Red marks a day off, and holidays are named in bold. Tithis are those at sunrise in Kathmandu.',
+      'Red marks a day off, and holidays are named in bold. Tithis are those at sunrise in Kathmandu; “then” marks one that holds no sunrise.',
     panchangaKey:
       'Times are when each element ends, in Nepal time; + marks one after midnight. Sunrise and sunset are Kathmandu’s. Holidays are in bold.',
     holidaysUnknown: 'This year’s public holidays are not known, so none is marked.',
@@ -44,10 +44,6 @@ export const printStrings = defineStrings({
       bs: 'BS date',
       ad: 'AD date',
       weekday: 'Weekday',
-      tithi: 'Tithi',
-      nakshatra: 'Nakshatra',
-      yoga: 'Yoga',
-      karana: 'Karana',
       sun: 'Sun',
       events: 'Festivals and holidays',
       holiday: 'Holiday',
@@ -91,7 +87,8 @@ export const printStrings = defineStrings({
     muhuratDays: (ceremony, days) => `${ceremony} साइत: ${days} गते।`,
     fortnight: (month, paksha) => `${month} ${paksha} पक्ष`,
     allDay: 'अहोरात्र',
-    calendarKey: 'रातो अङ्कले बिदाको दिन जनाउँछ; बिदाको नाम मोटो अक्षरमा छ। तिथि काठमाडौंको सूर्योदयकालीन हो।',
+    calendarKey:
+      'रातो अङ्कले बिदाको दिन जनाउँछ; बिदाको नाम मोटो अक्षरमा छ। तिथि काठमाडौंको सूर्योदयकालीन हो; “त्यसपछि” भनी दिइएको चाहिँ क्षय तिथि हो।',
     panchangaKey:
       'तिथि आदि सकिने बेला नेपाली समयमा दिइएको छ; + ले मध्यरातपछिको समय जनाउँछ। सूर्योदय र सूर्यास्त काठमाडौंका हुन्। बिदाको नाम मोटो अक्षरमा छ।',
     holidaysUnknown: 'यो सालका सार्वजनिक बिदा थाहा नभएकाले देखाइएका छैनन्।',
@@ -101,10 +98,6 @@ export const printStrings = defineStrings({
       bs: 'मिति (वि.सं.)',
       ad: 'मिति (ई.सं.)',
       weekday: 'बार',
-      tithi: 'तिथि',
-      nakshatra: 'नक्षत्र',
-      yoga: 'योग',
-      karana: 'करण',
       sun: 'सूर्य',
       events: 'चाडपर्व र बिदा',
       holiday: 'बिदा',

@@ -1,13 +1,16 @@
 import type { BsMonth } from '@/core/dates/calendar';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { isoMonth } from '@/core/dates/iso';
-import { daysOfMonth } from '@/core/dates/months';
-import type { DayNumber } from '@/core/dates/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import { weekdayName } from '@/core/dates/names';
-import { PAKSHA_NAMES, tithiName } from '@/core/almanac/panchanga/names';
+import type { Day } from '@/core/day/day';
+import { holidayReach, isDayOff } from '@/core/day/holidays';
+import { publishedMuhurats } from '@/core/day/muhurats';
+import { tithiOf } from '@/core/day/tithi';
+import { eventWords } from '@/lib/day/words/occasions';
+import { tithiWords } from '@/lib/day/words/tithi';
 import { markup } from './html';
-import { adSpan, eventsOn, isNationalHoliday, monthCautions, monthTitle } from './month';
+import { adSpan, eventsMarkup, monthCautions, monthTitle, printedDays } from './month';
 import { printPage, type PrintContext } from './page';
 
 const CSS = `
@@ -26,37 +29,35 @@ td>span{display:block}
 /** As on a printed patro, the month's days for these stand under the grid. */
 const LISTED_RITES = ['bibaha', 'bratabandha', 'pasni'] as const;
 
-function cell(context: PrintContext, day: DayNumber, date: number) {
-  const { almanac, f } = context;
-  const { paksha, tithiNumber } = almanac.entry(day);
-  const holiday = isNationalHoliday(context, day);
-  const dayOff = holiday || almanac.holidays.isWeeklyDayOff(day);
-  const opensFortnight = date === 1 || almanac.entry(day - 1).paksha !== paksha;
-  return markup`<td class="${holiday && 'holiday'}"><div><b class="${dayOff && 'red'}">${f.number(date)}</b>
-<p class="soft"><b>${f.adShort(day)}</b><br>${opensFortnight && `${f.name(PAKSHA_NAMES[paksha])} `}${f.name(tithiName(tithiNumber))}</p></div>
-${eventsOn(context, day)}</td>`;
+function cell({ f }: PrintContext, day: Day, dayBefore: Day | undefined) {
+  const { paksha, names } = tithiWords(day, f);
+  const opensFortnight = !dayBefore || tithiOf(dayBefore).paksha !== tithiOf(day).paksha;
+  const tithis = names.map((name, at) => markup`<br>${at === 0 && opensFortnight && `${paksha} `}${name}`);
+  return markup`<td class="${holidayReach(day) === 'national' && 'holiday'}"><div><b class="${isDayOff(day) && 'red'}">${f.number(day.date.day)}</b>
+<p class="soft"><b>${f.adShort(day.number)}</b>${tithis}</p></div>
+${eventsMarkup(eventWords(day, f))}</td>`;
 }
 
-function muhuratNotes({ almanac, f, t }: PrintContext, month: BsMonth): string[] {
+function muhuratNotes({ f, t }: PrintContext, days: readonly Day[]): string[] {
   return LISTED_RITES.flatMap((rite) => {
-    const dates = daysOfMonth(month)
-      .filter((day) => almanac.muhurats.on(day).some((muhurat) => muhurat.rite === rite))
-      .map((day) => f.number(day - month.firstDay + 1));
+    const dates = days
+      .filter((day) => publishedMuhurats(day).some((muhurat) => muhurat.rite === rite))
+      .map(({ date }) => f.number(date.day));
     return dates.length > 0 ? [t.muhuratDays(f.name(CEREMONY_NAMES[rite]), dates.join(', '))] : [];
   });
 }
 
 export function wallCalendar(context: PrintContext, month: BsMonth) {
   const { f, t } = context;
+  const days = printedDays(context, month);
   const blanks = weekdayOf(month.firstDay);
   const weekdays = [0, 1, 2, 3, 4, 5, 6];
   const weeks = Math.ceil((blanks + month.days) / 7);
   const rows = Array.from({ length: weeks }, (_, week) => {
     const cells = weekdays.map((weekday) => {
-      const date = week * 7 + weekday - blanks + 1;
-      return date >= 1 && date <= month.days
-        ? cell(context, month.firstDay + date - 1, date)
-        : markup`<td></td>`;
+      const index = week * 7 + weekday - blanks;
+      const day = days[index];
+      return day ? cell(context, day, days[index - 1]) : markup`<td></td>`;
     });
     return markup`<tr>${cells}</tr>`;
   });
@@ -70,6 +71,6 @@ export function wallCalendar(context: PrintContext, month: BsMonth) {
     css: `${CSS}td{height:${120 / weeks}mm}`,
     headings: weekdays.map((weekday) => f.name(weekdayName(weekday))),
     rows,
-    notes: [...muhuratNotes(context, month), t.calendarKey, ...monthCautions(context, month)],
+    notes: [...muhuratNotes(context, days), t.calendarKey, ...monthCautions(context, month)],
   });
 }

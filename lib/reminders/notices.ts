@@ -2,11 +2,13 @@ import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import type { Almanac } from '@/core/almanac/pack/types';
-import { lunarDateAt, lunarDateName } from '@/core/almanac/panchanga/lunar-date';
+import { dayAt, type DayContext } from '@/core/day/day';
+import { morningFestivals } from '@/core/day/festivals';
+import { muhuratsOf } from '@/core/day/muhurats';
 import { eventClock, eventInstant } from '@/core/reminders/agenda';
 import type { Morning, Ring } from '@/core/reminders/plan';
+import { lunarDateLine } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { muhuratsOfDay } from '@/lib/muhurat/of-day';
 import type { Notice } from '@/lib/services/notifications';
 
 import { reminderStrings } from './strings';
@@ -20,7 +22,7 @@ function dayListing({ reminder, occurrence: { day } }: Ring, almanac: Almanac): 
   const event = eventInstant(reminder, day, NEPAL_ZONE);
   const lastNight =
     event < almanac.panchanga.sunrise(day) &&
-    muhuratsOfDay(almanac, day - 1).some(({ windows }) => windows.some(({ end }) => end > event));
+    muhuratsOf(dayAt({ almanac }, day - 1)).some(({ windows }) => windows.some(({ end }) => end > event));
   return lastNight ? day - 1 : day;
 }
 
@@ -40,19 +42,14 @@ export function ringNotice(ring: Ring, almanac: Almanac, f: Formatter): Notice {
   return { id, at, title, body, path: dayPath(almanac, dayListing(ring, almanac)), channel: 'reminders' };
 }
 
-export function morningNotice({ at, day }: Morning, almanac: Almanac, f: Formatter): Notice {
-  const { panchanga, festivals } = almanac;
-  const { month, tithi } = lunarDateAt(panchanga, panchanga.sunrise(day));
-  const names = festivals
-    .on(day)
-    .filter(({ festival }) => festival.rank !== 'minor' || festival.series === 'ekadashi')
-    .map(({ festival }) => f.name(festival.name));
+export function morningNotice({ at, day: number }: Morning, context: DayContext, f: Formatter): Notice {
+  const day = dayAt(context, number);
   return {
-    id: `morning.${day}`,
+    id: `morning.${number}`,
     at,
-    title: `${f.weekday(day)}, ${f.bs(day)}`,
-    body: joined(f.name(lunarDateName(month, tithi)), ...names),
-    path: dayPath(almanac, day),
+    title: `${f.weekday(number)}, ${f.date(day.date)}`,
+    body: joined(lunarDateLine(day, f), ...morningFestivals(day).map(({ name }) => f.name(name))),
+    path: dayPath(day.almanac, number),
     channel: 'morning',
   };
 }

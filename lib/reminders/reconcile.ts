@@ -4,6 +4,7 @@ import { DAY_MS } from '@/core/dates/types';
 import { chooseNotifications, YEAR_MS } from '@/core/reminders/plan';
 import { notificationIdOf } from '@/core/reminders/reminder';
 import { reviewDates } from '@/core/reminders/shifts';
+import { dayContextOf } from '@/lib/day/context';
 import { formatterOf } from '@/lib/i18n/use-i18n';
 import type { Runtime } from '@/lib/runtime/runtime';
 import type { Notice, Notifications } from '@/lib/services/notifications';
@@ -48,11 +49,13 @@ export async function reconcile(runtime: Runtime): Promise<void> {
   const { almanac } = runtime.pack.getState();
   const { zone, today } = runtime.present.getState();
   const morning = morningOf(runtime);
+  const dayContext = dayContextOf(runtime);
   const [permission, pending] = await Promise.all([
     notifications.permission(),
     notifications.pending(),
     nameChannels(runtime),
     morning.loaded,
+    dayContext.loaded,
     expect((state) => reviewDates(state.expected, state.reminders, almanac, today)),
   ]);
 
@@ -73,7 +76,7 @@ export async function reconcile(runtime: Runtime): Promise<void> {
   const f = formatterOf(runtime);
   const done = await makePending(notifications, managed, [
     ...rings.map((ring) => ringNotice(ring, almanac, f)),
-    ...mornings.map((next) => morningNotice(next, almanac, f)),
+    ...mornings.map((next) => morningNotice(next, dayContext.store.getState(), f)),
   ]);
 
   const last = rings[room - 1]?.at;

@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/shallow';
 
+import { dayContextOf } from '@/lib/day/context';
 import { perRuntime } from '@/lib/runtime/runtime';
 
 import { nameChannels, reconcile } from './reconcile';
@@ -8,9 +9,10 @@ import { remindersOf } from './store';
 
 /** Decides when the reconciler runs: one run at a time, and once more if anything changed meanwhile. */
 export const schedulerOf = perRuntime((runtime) => {
-  const { services, settings, pack, present } = runtime;
+  const { services, settings, present } = runtime;
   const { store, load } = remindersOf(runtime);
   const morning = morningOf(runtime).store;
+  const dayContext = dayContextOf(runtime).store;
   const reportFailure = () => store.setState({ unscheduled: true });
   let queue = Promise.resolve();
   let queued = false;
@@ -32,7 +34,7 @@ export const schedulerOf = perRuntime((runtime) => {
   const inputs = () => [
     store.getState().reminders,
     morning.getState(),
-    pack.getState().almanac,
+    dayContext.getState(),
     settings.store.getState().language,
     settings.store.getState().numerals,
     present.getState().zone,
@@ -57,7 +59,9 @@ export const schedulerOf = perRuntime((runtime) => {
         void run();
       }
       const stops = [
-        ...[store, morning, pack, settings.store, present].map((source) => source.subscribe(runIfChanged)),
+        ...[store, morning, dayContext, settings.store, present].map((source) =>
+          source.subscribe(runIfChanged),
+        ),
         services.clock.onResume(refresh),
         services.notifications.onPermissionChange?.(run),
       ];

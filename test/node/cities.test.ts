@@ -1,16 +1,20 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { Body, Observer, SearchAltitude } from 'astronomy-engine';
 import { openPackFile } from '@/almanac/bundled';
-import { citySunDay, differingTithi, kathmanduSunDay } from '@/core/day/sun';
+import { cityTithi } from '@/core/day/city-tithi';
+import { dayAt } from '@/core/day/day';
+import { citySun, kathmanduSun } from '@/core/day/sun';
 import { CITIES, citiesOfZone, findCities } from '@/core/places/list';
 import { DAY_MS, MINUTE_MS } from '@/core/dates/types';
 import { instantAt, isNepalZone, offsetAt } from '@/core/dates/zone';
 import { nepalSambat } from '@/core/almanac/panchanga/nepal-sambat';
 import { KATHMANDU } from '@/core/sky/sun-times';
 
-const { calendar, panchanga, festivals } = openPackFile();
+const almanac = openPackFile();
+const { calendar, panchanga, festivals } = almanac;
 const dayOf = (ad) => Date.parse(ad) / DAY_MS;
 const city = (id) => CITIES.find((each) => each.id === id);
+const dayIn = (city, ad) => dayAt({ almanac, city }, dayOf(ad));
 const NOW = Date.parse('2027-01-07');
 
 describe('the list of cities', () => {
@@ -78,7 +82,7 @@ describe('a city’s day', () => {
           );
           return theirs ? Math.abs(ours - theirs.date.getTime()) < MINUTE_MS : ours === undefined;
         };
-        const { sunrise, sunset } = citySunDay(each, dayOf(date));
+        const { sunrise, sunset } = citySun(dayIn(each, date));
         return agrees(sunrise, 1) && agrees(sunset, -1) ? [] : [`${each.id} ${date}`];
       }),
     );
@@ -87,18 +91,20 @@ describe('a city’s day', () => {
 
   test('at Kathmandu’s coordinates is the pack’s own', () => {
     for (let day = dayOf('2030-01-01'); day < dayOf('2031-01-01'); day += 7)
-      expect(citySunDay(KATHMANDU, day)).toEqual(kathmanduSunDay(panchanga, day));
+      expect(citySun(dayAt({ almanac, city: KATHMANDU }, day))).toEqual(
+        kathmanduSun(dayAt({ almanac }, day)),
+      );
   });
 
   test('has no Rahu kaal and no tithi of its own in the polar night', () => {
-    expect(citySunDay(city('no-tromso'), dayOf('2027-01-07'))).toEqual({ upAtNoon: false });
-    expect(differingTithi(panchanga, city('no-tromso'), dayOf('2027-01-07'))).toBeUndefined();
+    expect(citySun(dayIn(city('no-tromso'), '2027-01-07'))).toEqual({ upAtNoon: false });
+    expect(cityTithi(dayIn(city('no-tromso'), '2027-01-07'))).toBeUndefined();
   });
 
   test('names the tithi at its sunrise only where that is not Nepal’s', () => {
     // Pratipada ends at 15:43 in Nepal on 18 April, two hours before the sun rises in Dallas.
-    expect(differingTithi(panchanga, city('us-dallas'), dayOf('2026-04-18'))).toBe(2);
-    expect(differingTithi(panchanga, city('us-dallas'), dayOf('2026-04-14'))).toBeUndefined();
+    expect(cityTithi(dayIn(city('us-dallas'), '2026-04-18'))).toBe(2);
+    expect(cityTithi(dayIn(city('us-dallas'), '2026-04-14'))).toBeUndefined();
   });
 });
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import * as month from '@/lib/calendar/month';
+import * as days from '@/core/day/day';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
 
@@ -166,7 +166,7 @@ describe('faults', () => {
   test('a screen that throws leaves a way out', async () => {
     const spies = [
       jest.spyOn(console, 'error').mockImplementation(),
-      jest.spyOn(month, 'glanceAtMonth').mockImplementation(() => {
+      jest.spyOn(days, 'monthAt').mockImplementation(() => {
         throw new Error('A damaged month');
       }),
     ];

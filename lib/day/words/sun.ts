@@ -1,10 +1,36 @@
-import { citySunDay, kathmanduSunDay, type SunDay } from '@/core/day/sun';
-import type { City } from '@/core/places/types';
 import type { DayNumber, Instant } from '@/core/dates/types';
 import { isNepalZone, isUsableZone, NEPAL_ZONE, wallClock } from '@/core/dates/zone';
-import type { Panchanga } from '@/core/almanac/panchanga/types';
+import type { Day } from '@/core/day/day';
+import { citySun, kathmanduSun, type SunDay } from '@/core/day/sun';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { abroadStrings } from '@/lib/abroad/strings';
+import { defineStrings } from '@/lib/i18n/strings';
+
+const strings = defineStrings({
+  en: {
+    kathmandu: 'Kathmandu',
+    sunrise: 'Sunrise',
+    sunset: 'Sunset',
+    rahuKaal: 'Rahu kaal',
+    abhijit: 'Abhijit',
+    none: 'None',
+    staysUp: 'The sun stays up',
+    staysDown: 'The sun stays down',
+    clockOf: (city: string) => `${city} time`,
+    inNepal: (time: string) => `${time} in Nepal`,
+  },
+  ne: {
+    kathmandu: 'काठमाडौं',
+    sunrise: 'सूर्योदय',
+    sunset: 'सूर्यास्त',
+    rahuKaal: 'राहुकाल',
+    abhijit: 'अभिजित्',
+    none: 'हुँदैन',
+    staysUp: 'घाम अस्ताउँदैन',
+    staysDown: 'घाम उदाउँदैन',
+    clockOf: (city) => `${city}को समय`,
+    inNepal: (time) => `नेपालमा ${time}`,
+  },
+});
 
 export interface SunFact {
   readonly kind: 'sunrise' | 'sunset' | 'rahuKaal' | 'abhijit';
@@ -24,7 +50,7 @@ export interface PlaceFacts {
 }
 
 function factsOf(sun: SunDay, day: DayNumber, zone: string, f: Formatter): SunFact[] {
-  const t = abroadStrings[f.language];
+  const t = strings[f.language];
   function fact(kind: SunFact['kind'], start?: Instant, end?: Instant): SunFact {
     if (start === undefined) {
       const why = sun.upAtNoon ? t.staysUp : t.staysDown;
@@ -49,18 +75,14 @@ function factsOf(sun: SunDay, day: DayNumber, zone: string, f: Formatter): SunFa
 }
 
 /** The city's sun on its own clock, if there is a city; then Kathmandu's, on the chosen zone's clock. */
-export function sunFacts(
-  panchanga: Panchanga,
-  city: City | undefined,
-  day: DayNumber,
-  f: Formatter,
-): PlaceFacts[] {
-  const t = abroadStrings[f.language];
-  const sun = kathmanduSunDay(panchanga, day);
-  const kathmandu = { place: t.kathmandu, clock: f.zoneLabel, facts: factsOf(sun, day, f.zone, f) };
+export function sunWords(day: Day, f: Formatter): PlaceFacts[] {
+  const t = strings[f.language];
+  const { city, number } = day;
+  const sun = kathmanduSun(day);
+  const kathmandu = { place: t.kathmandu, clock: f.zoneLabel, facts: factsOf(sun, number, f.zone, f) };
   if (!city) {
     if (isNepalZone(f.zone)) return [kathmandu];
-    const atHome = factsOf(sun, day, NEPAL_ZONE, f);
+    const atHome = factsOf(sun, number, NEPAL_ZONE, f);
     const facts = kathmandu.facts.map((fact, at) =>
       fact.kind.startsWith('sun') ? { ...fact, inNepal: t.inNepal(atHome[at]!.value) } : fact,
     );
@@ -71,7 +93,7 @@ export function sunFacts(
   const ownClock = isUsableZone(city.zone) && !(isNepalZone(city.zone) && isNepalZone(f.zone));
   const clock = ownClock ? t.clockOf(place) : f.zoneLabel;
   return [
-    { place, clock, facts: factsOf(citySunDay(city, day), day, ownClock ? city.zone : f.zone, f) },
+    { place, clock, facts: factsOf(citySun(day)!, number, ownClock ? city.zone : f.zone, f) },
     city.zone === f.zone ? { ...kathmandu, clock } : kathmandu,
   ];
 }

@@ -1,0 +1,35 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { DayContext } from '@/core/day/day';
+import { KATHMANDU_ID } from '@/core/day/sun';
+import { cityChoiceOf } from '@/lib/abroad/city';
+import { perRuntime } from '@/lib/runtime/runtime';
+
+/**
+ * The pack and the user's choices that shape a day, for screens and for code outside them.
+ * A new such choice joins `read`, the stores that are watched, and `loaded`.
+ */
+export const dayContextOf = perRuntime((runtime) => {
+  const cityChoice = cityChoiceOf(runtime);
+
+  function read(): DayContext {
+    const { city } = cityChoice.store.getState();
+    return {
+      almanac: runtime.pack.getState().almanac,
+      city: city && city.id !== KATHMANDU_ID ? city : undefined,
+    };
+  }
+
+  const store = createStore(read);
+  function refresh() {
+    const context = read();
+    if (!shallow(context, store.getState())) store.setState(context, true);
+  }
+  for (const source of [runtime.pack, cityChoice.store]) source.subscribe(refresh);
+
+  return {
+    store,
+    /** Until this settles, the context holds the default choices. */
+    loaded: cityChoice.loaded,
+  };
+});
