@@ -27,8 +27,7 @@ export const cityChoiceOf = defineRecord({
 });
 
 /** The city whose times show beside Kathmandu's, if any. */
-export function useCity(): City | undefined {
-  return useStore(cityChoiceOf(useRuntime()).store, ({ city }) =>
-    city && city.id !== KATHMANDU_ID ? city : undefined,
-  );
-}
+export const otherCity = ({ city }: { city: City | null }) =>
+  city && city.id !== KATHMANDU_ID ? city : undefined;
+
+export const useCity = () => useStore(cityChoiceOf(useRuntime()).store, otherCity);

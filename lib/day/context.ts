@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { DayContext } from '@/core/day/day';
-import { KATHMANDU_ID } from '@/core/day/sun';
-import { cityChoiceOf } from '@/lib/abroad/city';
+import { cityChoiceOf, otherCity } from '@/lib/abroad/city';
 import { perRuntime } from '@/lib/runtime/runtime';
 
 /**
@@ -12,13 +11,10 @@ import { perRuntime } from '@/lib/runtime/runtime';
 export const dayContextOf = perRuntime((runtime) => {
   const cityChoice = cityChoiceOf(runtime);
 
-  function read(): DayContext {
-    const { city } = cityChoice.store.getState();
-    return {
-      almanac: runtime.pack.getState().almanac,
-      city: city && city.id !== KATHMANDU_ID ? city : undefined,
-    };
-  }
+  const read = (): DayContext => ({
+    almanac: runtime.pack.getState().almanac,
+    city: otherCity(cityChoice.store.getState()),
+  });
 
   const store = createStore(read);
   function refresh() {
