@@ -42,5 +42,3 @@ export function validatePack(json: unknown, bundled?: unknown): Almanac {
   Array.from(checkPack(json));
   return openPack(json, bundled);
 }
-
-export type { Pack };
