@@ -6,7 +6,7 @@ import { FactLabel, FactTile, FactTiles } from '@/components/ui/Tiles';
 import type { Day } from '@/core/day/day';
 import { sunWords, type PlaceFacts, type SunFact } from '@/lib/day/words/sun';
 import { useFormat } from '@/lib/i18n/use-i18n';
-import { CityInvitation } from '@/components/abroad/CityInvitation';
+import { CityInvitation } from '@/components/places/CityInvitation';
 
 const ICONS: Record<SunFact['kind'], IconName> = {
   sunrise: 'sunny-outline',

@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import { LastUpdated, NotDownloaded } from '@/components/downloads/DownloadStatus';
+import { LastUpdated, NotDownloaded } from '@/components/query/DownloadStatus';
 import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { Notice, Skeleton } from '@/components/ui/States';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
-import { LastUpdated, NotDownloaded } from '@/components/downloads/DownloadStatus';
+import { LastUpdated, NotDownloaded } from '@/components/query/DownloadStatus';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CityRow } from '@/components/abroad/CityRow';
+import { CityRow } from '@/components/places/CityRow';
 import { BackupSettings } from '@/components/backup/BackupSettings';
 import { PackSettings } from '@/components/packs/PackSettings';
 import { HomeSignRow } from '@/components/rashifal/HomeSignRow';

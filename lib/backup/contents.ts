@@ -1,4 +1,4 @@
-import { cityChoiceOf } from '@/lib/abroad/city';
+import { cityChoiceOf } from '@/lib/places/city';
 import { forexPreferencesOf } from '@/lib/forex/preferences';
 import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
 import { shortlistOf } from '@/lib/muhurat/shortlist';

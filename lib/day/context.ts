@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { DayContext } from '@/core/day/day';
-import { cityChoiceOf, otherCity } from '@/lib/abroad/city';
+import { cityChoiceOf, otherCity } from '@/lib/places/city';
 import { perRuntime } from '@/lib/runtime/runtime';
 
 /**

@@ -2,7 +2,7 @@ import { instantAt, isNepalZone, wallClock, type WallClock } from '@/core/dates/
 import type { SankalpaForm } from '@/core/karmakanda/open';
 import { composeSankalpa, type Performer } from '@/core/karmakanda/sankalpa';
 import { sunTimes } from '@/core/sky/sun-times';
-import { useCity } from '../abroad/city';
+import { useCity } from '@/lib/places/city';
 import { useAlmanac } from '../almanac/use-almanac';
 import { useNow, useZone } from '../time/use-time';
 import { usePreference } from './preferences';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { abroadStrings } from '@/lib/abroad/strings';
+import { placeStrings } from '@/lib/places/strings';
 import { bulkStrings } from '@/lib/office/bulk/strings';
 import { dateToolStrings } from '@/lib/office/date-tools/strings';
 import { festivalStrings } from '@/lib/festivals/strings';
@@ -152,7 +152,7 @@ export const OFFLINE_TOURS = {
   async Settings({ page, visit, inspect, press, closeSheet, words }) {
     const t = words(settingsStrings);
     await visit('/settings');
-    for (const row of [words(rashifalStrings).homeSign, t.timeZone, words(abroadStrings).city]) {
+    for (const row of [words(rashifalStrings).homeSign, t.timeZone, words(placeStrings).city]) {
       await press(row);
       await page.getByRole('dialog').getByRole('radio').nth(2).waitFor();
       await inspect(row);

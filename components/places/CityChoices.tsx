@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { KATHMANDU_ID } from '@/core/day/sun';
 import { CITIES, citiesOfZone, findCities } from '@/core/places/list';
-import { cityChoiceOf, useCity } from '@/lib/abroad/city';
-import { abroadStrings } from '@/lib/abroad/strings';
+import { cityChoiceOf, useCity } from '@/lib/places/city';
+import { placeStrings } from '@/lib/places/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 export function CityChoices({ onChosen }: { onChosen(): void }) {
-  const t = useStrings(abroadStrings);
+  const t = useStrings(placeStrings);
   const f = useFormat();
   const runtime = useRuntime();
   const chosenId = useCity()?.id ?? KATHMANDU_ID;

@@ -1,10 +1,10 @@
 import { Sheet } from '@/components/ui/Sheet';
-import { abroadStrings } from '@/lib/abroad/strings';
+import { placeStrings } from '@/lib/places/strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { CityChoices } from './CityChoices';
 
 export function CitySheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
-  const t = useStrings(abroadStrings);
+  const t = useStrings(placeStrings);
   return (
     <Sheet tall visible={visible} title={t.city} onClose={onClose}>
       <CityChoices onChosen={onClose} />

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Row } from '@/components/ui/Rows';
-import { useCity } from '@/lib/abroad/city';
-import { abroadStrings } from '@/lib/abroad/strings';
+import { useCity } from '@/lib/places/city';
+import { placeStrings } from '@/lib/places/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { CitySheet } from './CitySheet';
 
 export function CityRow() {
-  const t = useStrings(abroadStrings);
+  const t = useStrings(placeStrings);
   const f = useFormat();
   const city = useCity();
   const [open, setOpen] = useState(false);

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { isNepalZone } from '@/core/dates/zone';
-import { cityChoiceOf } from '@/lib/abroad/city';
-import { abroadStrings } from '@/lib/abroad/strings';
+import { cityChoiceOf } from '@/lib/places/city';
+import { placeStrings } from '@/lib/places/strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { useRuntime } from '@/lib/runtime/runtime';
 import { useZone } from '@/lib/time/use-time';
@@ -11,7 +11,7 @@ import { CitySheet } from './CitySheet';
 
 /** Offers a user abroad their own city, until they choose one or "Kathmandu only". */
 export function CityInvitation() {
-  const t = useStrings(abroadStrings);
+  const t = useStrings(placeStrings);
   const zone = useZone();
   const { store, loaded } = cityChoiceOf(useRuntime());
   const hasChosen = useStore(store, ({ city }) => city !== null);

@@ -1,6 +1,6 @@
 import { defineStrings } from '@/lib/i18n/strings';
 
-export const abroadStrings = defineStrings({
+export const placeStrings = defineStrings({
   en: {
     city: 'Your city',
     kathmanduOnly: 'Kathmandu only',
