@@ -10,7 +10,8 @@ import type { Runtime } from '@/lib/runtime/runtime';
 import type { Notice, Notifications } from '@/lib/services/notifications';
 
 import { morningNotice, ringNotice } from './notices';
-import { morningOf, remindersOf } from './store';
+import { expectedDatesOf, morningOf } from './records';
+import { remindersOf } from './store';
 import { reminderStrings } from './strings';
 
 /** A dozing phone or a sleeping computer delivers late. Opening the app meanwhile must not silence it. */
@@ -35,19 +36,29 @@ export function nameChannels({ services, settings }: Runtime) {
   return services.notifications.nameChannels(reminderStrings[settings.store.getState().language].channels);
 }
 
+/** Notes the dates that have moved. If that is not saved, the next start finds them again. */
+async function reviewExpectedDates(runtime: Runtime) {
+  const { load, store, update } = expectedDatesOf(runtime);
+  if (!(await load())) return;
+  const { reminders } = remindersOf(runtime).store.getState();
+  const { almanac } = runtime.pack.getState();
+  const reviewed = reviewDates(store.getState(), reminders, almanac, runtime.present.getState().today);
+  if (reviewed && reviewed !== store.getState()) await update(reviewed);
+}
+
 /**
  * Makes the system's waiting notifications match the reminders. It remembers nothing of earlier runs, so
  * it mends whatever a crash left half done, and a second run changes nothing.
  */
 export async function reconcile(runtime: Runtime): Promise<void> {
   const { notifications, clock } = runtime.services;
-  const { store, expect } = remindersOf(runtime);
+  const { store } = remindersOf(runtime);
   const { status, reminders, unreadableIds } = store.getState();
   // Storage that cannot be read is not an empty list.
   if (status !== 'ready') return;
 
   const { almanac } = runtime.pack.getState();
-  const { zone, today } = runtime.present.getState();
+  const { zone } = runtime.present.getState();
   const morning = morningOf(runtime);
   const dayContext = dayContextOf(runtime);
   const [permission, pending] = await Promise.all([
@@ -56,7 +67,7 @@ export async function reconcile(runtime: Runtime): Promise<void> {
     nameChannels(runtime),
     morning.loaded,
     dayContext.loaded,
-    expect((state) => reviewDates(state.expected, state.reminders, almanac, today)),
+    reviewExpectedDates(runtime),
   ]);
 
   const now = clock.now();

@@ -9,8 +9,6 @@ import type { CollectionState } from '@/lib/storage/collection';
 
 import { expectedDatesOf, storedRemindersOf } from './records';
 
-export { morningOf } from './records';
-
 export interface RemindersState extends Omit<CollectionState<Reminder>, 'items'> {
   reminders: readonly Reminder[];
   expected?: ExpectedDates;
@@ -43,12 +41,4 @@ export const remindersOf = perRuntime((runtime) => ({
   load: () => followedCollectionOf(runtime).load(),
   save: (changed: readonly Reminder[]) => followedCollectionOf(runtime).save(changed),
   remove: (id: string) => followedCollectionOf(runtime).remove(id),
-
-  async expect(review: (state: RemindersState) => ExpectedDates | undefined) {
-    const { load, update } = expectedDatesOf(runtime);
-    if (!(await load())) return;
-    const state = stateOf(runtime).getState();
-    const expected = review(state);
-    if (expected && expected !== state.expected) await update(expected);
-  },
 }));
