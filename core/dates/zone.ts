@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { adToDay } from './gregorian';
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from './types';
 
@@ -31,12 +32,11 @@ export const presentZoneName = (zone: string) => RENAMED_ZONES[zone] ?? zone;
 
 export const isNepalZone = (zone: string) => presentZoneName(zone) === NEPAL_ZONE;
 
-const clocks = new Map<string, Intl.DateTimeFormat>();
-
-function clockOf(timeZone: string): Intl.DateTimeFormat {
-  let clock = clocks.get(timeZone);
-  if (!clock) {
-    clock = new Intl.DateTimeFormat('en-US', {
+/** A formatter is slow to make. There is room for every zone of the settings' list. */
+const clocks = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 600,
+  memoMethod: (timeZone) =>
+    new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
       year: 'numeric',
@@ -44,17 +44,14 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
       day: 'numeric',
       hour: 'numeric',
       minute: 'numeric',
-    });
-    clocks.set(timeZone, clock);
-  }
-  return clock;
-}
+    }),
+});
 
 /** Minutes east of UTC. Throws a RangeError for a zone that the runtime does not know. */
 export function offsetAt(instant: Instant, zone: string): number {
   if (isNepalZone(zone)) return instant < NEPAL_CLOCK_CHANGE ? NEPAL_EARLIER_OFFSET : NEPAL_OFFSET;
   // The plain string is read because Hermes on iOS splits formatToParts wrongly.
-  const text = clockOf(zone).format(instant);
+  const text = clocks.memo(zone).format(instant);
   const fields = text.match(/\d+/g) ?? [];
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
   // An iPhone's own 12-hour setting can override `hour12`.

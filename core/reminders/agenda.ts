@@ -1,5 +1,6 @@
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from '../dates/types';
 import { instantAt, NEPAL_OFFSET, NEPAL_ZONE, offsetAt, wallClock } from '../dates/zone';
+import { cached } from '../almanac/columns/cached';
 import type { Almanac } from '../almanac/pack/types';
 import { occurrencesBetween, savedDay, type Occurrence } from './occurrences';
 import { minuteOf, type Reminder, type Rule, type Timing } from './reminder';
@@ -11,21 +12,22 @@ export interface Present {
   readonly zone: string;
 }
 
-const midnights = new Map<string, Map<DayNumber, Instant>>();
+/** The ten years that are planned, and a little over. */
+const DAYS_KEPT = 4096;
+const ZONES_KEPT = 4;
 
 /** Remembered, because reading a zone's clock is the slowest step of planning. */
-function midnight(day: DayNumber, zone: string): Instant {
-  if (!midnights.has(zone)) midnights.set(zone, new Map());
-  const known = midnights.get(zone)!;
-  if (!known.has(day)) known.set(day, instantAt({ day, minute: 0 }, zone));
-  return known.get(day)!;
-}
+const midnightsIn = cached(
+  (zone: string) => cached((day: DayNumber) => instantAt({ day, minute: 0 }, zone), DAYS_KEPT),
+  ZONES_KEPT,
+);
 
 export function eventInstant({ time, nepalTime }: Timing, day: DayNumber, ownZone: string): Instant {
   const zone = nepalTime ? NEPAL_ZONE : ownZone;
   const minute = minuteOf(time);
-  const start = midnight(day, zone);
-  const clocksChange = midnight(day + 1, zone) - start !== DAY_MS;
+  const midnight = midnightsIn(zone);
+  const start = midnight(day);
+  const clocksChange = midnight(day + 1) - start !== DAY_MS;
   return clocksChange ? instantAt({ day, minute }, zone) : start + minute * MINUTE_MS;
 }
 

@@ -1,19 +1,10 @@
-/** Enough for the ten years over which reminders are planned, with their neighbours. */
-const KEPT = 16;
+import { LRUCache } from 'lru-cache';
 
-/**
- * Computes a key's value when it is first asked for. All but the newest few are let go once the work in
- * hand has ended, so a pass over every year decodes each once, and browsing holds no more as it goes on.
- */
-export function cached<K, V>(compute: (key: K) => V): (key: K) => V {
-  const values = new Map<K, V>();
-  const dropOldest = () => [...values.keys()].slice(0, -KEPT).forEach((key) => values.delete(key));
-  return (key) => {
-    let value = values.get(key);
-    if (value === undefined) {
-      values.set(key, (value = compute(key)));
-      if (values.size === KEPT + 1) void Promise.resolve().then(dropOldest);
-    }
-    return value;
-  };
+/** Enough for the ten years over which reminders are planned, with their neighbours. */
+const YEARS_KEPT = 16;
+
+/** Computes a key's value when it is first asked for, and keeps the `max` that were used last. */
+export function cached<K extends {}, V extends {}>(compute: (key: K) => V, max = YEARS_KEPT): (key: K) => V {
+  const values = new LRUCache<K, V>({ max, memoMethod: (key) => compute(key) });
+  return (key) => values.memo(key);
 }
