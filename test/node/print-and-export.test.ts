@@ -61,7 +61,7 @@ describe('files', () => {
   });
 
   test('a CSV is marked as UTF-8 and keeps undated holidays', () => {
-    const { text } = csvFile(nepali, holidaysOf(nepali, 2083));
+    const { content: text } = csvFile(nepali, holidaysOf(nepali, 2083));
     expect(text).toMatch(/^\uFEFFमिति.*\r\n2083-01-01,2026-04-14,मङ्गलबार,नयाँ वर्ष,देशभर,\r\n/);
     expect(text).toContain('\r\n,,,ईद उल फित्र,देशभर,');
   });
