@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { loadRoman } from '@/lib/karmakanda/load-roman';
 import { usePreference, usePreferences, useRoman } from '@/lib/karmakanda/preferences';
 import { indexOfRow, rowsOf } from '@/lib/karmakanda/rows';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
-import { useLoaded } from '@/lib/karmakanda/use-loaded';
 import { useServices } from '@/lib/runtime/runtime';
 import { ContentsSheet } from './ContentsSheet';
 import { ReaderBar } from './ReaderBar';
@@ -25,8 +25,13 @@ export function Reader({ text }: { text: KarmakandaText }) {
   const { store, update } = usePreferences();
   const size = usePreference('size');
   const wantsRoman = useRoman();
-  const roman = useLoaded(wantsRoman ? loadRoman : undefined);
-  const toRoman = roman.value?.toRoman;
+  const roman = useQuery({
+    queryKey: ['karmakanda', 'roman'],
+    queryFn: loadRoman,
+    enabled: wantsRoman,
+    staleTime: Infinity,
+  });
+  const toRoman = wantsRoman ? roman.data?.toRoman : undefined;
   const [sheet, setSheet] = useState<'contents' | 'sankalpa'>();
   const [sankalpaTime, setSankalpaTime] = useState<WallClock>();
   const [jumps, setJumps] = useState(0);
@@ -53,14 +58,14 @@ export function Reader({ text }: { text: KarmakandaText }) {
   return (
     <ReadingContext value={reading}>
       {/* Whatever changes the rows' heights lays the list out afresh, from the bookmark. */}
-      {wantsRoman && !toRoman && !roman.failed ? (
+      {wantsRoman && !roman.isFetched ? (
         <View className="flex-1" />
       ) : (
         <ReaderList key={`${jumps} ${size} ${!!toRoman}`} rows={rows} startAt={place} onPlace={keepPlace} />
       )}
-      {roman.failed && (
+      {wantsRoman && roman.isError && (
         <View className="p-2">
-          <Notice error message={t.romanNotOpened} action={{ label: common.retry, onPress: roman.retry }} />
+          <Notice error message={t.romanNotOpened} action={{ label: common.retry, onPress: roman.refetch }} />
         </View>
       )}
       <ReaderBar onContents={() => setSheet('contents')} />

@@ -1,5 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
 import { View } from 'react-native';
 import { goBack, Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
@@ -12,7 +12,6 @@ import { CATALOG } from '@/lib/karmakanda/catalog';
 import { BUNDLED_FILES } from '@/lib/karmakanda/files';
 import { usePreference, usePreferences } from '@/lib/karmakanda/preferences';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
-import { useLoaded } from '@/lib/karmakanda/use-loaded';
 import { withListed } from '@/lib/storage/record';
 import { Reader } from './Reader';
 
@@ -37,12 +36,16 @@ function TextScreen({ entry }: { entry: CatalogEntry }) {
   const common = useStrings(commonStrings);
   const f = useFormat();
   const { loaded } = usePreferences();
-  // The reader waits for the stored size and bookmark, so that it is laid out once.
-  const open = useCallback(
-    async () => (await Promise.all([openText(entry, BUNDLED_FILES), loaded]))[0],
-    [entry, loaded],
-  );
-  const { value: text, failed, retry } = useLoaded(open);
+  const {
+    data: text,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['karmakanda', 'text', entry.id],
+    // The reader waits for the stored size and bookmark, so that it is laid out once.
+    queryFn: async () => (await Promise.all([openText(entry, BUNDLED_FILES), loaded]))[0],
+    staleTime: Infinity,
+  });
   return (
     <Screen
       title={f.name(entry.title)}
@@ -51,9 +54,9 @@ function TextScreen({ entry }: { entry: CatalogEntry }) {
       onBack={backToLibrary}
     >
       {text && <Reader text={text} />}
-      {failed && (
+      {isError && (
         <View className="p-4">
-          <Notice error message={t.notOpened} action={{ label: common.retry, onPress: retry }} />
+          <Notice error message={t.notOpened} action={{ label: common.retry, onPress: refetch }} />
         </View>
       )}
     </Screen>
