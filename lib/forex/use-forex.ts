@@ -7,7 +7,7 @@ const FRESH_MS = 6 * 60 * MINUTE_MS;
 const RATES: Download<RateTable> = {
   slot: 'forex',
   fetch: (api, signal) => api.forex({ signal }),
-  accepts: (value) => rateTableSchema.safeParse(value).success,
+  schema: rateTableSchema,
   isFresh: ({ fetchedAt }, now) => now - fetchedAt <= FRESH_MS,
 };
 

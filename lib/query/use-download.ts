@@ -1,12 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import type * as z from 'zod/mini';
 import { useStore } from 'zustand';
 import { MINUTE_MS, type Instant } from '@/core/dates/types';
 import { useRuntime } from '@/lib/runtime/runtime';
 import type { Api } from '@/lib/services/api';
 import { problemOf, whileConnected, type DownloadProblem } from './connection';
-import { readCopy, writeCopy, type Copy } from './saved-copy';
+import { createPersister } from './persister';
 
 const RETRY_MS = 5 * MINUTE_MS;
+
+/** The last good answer to a call. */
+export interface Copy<T> {
+  readonly value: T;
+  readonly fetchedAt: Instant;
+}
 
 export interface Download<T> {
   /** Where the one copy is kept, such as "forex". Slots are few and fixed, which bounds the cache. */
@@ -14,8 +22,8 @@ export interface Download<T> {
   /** Whatever else `fetch` depends on, such as a day. */
   edition?: string;
   fetch(api: Api, signal: AbortSignal): Promise<T>;
-  /** Whether a stored value is sound. */
-  accepts(value: unknown): boolean;
+  /** A stored value that fails it counts as none. */
+  schema: z.ZodMiniType<T>;
   isFresh(copy: Copy<T>, now: Instant): boolean;
 }
 
@@ -30,44 +38,39 @@ export interface Downloaded<T> {
 }
 
 /** Something from the backend, kept on the device and fetched again when it is no longer fresh. */
-export function useDownload<T>({ slot, edition, fetch, accepts, isFresh }: Download<T>): Downloaded<T> {
+export function useDownload<T>({ slot, edition, fetch, schema, isFresh }: Download<T>): Downloaded<T> {
   const { services, present } = useRuntime();
   const { api, clock, storage } = services;
-  const copyKey = [slot, 'copy'];
+  const persister = useMemo(() => createPersister(storage, slot, schema), [storage, slot, schema]);
 
-  const { data: copy } = useQuery({
-    queryKey: copyKey,
-    queryFn: () => readCopy<T>(storage, slot, accepts),
-    staleTime: Infinity,
-    gcTime: Infinity,
-  });
+  /** A copy from the future was made under a wrong clock. */
+  const isDue = (copy?: Copy<T>) => !!copy && (copy.fetchedAt > clock.now() || !isFresh(copy, clock.now()));
 
-  // Judged again as each minute passes. A copy from the future was made under a wrong clock.
-  const due = useStore(present, () => {
-    const now = clock.now();
-    return copy !== undefined && (!copy || copy.fetchedAt > now || !isFresh(copy, now));
-  });
-
-  const { isFetching, error, refetch } = useQuery<Instant, Error & { problem: DownloadProblem }>({
-    queryKey: [slot, 'download', edition],
-    async queryFn({ client, signal }) {
+  const { data, isFetching, error, refetch } = useQuery<Copy<T>, Error & { problem: DownloadProblem }>({
+    queryKey: [slot],
+    async queryFn({ signal }) {
       const answer = whileConnected(services, (stop) => fetch(api, stop), signal);
       const value = await answer.catch(async (cause: unknown) => {
         throw Object.assign(new Error('A download failed.'), { problem: await problemOf(cause, services) });
       });
-      const fetched = { value, fetchedAt: clock.now() };
-      await writeCopy(storage, slot, fetched);
-      client.setQueryData(copyKey, fetched);
-      return fetched.fetchedAt;
+      return { value, fetchedAt: clock.now() };
     },
-    // A failed refresh of a fresh copy is tried again too, or its message would outlast its cause.
-    enabled: ({ state }) => due || state.status === 'error',
-    refetchInterval: RETRY_MS,
+    persister,
+    // Age is for `isDue` to judge. A query that failed is stale all the same, and is tried again.
+    staleTime: Infinity,
+    gcTime: Infinity,
+    refetchInterval: ({ state }) => (state.status === 'error' || isDue(state.data)) && RETRY_MS,
   });
 
+  // Judged again as each minute passes.
+  const due = useStore(present, () => isDue(data));
+  useEffect(() => {
+    if (due) void refetch({ cancelRefetch: false });
+  }, [due, edition, refetch]);
+
   return {
-    copy: copy ?? undefined,
-    busy: isFetching || (!copy && !error),
+    copy: data,
+    busy: isFetching || (!data && !error),
     problem: isFetching ? undefined : error?.problem,
     refresh: () => void refetch({ cancelRefetch: false }),
   };

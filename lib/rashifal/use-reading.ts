@@ -1,6 +1,7 @@
-import type { Rashifal } from '@/core/api/rashifal';
+import * as z from 'zod/mini';
+import { rashifalSetSchema, type Rashifal } from '@/core/api/rashifal';
 import { wallClock } from '@/core/dates/zone';
-import { KEY_FORMS, keyStart, periodKeyOf, SIGNS, type Period } from '@/core/api/rashifal-period';
+import { KEY_FORMS, keyStart, periodKeyOf, type Period } from '@/core/api/rashifal-period';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useDownload, type Downloaded } from '@/lib/query/use-download';
@@ -16,17 +17,13 @@ export interface Reading {
   readonly current: boolean;
 }
 
-/** Written by hand, because Home imports it and a schema library would slow start-up. */
-function isSet(period: Period, value: unknown): boolean {
-  if (!Array.isArray(value) || value.length !== SIGNS.length) return false;
-  return value.every((text: Partial<Rashifal> | null, index) => {
-    const { sign, periodKey, textNe, textEn } = text ?? {};
-    if (typeof periodKey !== 'string' || typeof textNe !== 'string' || typeof textEn !== 'string')
-      return false;
-    const { month } = keyStart(periodKey);
-    return sign === index + 1 && KEY_FORMS[period].test(periodKey) && month >= 1 && month <= 12;
-  });
+function namesRealPeriod({ period, periodKey }: Rashifal): boolean {
+  const { month } = keyStart(periodKey);
+  return KEY_FORMS[period].test(periodKey) && month >= 1 && month <= 12;
 }
+
+/** A saved set is shown under its own date, so its key must name one. */
+const savedSetSchema = rashifalSetSchema.check(z.refine((texts) => texts.every(namesRealPeriod)));
 
 /** A sign's newest reading. All twelve are fetched together, once a day, and kept until the next arrive. */
 export function useReading(
@@ -45,7 +42,7 @@ export function useReading(
       if (texts.some(({ periodKey }) => periodKey !== key)) throw new ApiError('garbled');
       return texts;
     },
-    accepts: (value) => isSet(period, value),
+    schema: savedSetSchema,
     isFresh: ({ value, fetchedAt }, now) =>
       value[0]!.periodKey === key && wallClock(fetchedAt, f.zone).day === wallClock(now, f.zone).day,
   });

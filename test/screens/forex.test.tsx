@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
+import savedCopy from '../fixtures/stored/cache-forex-v2.json';
 import { RATES } from '../stand-ins/replies';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
@@ -120,10 +121,10 @@ test('pins and the chosen currency outlast a restart', async () => {
   expect(screen.getByText('ने.रु. १६०.००')).toBeTruthy();
 });
 
-test('opens the stored samples whole, offline, even with a clock outside the pack', async () => {
+test.each([1, 2])('opens a copy of version %i whole, with a clock outside the pack', async (version) => {
   const services = createStandIns({ now: '2050-01-01T00:00:00Z' });
   const sample = (name: string) => readFileSync(`test/fixtures/stored/${name}`, 'utf8');
-  services.storage.items.set('cache.forex', sample('cache-forex-v1.json'));
+  services.storage.items.set('cache.forex', sample(`cache-forex-v${version}.json`));
   services.storage.items.set('forex', sample('forex-preferences-v1.json'));
   await openApp('/forex', services);
   expect(listed()).toHaveLength(22);
@@ -137,14 +138,41 @@ test.each([
   'null',
   JSON.stringify({ version: 1, fetchedAt: 1, value: { ...RATES, rates: [{ currency: 'USD' }] } }),
   JSON.stringify({ version: 1, fetchedAt: 1e300, value: RATES }),
-])('a damaged cache counts as none, and is replaced (%#)', async (text) => {
+  JSON.stringify({ ...savedCopy, state: { ...savedCopy.state, data: { fetchedAt: 1, value: {} } } }),
+  JSON.stringify({ ...savedCopy, buster: '3' }),
+])('a damaged or newer copy counts as none, and stays until it is replaced (%#)', async (text) => {
   const services = createStandIns();
   services.storage.items.set('cache.forex', text);
   await openApp('/forex', services);
   expect(screen.getByText('Rates unavailable offline.')).toBeTruthy();
+  expect(services.storage.items.get('cache.forex')).toBe(text);
   services.api.state = 'online';
   await press('Retry');
-  expect(JSON.parse(services.storage.items.get('cache.forex')).value).toEqual(RATES);
+  expect(JSON.parse(services.storage.items.get('cache.forex')).state.data.value).toEqual(RATES);
+});
+
+test('a copy that could not be read once opens the next time', async () => {
+  const services = await openApp('/forex', online());
+  services.api.state = 'unreachable';
+  services.storage.failing.reads = true;
+  await restart(services);
+  services.storage.failing.reads = false;
+  await press('Retry');
+  expect(screen.getByLabelText(USD_ROW)).toBeTruthy();
+});
+
+test('"Delete all local data" leaves no rates, in storage or in memory', async () => {
+  const services = await openApp('/forex', online());
+  expect(services.storage.items.has('cache.forex')).toBe(true);
+  services.api.state = 'unreachable';
+  await press('Settings', 'tab');
+  await press(/^Delete all local data/);
+  await press('Delete everything');
+  expect([...services.storage.items.keys()]).toEqual([]);
+
+  await press('Tools', 'tab');
+  await press('Forex');
+  expect(screen.getByText('Rates unavailable offline.')).toBeTruthy();
 });
 
 test('rates still show when storage fails', async () => {

@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import saved from '../fixtures/stored/cache-rashifal-v1.json';
+import savedV2 from '../fixtures/stored/cache-rashifal-v2.json';
 import { rashifalTexts } from '../stand-ins/replies';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
@@ -79,9 +80,12 @@ test('Home shows the chosen sign, and refreshes it once a day', async () => {
   expect(screen.getByText('The daily reading of sign 5 for 2083-09-24.')).toBeTruthy();
 });
 
-test('a saved copy of version 1 opens whole, under its own date', async () => {
+test.each([
+  [1, saved],
+  [2, savedV2],
+])('a saved copy of version %i opens whole, under its own date', async (_, copy) => {
   const services = phone('unreachable');
-  await services.storage.setItem(DAILY_SLOT, JSON.stringify(saved));
+  await services.storage.setItem(DAILY_SLOT, JSON.stringify(copy));
   await openApp('/rashifal', services);
   await press('Mina', 'radio');
   expect(screen.getByText('The daily reading of sign 12 for 2083-09-20.')).toBeTruthy();
