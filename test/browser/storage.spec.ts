@@ -20,21 +20,16 @@ async function eraseAll(page) {
   await page.getByText('All local data was deleted.').waitFor();
 }
 
-for (const [lists, path] of [
-  ['shortlist', '/muhurat'],
-  ['pins', '/forex'],
-  ['ticks', '/karmakanda/mahamrityunjaya'],
+for (const [list, path, name] of [
+  ['shortlist', '/muhurat', /^Shortlist:/],
+  ['pins', '/forex', /^Pin /],
+  ['ticks', '/karmakanda/mahamrityunjaya', /rosary|water/],
 ]) {
-  test(`two tabs keep and show each other’s ${lists}`, async ({ page, open, standIn: _rates }) => {
+  test(`two tabs keep and show each other’s ${list}`, async ({ page, open, standIn: _rates }) => {
     await open(path);
     const tabs = [page, await secondTab(page, path)];
-    const unticked = (tab) => tab.getByRole('checkbox', { checked: false, name: /^(?!Roman|Possible)/ });
-    const ticked = (tab) => tab.getByRole('checkbox', { checked: true, name: /^(?!Roman|Possible)/ });
-    const boxes = [
-      await unticked(page).nth(1).elementHandle(),
-      await unticked(tabs[1]).nth(2).elementHandle(),
-    ];
-    for (const box of boxes) await box.click();
+    const ticked = (tab) => tab.getByRole('checkbox', { name, checked: true });
+    for (const [index, tab] of tabs.entries()) await tab.getByRole('checkbox', { name }).nth(index).click();
     for (const tab of tabs) await expect(ticked(tab)).toHaveCount(2);
     await page.reload();
     await expect(ticked(page)).toHaveCount(2);
