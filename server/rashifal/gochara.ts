@@ -16,7 +16,14 @@ export interface Transit {
 
 const NO_VEDHA = 0;
 
-/** Each graha's favourable houses, and the house from which another graha cancels each. The rest are adverse. */
+/** Verse 2 gives both nodes the Sun's houses. No verse lists a vedha for them. */
+const NODE_HOUSES = { 3: NO_VEDHA, 6: NO_VEDHA, 10: NO_VEDHA, 11: NO_VEDHA };
+
+/**
+ * Each graha's favourable houses, and the house from which another graha cancels each. The rest are adverse.
+ * From Mantreshvara's Phaladipika, chapter 26: the houses are in verse 2, and their vedhas in verses 3–8.
+ * Wikisource's text of verse 6 pairs Mercury's 11th house with itself; we take the usual reading, the 12th.
+ */
 const FAVOURABLE: Record<Graha, Readonly<Record<number, number>>> = {
   sun: { 3: 9, 6: 12, 10: 4, 11: 5 },
   moon: { 1: 5, 3: 9, 6: 12, 7: 2, 10: 4, 11: 8 },
@@ -25,11 +32,11 @@ const FAVOURABLE: Record<Graha, Readonly<Record<number, number>>> = {
   jupiter: { 2: 12, 5: 4, 7: 3, 9: 10, 11: 8 },
   venus: { 1: 8, 2: 7, 3: 1, 4: 10, 5: 9, 8: 5, 9: 11, 11: 3, 12: 6 },
   saturn: { 3: 12, 6: 9, 11: 5 },
-  rahu: { 3: NO_VEDHA, 6: NO_VEDHA, 10: NO_VEDHA, 11: NO_VEDHA },
-  ketu: { 3: NO_VEDHA, 6: NO_VEDHA, 11: NO_VEDHA },
+  rahu: NODE_HOUSES,
+  ketu: NODE_HOUSES,
 };
 
-/** Father and son never obstruct each other. */
+/** Father and son never obstruct each other (verses 3–6). */
 const KIN: Partial<Record<Graha, Graha>> = { sun: 'saturn', saturn: 'sun', moon: 'mercury', mercury: 'moon' };
 
 const WEAKEST_HOUSES = [4, 8, 12];

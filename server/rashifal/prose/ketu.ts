@@ -63,10 +63,10 @@ export const KETU: Twelve<Effect> = [
     ],
   },
   {
-    does: ['पद र प्रशंसाप्रतिको मोह घटाउन सक्छ', 'can dull your taste for rank and praise'],
+    does: ['चुपचाप गरेको कामलाई सफल बनाउनेछ', 'brings success to work that is done quietly'],
     advice: [
-      'दिक्क लागेकै भरमा जिम्मेवारी छोड्ने निर्णय हतारमा नगर्नुहोला।',
-      'Do not give up a responsibility in a passing fit of weariness.',
+      'प्रशंसाको आस नगरी थालेको ठूलो काम पूरा गर्नतिर लाग्नुहोला।',
+      'See a large undertaking through, without waiting for praise.',
     ],
   },
   {
