@@ -1,4 +1,6 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
+import etag from '@fastify/etag';
 import fastify, { type FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
 import { forexRoutes } from './forex/routes';
@@ -28,8 +30,6 @@ export async function buildServer(
   const app = fastify({
     logger: { level: settings.LOG_LEVEL, stream: logTo },
     logController: new AnonymousLog(),
-    // No line needs a request's id, so none pays for a logger of its own.
-    childLoggerFactory: (logger) => logger,
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -41,14 +41,11 @@ export async function buildServer(
     throw new HttpError(404, 'not-found', 'There is no such route.');
   });
 
-  // Every answer is public and no call carries credentials, so any site may ask. The headers never vary,
-  // so the plugin, which works them out for each request, is kept to its preflight route.
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('access-control-allow-origin', '*');
-    void reply.header('access-control-expose-headers', 'ETag, Retry-After');
-    done();
-  });
-  await app.register(async (preflight) => preflight.register(cors, { maxAge: 86_400 }));
+  // Every answer is public and no call carries credentials, so any site may ask.
+  await app.register(cors, { origin: '*', exposedHeaders: ['ETag', 'Retry-After'], maxAge: 86_400 });
+  // Weak, because an answer's encodings share one tag.
+  await app.register(etag, { weak: true });
+  await app.register(compress, { encodings: ['br', 'gzip', 'identity'], globalDecompression: false });
 
   app.get('/health', (_request, reply) => {
     void reply.header('cache-control', 'no-store').send({ status: 'ok' });

@@ -1,22 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { watchFile } from '../files/watched-file';
+import { cdnCaching } from '../http/caching';
 import { HttpError } from '../http/errors';
-import { prepareJson, sendPrepared } from '../http/prepared';
 import { followFeed } from './feed';
 import { ratesFile, readStoredRates } from './store';
 
-/** The app keeps its own copy, so it always asks again; a CDN asks every five minutes. */
-const CACHING = 'public, max-age=0, s-maxage=300';
+const CACHING = cdnCaching(300);
 
 export async function forexRoutes(
   app: FastifyInstance,
   { dataDir, now, feedUrl }: ServerContext & { feedUrl?: string },
 ): Promise<void> {
-  const stored = watchFile(app, ratesFile(dataDir), (text) => prepareJson(readStoredRates(text)));
+  const stored = watchFile(app, ratesFile(dataDir), readStoredRates);
 
-  app.get('/forex', (_request, reply) => {
-    if (stored.value) return sendPrepared(reply, stored.value, CACHING);
+  app.get('/forex', async (_request, reply) => {
+    if (stored.value) return reply.headers(CACHING).send(stored.value);
     const cause = stored.damaged
       ? 'The stored rates are damaged. The log has the cause.'
       : 'No exchange rates have been imported yet.';

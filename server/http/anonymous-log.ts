@@ -11,7 +11,6 @@ export class AnonymousLog extends LogController {
 
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const level = reply.statusCode < 400 ? 'debug' : 'info';
-    if (level === 'debug' && request.log.level !== level) return;
     const line = {
       route: request.routeOptions.url,
       status: reply.statusCode,

@@ -3,7 +3,6 @@ import type { Rashifal, RashifalQuery } from '@/core/api/rashifal';
 import { DateError } from '@/core/dates/errors';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { HttpError } from '../http/errors';
-import { prepareJson, type Prepared } from '../http/prepared';
 import { composeRashifal } from './compose';
 import { readOwnTexts, slotOf, type OwnTable } from './own-texts';
 
@@ -27,20 +26,17 @@ export function createEdition(almanac: Almanac, table: OwnTable | undefined) {
     }
   }
 
+  /** All twelve signs' texts, by the period's key. */
   function createCache() {
-    const periods = new LRUCache<string, { texts: Rashifal[]; answers: Prepared[] }>({
+    const periods = new LRUCache<string, Rashifal[], RashifalQuery>({
       maxSize: CACHED_CHARACTERS,
-      sizeCalculation: ({ texts }) =>
+      sizeCalculation: (texts) =>
         texts.reduce((sum, { textNe, textEn }) => sum + textNe.length + textEn.length, 0),
+      memoMethod: (_key, _stale, { context }) => write(context),
     });
     return {
-      ready: ({ key, sign = 0 }: RashifalQuery) => periods.get(key)?.answers[sign],
-      answer(query: RashifalQuery): Prepared {
-        const { key, sign = 0 } = query;
-        let period = periods.get(key);
-        if (!period) periods.set(key, (period = { texts: write(query), answers: [] }));
-        return (period.answers[sign] ??= prepareJson(sign ? period.texts[sign - 1] : period.texts));
-      },
+      ready: (query: RashifalQuery) => periods.get(query.key),
+      read: (query: RashifalQuery) => periods.memo(query.key, { context: query }),
     };
   }
 

@@ -7,16 +7,16 @@ import type { Instant } from '@/core/dates/types';
 import { packClock } from '@/core/dates/zone';
 import type { ServerContext } from '../context';
 import { watchFile } from '../files/watched-file';
+import { cdnCaching } from '../http/caching';
 import { readQuery } from '../http/errors';
-import { sendPrepared } from '../http/prepared';
 import { SIGNED_PACK_FILE } from '../packs/routes';
 import { almanacAfter, BUNDLED_ALMANAC } from './almanac';
 import { createEdition } from './edition';
 import { OWN_TEXTS_FILE, readOwnTable } from './own-texts';
 import { createSlowLane } from './slow-lane';
 
-/** The app keeps its own copy; a CDN shows an astrologer's correction within five minutes. */
-const CACHING = 'public, max-age=0, s-maxage=300';
+/** A CDN shows an astrologer's correction within five minutes. */
+const CACHING = cdnCaching(300);
 
 /** Whether `key` names today, this month or this year somewhere on Earth. */
 function isCurrent(key: string, calendar: Calendar, now: Instant): boolean {
@@ -41,10 +41,9 @@ export async function rashifalRoutes(app: FastifyInstance, { dataDir, now }: Ser
       for (const cause of edition.faults) app.log.error({ file, cause }, 'A row was ignored');
     }
     const { current, others } = edition;
-    const answer = isCurrent(query.key, almanac.calendar, now())
-      ? current.answer(query)
-      : (others.ready(query) ?? (await inSlowLane(() => others.answer(query))));
-    sendPrepared(reply, answer, CACHING);
-    return reply;
+    const texts = isCurrent(query.key, almanac.calendar, now())
+      ? current.read(query)
+      : (others.ready(query) ?? (await inSlowLane(() => others.read(query))));
+    return reply.headers(CACHING).send(query.sign ? texts[query.sign - 1] : texts);
   });
 }
