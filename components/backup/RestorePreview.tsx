@@ -51,6 +51,7 @@ export function RestorePreview({ plans }: { plans: readonly SectionPlan[] }) {
   const t = useStrings(backupStrings);
   return (
     <>
+      <Text tone="soft">{plans.some(addsAnything) ? t.mergeNote : t.nothingNew}</Text>
       {plans.length > 0 && (
         <RowsCard>
           {plans.map((plan) => (
@@ -58,7 +59,6 @@ export function RestorePreview({ plans }: { plans: readonly SectionPlan[] }) {
           ))}
         </RowsCard>
       )}
-      <Text tone="soft">{plans.some(addsAnything) ? t.mergeNote : t.nothingNew}</Text>
     </>
   );
 }
