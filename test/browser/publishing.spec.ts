@@ -69,7 +69,9 @@ test('the operator\'s page leads to a badge that says "Certified"', async ({
   await open('/');
   await page.getByRole('tab', { name: 'Settings' }).click();
 
-  await publishWith('dev/signing-key.pem');
+  const untrusted = info.outputPath('untrusted.pem');
+  await almanac('keygen', '--out', untrusted);
+  await publishWith(untrusted);
   await expect(shown('a key that this app does not know')).toBeVisible();
   await publishWith(key);
   await expect(shown(`Updated to version ${version}.`)).toBeVisible();
