@@ -45,7 +45,8 @@ export async function buildServer(
   await app.register(cors, { origin: '*', exposedHeaders: ['ETag', 'Retry-After'], maxAge: 86_400 });
   // Weak, because an answer's encodings share one tag.
   await app.register(etag, { weak: true });
-  await app.register(compress, { encodings: ['br', 'gzip', 'identity'], globalDecompression: false });
+  // On a day's texts Brotli takes four times as long as gzip, and saves nothing.
+  await app.register(compress, { encodings: ['gzip', 'identity'], globalDecompression: false });
 
   app.get('/health', (_request, reply) => {
     void reply.header('cache-control', 'no-store').send({ status: 'ok' });

@@ -212,7 +212,7 @@ test.each(CACHED_ROUTES)('%s is fit for a CDN and for any site', async (path) =>
 
   const text = await plain.text();
   for (const [accepted, sent] of [
-    ['gzip, deflate, br', 'br'],
+    ['gzip, deflate, br', path === '/packs/latest' ? 'br' : 'gzip'],
     ['br;q=0, gzip', 'gzip'],
   ]) {
     const packed = await get(path, { 'accept-encoding': accepted });
