@@ -5,6 +5,7 @@ import { DayDetail } from '@/components/day/DayDetail';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Screen } from '@/components/shell/Screen';
 import { SourceBadge } from '@/components/sources/SourceBadge';
+import { LastLinkKeeper } from '@/components/tools/last-link';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState, Notice } from '@/components/ui/States';
 import type { DayNumber } from '@/core/dates/types';
@@ -34,6 +35,7 @@ export function CalendarScreen() {
         <IconButton label={search} icon="search-outline" onPress={() => router.navigate('/festivals')} />
       }
     >
+      <LastLinkKeeper />
       <Month />
     </Screen>
   );

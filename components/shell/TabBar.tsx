@@ -1,6 +1,7 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLastLink } from '@/components/tools/last-link';
 import { TOOLS } from '@/components/tools/tools';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,7 @@ const LIFT = 6;
 export const useTabBarTop = () => useSafeAreaInsets().bottom + LIFT + HEIGHT;
 
 /** Goes to a tab from anywhere, closing the screens that lie over the tabs. */
-export function openTab(href: string) {
+export function openTab(href: Href) {
   // After a link there are no tabs beneath, and this puts them in the screen's place.
   router.dismissTo(href);
   // Among the tabs themselves there is nothing to dismiss, and only this has an effect.
@@ -45,6 +46,7 @@ export function TabBar() {
   const t = useStrings(commonStrings);
   const path = usePathname();
   const top = useTabBarTop();
+  const lastLink = useLastLink();
   if (WITHOUT_TABS.test(path)) return null;
   const section = `/${path.split('/')[1]}`;
 
@@ -68,7 +70,7 @@ export function TabBar() {
               key={key}
               role="tab"
               aria-selected={current}
-              onPress={() => path !== href && openTab(href)}
+              onPress={() => path !== href && openTab(lastLink(href))}
               className={classes(
                 'flex-1 items-center justify-center rounded-[20px] pt-1',
                 current ? 'bg-saffron-wash' : 'bg-card',

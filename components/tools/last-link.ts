@@ -4,7 +4,7 @@ import { perRuntime, useRuntime } from '@/lib/runtime/runtime';
 
 const lastParamsOf = perRuntime(() => new Map<string, UnknownOutputParams>());
 
-/** Notes the open tool's link, which holds choices such as the year and the ceremony. */
+/** Notes the open screen's link, which holds choices such as the year and the ceremony. */
 export function LastLinkKeeper() {
   const lastParams = lastParamsOf(useRuntime());
   const path = `/${useRoute().name.replace(/\/index$/, '')}`;
@@ -13,7 +13,7 @@ export function LastLinkKeeper() {
   return null;
 }
 
-/** Gives the link that opens a tool as the user left it. */
+/** Gives the link that opens a screen as the user left it. */
 export function useLastLink() {
   const lastParams = lastParamsOf(useRuntime());
   return (pathname: string) => ({ pathname, params: lastParams.get(pathname) });

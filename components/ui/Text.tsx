@@ -42,18 +42,10 @@ export interface TextProps extends NativeTextProps {
 
 /** All the app's text. It follows the system's text size, to at most 1.2× in the grid and tab bar. */
 export function Text({ variant = 'body', tone = 'ink', level, fit, className, ...props }: TextProps) {
-  const look = classes('max-w-full', VARIANTS[variant], TONES[tone], className);
-  // Most text is only words, and React Native Web would spend four components on each.
-  if (inBrowser && !level && Object.keys(props).length === 1 && typeof props.children === 'string')
-    return (
-      <span dir="auto" className={classes('relative whitespace-pre-wrap break-words text-left', look)}>
-        {props.children}
-      </span>
-    );
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'cell' || variant === 'numeral' ? 1.2 : undefined}
-      className={look}
+      className={classes('max-w-full', VARIANTS[variant], TONES[tone], className)}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...(fit && !inBrowser && { numberOfLines: 1, adjustsFontSizeToFit: true })}
       {...props}

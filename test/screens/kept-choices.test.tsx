@@ -21,13 +21,25 @@ test('the Calendar keeps its month, until the leaf returns it to today', async (
   await leaveAndReopen('Converter');
   await press('Calendar', 'tab');
   expect(month(/^Magh 2083/)).toBeTruthy();
-  await settle();
-  expect(screen).toHavePathnameWithParams('/calendar?month=2083-10');
 
   await press(/Go to today/);
   await press('Tools', 'tab');
   await press('Calendar', 'tab');
   expect(month(/^Poush 2083/)).toBeTruthy();
+});
+
+test('a link sets the month of the Calendar each time that it is followed', async () => {
+  const month = (name) => screen.getByRole('button', { name });
+  await openApp('/calendar?month=2083-05');
+  await press('Next month');
+  await press('Tools', 'tab');
+  await press('Calendar', 'tab');
+  await press('Next month');
+  expect(month(/^Kartik 2083/)).toBeTruthy();
+
+  act(() => router.navigate('/calendar?month=2083-05'));
+  await settle();
+  expect(month(/^Bhadra 2083/)).toBeTruthy();
 });
 
 test('the Converter keeps what was typed over a link, and a new link replaces it', async () => {
