@@ -1,7 +1,7 @@
 import { openPackFile } from '@/almanac/bundled';
 import { packClock, packInstant } from '@/core/dates/zone';
-import printedDays from '../fixtures/almanac/printed-days.json';
-import printedTithis from '../fixtures/almanac/printed-tithis.json';
+import printedDays from '../fixtures/almanac/published-days.json';
+import printedTithis from '../fixtures/almanac/published-tithis.json';
 
 // The README beside the fixtures lists each disagreement. "-" is a gap in what was published.
 const { calendar, panchanga, entry, status } = openPackFile();

@@ -5,7 +5,7 @@ import { readFestivals } from '@/almanac/festivals/tables';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
 import { holidayRuns } from '@/core/almanac/festivals/holiday-runs';
-import printed from '../fixtures/festivals/printed.json';
+import printed from '../fixtures/festivals/published.json';
 
 const almanac = openPackFile();
 const { calendar, festivals, holidays } = almanac;
