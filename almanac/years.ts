@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { Calendar } from '@/core/dates/calendar';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
+import { addDays } from '@/core/dates/types';
 import { packInstant } from '@/core/dates/zone';
 import { bsMonthName } from '@/core/dates/names';
 import { rashiName } from '@/core/almanac/panchanga/names';
@@ -66,7 +67,7 @@ function checkRow(row: Row<typeof YEAR_COLUMNS>, expectedYear: number, calendar:
         row,
         `${bsMonthName(month).en} would start about ${Math.round(away)} days from the Sun's entry into ${rashiName(month).en}.`,
       );
-    start += row[MONTHS[month - 1]!];
+    start = addDays(start, row[MONTHS[month - 1]!]);
   }
 }
 

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { signPack } from '@/almanac/signing/sign';
+import { asInstant } from '@/core/dates/types';
 import { buildServer } from '@/server/app';
 import { nepalDate } from '@/server/forex/nepal-date';
 import { readSpreadsheet } from '@/server/forex/spreadsheet';
@@ -18,7 +19,7 @@ const readText = (path: string) => readFile(join(__dirname, path), 'utf8');
 async function seedData(): Promise<void> {
   await mkdir(DATA_DIR, { recursive: true });
   if (!(await loadRates(DATA_DIR))) {
-    const { table } = readSpreadsheet(await readText('sample-rates.csv'), nepalDate(Date.now()));
+    const { table } = readSpreadsheet(await readText('sample-rates.csv'), nepalDate(asInstant(Date.now())));
     await saveRates(DATA_DIR, table);
   }
   const packFile = join(DATA_DIR, SIGNED_PACK_FILE);

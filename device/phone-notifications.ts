@@ -1,6 +1,7 @@
 import type * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { asInstant } from '@/core/dates/types';
 import type { Notice, Notifications } from '@/lib/services/notifications';
 
 /** iOS keeps 64 waiting notifications. Android throws at 500 alarms, and sets each again at start-up. */
@@ -10,7 +11,7 @@ const LIMITS = { ios: 64, android: 200 };
 function toNotice({ identifier, content }: Expo.NotificationRequest): Notice {
   return {
     id: identifier,
-    at: Number(content.data?.at),
+    at: asInstant(Number(content.data?.at)),
     title: content.title ?? '',
     body: content.body ?? '',
     path: String(content.data?.path ?? '/'),

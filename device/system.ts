@@ -9,7 +9,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { AppState, Platform } from 'react-native';
-import { MINUTE_MS } from '@/core/dates/types';
+import { asInstant, MINUTE_MS } from '@/core/dates/types';
 import { NEPAL_ZONE } from '@/core/dates/zone';
 import type { Clock, LocatedZone, System } from '@/lib/services/system';
 
@@ -17,7 +17,7 @@ const LOCATION_TIMEOUT_MS = 20_000;
 const RECENT_FIX_MS = 15 * MINUTE_MS;
 
 export const clock: Clock = {
-  now: () => Date.now(),
+  now: () => asInstant(Date.now()),
   onResume(listener) {
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
     return () => subscription.remove();

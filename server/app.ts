@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import fastify, { type FastifyInstance } from 'fastify';
+import { asInstant } from '../core/dates/types';
 import type { ServerContext } from './context';
 import { forexRoutes } from './forex/routes';
 import { AnonymousLog } from './http/anonymous-log';
@@ -25,7 +26,7 @@ export interface Surroundings {
 
 export async function buildServer(
   settings: Settings,
-  { now = Date.now, logTo }: Surroundings = {},
+  { now = () => asInstant(Date.now()), logTo }: Surroundings = {},
 ): Promise<FastifyInstance> {
   const app = fastify({
     logger: { level: settings.LOG_LEVEL, stream: logTo },

@@ -1,6 +1,7 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { parseArgs } from 'node:util';
+import { asInstant } from '@/core/dates/types';
 import { packClock } from '@/core/dates/zone';
 import { openPack } from '@/core/almanac/pack/open';
 import { buildPack } from '../build';
@@ -21,7 +22,7 @@ export function build(args: string[]): void {
   const text = buildPack(sources);
   const almanac = openPack(JSON.parse(text));
   const { version, calendar } = almanac;
-  const day = today === undefined ? packClock(Date.now()).day : cell.bsDay(calendar)(today);
+  const day = today === undefined ? packClock(asInstant(Date.now())).day : cell.bsDay(calendar)(today);
   mkdirSync(dirname(out), { recursive: true });
   writeFileSync(`${out}.part`, text);
   renameSync(`${out}.part`, out);

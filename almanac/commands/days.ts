@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate, isoTime } from '@/core/dates/iso';
-import type { Instant } from '@/core/dates/types';
+import type { DayNumber, Instant } from '@/core/dates/types';
 import { NEPAL_OFFSET, packClock } from '@/core/dates/zone';
 import { openPackFile } from '../bundled';
 import { InputError } from '../errors';
@@ -22,7 +22,7 @@ export function days(args: string[]): void {
   if (positionals.length !== 2)
     throw new InputError('Give two BS dates, such as: days 2083-01-01 2083-01-31');
   const almanac = openPackFile(values.pack);
-  const [from, to] = positionals.map(bsDay(almanac.calendar)) as [number, number];
+  const [from, to] = positionals.map(bsDay(almanac.calendar)) as [DayNumber, DayNumber];
   if (from > to) throw new InputError(`${positionals[0]} is after ${positionals[1]}.`);
   const lines: string[] = [];
   for (let day = from; day <= to; day++) {

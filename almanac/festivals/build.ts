@@ -1,4 +1,4 @@
-import type { DayNumber } from '@/core/dates/types';
+import { addDays, type DayNumber } from '@/core/dates/types';
 import { packClock } from '@/core/dates/zone';
 import type { FestivalsSection, HolidaysSection } from '@/core/almanac/festivals/schema';
 import { FESTIVAL_RANKS } from '@/core/almanac/festivals/types';
@@ -27,7 +27,7 @@ function unsettledStretches(context: BuildContext): FestivalsSection['unsettled'
     const first = months.findLast(({ adhik }, other) => adhik && other < at) ?? month;
     const last = months.find((_, other) => other > at && months[other - 1]!.adhik);
     return {
-      from: packClock(first.start).day - DAYS_BEFORE_NEW_MOON,
+      from: addDays(packClock(first.start).day, -DAYS_BEFORE_NEW_MOON),
       to: last ? packClock(last.end).day : calendar.lastDay,
     };
   });

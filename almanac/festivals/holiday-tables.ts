@@ -1,5 +1,6 @@
 import { isoDate } from '@/core/dates/iso';
 import { weekdayName } from '@/core/dates/names';
+import { addDays, type DayNumber } from '@/core/dates/types';
 import type { BuildContext } from '../context';
 import * as cell from '../tables/cells';
 import { readTable, refuse, refuseRepeats, type Cell } from '../tables/table';
@@ -87,7 +88,7 @@ export function readDaysOff(
       refuse(row, `The dates are not in ${year}.`);
     return Array.from({ length: to - from + 1 }, (_, at) => ({
       ...row,
-      day: (from + at) as number | undefined,
+      day: addDays(from, at) as DayNumber | undefined,
     }));
   });
   refuseRepeats(

@@ -1,4 +1,4 @@
-import type { DayNumber } from '@/core/dates/types';
+import { consecutiveDays, type DayNumber } from '@/core/dates/types';
 import type { HolidaysSection } from '@/core/almanac/festivals/schema';
 import { NATIONAL, type HolidayBasis } from '@/core/almanac/festivals/types';
 import { encodeHolidays } from '@/core/almanac/festivals/columns';
@@ -34,7 +34,7 @@ function expectedDays(
   const ends = holiday.usually_to ? ruleDays(context, holiday.usually_to, daysOf) : [];
   const days = ruleDays(context, holiday.usually_from, daysOf).flatMap((from) => {
     const to = ends.find((end) => end >= from && end - from < LONGEST_HOLIDAY) ?? from;
-    return Array.from({ length: to - from + 1 }, (_, at) => from + at);
+    return consecutiveDays(from, to - from + 1);
   });
   return years.flatMap((year) => {
     const own = days.filter((day) => context.calendar.toBs(day).year === year);

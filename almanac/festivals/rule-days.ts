@@ -1,5 +1,6 @@
 import { adToDay, dayToAd, weekdayOf } from '@/core/dates/gregorian';
-import { bsDate, MINUTE_MS, type DayNumber, type Era } from '@/core/dates/types';
+import type { DateProblem } from '@/core/dates/errors';
+import { addDays, addMs, bsDate, type DayNumber, type Era, MINUTE_MS } from '@/core/dates/types';
 import type { LunarMonth } from '@/core/almanac/panchanga/types';
 import {
   dayKeeping,
@@ -39,14 +40,18 @@ function tithiDay(almanac: LunarCalendar, month: LunarMonth, rule: TithiRule) {
   const span = panchanga.tithiOf(month, rule.tithi);
   const day = dayKeeping(almanac, span, rule.part);
   if (day === undefined) return undefined;
-  return rule.laterDay && partOfDay(panchanga, day + 1, rule.part).start < span.end ? day + 1 : day;
+  const next = addDays(day, 1);
+  return rule.laterDay && partOfDay(panchanga, next, rule.part).start < span.end ? next : day;
 }
 
 /** The last day, up to `limit`, that keeps a tithi of either fortnight. */
 function lastTithiDay(almanac: LunarCalendar, limit: DayNumber, tithi: number, part: DayPart) {
   const { panchanga } = almanac;
   return panchanga
-    .during('tithi', { start: panchanga.sunrise(limit - 17), end: panchanga.sunrise(limit + 1) })
+    .during('tithi', {
+      start: panchanga.sunrise(addDays(limit, -17)),
+      end: panchanga.sunrise(addDays(limit, 1)),
+    })
     .filter(({ number }) => number % 15 === tithi % 15)
     .map((span) => dayKeeping(almanac, span, part))
     .findLast((day) => day !== undefined && day <= limit);
@@ -58,10 +63,10 @@ function lastTithiDay(almanac: LunarCalendar, limit: DayNumber, tithi: number, p
  */
 function vaishnavasWait({ panchanga }: LunarCalendar, ekadashi: DayNumber): boolean {
   const tithiAt = (day: DayNumber, early = 0) =>
-    panchanga.at('tithi', panchanga.sunrise(day) - early).number % 15;
+    panchanga.at('tithi', addMs(panchanga.sunrise(day), -early)).number % 15;
   return (
     tithiAt(ekadashi, FIRST_LIGHT_MS) === DASHAMI ||
-    (tithiAt(ekadashi + 1) === DWADASHI && tithiAt(ekadashi + 2) === DWADASHI)
+    (tithiAt(addDays(ekadashi, 1)) === DWADASHI && tithiAt(addDays(ekadashi, 2)) === DWADASHI)
   );
 }
 
@@ -71,16 +76,18 @@ function easterSunday(year: number): DayNumber {
   const droppedLeapDays = Math.floor((3 * century + 3) / 4);
   const golden = year % 19;
   const seed = (19 * golden + 15 + droppedLeapDays - Math.floor((8 * century + 13) / 25)) % 30;
-  const fullMoon =
-    adToDay({ year, month: 3, day: 21 }) + seed - Math.floor((seed + Math.floor(golden / 11)) / 29);
-  return fullMoon + 7 - weekdayOf(fullMoon);
+  const fullMoon = addDays(
+    adToDay({ year, month: 3, day: 21 }),
+    seed - Math.floor((seed + Math.floor(golden / 11)) / 29),
+  );
+  return addDays(fullMoon, 7 - weekdayOf(fullMoon));
 }
 
 function candidates(
   almanac: LunarCalendar,
   rule: Rule,
   daysOf: (id: string) => readonly DayNumber[],
-): unknown[] {
+): (DayNumber | DateProblem | undefined)[] {
   const { calendar } = almanac;
   switch (rule.kind) {
     case 'tithi':
@@ -94,11 +101,11 @@ function candidates(
         lastTithiDay(almanac, calendar.toDay(bsDate(year, rule.month, rule.day)), rule.tithi, rule.part),
       );
     case 'relative':
-      return daysOf(rule.to).map((day) => day + rule.days);
+      return daysOf(rule.to).map((day) => addDays(day, rule.days));
     case 'vaishnava':
       return daysOf(rule.to)
         .filter((day) => vaishnavasWait(almanac, day))
-        .map((day) => day + 1);
+        .map((day) => addDays(day, 1));
     case 'easter':
       return yearsOf(almanac, 'AD').map(easterSunday);
     case 'announced':

@@ -1,5 +1,5 @@
 import type { Calendar } from '@/core/dates/calendar';
-import type { DayNumber } from '@/core/dates/types';
+import { addDays, type DayNumber } from '@/core/dates/types';
 import { RITES, type MuhuratSource, type Rite } from '@/core/almanac/muhurat/types';
 import { bsMonthName } from '@/core/dates/names';
 import { InputError } from '../errors';
@@ -49,7 +49,7 @@ export function readPublishedLists(sources: string, calendar: Calendar): Publish
     const month = calendar.month(row.year, row.month[0]!);
     for (const day of row.days) {
       if (day > month.days) refuse(row, `The month has ${month.days} days, so it has no day ${day}.`);
-      days.push(month.firstDay + day - 1);
+      days.push(addDays(month.firstDay, day - 1));
     }
   }
   const empty = lists.find((list) => daysByList.get(titleOf(list))!.length === 0);

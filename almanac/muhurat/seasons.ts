@@ -1,5 +1,5 @@
 import { SearchLunarEclipse } from 'astronomy-engine';
-import { MINUTE_MS, type DayNumber } from '@/core/dates/types';
+import { addDays, type DayNumber, MINUTE_MS } from '@/core/dates/types';
 import type { Panchanga } from '@/core/almanac/panchanga/types';
 import { kalamsha } from '@/core/sky/horizon';
 import { KATHMANDU } from '@/core/sky/sun-times';
@@ -51,7 +51,7 @@ export const eclipseNight: Season = (panchanga, day) => {
   if (![14, 15].includes(panchanga.at('tithi', sunrise).number)) return false;
   const eclipse = SearchLunarEclipse(new Date(sunrise));
   const [peak, half] = [eclipse.peak.date.getTime(), eclipse.sd_partial * MINUTE_MS];
-  return half > 0 && peak + half > panchanga.sunset(day) && peak - half < panchanga.sunrise(day + 1);
+  return half > 0 && peak + half > panchanga.sunset(day) && peak - half < panchanga.sunrise(addDays(day, 1));
 };
 
 /** The Veda is not begun on a day whose evening belongs to Chaturthi or Trayodashi. */

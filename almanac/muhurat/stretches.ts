@@ -1,5 +1,15 @@
 import { weekdayOf } from '@/core/dates/gregorian';
-import { DAY_MS, MINUTE_MS, type DayNumber, type Instant, type Interval } from '@/core/dates/types';
+import {
+  addMinutes,
+  addMs,
+  asInstant,
+  DAY_MS,
+  type DayNumber,
+  type Instant,
+  type Interval,
+  midpoint,
+  nearestMinute,
+} from '@/core/dates/types';
 import type { AlmanacBase } from '@/core/almanac/panchanga/types';
 import { lagnaStarts } from '@/core/sky/horizon';
 import { LUMINARIES } from '@/core/sky/methods';
@@ -27,7 +37,7 @@ const dailyLongitudes = new Map<string, number>();
 
 function dailyLongitude(graha: Graha, day: number): number {
   const key = graha + day;
-  if (!dailyLongitudes.has(key)) dailyLongitudes.set(key, siderealLongitude(graha, day * DAY_MS));
+  if (!dailyLongitudes.has(key)) dailyLongitudes.set(key, siderealLongitude(graha, asInstant(day * DAY_MS)));
   return dailyLongitudes.get(key)!;
 }
 
@@ -39,8 +49,6 @@ function planetLongitude(graha: Exclude<Graha, 'sun' | 'moon'>, instant: Instant
   return (from + motion * (instant / DAY_MS - day) + 360) % 360;
 }
 
-export const nearestMinute = (instant: Instant): Instant => Math.round(instant / MINUTE_MS) * MINUTE_MS;
-
 /** Cuts some hours of a day, a whole day at most, wherever something that a rule looks at changes. */
 export function stretchesOf(
   { calendar, panchanga, status }: AlmanacBase,
@@ -49,8 +57,8 @@ export function stretchesOf(
 ): Stretch[] {
   // The Sun has to be the one from which the year's tithis and sankrantis were worked out.
   const { sun } = LUMINARIES[status(calendar.toBs(day).year).method];
-  const oneTurn = lagnaStarts(hours.start - DAY_MS / 4, KATHMANDU);
-  const lagnas = [...oneTurn, ...lagnaStarts(oneTurn[11]!.start + MINUTE_MS, KATHMANDU)].map(
+  const oneTurn = lagnaStarts(addMs(hours.start, -DAY_MS / 4), KATHMANDU);
+  const lagnas = [...oneTurn, ...lagnaStarts(addMinutes(oneTurn[11]!.start, 1), KATHMANDU)].map(
     ({ sign, start }) => ({
       sign,
       start: nearestMinute(start),
@@ -65,7 +73,7 @@ export function stretchesOf(
     const end = starts[index + 1] ?? hours.end;
     const at = (series: (typeof CHANGING)[number]) => panchanga.at(series, start).number;
     const lagna = lagnas.findLast((rising) => rising.start <= start)!.sign;
-    const middle = (start + end) / 2;
+    const middle = midpoint(start, end);
     const longitude: Stretch['longitude'] = (graha) =>
       graha === 'sun' ? sun(middle) : planetLongitude(graha, middle);
     const signOf = (graha: Graha) =>

@@ -1,4 +1,12 @@
-import { MINUTE_MS, type DayNumber, type Interval } from '@/core/dates/types';
+import {
+  addDays,
+  type DayNumber,
+  type Instant,
+  type Interval,
+  midpoint,
+  MINUTE_MS,
+  nearestMinute,
+} from '@/core/dates/types';
 import { bitsOfRules, rulesOfBits } from '@/core/almanac/muhurat/columns';
 import {
   WINDOW_RULES,
@@ -8,7 +16,7 @@ import {
   type WindowRule,
 } from '@/core/almanac/muhurat/types';
 import type { AlmanacBase, Panchanga } from '@/core/almanac/panchanga/types';
-import { stretchesOf, nearestMinute } from './stretches';
+import { stretchesOf } from './stretches';
 import { RULES } from './rules';
 
 /** One ghadi: nothing shorter is of use to a ceremony. */
@@ -24,9 +32,9 @@ function hoursOf(panchanga: Panchanga, rite: Rite, day: DayNumber): Interval {
   const start = panchanga.sunrise(day);
   const sunset = panchanga.sunset(day);
   const ends = {
-    noon: nearestMinute((start + sunset) / 2),
+    noon: nearestMinute(midpoint(start, sunset)),
     sunset,
-    'next-sunrise': panchanga.sunrise(day + 1),
+    'next-sunrise': panchanga.sunrise(addDays(day, 1)),
   };
   return { start, end: ends[RULES[rite].until] };
 }
@@ -45,7 +53,7 @@ export function judgeDay(almanac: AlmanacBase, rite: Rite, day: DayNumber): Judg
 /** The windows that break no rule but the relaxed ones. */
 export function windowsWith(moments: readonly JudgedMoment[], relaxed: readonly WindowRule[]): TimeWindow[] {
   const kept = ~bitsOfRules(relaxed);
-  const windows: { start: number; end: number; lagnas: number[] }[] = [];
+  const windows: { start: Instant; end: Instant; lagnas: number[] }[] = [];
   for (const { start, end, lagna, broken } of moments) {
     if (broken & kept) continue;
     const last = windows.at(-1);

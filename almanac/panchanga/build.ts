@@ -1,5 +1,5 @@
 import type { Calendar } from '@/core/dates/calendar';
-import type { Instant } from '@/core/dates/types';
+import { addDays, addMs, clampDay, type Instant } from '@/core/dates/types';
 import { packClock, packInstant } from '@/core/dates/zone';
 import { encodeMoments, encodeSpans } from '@/core/almanac/columns/column';
 import { MARGIN_DAYS } from '@/core/almanac/pack/format';
@@ -20,12 +20,12 @@ function packYear(
 ): PackYear {
   const { firstDay, lastDay } = calendar.year(year);
   const origin = packInstant(firstDay, 0);
-  const fromDay = firstDay - (year === calendar.firstYear ? MARGIN_DAYS : 0);
-  const endDay = lastDay + 1 + (year === calendar.lastYear ? MARGIN_DAYS : 0);
+  const fromDay = addDays(firstDay, year === calendar.firstYear ? -MARGIN_DAYS : 0);
+  const endDay = addDays(lastDay, 1 + (year === calendar.lastYear ? MARGIN_DAYS : 0));
 
   const overlap = (bounds: readonly Instant[]) => ({
     from: indexAt(bounds, packInstant(fromDay, 0)),
-    end: indexAt(bounds, packInstant(endDay, 0) - 1) + 1,
+    end: indexAt(bounds, addMs(packInstant(endDay, 0), -1)) + 1,
   });
 
   const sunColumn = (event: SunEvent) =>
@@ -69,7 +69,7 @@ function packYear(
 
 export function buildYears(sources: string, calendar: Calendar, years: readonly SourceYear[]): PackYear[] {
   const sky = calculateSky(calendar, (instant) => {
-    const day = Math.min(Math.max(packClock(instant).day, calendar.firstDay), calendar.lastDay);
+    const day = clampDay(packClock(instant).day, calendar);
     return years[calendar.toBs(day).year - calendar.firstYear]!.status.method;
   });
   applyOverrides(sky, sources, calendar);

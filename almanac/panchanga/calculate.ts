@@ -1,5 +1,17 @@
 import type { Calendar } from '@/core/dates/calendar';
-import { DAY_MS, MINUTE_MS, type DayNumber, type Instant, type Interval } from '@/core/dates/types';
+import {
+  addDays,
+  addMinutes,
+  addMs,
+  consecutiveDays,
+  DAY_MS,
+  type DayNumber,
+  type Instant,
+  type Interval,
+  latest,
+  midpoint,
+  nearestMinute,
+} from '@/core/dates/types';
 import { packClock, packInstant } from '@/core/dates/zone';
 import { MARGIN_DAYS } from '@/core/almanac/pack/format';
 import { CYCLES, type StoredSeries, type SunEvent } from '@/core/almanac/panchanga/year-columns';
@@ -36,8 +48,6 @@ const PRECISION_MS = 20;
 const JUPITER_TOP_SPEED = 0.25 / DAY_MS;
 const JUPITER_LONGEST_STAY = 420 * DAY_MS;
 
-const toMinute = (instant: Instant) => Math.round(instant / MINUTE_MS) * MINUTE_MS;
-
 /** When, near `guess`, a series' angle reaches `target` degrees. */
 function reach(series: SteadySeries, method: Method, target: number, guess: Instant): Instant {
   const { days, at } = ANGLES[series];
@@ -47,12 +57,12 @@ function reach(series: SteadySeries, method: Method, target: number, guess: Inst
   let short = shortfall(instant);
   let step = (short / 360) * days * DAY_MS;
   while (Math.abs(step) > PRECISION_MS) {
-    instant += step;
+    instant = addMs(instant, step);
     const left = shortfall(instant);
     step *= left / (short - left);
     short = left;
   }
-  return instant + step;
+  return addMs(instant, step);
 }
 
 function steadyTimeline(
@@ -87,10 +97,10 @@ function jupiterLeaves(sign: number, from: Instant): Instant {
     const into = siderealLongitude('jupiter', outside) - (sign - 1) * 30;
     if (into < 0 || into >= 30) break;
     inside = outside;
-    outside += Math.max(DAY_MS, Math.min(into, 30 - into) / JUPITER_TOP_SPEED);
+    outside = addMs(outside, Math.max(DAY_MS, Math.min(into, 30 - into) / JUPITER_TOP_SPEED));
   }
   while (outside - inside > 1000) {
-    const middle = (inside + outside) / 2;
+    const middle = midpoint(inside, outside);
     if (siderealSign('jupiter', middle) === sign) inside = middle;
     else outside = middle;
   }
@@ -98,7 +108,7 @@ function jupiterLeaves(sign: number, from: Instant): Instant {
 }
 
 function jupiterTimeline({ start, end }: Interval): Timeline {
-  const early = start - JUPITER_LONGEST_STAY;
+  const early = addMs(start, -JUPITER_LONGEST_STAY);
   let entry = jupiterLeaves(siderealSign('jupiter', early), early);
   const timeline: Timeline = { numbers: [], bounds: [entry] };
   while (entry < end) {
@@ -111,21 +121,24 @@ function jupiterTimeline({ start, end }: Interval): Timeline {
 }
 
 export function calculateSky(calendar: Calendar, methodAt: (instant: Instant) => Method): Sky {
-  const firstDay = calendar.firstDay - MARGIN_DAYS - SPARE_DAYS;
-  const endDay = calendar.lastDay + 1 + MARGIN_DAYS + SPARE_DAYS;
+  const firstDay = addDays(calendar.firstDay, -MARGIN_DAYS - SPARE_DAYS);
+  const endDay = addDays(calendar.lastDay, 1 + MARGIN_DAYS + SPARE_DAYS);
   const whole = { start: packInstant(firstDay, 0), end: packInstant(endDay, 0) };
-  const days = Array.from({ length: endDay - firstDay }, (_, index) => kathmanduSunTimes(firstDay + index));
+  const days = consecutiveDays(firstDay, endDay - firstDay).map((day) => kathmanduSunTimes(day));
   // Rounding must not change what holds at sunrise, so an end just after it is kept after it.
   const round = (bound: Instant) => {
-    const sunrise = days[packClock(bound).day - firstDay]?.sunrise ?? Infinity;
-    return bound > sunrise ? Math.max(toMinute(bound), toMinute(sunrise) + MINUTE_MS) : toMinute(bound);
+    const sunrise = days[packClock(bound).day - firstDay]?.sunrise;
+    const minute = nearestMinute(bound);
+    return sunrise !== undefined && bound > sunrise
+      ? latest(minute, addMinutes(nearestMinute(sunrise), 1))
+      : minute;
   };
   const rounded = ({ numbers, bounds }: Timeline) => ({ numbers, bounds: bounds.map(round) });
   const steady = (series: SteadySeries) => rounded(steadyTimeline(series, whole, methodAt));
   return {
     firstDay,
-    sunrise: days.map(({ sunrise }) => toMinute(sunrise)),
-    sunset: days.map(({ sunset }) => toMinute(sunset)),
+    sunrise: days.map(({ sunrise }) => nearestMinute(sunrise)),
+    sunset: days.map(({ sunset }) => nearestMinute(sunset)),
     karana: steady('karana'),
     nakshatra: steady('nakshatra'),
     yoga: steady('yoga'),

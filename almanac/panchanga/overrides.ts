@@ -1,7 +1,7 @@
 import type { Calendar } from '@/core/dates/calendar';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate, isoTime } from '@/core/dates/iso';
-import { DAY_MS, type DayNumber, type Instant } from '@/core/dates/types';
+import { addMs, DAY_MS, type DayNumber, type Instant } from '@/core/dates/types';
 import { packClock, packInstant } from '@/core/dates/zone';
 import { karanaName, nakshatraName, rashiName, tithiName, yogaName } from '@/core/almanac/panchanga/names';
 import { CYCLES, indexAt, type StoredSeries, type SunEvent } from '@/core/almanac/panchanga/year-columns';
@@ -128,7 +128,7 @@ export function applyOverrides(sky: Sky, sources: string, calendar: Calendar): v
     const element = ELEMENTS[heading];
     // A patro's day runs from sunrise to sunrise, so an earlier hour is the next morning's.
     const written = packInstant(row.date, minute);
-    const to = written < sunriseOf(row.date) ? written + DAY_MS : written;
+    const to = written < sunriseOf(row.date) ? addMs(written, DAY_MS) : written;
     const index = nearestEnd(sky, element, wanted, to);
     const calculated =
       sky[element.series].bounds[index] ?? refuse(row, `That ${heading} does not end near this date.`);

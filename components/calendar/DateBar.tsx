@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import type { BsMonth } from '@/core/dates/calendar';
 import { dayToAd } from '@/core/dates/gregorian';
-import { bsDate } from '@/core/dates/types';
+import { addDays, bsDate } from '@/core/dates/types';
 import { adMonthShortName } from '@/core/dates/names';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { calendarStrings } from '@/lib/calendar/strings';
@@ -41,7 +41,7 @@ export function TodayLeaf({ onPress }: { onPress(): void }) {
 /** "Dec 2026 – Jan 2027". */
 function adSpan({ firstDay, days }: BsMonth, f: Formatter): string {
   const first = dayToAd(firstDay);
-  const last = dayToAd(firstDay + days - 1);
+  const last = dayToAd(addDays(firstDay, days - 1));
   const firstYear = first.year === last.year ? '' : ` ${first.year}`;
   return f.digits(
     `${f.name(adMonthShortName(first.month))}${firstYear} – ${f.name(adMonthShortName(last.month))}\u00a0${last.year}`,

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { weekdayOf } from '@/core/dates/gregorian';
+import { addDays, consecutiveDays, type DayNumber } from '@/core/dates/types';
 import { holidayRuns } from '@/core/almanac/festivals/holiday-runs';
 import { holidaysFor } from '@/core/almanac/festivals/scopes';
 import type { HolidayScope } from '@/core/almanac/festivals/types';
@@ -33,14 +34,14 @@ export function HolidayList({ year, scope }: HolidayListProps) {
 
   const source = holidays.source(year);
   const runs = holidayRuns(holidaysFor(holidays, year, scope));
-  const monthOf = ({ day }: { day?: number }) => (day === undefined ? UNDATED : calendar.toBs(day).month);
+  const monthOf = ({ day }: { day?: DayNumber }) => (day === undefined ? UNDATED : calendar.toBs(day).month);
   const months = [...new Set(runs.map(monthOf))];
   const thisYear = calendar.toBs(today).year;
   // Without a notice the list stays at its top, where it says so.
   const upcoming =
     source && year === thisYear && runs.find(({ day, days }) => day !== undefined && day + days > today);
-  const monday = today - weekdayOf(today) + 1;
-  const weekend = Array.from({ length: 7 }, (_, at) => monday + at).filter(holidays.isWeeklyDayOff);
+  const monday = addDays(today, 1 - weekdayOf(today));
+  const weekend = consecutiveDays(monday, 7).filter(holidays.isWeeklyDayOff);
 
   function openAt({ nativeEvent }: LayoutChangeEvent) {
     if (!opened.current) scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });

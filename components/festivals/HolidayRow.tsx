@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { HolidayRun } from '@/core/almanac/festivals/holiday-runs';
 import { NATIONAL } from '@/core/almanac/festivals/types';
+import { addDays } from '@/core/dates/types';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { Row } from '../ui/Rows';
@@ -19,7 +20,7 @@ export function HolidayRow({ name, scope, day, days, basis }: HolidayRun) {
       {basis === 'expected' && <Pill tone="saffron" label={t.expected} />}
       {basis === 'reported' && <Pill tone="soft" label={t.reported} />}
       {day !== undefined && days > 1 && (
-        <Pill label={`${t.days(f.number(days))}, ${t.until(f.bsShort(day + days - 1))}`} />
+        <Pill label={`${t.days(f.number(days))}, ${t.until(f.bsShort(addDays(day, days - 1)))}`} />
       )}
     </View>
   );
@@ -34,7 +35,9 @@ export function HolidayRow({ name, scope, day, days, basis }: HolidayRun) {
       title={f.name(name)}
       detail={
         days > 1
-          ? [day, day + days - 1].map((end) => `${f.weekdayShort(end)}, ${f.adShort(end)}`).join(' – ')
+          ? [day, addDays(day, days - 1)]
+              .map((end) => `${f.weekdayShort(end)}, ${f.adShort(end)}`)
+              .join(' – ')
           : `${f.weekday(day)}, ${f.ad(day)}`
       }
       leading={<DateBlock day={day} holiday={forEveryone} />}

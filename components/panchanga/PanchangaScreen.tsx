@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/States';
 import { Stepper } from '@/components/ui/Stepper';
 import { dayToAd } from '@/core/dates/gregorian';
 import { isoDate } from '@/core/dates/iso';
-import type { BsDate } from '@/core/dates/types';
+import { addDays, type BsDate, type DayNumber } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { linkedDay } from '@/lib/day/linked-day';
 import { dayStrings } from '@/lib/day/strings';
@@ -38,7 +38,7 @@ export function PanchangaScreen() {
   const wanted = link ? linkedDay(calendar, link) : calendar.locate(dayToAd(today));
   const day = useDay(typeof wanted === 'number' ? wanted : startDay);
   const { date, number } = day;
-  const step = (label: string, to: number) => ({
+  const step = (label: string, to: DayNumber) => ({
     label,
     disabled: !calendar.hasDay(to),
     onPress: () => show(calendar.toBs(to)),
@@ -53,8 +53,8 @@ export function PanchangaScreen() {
           className="flex-1"
           value={f.date(date)}
           detail={`${f.weekdayShort(number)}, ${f.ad(number)}`}
-          previous={step(t.previousDay, number - 1)}
-          next={step(t.nextDay, number + 1)}
+          previous={step(t.previousDay, addDays(number, -1))}
+          next={step(t.nextDay, addDays(number, 1))}
           choose={{ label: choose.day, onPress: () => setPicking(true) }}
         />
       </View>

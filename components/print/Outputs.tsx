@@ -8,7 +8,7 @@ import { SwitchRow } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
-import { bsDate, type BsDate, type DayNumber } from '@/core/dates/types';
+import { addDays, bsDate, type BsDate, type DayNumber } from '@/core/dates/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import { CEREMONIES } from '@/core/almanac/muhurat/types';
 import { calendarStrings } from '@/lib/calendar/strings';
@@ -48,8 +48,8 @@ export function MonthOutput({ context, selection, onChange }: OutputProps) {
     <>
       <Stepper
         value={monthTitle(context, month)}
-        previous={stepTo(previousMonth, month.firstDay - 1)}
-        next={stepTo(nextMonth, month.firstDay + month.days)}
+        previous={stepTo(previousMonth, addDays(month.firstDay, -1))}
+        next={stepTo(nextMonth, addDays(month.firstDay, month.days))}
         choose={{ label: common.choose.month, onPress: () => setChoosing(true) }}
       />
       <DateSheet

@@ -1,7 +1,15 @@
 import { DateError, type DateProblem, type Unsettled } from './errors';
 import { adToDay, dayToAd, daysInAdMonth } from './gregorian';
 import { fromIsoDate, isoDate } from './iso';
-import { bsDate, type BsDate, type CivilDate, type DayNumber, type Era, type TableStatus } from './types';
+import {
+  addDays,
+  bsDate,
+  type BsDate,
+  type CivilDate,
+  type DayNumber,
+  type Era,
+  type TableStatus,
+} from './types';
 
 const LONGEST_MONTH = 32;
 
@@ -39,12 +47,12 @@ export class Calendar {
   ) {
     this.statuses = statuses;
     this.starts = new Int32Array(monthLengths.length + 1);
-    let next = (this.starts[0] = firstDay);
+    let next: number = (this.starts[0] = firstDay);
     monthLengths.forEach((length, index) => (this.starts[index + 1] = next += length));
     this.firstYear = firstYear;
     this.lastYear = firstYear + monthLengths.length / 12 - 1;
     this.firstDay = firstDay;
-    this.lastDay = next - 1;
+    this.lastDay = (next - 1) as DayNumber;
     this.monthsPerDay = monthLengths.length / (next - firstDay);
     this.firstAdYear = dayToAd(firstDay).year;
   }
@@ -96,7 +104,7 @@ export class Calendar {
     if (!Number.isInteger(day) || day < 1 || day > LONGEST_MONTH)
       return { kind: 'no-such-day', date, daysInMonth };
     if (day > daysInMonth) return { kind: 'no-such-day', date, daysInMonth, unsettled: this.unsettled(date) };
-    const found = starts[index]! + day - 1;
+    const found = (starts[index]! + day - 1) as DayNumber;
     return this.hasDay(found) ? found : this.outOfRange(era);
   }
 
@@ -119,7 +127,7 @@ export class Calendar {
   }
 
   year(bsYear: number): { firstDay: DayNumber; lastDay: DayNumber } {
-    return { firstDay: this.toDay(bsDate(bsYear, 1, 1)), lastDay: this.startOf(bsYear, 13) - 1 };
+    return { firstDay: this.toDay(bsDate(bsYear, 1, 1)), lastDay: addDays(this.startOf(bsYear, 13), -1) };
   }
 
   outOfRange(era: Era): DateProblem {
@@ -138,6 +146,6 @@ export class Calendar {
   }
 
   private startOf(bsYear: number, bsMonth: number): DayNumber {
-    return this.starts[(bsYear - this.firstYear) * 12 + bsMonth - 1]!;
+    return this.starts[(bsYear - this.firstYear) * 12 + bsMonth - 1] as DayNumber;
   }
 }

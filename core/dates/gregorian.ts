@@ -10,7 +10,8 @@ const daysBeforeMonth = (monthFromMarch: number) => Math.floor((153 * monthFromM
 
 export function adToDay({ year, month, day }: Omit<AdDate, 'era'> & { era?: 'AD' }): DayNumber {
   const marchYear = month > 2 ? year : year - 1;
-  return MARCH_OF_YEAR_ZERO + daysBeforeYear(marchYear) + daysBeforeMonth((month + 9) % 12) + day - 1;
+  const monthStart = MARCH_OF_YEAR_ZERO + daysBeforeYear(marchYear) + daysBeforeMonth((month + 9) % 12);
+  return (monthStart + day - 1) as DayNumber;
 }
 
 export function dayToAd(day: DayNumber): AdDate {

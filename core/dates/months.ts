@@ -1,6 +1,6 @@
 import { toLatinDigits } from '../text/digits';
 import type { BsMonth, Calendar } from './calendar';
-import type { BsDate, DayNumber } from './types';
+import { addDays, type BsDate, consecutiveDays, type DayNumber, earliest, latest } from './types';
 
 export interface YearMonth {
   readonly year: number;
@@ -19,7 +19,7 @@ export function addMonths({ year, month }: YearMonth, count: number): YearMonth 
 }
 
 export function daysOfMonth({ firstDay, days }: BsMonth): DayNumber[] {
-  return Array.from({ length: days }, (_, index) => firstDay + index);
+  return consecutiveDays(firstDay, days);
 }
 
 export interface BsSpan {
@@ -32,13 +32,13 @@ export interface BsSpan {
 function monthsAfter(calendar: Calendar, date: BsDate, months: number): DayNumber {
   const { year, month } = addMonths(date, months);
   const { firstDay, days } = calendar.month(year, month);
-  return firstDay + Math.min(date.day, days) - 1;
+  return addDays(firstDay, Math.min(date.day, days) - 1);
 }
 
 /** The time between two days as an age is counted: whole BS months first, then the days left over. */
 export function spanBetween(calendar: Calendar, one: DayNumber, other: DayNumber): BsSpan {
-  const last = Math.max(one, other);
-  const from = calendar.toBs(Math.min(one, other));
+  const last = latest(one, other);
+  const from = calendar.toBs(earliest(one, other));
   const to = calendar.toBs(last);
   let months = (to.year - from.year) * 12 + to.month - from.month;
   if (monthsAfter(calendar, from, months) > last) months--;

@@ -1,6 +1,15 @@
 import { LRUCache } from 'lru-cache';
 import { adToDay } from './gregorian';
-import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from './types';
+import {
+  addMinutes,
+  addMs,
+  asInstant,
+  DAY_MINUTES,
+  DAY_MS,
+  type DayNumber,
+  type Instant,
+  MINUTE_MS,
+} from './types';
 
 export const NEPAL_ZONE = 'Asia/Kathmandu';
 
@@ -62,7 +71,7 @@ export function offsetAt(instant: Instant, zone: string): number {
 
 export function isUsableZone(zone: string): boolean {
   try {
-    return Number.isFinite(offsetAt(0, zone));
+    return Number.isFinite(offsetAt(asInstant(0), zone));
   } catch {
     return false;
   }
@@ -70,7 +79,7 @@ export function isUsableZone(zone: string): boolean {
 
 function clockAtOffset(instant: Instant, offset: number): WallClock {
   const minutes = Math.floor(instant / MINUTE_MS) + offset;
-  const day = Math.floor(minutes / DAY_MINUTES);
+  const day = Math.floor(minutes / DAY_MINUTES) as DayNumber;
   return { day, minute: minutes - day * DAY_MINUTES };
 }
 
@@ -83,17 +92,17 @@ export function wallClock(instant: Instant, zone: string): WallClock {
  * the gap; one that it repeats is the first of the two.
  */
 export function instantAt({ day, minute }: WallClock, zone: string): Instant {
-  const asUtc = day * DAY_MS + minute * MINUTE_MS;
-  const before = offsetAt(asUtc - DAY_MS, zone);
-  const after = offsetAt(asUtc + DAY_MS, zone);
-  const holds = (offset: number) => offsetAt(asUtc - offset * MINUTE_MS, zone) === offset;
+  const asUtc = (day * DAY_MS + minute * MINUTE_MS) as Instant;
+  const before = offsetAt(addMs(asUtc, -DAY_MS), zone);
+  const after = offsetAt(addMs(asUtc, DAY_MS), zone);
+  const holds = (offset: number) => offsetAt(addMinutes(asUtc, -offset), zone) === offset;
   const offset = before === after || holds(before) || !holds(after) ? before : after;
-  return asUtc - offset * MINUTE_MS;
+  return addMinutes(asUtc, -offset);
 }
 
 /** A moment as the pack counts it: `minute` after the +05:45 midnight that begins `day`. */
 export function packInstant(day: DayNumber, minute: number): Instant {
-  return day * DAY_MS + (minute - NEPAL_OFFSET) * MINUTE_MS;
+  return (day * DAY_MS + (minute - NEPAL_OFFSET) * MINUTE_MS) as Instant;
 }
 
 export function packClock(instant: Instant): WallClock {

@@ -1,6 +1,6 @@
 import type { Almanac } from '../almanac/pack/types';
 import { daysOfMonth, type YearMonth } from '../dates/months';
-import type { BsDate, DayNumber } from '../dates/types';
+import { addDays, type BsDate, type DayNumber } from '../dates/types';
 import type { City } from '../places/types';
 
 /** All that a day's facts depend on, apart from its date. */
@@ -30,7 +30,7 @@ export function monthAt(context: DayContext, { year, month }: YearMonth): Day[] 
 
 /** The same place `count` days later, or earlier if that is negative. Nothing beyond the pack's ends. */
 export function dayAfter(day: Day, count = 1): Day | undefined {
-  const number = day.number + count;
+  const number = addDays(day.number, count);
   return day.almanac.calendar.hasDay(number) ? dayAt(day, number) : undefined;
 }
 

@@ -1,6 +1,6 @@
 import { abhijit, daylightOf, rahuKaal } from '../almanac/panchanga/day-parts';
 import { weekdayOf } from '../dates/gregorian';
-import { MINUTE_MS, type Instant, type Interval } from '../dates/types';
+import { addDays, type Instant, type Interval, nearestMinute } from '../dates/types';
 import { sunTimes, type SunTimes } from '../sky/sun-times';
 import { oncePerDay, type Day } from './day';
 
@@ -17,7 +17,7 @@ export interface SunDay extends SunTimes {
 /** A patro's day: from its sunrise in Kathmandu to the next. */
 export const sunriseToSunrise = ({ almanac: { panchanga }, number }: Day): Interval => ({
   start: panchanga.sunrise(number),
-  end: panchanga.sunrise(number + 1),
+  end: panchanga.sunrise(addDays(number, 1)),
 });
 
 export const kathmanduDaylight = ({ almanac, number }: Day) => daylightOf(almanac.panchanga, number);
@@ -34,7 +34,7 @@ export function kathmanduSun(day: Day): SunDay {
   return withParts({ sunrise: start, sunset: end, upAtNoon: true }, day);
 }
 
-const toMinute = (instant: Instant | undefined) => instant && Math.round(instant / MINUTE_MS) * MINUTE_MS;
+const toMinute = (instant: Instant | undefined) => instant && nearestMinute(instant);
 
 /** The city's own sun on that date, if there is a city. */
 export const citySun = oncePerDay((day): SunDay | undefined => {

@@ -1,4 +1,4 @@
-import { DAY_MS, type DayNumber, type Instant } from '../dates/types';
+import { addDays, asInstant, DAY_MS, type DayNumber, type Instant } from '../dates/types';
 
 // RFC 5545, written here because ical-generator needs `crypto.randomUUID`, which Hermes lacks.
 
@@ -24,7 +24,7 @@ const LINE_BYTES = 75;
 
 const moment = (instant: Instant) => new Date(instant).toISOString().replace(/[-:]|\.\d+/g, '');
 
-const date = (day: DayNumber) => moment(day * DAY_MS).slice(0, 8);
+const date = (day: DayNumber) => moment(asInstant(day * DAY_MS)).slice(0, 8);
 
 const text = (value: string) =>
   value
@@ -56,7 +56,7 @@ const textLine = (name: string, value: string) => fold(`${name}:${text(value)}`)
 function eventLines({ id, title, description, when, alarmMinutesBefore }: IcsEvent, stamp: string) {
   const lines = ['BEGIN:VEVENT', textLine('UID', `${id}@ghadipala`), `DTSTAMP:${stamp}`];
   if ('day' in when) {
-    lines.push(`DTSTART;VALUE=DATE:${date(when.day)}`, `DTEND;VALUE=DATE:${date(when.day + 1)}`);
+    lines.push(`DTSTART;VALUE=DATE:${date(when.day)}`, `DTEND;VALUE=DATE:${date(addDays(when.day, 1))}`);
   } else {
     lines.push(`DTSTART:${moment(when.start)}`);
     if (when.end !== undefined) lines.push(`DTEND:${moment(when.end)}`);

@@ -1,5 +1,5 @@
 import { weekdayOf } from '../dates/gregorian';
-import type { DayNumber, Instant } from '../dates/types';
+import { addDays, type DayNumber, type Instant } from '../dates/types';
 import { karanaName, pakshaOf, tithiNameNumber } from '../almanac/panchanga/names';
 import type { Almanac } from '../almanac/pack/types';
 import { ayanaOf, rituOf } from '../almanac/panchanga/day-parts';
@@ -50,7 +50,7 @@ function timeWords(
     month: monthForm.replace('{}', wording.months[toPurnimanta(month.number, tithi, month.adhik) - 1]!),
     paksha: wording.pakshas[pakshaOf(tithi)],
     // A vara runs from sunrise to sunrise, so a wedding at two in the morning names the day before.
-    vara: wording.varas[weekdayOf(instant < sunrise ? day - 1 : day)],
+    vara: wording.varas[weekdayOf(instant < sunrise ? addDays(day, -1) : day)],
     tithi: wording.tithis[tithiNameNumber(tithi) - 1],
     nakshatra: wording.nakshatras[at('nakshatra') - 1],
     yoga: wording.yogas[at('yoga') - 1],

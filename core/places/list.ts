@@ -1,4 +1,4 @@
-import { DAY_MS, type Instant } from '../dates/types';
+import { addMs, DAY_MS, type Instant } from '../dates/types';
 import { NEPAL_ZONE, isUsableZone, offsetAt, presentZoneName } from '../dates/zone';
 import { createSearch } from '../text/search';
 import { ASIA_PACIFIC } from './asia-pacific';
@@ -58,7 +58,7 @@ export function findCities(query: string): City[] {
 export function citiesOfZone(zone: string, now: Instant): City[] {
   const named = CITIES.filter((city) => city.zone === presentZoneName(zone));
   if (named.length > 0 || !isUsableZone(zone)) return named;
-  const seasons = [now, now + 182 * DAY_MS];
+  const seasons = [now, addMs(now, 182 * DAY_MS)];
   return CITIES.filter(
     (city) =>
       isUsableZone(city.zone) && seasons.every((at) => offsetAt(at, city.zone) === offsetAt(at, zone)),

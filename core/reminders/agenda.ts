@@ -1,4 +1,13 @@
-import { DAY_MINUTES, DAY_MS, MINUTE_MS, type DayNumber, type Instant } from '../dates/types';
+import {
+  addDays,
+  addMinutes,
+  asDayNumber,
+  DAY_MINUTES,
+  DAY_MS,
+  type DayNumber,
+  END_OF_TIME,
+  type Instant,
+} from '../dates/types';
 import { instantAt, NEPAL_OFFSET, NEPAL_ZONE, offsetAt, wallClock } from '../dates/zone';
 import { cached } from '../almanac/columns/cached';
 import type { Almanac } from '../almanac/pack/types';
@@ -27,8 +36,8 @@ export function eventInstant({ time, nepalTime }: Timing, day: DayNumber, ownZon
   const minute = minuteOf(time);
   const midnight = midnightsIn(zone);
   const start = midnight(day);
-  const clocksChange = midnight(day + 1) - start !== DAY_MS;
-  return clocksChange ? instantAt({ day, minute }, zone) : start + minute * MINUTE_MS;
+  const clocksChange = midnight(addDays(day, 1)) - start !== DAY_MS;
+  return clocksChange ? instantAt({ day, minute }, zone) : addMinutes(start, minute);
 }
 
 /** The event on the user's own clock. One that is set in Nepal time can fall on another date there. */
@@ -41,14 +50,14 @@ export function ringOf(timing: Timing, day: DayNumber, { now, zone }: Present) {
   // Whole days count on the calendar, so "a day before, at 7" stays at 7 across a clock change.
   const lead =
     leadMinutes % DAY_MINUTES === 0
-      ? eventInstant(timing, day - leadMinutes / DAY_MINUTES, zone)
-      : eventInstant(timing, day, zone) - leadMinutes * MINUTE_MS;
+      ? eventInstant(timing, addDays(day, -leadMinutes / DAY_MINUTES), zone)
+      : addMinutes(eventInstant(timing, day, zone), -leadMinutes);
   const leadPassed = leadMinutes > 0 && lead <= now;
   return { at: leadPassed ? eventInstant(timing, day, zone) : lead, leadPassed };
 }
 
 /** The earliest day that any zone's calendar can still show. */
-export const earliestDay = (now: Instant): DayNumber => Math.floor(now / DAY_MS) - 1;
+export const earliestDay = (now: Instant): DayNumber => asDayNumber(Math.floor(now / DAY_MS) - 1);
 
 /** A reminder's next days whose time has not yet come. */
 export function coming(
@@ -59,7 +68,7 @@ export function coming(
   const from = earliestDay(now);
   // Reading a zone's clock is slow, and only the days around today need it.
   const isAhead = ({ day }: Occurrence) => day > from + 2 || eventInstant(reminder, day, zone) > now;
-  return occurrencesBetween(almanac, reminder, from, Infinity, count, isAhead);
+  return occurrencesBetween(almanac, reminder, from, END_OF_TIME, count, isAhead);
 }
 
 export interface AgendaItem {
@@ -83,7 +92,7 @@ export function agendaOf(reminders: readonly Reminder[], { almanac, now, zone }:
   for (const reminder of reminders) {
     const once = reminder.repeat === 'none';
     const holds = ({ day }: Occurrence) => day > today + 1 || eventClock(reminder, day, zone).day >= today;
-    const [occurrence] = occurrencesBetween(almanac, reminder, today - 1, Infinity, 1, holds);
+    const [occurrence] = occurrencesBetween(almanac, reminder, addDays(today, -1), END_OF_TIME, 1, holds);
     if (occurrence) {
       const { day } = occurrence;
       const rung = day <= today + 1 && eventInstant(reminder, day, zone) <= now;

@@ -1,5 +1,5 @@
 import { fromIsoDate, isoDate, isoTime } from '../dates/iso';
-import { DAY_MINUTES, type DayNumber } from '../dates/types';
+import { asInstant, clampDay, DAY_MINUTES, type DayNumber } from '../dates/types';
 import { NEPAL_ZONE, wallClock } from '../dates/zone';
 import type { Almanac } from '../almanac/pack/types';
 import { eventInstant, type Present } from './agenda';
@@ -53,12 +53,12 @@ function hasCome(bsDate: string, { almanac, now, zone }: Present): boolean {
 
 /** Today, or the nearest day that the pack has. */
 const startDay = ({ almanac: { calendar }, now, zone }: Present): DayNumber =>
-  Math.min(Math.max(wallClock(now, zone).day, calendar.firstDay), calendar.lastDay);
+  clampDay(wallClock(now, zone).day, calendar);
 
 /** Undefined when the link names a date, moment or festival that the pack lacks. */
 export function newDraft(link: DraftLink, present: Present): Draft | undefined {
   const { calendar, festivals } = present.almanac;
-  const moment = link.at ? wallClock(Number(link.at), NEPAL_ZONE) : undefined;
+  const moment = link.at ? wallClock(asInstant(Number(link.at)), NEPAL_ZONE) : undefined;
   let day = startDay(present);
   if (link.festival) {
     if (!festivals.byId(link.festival)) return undefined;
@@ -119,7 +119,7 @@ const withMoves = (draft: Draft, moves: Move[] | undefined, almanac: Almanac): D
 export function draftOf({ moves, fromDeath = false, tithiKey, ...saved }: Reminder, present: Present): Draft {
   const { almanac } = present;
   const named = tithiKey !== undefined && !tithisOfDraft(almanac, saved).some(({ key }) => key === tithiKey);
-  const whenMade = { ...present, now: Date.parse(saved.createdAt) };
+  const whenMade = { ...present, now: asInstant(Date.parse(saved.createdAt)) };
   const draft = {
     ...saved,
     ...(named ? { namedTithi: tithiKey } : { tithiKey }),

@@ -1,6 +1,6 @@
 import type { Calendar } from '../dates/calendar';
 import { fromIsoDate } from '../dates/iso';
-import { bsDate, type BsDate, type DayNumber } from '../dates/types';
+import { addDays, bsDate, type BsDate, type DayNumber, earliest, END_OF_TIME } from '../dates/types';
 import type { Festival } from '../almanac/festivals/types';
 import { tithiName } from '../almanac/panchanga/names';
 import type { Almanac } from '../almanac/pack/types';
@@ -61,7 +61,7 @@ function sorhaDay(almanac: Almanac, ownTithi: number, year: number): DayNumber |
   if (day === undefined) return undefined;
   // Where a patro printed another day than the rule's, the calendar shows that one, and so must we.
   const id = tithi === 30 ? 'pitri-aunsi' : `${tithiName(tithi).en.toLowerCase()}-shraddha`;
-  const listed = almanac.festivals.next(id, day - SAME_YEAR_DAYS)?.day;
+  const listed = almanac.festivals.next(id, addDays(day, -SAME_YEAR_DAYS))?.day;
   return listed !== undefined && listed <= day + SAME_YEAR_DAYS ? listed : day;
 }
 
@@ -171,7 +171,7 @@ function yearly(almanac: Almanac, rule: Rule, first: BsDate): DaysOfYear {
 function yearOf(calendar: Calendar, day: DayNumber): number {
   return day < calendar.firstDay
     ? calendar.firstYear - 1
-    : calendar.toBs(Math.min(day, calendar.lastDay)).year;
+    : calendar.toBs(earliest(day, calendar.lastDay)).year;
 }
 
 /**
@@ -206,14 +206,14 @@ export function occurrencesBetween(
   const first = fromIsoDate('BS', rule.bsDate)!;
   const inYear = yearly(almanac, rule, first);
   const lastYear = Math.min(
-    yearOf(calendar, to + SAME_YEAR_DAYS),
+    yearOf(calendar, addDays(to, SAME_YEAR_DAYS)),
     rule.repeat === 'none' ? first.year : Infinity,
   );
   const moved = rule.moves && movedDates(calendar, rule.moves, inYear);
   const found: Occurrence[] = [];
   // A lunar year runs on into the next BS year, and a moved date can lie further on still.
   for (
-    let year = yearOf(calendar, from - 2 * SAME_YEAR_DAYS);
+    let year = yearOf(calendar, addDays(from, -2 * SAME_YEAR_DAYS));
     year <= lastYear && found.length < count;
     year++
   ) {
@@ -228,5 +228,5 @@ export function occurrencesBetween(
 }
 
 export function nextOccurrences(almanac: Almanac, rule: Rule, from: DayNumber, count: number): Occurrence[] {
-  return occurrencesBetween(almanac, rule, from, Infinity, count);
+  return occurrencesBetween(almanac, rule, from, END_OF_TIME, count);
 }

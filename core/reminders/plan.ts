@@ -1,4 +1,4 @@
-import { DAY_MS, type DayNumber, type Instant } from '../dates/types';
+import { addDays, addMs, DAY_MS, type DayNumber, type Instant } from '../dates/types';
 import { instantAt, wallClock } from '../dates/zone';
 import { coming, earliestDay, ringOf, type Present } from './agenda';
 import { occurrenceKey, occurrencesBetween, type Occurrence } from './occurrences';
@@ -45,8 +45,8 @@ function ringFor(reminder: Reminder, occurrence: Occurrence, present: Present): 
 /** A yearly date has one ring, though a lunar year is short enough to bring it round twice. */
 function ringsWithin(days: number, reminder: Reminder, present: Present): Ring[] {
   const { almanac, now } = present;
-  const until = now + days * DAY_MS;
-  const lastDay = earliestDay(until) + 2 + MAX_LEAD_DAYS;
+  const until = addMs(now, days * DAY_MS);
+  const lastDay = addDays(earliestDay(until), 2 + MAX_LEAD_DAYS);
   const rings: Ring[] = [];
   for (const occurrence of occurrencesBetween(almanac, reminder, earliestDay(now), lastDay)) {
     const previous = rings.findLast((ring) => ring.occurrence.sorha === occurrence.sorha)?.occurrence;

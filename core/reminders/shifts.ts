@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import type { DayNumber } from '../dates/types';
+import { dayNumberSchema } from '../dates/schemas';
+import { addDays, type DayNumber } from '../dates/types';
 import type { Almanac } from '../almanac/pack/types';
 import { nextOccurrences, occurrencesBetween, SAME_YEAR_DAYS } from './occurrences';
 import type { Reminder } from './reminder';
@@ -12,12 +13,12 @@ const DATES_WATCHED = 3;
 const DATES_KEPT = 2 * DATES_WATCHED;
 
 /** A date that a new pack or release moved, or took away if there is no `to`. */
-const shiftSchema = z.object({ from: z.int(), to: z.optional(z.int()) });
+const shiftSchema = z.object({ from: dayNumberSchema, to: z.optional(dayNumberSchema) });
 
 const entrySchema = z.object({
   id: z.string(),
   updatedAt: z.string(),
-  days: z.array(z.int()),
+  days: z.array(dayNumberSchema),
   /** Stays until the user has seen it. */
   shift: z.optional(shiftSchema),
 });
@@ -29,7 +30,9 @@ export type ExpectedDates = z.infer<typeof expectedDatesSchema>;
 
 function firstShift(almanac: Almanac, reminder: Reminder, expected: DayNumber[], next: DayNumber[]) {
   for (const from of expected.filter((day) => !next.includes(day))) {
-    const near = occurrencesBetween(almanac, reminder, from - SAME_YEAR_DAYS, from + SAME_YEAR_DAYS)
+    const first = addDays(from, -SAME_YEAR_DAYS);
+    const last = addDays(from, SAME_YEAR_DAYS);
+    const near = occurrencesBetween(almanac, reminder, first, last)
       .map(({ day }) => day)
       .sort((a, b) => Math.abs(a - from) - Math.abs(b - from));
     if (near[0] !== from) return { from, to: near.find((day) => !expected.includes(day)) ?? near[0] };

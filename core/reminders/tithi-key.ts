@@ -1,4 +1,4 @@
-import { DAY_MINUTES, type DayNumber } from '../dates/types';
+import { DAY_MINUTES, type DayNumber, latest } from '../dates/types';
 import { instantAt, NEPAL_ZONE } from '../dates/zone';
 import type { Panchanga, Span } from '../almanac/panchanga/types';
 import { twoDigits } from '../text/digits';
@@ -33,7 +33,7 @@ export function tithisTouching(panchanga: Panchanga, day: DayNumber): TithiOfDay
   const end = instantAt({ day, minute: DAY_MINUTES }, NEPAL_ZONE);
   const sunrise = panchanga.sunrise(day);
   return panchanga.during('tithi', { start, end }).map((span) => {
-    const { number: month, adhik } = panchanga.lunarMonthAt(Math.max(span.start, start));
+    const { number: month, adhik } = panchanga.lunarMonthAt(latest(span.start, start));
     const key = toTithiKey({ month, tithi: span.number, adhik });
     return { key, span, atSunrise: span.start <= sunrise && sunrise < span.end };
   });

@@ -1,5 +1,5 @@
 import { Body, Equator, Observer, SiderealTime } from 'astronomy-engine';
-import { DAY_MS, type Instant } from '../dates/types';
+import { addMs, DAY_MS, type Instant } from '../dates/types';
 import { ayanamsa } from './planets';
 import type { Place } from './sun-times';
 
@@ -26,7 +26,7 @@ export function lagnaStarts(after: Instant, place: Place): { sign: number; start
     const ascension = Math.atan2(Math.sin(tropical) * Math.cos(TILT), Math.cos(tropical)) / DEGREE;
     const declination = Math.asin(Math.sin(tropical) * Math.sin(TILT)) / DEGREE;
     const toTurn = (ascension - halfArc(declination, place) - meridian + 1080) % 360;
-    return { sign: index + 1, start: after + (toTurn / DEGREES_PER_DAY) * DAY_MS };
+    return { sign: index + 1, start: addMs(after, (toTurn / DEGREES_PER_DAY) * DAY_MS) };
   }).sort((a, b) => a.start - b.start);
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, type DayNumber, type Instant } from '../dates/types';
+import { asInstant, DAY_MS, type DayNumber, type Instant } from '../dates/types';
 
 /** Degrees north and east. */
 export interface Place {
@@ -69,7 +69,7 @@ function crossing(place: Place, noon: number, noonHeight: number, side: -1 | 1):
     if (height > 0) [lit, litHeight] = [cosine, height];
     else [dark, darkHeight] = [cosine, height];
   }
-  return Math.round(days * DAY_MS);
+  return asInstant(Math.round(days * DAY_MS));
 }
 
 /** The sunrise before, and the sunset after, the place's own noon on a day. Not rounded to the minute. */

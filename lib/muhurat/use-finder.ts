@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { DayNumber } from '@/core/dates/types';
+import { type DayNumber, latest } from '@/core/dates/types';
 import { feedingMonthOn, feedingMonths, type Child } from '@/core/almanac/muhurat/pasni';
 import type { Ceremony, Rite } from '@/core/almanac/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
@@ -76,7 +76,7 @@ export function useFinder(
       if (!chosen) return;
       const feeding = feedingMonths(calendar, chosen.birth, chosen.child);
       const next = feeding.find(({ lastDay }) => lastDay >= today);
-      const day = next ? Math.max(next.firstDay, today) : feeding[0]?.firstDay;
+      const day = next ? latest(next.firstDay, today) : feeding[0]?.firstDay;
       if (day !== undefined) showYear(calendar.toBs(day).year);
     },
   };

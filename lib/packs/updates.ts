@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Instant } from '@/core/dates/types';
+import { asInstant, type Instant, MINUTE_MS } from '@/core/dates/types';
 import { problemOf, whileConnected, type DownloadProblem } from '@/lib/query/connection';
 import { perRuntime, type Runtime } from '@/lib/runtime/runtime';
 import { packChecksOf } from './checks';
@@ -38,7 +38,7 @@ export const packUpdatesOf = perRuntime((runtime) => {
   const { clock, network } = runtime.services;
   const checks = packChecksOf(runtime);
   let running: Promise<UpdateOutcome> | undefined;
-  let refusedAt = 0;
+  let refusedAt = asInstant(0);
 
   const versionInUse = () => `${runtime.pack.getState().almanac.version}`;
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { asInstant } from '@/core/dates/types';
 import { wallClock } from '@/core/dates/zone';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useRuntime, useServices, useToast } from '@/lib/runtime/runtime';
@@ -39,6 +40,6 @@ export function useSavedPhoto({ photoUri }: PalmReading): string | null {
 
 export function useSavedAt({ createdAt }: PalmReading): string {
   const f = useFormat();
-  const { day, minute } = wallClock(Date.parse(createdAt), f.zone);
+  const { day, minute } = wallClock(asInstant(Date.parse(createdAt)), f.zone);
   return `${f.bs(day)}, ${f.clock(minute)}`;
 }

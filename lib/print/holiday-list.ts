@@ -1,5 +1,5 @@
 import { dayToAd } from '@/core/dates/gregorian';
-import type { DayNumber } from '@/core/dates/types';
+import { addDays, type DayNumber } from '@/core/dates/types';
 import { holidayRuns, type HolidayRun } from '@/core/almanac/festivals/holiday-runs';
 import { holidaysFor } from '@/core/almanac/festivals/scopes';
 import { NATIONAL, type HolidayScope } from '@/core/almanac/festivals/types';
@@ -22,7 +22,7 @@ function row({ f }: PrintContext, { day, days, name, scope, basis }: HolidayRun)
 ${remark && markup`<span class="soft">· ${remark}</span>`}</td><td>${f.name(scope.name)}</td>`;
   if (day === undefined) return markup`<tr><td colspan="3" class="soft">${words.undated}</td>${about}</tr>`;
 
-  const last = day + days - 1;
+  const last = addDays(day, days - 1);
   const span = (show: (day: DayNumber) => string) => (days > 1 ? `${show(day)} – ${show(last)}` : show(day));
   return markup`<tr><td><b>${span(f.bsShort)}</b></td><td>${span(f.weekdayShort)}</td>
 <td>${span(f.adShort)} ${f.number(dayToAd(last).year)}</td>${about}</tr>`;

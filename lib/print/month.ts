@@ -1,4 +1,5 @@
 import type { BsMonth } from '@/core/dates/calendar';
+import { addDays } from '@/core/dates/types';
 import { monthAt } from '@/core/day/day';
 import { festivalMayMove } from '@/core/day/festivals';
 import type { EventWords } from '@/lib/day/words/occasions';
@@ -10,7 +11,7 @@ export const monthTitle = ({ f }: PrintContext, month: BsMonth) =>
   `${f.month('BS', month.bsMonth)} ${f.number(month.bsYear)}`;
 
 export const adSpan = ({ f }: PrintContext, { firstDay, days }: BsMonth) =>
-  `${f.ad(firstDay)} – ${f.ad(firstDay + days - 1)}`;
+  `${f.ad(firstDay)} – ${f.ad(addDays(firstDay, days - 1))}`;
 
 export const printedDays = ({ almanac }: PrintContext, { bsYear, bsMonth }: BsMonth) =>
   monthAt({ almanac }, { year: bsYear, month: bsMonth });

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/core/dates/types';
+import { addDays, MINUTE_MS } from '@/core/dates/types';
 import { writeIcs, type IcsEvent } from '@/core/files/ics';
 import { earliestDay, eventInstant, ringOf, type Present } from '@/core/reminders/agenda';
 import { isProvisional, occurrencesBetween } from '@/core/reminders/occurrences';
@@ -16,9 +16,10 @@ export function remindersAsIcs(reminders: readonly Reminder[], present: Present,
   const { almanac, now, zone } = present;
   const t = reminderStrings[f.language];
   const from = earliestDay(now);
+  const to = addDays(from, YEARS_EXPORTED * 366);
   const events: IcsEvent[] = [];
   for (const reminder of reminders) {
-    for (const occurrence of occurrencesBetween(almanac, reminder, from, from + YEARS_EXPORTED * 366)) {
+    for (const occurrence of occurrencesBetween(almanac, reminder, from, to)) {
       const { day } = occurrence;
       const start = eventInstant(reminder, day, zone);
       if (start <= now) continue;

@@ -1,5 +1,5 @@
 import { isoDate } from '@/core/dates/iso';
-import type { DayNumber } from '@/core/dates/types';
+import { addDays, type DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { dayAt, type DayContext } from '@/core/day/day';
@@ -18,12 +18,13 @@ const dayPath = ({ calendar }: Almanac, day: DayNumber) => `/day/${isoDate(calen
 
 /** A muhurat's window after midnight is listed under the day before, since a day runs to the next sunrise. */
 function dayListing({ reminder, occurrence: { day } }: Ring, almanac: Almanac): DayNumber {
-  if (reminder.repeat !== 'none' || !reminder.nepalTime || !almanac.calendar.hasDay(day - 1)) return day;
+  const dayBefore = addDays(day, -1);
+  if (reminder.repeat !== 'none' || !reminder.nepalTime || !almanac.calendar.hasDay(dayBefore)) return day;
   const event = eventInstant(reminder, day, NEPAL_ZONE);
   const lastNight =
     event < almanac.panchanga.sunrise(day) &&
-    muhuratsOf(dayAt({ almanac }, day - 1)).some(({ windows }) => windows.some(({ end }) => end > event));
-  return lastNight ? day - 1 : day;
+    muhuratsOf(dayAt({ almanac }, dayBefore)).some(({ windows }) => windows.some(({ end }) => end > event));
+  return lastNight ? dayBefore : day;
 }
 
 /** "Tomorrow, 07:00 · Friday, 24 Poush 2083", as it will read when it rings. */

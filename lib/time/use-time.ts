@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { clampDay } from '@/core/dates/types';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 /** The civil date in the chosen zone. A wrong clock can put it outside the pack. */
@@ -11,6 +12,6 @@ export const useNow = () => useStore(useRuntime().present, (present) => present.
 
 /** Today, or the nearest day that the pack covers: where pickers and lists start. */
 export function useStartDay() {
-  const { firstDay, lastDay } = useStore(useRuntime().pack, (pack) => pack.almanac.calendar);
-  return Math.min(Math.max(useToday(), firstDay), lastDay);
+  const calendar = useStore(useRuntime().pack, (pack) => pack.almanac.calendar);
+  return clampDay(useToday(), calendar);
 }

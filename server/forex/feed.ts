@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
 import type { FastifyBaseLogger } from 'fastify';
-import { DAY_MS, MINUTE_MS } from '@/core/dates/types';
+import { addMs, DAY_MS, MINUTE_MS } from '@/core/dates/types';
 import type { ServerContext } from '../context';
 import { readBankJson } from './bank-json';
 import { nepalDate } from './nepal-date';
@@ -20,7 +20,7 @@ export interface Feed extends ServerContext {
 
 async function download({ url, now }: Feed, timeoutMs: number, stopped: AbortSignal): Promise<string> {
   const address = new URL(url);
-  address.searchParams.set('from', nepalDate(now() - (DAYS_ASKED - 1) * DAY_MS));
+  address.searchParams.set('from', nepalDate(addMs(now(), -(DAYS_ASKED - 1) * DAY_MS)));
   address.searchParams.set('to', nepalDate(now()));
   address.searchParams.set('page', '1');
   address.searchParams.set('per_page', '100');

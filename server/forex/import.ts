@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import { asInstant } from '@/core/dates/types';
 import { formatPrice } from '@/core/forex/amount';
 import { readSettings } from '../settings';
 import { readBankJson } from './bank-json';
@@ -47,7 +48,7 @@ async function main() {
   if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20)
     throw new RatesError(`${file} is over ${MAX_FILE_MB} MB.`);
   const text = new TextDecoder().decode(await readFile(file));
-  const today = nepalDate(Date.now());
+  const today = nepalDate(asInstant(Date.now()));
   const isJson = /\.json$/i.test(file) || /^\s*[{[]/.test(text);
   if (isJson && date) throw new RatesError('The file has its own dates. Leave out --date.');
   const { table, passedOver } = isJson

@@ -1,6 +1,6 @@
 import type { Period, Rashifal } from '@/core/api/rashifal';
 import type { Calendar } from '@/core/dates/calendar';
-import type { DayNumber } from '@/core/dates/types';
+import { consecutiveDays, type DayNumber } from '@/core/dates/types';
 import type { AlmanacBase } from '@/core/almanac/panchanga/types';
 import { keyStart, SIGNS } from '@/core/api/rashifal-period';
 import { dailyReading } from './daily';
@@ -16,7 +16,7 @@ function daysOf(calendar: Calendar, period: Period, key: string): DayNumber[] {
     monthly: calendar.month(start.year, start.month).days,
     yearly: calendar.year(start.year).lastDay + 1 - first,
   };
-  return Array.from({ length: lengths[period] }, (_, index) => first + index);
+  return consecutiveDays(first, lengths[period]);
 }
 
 /** A period's twelve readings, from its transits alone. Throws a `DateError` if the calendar lacks the period. */

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { rashifalQuerySchema } from '@/core/api/rashifal';
 import type { Calendar } from '@/core/dates/calendar';
 import { isoDate } from '@/core/dates/iso';
-import type { Instant } from '@/core/dates/types';
+import { addDays, type Instant } from '@/core/dates/types';
 import { packClock } from '@/core/dates/zone';
 import type { ServerContext } from '../context';
 import { watchFile } from '../files/watched-file';
@@ -21,7 +21,7 @@ const CACHING = cdnCaching(300);
 /** Whether `key` names today, this month or this year somewhere on Earth. */
 function isCurrent(key: string, calendar: Calendar, now: Instant): boolean {
   const today = packClock(now).day;
-  return [today - 1, today, today + 1]
+  return [addDays(today, -1), today, addDays(today, 1)]
     .filter((day) => day >= calendar.firstDay && day <= calendar.lastDay)
     .some((day) => isoDate(calendar.toBs(day)).startsWith(key));
 }

@@ -1,6 +1,7 @@
 import { ChoiceChips } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/States';
+import { addDays } from '@/core/dates/types';
 import { toLatinDigits } from '@/core/text/digits';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dateToolStrings } from '@/lib/office/date-tools/strings';
@@ -19,7 +20,7 @@ export function ShiftTool({ entries, onChange }: ToolProps) {
   const typed = toLatinDigits(count).trim();
   const valid = WHOLE_NUMBER.test(typed);
   const days = Number(typed.replace(',', ''));
-  const day = from + direction * days;
+  const day = addDays(from, direction * days);
 
   return (
     <>

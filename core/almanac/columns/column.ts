@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Instant } from '../../dates/types';
+import { type Instant, MINUTE_MS } from '../../dates/types';
 
 const DIGITS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 const MORE = 32;
@@ -46,7 +46,10 @@ export function encodeMoments(moments: readonly Instant[], origin: Instant): str
   return encodeIntegers(gaps.map((gap, index) => gap - (gaps[index - 1] ?? 0)));
 }
 
-export function decodeMoments(text: string, origin: Instant): Float64Array {
+/** Instants in a typed array, which cannot itself say what its numbers are. */
+export type Moments = Float64Array & ArrayLike<Instant>;
+
+export function decodeMoments(text: string, origin: Instant): Moments {
   const changes = decodeIntegers(text);
   const moments = new Float64Array(changes.length);
   let gap = 0;
@@ -55,7 +58,7 @@ export function decodeMoments(text: string, origin: Instant): Float64Array {
     gap += changes[index]!;
     moments[index] = moment += gap * MINUTE_MS;
   }
-  return moments;
+  return moments as Moments;
 }
 
 /** Spans that follow each other: their labels, a colon, then the first one's start and every end. */
@@ -67,7 +70,7 @@ export function encodeSpans(
   return `${labels.join(',')}:${encodeMoments(bounds, origin)}`;
 }
 
-export function decodeSpans(text: string, origin: Instant): { labels: string[]; bounds: Float64Array } {
+export function decodeSpans(text: string, origin: Instant): { labels: string[]; bounds: Moments } {
   const colon = text.indexOf(':');
   if (colon < 1) throw new RangeError('A column of spans has no labels.');
   return { labels: text.slice(0, colon).split(','), bounds: decodeMoments(text.slice(colon + 1), origin) };

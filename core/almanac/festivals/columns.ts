@@ -1,4 +1,4 @@
-import type { DayNumber } from '../../dates/types';
+import { addDays, type DayNumber } from '../../dates/types';
 import { decodeIntegers, encodeIntegers } from '../columns/column';
 import { HOLIDAY_BASES, type HolidayBasis } from './types';
 
@@ -26,7 +26,7 @@ export function decodeFestivals(column: string, firstDay: DayNumber): FestivalEn
   const numbers = decodeIntegers(column);
   const entries: FestivalEntry[] = [];
   for (let at = 0, day = firstDay; at < numbers.length; at += 2) {
-    day += numbers[at]!;
+    day = addDays(day, numbers[at]!);
     entries.push({ day, place: numbers[at + 1]! });
   }
   return entries;
@@ -54,7 +54,7 @@ export function decodeHolidays(column: string, firstDay: DayNumber): HolidayEntr
   const entries: HolidayEntry[] = [];
   for (let at = 0; at < numbers.length; at += 3) {
     entries.push({
-      day: numbers[at] ? firstDay - 1 + numbers[at]! : undefined,
+      day: numbers[at] ? addDays(firstDay, numbers[at]! - 1) : undefined,
       place: numbers[at + 1]!,
       basis: HOLIDAY_BASES[numbers[at + 2]!]!,
     });

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { dayNumberSchema } from '../../dates/schemas';
 import { FESTIVAL_RANKS, FESTIVAL_SERIES } from './types';
 
 const filled = z.string().check(z.minLength(1));
@@ -21,8 +22,8 @@ export const festivalsSchema = z.lazy(() =>
     ),
     /** A column for every year; see `columns.ts`. */
     years: z.array(z.string()),
-    saits: z.array(z.object({ id: filled, day: z.int(), minute: z.int() })),
-    unsettled: z.array(z.object({ from: z.int(), to: z.int() })),
+    saits: z.array(z.object({ id: filled, day: dayNumberSchema, minute: z.int() })),
+    unsettled: z.array(z.object({ from: dayNumberSchema, to: dayNumberSchema })),
   }),
 );
 
@@ -33,7 +34,9 @@ export const holidaysSchema = z.lazy(() =>
     /** From the first notice on; a year without a source has none. `days` is a column. */
     years: z.array(z.object({ year: z.int(), source: z.optional(bilingual), days: z.string() })),
     /** In order. Each holds until the next. */
-    weekends: z.array(z.object({ from: z.int(), weekdays: z.array(z.int().check(z.gte(0), z.lte(6))) })),
+    weekends: z.array(
+      z.object({ from: dayNumberSchema, weekdays: z.array(z.int().check(z.gte(0), z.lte(6))) }),
+    ),
   }),
 );
 

@@ -1,5 +1,5 @@
 import type { Calendar } from '../../dates/calendar';
-import type { DayNumber } from '../../dates/types';
+import { addDays, type DayNumber } from '../../dates/types';
 import { createGroupedSearch } from '../../text/search';
 import { plainWords } from '../../text/spelling';
 import { takeYear } from './search-year';
@@ -37,7 +37,7 @@ export function createFestivalSearch(
       .filter(
         // A Vaishnava day is worth a row only beside its Ekadashi, not when it next differs years later.
         ({ festival: { vaishnavaOf }, next }) =>
-          !vaishnavaOf || (next && festivals.next(vaishnavaOf, from - 1)?.day === next.day - 1),
+          !vaishnavaOf || (next && festivals.next(vaishnavaOf, addDays(from, -1))?.day === next.day - 1),
       );
   }
 

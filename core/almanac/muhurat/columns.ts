@@ -1,4 +1,4 @@
-import { MINUTE_MS, type DayNumber } from '../../dates/types';
+import { addDays, type DayNumber, MINUTE_MS } from '../../dates/types';
 import { packInstant } from '../../dates/zone';
 import { decodeIntegers, encodeIntegers } from '../columns/column';
 import { WINDOW_RULES, type MuhuratDay, type TimeWindow, type WindowRule } from './types';
@@ -39,7 +39,7 @@ export function encodeList(found: readonly MuhuratDay[], firstDay: DayNumber): L
 
 export function decodeDays({ days }: ListColumns, firstDay: DayNumber): DayNumber[] {
   let day = firstDay;
-  return Array.from(decodeIntegers(days), (step) => (day += step));
+  return Array.from(decodeIntegers(days), (step) => (day = addDays(day, step)));
 }
 
 /** Throws a RangeError if the columns do not make whole, plausible windows. */

@@ -1,6 +1,6 @@
 import { spanBetween } from '../../dates/months';
 import type { Calendar } from '../../dates/calendar';
-import type { DayNumber } from '../../dates/types';
+import { addDays, type DayNumber } from '../../dates/types';
 
 export const CHILDREN = ['boy', 'girl'] as const;
 export type Child = (typeof CHILDREN)[number];
@@ -18,15 +18,15 @@ export interface FeedingMonth {
 export function feedingMonths(calendar: Calendar, birth: DayNumber, child: Child): FeedingMonth[] {
   const length = Math.min(367, calendar.lastDay - birth + 1);
   const monthOfEachDay = Array.from({ length }, (_, age) => {
-    const { years, months } = spanBetween(calendar, birth, birth + age);
+    const { years, months } = spanBetween(calendar, birth, addDays(birth, age));
     return years * 12 + months + 1;
   });
   return FEEDING_MONTHS[child]
     .filter((nth) => monthOfEachDay.includes(nth))
     .map((nth) => ({
       nth,
-      firstDay: birth + monthOfEachDay.indexOf(nth),
-      lastDay: birth + monthOfEachDay.lastIndexOf(nth),
+      firstDay: addDays(birth, monthOfEachDay.indexOf(nth)),
+      lastDay: addDays(birth, monthOfEachDay.lastIndexOf(nth)),
     }));
 }
 

@@ -1,4 +1,4 @@
-import type { DayNumber, Instant, Interval } from '../../dates/types';
+import { addDays, addMs, type DayNumber, type Instant, type Interval } from '../../dates/types';
 import { packClock } from '../../dates/zone';
 import { daylightOf, partOf } from '../panchanga/day-parts';
 import type { AlmanacBase, LunarMonth, Panchanga } from '../panchanga/types';
@@ -29,7 +29,7 @@ export interface YearlyTithi {
   readonly adhik?: boolean;
 }
 
-const moment = (start: Instant): Interval => ({ start, end: start + 1 });
+const moment = (start: Instant): Interval => ({ start, end: addMs(start, 1) });
 
 /** When a part of the day falls in Kathmandu. The night belongs to the day before it. */
 export function partOfDay(panchanga: Panchanga, day: DayNumber, part: DayPart): Interval {
@@ -39,7 +39,7 @@ export function partOfDay(panchanga: Panchanga, day: DayNumber, part: DayPart): 
   if (part === 'midday') return partOf(daylight, 3, 5);
   if (part === 'afternoon') return partOf(daylight, 4, 5);
   if (part === 'sunset') return moment(daylight.end);
-  const dark = { start: daylight.end, end: panchanga.sunrise(day + 1) };
+  const dark = { start: daylight.end, end: panchanga.sunrise(addDays(day, 1)) };
   if (part === 'evening') return partOf(dark, 1, 5);
   return part === 'night' ? partOf(dark, 1, 2) : partOf(dark, 8, 15);
 }
@@ -56,7 +56,7 @@ export function dayKeeping(almanac: LunarCalendar, tithi: Interval, part: DayPar
   if (endsOn < calendar.firstDay || startsOn > calendar.lastDay + 1) return undefined;
   let kept: DayNumber = startsOn;
   let most = 0;
-  for (let day = part === 'midnight' ? startsOn - 1 : startsOn; day <= endsOn; day++) {
+  for (let day = part === 'midnight' ? addDays(startsOn, -1) : startsOn; day <= endsOn; day++) {
     const { start, end } = partOfDay(panchanga, day, part);
     const cover = (Math.min(end, tithi.end) - Math.max(start, tithi.start)) / (end - start);
     if (cover > most) {

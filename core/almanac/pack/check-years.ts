@@ -1,5 +1,5 @@
 import type { Calendar } from '../../dates/calendar';
-import { DAY_MS, type DayNumber, type Interval } from '../../dates/types';
+import { addDays, DAY_MS, type DayNumber, type Interval } from '../../dates/types';
 import { packInstant } from '../../dates/zone';
 import { numberAfter } from '../panchanga/lunar-date';
 import type { LunarMonth } from '../panchanga/types';
@@ -93,9 +93,9 @@ function checkYear(
 ): void {
   const days = calendar.year(bsYear);
   demand(Math.abs(days.lastDay + 1 - days.firstDay - 365.5) < 2, 'months', 'do not add up to a year');
-  const firstDay = days.firstDay - (bsYear === calendar.firstYear ? MARGIN_DAYS : 0);
-  const lastDay = days.lastDay + (bsYear === calendar.lastYear ? MARGIN_DAYS : 0);
-  const year = { start: packInstant(firstDay, 0), end: packInstant(lastDay + 1, 0) };
+  const firstDay = addDays(days.firstDay, bsYear === calendar.firstYear ? -MARGIN_DAYS : 0);
+  const lastDay = addDays(days.lastDay, bsYear === calendar.lastYear ? MARGIN_DAYS : 0);
+  const year = { start: packInstant(firstDay, 0), end: packInstant(addDays(lastDay, 1), 0) };
   checkSunTimes(columns, firstDay, lastDay);
   for (const series of STORED_SERIES) {
     checkCover(series, columns.run(series), year, before?.run(series));

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type DayNumber, type Interval } from '../../dates/types';
+import { addMs, type DayNumber, type Interval, nearestMinute } from '../../dates/types';
 import type { Bilingual } from '../../text/language';
 import type { Panchanga } from './types';
 
@@ -19,8 +19,7 @@ export function daylightOf(panchanga: Panchanga, day: DayNumber): Interval {
 
 /** The `nth` of `parts` equal parts, counted from 1, to the nearest minute. */
 export function partOf({ start, end }: Interval, nth: number, parts: number): Interval {
-  const bound = (count: number) =>
-    Math.round((start + ((end - start) * count) / parts) / MINUTE_MS) * MINUTE_MS;
+  const bound = (count: number) => nearestMinute(addMs(start, ((end - start) * count) / parts));
   return { start: bound(nth - 1), end: bound(nth) };
 }
 

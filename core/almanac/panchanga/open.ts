@@ -1,6 +1,6 @@
 import type { Calendar } from '../../dates/calendar';
 import { DateError } from '../../dates/errors';
-import type { DayNumber, Instant, Interval } from '../../dates/types';
+import { addDays, addMs, clampDay, type DayNumber, type Instant, type Interval } from '../../dates/types';
 import { packClock, packInstant } from '../../dates/zone';
 import { cached } from '../columns/cached';
 import type { LunarMonth, Panchanga, Series, Span } from './types';
@@ -10,7 +10,7 @@ export function openPanchanga(years: readonly StoredYear[], calendar: Calendar):
   const openYear = cached((bsYear: number) => {
     const { firstDay, lastDay } = calendar.year(bsYear);
     const columns = new YearColumns(years[bsYear - calendar.firstYear]!, firstDay);
-    return { start: packInstant(firstDay, 0), end: packInstant(lastDay + 1, 0), columns };
+    return { start: packInstant(firstDay, 0), end: packInstant(addDays(lastDay, 1), 0), columns };
   });
   let recent: ReturnType<typeof openYear> | undefined;
 
@@ -21,7 +21,7 @@ export function openPanchanga(years: readonly StoredYear[], calendar: Calendar):
   /** The first and last years also answer for the margins beyond them. */
   function columnsAt(instant: Instant): YearColumns {
     if (!recent || instant < recent.start || instant >= recent.end) {
-      const day = Math.min(Math.max(packClock(instant).day, calendar.firstDay), calendar.lastDay);
+      const day = clampDay(packClock(instant).day, calendar);
       recent = openYear(calendar.toBs(day).year);
     }
     return recent.columns;
@@ -67,9 +67,9 @@ export function openPanchanga(years: readonly StoredYear[], calendar: Calendar):
   function tithiOf({ start, end }: LunarMonth, tithi: number): Span {
     if (!Number.isInteger(tithi) || tithi < 1 || tithi > 30)
       throw new RangeError(`There is no tithi ${tithi}.`);
-    let span = at('tithi', start + ((end - start) * (tithi - 0.5)) / 30);
+    let span = at('tithi', addMs(start, ((end - start) * (tithi - 0.5)) / 30));
     while (span.number < tithi) span = at('tithi', span.end);
-    while (span.number > tithi) span = at('tithi', span.start - 1);
+    while (span.number > tithi) span = at('tithi', addMs(span.start, -1));
     return span;
   }
 

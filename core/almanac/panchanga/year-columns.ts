@@ -1,12 +1,12 @@
 import { DAY_MS, type DayNumber, type Instant } from '../../dates/types';
 import { packClock, packInstant } from '../../dates/zone';
-import { decodeMoments, decodeSpans } from '../columns/column';
+import { decodeMoments, decodeSpans, type Moments } from '../columns/column';
 import type { LunarMonth, Series } from './types';
 
 /** Value `i` holds from `bounds[i]` up to `bounds[i + 1]`. */
 export interface Run<T> {
   readonly values: ArrayLike<T>;
-  readonly bounds: Float64Array;
+  readonly bounds: Moments;
 }
 
 export type SunEvent = 'sunrise' | 'sunset';
@@ -46,7 +46,7 @@ export class YearColumns {
   private readonly stored: StoredYear;
   private readonly origin: Instant;
   private readonly runs: Partial<Record<Series, Run<number>>> = {};
-  private readonly sun: Partial<Record<SunEvent, { firstDay: DayNumber; moments: Float64Array }>> = {};
+  private readonly sun: Partial<Record<SunEvent, { firstDay: DayNumber; moments: Moments }>> = {};
   private months: Run<LunarMonth> | undefined;
 
   constructor(stored: StoredYear, firstDay: DayNumber) {
@@ -104,5 +104,5 @@ function pairKaranas(karanas: Run<number>): Run<number> {
   const bounds = new Float64Array(count + 1);
   for (let index = 0; index < count; index++) values[index] = karanas.values[index * 2 + 1]! >> 1;
   for (let index = 0; index <= count; index++) bounds[index] = karanas.bounds[index * 2]!;
-  return { values, bounds };
+  return { values, bounds: bounds as Moments };
 }

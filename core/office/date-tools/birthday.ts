@@ -1,5 +1,5 @@
 import { isoDate } from '../../dates/iso';
-import type { DayNumber } from '../../dates/types';
+import { addDays, type DayNumber, latest } from '../../dates/types';
 import type { Almanac } from '../../almanac/pack/types';
 import { nextOccurrences, SAME_YEAR_DAYS } from '../../reminders/occurrences';
 import type { Rule } from '../../reminders/reminder';
@@ -16,5 +16,5 @@ export function nextBirthday(
 ): DayNumber | undefined {
   const bsDate = isoDate(almanac.calendar.toBs(birth));
   const rule: Rule = { bsDate, tithiKey, repeat: tithiKey ? 'yearlyTithi' : 'yearlyBs' };
-  return nextOccurrences(almanac, rule, Math.max(from, birth + SAME_YEAR_DAYS), 1)[0]?.day;
+  return nextOccurrences(almanac, rule, latest(from, addDays(birth, SAME_YEAR_DAYS)), 1)[0]?.day;
 }

@@ -1,5 +1,5 @@
 import type { Calendar } from '../../dates/calendar';
-import type { DayNumber } from '../../dates/types';
+import { addDays, type DayNumber } from '../../dates/types';
 import { twoDigits } from '../../text/digits';
 
 const SHRAWAN = 4;
@@ -23,7 +23,9 @@ export function fiscalYearOf(calendar: Calendar, day: DayNumber): FiscalYear {
   return {
     name: `${opens}/${twoDigits((opens + 1) % 100)}`,
     firstDay: calendar.hasYear(opens) ? calendar.month(opens, SHRAWAN).firstDay : undefined,
-    lastDay: calendar.hasYear(opens + 1) ? calendar.month(opens + 1, SHRAWAN).firstDay - 1 : undefined,
+    lastDay: calendar.hasYear(opens + 1)
+      ? addDays(calendar.month(opens + 1, SHRAWAN).firstDay, -1)
+      : undefined,
     quarter: Math.floor(monthsIn / 3) + 1,
     trimester: Math.floor(monthsIn / 4) + 1,
   };

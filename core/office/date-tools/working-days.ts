@@ -1,4 +1,4 @@
-import type { DayNumber } from '../../dates/types';
+import { type DayNumber, earliest, latest } from '../../dates/types';
 import { DEFAULT_REGION, isHolidayFor, regionOf } from '../../almanac/festivals/scopes';
 import type { Holiday } from '../../almanac/festivals/types';
 import type { Almanac } from '../../almanac/pack/types';
@@ -49,8 +49,8 @@ export function workingDays(
   other: DayNumber,
   scopes: readonly string[],
 ): WorkingDays {
-  const first = Math.min(one, other);
-  const last = Math.max(one, other);
+  const first = earliest(one, other);
+  const last = latest(one, other);
   const applies = isHolidayFor([regionOf(scopes) ?? DEFAULT_REGION, ...scopes]);
   const firstYear = calendar.toBs(first).year;
   const years = Array.from({ length: calendar.toBs(last).year - firstYear + 1 }, (_, at) => firstYear + at);
