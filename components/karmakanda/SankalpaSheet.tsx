@@ -1,4 +1,4 @@
-import { TimeField } from '@/components/reminders/form/TimeSheet';
+import { TimeField } from '@/components/ui/time-sheet/TimeSheet';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/date-sheet/DateControls';

@@ -20,7 +20,7 @@ import { useStartDay } from '@/lib/time/use-time';
 
 import { FaultBanners, PermissionBanner } from './Banners';
 import { ExportRow } from './ExportRow';
-import { TimeSheet } from './form/TimeSheet';
+import { TimeSheet } from '@/components/ui/time-sheet/TimeSheet';
 
 export function ReminderSettings() {
   const t = useStrings(reminderSettingsStrings);

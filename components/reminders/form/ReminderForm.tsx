@@ -37,7 +37,7 @@ import { DraftDateField, type DraftProps } from './DraftDateField';
 
 import { LeaveGuard } from './LeaveGuard';
 import { NextDates } from './NextDates';
-import { TimeField } from './TimeSheet';
+import { TimeField } from '@/components/ui/time-sheet/TimeSheet';
 import { TithiChoices } from './TithiChoices';
 import { useDraft } from './use-draft';
 
