@@ -1,5 +1,5 @@
 import { DESKTOP, englishLeft, fitFaults, SMALL_PHONE, view, wcagFaults } from '../accessibility/checks';
-import { OFFLINE_TOURS, ONLINE_TOURS } from '../accessibility/tours';
+import { OFFLINE_TOURS, ONLINE_TOURS } from '../accessibility/all-tours';
 import { userOf } from '../accessibility/user';
 import { expect, test } from './backend';
 
@@ -37,10 +37,10 @@ for (const { language, locale, timezoneId, phone, desktop } of USERS) {
   test.describe(`${locale} in ${timezoneId}`, () => {
     test.use({ locale, timezoneId, viewport: SMALL_PHONE, reducedMotion: 'reduce' });
 
-    for (const [name, tour] of Object.entries(OFFLINE_TOURS))
+    for (const [name, tour] of OFFLINE_TOURS)
       test(name, ({ page, open }) => tour(inspector(page, open)));
 
-    for (const [name, tour] of Object.entries(ONLINE_TOURS))
+    for (const [name, tour] of ONLINE_TOURS)
       test(name, ({ page, open, site, backend }) => {
         site.backend = undefined;
         return tour({ ...inspector(page, open), backend, connect: () => (site.backend = backend.url) });

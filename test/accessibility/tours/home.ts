@@ -1,0 +1,5 @@
+export const OFFLINE_TOURS = {
+  async Home({ visit }) {
+    await visit('/');
+  },
+};

@@ -1,0 +1,5 @@
+export const OFFLINE_TOURS = {
+  async Tools({ visit }) {
+    await visit('/tools');
+  },
+};
