@@ -17,7 +17,7 @@ export function LastUpdated({ download }: { download: Downloaded<unknown> }) {
   if (!copy) return null;
 
   const { day, minute } = wallClock(copy.fetchedAt, f.zone);
-  const updated = t.lastUpdated(`${f.bs(day)}, ${f.clock(minute)}`);
+  const updated = t.lastUpdated(`${f.bs(day)}, ${f.clockOnDate(minute)}`);
   return (
     <View className="gap-2">
       <Text variant="caption" tone="soft">

@@ -27,7 +27,7 @@ function When({ reminder, occurrence }: Required<AgendaItem>) {
       <Text variant="caption" tone="soft">
         {joined(
           `${f.weekdayShort(day)}, ${f.ad(day)}`,
-          f.clock(minute),
+          f.clockOnDate(minute),
           nepalTimeNote(reminder, occurrence.day, f),
         )}
       </Text>

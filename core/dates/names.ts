@@ -1,3 +1,4 @@
+import type { Bilingual } from '../text/language';
 import { numberedNames } from '../text/name-list';
 
 export const bsMonthName = numberedNames(1, [
@@ -30,20 +31,11 @@ export const adMonthName = numberedNames(1, [
   ['डिसेम्बर', 'December'],
 ]);
 
-export const adMonthShortName = numberedNames(1, [
-  ['जन', 'Jan'],
-  ['फेब', 'Feb'],
-  ['मार्च', 'Mar'],
-  ['अप्रि', 'Apr'],
-  ['मे', 'May'],
-  ['जुन', 'Jun'],
-  ['जुला', 'Jul'],
-  ['अग', 'Aug'],
-  ['सेप', 'Sep'],
-  ['अक्टो', 'Oct'],
-  ['नोभे', 'Nov'],
-  ['डिसे', 'Dec'],
-]);
+/** Nepali does not clip these names, so only the English is shorter. */
+export function adMonthShortName(month: number): Bilingual {
+  const { ne, en } = adMonthName(month);
+  return { ne, en: en.slice(0, 3) };
+}
 
 /** 0 is Sunday. */
 export const weekdayName = numberedNames(0, [

@@ -18,7 +18,7 @@ export const calendarStrings = defineStrings({
     nextMonth: 'अर्को महिना',
     goToToday: 'आजको मितिमा जानुहोस्',
     holiday: 'बिदा',
-    groupHoliday: 'आंशिक बिदा',
+    groupHoliday: 'समूह विशेषको बिदा',
     festival: 'चाडपर्व',
     muhurat: 'साइत',
     thisMonth: 'चाडपर्व र बिदा',

@@ -102,7 +102,7 @@ export const commonStrings = defineStrings({
       forex: 'विनिमय दर',
       palm: 'हस्तरेखा',
       dateTools: 'मिति गणना',
-      bulkConvert: 'एकमुष्ट रूपान्तरण',
+      bulkConvert: 'धेरै मिति रूपान्तरण',
       print: 'प्रिन्ट र फाइल',
     },
   },

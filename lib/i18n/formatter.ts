@@ -1,10 +1,10 @@
 import { zoneName } from '@/core/places/zone-name';
 import type { Calendar } from '@/core/dates/calendar';
+import type { HourCycle } from '@/core/dates/clock';
 import type { DateProblem } from '@/core/dates/errors';
 import { dayToAd, weekdayOf } from '@/core/dates/gregorian';
-import { isoTime } from '@/core/dates/iso';
-import type { CivilDate, DayNumber, Era, Instant, Interval } from '@/core/dates/types';
-import { isNepalZone, wallClock } from '@/core/dates/zone';
+import type { CivilDate, DayNumber, Era } from '@/core/dates/types';
+import { isNepalZone } from '@/core/dates/zone';
 import {
   adMonthName,
   adMonthShortName,
@@ -15,12 +15,16 @@ import {
 import { toDevanagariDigits, toLatinDigits, type NumeralStyle } from '@/core/text/digits';
 import type { Bilingual, Language } from '@/core/text/language';
 import { dateStrings } from './date-strings';
+import { createTimeFormatter } from './time-formatter';
 
 export interface FormatOptions {
   language: Language;
   numerals: NumeralStyle;
   zone: string;
   calendar: Calendar;
+  hourCycle?: HourCycle;
+  /** Lets a time be "tomorrow". Left out for words that are read later, as on paper. */
+  today?: DayNumber;
 }
 
 export type Formatter = ReturnType<typeof createFormatter>;
@@ -29,21 +33,21 @@ export const digitsIn = (numerals: NumeralStyle) =>
   numerals === 'devanagari' ? toDevanagariDigits : toLatinDigits;
 
 /** Puts numbers, dates and times into one language, one style of numerals and one zone. */
-export function createFormatter({ language, numerals, zone, calendar }: FormatOptions) {
+export function createFormatter({
+  language,
+  numerals,
+  zone,
+  calendar,
+  hourCycle = '12',
+  today,
+}: FormatOptions) {
   const words = dateStrings[language];
   const digits = digitsIn(numerals);
   const month = (era: Era, number: number) => (era === 'BS' ? bsMonthName : adMonthName)(number)[language];
   const dayAndMonth = (value: CivilDate) => digits(`${value.day} ${month(value.era, value.month)}`);
   const date = (value: CivilDate) => `${dayAndMonth(value)} ${digits(`${value.year}`)}`;
   const bsOrAd = (day: DayNumber) => (calendar.hasDay(day) ? calendar.toBs(day) : dayToAd(day));
-  const clock = (minute: number) => digits(isoTime(minute));
-
-  /** A time on the zone's clock, with its date where that is not `day`. */
-  function time(instant: Instant, day?: DayNumber): string {
-    const shown = wallClock(instant, zone);
-    if (day === undefined || shown.day === day) return clock(shown.minute);
-    return `${dayAndMonth(bsOrAd(shown.day))}, ${clock(shown.minute)}`;
-  }
+  const bsShort = (day: DayNumber) => dayAndMonth(bsOrAd(day));
 
   function explain(problem: DateProblem): string {
     switch (problem.kind) {
@@ -76,6 +80,7 @@ export function createFormatter({ language, numerals, zone, calendar }: FormatOp
   return {
     language,
     numerals,
+    hourCycle,
     zone,
     /** Any text, with its digits in the chosen style. */
     digits,
@@ -88,22 +93,16 @@ export function createFormatter({ language, numerals, zone, calendar }: FormatOp
     /** The BS date; for a day outside the pack, which has none, the AD date. */
     bs: (day: DayNumber) => date(bsOrAd(day)),
     /** "23 Poush". */
-    bsShort: (day: DayNumber) => dayAndMonth(bsOrAd(day)),
+    bsShort,
     ad: (day: DayNumber) => date(dayToAd(day)),
-    /** "7 Jan". */
+    /** "7 Jan" or "७ जनवरी". */
     adShort(day: DayNumber) {
       const ad = dayToAd(day);
       return digits(`${ad.day} ${adMonthShortName(ad.month)[language]}`);
     },
     weekday: (day: DayNumber) => weekdayName(weekdayOf(day))[language],
     weekdayShort: (day: DayNumber) => weekdayShortName(weekdayOf(day))[language],
-    /** Minutes after midnight as "06:57". */
-    clock,
-    time,
-    /** "13:28 – 14:47", naming the date of an end that is not on `day`. */
-    timeRange({ start, end }: Interval, day: DayNumber) {
-      return `${time(start, day)} – ${time(end, wallClock(start, zone).day)}`;
-    },
+    ...createTimeFormatter({ language, hourCycle, zone, today, digits, dayName: bsShort }),
     /** "Today", "Tomorrow", "In 12 days", "3 days ago". */
     daysAway: (days: number) => digits(words.daysAway(days)),
     /** "Nepal time" or "Sydney time". */

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { NumeralStyle } from '@/core/text/digits';
 import { perRuntime, useRuntime, type Runtime } from '@/lib/runtime/runtime';
 import { useSetting } from '@/lib/runtime/use-settings';
-import { useZone } from '@/lib/time/use-time';
+import { useToday, useZone } from '@/lib/time/use-time';
 import { createFormatter, digitsIn, type FormatOptions, type Formatter } from './formatter';
 import type { Catalogue } from './strings';
 
@@ -33,27 +33,33 @@ export function useStrings<T extends object>(catalogue: Catalogue<T>): T {
   return prepared[numerals].get(words) as T;
 }
 
-const sharedFormatter = perRuntime(() => {
+function keepLastFormatter() {
   let last: { options: FormatOptions; formatter: Formatter } | undefined;
   return (options: FormatOptions) => {
     if (!last || !shallow(last.options, options)) last = { options, formatter: createFormatter(options) };
     return last.formatter;
   };
-});
+}
 
-/** The current formatter, for code outside a screen. */
+const formatterForScreens = perRuntime(keepLastFormatter);
+const formatterForLater = perRuntime(keepLastFormatter);
+
+/** The current formatter, for code outside a screen. Its words are read later, so no time is "tomorrow". */
 export function formatterOf(runtime: Runtime): Formatter {
-  const { language, numerals } = runtime.settings.store.getState();
+  const { language, numerals, hourCycle } = runtime.settings.store.getState();
   const { calendar } = runtime.pack.getState().almanac;
-  return sharedFormatter(runtime)({ language, numerals, zone: runtime.present.getState().zone, calendar });
+  const { zone } = runtime.present.getState();
+  return formatterForLater(runtime)({ language, numerals, hourCycle, zone, calendar });
 }
 
 export function useFormat(): Formatter {
   const runtime = useRuntime();
-  return sharedFormatter(runtime)({
+  return formatterForScreens(runtime)({
     language: useSetting('language'),
     numerals: useSetting('numerals'),
+    hourCycle: useSetting('hourCycle'),
     zone: useZone(),
+    today: useToday(),
     calendar: useStore(runtime.pack, (pack) => pack.almanac.calendar),
   });
 }

@@ -41,5 +41,5 @@ export function useSavedPhoto({ photoUri }: PalmReading): string | null {
 export function useSavedAt({ createdAt }: PalmReading): string {
   const f = useFormat();
   const { day, minute } = wallClock(asInstant(Date.parse(createdAt)), f.zone);
-  return `${f.bs(day)}, ${f.clock(minute)}`;
+  return `${f.bs(day)}, ${f.clockOnDate(minute)}`;
 }

@@ -1,6 +1,6 @@
 import { NEPAL_ZONE } from '@/core/dates/zone';
 import type { Almanac } from '@/core/almanac/pack/types';
-import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
+import { createFormatter, type FormatOptions } from '@/lib/i18n/formatter';
 import { PRINT_FONTS, type PrintJob } from '@/lib/services/printer';
 import { cautionOf, standingOf } from '@/lib/sources/status-text';
 import palette from '@/lib/theme/palette.json';
@@ -13,9 +13,9 @@ export type PrintContext = ReturnType<typeof createPrintContext>;
 /** Paper and files travel, so their times are Nepal's wherever they were made. */
 export function createPrintContext(
   almanac: Almanac,
-  { language, numerals }: Pick<Formatter, 'language' | 'numerals'>,
+  { language, numerals, hourCycle }: Pick<FormatOptions, 'language' | 'numerals' | 'hourCycle'>,
 ) {
-  const f = createFormatter({ language, numerals, zone: NEPAL_ZONE, calendar: almanac.calendar });
+  const f = createFormatter({ language, numerals, hourCycle, zone: NEPAL_ZONE, calendar: almanac.calendar });
   return { almanac, f, t: printStrings[language] };
 }
 

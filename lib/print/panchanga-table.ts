@@ -32,8 +32,9 @@ tbody th{height:4mm;background:var(--brand-wash);color:var(--brand)}`;
 function elementCell({ f, t }: PrintContext, day: Day, series: NamedSeries) {
   const { atSunrise, skipped, lastsAllDay } = courseOf(day, series);
   const lines = [atSunrise, ...skipped].map((span) => {
-    const afterMidnight = !lastsAllDay && wallClock(span.end, f.zone).day > day.number;
-    return markup`<p>${spanName(series, span, f)} <span>${lastsAllDay ? t.allDay : f.time(span.end)}<i>${afterMidnight && '+'}</i></span></p>`;
+    const end = wallClock(span.end, f.zone);
+    const afterMidnight = !lastsAllDay && end.day > day.number;
+    return markup`<p>${spanName(series, span, f)} <span>${lastsAllDay ? t.allDay : f.clockShort(end.minute)}<i>${afterMidnight && '+'}</i></span></p>`;
   });
   return markup`<td>${lines}</td>`;
 }
@@ -41,9 +42,10 @@ function elementCell({ f, t }: PrintContext, day: Day, series: NamedSeries) {
 function dayRow(context: PrintContext, day: Day) {
   const { f } = context;
   const daylight = kathmanduDaylight(day);
+  const sun = (edge: 'start' | 'end') => f.clockFigures(wallClock(daylight[edge], f.zone).minute);
   return markup`<tr><td><p><b class="${isDayOff(day) && 'red'}">${f.number(day.date.day)}</b> <span>${f.weekdayShort(day.number)}<br>${f.adShort(day.number)}</span></p></td>
 ${CHANGING_ELEMENTS.map((series) => elementCell(context, day, series))}
-<td>${f.time(daylight.start)}<br>${f.time(daylight.end)}</td><td>${eventsMarkup(eventWords(day, f, { withMinor: true }))}</td></tr>`;
+<td>${sun('start')}<br>${sun('end')}</td><td>${eventsMarkup(eventWords(day, f, { withMinor: true }))}</td></tr>`;
 }
 
 export function panchangaTable(context: PrintContext, month: BsMonth) {

@@ -27,7 +27,7 @@ function dayListing({ reminder, occurrence: { day } }: Ring, almanac: Almanac): 
   return lastNight ? dayBefore : day;
 }
 
-/** "Tomorrow, 07:00 · Friday, 24 Poush 2083", as it will read when it rings. */
+/** "Tomorrow, 7:00 am · Friday, 24 Poush 2083", as it will read when it rings. */
 export function ringNotice(ring: Ring, almanac: Almanac, f: Formatter): Notice {
   const { id, at, reminder } = ring;
   const { day, sorha, festival } = ring.occurrence;
@@ -36,7 +36,7 @@ export function ringNotice(ring: Ring, almanac: Almanac, f: Formatter): Notice {
   const event = eventClock(reminder, day, f.zone);
   const body = joined(
     occasion !== title && occasion,
-    `${f.daysAway(event.day - wallClock(at, f.zone).day)}, ${f.clock(event.minute)}`,
+    `${f.daysAway(event.day - wallClock(at, f.zone).day)}, ${f.clockOnDate(event.minute)}`,
     `${f.weekday(event.day)}, ${f.bs(event.day)}`,
     nepalTimeNote(reminder, day, f),
   );

@@ -4,7 +4,7 @@ import { isNepalZone } from '@/core/dates/zone';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { lunarDateName } from '@/core/almanac/panchanga/lunar-date';
 import { eventClock, type AgendaItem } from '@/core/reminders/agenda';
-import type { Rule, Timing } from '@/core/reminders/reminder';
+import { minuteOf, type Rule, type Timing } from '@/core/reminders/reminder';
 import { fromTithiKey } from '@/core/reminders/tithi-key';
 import { dateStrings } from '@/lib/i18n/date-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
@@ -44,12 +44,15 @@ export function repeatLabel({ reminder, occurrence }: AgendaItem, almanac: Alman
   }
 }
 
-/** "07:00", or "07:00 Nepal time" where that is not the user's own. */
+/** "7:00 am", or "7:00 am Nepal time" where that is not the user's own. */
 export function timeLabel({ time, nepalTime }: Timing, f: Formatter): string {
-  return f.digits(time) + (nepalTime && !isNepalZone(f.zone) ? ` ${dateStrings[f.language].nepalTime}` : '');
+  return (
+    f.clockOnDate(minuteOf(time)) +
+    (nepalTime && !isNepalZone(f.zone) ? ` ${dateStrings[f.language].nepalTime}` : '')
+  );
 }
 
-/** Beside a local time abroad: "10:52 Nepal time", with Nepal's date where that is another. */
+/** Beside a local time abroad: "10:52 am Nepal time", with Nepal's date where that is another. */
 export function nepalTimeNote(timing: Timing, day: DayNumber, f: Formatter): string | undefined {
   if (!timing.nepalTime || isNepalZone(f.zone)) return undefined;
   const sameDate = eventClock(timing, day, f.zone).day === day;

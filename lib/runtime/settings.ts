@@ -1,9 +1,12 @@
 import * as z from 'zod/mini';
+import { HOUR_CYCLES } from '@/core/dates/clock';
 import { NUMERAL_STYLES, type NumeralStyle } from '@/core/text/digits';
 import { LANGUAGES, type Language } from '@/core/text/language';
 import { defineRecord } from '@/lib/storage/define';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
+
+export const TEXT_SIZES = ['normal', 'large', 'larger', 'largest'] as const;
 
 /** The `timeZone` that follows the device. */
 export const DEVICE_ZONE = 'device';
@@ -11,7 +14,10 @@ export const DEVICE_ZONE = 'device';
 const settingsSchema = z.object({
   language: z.enum(LANGUAGES),
   numerals: z.enum(NUMERAL_STYLES),
+  hourCycle: z.enum(HOUR_CYCLES),
   theme: z.enum(THEMES),
+  /** On top of the system's own. */
+  textSize: z.enum(TEXT_SIZES),
   /** The sign whose horoscope Home shows. */
   homeSign: z.nullable(z.int().check(z.gte(1), z.lte(12))),
   /** An IANA name, or DEVICE_ZONE. */
@@ -36,7 +42,9 @@ export const settingsOf = defineRecord({
     return {
       language,
       numerals: usualNumerals(language),
+      hourCycle: '12',
       theme: 'system',
+      textSize: 'normal',
       homeSign: null,
       timeZone: DEVICE_ZONE,
       useLocation: false,

@@ -62,7 +62,7 @@ function Birthdays({ birth, from }: { birth: DayNumber; from: DayNumber }) {
 
   function hours({ start, end }: Span, index: number) {
     const [opens = '', closes = ''] = [start, end].map((instant) =>
-      f.clock(wallClock(instant, NEPAL_ZONE).minute),
+      f.clockOnDate(wallClock(instant, NEPAL_ZONE).minute),
     );
     if (index === 0) return t.before(closes);
     return index === tithis.length - 1 ? t.after(opens) : `${opens} – ${closes}`;

@@ -65,7 +65,7 @@ function TithisOfDate({ draft, onChange }: DraftProps) {
 
   function timeWithinDay(instant: Instant) {
     const { day, minute } = wallClock(instant, NEPAL_ZONE);
-    return day === savedDay(almanac.calendar, draft.bsDate) ? f.clock(minute) : undefined;
+    return day === savedDay(almanac.calendar, draft.bsDate) ? f.clockOnDate(minute) : undefined;
   }
 
   function hours({ span }: TithiOfDay) {

@@ -16,8 +16,18 @@ export const CEREMONY_NAMES: Record<Ceremony | Rite, Bilingual> = {
 };
 
 const WORDS = {
-  ne: { tithi: 'तिथि', nakshatra: 'नक्षत्र', lagna: 'लग्न', to: 'देखि ' },
-  en: { tithi: 'tithi', nakshatra: 'nakshatra', lagna: 'lagna', to: ' to ' },
+  ne: {
+    tithi: 'तिथि',
+    nakshatra: 'नक्षत्र',
+    lagna: 'लग्न',
+    run: (first: string, last: string) => `${first}देखि ${last} लग्नसम्म`,
+  },
+  en: {
+    tithi: 'tithi',
+    nakshatra: 'nakshatra',
+    lagna: 'lagna',
+    run: (first: string, last: string) => `${first} to ${last} lagna`,
+  },
 };
 
 /** Why a window is good: "Rohini nakshatra · Mesha, Vrisha lagna". Rudri and hom go by the tithi, so it leads. */
@@ -28,7 +38,9 @@ export function windowReason(rite: Rite, window: MuhuratWindow, language: Langua
   const lagnas = named(window.lagnas, rashiName);
   const parts = [
     `${named(window.nakshatras, nakshatraName).join(', ')} ${words.nakshatra}`,
-    `${lagnas.length > 3 ? lagnas[0] + words.to + lagnas[lagnas.length - 1] : lagnas.join(', ')} ${words.lagna}`,
+    lagnas.length > 3
+      ? words.run(lagnas[0]!, lagnas[lagnas.length - 1]!)
+      : `${lagnas.join(', ')} ${words.lagna}`,
   ];
   if (rite === 'rudri' || rite === 'hom')
     parts.unshift(`${named(window.tithis, tithiName).join(', ')} ${words.tithi}`);

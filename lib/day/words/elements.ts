@@ -16,7 +16,6 @@ export const elementStrings = defineStrings({
     yoga: 'Yoga',
     karana: 'Karana',
     moonSign: 'Moon sign',
-    until: (time: string) => `until ${time}`,
     followedBy: (name: string) => `then ${name}`,
   },
   ne: {
@@ -26,7 +25,6 @@ export const elementStrings = defineStrings({
     yoga: 'योग',
     karana: 'करण',
     moonSign: 'चन्द्र राशि',
-    until: (time) => `${time} सम्म`,
     followedBy: (name) => `त्यसपछि ${name}`,
   },
 });
@@ -48,7 +46,7 @@ export const spanName = (series: NamedSeries, { number }: Span, f: Formatter) =>
 export function elementWords(day: Day, series: NamedSeries, f: Formatter): FactWords {
   const t = elementStrings[f.language];
   const { atSunrise, skipped, next } = courseOf(day, series);
-  const until = ({ end }: Span) => t.until(f.time(end, day.number));
+  const until = ({ end }: Span) => f.until(end, day.number);
   const followedBy = (span: Span) => t.followedBy(spanName(series, span, f));
   return {
     label: t[series],

@@ -5,6 +5,6 @@ export interface FactWords {
   readonly details?: readonly string[];
 }
 
-/** "Yoga: Dhruva, until 15:13, then Vyaghata". */
+/** "Yoga: Dhruva, until 3:13 pm, then Vyaghata". */
 export const inOneLine = ({ label, value, details = [] }: FactWords) =>
   `${label}: ${[value, ...details].join(', ')}`;

@@ -57,12 +57,12 @@ function factsOf(sun: SunDay, day: DayNumber, zone: string, f: Formatter): SunFa
       return { kind, label: t[kind], value: t.none, hint: kind.startsWith('sun') ? why : undefined };
     }
     const from = wallClock(start, zone);
-    const times = end === undefined ? [from] : [from, wallClock(end, zone)];
-    const days = [...new Set(times.map((time) => time.day))];
+    const to = end === undefined ? undefined : wallClock(end, zone);
+    const days = [...new Set([from.day, (to ?? from).day])];
     return {
       kind,
       label: t[kind],
-      value: times.map(({ minute }) => f.clock(minute)).join(' – '),
+      value: to ? f.clockRange(from.minute, to.minute) : f.clockOnDate(from.minute),
       hint: days.some((each) => each !== day) ? days.map(f.bsShort).join(' – ') : undefined,
     };
   }
