@@ -17,8 +17,15 @@ export type HolidayRow = ReturnType<typeof readHolidays>[number];
 export type NoticeRow = ReturnType<typeof readNotices>[number];
 
 export function readScopes({ sources }: BuildContext) {
-  const rows = readTable(sources, 'holidays/scopes.csv', { id, name_en: cell.text, name_ne: cell.text });
+  const rows = readTable(sources, 'holidays/scopes.csv', {
+    id,
+    name_en: cell.text,
+    name_ne: cell.text,
+    province: cell.optional(id),
+  });
   refuseRepeats(rows, (row) => `The id ${row.id}`);
+  const stray = rows.find(({ province }) => province && !rows.some((row) => row.id === province));
+  if (stray) refuse(stray, `province: No row has the id ${stray.province}.`);
   return rows;
 }
 

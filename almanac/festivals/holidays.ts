@@ -30,7 +30,8 @@ function expectedDays(
   years: readonly number[],
   daysOf: (id: string) => readonly DayNumber[],
 ): DayOff[] {
-  if (!holiday.usually_from) return [];
+  // Provinces change their lists from year to year, so none of their days is usual.
+  if (!holiday.usually_from || holiday.scope.province) return [];
   const ends = holiday.usually_to ? ruleDays(context, holiday.usually_to, daysOf) : [];
   const days = ruleDays(context, holiday.usually_from, daysOf).flatMap((from) => {
     const to = ends.find((end) => end >= from && end - from < LONGEST_HOLIDAY) ?? from;
@@ -82,7 +83,11 @@ export function buildHolidays(
   }
 
   return {
-    scopes: scopes.map((row) => ({ id: row.id, name: { ne: row.name_ne, en: row.name_en } })),
+    scopes: scopes.map((row) => ({
+      id: row.id,
+      name: { ne: row.name_ne, en: row.name_en },
+      province: row.province,
+    })),
     list: holidays.map(({ id, name, scope, festival }) => ({
       id,
       name,

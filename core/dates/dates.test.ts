@@ -45,7 +45,7 @@ describe('conversion', () => {
       before = bs;
     }
     expect(faulty).toEqual([]);
-    expect(before).toEqual(bsDate(2100, 12, 31));
+    expect(before).toEqual(bsDate(2130, 12, 30));
   });
 
   test("AD dates, weekdays and month lengths are the runtime's own", () => {
@@ -149,11 +149,11 @@ describe('faults reported against other calendars', () => {
   });
 
   test('range edge', () => {
-    expect(['1970-01-01', '2100-12-31'].map(toAd)).toEqual(['1913-04-13', '2044-04-13']);
-    for (const ad of ['1913-04-12', '2044-04-14'])
-      expect(() => toBs(ad)).toThrow('covers AD 1913-04-13 to 2044-04-13');
-    for (const bs of ['1969-12-30', '2101-01-01'])
-      expect(() => toAd(bs)).toThrow('covers BS 1970-01-01 to 2100-12-31');
+    expect(['1970-01-01', '2130-12-30'].map(toAd)).toEqual(['1913-04-13', '2074-04-13']);
+    for (const ad of ['1913-04-12', '2074-04-14'])
+      expect(() => toBs(ad)).toThrow('covers AD 1913-04-13 to 2074-04-13');
+    for (const bs of ['1969-12-30', '2131-01-01'])
+      expect(() => toAd(bs)).toThrow('covers BS 1970-01-01 to 2130-12-30');
   });
 
   test('early birth date', () => {

@@ -29,7 +29,7 @@ describe('yearly by BS date', () => {
   });
 
   test('ends where the pack does, and starts from a date before it', () => {
-    expect(next({ repeat: 'yearlyBs', bsDate: '1950-05-05' }, '2099-06-01')).toEqual(['2100-05-05']);
+    expect(next({ repeat: 'yearlyBs', bsDate: '1950-05-05' }, '2129-06-01')).toEqual(['2130-05-05']);
   });
 });
 

@@ -51,7 +51,7 @@ test('a key that the calendar lacks gets 400 and the cause', async () => {
   for (const [query, cause] of [
     ['period=daily&key=2083-09-31', 'that month has 30 days'],
     ['period=monthly&key=2083-13', 'no month 13'],
-    ['period=yearly&key=2101', 'covers BS 1970-01-01 to 2100-12-31'],
+    ['period=yearly&key=2131', 'covers BS 1970-01-01 to 2130-12-30'],
   ]) {
     const response = await get(query);
     expect([response.status, (await response.json()).message]).toEqual([400, expect.stringContaining(cause)]);

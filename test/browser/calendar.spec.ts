@@ -41,9 +41,9 @@ test('acceptance 3: a year past the pack is not available', async ({ page, open 
   await button(page, /^Year/).click();
   await button(page, /Choose a year/).click();
   await button(page, 'Later years').click();
-  await page.getByRole('radio', { name: '2101' }).click();
+  await page.getByRole('radio', { name: '2131' }).click();
   await button(page, 'Done').click();
-  await expect(page.getByRole('alert')).toHaveText(/not available.*1 Baisakh 1970 to 3\d Chaitra 2100 BS/);
+  await expect(page.getByRole('alert')).toHaveText(/not available.*1 Baisakh 1970 to 3\d Chaitra 2130 BS/);
   await expect(page.getByTestId('converted')).toHaveCount(0);
 });
 
@@ -107,7 +107,7 @@ test.describe('on a touch screen', () => {
 });
 
 test('the picker reaches a year that the pack lacks', async ({ page, open }) => {
-  await open('/calendar?month=2100-12');
+  await open('/calendar?month=2130-12');
   await button(page, /Choose a month/).click();
   await button(page, 'Next year').click();
   await button(page, 'Done').click();

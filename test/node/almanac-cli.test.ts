@@ -75,7 +75,7 @@ test('days prints one entry a line, both ends included', () => {
 
 test.each([
   ['days 2083-09-32 2083-10-01', 'that month has 30 days'],
-  ['days 2100-12-01 2101-01-01', 'covers BS 1970-01-01 to 2100-12-31'],
+  ['days 2130-12-01 2131-01-01', 'covers BS 1970-01-01 to 2130-12-30'],
   ['days 2083-02-01 2083-01-01', '2083-02-01 is after 2083-01-01'],
   ['days 2083-02-01', 'Give two BS dates'],
   ['days 2083-01-01 2083-01-01 --pack LICENSE', 'not an almanac pack'],

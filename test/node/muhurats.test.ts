@@ -157,13 +157,13 @@ describe('the muhurats command', () => {
 
   test.each([
     ['1970', 'bibaha'],
-    ['2100', 'other'],
+    ['2130', 'other'],
   ])('answers for %s %s', (year, ceremony) => {
     expect(datesOf(run(year, ceremony))[0]).toMatch(new RegExp(`^${year}-`));
   });
 
   test.each([
-    [['2101', 'bibaha'], /1970 to 2100/],
+    [['2131', 'bibaha'], /1970 to 2130/],
     [['2084', 'party'], /bibaha, pasni/],
     [['2084'], /a BS year and a ceremony/],
   ])('refuses %j', (args, cause) => {
@@ -188,8 +188,8 @@ describe('a child’s feeding months', () => {
   });
 
   test('stop where the calendar does', () => {
-    expect(months('2100-06-01', 'boy').map(([nth]) => nth)).toEqual([6]);
-    expect(months('2100-12-01', 'girl')).toEqual([]);
+    expect(months('2130-06-01', 'boy').map(([nth]) => nth)).toEqual([6]);
+    expect(months('2130-12-01', 'girl')).toEqual([]);
   });
 });
 

@@ -125,7 +125,7 @@ describe('links', () => {
       year: 2082,
       ceremony: 'hom',
     });
-    expect([read({ year: '2101' }), read({ month: '2083-13' })]).toEqual(['no-such-year', 'bad-link']);
+    expect([read({ year: '2131' }), read({ month: '2083-13' })]).toEqual(['no-such-year', 'bad-link']);
   });
 
   test('give a month that exists, or a refusal', () => {

@@ -125,7 +125,7 @@ test('any query gets the answer that it asked for, or 400 and the field at fault
     {
       sign: or('1', '12', '7', '0', '13', '1.5'),
       period: or('daily', 'monthly', 'yearly', 'constructor'),
-      key: or('2083-09-23', '2083-09-31', '1970-01-01', '2083-13', '2100-12', '1969', '1970', '2100', '2101'),
+      key: or('2083-09-23', '2083-09-31', '1970-01-01', '2083-13', '2130-12', '1969', '1970', '2130', '2131'),
       after: or('0', '1', '-1', '9'.repeat(400)),
     },
     { requiredKeys: ['period', 'key'] },

@@ -155,7 +155,7 @@ describe('faults', () => {
   test.each([
     ['/day/2083-09-32', /Poush 2083 has 30 days/],
     ['/day/nonsense', /could not be read as a date/],
-    ['/day/2101-01-01', /covers 1 Baisakh 1970/],
+    ['/day/2131-01-01', /covers 1 Baisakh 1970/],
     ['/calendar?month=2083-13', /does not name a month/],
     ['/nowhere', /does not lead to a page/],
   ])('the link %s gets a clear screen', async (url, message) => {

@@ -182,7 +182,7 @@ describe('at start-up', () => {
   test('the stored sample opens whole', async () => {
     const { version, calendar, entry } = await load(sample('downloaded-v1.pack'));
     expect(version).toBe(1_000_000);
-    expect([1970, 2100].map((year) => calendar.hasYear(year))).toEqual([true, true]);
+    expect([1970, 2130].map((year) => calendar.hasYear(year))).toEqual([true, true]);
     for (let day = calendar.year(2082).firstDay; day <= calendar.year(2083).lastDay; day++)
       expect(entry(day).tithi).toBeTruthy();
     expect(entry(calendar.dayOfIso('2083-01-01'))).toMatchObject({ adDate: '2026-04-14', isHoliday: true });

@@ -90,6 +90,7 @@ export function openHolidays(section: HolidaysSection, { calendar }: AlmanacBase
     source: (bsYear) => yearOf(bsYear)?.source,
     firstYear: section.years[0]?.year ?? calendar.firstYear,
     on: (day) => on(day).filter(({ basis }) => basis !== 'expected'),
+    declaredOrExpectedOn: on,
     inYear,
     isWeeklyDayOff(day) {
       let weekdays: readonly number[] = NONE;

@@ -29,7 +29,7 @@ export const festivalsSchema = z.lazy(() =>
 
 export const holidaysSchema = z.lazy(() =>
   z.object({
-    scopes: z.array(z.object({ id: filled, name: bilingual })),
+    scopes: z.array(z.object({ id: filled, name: bilingual, province: z.optional(filled) })),
     list: z.array(z.object({ id: filled, name: bilingual, scope: filled, festivalId: z.optional(filled) })),
     /** From the first notice on; a year without a source has none. `days` is a column. */
     years: z.array(z.object({ year: z.int(), source: z.optional(bilingual), days: z.string() })),

@@ -11,6 +11,8 @@ const REGION_OF_SCOPE = new Map([
   ['kathmandu-valley', 'hills'],
   ['terai', 'terai'],
   ['siruwa-districts', 'terai'],
+  ['madhesh', 'terai'],
+  ['lumbini-districts', 'terai'],
 ]);
 
 /** The region that some groups lie in. Schools or women, say, are in no one region. */
@@ -33,4 +35,6 @@ export function isHolidayFor(scopes: readonly string[]): (holiday: Holiday) => b
 
 /** A group's whole year of holidays, or every group's. */
 export const holidaysFor = (holidays: Holidays, year: number, scope?: HolidayScope) =>
-  scope ? holidays.inYear(year).filter(isHolidayFor([scope.id])) : holidays.inYear(year);
+  scope
+    ? holidays.inYear(year).filter(isHolidayFor([scope.id, scope.province ?? scope.id]))
+    : holidays.inYear(year);

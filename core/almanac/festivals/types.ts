@@ -40,6 +40,8 @@ export const NATIONAL = 'national';
 export interface HolidayScope {
   readonly id: string;
   readonly name: Bilingual;
+  /** For a province, or a part of one, the province's id. Their lists are partial, and never projected. */
+  readonly province?: string;
 }
 
 /** Dated by the notice; left open by it and reported later; still open; or usual, with no notice out. */
@@ -78,6 +80,8 @@ export interface Holidays {
   readonly firstYear: number;
   /** The day's holidays under a notice, national ones first; never expected ones. */
   on(day: DayNumber): readonly Holiday[];
+  /** The same or, in a year with no notice yet, the expected ones. */
+  declaredOrExpectedOn(day: DayNumber): readonly Holiday[];
   /** By date, with undated ones last. After the last notice, the usual holidays as expected. */
   inYear(bsYear: number): readonly Holiday[];
   isWeeklyDayOff(day: DayNumber): boolean;

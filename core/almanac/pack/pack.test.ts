@@ -38,7 +38,7 @@ test('columns give back what went in', () => {
 
 test('the bundled pack is valid, and says how far each year can be trusted', () => {
   const { calendar, status } = validatePack(JSON.parse(text));
-  expect([calendar.firstYear, calendar.lastYear]).toEqual([1970, 2100]);
+  expect([calendar.firstYear, calendar.lastYear]).toEqual([1970, 2130]);
   expect([1991, 2062, 2074, 2075, 2083, 2084].map((year) => Object.values(status(year)).join(' '))).toEqual([
     'disputed calculated surya-siddhanta',
     'disputed calculated surya-siddhanta',
@@ -47,7 +47,7 @@ test('the bundled pack is valid, and says how far each year can be trusted', () 
     'published checked surya-siddhanta',
     'provisional provisional surya-siddhanta',
   ]);
-  expect(() => status(2101)).toThrow('covers BS 1970-01-01 to 2100-12-31');
+  expect(() => status(2131)).toThrow('covers BS 1970-01-01 to 2130-12-30');
 });
 
 test("opening and converting read no column, and a day's panchanga reads only its own year", () => {

@@ -29,7 +29,7 @@ describe('age', () => {
   );
 
   test('each day adds one day or completes one month', () => {
-    const anyDay = between('1970-01-01', '2100-12-01');
+    const anyDay = between('1970-01-01', '2130-12-01');
     fc.assert(
       fc.property(anyDay, anyDay, (one, other) => {
         const before = spanBetween(calendar, one, other);
@@ -56,7 +56,7 @@ describe('next birthday', () => {
     ['2050-09-22', '2083-09-23', '2084-09-22'],
     ['2083-09-23', '2083-09-23', '2084-09-23'],
     ['2079-03-32', '2080-01-01', '2080-03-31'],
-    ['2050-01-01', '2100-06-01', undefined],
+    ['2050-01-01', '2130-06-01', undefined],
   ])('by date, born %s, from %s', (birth, from, expected) =>
     expect(iso(nextBirthday(almanac, day(birth), day(from)))).toBe(expected),
   );
@@ -130,7 +130,7 @@ test.each([
   ['2083-03-32', '2082/83', '2082-04-01', '2083-03-32', 4, 3],
   ['2082-04-01', '2082/83', '2082-04-01', '2083-03-32', 1, 1],
   ['2082-07-15', '2082/83', '2082-04-01', '2083-03-32', 2, 1],
-  ['2100-12-01', '2100/01', '2100-04-01', undefined, 3, 3],
+  ['2130-12-01', '2130/31', '2130-04-01', undefined, 3, 3],
 ])('%s is in fiscal year %s', (date, ...expected) => {
   const { name, firstDay, lastDay, quarter, trimester } = fiscalYearOf(calendar, day(date));
   expect([name, iso(firstDay), iso(lastDay), quarter, trimester]).toEqual(expected);
