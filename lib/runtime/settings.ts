@@ -6,7 +6,7 @@ import { defineRecord } from '@/lib/storage/define';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 
-export const TEXT_SIZES = ['normal', 'large', 'larger', 'largest'] as const;
+export const TEXT_SIZES = ['normal', 'large', 'largest'] as const;
 
 /** The `timeZone` that follows the device. */
 export const DEVICE_ZONE = 'device';

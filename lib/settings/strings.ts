@@ -2,10 +2,6 @@ import { defineStrings } from '@/lib/i18n/strings';
 
 export const settingsStrings = defineStrings({
   en: {
-    language: 'Language',
-    numerals: 'Numerals',
-    theme: 'Theme',
-    themes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
     you: 'Sign and place',
     timeZone: 'Time zone',
     fromDevice: 'From the device',
@@ -26,10 +22,6 @@ export const settingsStrings = defineStrings({
     eraseConfirm: 'Delete everything',
   },
   ne: {
-    language: 'भाषा',
-    numerals: 'अङ्क',
-    theme: 'पृष्ठभूमि',
-    themes: { system: 'स्वचालित', light: 'उज्यालो', dark: 'अँध्यारो' },
     you: 'राशि र ठाउँ',
     timeZone: 'समय क्षेत्र',
     fromDevice: 'उपकरणअनुसार',
