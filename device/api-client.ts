@@ -4,10 +4,9 @@ import { errorSchema } from '@/core/api/error';
 import { rateTableSchema } from '@/core/api/forex';
 import { MAX_PACK_BYTES, signedPackSchema } from '@/core/api/packs';
 import { palmResponseSchema } from '@/core/api/palm';
+import { TIMEOUT_MS } from '@/core/api/patience';
 import { rashifalSetSchema } from '@/core/api/rashifal';
 import { ApiError, type Api, type ApiProblem } from '@/lib/services/api';
-
-const TIMEOUT_MS = 30_000;
 
 /** A pack takes this many times as long as other answers may, for slow mobile connections. */
 const PACK_PATIENCE = 4;

@@ -1,20 +1,25 @@
 import multipart from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import type { PalmResponse } from '@/core/api/palm';
-import { MAX_BYTES } from './limits';
+import { createIntake, type Patience } from './intake';
 import { createPool } from './pool';
 import { refusal } from './refusals';
 import { checkHeaders, readUpload } from './upload';
 
-/** Photos are only ever held in memory. All that are arriving or waiting share this much of it. */
-const MAX_HELD_BYTES = 3 * MAX_BYTES;
+interface PalmOptions {
+  workers?: number;
+  patience?: Patience;
+}
 
-export async function palmRoutes(app: FastifyInstance, { workers = 1 }: { workers?: number }): Promise<void> {
+export async function palmRoutes(
+  app: FastifyInstance,
+  { workers = 1, patience }: PalmOptions,
+): Promise<void> {
   const pool = createPool({
     workers,
     onError: ({ stack }) => app.log.error({ stack }, 'A palm worker died'),
   });
-  let held = 0;
+  const admit = createIntake(patience);
 
   await app.register(multipart);
   app.addHook('onClose', pool.close);
@@ -27,19 +32,16 @@ export async function palmRoutes(app: FastifyInstance, { workers = 1 }: { worker
   });
 
   app.post('/palm', async (request, reply): Promise<PalmResponse> => {
-    let own = 0;
+    const upload = admit(() => request.raw.destroy());
     try {
-      const task = await readUpload(request, (bytes) => {
-        if (held + bytes > MAX_HELD_BYTES) throw refusal('busy');
-        held += bytes;
-        own += bytes;
-      });
+      const task = await readUpload(request, upload.hold);
+      upload.arrived();
       const outcome = await pool.run(task);
       if (typeof outcome === 'string') throw refusal(outcome);
       void reply.header('cache-control', 'no-store');
       return outcome;
     } finally {
-      held -= own;
+      upload.release();
     }
   });
 }
