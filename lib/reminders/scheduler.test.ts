@@ -57,13 +57,13 @@ test('notifications follow the language, the time zone and the permission', asyn
   const first = () => phone.notifications.scheduled()[0];
   expect(first()).toMatchObject({
     title: 'Birthday',
-    body: 'Tomorrow, 07:00 · Sunday, 10 Magh 2083',
+    body: 'Tomorrow, 7:00 am · Sunday, 10 Magh 2083',
     path: '/day/2083-10-10',
   });
 
   await runtime.settings.update({ language: 'ne', numerals: 'devanagari' });
   await settle();
-  expect(first().body).toBe('भोलि, ०७:०० · आइतबार, १० माघ २०८३');
+  expect(first().body).toBe('भोलि, बिहान ७:०० · आइतबार, १० माघ २०८३');
 
   phone.system.timeZone.mockReturnValue('Australia/Sydney');
   await resume(phone);

@@ -19,13 +19,13 @@ test.describe('in Dallas', () => {
     await context.setOffline(true);
     await first.click();
     await expect(button(page, /Rahu kaal/)).toContainText(
-      /Dallas.*Sunrise07:32.*Sunset17:35.*Rahu kaal13:49 – 15:04.*Kathmandu.*Sunrise19:1222 Poush/,
+      /Dallas.*Sunrise7:32 am.*Sunset5:35 pm.*Rahu kaal1:49 – 3:04 pm.*Kathmandu.*Sunrise7:12 pm22 Poush/,
     );
     await expect(button(page, 'Show sunrise in my city')).toHaveCount(0);
 
     await context.setOffline(false);
     await open('/panchanga');
-    await expect(shown(page, '07:32')).toBeVisible();
+    await expect(shown(page, '7:32 am')).toBeVisible();
   });
 
   test('Day Detail gives the local tithi and Nepal Sambat, and shares the day', async ({
@@ -65,6 +65,6 @@ test('Settings finds a city in Devanagari, and a polar night is said in words', 
   await expect(button(page, 'Your city')).toContainText('Tromsø, Norway');
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(button(page, /Rahu kaal/)).toContainText(
-    /Tromsø.*SunriseNoneThe sun stays down.*Kathmandu.*Sunrise06:57/,
+    /Tromsø.*SunriseNoneThe sun stays down.*Kathmandu.*Sunrise6:57 am/,
   );
 });

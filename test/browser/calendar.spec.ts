@@ -7,7 +7,7 @@ test('acceptance 1: a fresh install shows today and its tithi with no network', 
   await expect(page.getByTestId('hero')).toHaveText(
     /Today.*Poush 23.*Thursday, 2083 BS.*7 January 2027.*Aunsi/,
   );
-  await expect(button(page, /Sunrise 06:57.*Sunset 17:23/)).toBeVisible();
+  await expect(button(page, /Sunrise 6:57 am.*Sunset 5:23 pm/)).toBeVisible();
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(button(page, '23 Poush 2083, Thursday, 7 January 2027, Today, Aunsi')).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
@@ -53,7 +53,7 @@ test('acceptance 4: a holiday cell opens the holiday and all five elements', asy
   await expect(page).toHaveURL('/day/2083-07-04');
   await expect(page.getByTestId('hero')).toContainText('Public holiday');
   await expect(page.getByTestId('elements')).toHaveText(
-    /TithiAshwin Shukla Dashamiuntil 10:51.*VaraWednesdayNakshatraDhanishtha.*YogaGanda.*KaranaGara/s,
+    /TithiAshwin Shukla Dashamiuntil 10:51 am.*VaraWednesdayNakshatraDhanishtha.*YogaGanda.*KaranaGara/s,
   );
   await button(page, 'Convert').click();
   await expect(page.getByTestId('converted')).toContainText('21 October 2026');

@@ -14,7 +14,7 @@ test('acceptance 5: bibaha in 2082 has a list, and a type with no entries has th
   await page.getByRole('radio', { name: 'Bibaha' }).click();
   await button(page, 'Previous year').click();
   await expect(cards(page).first()).toContainText('14 April 2025');
-  await expect(cards(page).first()).toContainText(/\d\d:\d\d – .*Swati nakshatra/);
+  await expect(cards(page).first()).toContainText(/\d:\d\d.* – .*Swati nakshatra/);
   await expect(page.getByText(EMPTY)).toHaveCount(0);
 
   await page.getByRole('radio', { name: 'Pasni' }).click();
@@ -51,11 +51,11 @@ test('a card opens Day Detail, whose bell starts a reminder at the first window'
   await open('/muhurat');
   await cards(page).first().click();
   await expect(page).toHaveURL(/\/day\/2083-10-04/);
-  await expect(page.getByText('5 Magh, 03:44 – 06:43').filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('5 Magh, 3:44 – 6:43 am').filter({ visible: true })).toBeVisible();
   await button(page, 'Add reminder: Bibaha, 4 Magh 2083').click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Bibaha muhurat');
   await expect(button(page, /5 Magh 2083/)).toBeVisible();
-  await expect(button(page, /03:44/)).toBeVisible();
+  await expect(button(page, /3:44 am/)).toBeVisible();
 });
 
 test('a birth date narrows pasni to the child’s months', async ({ page, open }) => {
@@ -83,7 +83,7 @@ test('a shortlist outlasts a restart and is shared as text', async ({ page, cont
 
   const text = await page.evaluate(() => navigator.clipboard.readText());
   expect(text).toContain(
-    'Bibaha, 12 Magh 2083\nTuesday, 26 January 2027\n• 10:52 – 11:39 (Uttara Phalguni nakshatra · Mesha lagna)',
+    'Bibaha, 12 Magh 2083\nTuesday, 26 January 2027\n• 10:52 – 11:39 am (Uttara Phalguni nakshatra · Mesha lagna)',
   );
   expect(text).toContain('Bibaha, 6 Baisakh 2084 (Possible day)');
   expect(text).toContain('Nepal time');

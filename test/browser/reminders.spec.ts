@@ -46,14 +46,14 @@ test('a reminder survives a reload, rings as a real notification, and its tap op
   await expect(page.getByText(/only while this page is open/)).toBeVisible();
   await button(page, 'New reminder').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('<b>Puja</b>');
-  await button(page, 'Time: 11:00').click();
+  await button(page, 'Time: 11:00 am').click();
   await page.getByRole('radiogroup', { name: 'Minute' }).getByRole('radio', { name: '30' }).click();
   await button(page, 'Done').click();
   await button(page, 'Save').dblclick();
   await expect(button(page, /<b>Puja/)).toHaveCount(1);
 
   await page.reload();
-  await expect(button(page, /<b>Puja/)).toContainText('11:30');
+  await expect(button(page, /<b>Puja/)).toContainText('11:30 am');
   await page.clock.fastForward('01:20:00');
   expect(await page.evaluate(() => window.rung.length)).toBe(0);
   await page.clock.fastForward('10:00');

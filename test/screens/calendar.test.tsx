@@ -26,14 +26,16 @@ describe('today', () => {
     act(() => clock.resume());
     await settle();
     expect(hero()).toHaveTextContent(/Poush 30/);
-    expect(screen.getByText('In Nepal it is 01:00 on Friday, 1 Magh.')).toBeTruthy();
+    expect(screen.getByText('In Nepal it is 1:00 am on Friday, 1 Magh.')).toBeTruthy();
   });
 });
 
 describe('a day', () => {
   test('names the date of an end that falls on another one', async () => {
     await openApp('/panchanga', createStandIns({ timeZone: 'Australia/Sydney' }));
-    expect(screen.getByTestId('elements')).toHaveTextContent(/Aunsiuntil 24 Poush, 06:36.*Dhruvauntil 20:28/);
+    expect(screen.getByTestId('elements')).toHaveTextContent(
+      /Aunsiuntil 24 Poush, 6:36 am.*Dhruvauntil 8:28 pm/,
+    );
     expect(screen.getByTestId('now-mark')).toBeTruthy();
     await press('Next day');
     expect(screen.getByText('Poush Shukla Pratipada')).toBeTruthy();
@@ -43,13 +45,13 @@ describe('a day', () => {
   test('shows a tithi that holds no sunrise, with its end', async () => {
     await openApp('/day/2083-09-09');
     expect(screen.getByTestId('elements')).toHaveTextContent(
-      /Purnimauntil \d\d:\d\d then Pratipada until 10 Poush, 0\d:\d\d/,
+      /Purnimauntil \d:\d\d am then Pratipada until 10 Poush, \d:\d\d am/,
     );
   });
 
   test("before 1986 is on Nepal's clock of the time", async () => {
     await openApp('/day/2040-09-23');
-    expect(screen.getByText('06:42')).toBeTruthy();
+    expect(screen.getByText('6:42 am')).toBeTruthy();
   });
 
   test('off for one group says for whom', async () => {

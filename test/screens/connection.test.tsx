@@ -20,14 +20,14 @@ test.each(['open', 'closed'])('Forex drops "Offline" after reconnecting while it
   await press('Forex');
   await setConnected(services, false);
   await press('Refresh the rates');
-  expect(screen.getByText('Last updated 23 Poush 2083, 10:00 · Offline')).toBeTruthy();
+  expect(screen.getByText('Last updated 23 Poush 2083, 10:00 am · Offline')).toBeTruthy();
 
   services.clock.set('2027-01-07T10:02+05:45');
   if (state === 'closed') await press('Back');
   await setConnected(services, true);
   if (state === 'closed') await press('Forex');
   await settle();
-  expect(screen.getByText('Last updated 23 Poush 2083, 10:02')).toBeTruthy();
+  expect(screen.getByText('Last updated 23 Poush 2083, 10:02 am')).toBeTruthy();
   await setConnected(services, true);
   expect(services.api.calls.filter((call) => call === 'forex')).toHaveLength(3);
 });

@@ -67,7 +67,7 @@ test('Home shows the next major festival', async () => {
 
 test('Home keeps a festival with a sait through its own day', async () => {
   await openApp('/', createStandIns({ now: '2025-10-23T08:00:00+05:45' }));
-  expect(button(/Next festival/)).toHaveTextContent(/Today.*Bhai Tika.*Sait 11:39, Nepal time/);
+  expect(button(/Next festival/)).toHaveTextContent(/Today.*Bhai Tika.*Sait 11:39 am, Nepal time/);
 });
 
 describe('Day Detail', () => {
@@ -75,8 +75,8 @@ describe('Day Detail', () => {
     await openApp('/day/2082-06-16', createStandIns({ timeZone: 'America/Los_Angeles' }));
     expect(screen.getByText('Holiday: Nationwide')).toBeTruthy();
     expect(screen.getByText(/Elders give red tika/)).toBeTruthy();
-    expect(screen.getByText('Sait 15 Ashwin, 23:08, Los Angeles time')).toBeTruthy();
-    expect(screen.getByText('Nepal’s announced moment: 11:53 there.')).toBeTruthy();
+    expect(screen.getByText('Sait 15 Ashwin, 11:08 pm, Los Angeles time')).toBeTruthy();
+    expect(screen.getByText('Nepal’s announced moment: 11:53 am there.')).toBeTruthy();
     await press('Remind me of Vijaya Dashami');
     expect(screen).toHavePathname('/reminder/new');
     expect(screen.getSearchParams()).toMatchObject({ date: '2082-06-16', festival: 'vijaya-dashami' });

@@ -48,7 +48,7 @@ test('asks again only after six hours, or when the clock has gone back', async (
   services.clock.set('2027-01-07T16:01:00+05:45');
   await settle(61_000);
   await settle();
-  expect(screen.getByText('Last updated 23 Poush 2083, 16:01')).toBeTruthy();
+  expect(screen.getByText('Last updated 23 Poush 2083, 4:01 pm')).toBeTruthy();
   expect(screen.getByText('NPR 150.00')).toBeTruthy();
   expect(screen.queryByText(/days old/)).toBeNull();
 
@@ -67,7 +67,7 @@ test.each([
   await restart(services, '2028-01-07T10:00:00+05:45');
   expect(screen.getByText(cause)).toBeTruthy();
   expect(screen.getByLabelText(USD_ROW)).toBeTruthy();
-  expect(screen.getByText('Last updated 23 Poush 2083, 10:00')).toBeTruthy();
+  expect(screen.getByText('Last updated 23 Poush 2083, 10:00 am')).toBeTruthy();
   expect(services.storage.items.get('cache.forex')).toBe(cached);
 
   services.api.state = 'online';
@@ -130,7 +130,7 @@ test.each([1, 2])('opens a copy of version %i whole, with a clock outside the pa
   expect(listed()).toHaveLength(22);
   expect(listed().slice(0, 3)).toEqual(['AUD', 'QAR', 'INR']);
   expect(screen.getByText('NPR 41.55')).toBeTruthy();
-  expect(screen.getByText('Last updated 18 Chaitra 2082, 09:00 · Offline')).toBeTruthy();
+  expect(screen.getByText('Last updated 18 Chaitra 2082, 9:00 am · Offline')).toBeTruthy();
 });
 
 test.each([

@@ -102,5 +102,5 @@ describe('working days', () => {
 
 test('the Dashain tika of 2083 shows its announced sait', async () => {
   await openApp('/day/2083-07-04');
-  expect(screen.getByText('Sait 10:26, Nepal time')).toBeTruthy();
+  expect(screen.getByText('Sait 10:26 am, Nepal time')).toBeTruthy();
 });

@@ -42,7 +42,7 @@ test('the list opens with a damaged shortlist and a clock outside the pack', asy
 
 test('last night’s wedding day stays in the list until its window has closed', async () => {
   await openApp('/muhurat', createStandIns({ now: '2027-01-19T02:00+05:45' }));
-  expect(screen.getByText('5 Magh, 03:44 – 06:43')).toBeTruthy();
+  expect(screen.getByText('5 Magh, 3:44 – 6:43 am')).toBeTruthy();
 });
 
 test('a year whose dates are all behind us says so', async () => {
@@ -61,7 +61,7 @@ test('a shared day says when its date is not settled', async () => {
 test('a stored city of version 1 opens whole, and its day is shared in Nepali', async () => {
   const services = await openApp('/day/2083-09-23', phoneWith({ city: storedCity }, { language: 'ne' }));
   await press('यो दिन सेयर गर्नुहोस्');
-  expect(shared(services)).toContain('डालस (डालसको समय)\nसूर्योदय: ०७:३२');
+  expect(shared(services)).toContain('डालस (डालसको समय)\nसूर्योदय: बिहान ७:३२');
   expect(shared(services)).toContain('नेपाल संवत् ११४७, थिंलागा आमाइ');
   expect(shared(services)).not.toMatch(/[a-z0-9]/i);
 });
@@ -70,7 +70,7 @@ test('a city whose zone the runtime rejects shows on the clock in use, and says 
   const city = { version: 1, city: { ...storedCity.city, zone: 'Mars/Olympus' } };
   const services = await openApp('/day/2083-09-23', phoneWith({ city }));
   await press('Share this day');
-  expect(shared(services)).toContain('Dallas (Nepal time)\nSunrise: 19:17');
+  expect(shared(services)).toContain('Dallas (Nepal time)\nSunrise: 7:17 pm');
 });
 
 test('a damaged city leaves Kathmandu’s times', async () => {
@@ -78,6 +78,6 @@ test('a damaged city leaves Kathmandu’s times', async () => {
     '/day/2083-09-23',
     phoneWith({ city: { version: 1, city: { ...storedCity.city, latitude: 'x' } } }),
   );
-  expect(screen.getByText('06:57')).toBeTruthy();
+  expect(screen.getByText('6:57 am')).toBeTruthy();
   expect(screen.queryByText('Dallas')).toBeNull();
 });

@@ -10,22 +10,22 @@ test('a possible day opens with its window and label, and Add reminder is for th
   await press('Show possible days');
   await press(/23 April 2027/);
   expect(screen).toHavePathname('/day/2084-01-10');
-  expect(screen.getByText('14:43 – 15:33')).toBeTruthy();
+  expect(screen.getByText('2:43 – 3:33 pm')).toBeTruthy();
   expect(screen.getAllByText('Possible day')).not.toHaveLength(0);
   await press('Add reminder');
   await press('Save');
   expect(phone.notifications.scheduled()).toMatchObject([
-    { title: 'Bibaha muhurat (Possible day)', body: 'Tomorrow, 14:43 · Friday, 10 Baisakh 2084' },
+    { title: 'Bibaha muhurat (Possible day)', body: 'Tomorrow, 2:43 pm · Friday, 10 Baisakh 2084' },
   ]);
 });
 
 test('a published day offers its windows, and one after midnight leads back to the day that lists it', async () => {
   const { notifications } = await openApp('/day/2083-10-04');
   await press('Add reminder');
-  await press(/5 Magh, 03:44/);
+  await press(/5 Magh, 3:44 am/);
   await press('Save');
   const [notice] = notifications.scheduled();
-  expect(notice.body).toBe('Tomorrow, 03:44 · Tuesday, 5 Magh 2083');
+  expect(notice.body).toBe('Tomorrow, 3:44 am · Tuesday, 5 Magh 2083');
   act(() => notifications.tap(notice));
   await settle();
   expect(screen).toHavePathname('/day/2083-10-04');
@@ -41,7 +41,7 @@ test('a muhurat day can take a reminder for something else', async () => {
   await press('Add reminder');
   await press('Something else');
   expect(screen.getByRole('button', { name: /^Date.*4 Magh 2083/ })).toBeTruthy();
-  expect(screen.getByRole('button', { name: 'Time: 07:00' })).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Time: 7:00 am' })).toBeTruthy();
 });
 
 test('abroad, a local time goes with the local weekday, in the notification and the list', async () => {
@@ -52,10 +52,13 @@ test('abroad, a local time goes with the local weekday, in the notification and 
   await press('Add reminder');
   await press('Save');
   expect(phone.notifications.scheduled()).toMatchObject([
-    { body: 'Tomorrow, 21:07 · Monday, 11 Magh 2083 · 12 Magh, 10:52 Nepal time', path: '/day/2083-10-12' },
+    {
+      body: 'Tomorrow, 9:07 pm · Monday, 11 Magh 2083 · 12 Magh, 10:52 am Nepal time',
+      path: '/day/2083-10-12',
+    },
   ]);
   await resumeAt(phone, '2027-01-25T09:00-08:00');
   expect(screen.getByRole('button', { name: /Bibaha muhurat/ })).toHaveTextContent(
-    /Mon, 25 January 2027 · 21:07 · 12 Magh, 10:52 Nepal time.*Today/,
+    /Mon, 25 January 2027 · 9:07 pm · 12 Magh, 10:52 am Nepal time.*Today/,
   );
 });

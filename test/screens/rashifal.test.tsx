@@ -90,7 +90,7 @@ test.each([
   await press('Mina', 'radio');
   expect(screen.getByText('The daily reading of sign 12 for 2083-09-20.')).toBeTruthy();
   expect(screen.getByText('An earlier reading: 20 Poush 2083')).toBeTruthy();
-  expect(screen.getByText(/Last updated 20 Poush 2083, 07:30/)).toBeTruthy();
+  expect(screen.getByText(/Last updated 20 Poush 2083, 7:30 am/)).toBeTruthy();
 });
 
 test("another period's readings are refused, and leave the saved ones", async () => {

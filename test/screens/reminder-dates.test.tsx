@@ -42,7 +42,7 @@ describe('a shraddha added on the evening of 5 Kartik 2083, whose Dwadashi runs 
     await press(/Shukla Dwadashi/, 'radio');
     await press('Save');
     expect(phone.notifications.scheduled()).toMatchObject([
-      { path: expect.stringMatching('2084-06'), body: expect.stringMatching('Today, 07:00') },
+      { path: expect.stringMatching('2084-06'), body: expect.stringMatching('Today, 7:00 am') },
     ]);
   });
 
@@ -65,10 +65,10 @@ describe('a shraddha added on the evening of 5 Kartik 2083, whose Dwadashi runs 
 
   test('keeps a time that the user picked', async () => {
     await openApp('/reminder/new', evening());
-    await press('Time: 19:00');
+    await press('Time: 7:00 pm');
     await press('Done');
     await press('Yearly by tithi', 'radio');
-    expect(screen.getByRole('button', { name: 'Time: 19:00' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Time: 7:00 pm' })).toBeTruthy();
   });
 });
 
