@@ -1,7 +1,5 @@
-import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { Card } from '@/components/ui/Card';
+import { View } from 'react-native';
+import { HeroCard } from '@/components/art/HeroCard';
 import { Text, type Tone } from '@/components/ui/Text';
 import type { Day } from '@/core/day/day';
 import { dayStrings } from '@/lib/day/strings';
@@ -9,8 +7,6 @@ import { holidayLabel } from '@/lib/day/words/holidays';
 import { occasionNames } from '@/lib/day/words/occasions';
 import { tithiWords } from '@/lib/day/words/tithi';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import palette from '@/lib/theme/palette.json';
-import { SHADOWS } from '@/lib/theme/use-theme';
 import { useToday } from '@/lib/time/use-time';
 
 function HeroPill({ label, tone = 'white' }: { label: string; tone?: Tone }) {
@@ -27,31 +23,13 @@ export function Hero({ day, onPress }: { day: Day; onPress?: () => void }) {
   const t = useStrings(dayStrings);
   const f = useFormat();
   const today = useToday();
-  const blend = useId();
   const { date, number } = day;
   const tithi = tithiWords(day, f);
   const occasions = occasionNames(day, f);
   const holiday = holidayLabel(day, f);
 
   return (
-    <Card testID="hero" onPress={onPress} className="bg-night p-0" style={SHADOWS.floating}>
-      <View aria-hidden className="absolute inset-0 overflow-hidden rounded-[11px]">
-        <Svg
-          style={StyleSheet.absoluteFill}
-          width="100%"
-          height="100%"
-          viewBox="0 0 1 1"
-          preserveAspectRatio="none"
-        >
-          <Defs>
-            <LinearGradient id={blend} x1="0" y1="0" x2="1" y2="1">
-              <Stop offset="0" stopColor={palette.monthTones[(date.month - 1) % palette.monthTones.length]} />
-              <Stop offset="1" stopColor={palette.fixed.night} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="1" height="1" fill={`url(#${blend})`} />
-        </Svg>
-      </View>
+    <HeroCard testID="hero" onPress={onPress}>
       <View className="gap-3 p-5">
         <View className="flex-row flex-wrap items-start justify-between gap-x-2 gap-y-3">
           <View className="max-w-full">
@@ -78,6 +56,6 @@ export function Hero({ day, onPress }: { day: Day; onPress?: () => void }) {
           </View>
         )}
       </View>
-    </Card>
+    </HeroCard>
   );
 }

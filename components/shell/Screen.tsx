@@ -1,16 +1,14 @@
 import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LastLinkKeeper } from '@/components/tools/last-link';
 import { ToolMenu } from '@/components/tools/ToolMenu';
-import { IconButton } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { commonStrings } from '@/lib/i18n/common-strings';
-import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
-import { useTabBarTop } from './TabBar';
+import { Header, HeroHeader, type HeaderProps } from './Header';
+import { useHasTabs, useTabBarTop } from './TabBar';
 import { useSystemBack } from './use-system-back';
 
 const WIDTHS = { prose: 680, cards: 1040, full: 1400 };
@@ -21,7 +19,8 @@ export function useContentStyle(width: keyof typeof WIDTHS = 'prose'): ViewStyle
     width: '100%',
     maxWidth: WIDTHS[width],
     alignSelf: 'center',
-    padding: 16,
+    paddingHorizontal: 16,
+    paddingTop: 4,
     paddingBottom: useTabBarTop() + 24,
   };
 }
@@ -32,77 +31,100 @@ export function goBack(fallback = '/') {
   else router.replace(fallback);
 }
 
-interface ScreenProps {
-  /** A string, or Home's mark. */
-  title: ReactNode;
+function Footer({ maxWidth, children }: { maxWidth: number; children: ReactNode }) {
+  const tabBarTop = useTabBarTop();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="border-t border-hairline" style={{ paddingBottom: useHasTabs() ? tabBarTop : bottom }}>
+      <View className="w-full gap-2 self-center px-4 py-2.5" style={{ maxWidth }}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface ScreenProps extends HeaderProps {
   /** A tab has no Back button; a tool has the tools menu on wide screens. */
   kind?: 'tab' | 'tool' | 'page';
-  /** The header's one action. */
-  action?: ReactNode;
+  /** A `<HeroCard bleed>` that holds the heading. It replaces the header and scrolls with the children. */
+  hero?: ReactNode;
+  /** Stays in view under the content, such as a form's Save. */
+  footer?: ReactNode;
   width?: keyof typeof WIDTHS;
   /** False where the children bring their own list. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  onBack?: () => void;
   children: ReactNode;
 }
 
 /** The frame of every screen: header, safe areas, keyboard and scrolling, with 12 between children. */
 export function Screen({
-  title,
   kind = 'page',
-  action,
-  width,
+  hero,
+  footer,
+  width = 'prose',
   scroll = true,
   scrollRef,
   onBack,
   children,
+  ...header
 }: ScreenProps) {
-  const t = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
-  const content = useContentStyle(width);
+  const content = [useContentStyle(width), { gap: 12 }, !!footer && { paddingBottom: 16 }];
+  const maxWidth = WIDTHS[width];
   // A browser would otherwise let the keyboard reach the screens that lie beneath this one.
   const focused = useIsFocused();
-  const back = onBack ?? (() => goBack(kind === 'tool' ? '/tools' : '/'));
-  useSystemBack(focused && kind !== 'tab' ? back : undefined);
+  const back = kind === 'tab' ? undefined : (onBack ?? (() => goBack(kind === 'tool' ? '/tools' : '/')));
+  useSystemBack(focused ? back : undefined);
 
   return (
     <View
       role="main"
-      className={classes('flex-1 bg-page', !focused && 'web:invisible')}
-      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      className={classes(
+        'flex-1 flex-row bg-page',
+        hero ? 'border-hero-top' : 'border-page',
+        !focused && 'web:invisible',
+      )}
+      // The top border lies under the status bar, and carries a hero's sky up there.
+      style={{
+        borderTopWidth: insets.top,
+        paddingLeft: isWide ? 0 : insets.left,
+        paddingRight: insets.right,
+      }}
     >
       {kind === 'tool' && <LastLinkKeeper />}
+      {kind === 'tool' && isWide && <ToolMenu />}
+      {!!hero && focused && <StatusBar style="light" />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="min-h-16 flex-row items-center gap-1 border-b border-hairline px-2 py-1">
-          {kind !== 'tab' && <IconButton label={t.back} icon="arrow-back-outline" onPress={back} />}
-          {typeof title === 'string' ? (
-            <Text variant="title" level={1} className={classes('flex-1', kind === 'tab' && 'pl-2')}>
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
-          {action}
-        </View>
-        <View className="flex-1 flex-row">
-          {kind === 'tool' && isWide && <ToolMenu />}
-          <View className="flex-1">
-            {scroll ? (
-              <ScrollView
-                ref={scrollRef}
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[content, { gap: 12 }]}
-              >
-                {children}
-              </ScrollView>
+        {!hero && (
+          <View className="w-full self-center" style={{ maxWidth }}>
+            <Header {...header} onBack={back} />
+          </View>
+        )}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={!hero && content}
+          >
+            {hero ? (
+              <>
+                <View className="mb-2 w-full self-center" style={{ maxWidth }}>
+                  <HeroHeader action={header.action} onBack={back} />
+                  {hero}
+                </View>
+                <View style={content}>{children}</View>
+              </>
             ) : (
               children
             )}
-          </View>
-        </View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && <Footer maxWidth={maxWidth}>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );

@@ -28,6 +28,8 @@ const TABS = [
 /** The ritual reader is a plain page, and a form is left by Save or Back. */
 const WITHOUT_TABS = /^\/(karmakanda|reminder)\/./;
 
+export const useHasTabs = () => !WITHOUT_TABS.test(usePathname());
+
 const HEIGHT = 60;
 const LIFT = 6;
 

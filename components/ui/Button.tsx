@@ -7,10 +7,13 @@ import { Touch, type TouchProps } from './Touch';
 
 const VARIANTS = {
   primary: { surface: 'border-brand bg-brand', tone: 'on-brand' },
-  secondary: { surface: 'border-hairline bg-card', tone: 'ink' },
+  secondary: { surface: 'border-hairline bg-card', tone: 'brand' },
   quiet: { surface: 'border-transparent', tone: 'brand' },
   danger: { surface: 'border-red bg-red', tone: 'on-brand' },
   'quiet-danger': { surface: 'border-hairline bg-card', tone: 'red' },
+  gold: { surface: 'border-gold bg-gold', tone: 'night' },
+  'on-hero': { surface: 'border-hero-card bg-hero-card', tone: 'white' },
+  'quiet-on-hero': { surface: 'border-transparent', tone: 'white' },
 } satisfies Record<string, { surface: string; tone: Tone }>;
 
 interface ButtonProps extends Omit<TouchProps, 'children'> {
@@ -37,7 +40,7 @@ export function Button({
       disabled={disabled || busy}
       aria-busy={busy}
       className={classes(
-        'min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded-lg border px-4 py-2',
+        'min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-1.5',
         surface,
         className,
       )}
@@ -46,9 +49,9 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[tone]} />
       ) : (
-        icon && <Icon name={icon} tone={tone} />
+        icon && <Icon name={icon} tone={tone} size={18} />
       )}
-      <Text variant="label" tone={tone} className="shrink text-center">
+      <Text variant="label" tone={tone} className="shrink pt-0.5 text-center">
         {label}
       </Text>
     </Touch>
@@ -70,7 +73,7 @@ export function IconButton({
       className={classes('h-11 w-11 items-center justify-center rounded-lg border', surface, className)}
       {...props}
     >
-      <Icon name={icon} tone={tone} />
+      <Icon name={icon} tone={tone} size={22} />
     </Touch>
   );
 }

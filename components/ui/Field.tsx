@@ -39,7 +39,7 @@ export function Field({
   useAnnouncement(error);
   return (
     <View className={classes('gap-1', className)}>
-      <Text variant="caption" tone="soft">
+      <Text variant="link" tone="soft">
         {props.label}
       </Text>
       <Input aria-invalid={!!error} className={classes(error && 'border-red', inputClassName)} {...props} />
@@ -107,7 +107,7 @@ export function PickerField({
 }: PickerFieldProps) {
   return (
     <View className={classes('gap-1', className)}>
-      <Text variant="caption" tone="soft" aria-hidden>
+      <Text variant="link" tone="soft" aria-hidden>
         {label}
       </Text>
       <Touch
@@ -115,7 +115,7 @@ export function PickerField({
         onPress={onPress}
         className={classes(BOX, 'flex-row items-center justify-between gap-1')}
       >
-        <Text variant="heading" className="shrink">
+        <Text variant="row" className="shrink pt-0.5">
           {value}
         </Text>
         <Icon name={icon} tone="soft" size={16} />

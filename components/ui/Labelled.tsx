@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 export function Labelled({ label, hint, children }: { label: string; hint?: string; children: ReactNode }) {
   return (
     <View className="gap-1">
-      <Text variant="caption" tone="soft" aria-hidden>
+      <Text variant="link" tone="soft" aria-hidden>
         {label}
       </Text>
       {children}

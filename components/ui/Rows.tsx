@@ -2,20 +2,24 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 import { Icon, type IconName } from './Icon';
+import { IconBox } from './LeadingBox';
 import { Text, type Tone } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
 interface RowProps extends Pick<
   TouchProps,
-  'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'className'
+  'onPress' | 'role' | 'aria-checked' | 'aria-expanded' | 'aria-label' | 'disabled' | 'className'
 > {
   title: string;
-  detail?: string;
+  /** Words, which may hold a nested Text in another tone. */
+  detail?: ReactNode;
   tone?: Tone;
   icon?: IconName;
   leading?: ReactNode;
   /** Shown at the end in place of the chevron. Nothing pressable: put a second button beside the row. */
   trailing?: ReactNode;
+  /** A short fact at the end, such as "In 6 days", in place of the chevron. It wraps under large text. */
+  aside?: ReactNode;
   /** Shown under the title and detail. */
   children?: ReactNode;
 }
@@ -28,17 +32,22 @@ export function Row({
   icon,
   leading,
   trailing,
+  aside,
   children,
   className,
   ...props
 }: RowProps) {
-  const layout = classes('min-h-14 flex-row items-center gap-3 px-4 py-2.5', className);
+  const layout = classes(
+    'min-h-[58px] flex-row items-center gap-2 py-[7px]',
+    icon || leading ? 'px-3' : 'px-4',
+    className,
+  );
   const content = (
     <>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        {icon ? <Icon name={icon} tone={tone ?? 'brand'} /> : leading}
-        <View className={leading ? 'min-w-[6rem] flex-1' : 'min-w-[5rem] flex-1'}>
-          <Text variant="label" tone={tone}>
+        {icon ? <IconBox round icon={icon} tone={tone === 'red' ? 'red' : 'brand'} /> : leading}
+        <View className="min-w-[6rem] flex-1 pt-0.5">
+          <Text variant="row" tone={tone}>
             {title}
           </Text>
           {!!detail && (
@@ -48,8 +57,15 @@ export function Row({
           )}
           {children}
         </View>
+        {typeof aside === 'string' ? (
+          <Text variant="link" tone="soft">
+            {aside}
+          </Text>
+        ) : (
+          aside
+        )}
       </View>
-      {trailing ?? (props.onPress && <Icon name="chevron-forward-outline" tone="soft" size={16} />)}
+      {trailing ?? (props.onPress && !aside && <Icon name="chevron-forward-outline" tone="soft" size={16} />)}
     </>
   );
   return props.onPress ? (
@@ -132,7 +148,7 @@ export function DetailRow({
 function DetailValue({ value, hint }: { value: string; hint?: string }) {
   return (
     <View>
-      <Text variant="heading" className="text-right">
+      <Text variant="row" className="text-right">
         {value}
       </Text>
       {!!hint && (

@@ -96,7 +96,7 @@ function ShownSheet({
             onAccessibilityEscape={onClose}
             style={{ paddingBottom: isTablet ? 0 : insets.bottom }}
           >
-            <View className="flex-row items-center justify-between gap-2 py-1.5 pl-4 pr-1.5">
+            <View className="flex-row items-center justify-between gap-2 pb-1.5 pl-[18px] pr-2 pt-2.5">
               <Text variant="heading" level={2} className="shrink">
                 {title}
               </Text>

@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-interface Step {
+export interface Step {
   label: string;
   disabled?: boolean;
   onPress(): void;

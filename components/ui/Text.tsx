@@ -4,12 +4,17 @@ import { classes } from '@/lib/theme/classes';
 const inBrowser = Platform.OS === 'web';
 
 const VARIANTS = {
+  date: 'text-date font-bold',
+  'date-en': 'text-date-en font-bold',
   hero: 'text-hero font-bold',
   result: 'text-result font-bold',
+  screen: 'text-screen font-bold',
   title: 'text-title font-bold',
-  heading: 'text-heading font-semibold',
+  heading: 'text-heading font-bold',
+  row: 'text-row font-semibold',
   body: 'text-body font-normal',
   label: 'text-body font-semibold',
+  link: 'text-link font-semibold',
   caption: 'text-caption font-normal',
   small: 'text-small font-normal',
   numeral: 'text-numeral font-bold',
@@ -25,6 +30,7 @@ const TONES = {
   'on-brand': 'text-on-brand',
   white: 'text-white',
   gold: 'text-gold',
+  night: 'text-night',
   'hero-soft': 'text-hero-soft',
   'hero-red': 'text-hero-red',
 };

@@ -7,11 +7,16 @@ const merge = extendTailwindMerge({
       'font-size': [
         {
           text: [
+            'date',
+            'date-en',
             'hero',
             'result',
+            'screen',
             'title',
             'heading',
+            'row',
             'body',
+            'link',
             'caption',
             'small',
             'numeral',

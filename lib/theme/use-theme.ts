@@ -11,11 +11,12 @@ const COLOURS: Record<Scheme, Record<ColourRole, string>> = {
 };
 
 export const SHADOWS = {
-  card: { boxShadow: `0 1px 2px ${palette.light.ink}0d` },
   floating: { boxShadow: `0 6px 16px ${palette.light.ink}1f` },
 };
 
 export const SchemeContext = createContext<Scheme>('light');
+
+export const useIsDark = () => use(SchemeContext) === 'dark';
 
 /** The colours by role, for what a class cannot reach: icons, drawings and native props. */
 export const useColours = () => COLOURS[use(SchemeContext)];
