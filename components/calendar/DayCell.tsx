@@ -7,7 +7,7 @@ import { dayToAd } from '@/core/dates/gregorian';
 import type { DayNumber } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';
 import { mainFestivals } from '@/core/day/festivals';
-import { holidayReach, isDayOff } from '@/core/day/holidays';
+import { dayOffOf, officeEntriesOf } from '@/core/day/holidays';
 import { hasMuhuratMark } from '@/core/day/muhurats';
 import { calendarStrings } from '@/lib/calendar/strings';
 import { holidayLabel } from '@/lib/day/words/holidays';
@@ -20,6 +20,9 @@ export const CELL = 'w-[14.28%] border-l border-t border-hairline';
 
 export const MARKS = {
   holiday: 'h-[3px] bg-red',
+  // iOS dashes a border only when all four sides have one.
+  expected: 'h-0.5 border border-dashed border-red',
+  officeEvent: 'h-2 w-1.5 bg-brand',
   festival: 'h-1.5 w-1.5 rotate-45 bg-saffron',
   muhurat: 'h-1.5 w-1.5 rounded-full bg-green',
 };
@@ -44,10 +47,11 @@ interface DayCellProps {
 
 export const DayCell = memo(function DayCell({ day, today, selected, roomy, f, onPress }: DayCellProps) {
   const { number, date } = day;
-  const holiday = holidayReach(day);
-  const national = holiday === 'national';
+  const { isOff, holiday, expected } = dayOffOf(day);
+  const mine = holiday === 'mine';
+  const officeDays = officeEntriesOf(day);
   const muhurat = hasMuhuratMark(day);
-  const occasions = occasionNames(day, f);
+  const occasions = [...occasionNames(day, f), ...officeDays.map(({ name }) => name)];
   const [tithi, skippedTithi] = tithiCellNames(day, f, { narrow: !roomy });
   const adDay = dayToAd(number).day;
   const shownAd = adDay === 1 ? f.adShort(number) : f.number(adDay);
@@ -64,7 +68,8 @@ export const DayCell = memo(function DayCell({ day, today, selected, roomy, f, o
     holidayLabel(day, f),
     muhurat && calendarStrings[f.language].muhurat,
   ];
-  const ground = national ? 'bg-red-wash' : today ? 'bg-brand-wash' : 'bg-card';
+  const wash = expected ? 'bg-card' : 'bg-red-wash';
+  const ground = mine ? wash : today ? 'bg-brand-wash' : 'bg-card';
 
   return (
     <Touch
@@ -75,7 +80,7 @@ export const DayCell = memo(function DayCell({ day, today, selected, roomy, f, o
       <Text fit variant="cell" tone="soft" className="max-w-none">
         {tithi}
       </Text>
-      <Numeral text={numeral} red={isDayOff(day)} />
+      <Numeral text={numeral} red={isOff} />
       <Text variant="cell" tone="soft">
         {shownAd}
       </Text>
@@ -87,7 +92,7 @@ export const DayCell = memo(function DayCell({ day, today, selected, roomy, f, o
       {named.length > 0 && (
         <Text
           variant="cell"
-          tone={national ? 'red' : 'saffron'}
+          tone={mine ? 'red' : 'saffron'}
           className="px-1.5 pb-1.5 text-center font-semibold"
         >
           {named.join('\n')}
@@ -98,7 +103,14 @@ export const DayCell = memo(function DayCell({ day, today, selected, roomy, f, o
       )}
       {mainFestivals(day).length > 0 && <View className={`absolute bottom-1.5 left-1 ${MARKS.festival}`} />}
       {muhurat && <View className={`absolute bottom-1.5 right-1 ${MARKS.muhurat}`} />}
-      {holiday && <View className={`absolute bottom-0 ${national ? 'w-full' : 'w-3'} ${MARKS.holiday}`} />}
+      {holiday && (
+        <View
+          className={`absolute bottom-0 ${mine ? 'w-full' : 'w-3'} ${expected ? MARKS.expected : MARKS.holiday}`}
+        />
+      )}
+      {officeDays.some(({ kind }) => kind === 'event') && (
+        <View className={`absolute right-1 top-7 ${MARKS.officeEvent}`} />
+      )}
     </Touch>
   );
 });

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { DateBlock } from '@/components/ui/Tiles';
 import type { DayNumber } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';
-import { holidayReach } from '@/core/day/holidays';
+import { dayOffOf, officeEntriesOf } from '@/core/day/holidays';
 import { occasionsOf } from '@/core/day/occasions';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { calendarStrings } from '@/lib/calendar/strings';
@@ -22,7 +22,7 @@ export const MonthEvents = memo(function MonthEvents({ days, onPress }: MonthEve
   const t = useStrings(calendarStrings);
   const f = useFormat();
   const { holidays } = useAlmanac();
-  const eventful = days.filter((day) => occasionsOf(day).length > 0);
+  const eventful = days.filter((day) => occasionsOf(day).length + officeEntriesOf(day).length > 0);
   if (!eventful[0]) return null;
   return (
     <Section title={t.thisMonth}>
@@ -30,12 +30,12 @@ export const MonthEvents = memo(function MonthEvents({ days, onPress }: MonthEve
         {eventful.map((day, place) => (
           <Row
             key={place}
-            leading={<DateBlock day={day.number} holiday={holidayReach(day) === 'national'} />}
-            title={occasionNames(day, f).join(' · ')}
+            leading={<DateBlock day={day.number} holiday={dayOffOf(day).holiday === 'mine'} />}
+            title={[...occasionNames(day, f), ...officeEntriesOf(day).map(({ name }) => name)].join(' · ')}
             detail={`${f.weekday(day.number)}, ${f.adShort(day.number)}`}
             onPress={() => onPress(day.number)}
           >
-            {holidayReach(day) && (
+            {!!holidayLabel(day, f) && (
               <Text variant="caption" tone="red">
                 {holidayLabel(day, f)}
               </Text>
@@ -43,7 +43,7 @@ export const MonthEvents = memo(function MonthEvents({ days, onPress }: MonthEve
           </Row>
         ))}
       </RowsCard>
-      {!holidays.hasNotice(eventful[0].date.year) && (
+      {eventful[0].date.year < holidays.firstYear && (
         <Text variant="caption" tone="soft">
           {t.noNotice}
         </Text>

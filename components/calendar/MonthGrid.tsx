@@ -6,6 +6,7 @@ import type { DayNumber } from '@/core/dates/types';
 import { weekdayShortName } from '@/core/dates/names';
 import type { Day } from '@/core/day/day';
 import { calendarStrings } from '@/lib/calendar/strings';
+import { dayOffStrings } from '@/lib/day/words/holidays';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useLayout } from '@/lib/theme/use-theme';
 import { useToday } from '@/lib/time/use-time';
@@ -70,6 +71,7 @@ export const Legend = memo(function Legend() {
   const entries = [
     [t.holiday, `w-4 ${MARKS.holiday}`],
     [t.groupHoliday, `w-1.5 ${MARKS.holiday}`],
+    [useStrings(dayOffStrings).expectedHoliday, `w-4 ${MARKS.expected}`],
     [t.festival, MARKS.festival],
     [t.muhurat, MARKS.muhurat],
   ];

@@ -6,6 +6,7 @@ import { OptionRow } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
 import { isoMonth } from '@/core/dates/iso';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useDayContext } from '@/lib/day/use-day';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { createPrintContext } from '@/lib/print/page';
@@ -49,8 +50,8 @@ export function PrintScreen() {
 function Chooser({ selection }: { selection: Selection }) {
   const t = useStrings(printStrings);
   const f = useFormat();
-  const almanac = useAlmanac();
-  const context = useMemo(() => createPrintContext(almanac, f), [almanac, f]);
+  const dayContext = useDayContext();
+  const context = useMemo(() => createPrintContext(dayContext, f), [dayContext, f]);
   const change = (part: Partial<Selection>) => putInLink({ ...selection, ...part });
   const Output = selection.what === 'calendar' || selection.what === 'panchanga' ? MonthOutput : YearOutput;
   return (

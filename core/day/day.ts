@@ -2,10 +2,13 @@ import type { Almanac } from '../almanac/pack/types';
 import { daysOfMonth, type YearMonth } from '../dates/months';
 import { addDays, type BsDate, type DayNumber } from '../dates/types';
 import type { City } from '../places/types';
+import type { Office } from './office';
 
 /** All that a day's facts depend on, apart from its date. */
 export interface DayContext {
   readonly almanac: Almanac;
+  /** The user's office or school, once anything about it has been chosen. */
+  readonly office?: Office;
   /** Where the user is, unless that is Kathmandu. Its facts stand beside Nepal's and never replace them. */
   readonly city?: City;
 }

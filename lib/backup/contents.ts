@@ -2,7 +2,7 @@ import { cityChoiceOf } from '@/lib/places/city';
 import { forexPreferencesOf } from '@/lib/forex/preferences';
 import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
 import { shortlistOf } from '@/lib/muhurat/shortlist';
-import { holidayGroupsOf } from '@/lib/office/date-tools/use-holiday-groups';
+import { officeOf } from '@/lib/day/office';
 import { readingsOf } from '@/lib/palm/reading';
 import { morningOf, storedRemindersOf } from '@/lib/reminders/records';
 import { settingsOf } from '@/lib/runtime/settings';
@@ -20,7 +20,7 @@ export const BACKUP_SECTIONS = [
   recordSection(karmakandaPreferencesOf),
   collectionSection(readingsOf),
   recordSection(forexPreferencesOf),
-  recordSection(holidayGroupsOf),
+  recordSection(officeOf),
   recordSection(cityChoiceOf),
   recordSection(settingsOf),
 ];

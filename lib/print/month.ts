@@ -13,21 +13,27 @@ export const monthTitle = ({ f }: PrintContext, month: BsMonth) =>
 export const adSpan = ({ f }: PrintContext, { firstDay, days }: BsMonth) =>
   `${f.ad(firstDay)} – ${f.ad(addDays(firstDay, days - 1))}`;
 
-export const printedDays = ({ almanac }: PrintContext, { bsYear, bsMonth }: BsMonth) =>
-  monthAt({ almanac }, { year: bsYear, month: bsMonth });
+export const printedDays = ({ dayContext }: PrintContext, { bsYear, bsMonth }: BsMonth) =>
+  monthAt(dayContext, { year: bsYear, month: bsMonth });
 
-/** A day's festivals, then its holidays in bold. */
+/** A day's festivals, then its holidays in bold. The sheet's styles put the word after an expected one. */
 export const eventsMarkup = (events: readonly EventWords[]): Markup[] =>
-  events.map(({ name, isHoliday, groups }) =>
+  events.map(({ name, isHoliday, groups, expected, entry }) =>
     isHoliday
-      ? markup`<span class="red"><b>${name}</b>${groups.length > 0 && ` (${groups.join(', ')})`}</span>`
-      : markup`<span>${name}</span>`,
+      ? markup`<span class="red ${expected && 'expected'}"><b>${name}</b>${groups.length > 0 && ` (${groups.join(', ')})`}</span>`
+      : markup`<span class="${entry && 'own'}">${name}</span>`,
   );
+
+/** Nothing, in a year whose holiday notice is out. */
+export function holidayCautions({ almanac: { holidays }, t }: PrintContext, year: number): string[] {
+  if (holidays.hasNotice(year)) return [];
+  return [year < holidays.firstYear ? t.holidaysUnknown : t.holidaysExpected];
+}
 
 /** What a reader must know before trusting the month's festivals and holidays. */
 export function monthCautions(context: PrintContext, month: BsMonth): string[] {
-  const { almanac, f, t } = context;
-  const cautions = almanac.holidays.hasNotice(month.bsYear) ? [] : [t.holidaysUnknown];
+  const { f } = context;
+  const cautions = holidayCautions(context, month.bsYear);
   const mayMove = printedDays(context, month).some(festivalMayMove);
   return mayMove ? [...cautions, festivalStrings[f.language].unsettled] : cautions;
 }

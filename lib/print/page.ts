@@ -1,5 +1,5 @@
 import { NEPAL_ZONE } from '@/core/dates/zone';
-import type { Almanac } from '@/core/almanac/pack/types';
+import type { DayContext } from '@/core/day/day';
 import { createFormatter, type FormatOptions } from '@/lib/i18n/formatter';
 import { PRINT_FONTS, type PrintJob } from '@/lib/services/printer';
 import { cautionOf, standingOf } from '@/lib/sources/status-text';
@@ -12,22 +12,28 @@ export type PrintContext = ReturnType<typeof createPrintContext>;
 
 /** Paper and files travel, so their times are Nepal's wherever they were made. */
 export function createPrintContext(
-  almanac: Almanac,
+  dayContext: DayContext,
   { language, numerals, hourCycle }: Pick<FormatOptions, 'language' | 'numerals' | 'hourCycle'>,
 ) {
+  const { almanac } = dayContext;
   const f = createFormatter({ language, numerals, hourCycle, zone: NEPAL_ZONE, calendar: almanac.calendar });
-  return { almanac, f, t: printStrings[language] };
+  return { almanac, dayContext, f, t: printStrings[language] };
 }
 
-interface Page extends Omit<PrintJob, 'html'> {
+interface Table {
+  headings: readonly string[];
+  rows: readonly Markup[];
+}
+
+/** One side of A4, filled by a table or by any other markup. */
+export type Sheet = (Table | { body: Markup }) & {
   year: number;
   title: string;
   subtitle: string;
-  css: string;
-  headings: readonly string[];
-  rows: readonly Markup[];
   notes: readonly string[];
-}
+};
+
+type Printout = Pick<PrintJob, 'name' | 'orientation'> & { css: string };
 
 /** A4, less a millimetre of height so that rounding never starts a second page. */
 const SIZES = { portrait: 'width:210mm;height:296mm', landscape: 'width:297mm;height:209mm' };
@@ -42,9 +48,11 @@ const BASE_CSS = `
 article{${COLOURS};-webkit-text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 article{padding:9mm 10mm;display:flex;flex-direction:column;color:var(--ink);font:7pt/1.4 ${PRINT_FONTS.regular},sans-serif}
 b,h1,th{font-family:${PRINT_FONTS.bold},sans-serif;font-weight:400}
-header{display:flex;align-items:baseline;justify-content:space-between;margin-bottom:1mm}
-h1{font-size:20pt;color:var(--brand)}
-header p{font-size:10pt;color:var(--soft)}
+article+article{break-before:page}
+header{display:flex;align-items:center;justify-content:space-between;margin-bottom:1mm}
+h1{flex:none;font-size:20pt;color:var(--brand)}
+header p{margin-left:5mm;font-size:10pt;line-height:1.25;text-align:right;color:var(--soft)}
+header b{display:block;font-size:1.15em;color:var(--ink)}
 main{flex:1;min-height:0}
 table{width:100%;border-collapse:collapse}
 th{padding:.8mm 1.2mm;background:var(--brand);color:var(--on-brand);text-align:left}
@@ -52,19 +60,31 @@ td{border-bottom:.2mm solid var(--hairline)}
 footer{display:flex;align-items:flex-end;justify-content:space-between;margin-top:2mm;color:var(--soft)}
 footer>b{margin-left:8mm;font-size:10pt;color:var(--brand)}
 .soft{color:var(--soft)}
-.red{color:var(--red)}`;
+.red{color:var(--red)}
+.own{color:var(--brand)}`;
 
-/** A table on one A4 sheet, whose foot says how far the year can be trusted. */
-export function printPage({ almanac, f, t }: PrintContext, page: Page): PrintJob {
-  const { name, orientation } = page;
-  const headings = page.headings.map((heading) => markup`<th>${heading}</th>`);
-  const status = almanac.status(page.year);
-  const { source } = markup`<style>${new Markup(BASE_CSS + page.css)}</style>
-<article lang="${f.language}" style="${SIZES[orientation]}">
-<header><h1>${page.title}</h1><p>${page.subtitle}</p></header>
-<main><table><thead><tr>${headings}</tr></thead><tbody>${page.rows}</tbody></table></main>
-<footer><div><p>${page.notes.join(' ')} ${cautionOf(status, f)}</p>
+const tableOf = ({ headings, rows }: Table) =>
+  markup`<table><thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead><tbody>${rows}</tbody></table>`;
+
+function article({ almanac, dayContext, f, t }: PrintContext, { orientation }: Printout, sheet: Sheet) {
+  const status = almanac.status(sheet.year);
+  const office = dayContext.office?.name;
+  return markup`<article lang="${f.language}" style="${SIZES[orientation]}">
+<header><h1>${sheet.title}</h1><p>${office && markup`<b>${office}</b>`}${sheet.subtitle}</p></header>
+<main>${'body' in sheet ? sheet.body : tableOf(sheet)}</main>
+<footer><div><p>${sheet.notes.join(' ')} ${cautionOf(status, f)}</p>
 <p><b>${standingOf(status, f)}</b></p></div><b>${t.brand}</b></footer>
 </article>`;
-  return { name, orientation, html: source };
 }
+
+/** Each sheet's head names the user's office, and its foot says how far the year can be trusted. */
+export function printSheets(context: PrintContext, printout: Printout, sheets: readonly Sheet[]): PrintJob {
+  const { name, orientation, css } = printout;
+  const expected = `span.expected::after{content:' (${context.t.expected})';font-size:.85em}`;
+  const { source } = markup`<style>${new Markup(BASE_CSS + expected + css)}</style>
+${sheets.map((sheet) => article(context, printout, sheet))}`;
+  return { name, orientation, html: source, sheets: sheets.length };
+}
+
+export const printPage = (context: PrintContext, page: Printout & Sheet) =>
+  printSheets(context, page, [page]);

@@ -37,6 +37,9 @@ export const printStrings = defineStrings({
       'Red marks a day off, and holidays are named in bold. Tithis are those at sunrise in Kathmandu; “then” marks one that holds no sunrise.',
     panchangaKey:
       'Times are when each element ends, in Nepal time; + marks one after midnight. Sunrise and sunset are Kathmandu’s. Holidays are in bold.',
+    expected: 'expected',
+    holidaysExpected:
+      'The government’s notice for this year is not out, so its public holidays are the expected ones.',
     holidaysUnknown: 'This year’s public holidays are not known, so none is marked.',
     datesFrom: (publishers: string) => `Date published by ${publishers}`,
     columns: {
@@ -91,6 +94,8 @@ export const printStrings = defineStrings({
       'रातो अङ्कले बिदाको दिन जनाउँछ; बिदाको नाम मोटो अक्षरमा छ। तिथि काठमाडौंको सूर्योदयकालीन हो; “त्यसपछि” भनी दिइएको चाहिँ क्षय तिथि हो।',
     panchangaKey:
       'तिथि आदि सकिने बेला नेपाली समयमा दिइएको छ; + ले मध्यरातपछिको समय जनाउँछ। सूर्योदय र सूर्यास्त काठमाडौंका हुन्। बिदाको नाम मोटो अक्षरमा छ।',
+    expected: 'सम्भावित',
+    holidaysExpected: 'यो सालको सरकारी सूचना आइनसकेकाले सार्वजनिक बिदा सम्भावित मात्र हुन्।',
     holidaysUnknown: 'यो सालका सार्वजनिक बिदा थाहा नभएकाले देखाइएका छैनन्।',
     datesFrom: (publishers) => `मितिको स्रोत: ${publishers}`,
     columns: {

@@ -1,13 +1,14 @@
 /** The font families that a printout may use. They are the names under which the app loads them. */
 export const PRINT_FONTS = { regular: 'NotoSansDevanagari_400Regular', bold: 'NotoSansDevanagari_700Bold' };
 
-/** An A4 sheet. */
+/** One A4 sheet or several. */
 export interface PrintJob {
   /** The PDF's name, without ".pdf". */
   name: string;
   orientation: 'portrait' | 'landscape';
-  /** An HTML fragment that brings its own styles and margins. */
+  /** An HTML fragment that brings its own styles and margins, with an `article` for each sheet. */
   html: string;
+  sheets: number;
 }
 
 export interface Printer {

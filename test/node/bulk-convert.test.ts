@@ -8,7 +8,7 @@ import { bulkWords } from '@/lib/office/bulk/words';
 import { createPrintContext } from '@/lib/print/page';
 
 const almanac = openPackFile();
-const { f } = createPrintContext(almanac, { language: 'en', numerals: 'latin' });
+const { f } = createPrintContext({ almanac }, { language: 'en', numerals: 'latin' });
 const seeded = { seed: 2083, numRuns: 150 };
 
 function convert(text, { era = 'BS', order = undefined, column = undefined } = {}) {

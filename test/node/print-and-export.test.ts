@@ -13,9 +13,9 @@ import { wallCalendar } from '@/lib/print/wall-calendar';
 
 const almanac = openPackFile();
 const { calendar } = almanac;
-const inEnglish = (source) => createPrintContext(source, { language: 'en', numerals: 'latin' });
+const inEnglish = (source) => createPrintContext({ almanac: source }, { language: 'en', numerals: 'latin' });
 const english = inEnglish(almanac);
-const nepali = createPrintContext(almanac, { language: 'ne', numerals: 'devanagari' });
+const nepali = createPrintContext({ almanac }, { language: 'ne', numerals: 'devanagari' });
 
 const textOf = (job) => job.html.replace(/(<[^>]*>|\s)+/g, ' ');
 const printouts = (context, year) => [

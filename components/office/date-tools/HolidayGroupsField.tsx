@@ -6,11 +6,11 @@ import { PickerField } from '@/components/ui/Field';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { DEFAULT_REGION, regionOf, REGIONS } from '@/core/almanac/festivals/scopes';
+import { DEFAULT_REGION, regionOf, REGIONS, withScope } from '@/core/almanac/festivals/scopes';
 import { NATIONAL } from '@/core/almanac/festivals/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dateToolStrings } from '@/lib/office/date-tools/strings';
-import { useHolidayGroups } from '@/lib/office/date-tools/use-holiday-groups';
+import { useOffice } from '@/lib/office/calendar/use-office';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 
@@ -19,7 +19,12 @@ export function HolidayGroupsField() {
   const common = useStrings(commonStrings);
   const f = useFormat();
   const all = useAlmanac().holidays.scopes();
-  const { scopes, choose } = useHolidayGroups();
+  const {
+    office: { scopes },
+    update,
+  } = useOffice();
+  const choose = (id: string, on: boolean) =>
+    update((now) => ({ scopes: on ? withScope(now.scopes, id) : now.scopes.filter((each) => each !== id) }));
   const [open, setOpen] = useState(false);
   const region = regionOf(scopes) ?? DEFAULT_REGION;
   const applies = (id: string) => [NATIONAL, region, ...scopes].includes(id);

@@ -9,7 +9,7 @@ import { NATIONAL } from '@/core/almanac/festivals/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dateToolStrings } from '@/lib/office/date-tools/strings';
 import { useDuration } from '@/lib/office/date-tools/use-duration';
-import { useHolidayGroups } from '@/lib/office/date-tools/use-holiday-groups';
+import { useOffice } from '@/lib/office/calendar/use-office';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { HolidayGroupsField } from './HolidayGroupsField';
@@ -35,7 +35,7 @@ function Count({ from, to }: { from: DayNumber; to: DayNumber }) {
   const f = useFormat();
   const duration = useDuration();
   const almanac = useAlmanac();
-  const { scopes } = useHolidayGroups();
+  const { scopes } = useOffice().office;
   const count = useMemo(() => workingDays(almanac, from, to, scopes), [almanac, from, to, scopes]);
   const yearsIn = (runs: readonly YearRun[]) =>
     f.digits(runs.map(({ first, last }) => (first === last ? first : `${first}–${last}`)).join(', '));

@@ -1,27 +1,42 @@
+import { NATIONAL } from '@/core/almanac/festivals/types';
 import type { Day } from '@/core/day/day';
-import { declaredHolidays, holidayReach } from '@/core/day/holidays';
+import { dayOffOf, holidaysOf, officeEntriesOf } from '@/core/day/holidays';
+import { OFFICE_KIND_NAMES } from '@/core/day/office';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
 import { inOneLine, type FactWords } from './fact';
 
-const strings = defineStrings({
-  en: { holiday: 'Holiday', publicHoliday: 'Public holiday' },
-  ne: { holiday: 'बिदा', publicHoliday: 'सार्वजनिक बिदा' },
+export const dayOffStrings = defineStrings({
+  en: { holiday: 'Holiday', publicHoliday: 'Public holiday', expectedHoliday: 'Expected holiday' },
+  ne: { holiday: 'बिदा', publicHoliday: 'सार्वजनिक बिदा', expectedHoliday: 'सम्भावित बिदा' },
 });
 
-/** "Public holiday", or whom the day off is for: "Holiday: Women". */
-export function holidayLabel(day: Day, f: Formatter): string | undefined {
-  const t = strings[f.language];
-  const reach = holidayReach(day);
-  if (!reach) return undefined;
-  if (reach === 'national') return t.publicHoliday;
-  const scopes = new Set(declaredHolidays(day).map(({ scope }) => f.name(scope.name)));
-  return inOneLine({ label: t.holiday, value: [...scopes].join(', ') });
+function publicLabel(day: Day, f: Formatter): string | undefined {
+  const t = dayOffStrings[f.language];
+  const holidays = holidaysOf(day);
+  if (!holidays[0]) return undefined;
+  const expected = holidays[0].basis === 'expected';
+  if (holidays[0].scope.id === NATIONAL) return expected ? t.expectedHoliday : t.publicHoliday;
+  const scopes = new Set(holidays.map(({ scope }) => f.name(scope.name)));
+  return inOneLine({ label: expected ? t.expectedHoliday : t.holiday, value: [...scopes].join(', ') });
 }
 
-/** Each declared holiday by name, with whom it is for. */
+/** "Public holiday", "Expected holiday: Women", "Vacation" or "Public holiday · Office open". */
+export function holidayLabel(day: Day, f: Formatter): string | undefined {
+  const label = publicLabel(day, f);
+  const ruling = day.office && dayOffOf(day).ruling;
+  if (!ruling) return label;
+  const own = f.name(OFFICE_KIND_NAMES[ruling.kind]);
+  return label ? `${label} · ${own}` : own;
+}
+
+/** Each public holiday by name, with whom it is for. */
 export const holidayWords = (day: Day, f: Formatter): FactWords[] =>
-  declaredHolidays(day).map(({ name, scope }) => ({
-    label: strings[f.language].holiday,
+  holidaysOf(day).map(({ name, scope, basis }) => ({
+    label: dayOffStrings[f.language][basis === 'expected' ? 'expectedHoliday' : 'holiday'],
     value: `${f.name(name)} (${f.name(scope.name)})`,
   }));
+
+/** What the user's office adds: "Vacation: Winter break". */
+export const officeWords = (day: Day, f: Formatter): FactWords[] =>
+  officeEntriesOf(day).map(({ kind, name }) => ({ label: f.name(OFFICE_KIND_NAMES[kind]), value: name }));
