@@ -24,9 +24,16 @@ export const DAY_PERIODS: Record<Language, readonly DayPeriod[]> = {
   ],
 };
 
+export const holdsHour = ({ firstHour, hours }: Omit<DayPeriod, 'name'>, hour: number) =>
+  (hour - firstHour + 24) % 24 < hours;
+
+/** A period's hours in order, each from 0 to 23. */
+export const hoursOf = ({ firstHour, hours }: DayPeriod) =>
+  Array.from({ length: hours }, (_, index) => (firstHour + index) % 24);
+
 /** The period that holds an hour from 0 to 23. */
 export const periodAt = (hour: number, periods: readonly DayPeriod[]) =>
-  periods.find(({ firstHour, hours }) => (hour - firstHour + 24) % 24 < hours)!;
+  periods.find((period) => holdsHour(period, hour))!;
 
 /** What a clock's face shows for an hour from 0 to 23. */
 export const faceHour = (hour: number) => hour % 12 || 12;

@@ -8,7 +8,11 @@ export type DayNumber = number & { readonly unit: 'day' };
 /** Milliseconds since 1970-01-01T00:00Z. */
 export type Instant = number & { readonly unit: 'millisecond' };
 
-export type Era = 'BS' | 'AD';
+export const ERAS = ['BS', 'AD'] as const;
+
+export type Era = (typeof ERAS)[number];
+
+export const otherEra = (era: Era): Era => (era === 'BS' ? 'AD' : 'BS');
 
 /** How sure a BS year's month lengths are. */
 export type TableStatus = 'published' | 'disputed' | 'provisional';

@@ -4,6 +4,7 @@ export const dateStrings = defineStrings({
   en: {
     BS: 'BS',
     AD: 'AD',
+    inEra: (date: string, era: string) => `${date} ${era}`,
     nepalTime: 'Nepal time',
     zoneTime: (city: string) => `${city} time`,
     daysAway: (days: number) =>
@@ -30,6 +31,7 @@ export const dateStrings = defineStrings({
   ne: {
     BS: 'वि.सं.',
     AD: 'ई.सं.',
+    inEra: (date, era) => `${era} ${date}`,
     nepalTime: 'नेपाली समय',
     zoneTime: (city) => `${city}को समय`,
     daysAway: (days) =>

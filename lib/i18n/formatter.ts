@@ -87,6 +87,8 @@ export function createFormatter({
     number: (value: number) => digits(`${value}`),
     name: (name: Bilingual) => digits(name[language]),
     era: (era: Era) => words[era],
+    /** "2083 BS" or "वि.सं. २०८३". */
+    inEra: (text: string, era: Era) => words.inEra(text, words[era]),
     month,
     /** "23 Poush 2083" or "7 January 2027". */
     date,

@@ -114,11 +114,11 @@ test('the sankalpa can be filled in for another day and time', async ({ page, op
   await button(dates, 'Done').click();
   await button(page, /^Time:/).click();
   const times = page.getByRole('dialog', { name: 'Time', exact: true });
-  await times.getByText('02', { exact: true }).first().click();
+  await times.getByRole('radio', { name: '2', exact: true }).click();
   await button(times, 'Done').click();
   await expect(times).toHaveCount(0);
   await button(page, 'Done').click();
-  await expect(page.getByText(/24 Poush 2083, 02:\d\d/)).toBeVisible();
+  await expect(page.getByText(/24 Poush 2083, 2:\d\d am/)).toBeVisible();
   await expect(page.getByText('शुक्लपक्षे गुरुवासरान्वितायां प्रतिपदि')).toBeVisible();
 });
 

@@ -31,10 +31,10 @@ describe('today', () => {
 });
 
 describe('a day', () => {
-  test('names the date of an end that falls on another one', async () => {
+  test('says when an end falls tomorrow', async () => {
     await openApp('/panchanga', createStandIns({ timeZone: 'Australia/Sydney' }));
     expect(screen.getByTestId('elements')).toHaveTextContent(
-      /Aunsiuntil 24 Poush, 6:36 am.*Dhruvauntil 8:28 pm/,
+      /Aunsiuntil 6:36 am tomorrow.*Dhruvauntil 8:28 pm/,
     );
     expect(screen.getByTestId('now-mark')).toBeTruthy();
     await press('Next day');

@@ -1,23 +1,28 @@
 import { useState } from 'react';
-import { bsDate, type DayNumber, type Era } from '@/core/dates/types';
+import { View } from 'react-native';
+import { bsDate, otherEra, type DayNumber, type Era } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { classes } from '@/lib/theme/classes';
 import { useStartDay } from '@/lib/time/use-time';
 import { PickerField } from '../Field';
 import { Stepper } from '../Stepper';
+import { Text } from '../Text';
 import { DateSheet } from './DateSheet';
 
 interface DateFieldProps {
   label: string;
   value: DayNumber | undefined;
+  /** The era that it shows and opens in. */
   era?: Era;
+  error?: string;
   className?: string;
   onChange(day: DayNumber): void;
 }
 
-/** A field for one of the pack's days. */
-export function DateField({ label, value, era = 'BS', className, onChange }: DateFieldProps) {
+/** A field for one of the pack's days, with its date in the other calendar beneath. */
+export function DateField({ label, value, era = 'BS', error, className, onChange }: DateFieldProps) {
   const t = useStrings(commonStrings);
   const f = useFormat();
   const { calendar } = useAlmanac();
@@ -25,15 +30,21 @@ export function DateField({ label, value, era = 'BS', className, onChange }: Dat
   const [open, setOpen] = useState(false);
   const chosen = value !== undefined && calendar.hasDay(value);
   const date = calendar.toDate(era, chosen ? value : startDay);
+  const other = otherEra(era);
+  const note = error || (chosen && f.inEra(f.date(calendar.toDate(other, value)), other));
   return (
-    <>
+    <View className={classes('gap-1', className)}>
       <PickerField
         label={label}
         value={chosen ? f.date(date) : t.choose.day}
         icon="calendar-outline"
-        className={className}
         onPress={() => setOpen(true)}
       />
+      {!!note && (
+        <Text variant="caption" tone={error ? 'red' : 'soft'} role={error ? 'alert' : undefined}>
+          {note}
+        </Text>
+      )}
       <DateSheet
         visible={open}
         mode="day"
@@ -42,7 +53,7 @@ export function DateField({ label, value, era = 'BS', className, onChange }: Dat
         onDone={(picked) => onChange(calendar.toDay(picked))}
         onClose={() => setOpen(false)}
       />
-    </>
+    </View>
   );
 }
 
@@ -64,7 +75,7 @@ export function YearStepper({
     <>
       <Stepper
         className={className}
-        value={`${f.number(year)} ${f.era('BS')}`}
+        value={f.inEra(f.number(year), 'BS')}
         previous={{
           label: t.previousYear,
           disabled: year <= calendar.firstYear,

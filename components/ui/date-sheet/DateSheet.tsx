@@ -1,36 +1,34 @@
-import { useState } from 'react';
-import type { DateProblem } from '@/core/dates/errors';
-import { isDateProblem, parseEitherDate } from '@/core/dates/parse';
-import type { CivilDate, Era } from '@/core/dates/types';
-import { isUnfinished, wasPasted } from '@/core/dates/typing';
+import { View } from 'react-native';
+import { adMonthShortName } from '@/core/dates/names';
+import { ERAS, type CivilDate, type Era } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
+import { pickerStrings } from '@/lib/i18n/picker-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { useLayout } from '@/lib/theme/use-theme';
-import { Button } from '../Button';
+import { Segments } from '../Choices';
+import { PickerFooter } from '../PickerFooter';
 import { Sheet } from '../Sheet';
 import { Stepper } from '../Stepper';
+import { useSheetState } from '../use-sheet-state';
 import { DayGrid, OptionGrid, sequence } from './Grids';
+import { summaryOf, type DateMode } from './summary';
 import { TypedDateField } from './TypedDateField';
-
-const YEARS_A_PAGE = 20;
-
-/** How many days are offered in a BS year that the pack lacks. */
-const UNKNOWN_MONTH_DAYS = 30;
+import { useDateDraft } from './use-date-draft';
+import { YearPage } from './YearPage';
 
 interface DateSheetProps<E extends Era> {
   visible: boolean;
-  /** The finest part that is chosen. */
-  mode: 'year' | 'month' | 'day';
+  mode: DateMode;
   value: CivilDate<E>;
   title?: string;
   /** Also offers the year before the pack and the year after it; the caller says that they are not available. */
   pastEnds?: boolean;
+  /** Gets the date in the era of `value`, whichever it was chosen in. */
   onDone(date: CivilDate<E>): void;
   onClose(): void;
 }
 
-/** The app's one date picker. Only Done commits. */
+/** The app's one date picker. A day is picked or typed, in BS or AD. Only Done commits. */
 export function DateSheet<E extends Era>({
   visible,
   mode,
@@ -41,136 +39,100 @@ export function DateSheet<E extends Era>({
   onClose,
 }: DateSheetProps<E>) {
   const t = useStrings(commonStrings);
+  const words = useStrings(pickerStrings);
   const f = useFormat();
   const { calendar } = useAlmanac();
-  const { isWide } = useLayout();
-  const [typed, setTyped] = useState<{ text: string; problem?: DateProblem; halfTyped?: boolean }>();
-  const [changes, setChanges] = useState<Partial<CivilDate<E>>>({});
-  const [listedYear, setListedYear] = useState<number>();
-  const [wasVisible, setWasVisible] = useState(visible);
-  if (visible !== wasVisible) {
-    setWasVisible(visible);
-    if (visible) {
-      setTyped(undefined);
-      setChanges({});
-      setListedYear(undefined);
-    }
-  }
+  const draft = useDateDraft(value, visible, pastEnds ? 1 : 0);
+  const { date, firstYear, lastYear, typed, pick } = draft;
+  const { era, year } = date;
+  const [listedYear = mode === 'year' ? year : undefined, setListedYear] = useSheetState<number>(visible);
 
-  const margin = pastEnds ? 1 : 0;
-  const firstYear = calendar.toDate(value.era, calendar.firstDay).year - margin;
-  const lastYear = calendar.toDate(value.era, calendar.lastDay).year + margin;
-  const wanted = { ...value, ...changes };
-  const year = Math.min(Math.max(wanted.year, firstYear), lastYear);
-  const days = calendar.daysInMonth(value.era, year, wanted.month) ?? UNKNOWN_MONTH_DAYS;
-  const draft = { ...wanted, year, day: Math.min(wanted.day, days) };
-  const allowed = (date: CivilDate) =>
-    pastEnds || mode !== 'day' || typeof calendar.locate(date) === 'number';
-  const ready = allowed(draft) && !typed?.problem;
-
-  function change(part: Partial<CivilDate<E>>) {
-    setTyped(undefined);
-    setChanges({ ...changes, ...part });
-  }
-
-  function type(text: string) {
-    if (!text.trim()) return setTyped({ text });
-    const parsed = parseEitherDate(text, value.era, calendar);
-    const day = isDateProblem(parsed) ? parsed : calendar.locate(parsed);
-    if (typeof day !== 'number') {
-      const halfTyped = isUnfinished(day) && !wasPasted(typed?.text ?? '', text);
-      return setTyped({ text, problem: day, halfTyped });
-    }
-    setTyped({ text });
-    setChanges({ ...calendar.toDate(value.era, day), era: value.era });
-    setListedYear(undefined);
-  }
-
-  const pageYear = listedYear ?? (mode === 'year' ? year : undefined);
-  function yearPage(anchor: number) {
-    const start = anchor - (anchor % YEARS_A_PAGE);
-    const from = Math.max(start, firstYear);
-    const to = Math.min(start + YEARS_A_PAGE - 1, lastYear);
-    return (
-      <>
-        <Stepper
-          value={f.digits(`${from} – ${to}`)}
-          previous={{
-            label: t.earlierYears,
-            disabled: from === firstYear,
-            onPress: () => setListedYear(from - 1),
-          }}
-          next={{ label: t.laterYears, disabled: to === lastYear, onPress: () => setListedYear(to + 1) }}
-          choose={{ label: t.back, onPress: () => setListedYear(undefined) }}
-        />
-        <OptionGrid
-          label={t.year}
-          columns={4}
-          options={sequence(from, to).map((each) => ({ value: each, label: f.number(each) }))}
-          value={year}
-          onChange={(chosen) => {
-            change({ year: chosen });
-            setListedYear(undefined);
-          }}
-        />
-      </>
-    );
-  }
+  const allowed = (each: CivilDate) =>
+    mode !== 'day' || (pastEnds && era === value.era) || typeof calendar.locate(each) === 'number';
+  const ready = allowed(date) && !typed?.problem;
 
   function finish() {
     if (!ready) return;
-    onDone(draft);
+    const chosen = era === value.era ? date : calendar.toDate(value.era, calendar.toDay(date));
+    onDone({ ...chosen, era: value.era });
     onClose();
   }
 
+  const monthName = (month: number) => (era === 'AD' ? f.name(adMonthShortName(month)) : f.month(era, month));
+  const summary = typed?.problem ? undefined : summaryOf(date, mode, calendar, f);
   return (
     <Sheet
       visible={visible}
       title={title ?? t.choose[mode]}
       onClose={onClose}
-      footer={<Button variant="primary" label={t.done} disabled={!ready} onPress={finish} />}
+      footer={<PickerFooter {...summary} disabled={!ready} onDone={finish} />}
     >
-      {/* At a desk, typing a date is quicker than finding its year. */}
-      {isWide && mode === 'day' && (
+      {mode === 'day' && (
         <TypedDateField
-          era={value.era}
+          era={era}
           value={typed?.text ?? ''}
           error={typed?.problem && !typed.halfTyped ? f.problem(typed.problem) : undefined}
-          onChangeText={type}
-          onBlur={() => setTyped((last) => last && { ...last, halfTyped: false })}
+          onChangeText={(text) => {
+            draft.type(text);
+            setListedYear(undefined);
+          }}
+          onBlur={draft.finishTyping}
           onSubmitEditing={finish}
         />
       )}
-      {pageYear !== undefined ? (
-        yearPage(pageYear)
+      {listedYear !== undefined ? (
+        <YearPage
+          around={listedYear}
+          firstYear={firstYear}
+          lastYear={lastYear}
+          value={year}
+          onTurn={setListedYear}
+          onChange={(chosen) => {
+            pick({ year: chosen });
+            setListedYear(undefined);
+          }}
+        />
       ) : (
         <>
-          <Stepper
-            value={`${f.number(year)} ${f.era(value.era)}`}
-            previous={{
-              label: t.previousYear,
-              disabled: year === firstYear,
-              onPress: () => change({ year: year - 1 }),
-            }}
-            next={{
-              label: t.nextYear,
-              disabled: year === lastYear,
-              onPress: () => change({ year: year + 1 }),
-            }}
-            choose={{ label: t.choose.year, onPress: () => setListedYear(year) }}
-          />
+          <View className="flex-row flex-wrap gap-2">
+            {mode === 'day' && (
+              <View className="grow">
+                <Segments
+                  label={words.calendar}
+                  options={ERAS.map((each) => ({ value: each, label: f.era(each) }))}
+                  value={era}
+                  onChange={draft.turn}
+                />
+              </View>
+            )}
+            <Stepper
+              className="max-w-full grow basis-[11rem]"
+              value={mode === 'day' ? f.number(year) : f.inEra(f.number(year), era)}
+              previous={{
+                label: t.previousYear,
+                disabled: year === firstYear,
+                onPress: () => pick({ year: year - 1 }),
+              }}
+              next={{
+                label: t.nextYear,
+                disabled: year === lastYear,
+                onPress: () => pick({ year: year + 1 }),
+              }}
+              choose={{ label: t.choose.year, onPress: () => setListedYear(year) }}
+            />
+          </View>
           <OptionGrid
             label={t.month}
-            columns={3}
-            options={sequence(1, 12).map((month) => ({ value: month, label: f.month(value.era, month) }))}
-            value={draft.month}
-            onChange={(month) => change({ month })}
+            columns={4}
+            options={sequence(1, 12).map((month) => ({ value: month, label: monthName(month) }))}
+            value={date.month}
+            onChange={(month) => pick({ month })}
           />
           {mode === 'day' && (
             <DayGrid
-              date={draft}
-              isPossible={(day) => day <= days && allowed({ ...draft, day })}
-              onChange={(day) => change({ day })}
+              date={date}
+              isPossible={(day) => day <= draft.daysInMonth && allowed({ ...date, day })}
+              onChange={(day) => pick({ day })}
             />
           )}
         </>
