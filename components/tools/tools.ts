@@ -1,15 +1,39 @@
-/** The Tools tab's tiles, in order. Each key names its title among the common strings. */
-export const TOOLS = [
-  { key: 'converter', href: '/converter', icon: 'swap-horizontal-outline' },
-  { key: 'muhurat', href: '/muhurat', icon: 'sparkles-outline' },
-  { key: 'panchanga', href: '/panchanga', icon: 'moon-outline' },
-  { key: 'holidays', href: '/holidays', icon: 'flag-outline' },
-  { key: 'rashifal', href: '/rashifal', icon: 'planet-outline' },
-  { key: 'karmakanda', href: '/karmakanda', icon: 'book-outline' },
-  { key: 'forex', href: '/forex', icon: 'cash-outline' },
-  { key: 'palm', href: '/palm', icon: 'hand-left-outline' },
-  { key: 'dateTools', href: '/date-tools', icon: 'calculator-outline' },
-  { key: 'festivals', href: '/festivals', icon: 'flame-outline' },
-  { key: 'bulkConvert', href: '/bulk-convert', icon: 'list-outline' },
-  { key: 'print', href: '/print', icon: 'print-outline' },
-] as const;
+import type { IconName } from '@/components/ui/Icon';
+import type { MotifName } from '@/lib/art/motif';
+import type { ToolKey } from '@/lib/tools/strings';
+
+export interface Tool {
+  /** Names its title among the common strings, and any subtitle and search words in lib/tools/strings.ts. */
+  key: ToolKey;
+  href: string;
+  icon: IconName;
+  /** Drawn on its tile in place of the icon. */
+  art?: MotifName | 'moon';
+}
+
+export type GroupKey = 'almanac' | 'family' | 'daily' | 'office';
+
+const GROUPS: Record<GroupKey, readonly Tool[]> = {
+  almanac: [
+    { key: 'panchanga', href: '/panchanga', icon: 'moon-outline', art: 'moon' },
+    { key: 'muhurat', href: '/muhurat', icon: 'sparkles-outline', art: 'kalash' },
+    { key: 'festivals', href: '/festivals', icon: 'flame-outline', art: 'tihar' },
+    { key: 'holidays', href: '/holidays', icon: 'flag-outline', art: 'flag' },
+  ],
+  family: [{ key: 'karmakanda', href: '/karmakanda', icon: 'book-outline' }],
+  daily: [
+    { key: 'converter', href: '/converter', icon: 'swap-horizontal-outline' },
+    { key: 'rashifal', href: '/rashifal', icon: 'planet-outline' },
+    { key: 'forex', href: '/forex', icon: 'cash-outline' },
+    { key: 'palm', href: '/palm', icon: 'hand-left-outline' },
+  ],
+  office: [
+    { key: 'dateTools', href: '/date-tools', icon: 'calculator-outline' },
+    { key: 'bulkConvert', href: '/bulk-convert', icon: 'list-outline' },
+    { key: 'print', href: '/print', icon: 'print-outline' },
+  ],
+};
+
+export const TOOL_GROUPS = Object.entries(GROUPS) as [GroupKey, readonly Tool[]][];
+
+export const TOOLS = TOOL_GROUPS.flatMap(([group, tools]) => tools.map((tool) => ({ ...tool, group })));
