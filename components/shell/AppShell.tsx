@@ -13,7 +13,9 @@ import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { RuntimeContext } from '@/lib/runtime/runtime';
 import { useStartedRuntime } from '@/lib/startup/use-started-runtime';
+import { useLayout } from '@/lib/theme/use-theme';
 import { CrashScreen } from './CrashScreen';
+import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 import { Themed } from './Themed';
 import { ToastHost } from './ToastHost';
@@ -27,6 +29,20 @@ function BackgroundWork() {
       <PackWatcher />
       <PhotoSweeper />
     </>
+  );
+}
+
+function Frame() {
+  const { isWide } = useLayout();
+  return (
+    <View className="flex-1 flex-row bg-page">
+      {isWide && <SideRail />}
+      <View className="flex-1">
+        <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen} />
+        {!isWide && <TabBar />}
+        <ToastHost />
+      </View>
+    </View>
   );
 }
 
@@ -49,11 +65,7 @@ export function AppShell() {
     <RuntimeContext key={started.generation} value={started.runtime}>
       <Themed>
         <QueryProvider>
-          <View className="flex-1 bg-page">
-            <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen} />
-            <TabBar />
-            <ToastHost />
-          </View>
+          <Frame />
           <BackgroundWork />
         </QueryProvider>
       </Themed>

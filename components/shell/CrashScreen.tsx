@@ -2,7 +2,9 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Mark } from '@/components/art/Mark';
 import { Button } from '@/components/ui/Button';
+import { RowsCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { LANGUAGES } from '@/core/text/language';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -23,17 +25,22 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
     <ScrollView
       role="main"
       className="bg-page"
-      contentContainerClassName="w-full max-w-[480px] grow justify-center gap-4 self-center px-6 py-24"
+      contentContainerClassName="w-full max-w-[480px] grow justify-center gap-3 self-center px-4 py-24"
     >
-      {LANGUAGES.map((language) => (
-        <View key={language}>
-          <Text variant="title" level={1}>
-            {faultStrings[language].crashed}
-          </Text>
-          <Text tone="soft">{faultStrings[language].dataIsSafe}</Text>
-        </View>
-      ))}
-      <Text variant="caption" tone="red" selectable>
+      <View className="items-center pb-2">
+        <Mark size={64} />
+      </View>
+      <RowsCard>
+        {LANGUAGES.map((language) => (
+          <View key={language} className="p-4">
+            <Text variant="title" level={1}>
+              {faultStrings[language].crashed}
+            </Text>
+            <Text tone="soft">{faultStrings[language].dataIsSafe}</Text>
+          </View>
+        ))}
+      </RowsCard>
+      <Text variant="caption" tone="red" className="rounded-lg bg-red-wash px-4 py-3" selectable>
         {error.message}
       </Text>
       <Button variant="primary" label={inBoth('retry')} onPress={retry} />

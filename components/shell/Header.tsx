@@ -25,7 +25,7 @@ export function Arrows({ previous, next, plain }: ArrowsProps) {
 }
 
 export interface HeaderProps {
-  /** A string, or a node that holds its own heading, such as Home's mark. */
+  /** A string, or a node that holds its own heading, such as Home's mark. With null there is no header. */
   title: ReactNode;
   subtitle?: string;
   arrows?: ArrowsProps;

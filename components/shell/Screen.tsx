@@ -97,7 +97,7 @@ export function Screen({
       {kind === 'tool' && isWide && <ToolMenu />}
       {!!hero && focused && <StatusBar style="light" />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {!hero && (
+        {!hero && header.title !== null && (
           <View className="w-full self-center" style={{ maxWidth }}>
             <Header {...header} onBack={back} />
           </View>

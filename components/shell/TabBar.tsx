@@ -9,18 +9,18 @@ import { Touch } from '@/components/ui/Touch';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
-import { SHADOWS } from '@/lib/theme/use-theme';
+import { SHADOWS, useIsDark, useLayout } from '@/lib/theme/use-theme';
 
 /** `holds` lists the other routes under which a tab shows as current. */
 const TABS = [
-  { key: 'home', href: '/', icon: 'home-outline', holds: [] },
-  { key: 'calendar', href: '/calendar', icon: 'calendar-outline', holds: ['/day'] },
-  { key: 'tools', href: '/tools', icon: 'grid-outline', holds: TOOLS.map((tool) => tool.href) },
-  { key: 'reminders', href: '/reminders', icon: 'notifications-outline', holds: [] },
+  { key: 'home', href: '/', icon: 'home', holds: [] },
+  { key: 'calendar', href: '/calendar', icon: 'calendar', holds: ['/day'] },
+  { key: 'tools', href: '/tools', icon: 'grid', holds: TOOLS.map((tool) => tool.href) },
+  { key: 'reminders', href: '/reminders', icon: 'notifications', holds: [] },
   {
     key: 'settings',
     href: '/settings',
-    icon: 'settings-outline',
+    icon: 'settings',
     holds: ['/sources', '/privacy', '/credits'],
   },
 ] as const;
@@ -30,11 +30,13 @@ const WITHOUT_TABS = /^\/(karmakanda|reminder)\/./;
 
 export const useHasTabs = () => !WITHOUT_TABS.test(usePathname());
 
-const HEIGHT = 60;
-const LIFT = 6;
+const HEIGHT = 62;
 
-/** How far the tab bar's top edge is from the bottom of the screen. */
-export const useTabBarTop = () => useSafeAreaInsets().bottom + LIFT + HEIGHT;
+/** How far the tab bar's top edge is from the bottom of the screen. A wide screen has a rail instead. */
+export function useTabBarTop() {
+  const { bottom } = useSafeAreaInsets();
+  return useLayout().isWide ? bottom : Math.max(16, bottom + 6) + HEIGHT;
+}
 
 /** Goes to a tab from anywhere, closing the screens that lie over the tabs. */
 export function openTab(href: Href) {
@@ -44,14 +46,41 @@ export function openTab(href: Href) {
   router.navigate(href);
 }
 
-export function TabBar() {
+export function TabButtons({ inRail }: { inRail?: boolean }) {
   const t = useStrings(commonStrings);
   const path = usePathname();
-  const top = useTabBarTop();
   const lastLink = useLastLink();
-  if (WITHOUT_TABS.test(path)) return null;
   const section = `/${path.split('/')[1]}`;
 
+  return TABS.map(({ key, href, icon, holds }) => {
+    const current = [href, ...holds].some((held) => held === section);
+    const tone = current ? 'saffron' : 'soft';
+    return (
+      <Touch
+        key={key}
+        role="tab"
+        aria-selected={current}
+        onPress={() => path !== href && openTab(lastLink(href))}
+        className={classes(
+          'items-center justify-center pt-1',
+          inRail ? 'min-h-[62px] gap-0.5 rounded-xl' : 'flex-1 rounded-[22px]',
+          inRail && key === 'settings' && 'absolute inset-x-2 bottom-0',
+          current ? 'bg-saffron-wash' : 'bg-transparent',
+        )}
+      >
+        <Icon name={current ? icon : `${icon}-outline`} tone={tone} size={22} />
+        <Text fit variant="cell" tone={tone} className={classes('max-w-none', current && 'font-bold')}>
+          {t.screens[key]}
+        </Text>
+      </Touch>
+    );
+  });
+}
+
+export function TabBar() {
+  const top = useTabBarTop();
+  const dark = useIsDark();
+  if (!useHasTabs()) return null;
   return (
     <View
       role="navigation"
@@ -61,30 +90,13 @@ export function TabBar() {
     >
       <View
         role="tablist"
-        className="w-full max-w-[720px] flex-row rounded-3xl border border-hairline bg-card p-1"
+        className={classes(
+          'w-full max-w-[560px] flex-row rounded-3xl border border-hairline p-1',
+          dark ? 'bg-night' : 'bg-card',
+        )}
         style={[SHADOWS.floating, { minHeight: HEIGHT }]}
       >
-        {TABS.map(({ key, href, icon, holds }) => {
-          const current = [href, ...holds].some((held) => held === section);
-          const tone = current ? 'saffron' : 'soft';
-          return (
-            <Touch
-              key={key}
-              role="tab"
-              aria-selected={current}
-              onPress={() => path !== href && openTab(lastLink(href))}
-              className={classes(
-                'flex-1 items-center justify-center rounded-[20px] pt-1',
-                current ? 'bg-saffron-wash' : 'bg-card',
-              )}
-            >
-              <Icon name={icon} tone={tone} />
-              <Text fit variant="cell" tone={tone} className={classes('max-w-none', current && 'font-bold')}>
-                {t.screens[key]}
-              </Text>
-            </Touch>
-          );
-        })}
+        <TabButtons />
       </View>
     </View>
   );

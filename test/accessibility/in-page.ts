@@ -82,7 +82,7 @@ export function layoutFaults(root: Element) {
     const hidden = scroller.scrollHeight - scroller.clientHeight;
     if (scroller.scrollWidth > scroller.clientWidth + SLACK) faults.add(`scrolls sideways: ${text}`);
     if (hidden > 0 && scroller.clientHeight < innerHeight / 3) faults.add(`no room to scroll: ${text}`);
-    if (tabBar && line.bottom + scroller.scrollTop - hidden > tabBar.top)
+    if (tabBar?.width > tabBar?.height && line.bottom + scroller.scrollTop - hidden > tabBar.top)
       faults.add(`stays under the tab bar: ${text}`);
   }
   return [...faults];
