@@ -1,13 +1,15 @@
 import { Screen } from '@/components/shell/Screen';
 import { aboutStrings } from '@/lib/about/strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
-import { Passages } from './Passages';
+import { LeadPassage, Passages } from './Passages';
 
 function AboutPage({ page }: { page: 'privacy' | 'credits' }) {
   const { title, passages } = useStrings(aboutStrings)[page];
+  const [first, ...rest] = Object.entries(passages);
   return (
     <Screen title={title}>
-      <Passages passages={passages} />
+      {first && <LeadPassage {...first[1]} />}
+      <Passages passages={Object.fromEntries(rest)} />
     </Screen>
   );
 }

@@ -1,37 +1,58 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touch } from '@/components/ui/Touch';
+import { memo, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { QuietBadge, type QuietBadgeProps } from '@/components/ui/QuietBadge';
+import type { YearStatus } from '@/core/almanac/panchanga/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
-import { useFormat } from '@/lib/i18n/use-i18n';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { badgeStrings } from '@/lib/sources/badge-strings';
 import { cautionOf, standingOf } from '@/lib/sources/status-text';
 
-/** Says how far a year can be trusted, and opens the page on sources. */
-export const SourceBadge = memo(function SourceBadge({ year }: { year: number }) {
+/** The one thing that matters most about a year. */
+function headline({ approval, panchanga, months }: YearStatus) {
+  if (approval) return 'certified';
+  if (panchanga === 'provisional' || months === 'provisional') return 'provisional';
+  return months === 'disputed' ? 'disputed' : 'method';
+}
+
+interface SourceBadgeProps extends Partial<Omit<QuietBadgeProps, 'children'>> {
+  year: number;
+  children?: ReactNode;
+}
+
+/** Says how far a year can be trusted. Its sheet adds the screen's own notes, and leads to Sources. */
+export const SourceBadge = memo(function SourceBadge({
+  year,
+  label,
+  notes = [],
+  children,
+  ...badge
+}: SourceBadgeProps) {
+  const t = useStrings(badgeStrings);
   const f = useFormat();
   const status = useAlmanac().status(year);
-  const caution = cautionOf(status, f);
-  const tone = status.approval ? 'brand' : 'soft';
   return (
-    <Touch
-      role="link"
-      onPress={() => router.navigate('/sources')}
-      className="min-h-11 flex-row items-center gap-2"
+    <QuietBadge
+      label={label ?? t[headline(status)]}
+      title={t.about(f.number(year))}
+      notes={[t.sentence(standingOf(status, f)), cautionOf(status, f), ...notes]}
+      {...(status.approval && { tone: 'brand', icon: 'ribbon-outline' })}
+      {...badge}
     >
-      <Icon name={status.approval ? 'ribbon-outline' : 'information-circle-outline'} tone={tone} />
-      <View className="flex-1">
-        <Text variant="caption" tone={tone}>
-          {standingOf(status, f)}
-        </Text>
-        {caution && (
-          <Text variant="caption" tone="soft">
-            {caution}
-          </Text>
-        )}
-      </View>
-      <Icon name="chevron-forward-outline" tone="soft" size={16} />
-    </Touch>
+      {(close) => (
+        <>
+          {children}
+          <Button
+            role="link"
+            icon="library-outline"
+            label={t.sources}
+            onPress={() => {
+              close();
+              router.navigate('/sources');
+            }}
+          />
+        </>
+      )}
+    </QuietBadge>
   );
 });

@@ -1,4 +1,4 @@
-import { Passages } from '@/components/about/Passages';
+import { LeadPassage, Passages } from '@/components/about/Passages';
 import { Screen } from '@/components/shell/Screen';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { sequence } from '@/components/ui/date-sheet/Grids';
@@ -23,11 +23,7 @@ export function SourcesScreen() {
 
   return (
     <Screen title={t.title}>
-      <Passages
-        passages={{
-          approval: { heading: t.approval, text: approved.length > 0 ? t.someApproval : t.noApproval },
-        }}
-      />
+      <LeadPassage heading={t.approval} text={approved.length > 0 ? t.someApproval : t.noApproval} />
       {approved.length > 0 && (
         <RowsCard>
           {approved.map((status) => (

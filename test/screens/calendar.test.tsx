@@ -62,7 +62,8 @@ describe('a day', () => {
   test('is not called certified, and its badge leads to the sources', async () => {
     await openApp('/day/2084-03-08');
     expect(screen.queryByText(/Certified/)).toBeNull();
-    await press(/Provisional/, 'link');
+    await press('Provisional year');
+    await press('Sources and method', 'link');
     expect(screen.getByText(/holds no approval/)).toBeTruthy();
     expect(screen.getByText('1970–1991, 1993, 1998, 2062')).toBeTruthy();
   });
