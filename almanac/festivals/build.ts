@@ -1,14 +1,17 @@
 import { addDays, type DayNumber } from '@/core/dates/types';
 import { packClock } from '@/core/dates/zone';
-import type { FestivalsSection, HolidaysSection } from '@/core/almanac/festivals/schema';
+import type { FestivalsSection } from '@/core/almanac/festivals/schema';
 import { FESTIVAL_RANKS } from '@/core/almanac/festivals/types';
 import { encodeFestivals } from '@/core/almanac/festivals/columns';
+import type { Rule } from '@/core/almanac/observance/rule';
+import { lunarYearsOf } from '@/core/almanac/observance/rule-days';
+import type { Pack } from '@/core/almanac/pack/types';
 import type { BuildContext } from '../context';
+import { buildCitySaits } from './city-saits';
 import { festivalDates } from './dates';
 import { buildHolidays } from './holidays';
-import type { Rule } from './rule';
-import { lunarYearsOf } from './rule-days';
-import { readAbout, readFestivals, readPublished } from './tables';
+import { buildSeasons } from './seasons';
+import { readAbout, readFestivals, readPublished, readShortNames } from './tables';
 
 /** Tihar's first days fall just before the new moon, and would move with its last. */
 const DAYS_BEFORE_NEW_MOON = 4;
@@ -47,14 +50,14 @@ function yearColumns(
   return columns;
 }
 
-export function buildFestivals(context: BuildContext): {
-  festivals: FestivalsSection;
-  holidays: HolidaysSection;
-} {
+export function buildFestivals(
+  context: BuildContext,
+): Pick<Pack, 'festivals' | 'holidays' | 'seasons' | 'citySaits'> {
   const festivals = readFestivals(context).sort(
     (a, b) => FESTIVAL_RANKS.indexOf(a.rank) - FESTIVAL_RANKS.indexOf(b.rank),
   );
   const about = readAbout(context, festivals);
+  const shortNames = readShortNames(context, festivals);
   const published = readPublished(context, festivals);
   const daysOf = festivalDates(context, festivals, published);
   return {
@@ -62,12 +65,16 @@ export function buildFestivals(context: BuildContext): {
       list: festivals.map((row) => ({
         id: row.id,
         name: { ne: row.name_ne, en: row.name_en },
+        shortName: shortNames.get(row.id),
         rank: row.rank,
         about: about.get(row.id),
         alsoCalled: row.also_called,
         series: row.series,
         vaishnavaOf: row.when.kind === 'vaishnava' ? row.when.to : undefined,
         dating: datingOf(row.root),
+        rule: row.when,
+        nepalOnly: row.marks?.includes('Nepal only') || undefined,
+        hasSait: row.marks?.includes('has sait') || undefined,
       })),
       years: yearColumns(
         context,
@@ -79,5 +86,7 @@ export function buildFestivals(context: BuildContext): {
       unsettled: unsettledStretches(context),
     },
     holidays: buildHolidays(context, festivals, daysOf),
+    seasons: buildSeasons(context, festivals),
+    citySaits: buildCitySaits(context, festivals, daysOf),
   };
 }

@@ -1,11 +1,8 @@
 import type { DayNumber } from '@/core/dates/types';
 import type { LunarCalendar } from '@/core/almanac/observance/observance';
 import { refuse } from '../tables/table';
-import { ruleDays } from './rule-days';
+import { FURTHEST_MOVE, nearestDay, ruleDays } from '@/core/almanac/observance/rule-days';
 import type { FestivalRow, PublishedRow } from './tables';
-
-/** A ruling on an adhik month can move a festival by one lunar month. Further than that is a slip. */
-const FURTHEST_MOVE = 35;
 
 /** Each published date takes the place of the rule's nearest. */
 function withPublished(
@@ -16,10 +13,8 @@ function withPublished(
   const replaced = new Map<DayNumber, PublishedRow>();
   const standsAlone = festival.root.kind === 'announced' || festival.when.kind === 'vaishnava';
   for (const row of published) {
-    const distance = (day: DayNumber) => Math.abs(day - row.date);
-    const [nearest] = byRule
-      .filter((day) => distance(day) <= FURTHEST_MOVE)
-      .sort((a, b) => distance(a) - distance(b));
+    const inReach = byRule.filter((day) => Math.abs(day - row.date) <= FURTHEST_MOVE);
+    const nearest = nearestDay(inReach, row.date);
     if (nearest === undefined) {
       if (!standsAlone)
         refuse(row, `date: The rule for ${festival.id} gives no day within ${FURTHEST_MOVE} days of this.`);

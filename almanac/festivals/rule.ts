@@ -3,30 +3,12 @@ import { daysInAdMonth } from '@/core/dates/gregorian';
 import { lunarMonthName } from '@/core/almanac/panchanga/names';
 import { toAmanta } from '@/core/almanac/panchanga/lunar-date';
 import { DAY_PARTS, type DayPart } from '@/core/almanac/observance/observance';
+import type { Rule, TithiRule } from '@/core/almanac/observance/rule';
 import { toLatinDigits } from '@/core/text/digits';
 import { InputError } from '../errors';
 import * as cell from '../tables/cells';
 
-export interface TithiRule {
-  readonly kind: 'tithi';
-  /** An amanta month, every month, or adhik months alone. */
-  readonly month: number | 'every' | 'adhik';
-  readonly tithi: number;
-  readonly part: DayPart;
-  /** When the tithi touches the deciding part on two days, take the second. */
-  readonly laterDay: boolean;
-  /** In a year with an adhik month of this name, do not wait for the regular one. */
-  readonly adhikFirst: boolean;
-}
-
-export type Rule =
-  | TithiRule
-  | { kind: 'date'; era: Era; month: number; day: number }
-  | { kind: 'last-tithi'; tithi: number; part: DayPart; month: number; day: number }
-  | { kind: 'relative'; to: string; days: number }
-  | { kind: 'vaishnava'; to: string }
-  | { kind: 'easter' }
-  | { kind: 'announced' };
+export type { Rule };
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => lunarMonthName(index + 1).en);
 const COMMON_YEAR = 2001;
@@ -55,8 +37,8 @@ function tithiRule(monthText: string, tithiText: string, rest: string): TithiRul
     month: name === 'every' || name === 'adhik' ? name : toAmanta(MONTHS.indexOf(name) + 1, tithi),
     tithi,
     part: dayPart(part),
-    laterDay: options.includes('later day'),
-    adhikFirst: options.includes('adhik first'),
+    ...(options.includes('later day') && { laterDay: true }),
+    ...(options.includes('adhik first') && { adhikFirst: true }),
   };
 }
 

@@ -1,10 +1,12 @@
 import { isoDate } from '@/core/dates/iso';
 import { FESTIVAL_RANKS, FESTIVAL_SERIES } from '@/core/almanac/festivals/types';
+import type { Rule } from '@/core/almanac/observance/rule';
+import type { Bilingual } from '@/core/text/language';
 import type { BuildContext } from '../context';
 import { InputError } from '../errors';
 import * as cell from '../tables/cells';
-import { readTable, refuse, refuseRepeats, type Cell } from '../tables/table';
-import { readRule, type Rule } from './rule';
+import { readTable, refuse, refuseRepeats, type Cell, type Place } from '../tables/table';
+import { readRule } from './rule';
 
 export const id: Cell<string> = (text) => {
   if (/^[a-z0-9]+(-[a-z0-9]+)*$/i.test(text)) return text.toLowerCase();
@@ -44,6 +46,7 @@ export function readFestivals({ sources, calendar }: BuildContext) {
     since: cell.optional(cell.integer(1000, calendar.lastYear)),
     series: cell.optional(cell.choice(FESTIVAL_SERIES)),
     also_called: cell.optional(listOf(cell.text)),
+    marks: cell.optional(listOf(cell.choice(['Nepal only', 'has sait']))),
   });
   refuseRepeats(rows, (row) => `The id ${row.id}`);
   const rules = new Map(rows.map((row) => [row.id, row.when]));
@@ -57,16 +60,45 @@ export function readFestivals({ sources, calendar }: BuildContext) {
   });
 }
 
+/** A table's words by festival id. Every major festival must have them. */
+function wordsByFestival<R extends Place & { festival: FestivalRow }>(
+  festivals: readonly FestivalRow[],
+  rows: readonly R[],
+  wordsOf: (row: R) => Bilingual,
+  needed: string,
+) {
+  refuseRepeats(rows, (row) => row.festival.id);
+  const words = new Map(rows.map((row) => [row.festival.id, wordsOf(row)]));
+  const bare = festivals.find((festival) => festival.rank === 'major' && !words.has(festival.id));
+  return bare ? refuse(bare, `A major festival needs ${needed}.`) : words;
+}
+
 export function readAbout({ sources }: BuildContext, festivals: readonly FestivalRow[]) {
   const rows = readTable(sources, 'festivals/about.csv', {
     festival: festivalOf(festivals),
     about_en: cell.text,
     about_ne: cell.text,
   });
-  refuseRepeats(rows, (row) => row.festival.id);
-  const about = new Map(rows.map((row) => [row.festival.id, { ne: row.about_ne, en: row.about_en }]));
-  const bare = festivals.find((festival) => festival.rank === 'major' && !about.has(festival.id));
-  return bare ? refuse(bare, 'A major festival needs its sentences in about.csv.') : about;
+  return wordsByFestival(
+    festivals,
+    rows,
+    (row) => ({ ne: row.about_ne, en: row.about_en }),
+    'its sentences in about.csv',
+  );
+}
+
+export function readShortNames({ sources }: BuildContext, festivals: readonly FestivalRow[]) {
+  const rows = readTable(sources, 'festivals/short-names.csv', {
+    festival: festivalOf(festivals),
+    short_en: cell.text,
+    short_ne: cell.text,
+  });
+  return wordsByFestival(
+    festivals,
+    rows,
+    (row) => ({ ne: row.short_ne, en: row.short_en }),
+    'a row in short-names.csv',
+  );
 }
 
 export function readPublished({ sources, calendar }: BuildContext, festivals: readonly FestivalRow[]) {

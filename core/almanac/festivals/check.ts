@@ -20,11 +20,24 @@ function* checkEachYear<Entry extends { day?: DayNumber }>(
   }
 }
 
+/** A city's day follows "with", "before" and "after" from one festival to the next, so each chain must end. */
+function checkRules({ list }: FestivalsSection) {
+  const rules = new Map(list.map(({ id, rule }) => [id, rule]));
+  for (const { id } of list) {
+    let rule = rules.get(id);
+    for (let steps = 0; rule && 'to' in rule; steps++) {
+      if (steps > list.length) throw new Error(`The rule of ${id} leads in a circle.`);
+      rule = rules.get(rule.to);
+    }
+  }
+}
+
 export function* checkFestivals(section: FestivalsSection, base: AlmanacBase) {
   const { firstYear, lastYear } = base.calendar;
   if (section.years.length !== lastYear - firstYear + 1) throw new Error('Some years have no festivals.');
   if (new Set(section.list.map(({ id }) => id)).size < section.list.length)
     throw new Error('Two festivals share an id.');
+  checkRules(section);
   yield* checkEachYear('festivals', base, openFestivals(section, base).inYear, ({ festival }) => festival);
 }
 

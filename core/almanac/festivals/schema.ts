@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 import { dayNumberSchema } from '../../dates/schemas';
+import { ruleSchema } from '../observance/rule';
 import { FESTIVAL_RANKS, FESTIVAL_SERIES } from './types';
 
 const filled = z.string().check(z.minLength(1));
-const bilingual = z.object({ ne: filled, en: filled });
+export const bilingual = z.object({ ne: filled, en: filled });
 
 export const festivalsSchema = z.lazy(() =>
   z.object({
@@ -12,12 +13,16 @@ export const festivalsSchema = z.lazy(() =>
       z.object({
         id: filled,
         name: bilingual,
+        shortName: z.optional(bilingual),
         rank: z.enum(FESTIVAL_RANKS),
         about: z.optional(bilingual),
         alsoCalled: z.optional(z.array(filled)),
         series: z.optional(z.enum(FESTIVAL_SERIES)),
         vaishnavaOf: z.optional(filled),
         dating: z.optional(z.enum(['lunar', 'announced'])),
+        rule: z.optional(ruleSchema),
+        nepalOnly: z.optional(z.boolean()),
+        hasSait: z.optional(z.boolean()),
       }),
     ),
     /** A column for every year; see `columns.ts`. */

@@ -1,5 +1,6 @@
 import type { DayNumber, Instant } from '../../dates/types';
 import type { Bilingual } from '../../text/language';
+import type { Rule } from '../observance/rule';
 
 /** Home names major ones, the grid also marks notable ones, and Day Detail lists all. */
 export const FESTIVAL_RANKS = ['major', 'notable', 'minor'] as const;
@@ -12,6 +13,8 @@ export type FestivalSeries = (typeof FESTIVAL_SERIES)[number];
 export interface Festival {
   readonly id: string;
   readonly name: Bilingual;
+  /** Fits a cell of the month's grid. Every major festival has one. */
+  readonly shortName?: Bilingual;
   readonly rank: FestivalRank;
   readonly about?: Bilingual;
   /** Other names that people search by. */
@@ -22,6 +25,12 @@ export interface Festival {
   readonly vaishnavaOf?: string;
   /** "lunar" when its day hangs on a lunar month's name; "announced" when it has no rule at all. */
   readonly dating?: 'lunar' | 'announced';
+  /** Dates it for a city abroad. Nepal's days are stored, since a published date may overrule it. */
+  readonly rule?: Rule;
+  /** It belongs to a place in Nepal, as a jatra does, and has no other day abroad. */
+  readonly nepalOnly?: boolean;
+  /** A sait is announced for it each year, some weeks before. */
+  readonly hasSait?: boolean;
 }
 
 export interface FestivalDay {

@@ -1,7 +1,8 @@
-import { addDays, addMs, type DayNumber, type Instant, type Interval } from '../../dates/types';
+import { addDays, addMs, midpoint, type DayNumber, type Instant, type Interval } from '../../dates/types';
 import { packClock } from '../../dates/zone';
-import { daylightOf, partOf } from '../panchanga/day-parts';
+import { partOf } from '../panchanga/day-parts';
 import type { AlmanacBase, LunarMonth, Panchanga } from '../panchanga/types';
+import type { LocalSun, Sun } from './local-sun';
 
 /** The part of the day that a tithi must cover for that day to keep it. */
 export const DAY_PARTS = [
@@ -17,7 +18,10 @@ export const DAY_PARTS = [
 export type DayPart = (typeof DAY_PARTS)[number];
 
 /** All that these rules need of an almanac. */
-export type LunarCalendar = Pick<AlmanacBase, 'calendar' | 'panchanga'>;
+export interface LunarCalendar extends Pick<AlmanacBase, 'calendar' | 'panchanga'> {
+  /** The sun of a city abroad, where days are not kept by Kathmandu's. */
+  readonly localSun?: LocalSun;
+}
 
 /** Something kept once in every lunar year. */
 export interface YearlyTithi {
@@ -31,17 +35,35 @@ export interface YearlyTithi {
 
 const moment = (start: Instant): Interval => ({ start, end: addMs(start, 1) });
 
-/** When a part of the day falls in Kathmandu. The night belongs to the day before it. */
-export function partOfDay(panchanga: Panchanga, day: DayNumber, part: DayPart): Interval {
-  if (part === 'sunrise') return moment(panchanga.sunrise(day));
-  const daylight = daylightOf(panchanga, day);
+/** No rule looks at the sun of a day further than this from its tithi. */
+export const SUN_REACH = 3;
+
+/** The sun that decides around a day. Under the midnight sun and in the polar night it is Kathmandu's. */
+export const sunNear = ({ localSun, panchanga }: LunarCalendar, day: DayNumber): Sun =>
+  localSun && !localSun.isPolarNear(day, SUN_REACH) ? localSun : panchanga;
+
+export const sunDuring = (almanac: LunarCalendar, { start, end }: Interval): Sun =>
+  almanac.localSun ? sunNear(almanac, packClock(midpoint(start, end)).day) : almanac.panchanga;
+
+/** When a part of the day falls. The night belongs to the day before it. */
+export function partOfDay(sun: Sun, day: DayNumber, part: DayPart): Interval {
+  if (part === 'sunrise') return moment(sun.sunrise(day));
+  const daylight = { start: sun.sunrise(day), end: sun.sunset(day) };
   if (part === 'forenoon') return partOf(daylight, 1, 2);
   if (part === 'midday') return partOf(daylight, 3, 5);
   if (part === 'afternoon') return partOf(daylight, 4, 5);
   if (part === 'sunset') return moment(daylight.end);
-  const dark = { start: daylight.end, end: panchanga.sunrise(addDays(day, 1)) };
+  const dark = { start: daylight.end, end: sun.sunrise(addDays(day, 1)) };
   if (part === 'evening') return partOf(dark, 1, 5);
   return part === 'night' ? partOf(dark, 1, 2) : partOf(dark, 8, 15);
+}
+
+/** The day, from one sunrise to the next, that holds a moment. */
+function dayHolding(sun: Sun, instant: Instant): DayNumber {
+  let day = packClock(instant).day;
+  while (sun.sunrise(day) > instant) day--;
+  while (sun.sunrise(addDays(day, 1)) <= instant) day++;
+  return day;
 }
 
 /**
@@ -51,13 +73,15 @@ export function partOfDay(panchanga: Panchanga, day: DayNumber, part: DayPart): 
  */
 export function dayKeeping(almanac: LunarCalendar, tithi: Interval, part: DayPart): DayNumber | undefined {
   const { calendar, panchanga } = almanac;
-  const startsOn = packClock(tithi.start).day;
-  const endsOn = packClock(tithi.end).day;
+  const sun = sunDuring(almanac, tithi);
+  // Nepal's civil dates do as well there, and need no sunrise from beyond the pack's ends.
+  const startsOn = sun === panchanga ? packClock(tithi.start).day : dayHolding(sun, tithi.start);
+  const endsOn = sun === panchanga ? packClock(tithi.end).day : dayHolding(sun, tithi.end);
   if (endsOn < calendar.firstDay || startsOn > calendar.lastDay + 1) return undefined;
   let kept: DayNumber = startsOn;
   let most = 0;
   for (let day = part === 'midnight' ? addDays(startsOn, -1) : startsOn; day <= endsOn; day++) {
-    const { start, end } = partOfDay(panchanga, day, part);
+    const { start, end } = partOfDay(sun, day, part);
     const cover = (Math.min(end, tithi.end) - Math.max(start, tithi.start)) / (end - start);
     if (cover > most) {
       most = cover;
