@@ -1,5 +1,6 @@
 const { spacing } = require('tailwindcss/defaultTheme');
 const palette = require('./lib/theme/palette.json');
+const typeScale = require('./lib/theme/type-scale.json');
 
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value, key)]));
@@ -46,23 +47,7 @@ module.exports = {
       semibold: ['NotoSansDevanagari_600SemiBold'],
       bold: ['NotoSansDevanagari_700Bold'],
     },
-    fontSize: {
-      date: scaling(52, 76),
-      'date-en': scaling(38, 56),
-      hero: scaling(34, 50),
-      result: scaling(24, 35),
-      screen: scaling(23, 34),
-      title: scaling(20, 30),
-      heading: scaling(16, 24),
-      row: scaling(15, 22),
-      body: scaling(14, 22),
-      link: scaling(13, 19),
-      caption: scaling(12, 18),
-      small: scaling(11, 17),
-      numeral: capped(24, 35),
-      'numeral-wide': capped(30, 44),
-      cell: capped(11, 17),
-    },
+    fontSize: mapValues(typeScale, (type) => (type.capped ? capped : scaling)(type.size, type.line)),
     // On phones the preset has a width of this name, which would rule all four sides of `border-hairline`.
     extend: { borderWidth: { hairline: undefined } },
   },

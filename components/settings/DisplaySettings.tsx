@@ -1,10 +1,10 @@
 import { Card, Section } from '@/components/ui/Card';
-import { ChoiceChips, type ChoiceProps } from '@/components/ui/Choices';
+import { Segments, type ChoiceProps } from '@/components/ui/Choices';
 import { Labelled } from '@/components/ui/Labelled';
 import { HOUR_CYCLES } from '@/core/dates/clock';
 import type { Language } from '@/core/text/language';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { THEMES, usualNumerals } from '@/lib/runtime/settings';
+import { TEXT_SIZES, THEMES, usualNumerals } from '@/lib/runtime/settings';
 import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
 import { displayStrings } from '@/lib/settings/display-strings';
 
@@ -21,7 +21,7 @@ const NUMERAL_OPTIONS = [
 function Choice<T>({ hint, ...props }: ChoiceProps<T> & { hint?: string }) {
   return (
     <Labelled label={props.label} hint={hint}>
-      <ChoiceChips fill {...props} />
+      <Segments {...props} />
     </Labelled>
   );
 }
@@ -65,6 +65,13 @@ export function AppearanceSettings() {
   return (
     <Section title={t.appearance}>
       <Card className="gap-3">
+        <Choice
+          label={t.textSize}
+          hint={t.textSizeHint}
+          options={TEXT_SIZES.map((value) => ({ value, label: t.textSizes[value] }))}
+          value={useSetting('textSize')}
+          onChange={(textSize) => update({ textSize })}
+        />
         <Choice
           label={t.theme}
           options={THEMES.map((value) => ({ value, label: t.themes[value] }))}

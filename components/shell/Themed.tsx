@@ -6,6 +6,7 @@ import { useLayoutEffect, useMemo, useSyncExternalStore, type ReactNode } from '
 import { Appearance, Platform, useWindowDimensions } from 'react-native';
 import { useSetting } from '@/lib/runtime/use-settings';
 import palette from '@/lib/theme/palette.json';
+import { TEXT_SCALES, TextScaleContext } from '@/lib/theme/text-size';
 import { SchemeContext } from '@/lib/theme/use-theme';
 
 const inBrowser = Platform.OS === 'web';
@@ -35,10 +36,12 @@ export function Themed({ children }: { children: ReactNode }) {
   }, [language, scheme, theme]);
 
   const { fontScale } = useWindowDimensions();
+  const textScale = TEXT_SCALES[useSetting('textSize')];
   useLayoutEffect(() => {
-    // Widths in rem then grow with the text, as they do in a browser.
-    if (!inBrowser) rem.set(16 * fontScale);
-  }, [fontScale]);
+    // A percentage builds on the browser's own size. On a phone, rem only widens the room for text.
+    if (inBrowser) document.documentElement.style.fontSize = `${100 * textScale}%`;
+    else rem.set(16 * fontScale * textScale);
+  }, [fontScale, textScale]);
 
   const navigationTheme = useMemo(
     () => ({
@@ -51,7 +54,9 @@ export function Themed({ children }: { children: ReactNode }) {
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
+      <ThemeProvider value={navigationTheme}>
+        <TextScaleContext value={textScale}>{children}</TextScaleContext>
+      </ThemeProvider>
     </SchemeContext>
   );
 }

@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
+import { useEnlarged } from '@/lib/theme/text-size';
 import { useColours } from '@/lib/theme/use-theme';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -16,14 +17,17 @@ type InputProps = TextInputProps & { label: string; ref?: Ref<TextInput> };
 
 function Input({ label, className, ...props }: InputProps) {
   const colours = useColours();
+  const sized = useEnlarged({
+    className: classes(BOX, 'w-full font-normal text-heading text-ink', className),
+    ...props,
+  });
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={colours.soft}
       cursorColor={colours.brand}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className={classes(BOX, 'w-full font-normal text-heading text-ink', className)}
-      {...props}
+      {...sized}
     />
   );
 }

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { textSize } from '@/lib/theme/text-size';
+import { textSize, useEnlarged } from '@/lib/theme/text-size';
 import { useColours, type ColourRole } from '@/lib/theme/use-theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -18,14 +18,10 @@ export const Icon = memo(function Icon({
   tone?: ColourRole;
   size?: number;
 }) {
-  return (
-    <Ionicons
-      name={name}
-      color={useColours()[tone]}
-      style={{ fontSize: textSize(size, MOST_GROWTH) }}
-      allowFontScaling
-      maxFontSizeMultiplier={MOST_GROWTH}
-      aria-hidden
-    />
-  );
+  const sized = useEnlarged({
+    style: { fontSize: textSize(size, MOST_GROWTH) },
+    allowFontScaling: true,
+    maxFontSizeMultiplier: MOST_GROWTH,
+  });
+  return <Ionicons name={name} color={useColours()[tone]} {...sized} aria-hidden />;
 });

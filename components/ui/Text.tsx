@@ -1,5 +1,6 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
+import { useEnlarged } from '@/lib/theme/text-size';
 
 const inBrowser = Platform.OS === 'web';
 
@@ -46,15 +47,18 @@ export interface TextProps extends NativeTextProps {
   fit?: boolean;
 }
 
-/** All the app's text. It follows the system's text size, to at most 1.2× in the grid and tab bar. */
+/** All the app's text. It follows the chosen text size, to at most 1.2× in the grid and tab bar. */
 export function Text({ variant = 'body', tone = 'ink', level, fit, className, ...props }: TextProps) {
+  const sized = useEnlarged({
+    maxFontSizeMultiplier: variant === 'cell' || variant === 'numeral' ? 1.2 : undefined,
+    className: classes('max-w-full', VARIANTS[variant], TONES[tone], className),
+    ...props,
+  });
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'cell' || variant === 'numeral' ? 1.2 : undefined}
-      className={classes('max-w-full', VARIANTS[variant], TONES[tone], className)}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...(fit && !inBrowser && { numberOfLines: 1, adjustsFontSizeToFit: true })}
-      {...props}
+      {...sized}
     />
   );
 }

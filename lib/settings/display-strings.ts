@@ -25,6 +25,6 @@ export const displayStrings = defineStrings({
     themes: { system: 'स्वचालित', light: 'उज्यालो', dark: 'अँध्यारो' },
     textSize: 'अक्षरको आकार',
     textSizes: { normal: 'सामान्य', large: 'ठूलो', largest: 'अझ ठूलो' },
-    textSizeHint: 'उपकरणमा मिलाइएको आकारभन्दा अक्षर ठूलो बनाउँछ।',
+    textSizeHint: 'उपकरणको सेटिङमा भन्दा ठूलो अक्षर चाहिए यहाँबाट बढाउनुहोस्।',
   },
 });

@@ -1,32 +1,9 @@
 import { clsx, type ClassValue } from 'clsx';
 import { extendTailwindMerge } from 'tailwind-merge';
+import typeScale from './type-scale.json';
 
 const merge = extendTailwindMerge({
-  override: {
-    classGroups: {
-      'font-size': [
-        {
-          text: [
-            'date',
-            'date-en',
-            'hero',
-            'result',
-            'screen',
-            'title',
-            'heading',
-            'row',
-            'body',
-            'link',
-            'caption',
-            'small',
-            'numeral',
-            'numeral-wide',
-            'cell',
-          ],
-        },
-      ],
-    },
-  },
+  override: { classGroups: { 'font-size': [{ text: Object.keys(typeScale) }] } },
 });
 
 /** Joins class names; of two that set the same thing, the later wins. */

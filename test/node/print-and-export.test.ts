@@ -98,7 +98,7 @@ describe('printouts', () => {
 
   test('the table shows a tithi that holds no sunrise, and one that lasts all day', () => {
     const text = textOf(panchangaTable(english, calendar.month(2083, 7)));
-    expect(text).toMatch(/11 Wed 28 Oct Dwitiya 06:\d\d Tritiya 04:\d\d \+/);
+    expect(text).toMatch(/11 Wed 28 Oct Dwitiya 6:\d\da Tritiya 4:\d\da \+/);
     expect(text).toContain('1 Sun 18 Oct Ashtami all day');
   });
 

@@ -89,6 +89,7 @@ test('the converter reads what people type, or names the cause', async () => {
   }
   type('22 June 2027');
   expect(screen.getByRole('radio', { name: 'AD to BS' })).toBeChecked();
+  await press(/^Provisional/);
   expect(screen.getByText(/month lengths are provisional/)).toBeTruthy();
 });
 
