@@ -68,7 +68,7 @@ export const karmakandaStrings = defineStrings({
       hymns: 'स्तोत्र र पाठ',
     },
     readText: 'विधि र मन्त्र',
-    notFound: 'यो ठेगानामा कुनै पाठ छैन।',
+    notFound: 'यो लिङ्कमा कुनै पाठ छैन।',
     allTexts: 'सबै पाठ हेर्नुहोस्',
     notOpened: 'यो पाठ खोल्न सकिएन।',
     romanNotOpened: 'रोमन अक्षर लोड हुन सकेन।',

@@ -107,7 +107,7 @@ export const muhuratStrings = defineStrings({
     },
     remind: (subject) => `सम्झना थप्नुहोस्: ${subject}`,
     reminderTitle: (rite) => `${rite}को साइत`,
-    remindOfWhat: 'केको सम्झना राख्ने?',
+    remindOfWhat: 'के सम्झाउने?',
     somethingElse: 'अरू नै कुरा',
     birthDate: 'बच्चाको जन्ममिति',
     born: (date) => `जन्म ${date}`,

@@ -26,7 +26,7 @@ export const packStrings = defineStrings({
     title: 'पात्रोको डेटा',
     version: (version: string) => `डेटा प्याक संस्करण ${version}`,
     covers: (years: string) => `वि.सं. ${years} समेटिएको छ। एप चलाउँदा यसले हरेक छ घण्टामा नयाँ प्याक खोज्छ।`,
-    check: 'अद्यावधिक जाँच्नुहोस्',
+    check: 'नयाँ डेटा खोज्नुहोस्',
     installed: (version: string) => `संस्करण ${version} मा अद्यावधिक भयो।`,
     upToDate: 'तपाईंसँग पात्रोको पछिल्लो डेटा छ।',
     unchanged: 'पात्रोको डेटा जस्ताको तस्तै छ।',

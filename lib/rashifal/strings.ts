@@ -33,7 +33,7 @@ export const rashifalStrings = defineStrings({
     earlier: (date: string) => `पहिलेको राशिफल: ${date}`,
     syllables: (list: string) => `नामाक्षर: ${list}`,
     showOnHome: 'यो राशि गृहपृष्ठमा देखाउनुहोस्',
-    connectOnce: 'राशिफल डाउनलोड गर्न एक पटक इन्टरनेटमा जोडिनुहोस्।',
+    connectOnce: 'राशिफल डाउनलोड गर्न एक पटक इन्टरनेट जोड्नुहोस्।',
     tradition: 'राशिफल चन्द्र राशिबाट हेरिने ग्रहगोचरमा आधारित हुन्छ। यसलाई सल्लाह नभई परम्पराका रूपमा लिनुहोस्।',
   },
 });

@@ -13,7 +13,7 @@ export const reminderSettingsStrings = defineStrings({
     fileNotSaved: 'The file could not be saved.',
   },
   ne: {
-    majorHint: 'हरेक चाडको अघिल्लो दिन सम्झना',
+    majorHint: 'हरेक चाडको अघिल्लो दिन सूचना आउँछ',
     morning: 'बिहानको सूचना',
     morningHint: 'त्यो दिनको गते, तिथि र चाडपर्व',
     morningTime: 'बिहानको सूचना आउने समय',
