@@ -18,7 +18,7 @@ const mountains = (width: number) => himal(width, 72);
 export function LeadPassage({ heading, text }: Passage) {
   return (
     <HeroCard>
-      <View className="gap-1 px-5 pb-2 pt-5">
+      <View className="gap-1 px-5 pb-2 pt-9">
         <Text variant="title" tone="white" level={2}>
           {heading}
         </Text>

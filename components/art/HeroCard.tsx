@@ -96,7 +96,11 @@ export function HeroFacts({ facts }: { facts: readonly HeroFact[] }) {
     // Each fact has a rule on its left, and the first of a row has it pushed out of sight.
     <View className="flex-row flex-wrap gap-y-2 overflow-hidden">
       {facts.map(({ label, value, hint, stressed }) => (
-        <View key={label} className="-ml-px max-w-full grow border-l border-hero-line px-1">
+        <View
+          key={label}
+          className="-ml-px max-w-full grow border-l border-hero-line px-1"
+          style={{ minWidth: `${90 / facts.length}%` }}
+        >
           <Text variant="caption" tone="hero-soft" className="text-center">
             {label}
           </Text>

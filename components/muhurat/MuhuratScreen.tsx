@@ -119,6 +119,7 @@ export function MuhuratScreen() {
     <Screen
       title={common.screens.muhurat}
       kind="tool"
+      width="cards"
       scroll={false}
       action={
         !!year && finder.hasPublished && <ExportButton list="muhurats" year={year} ceremony={ceremony} />

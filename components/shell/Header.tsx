@@ -40,8 +40,8 @@ export function Header({ title, subtitle, arrows, action, onBack }: HeaderProps)
   return (
     <View
       className={classes(
-        'min-h-14 flex-row items-center justify-end gap-x-1 px-1.5 py-1',
-        arrows && 'flex-wrap',
+        'min-h-14 flex-row items-center justify-end gap-x-1 px-1.5 py-1 lg:mt-3',
+        arrows && 'flex-wrap content-center',
         arrows && !action && 'pr-4',
       )}
     >

@@ -46,7 +46,7 @@ interface HeadingProps {
 
 export function SectionHeading({ title, link, action }: HeadingProps) {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 px-0.5">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-0.5">
       <Text variant="heading" level={2} className="shrink pt-1.5">
         {title}
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { classes } from '@/lib/theme/classes';
+import { useIsDark } from '@/lib/theme/use-theme';
 import { Icon, type IconName } from './Icon';
 
 export const WASHES = {
@@ -25,12 +26,14 @@ export function LeadingBox({
   size = round ? 34 : 44,
   children,
 }: BoxShape & { ground: keyof typeof GROUNDS; children: ReactNode }) {
+  // The dark theme's cards are that same teal.
+  const sunken = useIsDark() && ground === 'teal';
   return (
     <View
       className={classes(
         'items-center justify-center',
         round ? 'rounded-full' : 'rounded-lg',
-        GROUNDS[ground],
+        sunken ? 'bg-hero-top' : GROUNDS[ground],
       )}
       style={{ width: size, height: size }}
     >

@@ -1,8 +1,10 @@
 import { nextMajorFestival } from '@/core/almanac/festivals/next-major';
 import { NATIONAL } from '@/core/almanac/festivals/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
+import { almanacAt } from '@/core/almanac/pack/at-city';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import type { Day } from '@/core/day/day';
+import { tithiOf } from '@/core/day/tithi';
 import { tithiWords } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { toolStrings, type ByTool } from './strings';
@@ -18,7 +20,8 @@ const thisYearAndNext = ({ almanac, date: { year } }: Day) =>
 
 function tithi(today: Day, f: Formatter): Subtitle {
   const { paksha, names } = tithiWords(today, f);
-  return { text: `${paksha} ${names[0]}` };
+  // Purnima and Aunsi end a paksha, and need no more name.
+  return { text: tithiOf(today).number % 15 === 0 ? `${names[0]}` : `${paksha} ${names[0]}` };
 }
 
 /** Published days only: a tile has no room to say that a day is merely possible. */
@@ -29,15 +32,15 @@ function nextWedding(today: Day, f: Formatter): Subtitle | undefined {
   return next && { text: `${f.name(CEREMONY_NAMES.bibaha)}, ${f.bsShort(next.day)}` };
 }
 
-function nextFestival({ almanac, number }: Day, f: Formatter): Subtitle | undefined {
-  const { festivals } = almanac;
+function nextFestival({ almanac, city, number }: Day, f: Formatter): Subtitle | undefined {
+  const { festivals } = almanacAt(almanac, city);
   const next =
     festivals.on(number).find(({ festival }) => festival.rank === 'major') ??
     nextMajorFestival(festivals, number);
   if (!next || next.unsettled) return undefined;
-  const { name } = next.festival;
+  const { shortName, name } = next.festival;
   return {
-    text: toolStrings[f.language].festivalIn(f.name(name), f.daysAway(next.day - number)),
+    text: toolStrings[f.language].festivalIn(f.name(shortName ?? name), f.daysAway(next.day - number)),
   };
 }
 
