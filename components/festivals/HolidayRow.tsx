@@ -1,50 +1,54 @@
 import { View } from 'react-native';
+import { useOpenDay } from '@/components/day/use-open-day';
 import type { HolidayRun } from '@/core/almanac/festivals/holiday-runs';
 import { NATIONAL } from '@/core/almanac/festivals/types';
-import { addDays } from '@/core/dates/types';
+import { addDays, type DayNumber } from '@/core/dates/types';
+import type { ListedDay } from '@/core/office/calendar/year';
+import { motifOf } from '@/lib/art/festival-motif';
+import { listedName } from '@/lib/festivals/holiday-words';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { MotifBox } from '../art/FestivalBox';
 import { Row } from '../ui/Rows';
 import { DateBlock, Pill } from '../ui/Tiles';
 import { NoDateBlock } from './NoDateBlock';
-import { useOpenDay } from '@/components/day/use-open-day';
 
-export function HolidayRow({ name, scope, day, days, basis }: HolidayRun) {
+export function HolidayRow({ run }: { run: HolidayRun<ListedDay> }) {
+  const { id, festivalId, scope, day, days, basis, entry } = run;
   const t = useStrings(festivalStrings);
   const f = useFormat();
   const openDay = useOpenDay();
-  const forEveryone = scope.id === NATIONAL && basis !== 'expected';
-  const pills = (
-    <View className="mt-1 flex-row flex-wrap gap-1.5">
-      <Pill tone={forEveryone ? 'red' : 'soft'} label={f.name(scope.name)} />
-      {basis === 'expected' && <Pill tone="saffron" label={t.expected} />}
-      {basis === 'reported' && <Pill tone="soft" label={t.reported} />}
-      {day !== undefined && days > 1 && (
-        <Pill label={`${t.days(f.number(days))}, ${t.until(f.bsShort(addDays(day, days - 1)))}`} />
-      )}
-    </View>
-  );
-  if (day === undefined)
-    return (
-      <Row title={f.name(name)} leading={<NoDateBlock />}>
-        {pills}
-      </Row>
-    );
+  const isOff = entry ? entry.kind === 'holiday' || entry.kind === 'vacation' : scope.id === NATIONAL;
+  const motif = !entry && motifOf(festivalId ?? id);
+  const when = (first: DayNumber) =>
+    days > 1
+      ? [first, addDays(first, days - 1)]
+          .map((end) => `${f.weekdayShort(end)}, ${f.adShort(end)}`)
+          .join(' – ')
+      : `${f.weekday(first)}, ${f.ad(first)}`;
   return (
     <Row
-      title={f.name(name)}
-      detail={
-        days > 1
-          ? [day, addDays(day, days - 1)]
-              .map((end) => `${f.weekdayShort(end)}, ${f.adShort(end)}`)
-              .join(' – ')
-          : `${f.weekday(day)}, ${f.ad(day)}`
-      }
-      leading={<DateBlock day={day} holiday={forEveryone} />}
-      trailing={false}
-      onPress={() => openDay(day)}
+      title={listedName(run, f)}
+      trailing={motif ? <MotifBox name={motif} /> : false}
+      {...(day === undefined
+        ? { leading: <NoDateBlock /> }
+        : {
+            leading: <DateBlock day={day} holiday={isOff} />,
+            detail: when(day),
+            onPress: () => openDay(day),
+          })}
     >
-      {pills}
+      <View className="mt-1 flex-row flex-wrap gap-1.5">
+        <Pill
+          tone={isOff && basis !== 'expected' ? 'red' : entry ? 'brand' : 'soft'}
+          label={f.name(scope.name)}
+        />
+        {basis === 'expected' && <Pill tone="saffron" label={t.expected} />}
+        {basis === 'reported' && <Pill tone="soft" label={t.reported} />}
+        {day !== undefined && days > 1 && (
+          <Pill label={`${t.days(f.number(days))}, ${t.until(f.bsShort(addDays(day, days - 1)))}`} />
+        )}
+      </View>
     </Row>
   );
 }

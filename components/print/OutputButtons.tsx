@@ -9,10 +9,10 @@ import { useAction } from '@/lib/query/use-action';
 import { useServices } from '@/lib/runtime/runtime';
 import type { PrintJob } from '@/lib/services/printer';
 
-export function PrintButtons({ makeJob }: { makeJob(): PrintJob }) {
+export function PrintButtons({ job }: { job: PrintJob }) {
   const t = useStrings(printStrings);
   const { print, sharePdf } = useServices().printer;
-  const { start, pendingInput } = useAction((output: typeof print) => output(makeJob()), t.notPrinted);
+  const { start, pendingInput } = useAction((output: typeof print) => output(job), t.notPrinted);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button

@@ -1,26 +1,25 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
-import { RowsCard } from '@/components/ui/Card';
-import { OptionRow } from '@/components/ui/Rows';
+import { Chip, Segments } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { isoMonth } from '@/core/dates/iso';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
-import { useDayContext } from '@/lib/day/use-day';
 import { commonStrings } from '@/lib/i18n/common-strings';
-import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { createPrintContext } from '@/lib/print/page';
+import { useStrings } from '@/lib/i18n/use-i18n';
 import { readSelection, SUBJECTS, type Selection } from '@/lib/print/selection';
 import { printStrings } from '@/lib/print/strings';
+import { usePrintContext } from '@/lib/print/use-print-context';
 import { useStartDay } from '@/lib/time/use-time';
-import { MonthOutput, YearOutput } from './Outputs';
+import { CalendarOutput, ListOutput, MonthOutput } from './Outputs';
 
-const ICONS = {
-  calendar: 'calendar-outline',
-  panchanga: 'moon-outline',
-  holidays: 'flag-outline',
-  festivals: 'flame-outline',
-  muhurats: 'sparkles-outline',
+const OUTPUTS = {
+  calendar: { icon: 'calendar-outline', Output: CalendarOutput },
+  panchanga: { icon: 'moon-outline', Output: MonthOutput },
+  holidays: { icon: 'flag-outline', Output: ListOutput },
+  festivals: { icon: 'flame-outline', Output: ListOutput },
+  muhurats: { icon: 'sparkles-outline', Output: ListOutput },
 } as const;
 
 const putInLink = ({ year, month, ...choices }: Selection) =>
@@ -47,26 +46,38 @@ export function PrintScreen() {
   );
 }
 
+const LANGUAGES = [
+  { value: 'ne', label: 'नेपाली' },
+  { value: 'en', label: 'English' },
+] as const;
+
 function Chooser({ selection }: { selection: Selection }) {
   const t = useStrings(printStrings);
-  const f = useFormat();
-  const dayContext = useDayContext();
-  const context = useMemo(() => createPrintContext(dayContext, f), [dayContext, f]);
+  const context = usePrintContext(selection.language);
   const change = (part: Partial<Selection>) => putInLink({ ...selection, ...part });
-  const Output = selection.what === 'calendar' || selection.what === 'panchanga' ? MonthOutput : YearOutput;
+  const { Output } = OUTPUTS[selection.what];
   return (
     <>
-      <RowsCard role="radiogroup" aria-label={t.subject}>
+      <View role="radiogroup" aria-label={t.subject} className="flex-row flex-wrap gap-1.5">
         {SUBJECTS.map((what) => (
-          <OptionRow
+          <Chip
             key={what}
-            icon={ICONS[what]}
-            {...t.subjects[what]}
+            role="radio"
+            icon={OUTPUTS[what].icon}
+            label={t.subjects[what].title}
             selected={what === selection.what}
+            className="grow"
             onPress={() => change({ what })}
           />
         ))}
-      </RowsCard>
+      </View>
+      <Text tone="soft">{t.subjects[selection.what].detail}</Text>
+      <Segments
+        label={t.language}
+        options={LANGUAGES}
+        value={context.f.language}
+        onChange={(language) => change({ language })}
+      />
       <Output context={context} selection={selection} onChange={change} />
     </>
   );

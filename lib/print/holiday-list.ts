@@ -1,51 +1,77 @@
 import { dayToAd } from '@/core/dates/gregorian';
 import { addDays, type DayNumber } from '@/core/dates/types';
 import { holidayRuns, type HolidayRun } from '@/core/almanac/festivals/holiday-runs';
-import { holidaysFor } from '@/core/almanac/festivals/scopes';
 import { NATIONAL, type HolidayScope } from '@/core/almanac/festivals/types';
+import { listedDays, OFFICE_SCOPE, type ListedDay } from '@/core/office/calendar/year';
+import { holidayListNotes, listedName } from '@/lib/festivals/holiday-words';
 import { festivalStrings } from '@/lib/festivals/strings';
-import { markup } from './html';
-import { holidayFileName } from './lists';
-import { printPage, type PrintContext } from './page';
+import { markup, type Markup } from './html';
+import { holidayFileName, holidayHeadings, holidayTitle } from './lists';
+import { printSheets, type PrintContext } from './page';
 
 const CSS = `
 table{font-size:8pt;line-height:11.5pt}
 table:lang(ne){font-size:9pt}
-td{padding:.5mm 1.2mm}
+td{padding:.4mm 1.2mm}
 td:nth-child(-n+3){white-space:nowrap}
+td:nth-child(4){overflow-wrap:anywhere}
 tbody tr:nth-child(even){background:var(--well)}`;
 
-function row({ f }: PrintContext, { day, days, name, scope, basis }: HolidayRun) {
+const LINES_ON_A_SHEET = 47;
+/** A name or a group longer than this may take a second line. */
+const LETTERS_ON_A_LINE = 32;
+
+type Run = HolidayRun<ListedDay>;
+
+function row({ f }: PrintContext, run: Run) {
+  const { day, days, scope, basis, entry } = run;
   const words = festivalStrings[f.language];
-  const remark = days > 1 ? words.days(f.number(days)) : basis === 'reported' && words.reported;
-  const about = markup`<td>${scope.id === NATIONAL ? markup`<b>${f.name(name)}</b>` : f.name(name)}
-${remark && markup`<span class="soft">· ${remark}</span>`}</td><td>${f.name(scope.name)}</td>`;
-  if (day === undefined) return markup`<tr><td colspan="3" class="soft">${words.undated}</td>${about}</tr>`;
+  const name = listedName(run, f);
+  const remark = days > 1 ? words.days(f.number(days)) : basis === 'reported' ? words.reported : '';
+  const group = f.name(scope.name);
+  const lines = Math.max(name.length + remark.length, group.length) > LETTERS_ON_A_LINE ? 2 : 1;
+  const about = markup`<td class="${entry && 'own'}">${scope.id === NATIONAL ? markup`<b>${name}</b>` : name}
+${remark && markup`<span class="soft">· ${remark}</span>`}</td><td>${group}</td>`;
+  if (day === undefined)
+    return { lines, row: markup`<tr><td colspan="3" class="soft">${words.undated}</td>${about}</tr>` };
 
   const last = addDays(day, days - 1);
   const span = (show: (day: DayNumber) => string) => (days > 1 ? `${show(day)} – ${show(last)}` : show(day));
-  return markup`<tr><td><b>${span(f.bsShort)}</b></td><td>${span(f.weekdayShort)}</td>
-<td>${span(f.adShort)} ${f.number(dayToAd(last).year)}</td>${about}</tr>`;
+  return {
+    lines,
+    row: markup`<tr><td><b>${span(f.bsShort)}</b>${basis === 'expected' && ' *'}</td><td>${span(f.weekdayShort)}</td>
+<td>${span(f.adShort)} ${f.number(dayToAd(last).year)}</td>${about}</tr>`,
+  };
+}
+
+/** Shares the rows evenly among as few sheets as hold them. */
+function paginate(rows: readonly ReturnType<typeof row>[]) {
+  const total = rows.reduce((sum, { lines }) => sum + lines, 0);
+  const sheets = Array.from({ length: Math.ceil(total / LINES_ON_A_SHEET) || 1 }, (): Markup[] => []);
+  let done = 0;
+  for (const each of rows) {
+    sheets[Math.floor((done * sheets.length) / total)]!.push(each.row);
+    done += each.lines;
+  }
+  return sheets;
 }
 
 export function holidayList(context: PrintContext, year: number, scope?: HolidayScope) {
-  const { almanac, f, t } = context;
-  const words = festivalStrings[f.language];
+  const { almanac, dayContext, f, t } = context;
   const { firstDay, lastDay } = almanac.calendar.year(year);
-  const issuer = almanac.holidays.source(year);
-  const mayMove = almanac.festivals.inYear(year).some(({ unsettled }) => unsettled);
   const dates = `${f.ad(firstDay)} – ${f.ad(lastDay)}`;
-  return printPage(context, {
-    name: holidayFileName(year, scope),
-    orientation: 'portrait',
-    year,
-    title: (issuer ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year)),
-    subtitle: scope ? `${f.name(scope.name)} · ${dates}` : dates,
-    css: CSS,
-    headings: [t.columns.bs, t.columns.weekday, t.columns.ad, t.columns.holiday, t.columns.scope],
-    rows: holidayRuns(holidaysFor(almanac.holidays, year, scope)).map((run) => row(context, run)),
-    notes: issuer
-      ? [words.source(f.name(issuer), f.number(year))]
-      : [words.noticeNotOut(f.number(year)), ...(mayMove ? [words.unsettled] : [])],
-  });
+  const runs = holidayRuns(listedDays(dayContext, year, scope));
+  const key = runs.some(({ basis }) => basis === 'expected') ? [t.starred] : [];
+  return printSheets(
+    context,
+    { name: holidayFileName(year, scope), orientation: 'portrait', css: CSS },
+    paginate(runs.map((run) => row(context, run))).map((rows) => ({
+      year,
+      title: holidayTitle(context, year, scope),
+      subtitle: scope && scope !== OFFICE_SCOPE ? `${f.name(scope.name)} · ${dates}` : dates,
+      headings: [t.columns.bs, t.columns.weekday, t.columns.ad, ...holidayHeadings(context, scope)],
+      rows,
+      notes: [...key, ...holidayListNotes(dayContext, year, scope, f)],
+    })),
+  );
 }

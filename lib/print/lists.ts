@@ -1,8 +1,9 @@
 import type { DayNumber } from '@/core/dates/types';
-import { holidaysFor } from '@/core/almanac/festivals/scopes';
 import { NATIONAL, type HolidayScope } from '@/core/almanac/festivals/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import type { Ceremony } from '@/core/almanac/muhurat/types';
+import { listedDays, OFFICE_SCOPE } from '@/core/office/calendar/year';
+import { holidayStrings, listedName } from '@/lib/festivals/holiday-words';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import type { PrintContext } from './page';
@@ -32,23 +33,43 @@ export interface YearList {
 export const holidayFileName = (year: number, scope?: HolidayScope) =>
   scope ? `holidays-${year}-${scope.id}` : `holidays-${year}`;
 
-export function holidaysOf({ almanac, f, t }: PrintContext, year: number, scope?: HolidayScope): YearList {
+export function holidayTitle({ almanac, f, t }: PrintContext, year: number, scope?: HolidayScope): string {
+  if (scope === OFFICE_SCOPE) return t.officeYearOf(f.number(year));
+  return (almanac.holidays.hasNotice(year) ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year));
+}
+
+export const holidayHeadings = (
+  { t: { columns } }: PrintContext,
+  scope?: HolidayScope,
+): YearList['headings'] =>
+  scope === OFFICE_SCOPE ? [columns.occasion, columns.kind] : [columns.holiday, columns.scope];
+
+export function holidaysOf(context: PrintContext, year: number, scope?: HolidayScope): YearList {
+  const { dayContext, f } = context;
   const words = festivalStrings[f.language];
-  const title = (almanac.holidays.hasNotice(year) ? t.holidaysOf : t.expectedHolidaysOf)(f.number(year));
+  const title = holidayTitle(context, year, scope);
+  const whose = (scope === OFFICE_SCOPE && dayContext.office?.name) || (scope && f.name(scope.name));
   return {
     name: holidayFileName(year, scope),
     partOf: holidayFileName(year),
-    title: scope ? `${title}: ${f.name(scope.name)}` : title,
+    title: whose ? `${title}: ${whose}` : title,
     year,
-    headings: [t.columns.holiday, t.columns.scope],
-    entries: holidaysFor(almanac.holidays, year, scope).map(({ id, day, name, scope, basis }) => ({
-      key: id,
-      day,
-      name: f.name(name),
-      qualifiers: [scope.id !== NATIONAL && f.name(scope.name), basis === 'expected' && words.expected],
-      detail: f.name(scope.name),
-      note: basis === 'gazetted' ? '' : words[basis],
-    })),
+    headings: holidayHeadings(context, scope),
+    entries: listedDays(dayContext, year, scope).map((listed) => {
+      const { id, day, scope: group, basis } = listed;
+      const notes = [
+        basis !== 'gazetted' && words[basis],
+        group.province && holidayStrings[f.language].partialList,
+      ];
+      return {
+        key: id,
+        day,
+        name: listedName(listed, f),
+        qualifiers: [group.id !== NATIONAL && f.name(group.name), basis === 'expected' && words.expected],
+        detail: f.name(group.name),
+        note: notes.filter(Boolean).join(' · '),
+      };
+    }),
   };
 }
 

@@ -1,7 +1,9 @@
 import type { BsMonth } from '@/core/dates/calendar';
+import { weekdayOf } from '@/core/dates/gregorian';
 import { addDays } from '@/core/dates/types';
-import { monthAt } from '@/core/day/day';
+import { monthAt, type Day } from '@/core/day/day';
 import { festivalMayMove } from '@/core/day/festivals';
+import { dayOffOf } from '@/core/day/holidays';
 import type { EventWords } from '@/lib/day/words/occasions';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { markup, type Markup } from './html';
@@ -16,6 +18,25 @@ export const adSpan = ({ f }: PrintContext, { firstDay, days }: BsMonth) =>
 export const printedDays = ({ dayContext }: PrintContext, { bsYear, bsMonth }: BsMonth) =>
   monthAt(dayContext, { year: bsYear, month: bsMonth });
 
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+export const monthsOf = ({ almanac }: PrintContext, year: number) =>
+  Array.from({ length: 12 }, (_, at) => almanac.calendar.month(year, at + 1));
+
+/** A month's days in rows from Sunday, with gaps before the first and after the last. */
+export function weeksOf(days: readonly Day[]): (Day | undefined)[][] {
+  const blanks = weekdayOf(days[0]!.number);
+  return Array.from({ length: Math.ceil((blanks + days.length) / 7) }, (_, week) =>
+    WEEKDAYS.map((weekday) => days[week * 7 + weekday - blanks]),
+  );
+}
+
+/** The class of a grid's cell on a day that a holiday gives off. */
+export function holidayClass(day: Day) {
+  const { holiday, expected } = dayOffOf(day);
+  return holiday === 'mine' && (expected ? 'expected' : 'holiday');
+}
+
 /** A day's festivals, then its holidays in bold. The sheet's styles put the word after an expected one. */
 export const eventsMarkup = (events: readonly EventWords[]): Markup[] =>
   events.map(({ name, isHoliday, groups, expected, entry }) =>
@@ -25,7 +46,7 @@ export const eventsMarkup = (events: readonly EventWords[]): Markup[] =>
   );
 
 /** Nothing, in a year whose holiday notice is out. */
-export function holidayCautions({ almanac: { holidays }, t }: PrintContext, year: number): string[] {
+function holidayCautions({ almanac: { holidays }, t }: PrintContext, year: number): string[] {
   if (holidays.hasNotice(year)) return [];
   return [year < holidays.firstYear ? t.holidaysUnknown : t.holidaysExpected];
 }

@@ -2,22 +2,29 @@ import type { Calendar } from '@/core/dates/calendar';
 import { parseMonth } from '@/core/dates/months';
 import type { BsDate } from '@/core/dates/types';
 import { CEREMONIES, type Ceremony } from '@/core/almanac/muhurat/types';
+import { LANGUAGES, type Language } from '@/core/text/language';
 
 export const SUBJECTS = ['calendar', 'panchanga', 'holidays', 'festivals', 'muhurats'] as const;
 export type Subject = (typeof SUBJECTS)[number];
 
+export const LAYOUTS = ['month', 'year', 'twelve'] as const;
+
 export interface Selection {
   what: Subject;
+  /** How much of the wall calendar. */
+  layout: (typeof LAYOUTS)[number];
+  /** The app's, if none is chosen. */
+  language?: Language;
   year: number;
   month: number;
   ceremony: Ceremony;
-  /** The id of a holiday group. Without one that the pack knows, every group's holidays are listed. */
+  /** The id of a holiday group. See `linkedScope`. */
   scope?: string;
 }
 
 export type LinkParams = Partial<Record<keyof Selection, string | string[]>>;
 
-/** Reads a link's `what`, `year`, `month` (2083-09), `ceremony` and `scope`. Dates left out follow `today`. */
+/** Reads a link's `what`, `year`, `month` (2083-09), and other choices. Dates left out follow `today`. */
 export function readSelection(
   params: LinkParams,
   calendar: Calendar,
@@ -25,11 +32,13 @@ export function readSelection(
 ): Selection | 'bad-link' | 'no-such-year' {
   const what = SUBJECTS.find((each) => each === (params.what ?? 'calendar'));
   const ceremony = CEREMONIES.find((each) => each === (params.ceremony ?? 'bibaha'));
+  const layout = LAYOUTS.find((each) => each === (params.layout ?? 'month'));
+  const language = LANGUAGES.find((each) => each === params.language);
   const month = params.month ?? (params.year && `${params.year}-01`);
   const date = month ? parseMonth(`${month}`) : today;
-  if (!what || !ceremony || !date) return 'bad-link';
+  if (!what || !ceremony || !layout || !date) return 'bad-link';
   const scope = params.scope?.toString();
   return calendar.hasYear(date.year)
-    ? { what, ceremony, scope, year: date.year, month: date.month }
+    ? { what, layout, language, ceremony, scope, year: date.year, month: date.month }
     : 'no-such-year';
 }

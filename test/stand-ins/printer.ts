@@ -1,4 +1,5 @@
-import type { Printer, PrintJob } from '@/lib/services/printer';
+import { createElement } from 'react';
+import type { PreviewProps, Printer, PrintJob } from '@/lib/services/printer';
 
 /** A phone's printer that keeps what it is given. Set `failure` to make it refuse. */
 export function createPrinterStandIn() {
@@ -9,6 +10,7 @@ export function createPrinterStandIn() {
   const printer = {
     jobs: [] as (PrintJob & { action: 'print' | 'pdf' })[],
     failure: undefined as Error | undefined,
+    Preview: (props: PreviewProps) => createElement('View', { testID: 'sheet', ...props }),
     print: take('print'),
     sharePdf: take('pdf'),
   };

@@ -113,7 +113,7 @@ describe('lunar months', () => {
     expect(broken).toEqual([]);
   });
 
-  test('include Adhik Jyeshtha of 2083, and three kshaya months', () => {
+  test('include Adhik Jyeshtha of 2083, and four kshaya months', () => {
     const adhik = (year) => panchanga.lunarMonths(year).filter((month) => month.adhik);
     expect(adhik(2083).map(({ number, start, end }) => [number, adOf(start), adOf(end)])).toEqual([
       [2, '2026-05-17', '2026-06-15'],
@@ -122,6 +122,7 @@ describe('lunar months', () => {
       '1963-12-16',
       '1983-01-14',
       '2028-12-16',
+      '2047-12-17',
     ]);
     expect(adhik(2085)).toHaveLength(2);
   });
