@@ -7,6 +7,8 @@ import { InputError } from './errors';
 import { buildFestivals } from './festivals/build';
 import { buildMuhurats } from './muhurat/build';
 import { buildYears } from './panchanga/build';
+import { buildEclipses } from './sky/eclipses';
+import { buildPlanets } from './sky/planets';
 import * as cell from './tables/cells';
 import { readTable, refuse } from './tables/table';
 import { readYears } from './years';
@@ -33,6 +35,8 @@ export function buildPack(sources: string): string {
     ...base,
     ...buildFestivals(context),
     muhurats: buildMuhurats(context),
+    eclipses: buildEclipses(context),
+    planets: buildPlanets(context),
   };
   // A line for each year lets a diff show which years an edit touched.
   const text = `${JSON.stringify(pack).replaceAll('{"year":', '\n$&')}\n`;

@@ -1,4 +1,4 @@
-import { karanaName } from '@/core/almanac/panchanga/names';
+import { agniVasa, isBhadra } from '@/core/almanac/panchanga/vasa';
 import { GRAHAS, type Graha } from '@/core/sky/grahas';
 import type { Stretch } from './stretches';
 
@@ -26,10 +26,9 @@ export const keptOut =
 
 export const emptyHouse = (house: number) => keptOut(GRAHAS, [house]);
 
-export const noBhadra: Condition = ({ karana }) => karanaName(karana).en !== 'Vishti';
+export const noBhadra: Condition = ({ karana }) => !isBhadra(karana);
 
-/** Agni vasa: offerings are made while the fire dwells on earth. The count takes Sunday as 1. */
-export const fireOnEarth: Condition = ({ tithi, weekday }) => [0, 3].includes((tithi + 1 + weekday + 1) % 4);
+export const fireOnEarth: Condition = ({ tithi, weekday }) => agniVasa(tithi, weekday) === 'earth';
 
 /** The 28th nakshatra, which overlaps the end of Uttara Ashadha and the start of Shravana. */
 const ABHIJIT = { number: 28, from: 276 + 40 / 60, to: 280 + 53 / 60 };

@@ -1,3 +1,4 @@
+import { samvatsaraOf } from '../almanac/panchanga/samvatsara';
 import { weekdayOf } from '../dates/gregorian';
 import { addDays, type DayNumber, type Instant } from '../dates/types';
 import { karanaName, pakshaOf, tithiNameNumber } from '../almanac/panchanga/names';
@@ -7,7 +8,7 @@ import { lunarDateAt, toPurnimanta } from '../almanac/panchanga/lunar-date';
 import type { Series } from '../almanac/panchanga/types';
 import type { SankalpaForm } from './open';
 import type { SankalpaWording } from './schema';
-import { samvatsaraOf, yearInWords } from './years';
+import { yearInWords } from './years';
 
 /** Who makes the sankalpa, and where. Any of the three names may be blank. */
 export interface Performer {

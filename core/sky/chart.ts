@@ -6,7 +6,7 @@ import { siderealLongitude } from './planets';
 export type Chart = Readonly<Record<Graha, number>>;
 
 /** A little over the most degrees that each moves in a day, forwards or back. */
-const TOP_SPEED = {
+export const TOP_SPEED = {
   mars: 0.9,
   mercury: 2.4,
   jupiter: 0.27,

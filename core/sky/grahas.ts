@@ -18,3 +18,6 @@ export const signOf = (longitude: number) => Math.floor(longitude / 30) + 1;
 
 /** A sign's house, in whole signs, when `first` (a lagna or a rashi) is house 1. */
 export const houseFrom = (first: number, sign: number) => ((sign - first + 12) % 12) + 1;
+
+/** How far one longitude lies ahead of another, by the shorter way: from −180 up to 180. */
+export const degreesPast = (from: number, to: number) => withinCircle(to - from + 180) - 180;

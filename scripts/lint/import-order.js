@@ -29,7 +29,13 @@ const mayImport = {
  */
 const rowsIn = {
   core: [['text'], ['dates'], ['files'], ['sky'], ['places'], ['almanac'], ['day'], ['api']],
-  'core/almanac': [['columns'], ['panchanga'], ['observance'], ['festivals', 'muhurat'], ['pack']],
+  'core/almanac': [
+    ['columns'],
+    ['panchanga'],
+    ['observance'],
+    ['festivals', 'muhurat', 'eclipses', 'planets'],
+    ['pack'],
+  ],
 };
 
 /** The zones of `import/no-restricted-paths`. */

@@ -3,7 +3,8 @@ import { openPackFile } from '@/almanac/bundled';
 import wording from '@/assets/karmakanda/sankalpa.json';
 import { packInstant } from '@/core/dates/zone';
 import { composeSankalpa } from '@/core/karmakanda/sankalpa';
-import { samvatsaraOf, yearInWords } from '@/core/karmakanda/years';
+import { samvatsaraOf } from '@/core/almanac/panchanga/samvatsara';
+import { yearInWords } from '@/core/karmakanda/years';
 
 const almanac = openPackFile();
 const { calendar, panchanga, festivals } = almanac;

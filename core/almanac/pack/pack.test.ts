@@ -76,7 +76,7 @@ test('fields that the app does not know are ignored', () => {
       pack.holidays,
       pack.muhurats,
     ])
-      part.eclipses = [{ kind: 'total' }];
+      part.comets = [{ name: 'Halley' }];
   });
   expect(validatePack(later).entry(20_825)).toEqual(openPack(JSON.parse(text)).entry(20_825));
 });

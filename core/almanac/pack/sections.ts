@@ -3,3 +3,5 @@ export { festivals, holidays } from '../festivals/section';
 export { muhurats } from '../muhurat/section';
 export { seasons } from '../festivals/seasons';
 export { citySaits } from '../festivals/city-saits';
+export { eclipses } from '../eclipses/section';
+export { planets } from '../planets/section';
