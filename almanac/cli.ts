@@ -15,6 +15,7 @@ const USAGE = `Usage: npm run -s almanac -- COMMAND
   build [--sources FOLDER] [--out FILE]   Build a pack from the source tables
         [--today DATE]                    and name the holidays still undated by this BS date
   days FROM TO [--pack FILE]              Print each day between two BS dates, as JSON lines
+        [--city NAME]                     with that city's festivals, sunrise and sunset
   muhurats YEAR CEREMONY                  Print the days that the rules alone find, as JSON lines
   keygen --out FILE                       Make a key for signing packs
   sign --key FILE [--pack F] [--out F]    Sign a pack for the backend to serve`;

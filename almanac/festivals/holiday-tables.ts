@@ -1,10 +1,11 @@
 import { isoDate } from '@/core/dates/iso';
 import { weekdayName } from '@/core/dates/names';
 import { addDays, type DayNumber } from '@/core/dates/types';
+import type { Rule } from '@/core/almanac/observance/rule';
 import type { BuildContext } from '../context';
 import * as cell from '../tables/cells';
 import { readTable, refuse, refuseRepeats, type Cell } from '../tables/table';
-import { readRule, type Rule } from './rule';
+import { readRule } from './rule';
 import { festivalOf, id, listOf, rowOf, type FestivalRow } from './tables';
 
 /** No notice has come near this, so a longer run is a slip. */

@@ -2,6 +2,7 @@ import { consecutiveDays, type DayNumber } from '@/core/dates/types';
 import type { HolidaysSection } from '@/core/almanac/festivals/schema';
 import { NATIONAL, type HolidayBasis } from '@/core/almanac/festivals/types';
 import { encodeHolidays } from '@/core/almanac/festivals/columns';
+import { ruleDays } from '@/core/almanac/observance/rule-days';
 import type { BuildContext } from '../context';
 import { refuse } from '../tables/table';
 import {
@@ -13,7 +14,6 @@ import {
   readWeekends,
   type HolidayRow,
 } from './holiday-tables';
-import { ruleDays } from './rule-days';
 import type { FestivalRow } from './tables';
 
 interface DayOff {

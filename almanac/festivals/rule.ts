@@ -8,8 +8,6 @@ import { toLatinDigits } from '@/core/text/digits';
 import { InputError } from '../errors';
 import * as cell from '../tables/cells';
 
-export type { Rule };
-
 const MONTHS = Array.from({ length: 12 }, (_, index) => lunarMonthName(index + 1).en);
 const COMMON_YEAR = 2001;
 const dayPart = cell.choice(DAY_PARTS);

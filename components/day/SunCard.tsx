@@ -4,9 +4,8 @@ import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { FactLabel, FactTile, FactTiles } from '@/components/ui/Tiles';
 import type { Day } from '@/core/day/day';
-import { sunWords, type PlaceFacts, type SunFact } from '@/lib/day/words/sun';
+import { ownSunWords, sunWords, type PlaceFacts, type SunFact } from '@/lib/day/words/sun';
 import { useFormat } from '@/lib/i18n/use-i18n';
-import { CityInvitation } from '@/components/places/CityInvitation';
 
 const ICONS: Record<SunFact['kind'], IconName> = {
   sunrise: 'sunny-outline',
@@ -69,25 +68,25 @@ function PlaceColumn({ place, clock, facts }: PlaceFacts) {
 interface SunCardProps {
   day: Day;
   abhijit?: boolean;
+  /** Leaves out Kathmandu's times where the user is elsewhere. */
+  ownOnly?: boolean;
   onPress?: () => void;
 }
 
 /** Sunrise, sunset and Rahu kaal in Kathmandu, and beside them the user's city's. */
-export function SunCard({ day, abhijit, onPress }: SunCardProps) {
-  const places = sunWords(day, useFormat());
+export function SunCard({ day, abhijit, ownOnly, onPress }: SunCardProps) {
+  const f = useFormat();
+  const places = ownOnly ? [ownSunWords(day, f)] : sunWords(day, f);
   const Place = places.length > 1 ? PlaceColumn : OnePlace;
   return (
-    <View>
-      <Card onPress={onPress} className={places.length > 1 ? 'flex-row flex-wrap gap-2 p-3' : undefined}>
-        {places.map(({ facts, ...names }) => (
-          <Place
-            key={names.place}
-            {...names}
-            facts={facts.filter(({ kind }) => abhijit || kind !== 'abhijit')}
-          />
-        ))}
-      </Card>
-      <CityInvitation />
-    </View>
+    <Card onPress={onPress} className={places.length > 1 ? 'flex-row flex-wrap gap-2 p-3' : undefined}>
+      {places.map(({ facts, ...names }) => (
+        <Place
+          key={names.place}
+          {...names}
+          facts={facts.filter(({ kind }) => abhijit || kind !== 'abhijit')}
+        />
+      ))}
+    </Card>
   );
 }

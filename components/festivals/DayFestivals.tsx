@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { isoDate } from '@/core/dates/iso';
-import { NATIONAL, type FestivalDay, type Holiday } from '@/core/almanac/festivals/types';
+import { NATIONAL, type Holiday } from '@/core/almanac/festivals/types';
 import type { Day } from '@/core/day/day';
-import { festivalMayMove, festivalsOf, vaishnavasFastNextDay } from '@/core/day/festivals';
+import { festivalMayMove, vaishnavasFastNextDay } from '@/core/day/festivals';
 import { holidaysOf } from '@/core/day/holidays';
+import { keptFestivals, type KeptFestival } from '@/core/day/kept';
+import { polarNote } from '@/lib/day/words/both-days';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { RiteLink } from '../karmakanda/RiteLink';
@@ -13,19 +15,21 @@ import { RowsCard, Section } from '../ui/Card';
 import { Notice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { Pill } from '../ui/Tiles';
-import { Sait } from './Sait';
+import { KeptNotes } from './KeptNotes';
 
 /** Every festival of a day. A holiday shows under its festival, or alone where it has none. */
 export function DayFestivals({ day }: { day: Day }) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
-  const kept = festivalsOf(day);
+  const kept = keptFestivals(day);
+  const polar = polarNote(day, kept, f);
   const daysOff = holidaysOf(day);
   if (kept.length + daysOff.length === 0) return null;
   const alone = daysOff.filter(({ festivalId }) => !kept.some(({ festival }) => festival.id === festivalId));
   return (
     <Section title={daysOff.length > 0 ? t.festivalsAndHolidays : t.festivals}>
       {festivalMayMove(day) && <Notice message={t.unsettled} />}
+      {polar && <Notice icon="location-outline" message={polar} />}
       <RowsCard>
         {alone.map((holiday) => (
           <View
@@ -39,7 +43,7 @@ export function DayFestivals({ day }: { day: Day }) {
         {kept.map((each) => (
           <FestivalEntry
             key={each.festival.id}
-            {...each}
+            kept={each}
             day={day}
             holidays={daysOff.filter(({ festivalId }) => festivalId === each.festival.id)}
           />
@@ -49,12 +53,14 @@ export function DayFestivals({ day }: { day: Day }) {
   );
 }
 
-interface FestivalEntryProps extends Pick<FestivalDay, 'festival' | 'sait'> {
+interface FestivalEntryProps {
+  kept: KeptFestival;
   day: Day;
   holidays: readonly Holiday[];
 }
 
-function FestivalEntry({ festival, day, sait, holidays }: FestivalEntryProps) {
+function FestivalEntry({ kept, day, holidays }: FestivalEntryProps) {
+  const { festival } = kept;
   const t = useStrings(festivalStrings);
   const f = useFormat();
   const name = f.name(festival.name);
@@ -74,7 +80,7 @@ function FestivalEntry({ festival, day, sait, holidays }: FestivalEntryProps) {
       {holidays.length > 0 && <HolidayPills holidays={holidays} />}
       {festival.about && <Text tone="soft">{f.name(festival.about)}</Text>}
       {vaishnavasFastNextDay(day, festival) && <Text tone="soft">{t.smartaDay}</Text>}
-      {sait !== undefined && <Sait at={sait} day={day.number} />}
+      <KeptNotes context={day} kept={kept} />
       <RiteLink festival={festival.id} />
     </View>
   );

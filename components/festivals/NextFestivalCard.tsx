@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { nextMajorFestival } from '@/core/almanac/festivals/next-major';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { nextKeptWhere } from '@/core/day/kept';
+import { useDayContext } from '@/lib/day/use-day';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useToday } from '@/lib/time/use-time';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { DateBlock, Pill } from '../ui/Tiles';
-import { Sait } from './Sait';
+import { KeptNotes } from './KeptNotes';
 import { useOpenDay } from '@/components/day/use-open-day';
 
 export function NextFestivalCard() {
@@ -15,9 +15,16 @@ export function NextFestivalCard() {
   const f = useFormat();
   const today = useToday();
   const openDay = useOpenDay();
-  const next = nextMajorFestival(useAlmanac().festivals, today);
+  const context = useDayContext();
+  // Today's own festival stays while it has a sait or a second day to tell.
+  const next = nextKeptWhere(
+    context,
+    today,
+    ({ rank }) => rank === 'major',
+    ({ day, sait, differs }) => day > today || differs || sait !== undefined,
+  );
   if (!next) return null;
-  const { festival, day, sait, unsettled } = next;
+  const { festival, day, unsettled } = next;
   return (
     <Card className="gap-3" onPress={() => openDay(day)}>
       <View className="flex-row flex-wrap items-center gap-3">
@@ -35,7 +42,7 @@ export function NextFestivalCard() {
           </Text>
         </View>
       </View>
-      {sait !== undefined && <Sait at={sait} day={day} />}
+      <KeptNotes context={context} kept={next} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { SunCard } from '@/components/day/SunCard';
 import { Hero } from '@/components/day/Hero';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { NextFestivalCard } from '@/components/festivals/NextFestivalCard';
+import { PlaceButton } from '@/components/places/PlaceButton';
 import { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
 import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
 import { Screen } from '@/components/shell/Screen';
@@ -11,9 +12,11 @@ import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
+import type { Day } from '@/core/day/day';
 import { yearStatusOf } from '@/core/day/year';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useDay } from '@/lib/day/use-day';
+import { runningTithiWords } from '@/lib/day/words/running-tithi';
 import { homeStrings } from '@/lib/home/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -34,6 +37,11 @@ function NepalDate({ today }: { today: DayNumber }) {
   );
 }
 
+function RunningTithi({ day }: { day: Day }) {
+  const running = runningTithiWords(day, useNow(), useFormat());
+  return running ? <Text className="text-center">{running.line}</Text> : null;
+}
+
 function TodayCards({ today }: { today: DayNumber }) {
   const day = useDay(today);
   const openDay = useOpenDay();
@@ -41,13 +49,14 @@ function TodayCards({ today }: { today: DayNumber }) {
   return (
     <>
       <Hero day={day} onPress={() => openDay(today)} />
+      <RunningTithi day={day} />
       <NepalDate today={today} />
       {caution && (
         <Text variant="caption" tone="soft" className="text-center">
           {caution}
         </Text>
       )}
-      <SunCard day={day} onPress={() => router.navigate('/panchanga')} />
+      <SunCard day={day} ownOnly onPress={() => router.navigate('/panchanga')} />
       <NextFestivalCard />
     </>
   );
@@ -65,7 +74,7 @@ function Today() {
 
 export function HomeScreen() {
   return (
-    <Screen kind="tab" width="cards" title={<Wordmark />}>
+    <Screen kind="tab" width="cards" title={<Wordmark />} action={<PlaceButton />}>
       <View className="gap-3 md:flex-row md:items-start md:gap-4">
         <View className="gap-3 md:flex-1">
           <Today />

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { Instant, Interval } from '@/core/dates/types';
+import { addDays, type Instant, type Interval } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';
-import { CHANGING_ELEMENTS, spansOf } from '@/core/day/elements';
-import { kathmanduDaylight, sunriseToSunrise } from '@/core/day/sun';
+import { CHANGING_ELEMENTS } from '@/core/day/elements';
+import { timelineOf } from '@/core/day/timeline';
 import { dayStrings } from '@/lib/day/strings';
 import { elementStrings, spanName } from '@/lib/day/words/elements';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -58,15 +58,25 @@ export function Timeline({ day }: { day: Day }) {
   const t = useStrings(dayStrings);
   const f = useFormat();
   const labels = useStrings(elementStrings);
-  const whole = sunriseToSunrise(day);
-  const sunset = kathmanduDaylight(day).end;
-  const present = useNow();
-  const now = present >= whole.start && present < whole.end ? placeOf(whole, present) : undefined;
+  const whole = timelineOf(day, f.zone, useNow());
+  const sunset = whole.light.findLast(({ isDay, start }) => !isDay && start > whole.start)?.start;
+  const now = whole.now === undefined ? undefined : placeOf(whole, whole.now);
+  // A vara begins at sunrise, so in the small hours the day before's still holds.
+  const [first, second] = whole.light;
+  const dawn = second && !first!.isDay ? second.start : whole.start;
   const bands = [
-    { label: labels.vara, parts: [{ ...whole, name: f.weekday(day.number) }] },
+    {
+      label: labels.vara,
+      parts: [
+        { start: whole.start, end: dawn, name: f.weekday(addDays(day.number, -1)) },
+        { start: dawn, end: whole.end, name: f.weekday(day.number) },
+      ].filter(({ start, end }) => end > start),
+    },
     ...CHANGING_ELEMENTS.map((series) => ({
       label: labels[series],
-      parts: spansOf(day, series).map((span) => ({ ...span, name: spanName(series, span, f) })),
+      parts: day.almanac.panchanga
+        .during(series, whole)
+        .map((span) => ({ ...span, name: spanName(series, span, f) })),
     })),
   ];
 
@@ -77,14 +87,16 @@ export function Timeline({ day }: { day: Day }) {
           <Text variant="cell" tone="soft">
             {f.time(whole.start)}
           </Text>
-          <Text
-            variant="cell"
-            tone="soft"
-            className="absolute -ml-6 w-12 text-center"
-            style={placeOf(whole, sunset)}
-          >
-            {f.time(sunset)}
-          </Text>
+          {sunset !== undefined && (
+            <Text
+              variant="cell"
+              tone="soft"
+              className="absolute -ml-6 w-12 text-center"
+              style={placeOf(whole, sunset)}
+            >
+              {f.time(sunset)}
+            </Text>
+          )}
           <Text variant="cell" tone="soft">
             {f.time(whole.end)}
           </Text>
@@ -92,10 +104,7 @@ export function Timeline({ day }: { day: Day }) {
         <Band
           whole={whole}
           now={now}
-          parts={[
-            { ...whole, end: sunset, name: t.daytime },
-            { ...whole, start: sunset, name: t.night },
-          ]}
+          parts={whole.light.map((part) => ({ ...part, name: part.isDay ? t.daytime : t.night }))}
         />
         {bands.map(({ label, parts }) => (
           <View key={label}>

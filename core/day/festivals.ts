@@ -9,14 +9,13 @@ const festivalsWhere = (day: Day, wanted: (festival: Festival) => boolean) =>
     .map(({ festival }) => festival)
     .filter(wanted);
 
-const isMain = ({ rank }: Festival) => rank !== 'minor';
+export const isMain = ({ rank }: Festival) => rank !== 'minor';
 
 /** Without the minor observances, which would crowd a grid. */
 export const mainFestivals = (day: Day) => festivalsWhere(day, isMain);
 
 /** What people need to know on waking: every Ekadashi too, since its fast begins then. */
-export const morningFestivals = (day: Day) =>
-  festivalsWhere(day, (festival) => isMain(festival) || festival.series === 'ekadashi');
+export const isNeededOnWaking = (festival: Festival) => isMain(festival) || festival.series === 'ekadashi';
 
 /** One of the day's festivals awaits the committee's ruling on a kshaya month. */
 export const festivalMayMove = (day: Day) => festivalsOf(day).some(({ unsettled }) => unsettled);

@@ -1,7 +1,8 @@
 import { abhijit, daylightOf, rahuKaal } from '../almanac/panchanga/day-parts';
 import { weekdayOf } from '../dates/gregorian';
-import { addDays, type Instant, type Interval, nearestMinute } from '../dates/types';
-import { sunTimes, type SunTimes } from '../sky/sun-times';
+import { addDays, type Interval } from '../dates/types';
+import { citySunTimes } from '../places/city-sun';
+import type { SunTimes } from '../sky/sun-times';
 import { oncePerDay, type Day } from './day';
 
 /** The pack already has this city's times. */
@@ -34,11 +35,7 @@ export function kathmanduSun(day: Day): SunDay {
   return withParts({ sunrise: start, sunset: end, upAtNoon: true }, day);
 }
 
-const toMinute = (instant: Instant | undefined) => instant && nearestMinute(instant);
-
 /** The city's own sun on that date, if there is a city. */
-export const citySun = oncePerDay((day): SunDay | undefined => {
-  if (!day.city) return undefined;
-  const { sunrise, sunset, upAtNoon } = sunTimes(day.city, day.number);
-  return withParts({ sunrise: toMinute(sunrise), sunset: toMinute(sunset), upAtNoon }, day);
-});
+export const citySun = oncePerDay(
+  (day): SunDay | undefined => day.city && withParts(citySunTimes(day.city, day.number), day),
+);

@@ -6,7 +6,7 @@ export const EUROPE: readonly Country[] = [
     names: ['United Kingdom', 'बेलायत', 'UK', 'Britain'],
     zones: {
       'Europe/London': [
-        ['London', 'लन्डन', 51.51, -0.13],
+        ['London', 'लन्डन', 51.51, -0.13, 'GMT', 'England'],
         ['Aldershot', 'अल्डरसट', 51.25, -0.76, 'Farnborough'],
         ['Reading', 'रेडिङ', 51.45, -0.97],
         ['Ashford', 'एस्फोर्ड', 51.15, 0.87, 'Kent'],

@@ -1,13 +1,11 @@
-import { addMs, DAY_MS, type Instant } from '../dates/types';
-import { NEPAL_ZONE, isUsableZone, offsetAt, presentZoneName } from '../dates/zone';
-import { createSearch } from '../text/search';
+import { NEPAL_ZONE } from '../dates/zone';
 import { ASIA_PACIFIC } from './asia-pacific';
 import { EUROPE } from './europe';
 import { NEPAL_TOWNS } from './nepal';
 import { NORTH_AMERICA } from './north-america';
 import type { City } from './types';
 
-const idOf = (country: string, name: string) =>
+export const idOf = (country: string, name: string) =>
   `${country}-${name
     .toLowerCase()
     .replace('ø', 'o')
@@ -45,22 +43,3 @@ const abroad = [...ASIA_PACIFIC, ...EUROPE, ...NORTH_AMERICA].flatMap(({ code, n
 export const CITY_ENTRIES: readonly { city: City; names: string[] }[] = [...inNepal, ...abroad];
 
 export const CITIES: readonly City[] = CITY_ENTRIES.map(({ city }) => city);
-
-let search: ((query: string) => (typeof CITY_ENTRIES)[number][]) | undefined;
-
-/** By town, district, state or country, in either script. */
-export function findCities(query: string): City[] {
-  search ??= createSearch(CITY_ENTRIES, ({ names }) => names);
-  return search(query).map(({ city }) => city);
-}
-
-/** The cities of a time zone, likeliest first; failing those, the cities whose clocks agree with it all year. */
-export function citiesOfZone(zone: string, now: Instant): City[] {
-  const named = CITIES.filter((city) => city.zone === presentZoneName(zone));
-  if (named.length > 0 || !isUsableZone(zone)) return named;
-  const seasons = [now, addMs(now, 182 * DAY_MS)];
-  return CITIES.filter(
-    (city) =>
-      isUsableZone(city.zone) && seasons.every((at) => offsetAt(at, city.zone) === offsetAt(at, zone)),
-  );
-}

@@ -6,8 +6,8 @@ export const NORTH_AMERICA: readonly Country[] = [
     names: ['United States', 'अमेरिका', 'USA', 'America'],
     zones: {
       'America/New_York': [
-        ['New York', 'न्युयोर्क', 40.71, -74.01],
-        ['Washington', 'वासिङ्टन', 38.9, -77.04, 'Virginia'],
+        ['New York', 'न्युयोर्क', 40.71, -74.01, 'NYC', 'Queens', 'New Jersey'],
+        ['Washington', 'वासिङ्टन', 38.9, -77.04, 'Virginia', 'DC'],
         ['Boston', 'बोस्टन', 42.36, -71.06, 'Massachusetts'],
         ['Baltimore', 'बाल्टिमोर', 39.29, -76.61, 'Maryland'],
         ['Columbus', 'कोलम्बस', 39.96, -83.0, 'Ohio'],
@@ -45,8 +45,8 @@ export const NORTH_AMERICA: readonly Country[] = [
       ],
       'America/Phoenix': [['Phoenix', 'फिनिक्स', 33.45, -112.07, 'Arizona']],
       'America/Los_Angeles': [
-        ['San Francisco', 'सान फ्रान्सिस्को', 37.77, -122.42, 'California'],
-        ['Los Angeles', 'लस एन्जलस', 34.05, -118.24, 'California'],
+        ['San Francisco', 'सान फ्रान्सिस्को', 37.77, -122.42, 'California', 'SF', 'Bay Area'],
+        ['Los Angeles', 'लस एन्जलस', 34.05, -118.24, 'California', 'LA'],
         ['Sacramento', 'स्याक्रामेन्टो', 38.58, -121.49, 'California'],
         ['San Diego', 'सान डिएगो', 32.72, -117.16, 'California'],
         ['Seattle', 'सियाटल', 47.61, -122.33],

@@ -1,10 +1,10 @@
-import { cityChoiceOf } from '@/lib/places/city';
 import { forexPreferencesOf } from '@/lib/forex/preferences';
 import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
 import { shortlistOf } from '@/lib/muhurat/shortlist';
 import { officeOf } from '@/lib/day/office';
 import { readingsOf } from '@/lib/palm/reading';
 import { morningOf, storedRemindersOf } from '@/lib/reminders/records';
+import { cityChoiceOf } from '@/lib/runtime/place';
 import { settingsOf } from '@/lib/runtime/settings';
 import { collectionSection } from './collection-section';
 import { recordSection } from './record-section';

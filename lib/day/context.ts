@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { DayContext } from '@/core/day/day';
 import { ownOffice } from '@/core/day/office';
-import { cityChoiceOf, otherCity } from '@/lib/places/city';
+import { cityChoiceOf, placeOf } from '@/lib/runtime/place';
 import { perRuntime } from '@/lib/runtime/runtime';
 import { officeOf } from './office';
 
@@ -11,13 +11,13 @@ import { officeOf } from './office';
  * A new such choice joins `read`, the stores that are watched, and `loaded`.
  */
 export const dayContextOf = perRuntime((runtime) => {
-  const cityChoice = cityChoiceOf(runtime);
+  const place = placeOf(runtime);
   const office = officeOf(runtime);
 
   const read = (): DayContext => ({
     almanac: runtime.pack.getState().almanac,
     office: ownOffice(office.store.getState()),
-    city: otherCity(cityChoice.store.getState()),
+    city: place.getState().city,
   });
 
   const store = createStore(read);
@@ -25,11 +25,11 @@ export const dayContextOf = perRuntime((runtime) => {
     const context = read();
     if (!shallow(context, store.getState())) store.setState(context, true);
   }
-  for (const source of [runtime.pack, cityChoice.store, office.store]) source.subscribe(refresh);
+  for (const source of [runtime.pack, place, office.store]) source.subscribe(refresh);
 
   return {
     store,
     /** Until this settles, the context holds the default choices. */
-    loaded: Promise.all([cityChoice.loaded, office.loaded]),
+    loaded: Promise.all([cityChoiceOf(runtime).loaded, office.loaded]),
   };
 });

@@ -1,7 +1,9 @@
 import type { Day } from '@/core/day/day';
 import { CHANGING_ELEMENTS } from '@/core/day/elements';
+import { keptFestivals } from '@/core/day/kept';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
+import { differingLines, polarNote } from './words/both-days';
 import { cityTithiLine } from './words/city-tithi';
 import { doubtLines } from './words/doubts';
 import { elementWords } from './words/elements';
@@ -9,6 +11,7 @@ import { inOneLine, type FactWords } from './words/fact';
 import { holidayWords } from './words/holidays';
 import { muhuratWords } from './words/muhurats';
 import { festivalNames } from './words/occasions';
+import { saitLines } from './words/saits';
 import { sunWords, type PlaceFacts } from './words/sun';
 import { nepalSambatLine } from './words/year';
 
@@ -24,7 +27,14 @@ const sunParagraph = ({ place, clock, facts }: PlaceFacts): Paragraph => [
 
 const paragraphsOf = (day: Day, f: Formatter): Paragraph[] => [
   [`${f.weekday(day.number)}, ${f.date(day.date)} ${f.era('BS')}`, f.ad(day.number), nepalSambatLine(day, f)],
-  [festivalNames(day, f).join(', '), ...holidayWords(day, f), muhuratWords(day, f)],
+  [
+    festivalNames(day, f).join(', '),
+    ...differingLines(day, f),
+    ...keptFestivals(day).flatMap((kept) => saitLines(day, kept, f)),
+    polarNote(day, keptFestivals(day), f),
+    ...holidayWords(day, f),
+    muhuratWords(day, f),
+  ],
   [
     `${commonStrings[f.language].screens.panchanga} (${f.zoneLabel})`,
     ...CHANGING_ELEMENTS.map((series) => elementWords(day, series, f)),

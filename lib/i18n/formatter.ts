@@ -21,6 +21,8 @@ export interface FormatOptions {
   language: Language;
   numerals: NumeralStyle;
   zone: string;
+  /** The user's city, where it should name the zone's clock. */
+  clockName?: Bilingual;
   calendar: Calendar;
   hourCycle?: HourCycle;
   /** Lets a time be "tomorrow". Left out for words that are read later, as on paper. */
@@ -37,6 +39,7 @@ export function createFormatter({
   language,
   numerals,
   zone,
+  clockName,
   calendar,
   hourCycle = '12',
   today,
@@ -108,7 +111,7 @@ export function createFormatter({
     /** "Today", "Tomorrow", "In 12 days", "3 days ago". */
     daysAway: (days: number) => digits(words.daysAway(days)),
     /** "Nepal time" or "Sydney time". */
-    zoneLabel: isNepalZone(zone) ? words.nepalTime : words.zoneTime(zoneName(zone)[language]),
+    zoneLabel: isNepalZone(zone) ? words.nepalTime : words.zoneTime((clockName ?? zoneName(zone))[language]),
     problem: (problem: DateProblem) => digits(explain(problem) + caveat(problem)),
   };
 }

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { NumeralStyle } from '@/core/text/digits';
+import { placeOf } from '@/lib/runtime/place';
 import { perRuntime, useRuntime, type Runtime } from '@/lib/runtime/runtime';
 import { useSetting } from '@/lib/runtime/use-settings';
 import { useToday, useZone } from '@/lib/time/use-time';
@@ -49,7 +50,8 @@ export function formatterOf(runtime: Runtime): Formatter {
   const { language, numerals, hourCycle } = runtime.settings.store.getState();
   const { calendar } = runtime.pack.getState().almanac;
   const { zone } = runtime.present.getState();
-  return formatterForLater(runtime)({ language, numerals, hourCycle, zone, calendar });
+  const { clockName } = placeOf(runtime).getState();
+  return formatterForLater(runtime)({ language, numerals, hourCycle, zone, clockName, calendar });
 }
 
 export function useFormat(): Formatter {
@@ -59,6 +61,7 @@ export function useFormat(): Formatter {
     numerals: useSetting('numerals'),
     hourCycle: useSetting('hourCycle'),
     zone: useZone(),
+    clockName: useStore(placeOf(runtime), (place) => place.clockName),
     today: useToday(),
     calendar: useStore(runtime.pack, (pack) => pack.almanac.calendar),
   });

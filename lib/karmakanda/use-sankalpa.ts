@@ -1,13 +1,13 @@
 import { instantAt, isNepalZone, wallClock, type WallClock } from '@/core/dates/zone';
 import type { SankalpaForm } from '@/core/karmakanda/open';
 import { composeSankalpa, type Performer } from '@/core/karmakanda/sankalpa';
-import { sunTimes } from '@/core/sky/sun-times';
+import { citySunTimes } from '@/core/places/city-sun';
 import { useCity } from '@/lib/places/city';
 import { useAlmanac } from '../almanac/use-almanac';
 import { useNow, useZone } from '../time/use-time';
 import { usePreference } from './preferences';
 
-/** Minutes after midnight. It stands for sunrise abroad, where no city has been chosen. */
+/** Minutes after midnight. It stands for sunrise abroad, where there is no city or the sun does not rise. */
 const USUAL_SUNRISE = 6 * 60;
 
 export function usePerformer(): Performer {
@@ -33,7 +33,7 @@ export function useSankalpa(form: SankalpaForm, chosen: WallClock | undefined) {
   if (!almanac.calendar.hasDay(day)) return { instant, day };
   const sunrise = isNepalZone(zone)
     ? almanac.panchanga.sunrise(day)
-    : ((city?.zone === zone ? sunTimes(city, day).sunrise : undefined) ??
+    : ((city?.zone === zone ? citySunTimes(city, day).sunrise : undefined) ??
       instantAt({ day, minute: USUAL_SUNRISE }, zone));
   return {
     instant,

@@ -4,6 +4,9 @@ import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import type { Ceremony } from '@/core/almanac/muhurat/types';
 import { listedDays, OFFICE_SCOPE } from '@/core/office/calendar/year';
 import { holidayStrings, listedName } from '@/lib/festivals/holiday-words';
+import { keptAt, type KeptFestival } from '@/core/day/kept';
+import { bothDays, otherDayLine } from '@/lib/day/words/both-days';
+import { citySaitLine } from '@/lib/day/words/saits';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import type { PrintContext } from './page';
@@ -73,8 +76,42 @@ export function holidaysOf(context: PrintContext, year: number, scope?: HolidayS
   };
 }
 
-export function festivalsOf({ almanac, f, t }: PrintContext, year: number, withMinor: boolean): YearList {
-  const { mayMove } = festivalStrings[f.language];
+/** Nepal's day and, where the user's city keeps another, that one too. Each names the other. */
+function festivalEntries({ dayContext, f }: PrintContext, kept: KeptFestival): ListEntry[] {
+  const { festival, day, sait, unsettled } = kept;
+  const mayMove = unsettled && festivalStrings[f.language].mayMove;
+  const noteOn = (shownOn: DayNumber) =>
+    [otherDayLine(dayContext, kept, f, shownOn), citySaitLine(dayContext, kept, f), mayMove]
+      .filter(Boolean)
+      .join(' · ');
+  const days = bothDays(dayContext, kept, f);
+  const name = f.name(festival.name);
+  const inNepal = {
+    key: festival.id,
+    day,
+    name,
+    qualifiers: [days?.nepal.place, mayMove],
+    detail: sait === undefined ? '' : f.time(sait, day),
+    note: noteOn(day),
+  };
+  if (!days) return [inNepal];
+  const { place, day: cityDay } = days.city;
+  const key = `${festival.id}-${dayContext.city?.id}`;
+  return [
+    inNepal,
+    {
+      key,
+      day: cityDay,
+      name: `${name} (${place})`,
+      qualifiers: [mayMove],
+      detail: '',
+      note: noteOn(cityDay),
+    },
+  ];
+}
+
+export function festivalsOf(context: PrintContext, year: number, withMinor: boolean): YearList {
+  const { almanac, dayContext, f, t } = context;
   return {
     name: `festivals-${year}`,
     title: t.festivalsOf(f.number(year)),
@@ -83,14 +120,8 @@ export function festivalsOf({ almanac, f, t }: PrintContext, year: number, withM
     entries: almanac.festivals
       .inYear(year)
       .filter(({ festival }) => withMinor || festival.rank !== 'minor')
-      .map(({ festival, day, sait, unsettled }) => ({
-        key: festival.id,
-        day,
-        name: f.name(festival.name),
-        qualifiers: [unsettled && mayMove],
-        detail: sait === undefined ? '' : f.time(sait, day),
-        note: unsettled ? mayMove : '',
-      })),
+      .flatMap((inNepal) => festivalEntries(context, keptAt(dayContext, inNepal)))
+      .sort((a, b) => a.day! - b.day!),
   };
 }
 

@@ -5,6 +5,7 @@ import type { Day } from '@/core/day/day';
 import { CHANGING_ELEMENTS, courseOf } from '@/core/day/elements';
 import { isDayOff } from '@/core/day/holidays';
 import { kathmanduDaylight } from '@/core/day/sun';
+import { otherDaysNotes } from '@/lib/day/words/both-days';
 import { elementStrings, spanName, type NamedSeries } from '@/lib/day/words/elements';
 import { eventWords } from '@/lib/day/words/occasions';
 import { lunarMonthWords, tithiWords } from '@/lib/day/words/tithi';
@@ -73,6 +74,6 @@ ${dayRow(context, day)}`;
     css: CSS,
     headings,
     rows,
-    notes: [t.panchangaKey, ...monthCautions(context, month)],
+    notes: [...otherDaysNotes(days, f, () => true), t.panchangaKey, ...monthCautions(context, month)],
   });
 }

@@ -6,6 +6,7 @@ import type { Day } from '@/core/day/day';
 import { isDayOff } from '@/core/day/holidays';
 import { publishedMuhurats } from '@/core/day/muhurats';
 import { tithiOf } from '@/core/day/tithi';
+import { otherDaysNotes } from '@/lib/day/words/both-days';
 import { eventWords, type EventWords } from '@/lib/day/words/occasions';
 import { tithiWords } from '@/lib/day/words/tithi';
 import { markup } from './html';
@@ -97,7 +98,12 @@ function monthSheet(context: PrintContext, month: BsMonth): Sheet {
     subtitle: adSpan(context, month),
     headings: WEEKDAYS.map((weekday) => f.name(weekdayName(weekday))),
     rows: weeks.map((week) => markup`<tr style="${sizes}">${week.map(cellOf)}</tr>`),
-    notes: [...muhuratNotes(context, days), t.calendarKey, ...monthCautions(context, month)],
+    notes: [
+      ...muhuratNotes(context, days),
+      ...otherDaysNotes(days, f),
+      t.calendarKey,
+      ...monthCautions(context, month),
+    ],
   };
 }
 

@@ -4,6 +4,7 @@ import { weekdayShortName } from '@/core/dates/names';
 import type { Day } from '@/core/day/day';
 import { isDayOff, officeEntriesOf } from '@/core/day/holidays';
 import { eventWords, type EventWords } from '@/lib/day/words/occasions';
+import { otherDaysNotes } from '@/lib/day/words/both-days';
 import { markup } from './html';
 import { holidayClass, monthCautions, monthsOf, printedDays, WEEKDAYS, weeksOf } from './month';
 import { printPage, type PrintContext } from './page';
@@ -101,6 +102,11 @@ export function yearSheet(context: PrintContext, year: number) {
       t.yearKey,
       ...(dayContext.office?.entries.some(({ kind }) => kind === 'event') ? [t.eventKey] : []),
       ...(year >= holidays.firstYear && !holidays.hasNotice(year) ? [t.dashed] : []),
+      ...otherDaysNotes(
+        months.flatMap((month) => printedDays(context, month)),
+        context.f,
+        ({ rank }) => rank === 'major',
+      ),
       ...new Set(months.flatMap((month) => monthCautions(context, month))),
     ],
   });

@@ -3,10 +3,10 @@ import { addDays, type DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { dayAt, type DayContext } from '@/core/day/day';
-import { morningFestivals } from '@/core/day/festivals';
 import { muhuratsOf } from '@/core/day/muhurats';
 import { eventClock, eventInstant } from '@/core/reminders/agenda';
 import type { Morning, Ring } from '@/core/reminders/plan';
+import { morningFestivalLines } from '@/lib/day/words/both-days';
 import { lunarDateLine } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { Notice } from '@/lib/services/notifications';
@@ -49,7 +49,7 @@ export function morningNotice({ at, day: number }: Morning, context: DayContext,
     id: `morning.${number}`,
     at,
     title: `${f.weekday(number)}, ${f.date(day.date)}`,
-    body: joined(lunarDateLine(day, f), ...morningFestivals(day).map(({ name }) => f.name(name))),
+    body: joined(lunarDateLine(day, f), ...morningFestivalLines(day, f)),
     path: dayPath(day.almanac, number),
     channel: 'morning',
   };

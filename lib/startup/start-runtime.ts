@@ -3,6 +3,7 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { loadAlmanac } from '@/lib/packs/load-almanac';
 import type { Services } from '@/lib/services/services';
 import { settingsOf } from '@/lib/runtime/settings';
+import { cityChoiceOf } from '@/lib/runtime/place';
 import { readPresent } from '@/lib/runtime/present';
 import type { Runtime, Toast } from '@/lib/runtime/runtime';
 import { openRecords } from '@/lib/storage/records';
@@ -24,12 +25,16 @@ function announce(runtime: Runtime, key: 'notSaved' | 'erased' | 'notErased', to
   runtime.toasts.setState({ toast: { message: commonStrings[language][key], tone } });
 }
 
-/** Reads the settings and the pack. `onReplaced` gets the runtime that follows an erase. */
+/** Reads the settings, the city and the pack. `onReplaced` gets the runtime that follows an erase. */
 export async function startRuntime(device: Services, onReplaced: (next: Runtime) => void): Promise<Runtime> {
   const { services, seal } = sealable(device);
   const records = openRecords(services, () => announce(runtime, 'notSaved', 'error'));
   const settings = settingsOf({ records });
-  const [almanac] = await Promise.all([loadAlmanac(services), settings.loaded]);
+  const [almanac] = await Promise.all([
+    loadAlmanac(services),
+    settings.loaded,
+    cityChoiceOf({ records }).loaded,
+  ]);
 
   const runtime: Runtime = {
     services,

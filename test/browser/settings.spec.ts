@@ -26,9 +26,9 @@ test.describe('in Dallas with location allowed', () => {
   test.use({ geolocation: { latitude: 32.7767, longitude: -96.797 }, permissions: ['geolocation'] });
   test('the location sets the zone and is not stored', async ({ page, open }) => {
     await open('/settings');
-    await page.getByRole('button', { name: /Time zone/ }).click();
+    await page.getByRole('button', { name: /time zone/ }).click();
     await page.getByRole('radio', { name: /From my location/ }).click();
-    await expect(page.getByText('Chicago time · From my location')).toBeVisible();
+    await expect(page.getByText('Dallas, United States · From my location')).toBeVisible();
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/32\.7|96\.7/);
     await page.getByRole('tab', { name: 'Home' }).click();
     await expect(page.getByTestId('hero')).toContainText('Poush 22');

@@ -87,3 +87,19 @@ test.each([
   expect(stderr).toContain(message);
   expect(stderr).not.toMatch(/^\s+at /m);
 });
+
+test('a city’s days have its own festivals and sun, and an unknown city is refused', () => {
+  const inCity = (name) => almanac(['days', '2084-06-22', '2084-06-22', '--city', name]);
+  expect(JSON.parse(inCity('New York').stdout)).toMatchObject({
+    adDate: '2027-10-09',
+    tithi: 'navami',
+    sunrise: '07:02',
+    sunset: '18:24',
+    festivals: ['vijaya-dashami'],
+  });
+  expect(inCity('New Yrok')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringMatching(/no city "New Yrok".*New York/),
+  });
+});

@@ -4,9 +4,13 @@ import { openPackFile } from '@/almanac/bundled';
 import { cityTithi } from '@/core/day/city-tithi';
 import { dayAt } from '@/core/day/day';
 import { citySun, kathmanduSun } from '@/core/day/sun';
-import { CITIES, citiesOfZone, findCities } from '@/core/places/list';
+import { citySunTimes } from '@/core/places/city-sun';
+import { CITIES } from '@/core/places/list';
+import { mainCityOf } from '@/core/places/main-city';
+import { findCities, WORLD_CITIES } from '@/core/places/world';
+import { zoneName, ZONES_BY_COUNTRY } from '@/core/places/zone-name';
 import { DAY_MS, MINUTE_MS } from '@/core/dates/types';
-import { instantAt, isNepalZone, offsetAt } from '@/core/dates/zone';
+import { instantAt, isNepalZone, offsetAt, wallClock } from '@/core/dates/zone';
 import { nepalSambat } from '@/core/almanac/panchanga/nepal-sambat';
 import { KATHMANDU } from '@/core/sky/sun-times';
 
@@ -45,6 +49,10 @@ describe('the list of cities', () => {
     ['birganj', 'np-birgunj'],
     ['सिड्नी', 'au-sydney'],
     ['texas', 'us-dallas'],
+    ['NYC', 'us-new-york'],
+    ['GMT', 'gb-london'],
+    ['Australia/Sydney', 'au-sydney'],
+    ['नैरोबी', 'zone-africa-nairobi'],
     ['UK', 'gb-london'],
     ['korea', 'kr-seoul'],
     ['tromso', 'no-tromso'],
@@ -58,10 +66,32 @@ describe('the list of cities', () => {
     ['Asia/Calcutta', 'in-delhi'],
     ['Asia/Katmandu', 'np-kathmandu'],
     ['Australia/Perth', 'au-perth'],
-    ['America/Boise', 'us-denver'],
+    ['America/Boise', 'zone-america-boise'],
+    ['America/Buenos_Aires', 'zone-america-argentina-buenos-aires'],
+    ['US/Eastern', 'us-new-york'],
+    ['UTC', undefined],
     ['Mars/Olympus', undefined],
   ])('suggests a city for %s', (zone, id) => {
-    expect(citiesOfZone(zone, NOW)[0]?.id).toBe(id);
+    expect(mainCityOf(zone, NOW)?.id).toBe(id);
+  });
+
+  test('every zone has a main city of its own, named in both scripts', () => {
+    const zones = ZONES_BY_COUNTRY.flatMap((country) => Object.keys(country.zones));
+    expect(zones.filter((zone) => mainCityOf(zone, NOW).zone !== zone)).toEqual([]);
+    expect(WORLD_CITIES.filter(({ name }) => /[a-z]/i.test(name.ne))).toEqual([]);
+    expect(new Set(WORLD_CITIES.map(({ id }) => id)).size).toBe(WORLD_CITIES.length);
+    const namesakes = CITIES.filter(({ zone, name }) => zoneName(zone).en === name.en);
+    expect(namesakes.map(({ zone }) => zoneName(zone))).toEqual(namesakes.map(({ name }) => name));
+  });
+
+  test('the sun rises on the city’s own date, also where the date line bends or has moved', () => {
+    const pacific = WORLD_CITIES.filter(({ longitude }) => Math.abs(longitude) > 130);
+    const wrong = ['1990-03-20', '2027-03-20']
+      .map(dayOf)
+      .flatMap((day) =>
+        pacific.filter((each) => wallClock(citySunTimes(each, day).sunrise, each.zone).day !== day),
+      );
+    expect(wrong).toEqual([]);
   });
 });
 

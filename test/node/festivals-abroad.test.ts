@@ -5,13 +5,14 @@ import { almanacAt } from '@/core/almanac/pack/at-city';
 import { DAY_MS } from '@/core/dates/types';
 import { isNepalZone } from '@/core/dates/zone';
 import { CITIES } from '@/core/places/list';
+import { WORLD_CITIES } from '@/core/places/world';
 import { KATHMANDU } from '@/core/sky/sun-times';
 
 const almanac = openPackFile();
 const { calendar, festivals } = almanac;
 const dayOf = (ad) => Date.parse(ad) / DAY_MS;
 const ad = (day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
-const city = (name) => CITIES.find((each) => each.name.en === name);
+const city = (name) => WORLD_CITIES.find((each) => each.name.en === name);
 const keptIn = (name, id, from, pack = almanac) =>
   almanacAt(pack, city(name)).festivals.next(id, dayOf(from));
 
@@ -121,7 +122,7 @@ describe('each observance has one day near Nepal’s, only tithis move, and seas
   });
 
   test('by the date line, the poles and changing clocks, in published years and at the pack’s ends', () => {
-    const places = ['Honolulu', 'Auckland', 'Tromsø', 'New York', 'London'].map(city);
+    const places = ['Pago Pago', 'Kiritimati', 'Tromsø', 'Longyearbyen', 'New York'].map(city);
     const years = [
       calendar.firstYear,
       2076,

@@ -96,8 +96,8 @@ test('the converter reads what people type, or names the cause', async () => {
 describe('the time zone', () => {
   test('is found by a city in it', async () => {
     const { storage } = await openApp('/settings');
-    await press(/Time zone/);
-    fireEvent.changeText(screen.getByLabelText('Search by city or country'), 'dallas');
+    await press(/time zone/);
+    fireEvent.changeText(screen.getByLabelText('City, district or country'), 'dallas');
     await press(/Dallas/, 'radio');
     expect(JSON.parse(storage.items.get('settings')).timeZone).toBe('America/Chicago');
   });
@@ -106,10 +106,10 @@ describe('the time zone', () => {
     const services = createStandIns({ timeZone: 'Asia/Tokyo' });
     services.storage.items.set('settings', '{"version":1,"timeZone":"Mars/Olympus"}');
     await openApp('/settings', services);
-    expect(screen.getByRole('button', { name: /Time zone/ })).toHaveTextContent(
-      /Tokyo time.*does not know that time zone/,
+    expect(screen.getByRole('button', { name: /time zone/ })).toHaveTextContent(
+      /Tokyo, Japan.*does not know that time zone/,
     );
-    await press(/Time zone/);
+    await press(/time zone/);
     await press(/From my location/, 'radio');
     expect(screen.getByRole('alert')).toHaveTextContent(/Location was refused/);
     expect(screen.getByRole('radio', { name: /From the device/ })).toBeChecked();

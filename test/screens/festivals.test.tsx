@@ -71,12 +71,12 @@ test('Home keeps a festival with a sait through its own day', async () => {
 });
 
 describe('Day Detail', () => {
-  test('gives Nepal’s sait on the user’s clock, and a bell for a reminder', async () => {
+  test('gives Nepal’s sait as Nepal’s, and a bell for a reminder', async () => {
     await openApp('/day/2082-06-16', createStandIns({ timeZone: 'America/Los_Angeles' }));
     expect(screen.getByText('Holiday: Nationwide')).toBeTruthy();
     expect(screen.getByText(/Elders give red tika/)).toBeTruthy();
-    expect(screen.getByText('Sait 15 Ashwin, 11:08 pm, Los Angeles time')).toBeTruthy();
-    expect(screen.getByText('Nepal’s announced moment: 11:53 am there.')).toBeTruthy();
+    expect(screen.getByText('Wed 1 Oct in San Francisco, Thu 2 Oct in Nepal')).toBeTruthy();
+    expect(screen.getByText('Nepal’s sait: Thu 2 Oct, 11:53 am, Nepal time')).toBeTruthy();
     await press('Remind me of Vijaya Dashami');
     expect(screen).toHavePathname('/reminder/new');
     expect(screen.getSearchParams()).toMatchObject({ date: '2082-06-16', festival: 'vijaya-dashami' });

@@ -2,6 +2,7 @@ import type { DayNumber, Instant } from '@/core/dates/types';
 import { isNepalZone, isUsableZone, NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import type { Day } from '@/core/day/day';
 import { citySun, kathmanduSun, type SunDay } from '@/core/day/sun';
+import { dateStrings } from '@/lib/i18n/date-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
 
@@ -96,4 +97,11 @@ export function sunWords(day: Day, f: Formatter): PlaceFacts[] {
     { place, clock, facts: factsOf(citySun(day)!, number, ownClock ? city.zone : f.zone, f) },
     city.zone === f.zone ? { ...kathmandu, clock } : kathmandu,
   ];
+}
+
+/** One set of times, for Home: the city's, or else Kathmandu's on Nepal's clock. */
+export function ownSunWords(day: Day, f: Formatter): PlaceFacts {
+  if (day.city) return sunWords(day, f)[0]!;
+  const facts = factsOf(kathmanduSun(day), day.number, NEPAL_ZONE, f);
+  return { place: strings[f.language].kathmandu, clock: dateStrings[f.language].nepalTime, facts };
 }

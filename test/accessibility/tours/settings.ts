@@ -6,7 +6,7 @@ export const OFFLINE_TOURS = {
   async Settings({ page, visit, inspect, press, closeSheet, words }) {
     const t = words(settingsStrings);
     await visit('/settings');
-    for (const row of [words(rashifalStrings).homeSign, t.timeZone, words(placeStrings).city]) {
+    for (const row of [words(rashifalStrings).homeSign, words(placeStrings).title]) {
       await press(row);
       await page.getByRole('dialog').getByRole('radio').nth(2).waitFor();
       await inspect(row);

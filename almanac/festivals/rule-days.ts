@@ -1,1 +1,0 @@
-export { ruleDays } from '@/core/almanac/observance/rule-days';

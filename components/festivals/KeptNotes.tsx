@@ -1,0 +1,18 @@
+import type { DayContext } from '@/core/day/day';
+import type { KeptFestival } from '@/core/day/kept';
+import { bothDaysLine } from '@/lib/day/words/both-days';
+import { saitLines } from '@/lib/day/words/saits';
+import { useFormat } from '@/lib/i18n/use-i18n';
+import { useToday } from '@/lib/time/use-time';
+import { Text } from '../ui/Text';
+
+/** A festival's two days, where they differ, and its saits. */
+export function KeptNotes({ context, kept }: { context: DayContext; kept: KeptFestival }) {
+  const f = useFormat();
+  const lines = [bothDaysLine(context, kept, f), ...saitLines(context, kept, f, useToday())];
+  return lines.filter(Boolean).map((line) => (
+    <Text key={line} variant="link" tone="brand">
+      {line}
+    </Text>
+  ));
+}

@@ -1,0 +1,53 @@
+import type { FestivalSeason } from '../almanac/festivals/seasons';
+import type { YearMonth } from '../dates/months';
+import type { DayNumber } from '../dates/types';
+import type { DayContext } from './day';
+import { isOver, keptAt, type KeptFestival } from './kept';
+
+export type SeasonDay = KeptFestival & Omit<FestivalSeason['days'][number], 'festival'>;
+
+/** One year's Dashain, Tihar, Chhath or Teej. Its first and last days are Nepal's. */
+export interface SeasonRun {
+  readonly season: FestivalSeason;
+  readonly year: number;
+  /** In order. Two may share a date. */
+  readonly days: readonly SeasonDay[];
+  readonly main: SeasonDay;
+  readonly firstDay: DayNumber;
+  readonly lastDay: DayNumber;
+}
+
+export const seasonOfFestival = ({ almanac }: DayContext, id: string) =>
+  almanac.seasons.find(({ days }) => days.some(({ festival }) => festival === id));
+
+/** Nothing for a year that the pack lacks. */
+export function seasonIn(context: DayContext, season: FestivalSeason, year: number): SeasonRun | undefined {
+  const inYear = context.almanac.festivals.inYear(year);
+  const days = season.days.flatMap(({ festival: id, ...words }) => {
+    const inNepal = inYear.find(({ festival }) => festival.id === id);
+    return inNepal ? { ...keptAt(context, inNepal), ...words } : [];
+  });
+  const main = days.find(({ festival }) => festival.id === season.main);
+  return main && { season, year, days, main, firstDay: days[0]!.day, lastDay: days.at(-1)!.day };
+}
+
+/** The season's present or next turn. */
+export function nextSeason(context: DayContext, season: FestivalSeason, today: DayNumber) {
+  const { calendar } = context.almanac;
+  if (!calendar.hasDay(today)) return undefined;
+  const { year } = calendar.toBs(today);
+  const run = seasonIn(context, season, year);
+  return run && !isOver(run.days.at(-1)!, today) ? run : seasonIn(context, season, year + 1);
+}
+
+export function seasonsInMonth(context: DayContext, { year, month }: YearMonth): SeasonRun[] {
+  const { almanac } = context;
+  const { firstDay, days } = almanac.calendar.month(year, month);
+  return almanac.seasons.flatMap((season) => {
+    // Nepal's days decide, so the city's are worked out only for a season that shows.
+    const run = seasonIn({ almanac }, season, year);
+    return run && run.firstDay < firstDay + days && run.lastDay >= firstDay
+      ? seasonIn(context, season, year)!
+      : [];
+  });
+}
