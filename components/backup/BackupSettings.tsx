@@ -11,16 +11,13 @@ import { problemOf, type BackupProblem } from '@/lib/backup/problem';
 import { addsAnything, type SectionPlan } from '@/lib/backup/section';
 import { backupStrings } from '@/lib/backup/strings';
 import { formatterOf, useStrings } from '@/lib/i18n/use-i18n';
+import { useAction } from '@/lib/query/use-action';
 import { morningOf, storedRemindersOf } from '@/lib/reminders/records';
 import { schedulerOf } from '@/lib/reminders/scheduler';
 import { useRuntime, useToast } from '@/lib/runtime/runtime';
+import { JSON_FILE_TYPES } from '@/lib/services/file-picker';
 import { useStartDay } from '@/lib/time/use-time';
 import { RestorePreview, RestoreRefusal } from './RestorePreview';
-
-const JSON_TYPE = 'application/json';
-
-/** Chat apps and file managers often forget that a file is JSON. */
-const BACKUP_TYPES = [JSON_TYPE, 'application/octet-stream', 'text/plain'];
 
 function BackUpRow() {
   const t = useStrings(backupStrings);
@@ -33,16 +30,13 @@ function BackUpRow() {
     const backup = await makeBackup(runtime).catch(() => undefined);
     if (!backup) return warn(t.notRead);
     const { text, unreadable } = backup;
-    try {
-      if (text) await runtime.services.sharing.saveFile({ name, mimeType: JSON_TYPE, content: text });
-    } catch {
-      return warn(t.fileNotSaved);
-    }
+    if (text) await runtime.services.sharing.saveFile({ name, mimeType: 'application/json', content: text });
     if (unreadable > 0) warn(t.leftBehind(formatterOf(runtime).number(unreadable)));
     else if (!text) toast({ message: t.nothingToSave });
   }
 
-  return <Row icon="download-outline" title={t.backUp} detail={t.backUpHint} onPress={backUp} />;
+  const { start } = useAction(backUp, t.fileNotSaved);
+  return <Row icon="download-outline" title={t.backUp} detail={t.backUpHint} onPress={() => start()} />;
 }
 
 interface OpenedBackup {
@@ -68,7 +62,7 @@ function RestoreRow() {
 
   async function pick() {
     const file = await runtime.services.filePicker
-      .pickText({ mimeTypes: BACKUP_TYPES, maxBytes: MAX_BACKUP_BYTES })
+      .pickText({ mimeTypes: JSON_FILE_TYPES, maxBytes: MAX_BACKUP_BYTES })
       .catch(() => ({ kind: 'unopened' }) as const);
     if (file.kind === 'cancelled') return;
     if (file.kind !== 'picked') return show(file);

@@ -28,6 +28,7 @@ const GROUPS: Record<GroupKey, readonly Tool[]> = {
     { key: 'palm', href: '/palm', icon: 'hand-left-outline' },
   ],
   office: [
+    { key: 'office', href: '/office', icon: 'business-outline' },
     { key: 'dateTools', href: '/date-tools', icon: 'calculator-outline' },
     { key: 'bulkConvert', href: '/bulk-convert', icon: 'list-outline' },
     { key: 'print', href: '/print', icon: 'print-outline' },

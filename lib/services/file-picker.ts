@@ -3,6 +3,9 @@ export type PickedFile<Content> =
   | { kind: 'too-large'; name: string }
   | { kind: 'cancelled' };
 
+/** Chat apps and file managers often forget that a file is JSON. */
+export const JSON_FILE_TYPES = ['application/json', 'application/octet-stream', 'text/plain'];
+
 export interface PickOptions {
   mimeTypes: string[];
   /** A larger file is not read. */

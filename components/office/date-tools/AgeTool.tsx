@@ -18,12 +18,12 @@ import { useDuration } from '@/lib/office/date-tools/use-duration';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useToday } from '@/lib/time/use-time';
-import { Answer, DateFields, Doubts, type ToolProps } from './parts';
+import { Answer, DateFields, type ToolProps } from './parts';
 
 export function AgeTool(props: ToolProps) {
   const t = useStrings(dateToolStrings);
   const duration = useDuration();
-  const { calendar } = useAlmanac();
+  const almanac = useAlmanac();
   const { birth, ageOn } = props.entries;
   return (
     <>
@@ -36,9 +36,16 @@ export function AgeTool(props: ToolProps) {
         <>
           <Answer
             label={t.age}
-            value={duration(spanBetween(calendar, birth, ageOn))}
+            value={duration(spanBetween(almanac.calendar, birth, ageOn))}
             hint={t.inAll(duration({ days: ageOn - birth }))}
-            days={[birth, ageOn]}
+            days={[
+              birth,
+              ageOn,
+              nextBirthday(almanac, birth, ageOn),
+              ...tithisTouching(almanac.panchanga, birth).map(({ key }) =>
+                nextBirthday(almanac, birth, ageOn, key),
+              ),
+            ]}
           />
           <Birthdays key={birth} birth={birth} from={ageOn} />
         </>
@@ -70,14 +77,13 @@ function Birthdays({ birth, from }: { birth: DayNumber; from: DayNumber }) {
 
   return (
     <Section title={t.nextBirthday}>
-      <RowsCard>
+      <RowsCard inset="box">
         <BirthdayRow title={t.byDate} day={byDate} />
         <BirthdayRow
           title={`${t.byTithi}: ${f.name(lunarDateName({ number: month, adhik }, tithi))}`}
           day={byTithi}
         />
       </RowsCard>
-      <Doubts days={[byDate, byTithi]} />
       {tithis.length > 1 && (
         <>
           <Text tone="soft">{t.birthTime}</Text>

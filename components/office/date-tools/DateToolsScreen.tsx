@@ -1,11 +1,8 @@
-import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { ChoiceChips } from '@/components/ui/Choices';
-import { Text } from '@/components/ui/Text';
-import type { Era } from '@/core/dates/types';
 import { dateToolStrings } from '@/lib/office/date-tools/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
-import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useStrings } from '@/lib/i18n/use-i18n';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useStartDay } from '@/lib/time/use-time';
 import { AgeTool } from './AgeTool';
@@ -24,22 +21,22 @@ const TOOLS = {
 };
 type ToolName = keyof typeof TOOLS;
 
-const ERAS: readonly Era[] = ['BS', 'AD'];
-
 export function DateToolsScreen() {
   const { screens } = useStrings(commonStrings);
   const t = useStrings(dateToolStrings);
-  const f = useFormat();
   const today = useStartDay();
   const [tool, setTool] = useKeptState<ToolName>('date-tools.tool', 'age');
-  const [entries, setEntries] = useKeptState<Entries>('date-tools.entries', {
-    era: 'BS',
+  // Only what the user chose is kept, so that a date left at today follows midnight.
+  const [chosen, setChosen] = useKeptState<Partial<Entries>>('date-tools.entries', {});
+  const entries: Entries = {
     ageOn: today,
     from: today,
     count: '',
+    unit: 'days',
     direction: 1,
-  });
-  const change = (part: Partial<Entries>) => setEntries((before) => ({ ...before, ...part }));
+    ...chosen,
+  };
+  const change = (part: Partial<Entries>) => setChosen((before) => ({ ...before, ...part }));
   const Tool = TOOLS[tool];
 
   return (
@@ -50,15 +47,6 @@ export function DateToolsScreen() {
         value={tool}
         onChange={setTool}
       />
-      <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-hairline pt-3">
-        <Text tone="soft">{t.era}</Text>
-        <ChoiceChips
-          label={t.era}
-          options={ERAS.map((value) => ({ value, label: f.era(value) }))}
-          value={entries.era}
-          onChange={(era) => change({ era })}
-        />
-      </View>
       <Tool entries={entries} onChange={change} />
     </Screen>
   );

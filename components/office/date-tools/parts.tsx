@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { HeroCard } from '@/components/art/HeroCard';
 import { RowsCard } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/date-sheet/DateControls';
+import { QuietBadge } from '@/components/ui/QuietBadge';
 import { DetailRow } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
-import type { DayNumber, Era } from '@/core/dates/types';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { DayNumber } from '@/core/dates/types';
 import { dateToolStrings } from '@/lib/office/date-tools/strings';
+import { useYearDoubts, type Doubt } from '@/lib/office/date-tools/use-doubts';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 
 /** What the user has entered. The tools share it, so that changing tool loses nothing. */
 export interface Entries {
-  era: Era;
   birth?: DayNumber;
   ageOn: DayNumber;
   from: DayNumber;
   to?: DayNumber;
   count: string;
+  unit: 'days' | 'workingDays';
   direction: 1 | -1;
 }
 
@@ -40,7 +42,6 @@ export function DateFields({
           key={name}
           className="max-w-full grow basis-56"
           label={label}
-          era={entries.era}
           value={entries[name as DateEntry]}
           onChange={(day) => onChange({ [name]: day })}
         />
@@ -49,51 +50,45 @@ export function DateFields({
   );
 }
 
-interface AnswerProps {
+export interface AnswerProps {
   label: string;
   value: string;
   hint?: string;
   /** The days that the answer rests on, to say where their year's month table is not settled. */
   days: readonly (DayNumber | undefined)[];
+  /** Other doubts, the weightiest first. */
+  doubts?: readonly Doubt[];
   children?: ReactNode;
 }
 
-/** A tool's result in large type, above its DetailRows. */
-export function Answer({ label, value, hint, days, children }: AnswerProps) {
+/** A tool's result in large type, above its DetailRows and one badge for all that it is unsure of. */
+export function Answer({ label, value, hint, days, doubts = [], children }: AnswerProps) {
+  const t = useStrings(dateToolStrings);
+  const all = [...doubts, ...useYearDoubts(days)];
   return (
     <>
-      <RowsCard>
-        <View role="status" className="bg-brand-wash p-4">
-          <Text variant="caption" tone="soft">
+      <HeroCard className="px-5 py-4">
+        <View role="status">
+          <Text variant="label" tone="hero-soft">
             {label}
           </Text>
-          <Text variant="result" tone="brand">
+          <Text variant="result" tone="white">
             {value}
           </Text>
-          {!!hint && <Text tone="soft">{hint}</Text>}
+          {!!hint && <Text tone="hero-soft">{hint}</Text>}
         </View>
-        {children}
-      </RowsCard>
-      <Doubts days={days} />
+      </HeroCard>
+      {all[0] && (
+        <QuietBadge
+          className="-my-2"
+          label={all[0].label}
+          title={t.aboutAnswer}
+          notes={all.map(({ note }) => note)}
+        />
+      )}
+      {children && <RowsCard>{children}</RowsCard>}
     </>
   );
-}
-
-export function Doubts({ days }: Pick<AnswerProps, 'days'>) {
-  const { doubts } = useStrings(dateToolStrings);
-  const f = useFormat();
-  const almanac = useAlmanac();
-  const years = new Set(days.flatMap((day) => (day === undefined ? [] : almanac.calendar.toBs(day).year)));
-  return [...years].map((year) => {
-    const { months } = almanac.status(year);
-    return (
-      months !== 'published' && (
-        <Text key={year} variant="caption" tone="soft">
-          {doubts[months](f.number(year))}
-        </Text>
-      )
-    );
-  });
 }
 
 export function DayRow({ label, day }: { label: string; day: DayNumber }) {

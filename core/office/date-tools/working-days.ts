@@ -1,11 +1,14 @@
-import { type DayNumber, earliest, latest } from '../../dates/types';
-import { DEFAULT_REGION, isHolidayFor, regionOf } from '../../almanac/festivals/scopes';
+import { addDays, type DayNumber, earliest, latest } from '../../dates/types';
 import type { Holiday } from '../../almanac/festivals/types';
-import type { Almanac } from '../../almanac/pack/types';
+import type { Day, DayContext } from '../../day/day';
+import { dayOffOf, holidaysOf, isDayOff, keepsHoliday } from '../../day/holidays';
+import { GOVERNMENT_OFFICE, type OfficeEntry } from '../../day/office';
 
 export interface DayOfHolidays {
   readonly day: DayNumber;
   readonly holidays: readonly Holiday[];
+  /** The office's own holiday, vacation or working day. */
+  readonly ruling?: OfficeEntry;
 }
 
 export interface YearRun {
@@ -16,10 +19,10 @@ export interface YearRun {
 export interface WorkingDays {
   readonly working: number;
   readonly total: number;
-  readonly weeklyDaysOff: number;
+  readonly weeklyDaysOff: readonly DayNumber[];
   /** The days that a holiday took from work. One on a weekly day off takes nothing. */
   readonly closures: readonly DayOfHolidays[];
-  /** The working days on which other groups have a holiday. */
+  /** The working days that others have off. */
   readonly offForOthers: readonly DayOfHolidays[];
   /** BS years before the first notice, from which only weekly days off were taken out. */
   readonly unknownYears: readonly YearRun[];
@@ -39,55 +42,65 @@ function yearRuns(years: readonly number[]): YearRun[] {
   return runs;
 }
 
-/**
- * Counts from one day to another, both included. National holidays apply besides those of `scopes`, and so
- * does one region's Holi.
- */
-export function workingDays(
-  { calendar, holidays }: Pick<Almanac, 'calendar' | 'holidays'>,
-  one: DayNumber,
-  other: DayNumber,
-  scopes: readonly string[],
-): WorkingDays {
+/** Someone who has chosen no office still has one day off for Holi, as a government office in the hills does. */
+const atWork = ({ almanac, office = GOVERNMENT_OFFICE }: DayContext, number: DayNumber): Day => ({
+  almanac,
+  office,
+  number,
+  date: almanac.calendar.toBs(number),
+});
+
+function undatedIn({ almanac, office = GOVERNMENT_OFFICE }: DayContext, years: readonly number[]) {
+  const undated = new Map<string, { holiday: Holiday; years: number[] }>();
+  for (const year of years)
+    for (const holiday of almanac.holidays.inYear(year))
+      if (holiday.day === undefined && keepsHoliday(office, holiday))
+        undated.set(holiday.id, { holiday, years: [...(undated.get(holiday.id)?.years ?? []), year] });
+  return [...undated.values()].map((each) => ({ holiday: each.holiday, years: yearRuns(each.years) }));
+}
+
+/** Counts the office's working days from one day to another, both included. */
+export function workingDays(context: DayContext, one: DayNumber, other: DayNumber): WorkingDays {
+  const { calendar, holidays } = context.almanac;
   const first = earliest(one, other);
   const last = latest(one, other);
-  const applies = isHolidayFor([regionOf(scopes) ?? DEFAULT_REGION, ...scopes]);
   const firstYear = calendar.toBs(first).year;
   const years = Array.from({ length: calendar.toBs(last).year - firstYear + 1 }, (_, at) => firstYear + at);
 
-  let weeklyDaysOff = 0;
-  for (let day = first; day <= last; day++) if (holidays.isWeeklyDayOff(day)) weeklyDaysOff++;
-
-  const byDay = new Map<DayNumber, Holiday[]>();
-  const undated = new Map<string, { holiday: Holiday; years: number[] }>();
-  for (const year of years) {
-    for (const holiday of holidays.inYear(year)) {
-      const { id, day } = holiday;
-      if (day === undefined) undated.set(id, { holiday, years: [...(undated.get(id)?.years ?? []), year] });
-      else if (day >= first && day <= last && !holidays.isWeeklyDayOff(day))
-        byDay.set(day, [...(byDay.get(day) ?? []), holiday]);
-    }
-  }
-
+  const weeklyDaysOff: DayNumber[] = [];
   const closures: DayOfHolidays[] = [];
   const offForOthers: DayOfHolidays[] = [];
-  for (const [day, all] of byDay) {
-    const own = all.filter(applies);
-    if (own.length > 0) closures.push({ day, holidays: own });
-    else offForOthers.push({ day, holidays: all });
+  for (let number = first; number <= last; number++) {
+    const day = atWork(context, number);
+    const { isOff, weekly, holiday, kept, ruling } = dayOffOf(day);
+    if (weekly) weeklyDaysOff.push(number);
+    else if (isOff) closures.push({ day: number, holidays: kept, ruling });
+    else if (holiday || ruling) offForOthers.push({ day: number, holidays: holidaysOf(day), ruling });
   }
 
   const total = last - first + 1;
   return {
-    working: total - weeklyDaysOff - closures.length,
+    working: total - weeklyDaysOff.length - closures.length,
     total,
     weeklyDaysOff,
     closures,
     offForOthers,
     unknownYears: yearRuns(years.filter((year) => year < holidays.firstYear)),
     expectedYears: yearRuns(years.filter((year) => year >= holidays.firstYear && !holidays.hasNotice(year))),
-    undated: [...undated.values()]
-      .filter(({ holiday }) => applies(holiday))
-      .map((each) => ({ holiday: each.holiday, years: yearRuns(each.years) })),
+    undated: undatedIn(context, years),
   };
+}
+
+/**
+ * The `count`th working day after a day, or before it if that is negative. The day itself is not counted.
+ * Nothing, if that lies beyond the calendar.
+ */
+export function addWorkingDays(context: DayContext, from: DayNumber, count: number): DayNumber | undefined {
+  let day = from;
+  for (let left = Math.abs(count); left > 0;) {
+    if (!context.almanac.calendar.hasDay(addDays(day, Math.sign(count) * left))) return undefined;
+    day = addDays(day, Math.sign(count));
+    if (!isDayOff(atWork(context, day))) left--;
+  }
+  return day;
 }

@@ -1,0 +1,1 @@
+export { OfficeScreen as default } from '@/components/office/calendar/OfficeScreen';
