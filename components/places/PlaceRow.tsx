@@ -17,7 +17,7 @@ export function PlaceRow() {
   const [open, setOpen] = useState(false);
   const details = [
     city ? `${f.name(name)}, ${f.name(city.region)}` : f.name(name),
-    !clockName && f.zoneLabel,
+    !clockName && !f.zoneLabel.startsWith(f.name(name)) && f.zoneLabel,
     zone === f.zone ? located && t.fromLocation : t.fromDevice,
   ];
   return (

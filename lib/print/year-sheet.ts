@@ -105,7 +105,7 @@ export function yearSheet(context: PrintContext, year: number) {
       ...otherDaysNotes(
         months.flatMap((month) => printedDays(context, month)),
         context.f,
-        ({ rank }) => rank === 'major',
+        ({ id }) => almanac.seasons.some(({ main }) => main === id),
       ),
       ...new Set(months.flatMap((month) => monthCautions(context, month))),
     ],

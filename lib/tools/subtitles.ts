@@ -1,9 +1,8 @@
-import { nextMajorFestival } from '@/core/almanac/festivals/next-major';
 import { NATIONAL } from '@/core/almanac/festivals/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
-import { almanacAt } from '@/core/almanac/pack/at-city';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import type { Day } from '@/core/day/day';
+import { nextKeptWhere } from '@/core/day/kept';
 import { tithiOf } from '@/core/day/tithi';
 import { tithiWords } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
@@ -32,15 +31,18 @@ function nextWedding(today: Day, f: Formatter): Subtitle | undefined {
   return next && { text: `${f.name(CEREMONY_NAMES.bibaha)}, ${f.bsShort(next.day)}` };
 }
 
-function nextFestival({ almanac, city, number }: Day, f: Formatter): Subtitle | undefined {
-  const { festivals } = almanacAt(almanac, city);
-  const next =
-    festivals.on(number).find(({ festival }) => festival.rank === 'major') ??
-    nextMajorFestival(festivals, number);
+function nextFestival(today: Day, f: Formatter): Subtitle | undefined {
+  const { number } = today;
+  const next = nextKeptWhere(
+    today,
+    number,
+    ({ rank }) => rank === 'major',
+    ({ cityDay }) => cityDay >= number,
+  );
   if (!next || next.unsettled) return undefined;
   const { shortName, name } = next.festival;
   return {
-    text: toolStrings[f.language].festivalIn(f.name(shortName ?? name), f.daysAway(next.day - number)),
+    text: toolStrings[f.language].festivalIn(f.name(shortName ?? name), f.daysAway(next.cityDay - number)),
   };
 }
 

@@ -77,6 +77,8 @@ export const differingLines = (day: Day, f: Formatter) =>
 export const morningFestivalLines = (day: Day, f: Formatter) =>
   keptFestivals(day)
     .filter(({ festival }) => isNeededOnWaking(festival))
+    // A notification may be cut short, so what the city keeps today comes first.
+    .sort((a, b) => Number(b.cityDay === day.number) - Number(a.cityDay === day.number))
     .map((kept) => named(day, kept, f, day.number));
 
 /** A footnote for a printed run of days, if one is needed, with each festival that the city keeps on another date. */
