@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { DayFestivals } from '@/components/festivals/DayFestivals';
 import { DayMuhurats } from '@/components/muhurat/DayMuhurats';
 import { DayReminderButton } from '@/components/muhurat/DayReminderButton';
+import { FullPatro } from '@/components/patro/FullPatro';
+import { PatroCards } from '@/components/patro/PatroCards';
 import { SourceBadge } from '@/components/sources/SourceBadge';
 import { Button } from '@/components/ui/Button';
 import { isoDate } from '@/core/dates/iso';
@@ -21,12 +23,14 @@ export function DayDetail({ day }: { day: Day }) {
   return (
     <>
       <Hero day={day} />
+      <PatroCards day={day} />
       <FiveElements day={day} />
       <CityTithiNote day={day} />
       <SunCard day={day} abhijit />
       <DayFestivals day={day} />
       <DayMuhurats day={day} />
       <MoonAndSeason day={day} />
+      <FullPatro day={day} />
       <SourceBadge year={day.date.year} />
       <View className="flex-row flex-wrap gap-2">
         <DayReminderButton day={day} label={t.addReminder} />

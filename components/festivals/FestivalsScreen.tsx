@@ -5,9 +5,11 @@ import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { eclipsesAskedFor } from '@/lib/patro/eclipse-search';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { classes } from '@/lib/theme/classes';
 import { useStartDay, useToday } from '@/lib/time/use-time';
+import { EclipseResults } from '../patro/EclipseResults';
 import { ExportButton } from '../print/ExportButton';
 import { Screen, useContentStyle } from '../shell/Screen';
 import { SearchField } from '../ui/Field';
@@ -30,6 +32,7 @@ export function FestivalsScreen() {
   const query = useDeferredValue(typed.trim());
   const search = useMemo(() => createFestivalSearch(almanac, today), [almanac, today]);
   const matches = useMemo(() => search(query), [search, query]);
+  const eclipses = eclipsesAskedFor(query);
   const provisional = matches.some(
     ({ next }) => next && almanac.status(almanac.calendar.toBs(next.day).year).panchanga === 'provisional',
   );
@@ -50,7 +53,7 @@ export function FestivalsScreen() {
       <View style={[content, { paddingBottom: 8, gap: 12 }]}>
         <SearchField label={t.search} placeholder={t.searchExample} value={typed} onChangeText={type} />
         <Text variant="label" tone="soft" level={2} aria-live="polite">
-          {query ? t.results(f.number(matches.length)) : t.comingUp}
+          {query ? t.results(f.number(matches.length + eclipses.length)) : t.comingUp}
         </Text>
       </View>
       <FlatList
@@ -64,7 +67,10 @@ export function FestivalsScreen() {
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[content, { paddingTop: 0 }]}
-        ListEmptyComponent={<EmptyState icon="search-outline" message={t.noMatch} />}
+        ListHeaderComponent={<EclipseResults bodies={eclipses} className="mb-3" />}
+        ListEmptyComponent={
+          eclipses.length > 0 ? null : <EmptyState icon="search-outline" message={t.noMatch} />
+        }
         ListFooterComponent={
           provisional ? (
             <Text variant="caption" tone="soft" className="pt-3">

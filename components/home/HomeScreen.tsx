@@ -5,6 +5,7 @@ import { Hero } from '@/components/day/Hero';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { NextFestivalCard } from '@/components/festivals/NextFestivalCard';
 import { PlaceButton } from '@/components/places/PlaceButton';
+import { PatroCards } from '@/components/patro/PatroCards';
 import { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
 import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
 import { Screen } from '@/components/shell/Screen';
@@ -56,6 +57,7 @@ function TodayCards({ today }: { today: DayNumber }) {
           {caution}
         </Text>
       )}
+      <PatroCards day={day} ahead />
       <SunCard day={day} ownOnly onPress={() => router.navigate('/panchanga')} />
       <NextFestivalCard />
     </>

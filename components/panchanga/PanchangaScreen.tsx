@@ -5,6 +5,7 @@ import { SunCard } from '@/components/day/SunCard';
 import { TodayLeaf } from '@/components/calendar/DateBar';
 import { FiveElements } from '@/components/day/Elements';
 import { MoonAndSeason } from '@/components/day/MoonAndSeason';
+import { FullPatro } from '@/components/patro/FullPatro';
 import { Screen } from '@/components/shell/Screen';
 import { SourceBadge } from '@/components/sources/SourceBadge';
 import { Section } from '@/components/ui/Card';
@@ -64,6 +65,7 @@ export function PanchangaScreen() {
       </Section>
       <SunCard day={day} abhijit />
       <MoonAndSeason day={day} />
+      <FullPatro day={day} />
       <SourceBadge year={date.year} />
       <DateSheet visible={picking} mode="day" value={date} onDone={show} onClose={() => setPicking(false)} />
     </Screen>

@@ -12,11 +12,13 @@ import { readSelection, SUBJECTS, type Selection } from '@/lib/print/selection';
 import { printStrings } from '@/lib/print/strings';
 import { usePrintContext } from '@/lib/print/use-print-context';
 import { useStartDay } from '@/lib/time/use-time';
+import { DayOutput } from './DayOutput';
 import { CalendarOutput, ListOutput, MonthOutput } from './Outputs';
 
 const OUTPUTS = {
   calendar: { icon: 'calendar-outline', Output: CalendarOutput },
   panchanga: { icon: 'moon-outline', Output: MonthOutput },
+  day: { icon: 'today-outline', Output: DayOutput },
   holidays: { icon: 'flag-outline', Output: ListOutput },
   festivals: { icon: 'flame-outline', Output: ListOutput },
   muhurats: { icon: 'sparkles-outline', Output: ListOutput },

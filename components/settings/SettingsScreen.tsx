@@ -1,5 +1,6 @@
 import { BackupSettings } from '@/components/backup/BackupSettings';
 import { PackSettings } from '@/components/packs/PackSettings';
+import { GhadiPalaSetting } from '@/components/patro/GhadiPalaSetting';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { Screen } from '@/components/shell/Screen';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -14,6 +15,7 @@ export function SettingsScreen() {
   return (
     <Screen kind="tab" title={screens.settings}>
       <LanguageSettings />
+      <GhadiPalaSetting />
       <AppearanceSettings />
       <PlaceSettings />
       <ReminderSettings />

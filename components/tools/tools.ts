@@ -24,6 +24,7 @@ const GROUPS: Record<GroupKey, readonly Tool[]> = {
   daily: [
     { key: 'converter', href: '/converter', icon: 'swap-horizontal-outline' },
     { key: 'rashifal', href: '/rashifal', icon: 'planet-outline' },
+    { key: 'eclipses', href: '/eclipses', icon: 'contrast-outline' },
     { key: 'forex', href: '/forex', icon: 'cash-outline' },
     { key: 'palm', href: '/palm', icon: 'hand-left-outline' },
   ],

@@ -25,6 +25,8 @@ export interface FormatOptions {
   clockName?: Bilingual;
   calendar: Calendar;
   hourCycle?: HourCycle;
+  /** Read by `endWords`. */
+  ghadiPala?: boolean;
   /** Lets a time be "tomorrow". Left out for words that are read later, as on paper. */
   today?: DayNumber;
 }
@@ -42,6 +44,7 @@ export function createFormatter({
   clockName,
   calendar,
   hourCycle = '12',
+  ghadiPala = false,
   today,
 }: FormatOptions) {
   const words = dateStrings[language];
@@ -84,6 +87,7 @@ export function createFormatter({
     language,
     numerals,
     hourCycle,
+    ghadiPala,
     zone,
     /** Any text, with its digits in the chosen style. */
     digits,

@@ -47,11 +47,11 @@ const formatterForLater = perRuntime(keepLastFormatter);
 
 /** The current formatter, for code outside a screen. Its words are read later, so no time is "tomorrow". */
 export function formatterOf(runtime: Runtime): Formatter {
-  const { language, numerals, hourCycle } = runtime.settings.store.getState();
+  const { language, numerals, hourCycle, ghadiPala } = runtime.settings.store.getState();
   const { calendar } = runtime.pack.getState().almanac;
   const { zone } = runtime.present.getState();
   const { clockName } = placeOf(runtime).getState();
-  return formatterForLater(runtime)({ language, numerals, hourCycle, zone, clockName, calendar });
+  return formatterForLater(runtime)({ language, numerals, hourCycle, ghadiPala, zone, clockName, calendar });
 }
 
 export function useFormat(): Formatter {
@@ -60,6 +60,7 @@ export function useFormat(): Formatter {
     language: useSetting('language'),
     numerals: useSetting('numerals'),
     hourCycle: useSetting('hourCycle'),
+    ghadiPala: useSetting('ghadiPala'),
     zone: useZone(),
     clockName: useStore(placeOf(runtime), (place) => place.clockName),
     today: useToday(),

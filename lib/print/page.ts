@@ -13,10 +13,17 @@ export type PrintContext = ReturnType<typeof createPrintContext>;
 /** Paper and files travel, so their times are Nepal's wherever they were made. */
 export function createPrintContext(
   dayContext: DayContext,
-  { language, numerals, hourCycle }: Pick<FormatOptions, 'language' | 'numerals' | 'hourCycle'>,
+  { language, numerals, hourCycle, ghadiPala }: Omit<FormatOptions, 'zone' | 'calendar' | 'today'>,
 ) {
   const { almanac } = dayContext;
-  const f = createFormatter({ language, numerals, hourCycle, zone: NEPAL_ZONE, calendar: almanac.calendar });
+  const f = createFormatter({
+    language,
+    numerals,
+    hourCycle,
+    ghadiPala,
+    zone: NEPAL_ZONE,
+    calendar: almanac.calendar,
+  });
   return { almanac, dayContext, f, t: printStrings[language] };
 }
 

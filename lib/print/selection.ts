@@ -4,7 +4,7 @@ import type { BsDate } from '@/core/dates/types';
 import { CEREMONIES, type Ceremony } from '@/core/almanac/muhurat/types';
 import { LANGUAGES, type Language } from '@/core/text/language';
 
-export const SUBJECTS = ['calendar', 'panchanga', 'holidays', 'festivals', 'muhurats'] as const;
+export const SUBJECTS = ['calendar', 'panchanga', 'day', 'holidays', 'festivals', 'muhurats'] as const;
 export type Subject = (typeof SUBJECTS)[number];
 
 export const LAYOUTS = ['month', 'year', 'twelve'] as const;
@@ -17,6 +17,8 @@ export interface Selection {
   language?: Language;
   year: number;
   month: number;
+  /** Of the month. A shorter month gives its last. */
+  day: number;
   ceremony: Ceremony;
   /** The id of a holiday group. See `linkedScope`. */
   scope?: string;
@@ -36,9 +38,11 @@ export function readSelection(
   const language = LANGUAGES.find((each) => each === params.language);
   const month = params.month ?? (params.year && `${params.year}-01`);
   const date = month ? parseMonth(`${month}`) : today;
-  if (!what || !ceremony || !layout || !date) return 'bad-link';
+  const day = Number(params.day ?? (month ? 1 : today.day));
+  if (!what || !ceremony || !layout || !date || !Number.isInteger(day) || day < 1 || day > 32)
+    return 'bad-link';
   const scope = params.scope?.toString();
   return calendar.hasYear(date.year)
-    ? { what, layout, language, ceremony, scope, year: date.year, month: date.month }
+    ? { what, layout, language, ceremony, scope, year: date.year, month: date.month, day }
     : 'no-such-year';
 }

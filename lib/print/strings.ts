@@ -6,6 +6,7 @@ export const printStrings = defineStrings({
     subjects: {
       calendar: { title: 'Wall calendar', detail: 'A month or a whole year, with festivals and holidays' },
       panchanga: { title: 'Panchanga table', detail: 'A month with end times and sun times' },
+      day: { title: 'One day', detail: 'A day’s whole patro on one sheet, as for a temple’s wall' },
       holidays: { title: 'Holidays', detail: 'A year’s list, to print or as a file' },
       festivals: { title: 'Festivals', detail: 'A year’s list, as a file' },
       muhurats: { title: 'Muhurats', detail: 'A year’s days for one ceremony, as a file' },
@@ -43,6 +44,7 @@ export const printStrings = defineStrings({
     muhuratDays: (ceremony: string, days: string) => `${ceremony} muhurat: ${days}.`,
     fortnight: (month: string, paksha: string) => `${month} ${paksha} paksha`,
     allDay: 'all day',
+    ghadiKey: 'Figures such as 26|10 are ghadi and pala, counted from sunrise.',
     calendarKey:
       'Red marks a day off, and holidays are named in bold. Tithis are those at sunrise in Kathmandu; “then” marks one that holds no sunrise.',
     panchangaKey:
@@ -65,6 +67,8 @@ export const printStrings = defineStrings({
       ad: 'AD date',
       weekday: 'Weekday',
       sun: 'Sun',
+      anandadi: 'Anandadi',
+      dinamana: 'Dinamana',
       events: 'Festivals and holidays',
       holiday: 'Holiday',
       scope: 'For',
@@ -82,6 +86,7 @@ export const printStrings = defineStrings({
     subjects: {
       calendar: { title: 'भित्ते पात्रो', detail: 'तिथि, चाडपर्व र बिदासहित एक महिना वा पूरै वर्ष' },
       panchanga: { title: 'पञ्चाङ्ग तालिका', detail: 'समाप्ति समय र सूर्योदयसहित एक महिना' },
+      day: { title: 'एक दिन', detail: 'मन्दिरमा टाँस्न मिल्ने, एक पानामा दिनको पूरा पात्रो' },
       holidays: { title: 'सार्वजनिक बिदा', detail: 'वर्षभरिको सूची, प्रिन्ट वा फाइलमा' },
       festivals: { title: 'चाडपर्व', detail: 'वर्षभरिको सूची, फाइलमा' },
       muhurats: { title: 'साइत', detail: 'एउटा शुभकार्यका वर्षभरिका साइत, फाइलमा' },
@@ -118,11 +123,12 @@ export const printStrings = defineStrings({
     muhuratFor: (ceremony) => `${ceremony} साइत`,
     muhuratDays: (ceremony, days) => `${ceremony} साइत: ${days} गते।`,
     fortnight: (month, paksha) => `${month} ${paksha} पक्ष`,
+    ghadiKey: '२६|१० जस्ता अङ्क सूर्योदयदेखिका घडी र पला हुन्।',
     allDay: 'अहोरात्र',
     calendarKey:
       'रातो अङ्कले बिदाको दिन जनाउँछ; बिदाको नाम मोटो अक्षरमा छ। तिथि काठमाडौंको सूर्योदयकालीन हो; “त्यसपछि” भनी दिइएको चाहिँ क्षय तिथि हो।',
     panchangaKey:
-      'तिथि आदि सकिने बेला नेपाली समयमा दिइएको छ; + ले मध्यरातपछिको समय जनाउँछ। सूर्योदय र सूर्यास्त काठमाडौंका हुन्। बिदाको नाम मोटो अक्षरमा छ।',
+      'तिथि आदि सकिने बेला नेपाली समयमा दिइएको छ; + ले मध्यरातपछिको समय जनाउँछ (बि. बिहान, दि. दिउँसो, सा. साँझ, रा. राति)। सूर्योदय र सूर्यास्त काठमाडौंका हुन्। बिदाको नाम मोटो अक्षरमा छ।',
     calendarOf: (year) => `पात्रो ${year}`,
     officeYearOf: (year) => `बिदा र कार्यक्रम ${year}`,
     andMore: (count) => `र अरू ${count} वटा`,
@@ -139,7 +145,9 @@ export const printStrings = defineStrings({
       bs: 'मिति (वि.सं.)',
       ad: 'मिति (ई.सं.)',
       weekday: 'बार',
-      sun: 'सूर्य',
+      anandadi: 'आनन्दादि',
+      dinamana: 'दिनमान',
+      sun: 'उदय, अस्त',
       events: 'चाडपर्व र बिदा',
       holiday: 'बिदा',
       scope: 'कसका लागि',

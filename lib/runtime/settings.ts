@@ -15,6 +15,8 @@ const settingsSchema = z.object({
   language: z.enum(LANGUAGES),
   numerals: z.enum(NUMERAL_STYLES),
   hourCycle: z.enum(HOUR_CYCLES),
+  /** Whether the panchanga's ends are counted from sunrise, and not by the clock. */
+  ghadiPala: z.boolean(),
   theme: z.enum(THEMES),
   /** On top of the system's own. */
   textSize: z.enum(TEXT_SIZES),
@@ -43,6 +45,7 @@ export const settingsOf = defineRecord({
       language,
       numerals: usualNumerals(language),
       hourCycle: '12',
+      ghadiPala: false,
       theme: 'system',
       textSize: 'normal',
       homeSign: null,

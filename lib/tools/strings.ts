@@ -24,6 +24,7 @@ export const toolStrings = defineStrings({
       karmakanda: 'Rites and mantras',
       converter: 'BS and AD',
       rashifal: 'All twelve rashis',
+      eclipses: 'Times and sutak',
       forex: 'Rupee rates',
       palm: 'From a photo',
       office: 'Its own holidays',
@@ -51,6 +52,7 @@ export const toolStrings = defineStrings({
       karmakanda: 'पूजाविधि र मन्त्र',
       converter: 'वि.सं. र ई.सं.',
       rashifal: 'बाह्रै राशिको',
+      eclipses: 'समय र सूतक',
       forex: 'रुपैयाँको सटही दर',
       palm: 'हातको फोटोबाट',
       office: 'आफ्नै बिदा र कार्यक्रम',
@@ -63,8 +65,9 @@ export const toolStrings = defineStrings({
 
 /** What else people type when they look for a tool, in either language. */
 export const SEARCH_WORDS: ByTool<readonly string[]> = {
-  panchanga: ['sunrise', 'rahu kaal', 'सूर्योदय', 'राहुकाल'],
+  panchanga: ['sunrise', 'rahu kaal', 'सूर्योदय', 'राहुकाल', 'moonrise', 'चन्द्रोदय', 'चौघडिया', 'पञ्चक', 'भद्रा'],
   muhurat: ['wedding', 'marriage', 'विवाह', 'लगन', 'पास्नी', 'व्रतबन्ध'],
+  eclipses: ['grahan', 'सूर्यग्रहण', 'चन्द्रग्रहण'],
   holidays: ['leave', 'छुट्टी'],
   karmakanda: ['ritual', 'पूजा', 'श्राद्ध', 'सङ्कल्प'],
   converter: ['date converter', 'Nepali date', 'English date'],

@@ -6,6 +6,7 @@ import { courseOf } from '@/core/day/elements';
 import { lunarMonthOf } from '@/core/day/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
+import { endWords } from './ends';
 import type { FactWords } from './fact';
 
 export const elementStrings = defineStrings({
@@ -46,7 +47,7 @@ export const spanName = (series: NamedSeries, { number }: Span, f: Formatter) =>
 export function elementWords(day: Day, series: NamedSeries, f: Formatter): FactWords {
   const t = elementStrings[f.language];
   const { atSunrise, skipped, next } = courseOf(day, series);
-  const until = ({ end }: Span) => f.until(end, day.number);
+  const until = ({ end }: Span) => endWords(day, end, f);
   const followedBy = (span: Span) => t.followedBy(spanName(series, span, f));
   return {
     label: t[series],

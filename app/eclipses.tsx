@@ -1,0 +1,1 @@
+export { EclipsesScreen as default } from '@/components/patro/EclipsesScreen';

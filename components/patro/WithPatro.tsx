@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui/States';
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { patroStrings } from '@/lib/patro/strings';
+import { usePatro, type Patro } from '@/lib/patro/use-patro';
+
+/** Draws its children once the ephemeris has loaded. */
+export function WithPatro({
+  meanwhile,
+  children,
+}: {
+  meanwhile?: ReactNode;
+  children(patro: Patro): ReactNode;
+}) {
+  const t = useStrings(patroStrings);
+  const { retry } = useStrings(commonStrings);
+  const { data, isError, refetch } = usePatro();
+  if (data) return children(data);
+  return isError ? (
+    <Notice error message={t.notLoaded} action={{ label: retry, onPress: () => void refetch() }} />
+  ) : (
+    meanwhile
+  );
+}

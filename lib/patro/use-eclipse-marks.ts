@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import type { DayNumber } from '@/core/dates/types';
+import { eclipsesNear, type DayRange } from '@/core/day/eclipses-near';
+import { useDayContext } from '@/lib/day/use-day';
+import { useFormat } from '@/lib/i18n/use-i18n';
+import { usePatro } from './use-patro';
+
+const NONE: ReadonlyMap<DayNumber, string> = new Map();
+
+/** The name of each eclipse that the city sees in some days, by its day. Most months load nothing for it. */
+export function useEclipseMarks({ firstDay, lastDay }: DayRange): ReadonlyMap<DayNumber, string> {
+  const context = useDayContext();
+  const f = useFormat();
+  const possible = eclipsesNear(context, { firstDay, lastDay }).some(({ kind }) => kind !== 'penumbral');
+  const patro = usePatro(possible).data;
+  return useMemo(() => {
+    const seen = patro?.eclipsesIn(context, { firstDay, lastDay }).filter((eclipse) => eclipse.seen);
+    if (!patro || !seen?.length) return NONE;
+    return new Map(seen.map((eclipse) => [eclipse.day, patro.eclipseWords(eclipse, context, f).title]));
+  }, [patro, context, firstDay, lastDay, f]);
+}
