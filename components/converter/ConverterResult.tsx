@@ -5,7 +5,7 @@ import { SourceBadge } from '@/components/sources/SourceBadge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { isoDate } from '@/core/dates/iso';
-import { otherEra, type DayNumber, type Era } from '@/core/dates/types';
+import type { DayNumber, Era } from '@/core/dates/types';
 import { useDay } from '@/lib/day/use-day';
 import { elementStrings } from '@/lib/day/words/elements';
 import { lunarDateLine } from '@/lib/day/words/tithi';
@@ -15,7 +15,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useCopyText } from '@/lib/sharing/use-sharing';
 import { cautionOf } from '@/lib/sources/status-text';
 
-/** A day's date in `era`, over the date that it came from and its tithi. */
+/** A day's date in `era`, over its tithi. */
 export function ConverterResult({ day: number, era }: { day: DayNumber; era: Era }) {
   const t = useStrings(converterStrings);
   const common = useStrings(commonStrings);
@@ -26,19 +26,13 @@ export function ConverterResult({ day: number, era }: { day: DayNumber; era: Era
   const day = useDay(number);
   const { almanac } = day;
   const date = almanac.calendar.toDate(era, number);
-  const given = almanac.calendar.toDate(otherEra(era), number);
   const mayMove = !!cautionOf(almanac.status(day.date.year), f);
   return (
     <HeroCard
       className="items-center px-4 pb-4 pt-5"
       foot={
         <>
-          <HeroFacts
-            facts={[
-              { label: f.era(given.era), value: f.date(given) },
-              { label: tithi, value: lunarDateLine(day, f) },
-            ]}
-          />
+          <HeroFacts facts={[{ label: tithi, value: lunarDateLine(day, f) }]} />
           <View className="flex-row flex-wrap gap-2">
             <Button
               variant="gold"
@@ -62,7 +56,12 @@ export function ConverterResult({ day: number, era }: { day: DayNumber; era: Era
         <Text variant="link" tone="gold">
           {f.era(era)}
         </Text>
-        <Text variant="hero" tone="white" selectable className="text-center">
+        <Text
+          variant={f.language === 'ne' ? 'hero' : 'result'}
+          tone="white"
+          selectable
+          className="text-center"
+        >
           {f.date(date)}
         </Text>
         <Text variant="heading" tone="white">

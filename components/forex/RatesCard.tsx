@@ -10,6 +10,7 @@ import { formatPrice } from '@/core/forex/amount';
 import { currencyName } from '@/core/forex/currencies';
 import { forexStrings } from '@/lib/forex/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useFontScale } from '@/lib/theme/text-size';
 import { classes } from '@/lib/theme/classes';
 
 interface RowActions {
@@ -104,7 +105,8 @@ interface ColumnsProps extends Pick<TextProps, 'variant' | 'tone'> {
 
 /** A currency and its three figures. With large text, the figures take a line of their own. */
 function Columns({ figures: [unit, buy, sell], children, ...look }: ColumnsProps) {
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View className="flex-row flex-wrap items-center py-1.5 pr-3">
       <View

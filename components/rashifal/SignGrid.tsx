@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import { SIGNS } from '@/core/api/rashifal-period';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useFontScale } from '@/lib/theme/text-size';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { classes } from '@/lib/theme/classes';
 import { SignGlyph } from './SignGlyph';
@@ -12,7 +13,7 @@ import { SignGlyph } from './SignGlyph';
 export function SignGrid({ value, onChange }: { value: number; onChange(sign: number): void }) {
   const t = useStrings(rashifalStrings);
   const f = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const width = fontScale > 1.4 ? 'basis-2/5' : fontScale > 1.1 ? 'basis-1/4' : 'basis-1/5';
   return (
     <View role="radiogroup" aria-label={t.sign} className="flex-row flex-wrap gap-1.5 p-2">

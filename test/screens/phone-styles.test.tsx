@@ -73,6 +73,18 @@ test('large text widens the tiles, and is left to the phone to enlarge', async (
   expect(await measureAt(2)).toEqual({ tile: 2 * tile, text });
 });
 
+test("the app's own text size enlarges points, and keeps the tabs within their limit", async () => {
+  await openApp('/settings');
+  await press('Largest', 'radio');
+  const hint = screen.getByText(/^Adds to the size/).props;
+  expect(StyleSheet.flatten(hint.style)).toMatchObject({ fontSize: 12 * 1.4, color: palette.light.soft });
+  expect(hint.allowFontScaling).not.toBe(false);
+  const tab = screen.getByText('Tools').props;
+  expect(StyleSheet.flatten(tab.style).fontSize * tab.maxFontSizeMultiplier).toBeCloseTo(11 * 1.2);
+  await press('Normal', 'radio');
+  expect(screen.getByText(/^Adds to the size/)).toHaveStyle({ fontSize: 12 });
+});
+
 test('no screen uses a class that phones drop', async () => {
   const pages = ['/', '/calendar', '/day/2083-07-04', '/tools', '/reminder/new', '/settings'];
   for (const url of [...pages, ...TOOLS.map((tool) => tool.href)]) {

@@ -51,7 +51,12 @@ export function DayGrid({ date, isPossible, onChange }: DayGridProps) {
   const first = useAlmanac().calendar.locate({ ...date, day: 1 });
   const hasWeekdays = typeof first === 'number';
   return (
-    <View role="radiogroup" aria-label={t.day} className="-mx-2.5 flex-row flex-wrap">
+    // Always six weeks high, so that the year's arrows stay under the finger.
+    <View
+      role="radiogroup"
+      aria-label={t.day}
+      className="-mx-2.5 min-h-[281px] flex-row flex-wrap content-start"
+    >
       {hasWeekdays &&
         sequence(0, 6).map((weekday) => (
           <Text key={weekday} variant="cell" tone="soft" aria-hidden className="w-[14.28%] text-center">

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { DAY_PERIODS, faceHour, hoursOf, periodAt, type DayPeriod } from '@/core/dates/clock';
 import { isoTime } from '@/core/dates/iso';
 import { parseTime } from '@/core/dates/parse-time';
@@ -103,13 +104,15 @@ export function TimeSheet({ visible, title, value, onDone, onClose }: TimeSheetP
         label={t.hour}
         hint={period && hour < period.firstHour && !problem ? t.afterMidnight : undefined}
       >
-        <OptionGrid
-          label={t.hour}
-          columns={hours.length === 8 ? 4 : 6}
-          options={hours}
-          value={hour}
-          onChange={(next) => pick(next, minute)}
-        />
+        <View className="min-h-[92px]">
+          <OptionGrid
+            label={t.hour}
+            columns={hours.length < 12 ? 4 : 6}
+            options={hours}
+            value={hour}
+            onChange={(next) => pick(next, minute)}
+          />
+        </View>
       </Labelled>
       <Labelled label={t.minute}>
         <OptionGrid
