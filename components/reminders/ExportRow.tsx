@@ -1,7 +1,7 @@
 import { Row } from '@/components/ui/Rows';
 import { isoDate } from '@/core/dates/iso';
 import { ICS_MIME_TYPE } from '@/core/files/ics';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useDayContext } from '@/lib/day/use-day';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { remindersAsIcs, YEARS_EXPORTED } from '@/lib/reminders/calendar-file';
 import { reminderSettingsStrings } from '@/lib/reminders/settings-strings';
@@ -13,14 +13,14 @@ import { useStartDay } from '@/lib/time/use-time';
 export function ExportRow() {
   const t = useStrings(reminderSettingsStrings);
   const f = useFormat();
-  const almanac = useAlmanac();
+  const context = useDayContext();
   const toast = useToast();
   const reminders = useReminders('reminders');
-  const name = `ghadipala-reminders-${isoDate(almanac.calendar.toBs(useStartDay()))}.ics`;
+  const name = `ghadipala-reminders-${isoDate(context.almanac.calendar.toBs(useStartDay()))}.ics`;
   const { sharing, clock } = useServices();
 
   function exportIcs() {
-    const content = remindersAsIcs(reminders, { almanac, now: clock.now(), zone: f.zone }, f);
+    const content = remindersAsIcs(reminders, { ...context, now: clock.now(), zone: f.zone }, f);
     if (!content) return toast({ message: t.nothingComing });
     sharing
       .saveFile({ name, mimeType: ICS_MIME_TYPE, content })

@@ -20,7 +20,7 @@ function When({ reminder, occurrence }: Required<AgendaItem>) {
   const today = useToday();
   const almanac = useAlmanac();
   const repeat = repeatLabel({ reminder, occurrence }, almanac, f);
-  const skips = skipNote(reminder, skippedYears(almanac, reminder, today, 1), f);
+  const skips = skipNote(reminder, skippedYears({ almanac }, reminder, today, 1), f);
   const { day, minute } = eventClock(reminder, occurrence.day, f.zone);
   return (
     <>

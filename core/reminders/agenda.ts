@@ -10,13 +10,12 @@ import {
 } from '../dates/types';
 import { instantAt, NEPAL_OFFSET, NEPAL_ZONE, offsetAt, wallClock } from '../dates/zone';
 import { cached } from '../almanac/columns/cached';
-import type { Almanac } from '../almanac/pack/types';
+import type { DayContext } from '../day/day';
 import { occurrencesBetween, savedDay, type Occurrence } from './occurrences';
 import { minuteOf, type Reminder, type Rule, type Timing } from './reminder';
 
 /** Where and when the user is. */
-export interface Present {
-  readonly almanac: Almanac;
+export interface Present extends DayContext {
   readonly now: Instant;
   readonly zone: string;
 }
@@ -59,16 +58,36 @@ export function ringOf(timing: Timing, day: DayNumber, { now, zone }: Present) {
 /** The earliest day that any zone's calendar can still show. */
 export const earliestDay = (now: Instant): DayNumber => asDayNumber(Math.floor(now / DAY_MS) - 1);
 
+/** Whether its time on that day is yet to come. One that does not ring has the whole day. */
+export const isAhead = (timing: Timing, day: DayNumber, { now, zone }: Present) =>
+  timing.silent ? day >= wallClock(now, zone).day : eventInstant(timing, day, zone) > now;
+
 /** A reminder's next days whose time has not yet come. */
-export function coming(
-  reminder: Rule & Timing,
-  count: number,
-  { almanac, now, zone }: Present,
-): Occurrence[] {
-  const from = earliestDay(now);
+export function coming(reminder: Rule & Timing, count: number, present: Present): Occurrence[] {
+  const from = earliestDay(present.now);
   // Reading a zone's clock is slow, and only the days around today need it.
-  const isAhead = ({ day }: Occurrence) => day > from + 2 || eventInstant(reminder, day, zone) > now;
-  return occurrencesBetween(almanac, reminder, from, END_OF_TIME, count, isAhead);
+  const wanted = ({ day }: Occurrence) => day > from + 2 || isAhead(reminder, day, present);
+  return occurrencesBetween(present, reminder, from, END_OF_TIME, count, wanted);
+}
+
+/** A house in mourning needs no alarm to count its first days. */
+const FIRST_DAY_THAT_RINGS = 10;
+
+export const ringsOn = ({ silent }: Timing, { step }: Occurrence) =>
+  !silent && !(step?.kind === 'day' && step.number < FIRST_DAY_THAT_RINGS);
+
+/** More than any repeat leaves between two of its days. */
+const LONGEST_GAP_DAYS = 800;
+
+/** The last day of a reminder that has no more. Undefined for one that only waits for the pack. */
+function lastOccurrence(reminder: Reminder, context: DayContext, today: DayNumber): Occurrence | undefined {
+  const { repeat, bsDate, until } = reminder;
+  const ends = repeat === 'none' || repeat === 'firstYear' ? bsDate : until;
+  const day = ends ? savedDay(context.almanac.calendar, ends) : undefined;
+  if (day === undefined) return undefined;
+  const last = occurrencesBetween(context, reminder, addDays(day, -LONGEST_GAP_DAYS), END_OF_TIME).at(-1);
+  if (day < today) return last ?? { day };
+  return repeat === 'festival' ? undefined : last;
 }
 
 export interface AgendaItem {
@@ -82,7 +101,8 @@ export interface AgendaItem {
  * day ends, behind those of today that are yet to ring. `next` is what Home shows: the upcoming ones, with
  * the one-off reminders that rang today.
  */
-export function agendaOf(reminders: readonly Reminder[], { almanac, now, zone }: Present) {
+export function agendaOf(reminders: readonly Reminder[], present: Present) {
+  const { now, zone } = present;
   const nepalAhead = NEPAL_OFFSET - offsetAt(now, zone);
   const today = wallClock(now, zone).day;
   const endOfToday = (today + 1) * DAY_MINUTES - 0.5;
@@ -92,18 +112,18 @@ export function agendaOf(reminders: readonly Reminder[], { almanac, now, zone }:
   for (const reminder of reminders) {
     const once = reminder.repeat === 'none';
     const holds = ({ day }: Occurrence) => day > today + 1 || eventClock(reminder, day, zone).day >= today;
-    const [occurrence] = occurrencesBetween(almanac, reminder, addDays(today, -1), END_OF_TIME, 1, holds);
+    const [occurrence] = occurrencesBetween(present, reminder, addDays(today, -1), END_OF_TIME, 1, holds);
     if (occurrence) {
       const { day } = occurrence;
-      const rung = day <= today + 1 && eventInstant(reminder, day, zone) <= now;
+      const rung = day <= today + 1 && !isAhead(reminder, day, present);
       const minute = minuteOf(reminder.time) - (reminder.nepalTime ? nepalAhead : 0);
       const over = rung && once;
       next.push({ reminder, occurrence, over, order: rung ? endOfToday : day * DAY_MINUTES + minute });
       if (over) past.push({ reminder, occurrence });
     } else {
-      const day = once ? savedDay(almanac.calendar, reminder.bsDate) : undefined;
-      if (day === undefined) undated.push({ reminder });
-      else past.push({ reminder, occurrence: { day } });
+      const last = lastOccurrence(reminder, present, today);
+      if (last) past.push({ reminder, occurrence: last });
+      else undated.push({ reminder });
     }
   }
   next.sort((a, b) => a.order - b.order);

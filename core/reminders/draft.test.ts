@@ -5,7 +5,9 @@ import { TEST_NOW } from '@/test/support/now';
 import { aReminder } from '@/test/support/reminders';
 
 import { coming } from './agenda';
-import { changed, draftOf, movedTo, newDraft, settled } from './draft';
+import { changed, draftOf, settled } from './draft';
+import { newDraft } from './link';
+import { movedTo } from './moves';
 
 const almanac = openPackFile();
 const present = { almanac, now: Date.parse(TEST_NOW), zone: 'America/Chicago' };

@@ -1,22 +1,31 @@
-import { fromIsoDate, isoDate, isoTime } from '../dates/iso';
+import { dayToAd } from '../dates/gregorian';
+import { isoDate, isoTime } from '../dates/iso';
 import { asInstant, clampDay, DAY_MINUTES, type DayNumber } from '../dates/types';
 import { NEPAL_ZONE, wallClock } from '../dates/zone';
 import type { Almanac } from '../almanac/pack/types';
-import { eventInstant, type Present } from './agenda';
-import { SAME_YEAR_DAYS, savedDay, type Occurrence } from './occurrences';
-import type { Move, Reminder, Rule, Timing } from './reminder';
+import type { Present } from './agenda';
+import { savedDay } from './occurrences';
+import {
+  AD_REPEATS,
+  PLACED_REPEATS,
+  TITHI_REPEATS,
+  YEARLY_REPEATS,
+  type Move,
+  type Reminder,
+  type Rule,
+} from './reminder';
+import { isFromDeath } from './rules/by-tithi';
 import { tithisTouching, type TithiOfDay } from './tithi-key';
 
 /** What saving a draft keeps. */
-export interface Settled extends Rule, Timing {
-  title: string;
-}
+export type Settled = Omit<Reminder, 'id' | 'notificationId' | 'createdAt' | 'updatedAt'>;
 
 /**
  * A reminder as the form holds it. Choices that it has no use for at present are kept until it is saved,
  * so that a look at another option loses nothing.
  */
 export interface Draft extends Omit<Settled, 'moves' | 'fromDeath'> {
+  createdAt?: string;
   /** The user names the tithi, as `namedTithi`, and does not take it from the date, as `tithiKey`. */
   named: boolean;
   namedTithi?: string;
@@ -29,9 +38,6 @@ export interface Draft extends Omit<Settled, 'moves' | 'fromDeath'> {
 }
 
 export type DraftChange = Partial<Draft & Pick<Rule, 'moves'>>;
-
-/** What a link to a new reminder can fill in. `at` is an instant in milliseconds. */
-export type DraftLink = Partial<Record<'date' | 'title' | 'festival' | 'at', string>>;
 
 export const USUAL_MINUTE = 7 * 60;
 
@@ -52,44 +58,19 @@ function hasCome(bsDate: string, { almanac, now, zone }: Present): boolean {
 }
 
 /** Today, or the nearest day that the pack has. */
-const startDay = ({ almanac: { calendar }, now, zone }: Present): DayNumber =>
+export const startDay = ({ almanac: { calendar }, now, zone }: Present): DayNumber =>
   clampDay(wallClock(now, zone).day, calendar);
 
-/** Undefined when the link names a date, moment or festival that the pack lacks. */
-export function newDraft(link: DraftLink, present: Present): Draft | undefined {
-  const { calendar, festivals } = present.almanac;
-  const moment = link.at ? wallClock(asInstant(Number(link.at)), NEPAL_ZONE) : undefined;
-  let day = startDay(present);
-  if (link.festival) {
-    if (!festivals.byId(link.festival)) return undefined;
-    day = festivals.next(link.festival, day)?.day ?? day;
-  }
-  if (link.date) {
-    const date = fromIsoDate('BS', link.date);
-    const found = date && calendar.locate(date);
-    if (typeof found !== 'number') return undefined;
-    day = found;
-  }
-  day = moment?.day ?? day;
-  if (!calendar.hasDay(day)) return undefined;
-
-  const rule: Rule = {
-    bsDate: isoDate(calendar.toBs(day)),
-    repeat: link.festival ? 'festival' : 'none',
-    festivalId: link.festival,
-  };
-  return {
-    ...rule,
-    title: link.title ?? '',
-    time: moment ? isoTime(moment.minute) : suggestedTime(rule, present),
-    timeChosen: moment !== undefined,
-    nepalTime: moment !== undefined,
-    leadMinutes: moment ? DAY_MINUTES : 0,
-    named: false,
-    dateHadCome: hasCome(rule.bsDate, present),
-    movesByRule: {},
-  };
-}
+export const blankDraft = (rule: Pick<Rule, 'bsDate' | 'repeat'>, present: Present): Draft => ({
+  ...rule,
+  title: '',
+  time: suggestedTime(rule, present),
+  timeChosen: false,
+  leadMinutes: 0,
+  named: false,
+  dateHadCome: hasCome(rule.bsDate, present),
+  movesByRule: {},
+});
 
 export function tithisOfDraft({ calendar, panchanga }: Almanac, { bsDate }: Rule): TithiOfDay[] {
   const day = savedDay(calendar, bsDate);
@@ -111,56 +92,80 @@ export function chosenTithi(draft: Draft, almanac: Almanac): string | undefined 
 }
 
 const ruleName = (draft: Draft, almanac: Almanac) =>
-  [draft.repeat, draft.bsDate, draft.repeat === 'yearlyTithi' && chosenTithi(draft, almanac)].join();
+  [draft.repeat, draft.bsDate, TITHI_REPEATS.includes(draft.repeat) && chosenTithi(draft, almanac)].join();
 
 const withMoves = (draft: Draft, moves: Move[] | undefined, almanac: Almanac): Draft =>
   moves ? { ...draft, movesByRule: { ...draft.movesByRule, [ruleName(draft, almanac)]: moves } } : draft;
 
-export function draftOf({ moves, fromDeath = false, tithiKey, ...saved }: Reminder, present: Present): Draft {
+/** A tithi that does not touch the draft's date can only have been named. */
+export function withTithi(draft: Draft, tithiKey: string | undefined, almanac: Almanac): Draft {
+  const named = tithiKey !== undefined && !tithisOfDraft(almanac, draft).some(({ key }) => key === tithiKey);
+  return { ...draft, named, ...(named ? { namedTithi: tithiKey } : { tithiKey }) };
+}
+
+export function draftOf(reminder: Reminder, present: Present): Draft {
   const { almanac } = present;
-  const named = tithiKey !== undefined && !tithisOfDraft(almanac, saved).some(({ key }) => key === tithiKey);
+  const { moves, tithiKey, ...saved } = reminder;
   const whenMade = { ...present, now: asInstant(Date.parse(saved.createdAt)) };
   const draft = {
     ...saved,
-    ...(named ? { namedTithi: tithiKey } : { tithiKey }),
-    named,
-    dateHadCome: saved.rite === 'shraddha' ? fromDeath : hasCome(saved.bsDate, whenMade),
+    named: false,
+    dateHadCome: saved.rite === 'shraddha' ? isFromDeath(almanac, reminder) : hasCome(saved.bsDate, whenMade),
     timeChosen: true,
     movesByRule: {},
   };
-  return withMoves(draft, moves, almanac);
+  return withMoves(withTithi(draft, tithiKey, almanac), moves, almanac);
+}
+
+function tithiFields(draft: Draft, present: Present): Partial<Settled> | undefined {
+  const { almanac } = present;
+  const { bsDate, repeat, named, rite = 'puja' } = draft;
+  const tithiKey = chosenTithi(draft, almanac);
+  if (!tithiKey) return undefined;
+  // A named tithi is kept from now on, so a later date must not hold it back.
+  const today = isoDate(almanac.calendar.toBs(startDay(present)));
+  const common = { tithiKey, rite, bsDate: named && bsDate > today ? today : bsDate };
+  if (repeat === 'monthlyTithi') return common;
+
+  const yearly = { ...common, monthRule: named ? 'lunar' : (draft.monthRule ?? 'lunar') } as const;
+  if (rite !== 'shraddha') return yearly;
+  const sorha = draft.sorha || undefined;
+  const firstSorha = (sorha && draft.firstSorha) || undefined;
+  return { ...yearly, sorha, firstSorha, fromDeath: !named && draft.dateHadCome };
+}
+
+function adDateOf({ adDate, bsDate }: Draft, { calendar }: Almanac): string | undefined {
+  const day = savedDay(calendar, bsDate);
+  return adDate ?? (day === undefined ? undefined : isoDate(dayToAd(day)));
 }
 
 /** Undefined while the draft's tithi is yet to be chosen. */
 export function settled(draft: Draft, present: Present): Settled | undefined {
   const { almanac } = present;
-  const { title, bsDate, time, leadMinutes, repeat, rite = 'puja' } = draft;
-  const shraddha = repeat === 'yearlyTithi' && rite === 'shraddha';
-  const sorha = (shraddha && draft.sorha) || undefined;
-  const moves = draft.movesByRule[ruleName(draft, almanac)]?.filter((move) => sorha || !move.sorha);
-  const nepalTime = draft.nepalTime || undefined;
-  const common = {
+  const { title, bsDate, time, leadMinutes, repeat, source, personId } = draft;
+  const byTithi = TITHI_REPEATS.includes(repeat) ? tithiFields(draft, present) : {};
+  if (!byTithi) return undefined;
+  const moves = draft.movesByRule[ruleName(draft, almanac)]?.filter((move) => byTithi.sorha || !move.sorha);
+  return {
     title,
+    note: draft.note?.trim() || undefined,
     bsDate,
     time,
-    nepalTime,
+    silent: draft.silent || undefined,
+    nepalTime: (!draft.silent && draft.nepalTime) || undefined,
     leadMinutes,
     repeat,
     moves: moves?.length ? moves : undefined,
+    source,
+    personId,
+    ...(repeat !== 'none' && { until: draft.until }),
+    ...(repeat === 'festival' && { festivalId: draft.festivalId }),
+    ...(repeat === 'firstYear' && { death: draft.death }),
+    ...(AD_REPEATS.includes(repeat) && { adDate: adDateOf(draft, almanac) }),
+    ...(YEARLY_REPEATS.includes(repeat) && { countsYears: draft.countsYears }),
+    ...(PLACED_REPEATS.includes(repeat) && { follows: draft.follows }),
+    ...byTithi,
   };
-  if (repeat === 'festival') return { ...common, festivalId: draft.festivalId };
-  if (repeat !== 'yearlyTithi') return common;
-
-  const tithiKey = chosenTithi(draft, almanac);
-  if (!tithiKey) return undefined;
-  const byTithi = { ...common, tithiKey, rite, sorha };
-  if (draft.named) {
-    // A named tithi is kept from now on, so a later date must not hold it back.
-    const today = isoDate(almanac.calendar.toBs(startDay(present)));
-    return { ...byTithi, bsDate: bsDate < today ? bsDate : today, monthRule: 'lunar' };
-  }
-  const fromDeath = (shraddha && draft.dateHadCome) || undefined;
-  return { ...byTithi, fromDeath, monthRule: draft.monthRule ?? 'lunar' };
 }
 
 /** Applies a change, and what follows from it. */
@@ -170,26 +175,12 @@ export function changed(draft: Draft, { moves, ...change }: DraftChange, present
     // Another date has other tithis.
     next.tithiKey = undefined;
     next.named = false;
+    next.adDate = undefined;
+    // On another day, it is no longer for that muhurat or eclipse.
+    if (!next.personId) next.source = undefined;
     next.dateHadCome = hasCome(next.bsDate, present);
   }
   if (change.time) next.timeChosen = true;
   if (!next.timeChosen && (change.bsDate || change.repeat)) next.time = suggestedTime(next, present);
   return withMoves(next, moves, present.almanac);
-}
-
-/** The draft's moves with one year put on `to`. Undefined for a day that is past, or too far to be that year's. */
-export function movedTo(
-  draft: Settled,
-  occurrence: Occurrence,
-  to: DayNumber,
-  { almanac: { calendar }, now, zone }: Present,
-): Move[] | undefined {
-  const from = occurrence.ruleDay ?? occurrence.day;
-  const others = draft.moves?.filter((move) => move !== occurrence.move) ?? [];
-  if (to === from) return others;
-  if (Math.abs(to - from) > SAME_YEAR_DAYS || eventInstant(draft, to, zone) <= now) return undefined;
-  return [
-    ...others,
-    { from: isoDate(calendar.toBs(from)), to: isoDate(calendar.toBs(to)), sorha: occurrence.sorha },
-  ];
 }

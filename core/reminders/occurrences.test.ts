@@ -49,13 +49,13 @@ describe('yearly by tithi', () => {
       fc.property(picked, fc.constantFrom('puja', 'shraddha'), (start, rite) => {
         const lunar = byTithi(iso({ day: start }), { rite });
         const rule = { ...lunar, monthRule: 'calendar' };
-        const found = occurrencesBetween(almanac, rule, day('2083-01-01'), day('2093-01-01') - 1);
+        const found = occurrencesBetween({ almanac }, rule, day('2083-01-01'), day('2093-01-01') - 1);
         for (const one of found) {
-          const near = occurrencesBetween(almanac, lunar, one.day - 5, one.day + 5);
+          const near = occurrencesBetween({ almanac }, lunar, one.day - 5, one.day + 5);
           expect(near.filter((other) => other.day !== one.day)).toEqual([]);
         }
         const years = found.map((one) => calendar.toBs(one.day).year);
-        expect([...years, ...skippedYears(almanac, rule, day('2083-01-01'), 10)].sort()).toEqual(
+        expect([...years, ...skippedYears({ almanac }, rule, day('2083-01-01'), 10)].sort()).toEqual(
           Array.from({ length: 10 }, (_, index) => 2083 + index),
         );
       }),
@@ -130,7 +130,7 @@ describe('yearly by tithi', () => {
     fc.assert(
       fc.property(lunarDate, fc.constantFrom('puja', 'shraddha'), (date, rite) => {
         const rule = byTithi('1970-01-01', { tithiKey: toTithiKey(date), rite });
-        const found = occurrencesBetween(almanac, rule, calendar.firstDay + 1, calendar.lastDay - 1).map(
+        const found = occurrencesBetween({ almanac }, rule, calendar.firstDay + 1, calendar.lastDay - 1).map(
           (occurrence) => {
             const { span } = tithisTouching(panchanga, occurrence.day).find(
               (tithi) => tithi.span.number === date.tithi,
@@ -187,7 +187,7 @@ describe('following the calendar', () => {
     ['aunsi', 28, 31],
   ])('every %s comes once a turn, through adhik and kshaya months', (repeat, least, most) => {
     const found = occurrencesBetween(
-      almanac,
+      { almanac },
       { repeat, bsDate: '2083-01-01' },
       day('2082-01-01'),
       day('2088-01-01'),

@@ -1,6 +1,6 @@
 import { addDays, addMs, DAY_MS, type DayNumber, type Instant } from '../dates/types';
 import { instantAt, wallClock } from '../dates/zone';
-import { coming, earliestDay, ringOf, type Present } from './agenda';
+import { coming, earliestDay, ringOf, ringsOn, type Present } from './agenda';
 import { occurrenceKey, occurrencesBetween, type Occurrence } from './occurrences';
 import { MAX_LEAD_DAYS, minuteOf, type Reminder } from './reminder';
 
@@ -44,11 +44,12 @@ function ringFor(reminder: Reminder, occurrence: Occurrence, present: Present): 
 
 /** A yearly date has one ring, though a lunar year is short enough to bring it round twice. */
 function ringsWithin(days: number, reminder: Reminder, present: Present): Ring[] {
-  const { almanac, now } = present;
+  const { now } = present;
   const until = addMs(now, days * DAY_MS);
   const lastDay = addDays(earliestDay(until), 2 + MAX_LEAD_DAYS);
   const rings: Ring[] = [];
-  for (const occurrence of occurrencesBetween(almanac, reminder, earliestDay(now), lastDay)) {
+  for (const occurrence of occurrencesBetween(present, reminder, earliestDay(now), lastDay)) {
+    if (!ringsOn(reminder, occurrence)) continue;
     const previous = rings.findLast((ring) => ring.occurrence.sorha === occurrence.sorha)?.occurrence;
     if (previous && occurrence.day - previous.day > NEXT_YEAR_GAP_DAYS) continue;
     const ring = ringFor(reminder, occurrence, present);
@@ -90,7 +91,8 @@ export function chooseNotifications(
   limit: number,
   present: Present,
 ): Plan {
-  const rings = nearestRings(reminders, limit, present);
+  const ringing = reminders.filter(({ silent }) => !silent);
+  const rings = nearestRings(ringing, limit, present);
   const room = Math.min(limit - rings.length, MOST_MORNINGS);
   return { rings, mornings: morningTime === undefined ? [] : nextMornings(morningTime, room, present) };
 }

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
 import { dayNumberSchema } from '../dates/schemas';
-import { addDays, type DayNumber } from '../dates/types';
-import type { Almanac } from '../almanac/pack/types';
-import { nextOccurrences, occurrencesBetween, SAME_YEAR_DAYS } from './occurrences';
+import { addDays, type DayNumber, END_OF_TIME } from '../dates/types';
+import type { DayContext } from '../day/day';
+import { occurrencesBetween, SAME_YEAR_DAYS, type Occurrence } from './occurrences';
 import type { Reminder } from './reminder';
 
 /** As many dates as the form showed. */
@@ -28,26 +28,40 @@ type Entry = z.infer<typeof entrySchema>;
 export const expectedDatesSchema = z.object({ packVersion: z.int(), entries: z.array(entrySchema) });
 export type ExpectedDates = z.infer<typeof expectedDatesSchema>;
 
-function firstShift(almanac: Almanac, reminder: Reminder, expected: DayNumber[], next: DayNumber[]) {
-  for (const from of expected.filter((day) => !next.includes(day))) {
+function firstShift(context: DayContext, reminder: Reminder, known: DayNumber[], gone: DayNumber[]) {
+  for (const from of gone) {
     const first = addDays(from, -SAME_YEAR_DAYS);
     const last = addDays(from, SAME_YEAR_DAYS);
-    const near = occurrencesBetween(almanac, reminder, first, last)
+    const near = occurrencesBetween(context, reminder, first, last)
       .map(({ day }) => day)
       .sort((a, b) => Math.abs(a - from) - Math.abs(b - from));
-    if (near[0] !== from) return { from, to: near.find((day) => !expected.includes(day)) ?? near[0] };
+    if (near[0] !== from) return { from, to: near.find((day) => !known.includes(day)) };
   }
   return undefined;
 }
 
-function reviewed(entry: Entry | undefined, reminder: Reminder, almanac: Almanac, today: DayNumber): Entry {
+/** A Sorha that has left the annual shraddha's day takes no day away, and shows only as a new one. */
+function partedSorha(expected: DayNumber[], next: readonly Occurrence[]) {
+  const isNew = (day: DayNumber) => !expected.includes(day) && day < Math.max(...expected);
+  const parted = next.find(({ day, insteadOf }) => insteadOf !== undefined && isNew(day));
+  return parted && { from: parted.insteadOf!, to: parted.day };
+}
+
+function reviewed(
+  entry: Entry | undefined,
+  reminder: Reminder,
+  context: DayContext,
+  today: DayNumber,
+): Entry {
   const { id, updatedAt } = reminder;
-  const next = nextOccurrences(almanac, reminder, today, DATES_WATCHED).map(({ day }) => day);
+  const coming = occurrencesBetween(context, reminder, today, END_OF_TIME, DATES_WATCHED);
+  const next = coming.map(({ day }) => day);
   if (entry?.updatedAt !== updatedAt) return { id, updatedAt, days: [...new Set(next)] };
 
   const passed = entry.days.filter((day) => day < today);
   const expected = entry.days.filter((day) => day >= today);
-  const shift = firstShift(almanac, reminder, expected, next);
+  const gone = expected.filter((day) => !next.includes(day));
+  const shift = firstShift(context, reminder, entry.days, gone) ?? partedSorha(expected, coming);
   const ahead = [...new Set(shift ? next : [...next, ...expected])];
   const days = [...passed.slice(-DATES_KEPT), ...ahead.slice(0, DATES_KEPT)];
   return days.join() === entry.days.join() ? entry : { id, updatedAt, days, shift: shift ?? entry.shift };
@@ -57,11 +71,11 @@ function reviewed(entry: Entry | undefined, reminder: Reminder, almanac: Almanac
 export function reviewDates(
   known: ExpectedDates | undefined,
   reminders: readonly Reminder[],
-  almanac: Almanac,
+  context: DayContext,
   today: DayNumber,
 ): ExpectedDates | undefined {
   const byId = new Map(known?.entries.map((entry) => [entry.id, entry]));
-  const entries = reminders.map((reminder) => reviewed(byId.get(reminder.id), reminder, almanac, today));
+  const entries = reminders.map((reminder) => reviewed(byId.get(reminder.id), reminder, context, today));
   const holds = byId.size === entries.length && entries.every((entry) => entry === byId.get(entry.id));
-  return holds ? known : { packVersion: almanac.version, entries };
+  return holds ? known : { packVersion: context.almanac.version, entries };
 }

@@ -39,10 +39,12 @@ export function nameChannels({ services, settings }: Runtime) {
 /** Notes the dates that have moved. If that is not saved, the next start finds them again. */
 async function reviewExpectedDates(runtime: Runtime) {
   const { load, store, update } = expectedDatesOf(runtime);
+  const context = dayContextOf(runtime);
+  await context.loaded;
   if (!(await load())) return;
   const { reminders } = remindersOf(runtime).store.getState();
-  const { almanac } = runtime.pack.getState();
-  const reviewed = reviewDates(store.getState(), reminders, almanac, runtime.present.getState().today);
+  const { today } = runtime.present.getState();
+  const reviewed = reviewDates(store.getState(), reminders, context.store.getState(), today);
   if (reviewed && reviewed !== store.getState()) await update(reviewed);
 }
 
@@ -80,9 +82,10 @@ export async function reconcile(runtime: Runtime): Promise<void> {
   const room = notifications.limit - (pending.length - managed.length);
 
   const { enabled, time } = morning.store.getState();
+  const present = { ...dayContext.store.getState(), now, zone };
   const granted = permission === 'granted';
   const { rings, mornings } = granted
-    ? chooseNotifications(reminders, enabled ? time : undefined, room, { almanac, now, zone })
+    ? chooseNotifications(reminders, enabled ? time : undefined, room, present)
     : { rings: [], mornings: [] };
   const f = formatterOf(runtime);
   const done = await makePending(notifications, managed, [

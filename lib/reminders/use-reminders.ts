@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { agendaOf, type Present } from '@/core/reminders/agenda';
 import { MAX_REMINDERS, type Reminder } from '@/core/reminders/reminder';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useDayContext } from '@/lib/day/use-day';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { formatterOf } from '@/lib/i18n/use-i18n';
@@ -19,10 +19,10 @@ export function useReminders<K extends keyof RemindersState>(name: K): Reminders
 }
 
 export function usePresent(): Present {
-  const almanac = useAlmanac();
+  const context = useDayContext();
   const now = useNow();
   const zone = useZone();
-  return useMemo(() => ({ almanac, now, zone }), [almanac, now, zone]);
+  return useMemo(() => ({ ...context, now, zone }), [context, now, zone]);
 }
 
 export function useAgenda() {

@@ -1,14 +1,19 @@
+import { adToDay } from '@/core/dates/gregorian';
 import { fromIsoDate } from '@/core/dates/iso';
 import { DAY_MINUTES, type DayNumber } from '@/core/dates/types';
 import { isNepalZone } from '@/core/dates/zone';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { lunarDateName } from '@/core/almanac/panchanga/lunar-date';
+import { PAKSHA_NAMES, pakshaOf, tithiName } from '@/core/almanac/panchanga/names';
 import { eventClock, type AgendaItem } from '@/core/reminders/agenda';
 import { minuteOf, type Rule, type Timing } from '@/core/reminders/reminder';
+import type { Step } from '@/core/reminders/rules/occurrence';
 import { fromTithiKey } from '@/core/reminders/tithi-key';
+import { yearsOn } from '@/core/reminders/years';
 import { dateStrings } from '@/lib/i18n/date-strings';
 import type { Formatter } from '@/lib/i18n/formatter';
 
+import { stepStrings } from './step-strings';
 import { reminderStrings } from './strings';
 
 /** "Bhadra Krishna Aunsi". */
@@ -17,10 +22,26 @@ export function tithiLabel(tithiKey: string, f: Formatter): string {
   return f.name(lunarDateName({ number: month, adhik }, tithi));
 }
 
-/** The user's title, except that "all major festivals" goes by the festival that is next. */
+/** "Krishna Ashtami", in any month. */
+export function monthlyTithiLabel(tithiKey: string, f: Formatter): string {
+  const { tithi } = fromTithiKey(tithiKey);
+  return `${f.name(PAKSHA_NAMES[pakshaOf(tithi)])} ${f.name(tithiName(tithi))}`;
+}
+
+export const stepLabel = ({ kind, number }: Step, f: Formatter) =>
+  stepStrings[f.language][kind](f.number(number));
+
+/** What happens on that day: the user's title, with the first year's rite, or the major festival. */
 export function headline({ reminder, occurrence }: AgendaItem, f: Formatter): string {
   const festival = reminder.repeat === 'majorFestivals' && occurrence?.festival;
-  return festival ? f.name(festival.name) : reminder.title;
+  if (festival) return f.name(festival.name);
+  return joined(reminder.title, occurrence?.step && stepLabel(occurrence.step, f));
+}
+
+/** "61 years", for a birthday or an anniversary. */
+export function yearsLabel({ reminder, occurrence }: AgendaItem, almanac: Almanac, f: Formatter) {
+  const years = occurrence && yearsOn(almanac, reminder, occurrence);
+  return years ? f.digits(reminderStrings[f.language].years(years)) : undefined;
 }
 
 /** Why a reminder falls on this day. Empty for one that does not repeat. */
@@ -33,6 +54,18 @@ export function repeatLabel({ reminder, occurrence }: AgendaItem, almanac: Alman
       const { month, day } = fromIsoDate('BS', reminder.bsDate)!;
       return t.every(`${f.number(day)} ${f.month('BS', month)}`);
     }
+    case 'yearlyAd': {
+      const { month, day } = fromIsoDate('AD', reminder.adDate!)!;
+      return t.every(`${f.number(day)} ${f.month('AD', month)}`);
+    }
+    case 'weekly':
+      return t.every(f.weekday(adToDay(fromIsoDate('AD', reminder.adDate!)!)));
+    case 'monthlyBs':
+      return t.monthlyOn(f.number(fromIsoDate('BS', reminder.bsDate)!.day));
+    case 'monthlyTithi':
+      return t.every(monthlyTithiLabel(reminder.tithiKey!, f));
+    case 'firstYear':
+      return occurrence?.step?.tithiKey ? tithiLabel(occurrence.step.tithiKey, f) : t.firstYear;
     case 'yearlyTithi':
       return occurrence?.sorha ? t.sorha : t.every(tithiLabel(reminder.tithiKey!, f));
     case 'festival': {

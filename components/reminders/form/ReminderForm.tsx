@@ -146,7 +146,7 @@ export function ReminderForm({
     const outcome = await reminders.save([reminderSchema.parse({ ...fields, id, createdAt, updatedAt })]);
     setAttempt(outcome);
     if (outcome !== 'saved') return;
-    toast({ message: t.saved });
+    toast({ message: reminderStrings[f.language].saved });
     if (reminders.store.getState().permission === 'granted') return setExit('back');
     // The list is where the user learns that it will not ring.
     setExit('list');

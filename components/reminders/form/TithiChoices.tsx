@@ -103,7 +103,7 @@ function MonthRules({ draft, onChange }: DraftProps) {
       <RowsCard role="radiogroup" aria-label={t.monthRule}>
         {(['lunar', 'calendar'] as const).map((monthRule) => {
           const rule = { ...fields, monthRule, sorha: false, moves: undefined };
-          const skips = skipNote(rule, skippedYears(present.almanac, rule, today, YEARS_CHECKED), f);
+          const skips = skipNote(rule, skippedYears(present, rule, today, YEARS_CHECKED), f);
           return (
             <OptionRow
               key={monthRule}

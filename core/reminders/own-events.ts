@@ -1,0 +1,56 @@
+import { consecutiveDays, type DayNumber } from '../dates/types';
+import { cached } from '../almanac/columns/cached';
+import type { DayContext } from '../day/day';
+import { occurrencesBetween, type Occurrence } from './occurrences';
+import { minuteOf, type Reminder } from './reminder';
+
+/** A reminder or note on one of its days. */
+export interface OwnEvent {
+  readonly reminder: Reminder;
+  readonly occurrence: Occurrence;
+}
+
+export interface OwnEvents {
+  /** Whether the day has any. Much cheaper than listing them, so a grid asks this. */
+  has(day: DayNumber): boolean;
+  /** From `from` to `to`, both included: by day, notes first, then by time. */
+  between(from: DayNumber, to: DayNumber): OwnEvent[];
+}
+
+const YEARS_KEPT = 3;
+
+const orderInDay = ({ reminder }: OwnEvent) => (reminder.silent ? -1 : minuteOf(reminder.time));
+
+/**
+ * The user's events by day. A BS year is laid out once, and only as far as a question needs: among
+ * thousands of reminders, the first few hundred already show that a day has one.
+ */
+export function ownEventsOf(all: readonly Reminder[], context: DayContext): OwnEvents {
+  const { calendar } = context.almanac;
+  // The calendar already shows every major festival.
+  const reminders = all.filter(({ repeat }) => repeat !== 'majorFestivals');
+  const years = cached(
+    (year: number) => ({ ...calendar.year(year), placed: 0, byDay: [] as OwnEvent[][] }),
+    YEARS_KEPT,
+  );
+
+  function eventsOn(day: DayNumber, oneIsEnough: boolean): OwnEvent[] | undefined {
+    if (reminders.length === 0 || !calendar.hasDay(day)) return undefined;
+    const year = years(calendar.toBs(day).year);
+    const { firstDay, lastDay, byDay } = year;
+    while (year.placed < reminders.length && !(oneIsEnough && byDay[day - firstDay])) {
+      const reminder = reminders[year.placed++]!;
+      for (const occurrence of occurrencesBetween(context, reminder, firstDay, lastDay))
+        (byDay[occurrence.day - firstDay] ??= []).push({ reminder, occurrence });
+    }
+    return byDay[day - firstDay];
+  }
+
+  return {
+    has: (day) => eventsOn(day, true) !== undefined,
+    between: (from, to) =>
+      consecutiveDays(from, to - from + 1).flatMap(
+        (day) => eventsOn(day, false)?.sort((a, b) => orderInDay(a) - orderInDay(b)) ?? [],
+      ),
+  };
+}
