@@ -1,10 +1,17 @@
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import type { AgendaItem } from '@/core/reminders/agenda';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { expectedDatesOf } from '@/lib/reminders/records';
+import { followEverywhere } from '@/lib/reminders/save';
 import { schedulerOf } from '@/lib/reminders/scheduler';
 import { reminderStrings } from '@/lib/reminders/strings';
-import { useReminders, useShifts } from '@/lib/reminders/use-reminders';
+import { useOpenQuestion, useReminders, useShifts } from '@/lib/reminders/use-reminders';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 /** Says why nothing will ring. It does not ask for permission before there is something to ring for. */
@@ -48,6 +55,30 @@ export function ShiftsBanner() {
       message={[t.shifted, ...lines].join('\n')}
       action={{ label: t.understood, onPress: dismiss }}
     />
+  );
+}
+
+/** Asks whose day to keep abroad, with the first two dates that differ. Until answered, it is Nepal's. */
+export function PlaceQuestion({ upcoming }: { upcoming: readonly AgendaItem[] }) {
+  const t = useStrings(reminderStrings);
+  const f = useFormat();
+  const runtime = useRuntime();
+  const question = useOpenQuestion(upcoming);
+  if (!question) return null;
+
+  const { reminder, days } = question;
+  const city = f.name(question.city.name);
+  const title =
+    reminder.repeat === 'majorFestivals' && days.festival ? f.name(days.festival.name) : reminder.title;
+  return (
+    <Card className="gap-2">
+      <Text variant="label">{t.daysDiffer(title, f.ad(days.nepal), city, f.ad(days.city))}</Text>
+      <Text tone="soft">{t.whichForAll}</Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Button className="grow" label={t.nepalsDay} onPress={() => followEverywhere(runtime, 'nepal')} />
+        <Button className="grow" label={t.citysDay(city)} onPress={() => followEverywhere(runtime, 'city')} />
+      </View>
+    </Card>
   );
 }
 

@@ -5,10 +5,11 @@ import { RowsCard, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { reminderStrings } from '@/lib/reminders/strings';
-import { useAgenda, useReminders, useShifts } from '@/lib/reminders/use-reminders';
+import { useAgenda, useOpenQuestion, useReminders, useShifts } from '@/lib/reminders/use-reminders';
 
 import { ReminderRow } from './ReminderRow';
 
+const add = () => router.navigate('/reminder/new');
 const openList = () => openTab('/reminders');
 
 export function NextRemindersCard() {
@@ -17,26 +18,26 @@ export function NextRemindersCard() {
   const permission = useReminders('permission') ?? 'granted';
   const shifted = useShifts().length > 0;
   const next = useAgenda().next.slice(0, 3);
+  const question = useOpenQuestion(next);
   if (status === 'loading') return null;
 
   const warning =
     (status === 'failed' && t.notLoaded) ||
     (shifted && t.shifted) ||
+    (question && t.chooseDay) ||
     (next.length > 0 && permission !== 'granted' && t.permission[permission]);
   return (
-    <Section title={t.next}>
-      <RowsCard>
+    <Section
+      title={t.next}
+      link={next.length > 0 ? { label: t.addShort, icon: 'add-outline', onPress: add } : undefined}
+    >
+      <RowsCard inset="box">
         {warning && <Row icon="alert-circle-outline" tone="saffron" title={warning} onPress={openList} />}
         {next.map((item) => (
-          <ReminderRow key={item.reminder.id} item={item} onPress={openList} />
+          <ReminderRow key={item.reminder.id} brief item={item} onPress={openList} />
         ))}
         {status === 'ready' && next.length === 0 && (
-          <Row
-            icon="notifications-outline"
-            title={t.add}
-            detail={t.noneComing}
-            onPress={() => router.navigate('/reminder/new')}
-          />
+          <Row icon="notifications-outline" title={t.add} detail={t.noneComing} onPress={add} />
         )}
       </RowsCard>
     </Section>

@@ -1,72 +1,111 @@
-import { View } from 'react-native';
+import type { ComponentProps } from 'react';
 
-import { NoDateBlock } from '@/components/festivals/NoDateBlock';
+import { IconBox } from '@/components/ui/LeadingBox';
+import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
-import { DateBlock } from '@/components/ui/Tiles';
-import { Touch, type TouchProps } from '@/components/ui/Touch';
+import { DateBlock, Pill } from '@/components/ui/Tiles';
+import type { TouchProps } from '@/components/ui/Touch';
 import { eventClock, type AgendaItem } from '@/core/reminders/agenda';
-import { skippedYears } from '@/core/reminders/occurrences';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { isProvisional, skippedYears } from '@/core/reminders/occurrences';
+import { useDayContext } from '@/lib/day/use-day';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { reminderStrings } from '@/lib/reminders/strings';
-import { headline, joined, nepalTimeNote, repeatLabel, skipNote } from '@/lib/reminders/wording';
+import {
+  clockLabel,
+  headline,
+  joined,
+  nepalTimeNote,
+  repeatLabel,
+  skipNote,
+  untilLabel,
+  yearsLabel,
+} from '@/lib/reminders/wording';
 import { useToday } from '@/lib/time/use-time';
 
-const SOON_DAYS = 7;
+const SOON_DAYS = 1;
+
+/** Further off than this, a date needs its year. */
+const NEAR_DAYS = 180;
+
+type Props = Pick<ComponentProps<typeof Row>, 'onPress'> &
+  Pick<TouchProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
+    item: AgendaItem;
+    /** Two lines, for Home. */
+    brief?: boolean;
+  };
 
 /** When a reminder next falls, on the user's own clock, and why. */
-function When({ reminder, occurrence }: Required<AgendaItem>) {
-  const f = useFormat();
-  const today = useToday();
-  const almanac = useAlmanac();
-  const repeat = repeatLabel({ reminder, occurrence }, almanac, f);
-  const skips = skipNote(reminder, skippedYears({ almanac }, reminder, today, 1), f);
-  const { day, minute } = eventClock(reminder, occurrence.day, f.zone);
-  return (
-    <>
-      <Text variant="caption" tone="soft">
-        {joined(
-          `${f.weekdayShort(day)}, ${f.ad(day)}`,
-          f.clockOnDate(minute),
-          nepalTimeNote(reminder, occurrence.day, f),
-        )}
-      </Text>
-      <Text variant="caption" tone="soft">
-        <Text
-          variant="caption"
-          tone={day < today ? 'soft' : day - today <= SOON_DAYS ? 'saffron' : 'brand'}
-          className="font-semibold"
-        >
-          {f.daysAway(day - today)}
-        </Text>
-        {repeat && ` · ${repeat}`}
-      </Text>
-      {!!skips && (
-        <Text variant="caption" tone="saffron">
-          {skips}
-        </Text>
-      )}
-    </>
-  );
-}
-
-export function ReminderRow({ item, ...touch }: { item: AgendaItem } & Omit<TouchProps, 'children'>) {
+export function ReminderRow({ item, brief, ...touch }: Props) {
   const t = useStrings(reminderStrings);
   const f = useFormat();
+  const today = useToday();
+  const context = useDayContext();
+  const { almanac, city } = context;
   const { reminder, occurrence } = item;
+  const allMajor = reminder.repeat === 'majorFestivals';
+  const title = allMajor ? t.series.majorFestivals : headline(item, f);
+  const note = !brief && !!reminder.note && (
+    <Text variant="caption" numberOfLines={2}>
+      {reminder.note}
+    </Text>
+  );
+  if (!occurrence) {
+    return (
+      <Row
+        {...touch}
+        title={title}
+        detail={t.noDate}
+        leading={<IconBox icon="hourglass-outline" tone="soft" />}
+      >
+        {note}
+      </Row>
+    );
+  }
+
+  const { day } = eventClock(reminder, occurrence.day, f.zone);
+  const away = day - today;
+  const years = yearsLabel(item, almanac, f);
+  const date = `${f.weekdayShort(day)}, ${Math.abs(away) > NEAR_DAYS ? f.ad(day) : f.adShort(day)}`;
+  const clock = clockLabel({ reminder, occurrence }, f);
+  const when = joined(
+    brief ? `${f.weekday(day)}, ${clock}` : joined(date, clock),
+    nepalTimeNote(reminder, occurrence.day, f),
+    brief && years,
+  );
+  const why = brief
+    ? allMajor && headline(item, f)
+    : joined(
+        years,
+        allMajor ? headline(item, f) : repeatLabel(item, almanac, f),
+        untilLabel(reminder, f),
+        reminder.follows === 'city' && city && t.citysDay(f.name(city.name)),
+      );
+  const caution =
+    !brief &&
+    joined(
+      away >= 0 && isProvisional(almanac, occurrence.day) && t.provisional,
+      skipNote(reminder, skippedYears(context, reminder, today, 1), f),
+    );
+  const soon = away >= 0 && away <= SOON_DAYS;
   return (
-    <Touch className="flex-row flex-wrap items-center gap-3 px-4 py-3" {...touch}>
-      {occurrence ? <DateBlock day={occurrence.day} /> : <NoDateBlock />}
-      <View className="min-w-[7.5rem] flex-1">
-        <Text variant="heading">{headline(item, f)}</Text>
-        {occurrence ? (
-          <When reminder={reminder} occurrence={occurrence} />
-        ) : (
-          <Text variant="caption" tone="soft">
-            {t.noDate}
-          </Text>
-        )}
-      </View>
-    </Touch>
+    <Row
+      {...touch}
+      title={title}
+      detail={when}
+      leading={<DateBlock day={day} />}
+      aside={soon ? <Pill tone="saffron" label={f.daysAway(away)} /> : f.daysAway(away)}
+    >
+      {!!why && (
+        <Text variant="caption" tone="soft">
+          {why}
+        </Text>
+      )}
+      {!!caution && (
+        <Text variant="caption" tone="saffron">
+          {caution}
+        </Text>
+      )}
+      {note}
+    </Row>
   );
 }

@@ -13,6 +13,7 @@ import { usePresent, useReminders } from '@/lib/reminders/use-reminders';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 import { FaultBanners } from './Banners';
+import { FirstYearForm } from './first-year/FirstYearForm';
 import { ReminderForm } from './form/ReminderForm';
 
 /** Reads the link once, so that the form outlives the saving or deleting of its reminder. */
@@ -30,7 +31,8 @@ function Opened({ heading, id, link }: { heading: string; id?: string; link: Rem
     if (saved) return draftOf(saved, present);
     return id === 'new' ? draftFor(runtime, link) : undefined;
   });
-  if (draft) return <ReminderForm heading={saved ? t.editReminder : heading} initial={draft} saved={saved} />;
+  const Form = saved?.repeat === 'firstYear' ? FirstYearForm : ReminderForm;
+  if (draft) return <Form initial={draft} saved={saved} />;
   return (
     <Screen title={heading}>
       <EmptyState

@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
-import { Section } from '@/components/ui/Card';
+import { RowsCard, SectionHeading } from '@/components/ui/Card';
+import { SearchField } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { wallClock } from '@/core/dates/zone';
@@ -15,9 +17,11 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
 import { reminderStrings } from '@/lib/reminders/strings';
 import { deleteWithUndo, useAgenda, useReminders } from '@/lib/reminders/use-reminders';
+import { useSearch } from '@/lib/reminders/use-search';
 import { useRuntime, useServices } from '@/lib/runtime/runtime';
+import { classes } from '@/lib/theme/classes';
 
-import { FaultBanners, PermissionBanner, ShiftsBanner } from './Banners';
+import { FaultBanners, PermissionBanner, PlaceQuestion, ShiftsBanner } from './Banners';
 import { ReminderRow } from './ReminderRow';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -26,41 +30,67 @@ type Line = AgendaItem | (typeof GROUPS)[number];
 
 const add = () => router.navigate('/reminder/new');
 
-const ListLine = memo(function ListLine({ line }: { line: Line }) {
+const ListLine = memo(function ListLine({
+  line,
+  first,
+  last,
+}: {
+  line: Line;
+  first: boolean;
+  last: boolean;
+}) {
   const t = useStrings(reminderStrings);
   const common = useStrings(commonStrings);
   const runtime = useRuntime();
-  if (typeof line === 'string') return <Section title={t[line]} />;
+  if (typeof line === 'string') return <SectionHeading title={t[line]} />;
 
   const { reminder } = line;
   const remove = () => deleteWithUndo(runtime, reminder);
   return (
-    <View className="pt-2">
-      <SwipeToDelete testID={`swipe-${reminder.id}`} onDelete={remove}>
-        {(atRest) => (
-          <ReminderRow
-            item={line}
-            onPress={() => atRest && router.navigate(`/reminder/${reminder.id}`)}
-            accessibilityActions={[{ name: 'delete', label: common.delete }]}
-            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
-          />
-        )}
-      </SwipeToDelete>
-    </View>
+    <SwipeToDelete
+      className={classes(
+        'border-x border-b border-hairline',
+        first && 'rounded-t-xl border-t',
+        last && 'rounded-b-xl',
+      )}
+      testID={`swipe-${reminder.id}`}
+      onDelete={remove}
+    >
+      {(atRest) => (
+        <ReminderRow
+          item={line}
+          onPress={() => atRest && router.navigate(`/reminder/${reminder.id}`)}
+          accessibilityActions={[{ name: 'delete', label: common.delete }]}
+          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && remove()}
+        />
+      )}
+    </SwipeToDelete>
   );
 });
 
-function Limits() {
+function Footer() {
   const t = useStrings(reminderStrings);
   const f = useFormat();
   const whileOpen = useServices().notifications.reach === 'while-open';
   const setUntil = useReminders('setUntil');
   const note = whileOpen ? t.whileOpen : setUntil && t.setUntil(f.bs(wallClock(setUntil, f.zone).day));
-  return note ? (
-    <Text variant="caption" tone="soft" className="pt-4 text-center">
-      {note}
-    </Text>
-  ) : null;
+  return (
+    <View className="gap-4 pt-4">
+      <RowsCard>
+        <Row
+          icon="flower-outline"
+          title={t.firstYear}
+          detail={t.firstYearHint}
+          onPress={() => router.navigate('/first-year')}
+        />
+      </RowsCard>
+      {!!note && (
+        <Text variant="caption" tone="soft" className="text-center">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 export function RemindersScreen() {
@@ -69,10 +99,18 @@ export function RemindersScreen() {
   const { newReminder } = useStrings(formStrings);
   const ready = useReminders('status') === 'ready';
   const agenda = useAgenda();
+  const hasAny = useReminders('reminders').length > 0;
+  const [query, setQuery] = useState('');
+  const found = useSearch(useDeferredValue(query));
   const lines = useMemo(
-    () => GROUPS.flatMap((group): Line[] => (agenda[group].length > 0 ? [group, ...agenda[group]] : [])),
-    [agenda],
+    () =>
+      GROUPS.flatMap((group): Line[] => {
+        const items = agenda[group].filter(({ reminder }) => !found || found.has(reminder));
+        return items.length > 0 ? [group, ...items] : [];
+      }),
+    [agenda, found],
   );
+  const isRow = (index: number) => typeof lines[index] === 'object';
   return (
     <Screen
       kind="tab"
@@ -86,18 +124,27 @@ export function RemindersScreen() {
         <FlatList
           data={lines}
           keyExtractor={(line) => (typeof line === 'string' ? line : line.reminder.notificationId)}
-          renderItem={({ item }) => <ListLine line={item} />}
+          renderItem={({ item, index }) => (
+            <ListLine line={item} first={!isRow(index - 1)} last={!isRow(index + 1)} />
+          )}
+          keyboardShouldPersistTaps="handled"
           windowSize={5}
           contentContainerStyle={useContentStyle()}
           ListHeaderComponent={
             <View className="gap-2">
-              <PermissionBanner needed={agenda.upcoming.length > 0} />
+              {(hasAny || query !== '') && (
+                <SearchField label={t.search} value={query} onChangeText={setQuery} />
+              )}
+              <PermissionBanner needed={agenda.upcoming.some(({ reminder }) => !reminder.silent)} />
               <ShiftsBanner />
+              <PlaceQuestion upcoming={agenda.upcoming} />
               <FaultBanners />
             </View>
           }
           ListEmptyComponent={
-            ready ? (
+            found ? (
+              <EmptyState icon="search-outline" message={t.noMatch} />
+            ) : ready ? (
               <EmptyState
                 icon="notifications-outline"
                 message={t.empty}
@@ -105,7 +152,7 @@ export function RemindersScreen() {
               />
             ) : null
           }
-          ListFooterComponent={Limits}
+          ListFooterComponent={found ? undefined : Footer}
         />
       </GestureHandlerRootView>
     </Screen>

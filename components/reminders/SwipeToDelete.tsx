@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
+import { classes } from '@/lib/theme/classes';
 import { useReducedMotion } from '@/lib/theme/use-theme';
 
 const BUTTON_WIDTH = 96;
@@ -14,14 +15,15 @@ const FULL_SWIPE = 180;
 
 interface SwipeToDeleteProps {
   testID: string;
+  className?: string;
   /** Resolves to whether it was deleted. */
   onDelete(): Promise<boolean>;
   /** The content must ignore presses unless it is at rest, since a mouse drag ends in a click. */
   children(atRest: boolean): ReactNode;
 }
 
-/** A card that slides left: a little to show Delete, or all the way to delete at once. */
-export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps) {
+/** A row that slides left: a little to show Delete, or all the way to delete at once. */
+export function SwipeToDelete({ testID, className, onDelete, children }: SwipeToDeleteProps) {
   const t = useStrings(commonStrings);
   const still = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(0));
@@ -55,7 +57,7 @@ export function SwipeToDelete({ testID, onDelete, children }: SwipeToDeleteProps
     });
 
   return (
-    <View className="overflow-hidden rounded-xl border border-hairline">
+    <View className={classes('overflow-hidden', className)}>
       {uncovered && (
         <View className="absolute inset-0 flex-row justify-end bg-red">
           <Touch onPress={remove} className="items-center justify-center" style={{ width: BUTTON_WIDTH }}>

@@ -7,6 +7,8 @@ import type { Present } from './agenda';
 import { savedDay } from './occurrences';
 import {
   AD_REPEATS,
+  FESTIVAL_REPEATS,
+  MAX_NOTE_LENGTH,
   PLACED_REPEATS,
   TITHI_REPEATS,
   YEARLY_REPEATS,
@@ -117,6 +119,10 @@ export function draftOf(reminder: Reminder, present: Present): Draft {
   return withMoves(withTithi(draft, tithiKey, almanac), moves, almanac);
 }
 
+/** False where the calendar or a tithi's name gives the days, and the date plays no part. */
+export const hasOwnDate = ({ repeat, named }: Draft) =>
+  !FESTIVAL_REPEATS.includes(repeat) && !(named && TITHI_REPEATS.includes(repeat));
+
 function tithiFields(draft: Draft, present: Present): Partial<Settled> | undefined {
   const { almanac } = present;
   const { bsDate, repeat, named, rite = 'puja' } = draft;
@@ -139,12 +145,12 @@ function adDateOf({ adDate, bsDate }: Draft, { calendar }: Almanac): string | un
   return adDate ?? (day === undefined ? undefined : isoDate(dayToAd(day)));
 }
 
-/** Undefined while the draft's tithi is yet to be chosen. */
+/** Undefined while the draft's tithi, or the time of a death, is yet to be chosen. */
 export function settled(draft: Draft, present: Present): Settled | undefined {
   const { almanac } = present;
   const { title, bsDate, time, leadMinutes, repeat, source, personId } = draft;
   const byTithi = TITHI_REPEATS.includes(repeat) ? tithiFields(draft, present) : {};
-  if (!byTithi) return undefined;
+  if (!byTithi || (repeat === 'firstYear' && !draft.death?.time)) return undefined;
   const moves = draft.movesByRule[ruleName(draft, almanac)]?.filter((move) => byTithi.sorha || !move.sorha);
   return {
     title,
@@ -162,10 +168,20 @@ export function settled(draft: Draft, present: Present): Settled | undefined {
     ...(repeat === 'festival' && { festivalId: draft.festivalId }),
     ...(repeat === 'firstYear' && { death: draft.death }),
     ...(AD_REPEATS.includes(repeat) && { adDate: adDateOf(draft, almanac) }),
-    ...(YEARLY_REPEATS.includes(repeat) && { countsYears: draft.countsYears }),
+    ...(YEARLY_REPEATS.includes(repeat) && { countsYears: hasOwnDate(draft) && draft.countsYears }),
     ...(PLACED_REPEATS.includes(repeat) && { follows: draft.follows }),
     ...byTithi,
   };
+}
+
+/** What keeps a draft from being saved, apart from its title. */
+export function problemOf(draft: Draft, present: Present) {
+  const fields = settled(draft, present);
+  if (!fields) return draft.repeat === 'firstYear' ? 'noTime' : 'noTithi';
+  const { bsDate, until, death, note = '' } = fields;
+  if (death && !hasCome(bsDate, { ...present, zone: death.zone })) return 'deathAhead';
+  if (until && hasOwnDate(draft) && until < bsDate) return 'endsEarly';
+  return note.length > MAX_NOTE_LENGTH ? 'longNote' : undefined;
 }
 
 /** Applies a change, and what follows from it. */

@@ -30,7 +30,7 @@ export function isProvisional(almanac: Almanac, day: DayNumber): boolean {
 }
 
 /** A rule keeps Nepal's day unless the user chose the city's for it. */
-const placeOf = ({ almanac, city }: DayContext, { follows }: Rule) =>
+export const placeOf = ({ almanac, city }: DayContext, { follows }: Rule) =>
   follows === 'city' ? almanacAt(almanac, city) : almanac;
 
 export const skippedYears = (context: DayContext, rule: Rule, today: DayNumber, count: number) =>

@@ -45,11 +45,20 @@ const FALLS_ON = {
     return own === wanted || (own < wanted && isMonthEnd(number));
   },
   yearlyAd: (number, start) =>
-    adDays.get(start) === '02-29' ? adDays.get(number + 1) === '03-01' : adDays.get(number) === adDays.get(start),
+    adDays.get(start) === '02-29'
+      ? adDays.get(number + 1) === '03-01'
+      : adDays.get(number) === adDays.get(start),
 };
 
 test.each(Object.keys(FALLS_ON))('%s agrees with a walk through every day of the pack', (repeat) => {
-  const edges = [firstDay, lastDay, day('2079-03-32'), day('2052-11-17'), day('2081-01-01'), day('2080-12-30')];
+  const edges = [
+    firstDay,
+    lastDay,
+    day('2079-03-32'),
+    day('2052-11-17'),
+    day('2081-01-01'),
+    day('2080-12-30'),
+  ];
   fc.assert(
     fc.property(anyDay, fc.option(anyDay), (start, end) => {
       const reminder = made(repeat, start, { until: end === null ? undefined : iso(end) });
@@ -89,21 +98,38 @@ test('a monthly tithi comes once in every lunar month of the pack, on a day that
       expect(gaps.filter((gap) => gap < 28 || gap > 31)).toEqual([]);
       expect(days.filter((number) => !touches(number))).toEqual([]);
     }),
-    { seed: 17, numRuns: 5, examples: [[1, 'puja'], [30, 'shraddha']] },
+    {
+      seed: 17,
+      numRuns: 5,
+      examples: [
+        [1, 'puja'],
+        [30, 'shraddha'],
+      ],
+    },
   );
 });
 
 const anyReminder = (near) =>
   fc
-    .tuple(fc.constantFrom(...OWN_REPEATS), fc.integer({ min: -500, max: 60 }), fc.option(fc.nat(400)), fc.boolean())
+    .tuple(
+      fc.constantFrom(...OWN_REPEATS),
+      fc.integer({ min: -500, max: 60 }),
+      fc.option(fc.nat(400)),
+      fc.boolean(),
+    )
     .map(([repeat, offset, length, silent]) =>
-      made(repeat, near + offset, { silent, until: length === null ? undefined : iso(near + offset + length) }),
+      made(repeat, near + offset, {
+        silent,
+        until: length === null ? undefined : iso(near + offset + length),
+      }),
     );
 
 const anyBook = fc.integer({ min: firstDay + 500, max: lastDay - 900 }).chain((today) =>
   fc.tuple(
     fc.constant(today),
-    fc.array(anyReminder(today), { minLength: 1 }).map((all) => all.map((each, id) => aReminder({ ...each, id: `${id}` }))),
+    fc
+      .array(anyReminder(today), { minLength: 1 })
+      .map((all) => all.map((each, id) => aReminder({ ...each, id: `${id}` }))),
   ),
 );
 
@@ -111,7 +137,8 @@ test('the marks, the lists and the notifications of any month agree', () => {
   fc.assert(
     fc.property(anyBook, ([today, reminders]) => {
       const month = Array.from({ length: 31 }, (_, index) => today + index);
-      const named = (events) => events.map(({ reminder, occurrence }) => `${reminder.id} ${occurrence.day}`).sort();
+      const named = (events) =>
+        events.map(({ reminder, occurrence }) => `${reminder.id} ${occurrence.day}`).sort();
       const wanted = reminders.flatMap((reminder) =>
         daysOf(reminder, today - 400, today + 400)
           .filter((number) => month.includes(number))

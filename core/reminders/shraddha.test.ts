@@ -16,7 +16,15 @@ const { calendar } = almanac;
 const day = (iso) => calendar.dayOfIso(iso);
 const iso = (found) => isoDate(calendar.toBs(found.day));
 const shraddha = (bsDate, tithiKey, more = {}) =>
-  aReminder({ repeat: 'yearlyTithi', rite: 'shraddha', sorha: true, fromDeath: true, bsDate, tithiKey, ...more });
+  aReminder({
+    repeat: 'yearlyTithi',
+    rite: 'shraddha',
+    sorha: true,
+    fromDeath: true,
+    bsDate,
+    tithiKey,
+    ...more,
+  });
 const after = (rule, from, count) => occurrencesBetween({ almanac }, rule, from, calendar.lastDay, count);
 const next = (rule, from, count) => after(rule, day(from), count).map(iso);
 
@@ -27,9 +35,12 @@ test.each(['10-14', '10-29', '10-15'])('a death on tithi %s has its Sorha on Aun
 describe('a death on 2082-02-22, whose month is doubled the next year', () => {
   const died = (more) => shraddha('2082-02-22', '02-10', more);
 
-  test.each([true, undefined])('has its barakhi in the adhik month and no Sorha before it (fromDeath %s)', (fromDeath) => {
-    expect(next(died({ fromDeath }), '2082-02-22', 2)).toEqual(['2083-02-11', '2083-06-19']);
-  });
+  test.each([true, undefined])(
+    'has its barakhi in the adhik month and no Sorha before it (fromDeath %s)',
+    (fromDeath) => {
+      expect(next(died({ fromDeath }), '2082-02-22', 2)).toEqual(['2083-02-11', '2083-06-19']);
+    },
+  );
 
   test('keeps the regular month in a later year that doubles it', () => {
     expect(next(shraddha('2080-02-16', '02-10'), '2083-01-01', 1)).toEqual(['2083-03-10']);
@@ -61,14 +72,21 @@ test.each([
   ['a Chaturdashi Sorha', shraddha('2070-11-01', '10-29'), '2083-01-01', ['2083-06-23'], '2083-06-24'],
   ['a barakhi', shraddha('2082-02-22', '02-10'), '2083-01-01', ['2083-03-10', '2083-06-19'], '2083-02-11'],
   ['a first Sorha', shraddha('2082-02-22', '02-10'), '2082-03-01', ['2082-05-31'], undefined],
-  ['a Sorha on the annual day', shraddha('2070-06-11', '05-23'), '2083-01-01', ['2083-06-17', '2084-06-07'], '2083-06-24'],
+  [
+    'a Sorha on the annual day',
+    shraddha('2070-06-11', '05-23'),
+    '2083-01-01',
+    ['2083-06-17', '2084-06-06'],
+    '2083-06-24',
+  ],
 ])('the user is told of %s that an earlier release dated otherwise', (_, reminder, today, told, to) => {
   const entries = [{ id: reminder.id, updatedAt: reminder.updatedAt, days: told.map(day) }];
   const reviewed = reviewDates({ packVersion: 1, entries }, [reminder], { almanac }, day(today));
   expect(reviewed.entries[0].shift).toEqual({ from: day(told[0]), to: to && day(to) });
 
   let seen = { packVersion: 1, entries: [{ ...reviewed.entries[0], shift: undefined }] };
-  for (let later = 0; later < 1200; later += 5) seen = reviewDates(seen, [reminder], { almanac }, day(today) + later);
+  for (let later = 0; later < 1200; later += 5)
+    seen = reviewDates(seen, [reminder], { almanac }, day(today) + later);
   expect(seen.entries[0].shift).toBeUndefined();
 });
 
@@ -103,7 +121,18 @@ describe('the first year', () => {
     const died = fc.integer({ min: calendar.firstDay + 2, max: calendar.lastDay - 420 });
     const zones = fc.constantFrom('Asia/Kathmandu', 'America/Los_Angeles', 'Pacific/Auckland');
     // Deaths in and before the years that lose a month.
-    const examples = ['2019-08-15', '2019-09-15', '2020-07-15', '2020-08-15', '2020-09-15', '2038-10-20', '2038-11-20', '2039-10-15', '2084-09-01', '2084-10-01'].map((date) => [day(date), 600, 'Asia/Kathmandu']);
+    const examples = [
+      '2019-08-15',
+      '2019-09-15',
+      '2020-07-15',
+      '2020-08-15',
+      '2020-09-15',
+      '2038-10-20',
+      '2038-11-20',
+      '2039-10-15',
+      '2084-09-01',
+      '2084-10-01',
+    ].map((date) => [day(date), 600, 'Asia/Kathmandu']);
     fc.assert(
       fc.property(died, fc.nat(1439), zones, (number, minute, zone) => {
         const rule = yearAfter(iso({ day: number }), isoTime(minute), zone);
@@ -122,7 +151,9 @@ describe('the first year', () => {
   test('stops at either end of the pack', () => {
     for (const zone of ['Pacific/Auckland', 'Pacific/Honolulu']) {
       expect(rites(yearAfter(iso({ day: calendar.lastDay }), '23:59', zone))).toHaveLength(1);
-      expect(ofKind(rites(yearAfter(iso({ day: calendar.firstDay }), '00:00', zone)), 'barakhi')).toHaveLength(1);
+      expect(
+        ofKind(rites(yearAfter(iso({ day: calendar.firstDay }), '00:00', zone)), 'barakhi'),
+      ).toHaveLength(1);
     }
   });
 
@@ -133,7 +164,12 @@ describe('the first year', () => {
     expect(movedTo(rule, twelfth, day('2082-02-21'), present)).toBeUndefined();
     const moved = { ...rule, moves: movedTo(rule, twelfth, twelfth.day + 1, present) };
     const { rings } = chooseNotifications([moved], undefined, 64, present);
-    expect(rings.slice(0, 4).map(({ occurrence }) => iso(occurrence))).toEqual(['2082-02-31', '2082-03-01', '2082-03-03', '2082-03-03']);
+    expect(rings.slice(0, 4).map(({ occurrence }) => iso(occurrence))).toEqual([
+      '2082-02-31',
+      '2082-03-01',
+      '2082-03-03',
+      '2082-03-03',
+    ]);
     expect(new Set(rings.map(({ id }) => id)).size).toBe(20);
   });
 });

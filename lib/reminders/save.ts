@@ -1,5 +1,6 @@
 import type { Settled } from '@/core/reminders/draft';
-import { PLACED_REPEATS, type Follows, type Reminder } from '@/core/reminders/reminder';
+import { isUndecided } from '@/core/reminders/place';
+import type { Follows, Reminder } from '@/core/reminders/reminder';
 import type { Runtime } from '@/lib/runtime/runtime';
 
 import { dayChoiceOf } from './records';
@@ -23,9 +24,6 @@ export async function announceSaved(runtime: Runtime, { silent }: Reminder): Pro
   await schedulerOf(runtime).askPermission();
   if (!willRing()) runtime.toasts.setState({ toast: { message: t.savedUnheard } });
 }
-
-/** Those that could follow the city's day, and whose user has not said. */
-export const isUndecided = ({ repeat, follows }: Reminder) => !follows && PLACED_REPEATS.includes(repeat);
 
 /** Gives the answer to every reminder that has none, and remembers it for new ones. */
 export async function followEverywhere(runtime: Runtime, follows: Follows): Promise<void> {

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { agendaOf, type Present } from '@/core/reminders/agenda';
+import { agendaOf, type AgendaItem, type Present } from '@/core/reminders/agenda';
+import { firstDifference, isUndecided } from '@/core/reminders/place';
 import { MAX_REMINDERS, type Reminder } from '@/core/reminders/reminder';
 import { useDayContext } from '@/lib/day/use-day';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -31,7 +32,19 @@ export function useAgenda() {
   return useMemo(() => agendaOf(reminders, present), [reminders, present]);
 }
 
-/** The dates that a new pack moved and that the user has yet to see. */
+/** Abroad, the first of these reminders whose day there is not Nepal's, while the user has yet to choose. */
+export function useOpenQuestion(items: readonly AgendaItem[]) {
+  const present = usePresent();
+  return useMemo(() => {
+    for (const { reminder } of present.city ? items : []) {
+      const days = isUndecided(reminder) && firstDifference(reminder, present);
+      if (days) return { reminder, days, city: present.city! };
+    }
+    return undefined;
+  }, [items, present]);
+}
+
+/** The dates that an update or a change of city moved, and that the user has yet to see. */
 export function useShifts() {
   const reminders = useReminders('reminders');
   return (useReminders('expected')?.entries ?? []).flatMap(({ id, shift }) => {

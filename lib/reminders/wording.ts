@@ -5,7 +5,7 @@ import { isNepalZone } from '@/core/dates/zone';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { lunarDateName } from '@/core/almanac/panchanga/lunar-date';
 import { PAKSHA_NAMES, pakshaOf, tithiName } from '@/core/almanac/panchanga/names';
-import { eventClock, type AgendaItem } from '@/core/reminders/agenda';
+import { eventClock, ringsOn, type AgendaItem } from '@/core/reminders/agenda';
 import { minuteOf, type Rule, type Timing } from '@/core/reminders/reminder';
 import type { Step } from '@/core/reminders/rules/occurrence';
 import { fromTithiKey } from '@/core/reminders/tithi-key';
@@ -45,7 +45,11 @@ export function yearsLabel({ reminder, occurrence }: AgendaItem, almanac: Almana
 }
 
 /** Why a reminder falls on this day. Empty for one that does not repeat. */
-export function repeatLabel({ reminder, occurrence }: AgendaItem, almanac: Almanac, f: Formatter): string {
+export function repeatLabel(
+  { reminder, occurrence }: Pick<AgendaItem, 'occurrence'> & { reminder: Rule },
+  almanac: Almanac,
+  f: Formatter,
+): string {
   const t = reminderStrings[f.language];
   switch (reminder.repeat) {
     case 'none':
@@ -84,6 +88,24 @@ export function timeLabel({ time, nepalTime }: Timing, f: Formatter): string {
     (nepalTime && !isNepalZone(f.zone) ? ` ${dateStrings[f.language].nepalTime}` : '')
   );
 }
+
+/** The time on the user's own clock, or "all day" for what does not ring. */
+export function clockLabel({ reminder, occurrence }: Required<AgendaItem>, f: Formatter): string {
+  return ringsOn(reminder, occurrence)
+    ? f.clockOnDate(eventClock(reminder, occurrence.day, f.zone).minute)
+    : reminderStrings[f.language].allDay;
+}
+
+/** The time under the reminder's own date, so Nepal's for one that is set by Nepal's clock. */
+export const timeOnDay = (item: Required<AgendaItem>, f: Formatter) =>
+  item.reminder.nepalTime ? timeLabel(item.reminder, f) : clockLabel(item, f);
+
+export const untilLabel = ({ until }: Rule, f: Formatter) =>
+  until && reminderStrings[f.language].until(f.date(fromIsoDate('BS', until)!));
+
+/** "Sun, 23 Ashwin 2084 · 10 October 2027". */
+export const bothDates = (day: DayNumber, f: Formatter) =>
+  joined(`${f.weekdayShort(day)}, ${f.bs(day)}`, f.ad(day));
 
 /** Beside a local time abroad: "10:52 am Nepal time", with Nepal's date where that is another. */
 export function nepalTimeNote(timing: Timing, day: DayNumber, f: Formatter): string | undefined {

@@ -1,9 +1,7 @@
-import { View } from 'react-native';
-
 import { RowsCard } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { Labelled } from '@/components/ui/Labelled';
-import { OptionRow, SwitchRow } from '@/components/ui/Rows';
+import { OptionRow } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import type { Instant } from '@/core/dates/types';
@@ -19,37 +17,27 @@ import { usePresent } from '@/lib/reminders/use-reminders';
 import { joined, skipNote, tithiLabel } from '@/lib/reminders/wording';
 import { useToday } from '@/lib/time/use-time';
 
-import { DraftDateField, type DraftProps } from './DraftDateField';
-
+import type { DraftProps } from './DraftDateField';
+import { ShraddhaRows } from './ShraddhaRows';
 import { TithiField } from './TithiField';
 
 /** How far ahead the form names the years that a rule skips. */
 const YEARS_CHECKED = 10;
 
-function Occasion({ draft: { rite = 'puja', sorha = false }, onChange }: DraftProps) {
+function Occasion({ draft: { rite = 'puja', repeat }, onChange }: DraftProps) {
   const t = useStrings(formStrings);
   return (
     <Labelled label={t.occasion}>
-      <RowsCard>
-        <View role="radiogroup" aria-label={t.occasion}>
-          {(['puja', 'shraddha'] as const).map((option) => (
-            <OptionRow
-              key={option}
-              title={t.rites[option]}
-              detail={t.riteHints[option]}
-              selected={option === rite}
-              onPress={() => onChange({ rite: option })}
-            />
-          ))}
-        </View>
-        {rite === 'shraddha' && (
-          <SwitchRow
-            title={t.sorha}
-            detail={t.sorhaHint}
-            value={sorha}
-            onChange={(on) => onChange({ sorha: on })}
+      <RowsCard role="radiogroup" aria-label={t.occasion}>
+        {(['puja', 'shraddha'] as const).map((option) => (
+          <OptionRow
+            key={option}
+            title={t[repeat === 'monthlyTithi' ? 'monthlyRites' : 'rites'][option]}
+            detail={t.riteHints[option]}
+            selected={option === rite}
+            onPress={() => onChange({ rite: option })}
           />
-        )}
+        ))}
       </RowsCard>
     </Labelled>
   );
@@ -127,10 +115,11 @@ function MonthRules({ draft, onChange }: DraftProps) {
   );
 }
 
-/** All that "yearly by tithi" asks. */
+/** All that a repeat by tithi asks. */
 export function TithiChoices({ draft, onChange }: DraftProps) {
   const t = useStrings(formStrings);
   const tithiKey = chosenTithi(draft, useAlmanac());
+  const yearly = draft.repeat === 'yearlyTithi';
   return (
     <>
       <Occasion draft={draft} onChange={onChange} />
@@ -147,15 +136,15 @@ export function TithiChoices({ draft, onChange }: DraftProps) {
         />
       </Labelled>
       {draft.named && tithiKey ? (
-        <TithiField value={tithiKey} onChange={(namedTithi) => onChange({ namedTithi })} />
+        <TithiField monthly={!yearly} value={tithiKey} onChange={(namedTithi) => onChange({ namedTithi })} />
       ) : (
         <>
-          <DraftDateField draft={draft} onChange={onChange} />
           <TithisOfDate draft={draft} onChange={onChange} />
-          <MonthRules draft={draft} onChange={onChange} />
+          {yearly && <MonthRules draft={draft} onChange={onChange} />}
         </>
       )}
-      {tithiKey && fromTithiKey(tithiKey).adhik && <Notice message={t.adhikHint} />}
+      {yearly && tithiKey && fromTithiKey(tithiKey).adhik && <Notice message={t.adhikHint} />}
+      {yearly && draft.rite === 'shraddha' && <ShraddhaRows draft={draft} onChange={onChange} />}
     </>
   );
 }

@@ -12,16 +12,24 @@ import { fromTithiKey, toTithiKey, type LunarDate } from '@/core/reminders/tithi
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
-import { tithiLabel } from '@/lib/reminders/wording';
+import { monthlyTithiLabel, tithiLabel } from '@/lib/reminders/wording';
+
+interface TithiFieldProps {
+  value: string;
+  /** It is for every month, so none is asked for. */
+  monthly: boolean;
+  onChange(tithiKey: string): void;
+}
 
 /** Names a tithi as a patro prints it: purnimanta month, paksha, tithi. */
-export function TithiField({ value, onChange }: { value: string; onChange(tithiKey: string): void }) {
+export function TithiField({ value, monthly, onChange }: TithiFieldProps) {
   const t = useStrings(formStrings);
   const { done } = useStrings(commonStrings);
   const f = useFormat();
   const [open, setOpen] = useState(false);
   const [key, setKey] = useState(value);
 
+  const nameOf = monthly ? monthlyTithiLabel : tithiLabel;
   const amanta = fromTithiKey(key);
   const shown = { ...amanta, month: toPurnimanta(amanta.month, amanta.tithi, amanta.adhik) };
   const fortnight = shown.tithi > 15 ? 15 : 0;
@@ -43,22 +51,27 @@ export function TithiField({ value, onChange }: { value: string; onChange(tithiK
 
   return (
     <>
-      <PickerField label={t.tithi} value={tithiLabel(value, f)} icon="moon-outline" onPress={begin} />
+      <PickerField label={t.tithi} value={nameOf(value, f)} icon="moon-outline" onPress={begin} />
       <Sheet
         visible={open}
-        title={tithiLabel(key, f)}
+        title={nameOf(key, f)}
         onClose={() => setOpen(false)}
         footer={<Button variant="primary" label={done} onPress={commit} />}
       >
-        <Labelled label={t.lunarMonth}>
-          <OptionGrid
-            label={t.lunarMonth}
-            columns={3}
-            options={sequence(1, 12).map((month) => ({ value: month, label: f.name(lunarMonthName(month)) }))}
-            value={shown.month}
-            onChange={(month) => change({ month })}
-          />
-        </Labelled>
+        {!monthly && (
+          <Labelled label={t.lunarMonth}>
+            <OptionGrid
+              label={t.lunarMonth}
+              columns={3}
+              options={sequence(1, 12).map((month) => ({
+                value: month,
+                label: f.name(lunarMonthName(month)),
+              }))}
+              value={shown.month}
+              onChange={(month) => change({ month })}
+            />
+          </Labelled>
+        )}
         <ChoiceChips
           fill
           label={t.paksha}
@@ -79,12 +92,14 @@ export function TithiField({ value, onChange }: { value: string; onChange(tithiK
           value={shown.tithi}
           onChange={(tithi) => change({ tithi })}
         />
-        <Chip
-          label={t.adhik}
-          icon={shown.adhik ? 'checkbox-outline' : 'square-outline'}
-          selected={shown.adhik}
-          onPress={() => change({ adhik: !shown.adhik })}
-        />
+        {!monthly && (
+          <Chip
+            label={t.adhik}
+            icon={shown.adhik ? 'checkbox-outline' : 'square-outline'}
+            selected={shown.adhik}
+            onPress={() => change({ adhik: !shown.adhik })}
+          />
+        )}
       </Sheet>
     </>
   );

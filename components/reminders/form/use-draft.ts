@@ -32,7 +32,8 @@ export function useDraft(initial: Draft, finished: boolean) {
     () => () => {
       if (!drafts.has(link)) return;
       const t = formStrings[runtime.settings.store.getState().language];
-      const onPress = () => router.navigate({ pathname: '/reminder/[id]', params });
+      const onPress = () =>
+        router.navigate({ pathname: params.id ? '/reminder/[id]' : '/first-year', params });
       runtime.toasts.setState({
         toast: { message: t.notSavedYet, action: { label: t.keepEditing, onPress } },
       });

@@ -1,5 +1,6 @@
 import { addDays, type DayNumber } from '../../dates/types';
 import { instantAt } from '../../dates/zone';
+import type { LocalSun } from '../../almanac/observance/local-sun';
 import { monthKeeping, observanceIn } from '../../almanac/observance/observance';
 import type { Almanac } from '../../almanac/pack/types';
 import { lunarDateAt } from '../../almanac/panchanga/lunar-date';
@@ -20,14 +21,26 @@ export function tithiOfDeath({ panchanga }: Almanac, day: DayNumber, { time, zon
   return { month, tithi, key: keyIn(month, tithi) };
 }
 
+/** The tithi that fixes a rite or, for one that is counted in days or was moved, that of its day's sunrise. */
+export function tithiOfRite(
+  { panchanga, localSun }: Almanac & { localSun?: LocalSun },
+  { day, step, move }: Occurrence,
+): string {
+  if (step?.tithiKey && !move) return step.tithiKey;
+  const sun = localSun && !localSun.isPolarNear(day, 0) ? localSun : panchanga;
+  const { month, tithi } = lunarDateAt(panchanga, sun.sunrise(day));
+  return keyIn(month, tithi);
+}
+
 /** The rites from a death to its barakhi, as far as the pack reaches. The day of death is day 1. */
 function ritesAfter(almanac: Almanac, died: DayNumber, death: Death): Occurrence[] {
   const { panchanga } = almanac;
-  const { month: own, tithi } = tithiOfDeath(almanac, died, death);
+  const { month: own, tithi, key } = tithiOfDeath(almanac, died, death);
   const rites: Occurrence[] = [];
   const add = (day: DayNumber, step: Step) => rites.push({ day, step });
 
-  for (let number = 1; number <= MOURNING_DAYS; number++)
+  add(died, { kind: 'day', number: 1, tithiKey: key });
+  for (let number = 2; number <= MOURNING_DAYS; number++)
     add(addDays(died, number - 1), { kind: 'day', number });
   add(addDays(died, TRAIPAKSHIK_DAY - 1), { kind: 'day', number: TRAIPAKSHIK_DAY });
 

@@ -1,0 +1,1 @@
+export { FirstYearScreen as default } from '@/components/reminders/first-year/FirstYearScreen';
