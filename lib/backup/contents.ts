@@ -3,7 +3,7 @@ import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
 import { shortlistOf } from '@/lib/muhurat/shortlist';
 import { officeOf } from '@/lib/day/office';
 import { readingsOf } from '@/lib/palm/reading';
-import { morningOf, storedRemindersOf } from '@/lib/reminders/records';
+import { dayChoiceOf, morningOf, storedRemindersOf } from '@/lib/reminders/records';
 import { cityChoiceOf } from '@/lib/runtime/place';
 import { settingsOf } from '@/lib/runtime/settings';
 import { collectionSection } from './collection-section';
@@ -16,6 +16,7 @@ import { recordSection } from './record-section';
 export const BACKUP_SECTIONS = [
   collectionSection(storedRemindersOf),
   recordSection(morningOf),
+  recordSection(dayChoiceOf),
   recordSection(shortlistOf),
   recordSection(karmakandaPreferencesOf),
   collectionSection(readingsOf),

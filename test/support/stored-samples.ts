@@ -9,6 +9,7 @@ const item = (collection, name) => record(`${collection}.${JSON.parse(sampleText
 export const STORED_SAMPLES = [
   ...Object.entries(JSON.parse(sampleText('reminders-v1'))),
   item('reminder', 'reminder-from-death-v1'),
+  ...Object.entries(JSON.parse(sampleText('reminders-v2'))),
   item('palm', 'palm-reading-v1'),
   record('settings', 'settings-v1'),
   record('city', 'city-v1'),
