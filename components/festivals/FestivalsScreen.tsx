@@ -1,7 +1,8 @@
 import { memo, useDeferredValue, useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
-import { createFestivalSearch, type FestivalMatch } from '@/core/almanac/festivals/search';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { festivalSearchAt, type KeptMatch } from '@/core/day/festival-search';
+import { useDayContext } from '@/lib/day/use-day';
+import { otherDayLine } from '@/lib/day/words/both-days';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -24,19 +25,20 @@ export function FestivalsScreen() {
   const t = useStrings(festivalStrings);
   const common = useStrings(commonStrings);
   const f = useFormat();
-  const almanac = useAlmanac();
+  const context = useDayContext();
+  const { almanac } = context;
   const today = useToday();
   const thisYear = almanac.calendar.toBs(useStartDay()).year;
   const content = useContentStyle();
   const [typed, setTyped] = useKeptState('festivals.query', '');
   const query = useDeferredValue(typed.trim());
-  const search = useMemo(() => createFestivalSearch(almanac, today), [almanac, today]);
+  const search = useMemo(() => festivalSearchAt(context, today), [context, today]);
   const matches = useMemo(() => search(query), [search, query]);
   const eclipses = eclipsesAskedFor(query);
   const provisional = matches.some(
     ({ next }) => next && almanac.status(almanac.calendar.toBs(next.day).year).panchanga === 'provisional',
   );
-  const list = useRef<FlatList<FestivalMatch>>(null);
+  const list = useRef<FlatList<KeptMatch>>(null);
 
   function type(text: string) {
     setTyped(text);
@@ -88,11 +90,12 @@ const MatchRow = memo(function MatchRow({
   next,
   first,
   last,
-}: FestivalMatch & { first: boolean; last: boolean }) {
+}: KeptMatch & { first: boolean; last: boolean }) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
   const today = useToday();
   const openDay = useOpenDay();
+  const context = useDayContext();
   const row = {
     title: f.name(festival.name),
     className: classes(
@@ -110,6 +113,7 @@ const MatchRow = memo(function MatchRow({
       />
     );
   const { day, unsettled } = next;
+  const otherDay = otherDayLine(context, next, f);
   return (
     <Row {...row} leading={<DateBlock day={day} />} trailing={false} onPress={() => openDay(day)}>
       {/* Apart, so that a line never ends between a day and its month. */}
@@ -123,6 +127,11 @@ const MatchRow = memo(function MatchRow({
       <Text variant="caption" tone="saffron" className="font-semibold">
         {[f.daysAway(day - today), f.weekday(day), unsettled && t.mayMove].filter(Boolean).join(' · ')}
       </Text>
+      {otherDay && (
+        <Text variant="link" tone="brand">
+          {otherDay}
+        </Text>
+      )}
     </Row>
   );
 });

@@ -5,6 +5,7 @@ import { runningTithi } from '@/core/day/running-tithi';
 import { tithiOf } from '@/core/day/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
+import { endWords } from './ends';
 
 const strings = defineStrings({
   en: { now: (tithi: string) => `Now ${tithi}` },
@@ -20,6 +21,6 @@ export function runningTithiWords(today: Day, now: Instant, f: Formatter) {
   const name = strings[f.language].now(
     paksha === tithiOf(today).paksha ? tithi : `${f.name(PAKSHA_NAMES[paksha])} ${tithi}`,
   );
-  const until = f.until(running.end, today.number);
+  const until = endWords(today, running.end, f);
   return { name, until, line: `${name}, ${until}` };
 }
