@@ -38,8 +38,8 @@ test('text has its font, and colours follow the theme', async () => {
   const title = () => StyleSheet.flatten(screen.getByRole('heading', { name: 'Settings' }).props.style);
   expect(title()).toMatchObject({
     fontFamily: 'NotoSansDevanagari_700Bold',
-    fontSize: 20,
-    lineHeight: 30,
+    fontSize: 23,
+    lineHeight: 34,
     color: palette.light.ink,
   });
   // Android would give up the family for the system's bold.
