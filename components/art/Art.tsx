@@ -1,7 +1,7 @@
 import { memo, useId, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop, type SvgProps } from 'react-native-svg';
-import type { Drawing, Gradient, Shape } from '@/lib/art/drawing';
+import type { Drawing, Gradient, Shape } from '@/lib/art/drawing/shapes';
 import { classes } from '@/lib/theme/classes';
 
 function GradientPath({ gradient, ...path }: Omit<Shape, 'fill'> & { gradient: Gradient }) {

@@ -1,5 +1,5 @@
 import Svg, { Path, Rect } from 'react-native-svg';
-import { INKS } from '@/lib/art/inks';
+import { INKS } from '@/lib/art/drawing/inks';
 import { MARK } from '@/lib/theme/mark';
 
 /** The app's icon. */

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { halo as drawHalo } from '@/lib/art/festive';
-import { INKS } from '@/lib/art/inks';
+import { INKS } from '@/lib/art/drawing/inks';
 import { isAlwaysRed, medallion, motif, type MotifName } from '@/lib/art/motif';
 import { useIsDark } from '@/lib/theme/use-theme';
 import { Art } from './Art';

@@ -1,7 +1,7 @@
-import { placed, type Drawing, type Placement, type Shape } from './drawing';
+import { placed, type Drawing, type Placement, type Shape } from './drawing/shapes';
 import { himal } from './himal';
-import { INKS } from './inks';
-import { circle, point, rosette } from './paths';
+import { INKS } from './drawing/inks';
+import { circle, point, rosette } from './drawing/paths';
 import { ping } from './ping';
 import { glow } from './sky';
 

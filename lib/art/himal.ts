@@ -1,5 +1,5 @@
-import { placed, type Drawing } from './drawing';
-import { INKS } from './inks';
+import { placed, type Drawing } from './drawing/shapes';
+import { INKS } from './drawing/inks';
 import { glow, isSunUp, sunArc } from './sky';
 
 /** Snow peaks over three ridges, the nearest as dark as a hero's foot. */

@@ -1,8 +1,8 @@
 import type { Panchanga } from '@/core/almanac/panchanga/types';
 import type { Instant } from '@/core/dates/types';
-import { placed, type Drawing, type Shape } from './drawing';
-import { INKS } from './inks';
-import { circle, point } from './paths';
+import { placed, type Drawing, type Shape } from './drawing/shapes';
+import { INKS } from './drawing/inks';
+import { circle, point } from './drawing/paths';
 
 const TITHIS = 30;
 const RADIUS = 30;

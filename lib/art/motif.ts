@@ -1,5 +1,5 @@
-import { placed, type Drawing } from './drawing';
-import { INKS } from './inks';
+import { placed, type Drawing } from './drawing/shapes';
+import { INKS } from './drawing/inks';
 import { buddhaJayanti } from './motifs/buddha-jayanti';
 import { chhath } from './motifs/chhath';
 import { christmas } from './motifs/christmas';
@@ -17,7 +17,7 @@ import { shivaratri } from './motifs/shivaratri';
 import { teej } from './motifs/teej';
 import { tihar } from './motifs/tihar';
 import { udhauliUbhauli } from './motifs/udhauli-ubhauli';
-import { circle, rosette } from './paths';
+import { circle, rosette } from './drawing/paths';
 
 // A module runs when it is first used, so naming each inside a function leaves the rest unread.
 const MOTIFS = {

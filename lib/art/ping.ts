@@ -1,5 +1,5 @@
-import type { Drawing } from './drawing';
-import { INKS } from './inks';
+import type { Drawing } from './drawing/shapes';
+import { INKS } from './drawing/inks';
 
 /** Dashain's bamboo swing. */
 export const ping = (ink = INKS.gold): Drawing => ({

@@ -1,6 +1,6 @@
-import type { Drawing, Shape } from './drawing';
-import { INKS } from './inks';
-import { circle, ellipse, point, sparkle } from './paths';
+import type { Drawing, Shape } from './drawing/shapes';
+import { INKS } from './drawing/inks';
+import { circle, ellipse, point, sparkle } from './drawing/paths';
 
 const SKIES = {
   day: [INKS.dusk, INKS.teal],

@@ -1,4 +1,4 @@
-import type { Drawing, Gradient, Shape } from './drawing';
+import type { Drawing, Gradient, Shape } from './drawing/shapes';
 
 /** Named by its content, so two drawings on one page share an id only where they share the gradient. */
 const idOf = ({ kind, stops }: Gradient) =>

@@ -4,7 +4,7 @@ import { openPackFile } from '@/almanac/bundled';
 import { emblemOf, isSolemn, motifOf } from '@/lib/art/festival-motif';
 import { dashainHillside, kites, toran } from '@/lib/art/festive';
 import { horizon } from '@/lib/art/himal';
-import { INKS } from '@/lib/art/inks';
+import { INKS } from '@/lib/art/drawing/inks';
 import { moon, phaseAt } from '@/lib/art/moon';
 import { medallion, motif, MOTIF_NAMES } from '@/lib/art/motif';
 import { sky, sunArc } from '@/lib/art/sky';

@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const buddhaJayanti = (line: string, accent: string): Shape[] => [
   { d: 'M40 37l6-23h4l6 23z', fill: accent, stroke: line, strokeWidth: 2.4 },

@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const chhath = (line: string, accent: string): Shape[] => [
   { d: 'M29 39a19 19 0 0 1 38 0z', fill: accent },

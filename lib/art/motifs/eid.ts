@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const eid = (line: string, accent: string): Shape[] => [
   { d: 'M47 12A37 37 0 1 0 80 67A31 31 0 0 1 47 12z', fill: accent, stroke: line, strokeWidth: 3 },

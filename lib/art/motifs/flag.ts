@@ -1,5 +1,5 @@
-import { placed, type Shape } from '../drawing';
-import { INKS } from '../inks';
+import { placed, type Shape } from '../drawing/shapes';
+import { INKS } from '../drawing/inks';
 
 export const flag = (line: string): Shape[] =>
   placed(

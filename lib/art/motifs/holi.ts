@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const holi = (line: string, accent: string): Shape[] => [
   { d: 'M6 55h40v10H6z', fill: accent, stroke: line, strokeWidth: 2.6, transform: 'rotate(-58 24 60)' },

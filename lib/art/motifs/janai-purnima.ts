@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const janaiPurnima = (line: string, accent: string): Shape[] => [
   { d: 'M64 17a12 12 0 1 0 24 0a12 12 0 1 0 -24 0z', fill: accent },

@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const janmashtami = (line: string, accent: string): Shape[] => [
   {

@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const kalash = (line: string, accent: string): Shape[] => [
   {

@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const lhosar = (line: string, accent: string): Shape[] => [
   { d: 'M4 27Q48 28 90 5', stroke: line, strokeWidth: 2.4 },

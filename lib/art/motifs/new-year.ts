@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const newYear = (line: string, accent: string): Shape[] => [
   { d: 'M49.5 43A17 17 0 1 1 76 48l-7-7l-11 13z', fill: accent },

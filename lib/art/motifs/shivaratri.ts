@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const shivaratri = (line: string, accent: string): Shape[] => [
   { d: 'M48 30v62', stroke: line, strokeWidth: 3 },

@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing';
+import type { Shape } from '../drawing/shapes';
 
 export const tihar = (line: string, accent: string): Shape[] => [
   { d: 'M49 7c1 11 12 17 12 29a13 13 0 0 1-26 0c0-11 11-16 14-29z', fill: accent },
