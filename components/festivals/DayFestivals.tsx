@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { isoDate } from '@/core/dates/iso';
 import { NATIONAL, type Holiday } from '@/core/almanac/festivals/types';
@@ -10,7 +9,7 @@ import { polarNote } from '@/lib/day/words/both-days';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { RiteLink } from '../karmakanda/RiteLink';
-import { IconButton } from '../ui/Button';
+import { ReminderBell } from '../reminders/ReminderBell';
 import { RowsCard, Section } from '../ui/Card';
 import { Notice } from '../ui/States';
 import { Text } from '../ui/Text';
@@ -70,11 +69,11 @@ function FestivalEntry({ kept, day, holidays }: FestivalEntryProps) {
         <Text variant={festival.rank === 'major' ? 'heading' : 'label'} level={3} className="flex-1">
           {name}
         </Text>
-        <IconButton
-          label={t.remind(name)}
-          icon="notifications-outline"
+        <ReminderBell
+          link={{ date: isoDate(day.date), festival: festival.id }}
+          subject={name}
+          addLabel={t.remind}
           className="-my-2.5 -mr-2.5"
-          onPress={() => router.navigate(`/reminder/new?date=${isoDate(day.date)}&festival=${festival.id}`)}
         />
       </View>
       {holidays.length > 0 && <HolidayPills holidays={holidays} />}

@@ -12,6 +12,7 @@ import { classes } from '@/lib/theme/classes';
 import { useStartDay, useToday } from '@/lib/time/use-time';
 import { EclipseResults } from '../patro/EclipseResults';
 import { ExportButton } from '../print/ExportButton';
+import { ReminderBell } from '../reminders/ReminderBell';
 import { Screen, useContentStyle } from '../shell/Screen';
 import { SearchField } from '../ui/Field';
 import { Row } from '../ui/Rows';
@@ -106,11 +107,15 @@ const MatchRow = memo(function MatchRow({
   };
   if (!next)
     return (
-      <Row
-        {...row}
-        leading={<NoDateBlock />}
-        detail={festival.dating === 'announced' ? t.notAnnounced : t.noLaterDate}
-      />
+      <View className={classes('flex-row items-center pr-1.5', row.className)}>
+        <Row
+          title={row.title}
+          className="flex-1"
+          leading={<NoDateBlock />}
+          detail={festival.dating === 'announced' ? t.notAnnounced : t.noLaterDate}
+        />
+        <ReminderBell link={{ festival: festival.id }} subject={row.title} addLabel={t.remind} />
+      </View>
     );
   const { day, unsettled } = next;
   const otherDay = otherDayLine(context, next, f);

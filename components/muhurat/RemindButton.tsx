@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { IconButton } from '@/components/ui/Button';
+import { ReminderBell } from '@/components/reminders/ReminderBell';
 import type { Muhurat } from '@/core/almanac/muhurat/types';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { muhuratStrings } from '@/lib/muhurat/strings';
@@ -11,10 +10,10 @@ export function RemindButton({ muhurat }: { muhurat: Muhurat }) {
   const f = useFormat();
   const { clock } = useServices();
   return (
-    <IconButton
-      label={t.remind(subjectOf(muhurat, f))}
-      icon="notifications-outline"
-      onPress={() => router.navigate(reminderLink(muhurat, clock.now(), f))}
+    <ReminderBell
+      link={reminderLink(muhurat, clock.now(), f).params}
+      subject={subjectOf(muhurat, f)}
+      addLabel={t.remind}
     />
   );
 }

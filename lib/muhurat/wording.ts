@@ -34,7 +34,12 @@ export function reminderLink(muhurat: Muhurat, from: Instant, f: Formatter) {
   const { start } = muhurat.windows.find((window) => window.start >= from) ?? muhurat.windows[0]!;
   return {
     pathname: '/reminder/new',
-    params: { date: muhurat.bsDate, title: reminderTitle(muhurat, f), at: `${start}` },
+    params: {
+      date: muhurat.bsDate,
+      title: reminderTitle(muhurat, f),
+      at: `${start}`,
+      source: `muhurat:${muhurat.rite}:${muhurat.bsDate}`,
+    },
   };
 }
 

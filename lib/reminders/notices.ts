@@ -12,7 +12,7 @@ import type { Formatter } from '@/lib/i18n/formatter';
 import type { Notice } from '@/lib/services/notifications';
 
 import { reminderStrings } from './strings';
-import { headline, joined, nepalTimeNote } from './wording';
+import { headline, joined, nepalTimeNote, yearsLabel } from './wording';
 
 const dayPath = ({ calendar }: Almanac, day: DayNumber) => `/day/${isoDate(calendar.toBs(day))}`;
 
@@ -39,6 +39,8 @@ export function ringNotice(ring: Ring, almanac: Almanac, f: Formatter): Notice {
     `${f.daysAway(event.day - wallClock(at, f.zone).day)}, ${f.clockOnDate(event.minute)}`,
     `${f.weekday(event.day)}, ${f.bs(event.day)}`,
     nepalTimeNote(reminder, day, f),
+    yearsLabel(ring, almanac, f),
+    reminder.note,
   );
   return { id, at, title, body, path: dayPath(almanac, dayListing(ring, almanac)), channel: 'reminders' };
 }

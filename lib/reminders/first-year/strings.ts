@@ -57,6 +57,6 @@ export const firstYearStrings = defineStrings({
     read: 'कुन कर्ममा के गरिन्छ',
     readHint: 'निधनपछिका कर्म, क्रमैसँग',
     died: (date, time, place) => `निधन: ${date}, ${time}, ${place}`,
-    columns: { rite: 'कर्म', bs: 'मिति (वि.सं.)', weekday: 'बार', ad: 'मिति (सन्)', tithi: 'तिथि' },
+    columns: { rite: 'कर्म', bs: 'मिति (वि.सं.)', weekday: 'बार', ad: 'मिति (ई.सं.)', tithi: 'तिथि' },
   },
 });

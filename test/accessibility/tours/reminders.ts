@@ -21,6 +21,9 @@ export const OFFLINE_TOURS = {
     await press(`${t.time}:`);
     await inspect('time sheet');
     await closeSheet();
+    await press(t.more);
+    await inspect('more repeats');
+    await closeSheet();
     await press(t.repeats.yearlyTithi, 'radio');
     await press(t.rites.shraddha, 'radio');
     await press(words(commonStrings).save);
@@ -44,7 +47,7 @@ export const OFFLINE_TOURS = {
     await press(words(commonStrings).screens.reminders, 'tab');
     await inspect('reminders', OWN_TITLES);
     await press(words(reminderStrings).add);
-    await page.getByRole('textbox').fill('पूजा');
+    await page.getByRole('textbox').first().fill('पूजा');
     await press(words(commonStrings).back);
     await inspect('discarding');
   },
