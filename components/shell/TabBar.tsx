@@ -10,6 +10,7 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { SHADOWS, useIsDark, useLayout } from '@/lib/theme/use-theme';
+import { leaveOrAsk } from './use-leave-guard';
 
 /** `holds` lists the other routes under which a tab shows as current. */
 const TABS = [
@@ -40,10 +41,12 @@ export function useTabBarTop() {
 
 /** Goes to a tab from anywhere, closing the screens that lie over the tabs. */
 export function openTab(href: Href) {
-  // After a link there are no tabs beneath, and this puts them in the screen's place.
-  router.dismissTo(href);
-  // Among the tabs themselves there is nothing to dismiss, and only this has an effect.
-  router.navigate(href);
+  leaveOrAsk(() => {
+    // After a link there are no tabs beneath, and this puts them in the screen's place.
+    router.dismissTo(href);
+    // Among the tabs themselves there is nothing to dismiss, and only this has an effect.
+    router.navigate(href);
+  });
 }
 
 export function TabButtons({ inRail }: { inRail?: boolean }) {
