@@ -6,6 +6,7 @@ import { useOpenDay } from '@/components/day/use-open-day';
 import { NextFestivalCard } from '@/components/festivals/NextFestivalCard';
 import { PlaceButton } from '@/components/places/PlaceButton';
 import { PatroCards } from '@/components/patro/PatroCards';
+import { SwasthaniCard } from '@/components/karmakanda/swasthani/SwasthaniCard';
 import { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
 import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
 import { Screen } from '@/components/shell/Screen';
@@ -59,6 +60,7 @@ function TodayCards({ today }: { today: DayNumber }) {
       )}
       <PatroCards day={day} ahead />
       <SunCard day={day} ownOnly onPress={() => router.navigate('/panchanga')} />
+      <SwasthaniCard />
       <NextFestivalCard />
     </>
   );

@@ -2,15 +2,19 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { RowsCard } from '@/components/ui/Card';
+import { IconBox } from '@/components/ui/LeadingBox';
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import type { DayNumber } from '@/core/dates/types';
 import { nextFestivalDays, nextMuhurat } from '@/core/karmakanda/next-dates';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { relatedTo } from '@/lib/karmakanda/catalog';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 import { useToday } from '@/lib/time/use-time';
+import { Entries } from './Entries';
 import { useReaderType, useReading } from './reading';
+import { UnreviewedBadge } from './UnreviewedBadge';
 
 function NextDates() {
   const t = useStrings(karmakandaStrings);
@@ -25,7 +29,7 @@ function NextDates() {
   const inYear = muhurat ? `&year=${almanac.calendar.toBs(muhurat.day).year}` : '';
   const dated = (day: DayNumber) => `${f.bs(day)} · ${f.adShort(day)} · ${f.daysAway(day - today)}`;
   return (
-    <RowsCard>
+    <RowsCard inset="icon">
       {rite && (
         <Row
           icon="time-outline"
@@ -52,7 +56,8 @@ export function About() {
   const t = useStrings(karmakandaStrings);
   const f = useFormat();
   const type = useReaderType();
-  const { purpose, occasion } = useReading().text;
+  const { text } = useReading();
+  const { purpose, occasion } = text;
   return (
     <View className="gap-3">
       <Text style={type.prose}>{f.name(purpose)}</Text>
@@ -61,6 +66,18 @@ export function About() {
         {f.name(occasion)}
       </Text>
       <NextDates />
+      {text.id === 'after-a-death' && (
+        <RowsCard>
+          <Row
+            leading={<IconBox icon="calendar-outline" tone="soft" />}
+            title={t.firstYear}
+            detail={t.firstYearDetail}
+            onPress={() => router.navigate('/first-year')}
+          />
+        </RowsCard>
+      )}
+      <Entries entries={relatedTo(text)} />
+      <UnreviewedBadge />
     </View>
   );
 }

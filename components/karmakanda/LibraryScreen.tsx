@@ -1,37 +1,20 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { Screen } from '@/components/shell/Screen';
-import { RowsCard, Section } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { GROUPS } from '@/core/karmakanda/groups';
-import type { CatalogEntry } from '@/core/karmakanda/schema';
 import { commonStrings } from '@/lib/i18n/common-strings';
-import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { CATALOG, readerPath } from '@/lib/karmakanda/catalog';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { CATALOG } from '@/lib/karmakanda/catalog';
 import { loadRoman } from '@/lib/karmakanda/load-roman';
 import { usePreference, useRoman } from '@/lib/karmakanda/preferences';
 import { findTexts } from '@/lib/karmakanda/search';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
-
-function Entries({ entries }: { entries: readonly CatalogEntry[] }) {
-  const f = useFormat();
-  return (
-    <RowsCard>
-      {entries.map((entry) => (
-        <Row
-          key={entry.id}
-          title={f.name(entry.title)}
-          detail={f.name(entry.summary)}
-          onPress={() => router.navigate(readerPath(entry))}
-        />
-      ))}
-    </RowsCard>
-  );
-}
+import { Entries } from './Entries';
+import { SwasthaniCard } from './swasthani/SwasthaniCard';
+import { UnreviewedBadge } from './UnreviewedBadge';
 
 function Shelves() {
   const t = useStrings(karmakandaStrings);
@@ -39,9 +22,8 @@ function Shelves() {
   const favourites = CATALOG.filter(({ id }) => ids.includes(id));
   return (
     <>
-      <Text variant="caption" tone="soft">
-        {t.caution}
-      </Text>
+      <UnreviewedBadge />
+      <SwasthaniCard />
       {favourites.length > 0 && (
         <Section title={t.favourites}>
           <Entries entries={favourites} />

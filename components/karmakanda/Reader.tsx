@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Notice } from '@/components/ui/States';
 import type { WallClock } from '@/core/dates/zone';
@@ -34,12 +34,9 @@ export function Reader({ text }: { text: KarmakandaText }) {
   const toRoman = wantsRoman ? roman.data?.toRoman : undefined;
   const [sheet, setSheet] = useState<'contents' | 'sankalpa'>();
   const [sankalpaTime, setSankalpaTime] = useState<WallClock>();
+  const [departed, setDeparted] = useState(0);
   const [jumps, setJumps] = useState(0);
   const rows = useMemo(() => rowsOf(text), [text]);
-  const reading = useMemo(
-    () => ({ text, size, toRoman, sankalpaTime, editSankalpa: () => setSheet('sankalpa') }),
-    [text, size, toRoman, sankalpaTime],
-  );
 
   useFocusEffect(useCallback(() => system.keepAwake(), [system]));
 
@@ -53,6 +50,31 @@ export function Reader({ text }: { text: KarmakandaText }) {
     },
     [rows, store, text.id, update],
   );
+  const reading = useMemo(
+    () => ({
+      text,
+      size,
+      toRoman,
+      sankalpaTime,
+      departed,
+      setDeparted,
+      editSankalpa: () => setSheet('sankalpa'),
+      jumpTo(key: string) {
+        keepPlace(key);
+        setJumps((count) => count + 1);
+      },
+    }),
+    [text, size, toRoman, sankalpaTime, departed, keepPlace],
+  );
+
+  // A text that was read to its end opens at its start next time.
+  useEffect(
+    () => () => {
+      if (store.getState().bookmarks[text.id] === rows[rows.length - 1]!.key) keepPlace(rows[0]!.key);
+    },
+    [keepPlace, rows, store, text.id],
+  );
+
   const closeSheet = () => setSheet(undefined);
 
   return (
@@ -74,8 +96,7 @@ export function Reader({ text }: { text: KarmakandaText }) {
         rows={rows}
         place={place}
         onChoose={(key) => {
-          keepPlace(key);
-          setJumps(jumps + 1);
+          reading.jumpTo(key);
           closeSheet();
         }}
         onClose={closeSheet}

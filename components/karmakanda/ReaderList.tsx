@@ -7,6 +7,7 @@ import { About } from './About';
 import { Materials } from './Materials';
 import { SankalpaCard } from './SankalpaCard';
 import { StepHeading, VerseBlock } from './Steps';
+import { ChapterEnd, ChapterStart, Paragraph, StoryLanguage } from './swasthani/ChapterParts';
 
 const RowView = memo(function RowView({ row }: { row: RiteListItem }) {
   switch (row.kind) {
@@ -19,7 +20,17 @@ const RowView = memo(function RowView({ row }: { row: RiteListItem }) {
     case 'sankalpa':
       return <SankalpaCard form={row.form} />;
     case 'verse':
-      return <VerseBlock verse={row.verse} number={row.number} source={row.source} />;
+      return (
+        <VerseBlock verse={row.verse} number={row.number} source={row.source} vernacular={row.vernacular} />
+      );
+    case 'chapterStart':
+      return <ChapterStart storyKey={row.storyKey} />;
+    case 'storyLanguage':
+      return <StoryLanguage />;
+    case 'paragraph':
+      return <Paragraph words={row.words} />;
+    case 'chapterEnd':
+      return <ChapterEnd chapter={row.chapter} />;
   }
 });
 

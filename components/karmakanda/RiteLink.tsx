@@ -3,7 +3,7 @@ import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { ritesOf, type Ceremony, type Rite } from '@/core/almanac/muhurat/types';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { CATALOG, readerPath } from '@/lib/karmakanda/catalog';
+import { CATALOG, readerPath, textsForFestivals } from '@/lib/karmakanda/catalog';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
 
 interface RiteLinkProps {
@@ -20,10 +20,9 @@ export function RiteLink({ festival, ceremony, className, onOpen }: RiteLinkProp
   const t = useStrings(karmakandaStrings);
   const f = useFormat();
   const rites = ceremony ? ritesOf(ceremony) : [];
-  const entries = CATALOG.filter(
-    ({ muhurat, festivals }) =>
-      (muhurat && rites.includes(muhurat)) || (festival && festivals?.includes(festival)),
-  );
+  const entries = festival
+    ? textsForFestivals([festival])
+    : CATALOG.filter(({ muhurat }) => muhurat && rites.includes(muhurat));
   if (entries.length === 0) return null;
   return (
     <RowsCard className={className}>
@@ -31,7 +30,7 @@ export function RiteLink({ festival, ceremony, className, onOpen }: RiteLinkProp
         <Row
           key={entry.id}
           icon="book-outline"
-          title={`${f.name(entry.title)}: ${t.readText}`}
+          title={entry.recitation ? f.name(entry.title) : `${f.name(entry.title)}: ${t.readText}`}
           className="min-h-11"
           onPress={() => {
             onOpen?.();

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { Step } from '@/core/karmakanda/open';
 import type { Verse } from '@/core/karmakanda/schema';
@@ -9,29 +10,28 @@ import { useReaderType, useReading } from './reading';
 /** A danda or a verse number must not be left alone on a line. */
 export const holdDandas = (text: string) => text.replace(/ (?=[।॥])/g, '\u00a0');
 
-export function StepHeading({ step, number }: { step: Step; number: number }) {
+export function StepHeading({ step, number }: { step: Step; number?: number }) {
   const f = useFormat();
   const type = useReaderType();
-  const { text } = useReading();
   return (
     <View className="gap-1 pb-1 pt-6">
-      <Text variant="title" tone="brand" level={2} style={type.heading}>
-        {text.body.length > 1 && `${f.number(number)}. `}
+      <Text variant="title" level={2} style={type.heading}>
+        {number && <Text variant="title" tone="saffron" style={type.heading}>{`${f.number(number)}. `}</Text>}
         {f.name(step.title)}
       </Text>
-      <Text style={type.prose}>{f.name(step.instruction)}</Text>
+      {step.instruction && <Text style={type.prose}>{f.name(step.instruction)}</Text>}
     </View>
   );
 }
 
 /** The same words in Roman letters, while those are on. */
-export function Roman({ of }: { of: string }) {
+export function Roman({ of, vernacular }: { of: string; vernacular?: boolean }) {
   const { toRoman } = useReading();
   const type = useReaderType();
   if (!toRoman) return null;
   return (
     <Text tone="brand" style={type.prose}>
-      {toRoman(of.replace(/ [।॥]$/gm, '').replace(/ ।/g, ','))}
+      {toRoman(of.replace(/ [।॥]$/gm, '').replace(/ ।/g, ','), { vernacular })}
     </Text>
   );
 }
@@ -41,15 +41,16 @@ interface VerseBlockProps {
   /** Its place in a hymn. A mantra said on its own has none, and shows its meaning instead. */
   number?: number;
   source?: Bilingual;
+  vernacular?: boolean;
 }
 
-export function VerseBlock({ verse: { lead, lines, meaning }, number, source }: VerseBlockProps) {
+export function VerseBlock({ verse: { lead, lines, meaning }, number, source, vernacular }: VerseBlockProps) {
   const f = useFormat();
   const type = useReaderType();
   const words = (lead ? [lead, ...lines] : lines).join('\n');
   return (
-    <View className="py-2">
-      <View className="gap-1 border-l-2 border-hairline pl-3">
+    <View className="py-1">
+      <Card className="gap-1 px-3.5 py-2.5">
         {source && (
           <Text variant="caption" tone="saffron">
             {f.name(source)}
@@ -58,13 +59,13 @@ export function VerseBlock({ verse: { lead, lines, meaning }, number, source }: 
         <Text testID="verse" style={type.verse}>
           {holdDandas(number ? `${words} ॥\u2060${f.number(number)}॥` : `${words} ॥`)}
         </Text>
-        <Roman of={words} />
+        <Roman of={words} vernacular={vernacular} />
         {meaning && !number && (
           <Text tone="soft" style={type.note}>
             {f.name(meaning)}
           </Text>
         )}
-      </View>
+      </Card>
     </View>
   );
 }

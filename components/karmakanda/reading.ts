@@ -9,10 +9,15 @@ export interface Reading {
   text: KarmakandaText;
   size: number;
   /** Present while Roman letters are on. */
-  toRoman?: (devanagari: string) => string;
+  toRoman?: (devanagari: string, options?: { vernacular?: boolean }) => string;
   /** Missing while the sankalpa is for now. */
   sankalpaTime?: WallClock;
   editSankalpa(): void;
+  /** In a shraddha for one person: which of the sankalpa's choices that is. */
+  departed: number;
+  setDeparted(choice: number): void;
+  /** Brings the row with this key to the top. */
+  jumpTo(key: string): void;
 }
 
 export const ReadingContext = createContext<Reading | undefined>(undefined);

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import {
   Animated,
   Easing,
@@ -25,6 +25,7 @@ interface SheetProps {
   footer?: ReactNode;
   /** Takes most of the screen and leaves scrolling to the children: for a searchable list. */
   tall?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** Rises from the bottom on a phone; a centred dialog on a tablet. Its content exists only while it shows. */
@@ -41,6 +42,7 @@ function ShownSheet({
   children,
   footer,
   tall,
+  scrollRef,
   setShown,
 }: SheetProps & { setShown(shown: boolean): void }) {
   const t = useStrings(commonStrings);
@@ -105,7 +107,11 @@ function ShownSheet({
             {tall ? (
               <View className="flex-1 gap-3 px-4 pb-4">{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
+              <ScrollView
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-4"
+              >
                 {children}
               </ScrollView>
             )}

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { ceremonyOf, type Ceremony } from '../almanac/muhurat/types';
 import type { Bilingual } from '../text/language';
 import {
+  chapterSchema,
   sankalpaSchema,
   sharedStepsSchema,
   textSchema,
@@ -21,6 +22,8 @@ type Load = () => Promise<{ default: unknown }>;
 export interface LibraryFiles {
   readonly texts: Readonly<Record<string, Load>>;
   readonly verses: Readonly<Record<string, Load>>;
+  /** The Swasthani's, in order. */
+  readonly chapters: readonly Load[];
   readonly sharedSteps: Load;
   readonly sankalpa: Load;
 }
@@ -30,16 +33,21 @@ export interface Passage {
   readonly reference: string;
   readonly source: Bilingual;
   readonly verses: readonly Verse[];
+  readonly vernacular?: boolean;
 }
 
 export interface SankalpaForm {
   readonly wording: SankalpaWording;
   readonly intention: string;
+  /** One of these goes before the intention. */
+  readonly departed?: readonly { readonly kin: Bilingual; readonly words: string }[];
 }
 
 export interface Step {
   readonly title: Bilingual;
-  readonly instruction: Bilingual;
+  readonly instruction?: Bilingual;
+  /** The paragraphs of a story, which has no instruction. */
+  readonly story?: readonly Bilingual[];
   readonly passages: readonly Passage[];
   readonly sankalpa?: SankalpaForm;
 }
@@ -50,6 +58,8 @@ export interface KarmakandaText extends CatalogEntry {
   readonly occasion: Bilingual;
   readonly materials: readonly Bilingual[];
   readonly body: readonly Step[];
+  /** Its number, where this is one evening's part of a longer reading. */
+  readonly chapter?: number;
 }
 
 async function read<T>(name: string, load: Load | undefined, schema: z.ZodMiniType<T>): Promise<T> {
@@ -102,7 +112,8 @@ function passageOf(reference: string, file: VerseFile): Passage {
   const verses = verse ? [verse] : file.verses;
   const { ne, en } = verse?.source ?? file.source;
   const places = placesOf(verses);
-  return { reference, verses, source: { ne: `${ne} ${places}`.trim(), en: `${en} ${places}`.trim() } };
+  const source = { ne: `${ne} ${places}`.trim(), en: `${en} ${places}`.trim() };
+  return { reference, verses, source, vernacular: file.vernacular };
 }
 
 /** Loads a text with its shared steps and verses. A fault in a file is thrown with the file's name. */
@@ -111,7 +122,7 @@ export async function openText(entry: CatalogEntry, files: LibraryFiles): Promis
     read(`texts/${entry.id}`, files.texts[entry.id], textSchema),
     read('shared-steps', files.sharedSteps, sharedStepsSchema),
   ]);
-  const { purpose, occasion, intention } = text;
+  const { purpose, occasion, intention, departed } = text;
   const { materials, steps } = expand(text, shared);
   if (!intention && steps.some((step) => step.sankalpa))
     throw new Error(`texts/${entry.id}.json has a sankalpa but no "intention".`);
@@ -120,7 +131,7 @@ export async function openText(entry: CatalogEntry, files: LibraryFiles): Promis
   const [verseFiles, sankalpa] = await Promise.all([
     Promise.all(names.map((name) => read(`verses/${name}`, files.verses[name], verseFileSchema))),
     intention
-      ? read('sankalpa', files.sankalpa, sankalpaSchema).then((wording) => ({ wording, intention }))
+      ? read('sankalpa', files.sankalpa, sankalpaSchema).then((wording) => ({ wording, intention, departed }))
       : undefined,
   ]);
 
@@ -132,4 +143,18 @@ export async function openText(entry: CatalogEntry, files: LibraryFiles): Promis
   }));
   const ceremony = entry.muhurat ? ceremonyOf(entry.muhurat) : 'other';
   return { ...entry, ceremony, purpose, occasion, materials, body };
+}
+
+/** Loads one evening's reading: the text's first step, then the chapter, then its other steps. */
+export async function openChapter(
+  entry: CatalogEntry,
+  { number, title }: { number: number; title: Bilingual },
+  files: LibraryFiles,
+): Promise<KarmakandaText> {
+  const [text, story] = await Promise.all([
+    openText(entry, files),
+    read(`swasthani/chapter-${number}`, files.chapters[number - 1], chapterSchema),
+  ]);
+  const [opening, ...closing] = text.body;
+  return { ...text, chapter: number, body: [opening!, { title, story, passages: [] }, ...closing] };
 }

@@ -29,8 +29,12 @@ export const catalogSchema = z.array(
     summary: bilingual,
     /** Other names that people search by. Mere spellings of the title need none. */
     aliases: z.array(z.string()),
+    /** It is only read or sung: it has no materials and no sankalpa. */
+    recitation: z.optional(z.literal(true)),
     muhurat: z.optional(z.enum(RITES)),
     festivals: z.optional(atLeastOne(id)),
+    /** The ids of other texts that its reader is likely to want. */
+    related: z.optional(atLeastOne(id)),
   }),
 );
 
@@ -46,6 +50,8 @@ const verseSchema = z.strictObject({
 
 export const verseFileSchema = z.strictObject({
   source: bilingual,
+  /** Hindi or Awadhi, which are not pronounced as Sanskrit is. */
+  vernacular: z.optional(z.literal(true)),
   verses: atLeastOne(verseSchema).check(
     z.refine(
       (verses) => new Set(verses.map((verse) => verse.id)).size === verses.length,
@@ -76,10 +82,15 @@ export const sharedStepsSchema = z.record(id, z.strictObject(procedure));
 export const textSchema = z.strictObject({
   purpose: bilingual,
   occasion: bilingual,
+  /** For a rite that serves one person who has died: who that may be, in the genitive. */
+  departed: z.optional(atLeastOne(z.strictObject({ kin: bilingual, words: sanskrit }))),
   /** What the sankalpa resolves to do, in the accusative. */
   intention: z.optional(sanskrit),
   ...procedure,
 });
+
+/** A chapter of a story, paragraph by paragraph. */
+export const chapterSchema = atLeastOne(bilingual);
 
 const forms = (count: number) => z.array(sanskrit).check(z.length(count, `There must be ${count}.`));
 const withGap = written(/\{\}/, 'Mark the place of the word with {}.');

@@ -1,5 +1,6 @@
 import { forexPreferencesOf } from '@/lib/forex/preferences';
 import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
+import { swasthaniProgressOf } from '@/lib/karmakanda/swasthani/progress';
 import { shortlistOf } from '@/lib/muhurat/shortlist';
 import { officeOf } from '@/lib/day/office';
 import { readingsOf } from '@/lib/palm/reading';
@@ -19,6 +20,7 @@ export const BACKUP_SECTIONS = [
   recordSection(dayChoiceOf),
   recordSection(shortlistOf),
   recordSection(karmakandaPreferencesOf),
+  recordSection(swasthaniProgressOf),
   collectionSection(readingsOf),
   recordSection(forexPreferencesOf),
   recordSection(officeOf),

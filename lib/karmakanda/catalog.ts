@@ -5,3 +5,11 @@ import type { CatalogEntry } from '@/core/karmakanda/schema';
 export const CATALOG = entries as readonly CatalogEntry[];
 
 export const readerPath = ({ id }: CatalogEntry) => `/karmakanda/${id}`;
+
+export const entryById = (id: string) => CATALOG.find((entry) => entry.id === id);
+
+export const relatedTo = ({ related = [] }: CatalogEntry) => related.flatMap((id) => entryById(id) ?? []);
+
+/** The texts that are read at any of these festivals: rites first, then aartis and hymns. */
+export const textsForFestivals = (ids: readonly string[]) =>
+  CATALOG.filter(({ festivals }) => festivals?.some((id) => ids.includes(id)));

@@ -11,7 +11,7 @@ const preferencesSchema = z.object({
   /** Null follows the language. */
   roman: z.nullable(z.boolean()),
   favourites: z.array(z.string()),
-  /** By text: the key of the row that was at the top. */
+  /** By text: the key of the row that was being read. */
   bookmarks: z.record(z.string(), z.string()),
   /** By text: the Nepali names of the ticked materials. */
   ticks: z.record(z.string(), z.array(z.string())),

@@ -19,7 +19,7 @@ const HOLD_STILL = { minIndexForVisible: 0 };
 
 /**
  * Draws the rows around `startAt`, and more above or below as the reader nears either end. `onPlace` hears
- * which row is at the top whenever scrolling rests.
+ * which row is being read whenever scrolling rests.
  *
  * A FlatList can open at a row of unknown height only by drawing every row before it, and in a browser it
  * loses its measurements when rows are added above.
@@ -33,6 +33,7 @@ export function useGrowingList(count: number, startAt: number, onPlace: (index: 
   const [arrived, setArrived] = useState(start === 0);
   const heights = useRef<number[]>([]);
   const scrolled = useRef({ above: 0, below: 0 });
+  const movedOn = useRef(start === 0);
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => () => clearTimeout(resting.current), []);
@@ -58,6 +59,14 @@ export function useGrowingList(count: number, startAt: number, onPlace: (index: 
     return Math.min(row, count - 1);
   }
 
+  /** The last rows can never reach the top. At the end, it is the one that was asked for, or else the last. */
+  function rowBeingRead(atEnd: boolean) {
+    const top = rowAtTop();
+    if (!atEnd || top > start) movedOn.current = true;
+    if (!atEnd) return top;
+    return movedOn.current ? count - 1 : start;
+  }
+
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { y } = nativeEvent.contentOffset;
     const { height } = nativeEvent.contentSize;
@@ -66,7 +75,8 @@ export function useGrowingList(count: number, startAt: number, onPlace: (index: 
     if (from > 0 && y < screen) setDrawn({ from: Math.max(from - batch, 0), to });
     else fillBelow(height);
     clearTimeout(resting.current);
-    resting.current = setTimeout(() => onPlace(rowAtTop()), REST_MS);
+    const atEnd = to >= count && height - y - nativeEvent.layoutMeasurement.height < SLIVER;
+    resting.current = setTimeout(() => onPlace(rowBeingRead(atEnd)), REST_MS);
   }
 
   function onRowLayout(row: number, { nativeEvent: { layout } }: LayoutChangeEvent) {

@@ -1,4 +1,5 @@
 import { instantAt, isNepalZone, wallClock, type WallClock } from '@/core/dates/zone';
+import { departuresOf } from '@/core/karmakanda/departures';
 import type { SankalpaForm } from '@/core/karmakanda/open';
 import { composeSankalpa, type Performer } from '@/core/karmakanda/sankalpa';
 import { citySunTimes } from '@/core/places/city-sun';
@@ -39,6 +40,7 @@ export function useSankalpa(form: SankalpaForm, chosen: WallClock | undefined) {
     instant,
     day,
     lines: composeSankalpa(form, almanac, { instant, day, sunrise }, performer),
+    departures: departuresOf(almanac.panchanga, { instant, day, sunrise }),
     status: almanac.status(almanac.calendar.toBs(day).year),
   };
 }

@@ -103,6 +103,33 @@ test('on a tall screen at the smallest size, a step opens at the top with the te
   expect(await page.getByTestId('reader').evaluate((reader) => reader.scrollTop)).toBeGreaterThan(0);
 });
 
+test('Contents opens at the present step, even the last, and a finished text starts again', async ({
+  page,
+  open,
+}) => {
+  await open('/karmakanda');
+  await button(page, /^Bibaha/).click();
+  async function expectHere(step) {
+    // The place is taken once scrolling has rested.
+    await page.clock.runFor(500);
+    await button(page, 'Contents').click();
+    await expect(button(page, /You are here/)).toContainText(step);
+    await expect(button(page, /You are here/)).toBeInViewport({ ratio: 0.9 });
+    await button(page, 'Close').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  for (const step of ['The seven steps', 'Farewell', 'Dakshina, tika and prasad', 'Asking forgiveness']) {
+    await jumpTo(page, step);
+    await expectHere(step);
+  }
+  await page.getByTestId('reader').evaluate((reader) => (reader.scrollTop = reader.scrollHeight));
+  await expect.poll(() => page.evaluate(() => localStorage.karmakanda)).toContain('"Farewell"');
+  await expectHere('Farewell');
+  await button(page, 'Back').click();
+  await button(page, /^Bibaha/).click();
+  await expect(page.getByText('Joins two people')).toBeInViewport();
+});
+
 test('the sankalpa can be filled in for another day and time', async ({ page, open }) => {
   await open('/karmakanda/sankalpa');
   await expect(page.getByText('गुरुवासरान्वितायां अमावास्यायां')).toBeVisible();

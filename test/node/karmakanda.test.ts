@@ -25,8 +25,8 @@ beforeAll(async () => {
 });
 
 describe('the library', () => {
-  test('lists 32 texts, and uses every file', () => {
-    expect(catalogSchema.parse(CATALOG)).toHaveLength(32);
+  test('lists 47 texts, and uses every file', () => {
+    expect(catalogSchema.parse(CATALOG)).toHaveLength(47);
     expect(CATALOG.map(({ id }) => id).sort()).toEqual(namesIn('texts'));
     expect([...new Set(passages.map(({ reference }) => reference.split('/')[0]))].sort()).toEqual(
       namesIn('verses'),
@@ -68,6 +68,17 @@ describe('the library', () => {
       'sahasranama-fruits': 22,
       'gita-12': 20,
       'gita-15': 20,
+      'hanuman-chalisa': 40,
+      'aarti-jagadish': 8,
+      'aarti-ganesh': 6,
+      'aarti-shiva': 8,
+      'aarti-durga': 13,
+      'aarti-lakshmi': 8,
+      'shiva-tandava': 15,
+      madhurashtaka: 8,
+      achyutashtaka: 8 + 1,
+      bhavanyashtaka: 8,
+      devyaparadha: 12,
     }),
   )('%s is recited whole, in %i verses', (name, count) => {
     expect(passages.find(({ reference }) => reference === name).verses).toHaveLength(count);
@@ -97,9 +108,24 @@ describe('the library', () => {
 
   test('every rite has materials and one sankalpa', () => {
     for (const { id, materials, body } of texts.filter(
-      ({ group, id }) => group !== 'hymns' && id !== 'swasti-shanti',
+      ({ recitation, id }) => !recitation && id !== 'after-a-death',
     ))
       expect([id, materials.length > 0, body.filter((step) => step.sankalpa).length]).toEqual([id, true, 1]);
+  });
+
+  test.each([
+    ['pasni', 'The first mouthful', 'हन्त'],
+    ['dashain-tika', 'Worship of Aparajita', 'अपराजितायै'],
+    ['dashain-tika', 'Farewell and sprinkling', 'गच्छ गच्छ परं स्थानं'],
+    ['bibaha', 'Kanyadan', 'कन्यां कनकसम्पन्नां'],
+    ['bhai-tika', 'Food and gifts', 'भ्रातस्तवानुजाताहं'],
+    ['shraddha', 'Water before the pinda', 'अत्रावनेनिक्ष्व'],
+    ['shraddha', 'Asking their blessing', 'दातारो'],
+    ['sorha-shraddha', 'Giving the six pindas', 'अस्मद्वृद्धप्रमातामह सपत्नीक'],
+    ['tarpan', 'Water for the ancestors', 'अस्मद्वृद्धप्रमातामही'],
+  ])('%s has its mantra at "%s"', (id, title, words) => {
+    const step = texts.find((text) => text.id === id).body.find((each) => each.title.en === title);
+    expect(JSON.stringify(step.passages)).toContain(words);
   });
 
   test('nothing is elided, and no two rows or materials of a text share a name', () => {
@@ -199,6 +225,13 @@ describe('search', () => {
       'shiva-stotra': 'shiva, shiv',
       'vishnu-sahasranama': 'bishnu, vishnu sahasranam',
       gita: 'gita, geeta',
+      swasthani: 'swasthani, sosthani, स्वस्थानी',
+      'hanuman-chalisa': 'hanuman, chalisa, चालिसा',
+      'aarti-jagadish': 'aarti, arti, आरती',
+      'aarti-lakshmi': 'laxmi aarti',
+      'shiva-tandava': 'shiv tandav',
+      'sorha-shraddha': 'pitri paksha',
+      'after-a-death': 'kiriya, काजकिरिया, barkhi',
     }),
   )('puts %s first for its titles and for: %s', (id, typed) => {
     for (const query of [...typed.split(', '), ...Object.values(entryOf(id).title)])
@@ -234,9 +267,21 @@ describe('Roman letters', () => {
     expect(toRoman('मृत्योर्मुक्षीय माऽमृतात्')).toBe("mrityormukshīya mā'mritāt");
   });
 
+  test.each([
+    ['जय हनुमान ज्ञान गुन सागर', 'jay hanumān gyān gun sāgar'],
+    ['रघुपति कीन्ही बहुत बड़ाई', 'raghupati kīnhī bahut badāī'],
+    ['काँधे मूँज जनेऊ साजै', 'kāndhe mūnj janeū sājai'],
+    ['अंजनि पुत्र पवनसुत नामा', 'anjani putra pavanasut nāmā'],
+    ['संकट तें न सन्त नहिं', 'sankat ten na sant nahin'],
+  ])('say Awadhi and Hindi as they are spoken: %s', (words, roman) => {
+    expect(toRoman(words, { vernacular: true })).toBe(roman);
+  });
+
   test('cover every verse, in letters that the typeface has', () => {
-    const all = passages.flatMap(({ verses }) => verses.flatMap(({ lines }) => lines)).join(' ');
-    expect(toRoman(all).match(/[^a-zāīū' ,|-]/g)).toBeNull();
+    const all = passages.flatMap(({ verses, vernacular }) =>
+      verses.map(({ lines }) => toRoman(lines.join(' '), { vernacular })),
+    );
+    expect(all.join(' ').match(/[^a-zāīū' ,|-]/g)).toBeNull();
   });
 
   test('leave a name typed in Roman letters alone', () => {

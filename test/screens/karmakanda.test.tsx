@@ -16,7 +16,7 @@ async function withStored(text: string) {
 
 test('a text is found as people type it, and stays a favourite', async () => {
   const services = await openApp('/karmakanda');
-  expect(screen.getByText(/no priest has reviewed/)).toBeTruthy();
+  expect(screen.getByText(/No priest has reviewed/)).toBeTruthy();
   await type('Search rites and hymns', 'qqqq');
   expect(screen.getByText(/No text has that name/)).toBeTruthy();
   await type('Search rites and hymns', 'bartaman');
@@ -43,7 +43,7 @@ test('the size, Roman letters and ticks are remembered', async () => {
   expect(screen.getByText(/त्र्यम्बकं यजामहे/)).toHaveStyle({ fontSize: 20 });
   expect(screen.queryByText(/tryambakam yajāmahe/)).toBeNull();
   expect(screen.getByText('1 of 2 ready')).toBeTruthy();
-  await press('Clear ticks');
+  await press('Clear all ticks');
   expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
 });
 

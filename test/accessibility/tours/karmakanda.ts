@@ -1,4 +1,5 @@
 import { karmakandaStrings } from '@/lib/karmakanda/strings';
+import { swasthaniStrings } from '@/lib/karmakanda/swasthani/strings';
 
 export const OFFLINE_TOURS = {
   async karmakanda({ page, visit, open, inspect, press, closeSheet, words }) {
@@ -15,5 +16,15 @@ export const OFFLINE_TOURS = {
     await inspect('sankalpa sheet');
     await closeSheet();
     await inspect('sankalpa');
+  },
+
+  async swasthani({ page, visit, open, inspect, press, words }) {
+    const t = words(swasthaniStrings);
+    await visit('/karmakanda/swasthani');
+    await open('/karmakanda/swasthani/23');
+    await page.getByRole('button', { name: t.toStory }).waitFor();
+    await inspect('opening verses');
+    await press(t.toStory);
+    await inspect('story');
   },
 };

@@ -1,0 +1,1 @@
+export { ChapterScreen as default } from '@/components/karmakanda/swasthani/ChapterScreen';

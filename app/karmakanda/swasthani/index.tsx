@@ -1,0 +1,1 @@
+export { SwasthaniScreen as default } from '@/components/karmakanda/swasthani/SwasthaniScreen';
