@@ -78,6 +78,7 @@ describe('working days', () => {
     expect(screen.getByText('1 day')).toBeTruthy();
     expect(screen.getByText('Ram Navami')).toBeTruthy();
     expect(screen.getByText('Wednesday, 1 Baisakh 2084 · Expected')).toBeTruthy();
+    await press('Expected holidays are counted');
     expect(screen.getByText(/notice for 2084 is not out/)).toBeTruthy();
   });
 
