@@ -2,7 +2,7 @@ import type { Era } from '@/core/dates/types';
 import { daysInAdMonth } from '@/core/dates/gregorian';
 import { lunarMonthName } from '@/core/almanac/panchanga/names';
 import { toAmanta } from '@/core/almanac/panchanga/lunar-date';
-import { DAY_PARTS, type DayPart } from '@/core/almanac/observance/observance';
+import { DAY_PARTS } from '@/core/almanac/observance/observance';
 import type { Rule, TithiRule } from '@/core/almanac/observance/rule';
 import { toLatinDigits } from '@/core/text/digits';
 import { InputError } from '../errors';
