@@ -21,7 +21,7 @@ export function NextFestivalCard() {
     context,
     today,
     ({ rank }) => rank === 'major',
-    ({ day, sait, differs }) => day > today || differs || sait !== undefined,
+    ({ cityDay, sait, differs }) => cityDay > today || (cityDay === today && (differs || sait !== undefined)),
   );
   if (!next) return null;
   const { festival, day, unsettled } = next;

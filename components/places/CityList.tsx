@@ -16,7 +16,7 @@ import { placeStrings } from '@/lib/places/strings';
 function likeliestFirst(chosenId: string | undefined, zone: string, language: Language): City[] {
   const withId = (wanted?: string) => WORLD_CITIES.filter(({ id }) => id === wanted);
   const byName = [...CITIES].sort((a, b) => (a.name[language] < b.name[language] ? -1 : 1));
-  const inZone = byName.filter((city) => city.zone === presentZoneName(zone));
+  const inZone = CITIES.filter((city) => city.zone === presentZoneName(zone));
   const inCountry = byName.filter(({ region }) => region.en === inZone[0]?.region.en);
   return [...new Set([...withId(chosenId), ...withId(KATHMANDU_ID), ...inZone, ...inCountry, ...byName])];
 }
