@@ -1,5 +1,5 @@
 import type { HolidayScope } from '@/core/almanac/festivals/types';
-import { coversProvince } from '@/core/office/calendar/year';
+import { coversProvince, OFFICE_SCOPE } from '@/core/office/calendar/year';
 import { useDayContext } from '@/lib/day/use-day';
 import { holidayListNotes, holidayStrings } from '@/lib/festivals/holiday-words';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -15,7 +15,7 @@ export function HolidaysBadge({ year, scope }: { year: number; scope: HolidaySco
   ].filter(Boolean);
   return (
     <QuietBadge
-      label={doubts.join(' · ') || t.fromNotice}
+      label={doubts.join(' · ') || (scope === OFFICE_SCOPE ? t.about : t.fromNotice)}
       tone={doubts.length > 0 ? 'saffron' : 'soft'}
       title={t.about}
       notes={holidayListNotes(context, year, scope, useFormat())}

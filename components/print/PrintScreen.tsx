@@ -68,7 +68,6 @@ function Chooser({ selection }: { selection: Selection }) {
             icon={OUTPUTS[what].icon}
             label={t.subjects[what].title}
             selected={what === selection.what}
-            className="grow"
             onPress={() => change({ what })}
           />
         ))}

@@ -3,6 +3,7 @@ import { addDays, type DayNumber } from '@/core/dates/types';
 import { holidayRuns, type HolidayRun } from '@/core/almanac/festivals/holiday-runs';
 import { NATIONAL, type HolidayScope } from '@/core/almanac/festivals/types';
 import { listedDays, OFFICE_SCOPE, type ListedDay } from '@/core/office/calendar/year';
+import type { Language } from '@/core/text/language';
 import { holidayListNotes, listedName } from '@/lib/festivals/holiday-words';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { markup, type Markup } from './html';
@@ -17,9 +18,9 @@ td:nth-child(-n+3){white-space:nowrap}
 td:nth-child(4){overflow-wrap:anywhere}
 tbody tr:nth-child(even){background:var(--well)}`;
 
-const LINES_ON_A_SHEET = 47;
+const LINES_ON_A_SHEET = 48;
 /** A name or a group longer than this may take a second line. */
-const LETTERS_ON_A_LINE = 32;
+const LETTERS_ON_A_LINE = 36;
 
 type Run = HolidayRun<ListedDay>;
 
@@ -44,6 +45,21 @@ ${remark && markup`<span class="soft">· ${remark}</span>`}</td><td>${group}</td
   };
 }
 
+/** One row for a holiday that several groups have on the same days. */
+function joinGroups(runs: readonly Run[]): Run[] {
+  const joined = new Map<string, Run>();
+  for (const run of runs) {
+    const key = `${run.day} ${run.days} ${run.name.en}`;
+    const first = joined.get(key);
+    const both = (language: Language) => `${first?.scope.name[language]}; ${run.scope.name[language]}`;
+    joined.set(
+      key,
+      first ? { ...first, scope: { ...first.scope, name: { en: both('en'), ne: both('ne') } } } : run,
+    );
+  }
+  return [...joined.values()];
+}
+
 /** Shares the rows evenly among as few sheets as hold them. */
 function paginate(rows: readonly ReturnType<typeof row>[]) {
   const total = rows.reduce((sum, { lines }) => sum + lines, 0);
@@ -60,7 +76,7 @@ export function holidayList(context: PrintContext, year: number, scope?: Holiday
   const { almanac, dayContext, f, t } = context;
   const { firstDay, lastDay } = almanac.calendar.year(year);
   const dates = `${f.ad(firstDay)} – ${f.ad(lastDay)}`;
-  const runs = holidayRuns(listedDays(dayContext, year, scope));
+  const runs = joinGroups(holidayRuns(listedDays(dayContext, year, scope)));
   const key = runs.some(({ basis }) => basis === 'expected') ? [t.starred] : [];
   return printSheets(
     context,

@@ -3,8 +3,9 @@ import { weekdayOf } from '@/core/dates/gregorian';
 import { addDays } from '@/core/dates/types';
 import { monthAt, type Day } from '@/core/day/day';
 import { festivalMayMove } from '@/core/day/festivals';
-import { dayOffOf } from '@/core/day/holidays';
+import { dayOffOf, holidaysOf } from '@/core/day/holidays';
 import type { EventWords } from '@/lib/day/words/occasions';
+import { holidayStrings } from '@/lib/festivals/holiday-words';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { markup, type Markup } from './html';
 import type { PrintContext } from './page';
@@ -55,6 +56,12 @@ function holidayCautions({ almanac: { holidays }, t }: PrintContext, year: numbe
 export function monthCautions(context: PrintContext, month: BsMonth): string[] {
   const { f } = context;
   const cautions = holidayCautions(context, month.bsYear);
+  if (
+    printedDays(context, month)
+      .flatMap(holidaysOf)
+      .some(({ scope }) => scope.province)
+  )
+    cautions.push(holidayStrings[f.language].provincesPartial);
   const mayMove = printedDays(context, month).some(festivalMayMove);
   return mayMove ? [...cautions, festivalStrings[f.language].unsettled] : cautions;
 }

@@ -4,7 +4,7 @@ export const printStrings = defineStrings({
   en: {
     subject: 'What to print or export',
     subjects: {
-      calendar: { title: 'Wall calendar', detail: 'A month or a whole year, with festivals and holidays' },
+      calendar: { title: 'Wall calendar', detail: 'A month or a year, with festivals and holidays' },
       panchanga: { title: 'Panchanga table', detail: 'A month with end times and sun times' },
       day: { title: 'One day', detail: 'A day’s whole patro on one sheet, as for a temple’s wall' },
       holidays: { title: 'Holidays', detail: 'A year’s list, to print or as a file' },
@@ -12,7 +12,7 @@ export const printStrings = defineStrings({
       muhurats: { title: 'Muhurats', detail: 'A year’s days for one ceremony, as a file' },
     },
     layout: 'How much to print',
-    layouts: { month: 'One month', year: 'Year on one sheet', twelve: 'Twelve months' },
+    layouts: { month: 'Month', year: 'Year on one sheet', twelve: '12 months' },
     language: 'Language of the printout or file',
     preview: 'Preview',
     sheet: (number: string, count: string) => `Sheet ${number} of ${count}`,

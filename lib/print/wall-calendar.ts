@@ -35,7 +35,7 @@ td>div{display:flex;align-items:center;justify-content:space-between;text-align:
 td>div>b{margin:1.5mm 1mm 0 0;font-size:32pt;line-height:11.5mm}
 td>span{display:block;font-size:var(--names);overflow-wrap:anywhere}
 .holiday{background:var(--red-wash);border-bottom:.8mm solid var(--red)}
-td.expected{border-bottom:.6mm dashed var(--red)}`;
+td.expected{background:linear-gradient(transparent,var(--red-wash));border-bottom:.6mm dashed var(--red)}`;
 
 /** As on a printed patro, the month's days for these stand under the grid. */
 const LISTED_RITES = ['bibaha', 'bratabandha', 'pasni'] as const;

@@ -15,21 +15,22 @@ h2{display:flex;align-items:baseline;justify-content:space-between;padding:.7mm 
 h2>b{font-size:10.5pt}
 table{table-layout:fixed;border-collapse:separate;border-spacing:0}
 th{padding:.4mm 0 0;background:none;color:var(--soft);font-size:6pt;text-align:center}
-td{height:5.5mm;padding:.6mm 0 0;line-height:4mm;text-align:center;white-space:nowrap}
+td{height:6mm;padding:.6mm 0 0;line-height:4mm;text-align:center;white-space:nowrap}
 td>b{font-size:9.5pt}
 td>b:lang(ne){font-size:11pt}
 small{margin-left:.4mm;font-size:5pt;color:var(--soft)}
 .holiday{background:var(--red-wash);border-bottom:.4mm solid var(--red)}
-td.expected{border-bottom:.4mm dashed var(--red)}
+td.expected{background:linear-gradient(transparent,var(--red-wash));border-bottom:.4mm dashed var(--red)}
 .event{text-decoration:underline;text-decoration-color:var(--brand)}
 section>p{margin-top:1mm;line-height:1.35;overflow-wrap:anywhere}
-section>p>span{margin-right:1.2mm}`;
+section>p>span{margin-right:1.2mm}
+span>b{white-space:nowrap}`;
 
 /** The letters that fit under a month's grid, at each size in points. */
 const SIZES = [
-  { points: 7, letters: 230 },
-  { points: 6, letters: 340 },
-  { points: 5, letters: 500 },
+  { points: 7, letters: 210 },
+  { points: 6, letters: 300 },
+  { points: 5, letters: 440 },
 ];
 
 type Run = EventWords & { first: number; last: number };

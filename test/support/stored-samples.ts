@@ -14,6 +14,7 @@ export const STORED_SAMPLES = [
   record('settings', 'settings-v1'),
   record('city', 'city-v1'),
   record('holiday-groups', 'holiday-groups-v1'),
+  record('holiday-groups', 'office-v1'),
   record('muhurat-shortlist', 'muhurat-shortlist-v1'),
   record('karmakanda', 'karmakanda-v1'),
   record('swasthani', 'swasthani-v1'),
