@@ -1,14 +1,18 @@
 import { View } from 'react-native';
 import { useOpenDay } from '@/components/day/use-open-day';
+import { Button } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { DAY_MS, type Instant } from '@/core/dates/types';
 import type { LocalEclipse } from '@/core/day/eclipse';
 import { useDayContext } from '@/lib/day/use-day';
-import { useFormat } from '@/lib/i18n/use-i18n';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { patroStrings } from '@/lib/patro/strings';
 import type { Patro } from '@/lib/patro/use-patro';
-import { useToday } from '@/lib/time/use-time';
+import { useLinkedReminder } from '@/lib/reminders/linked';
+import { useNow, useToday } from '@/lib/time/use-time';
 import { EclipseDrawing } from './EclipseDrawing';
 import { TermTiles } from './Term';
 
@@ -39,6 +43,20 @@ export function EclipseRow({ patro, eclipse, plain }: EclipseProps & { plain?: b
   );
 }
 
+function RemindButton({ title, at, greatest }: { title: string; at: Instant; greatest: Instant }) {
+  const t = useStrings(patroStrings);
+  const source = `eclipse:${Math.floor(greatest / DAY_MS)}`;
+  const { reminder, open } = useLinkedReminder({ title, at: String(at), source });
+  if (useNow() >= at) return null;
+  return (
+    <Button
+      icon={reminder ? 'notifications' : 'notifications-outline'}
+      label={reminder ? t.reminded : t.remind}
+      onPress={open}
+    />
+  );
+}
+
 /** All that a household needs of an eclipse. One that the city does not see takes a single row. */
 export function EclipseCard({ patro, eclipse }: EclipseProps) {
   const words = patro.eclipseWords(eclipse, useDayContext(), useFormat());
@@ -64,14 +82,15 @@ export function EclipseCard({ patro, eclipse }: EclipseProps) {
           </Text>
         </View>
       </View>
-      <TermTiles narrow facts={words.contacts} />
-      {words.sutak && <TermTiles narrow facts={[words.sutak]} />}
+      <TermTiles width="thirds" facts={words.contacts} />
+      {words.sutak && <TermTiles width="thirds" facts={[words.sutak]} />}
       {words.notes.length > 0 && (
         <Text variant="caption" tone="soft" className="px-2.5 py-1">
           {words.notes.join(' ')}
         </Text>
       )}
       {words.warning && <Notice icon="eye-off-outline" message={words.warning} />}
+      <RemindButton title={words.title} at={eclipse.seen.inSight.start} greatest={eclipse.world.greatest} />
     </Card>
   );
 }

@@ -50,7 +50,7 @@ const Grahas = ({ patro, day, f }: PartProps) => (
       <GrahaRows table={patro.grahaTable(day, f)} />
       <GrahaRows wideValues table={patro.ingressTable(day, f)} />
     </View>
-    <TermTiles facts={patro.astaFacts(day, f)} />
+    <TermTiles width="as-needed" facts={patro.astaFacts(day, f)} />
   </>
 );
 

@@ -58,7 +58,7 @@ function TimeCards({ patro, day }: { patro: Patro; day: Day }) {
     <Card key={`${title} ${detail}`} testID={kind} className="p-0">
       <Row icon={ICONS[kind]} title={title} detail={detail} />
       <View className="px-1.5 pb-1.5">
-        <TermTiles facts={facts} />
+        <TermTiles width="as-needed" facts={facts} />
       </View>
     </Card>
   ));

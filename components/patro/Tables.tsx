@@ -61,7 +61,7 @@ export function TimeRows({ facts }: { facts: readonly PatroFact[] }) {
       {fact.quality ? (
         <QualityMark quality={fact.quality} size={16} />
       ) : (
-        <Icon name="ellipse-outline" tone="outline" size={16} />
+        <Icon name="information-circle-outline" tone="outline" size={16} />
       )}
       <NameAndTime row={fact} present={isPresent(fact, now)} />
     </Term>

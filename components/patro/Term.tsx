@@ -41,17 +41,27 @@ export function TermHeading({ term }: { term: TermWords }) {
   );
 }
 
-/** Two across, or three if `narrow`. */
-export function TermTiles({ facts, narrow }: { facts: readonly PatroFact[]; narrow?: boolean }) {
-  const width = narrow ? 'min-w-[5.75rem] basis-1/4 px-2.5' : 'min-w-[8rem] basis-2/5 px-3';
+const WIDTHS = {
+  halves: 'min-w-[8rem] basis-2/5 px-3',
+  thirds: 'min-w-[5.75rem] basis-1/4 px-2.5',
+  'as-needed': 'max-w-full px-3',
+};
+
+export function TermTiles({
+  facts,
+  width = 'halves',
+}: {
+  facts: readonly PatroFact[];
+  width?: keyof typeof WIDTHS;
+}) {
   return (
     <FactTiles>
       {facts.map((fact) => (
-        <Term key={fact.label} term={fact} className={classes('grow rounded-lg bg-well py-2', width)}>
+        <Term key={fact.label} term={fact} className={classes('grow rounded-lg bg-well py-2', WIDTHS[width])}>
           <Text variant="caption" tone="soft">
             {fact.label}
           </Text>
-          <Text variant={narrow ? 'label' : 'row'}>{fact.value}</Text>
+          <Text variant={width === 'thirds' ? 'label' : 'row'}>{fact.value}</Text>
           {!!fact.details?.length && (
             <Text variant="caption" tone="soft">
               {fact.details.join('\n')}

@@ -1,6 +1,6 @@
 // All that needs the ephemeris, with its words. Screens reach it through `usePatro`, never by a plain import.
 export { eclipseOf, eclipsesIn, nextSeenEclipse } from '@/core/day/eclipse';
-export { daySheet } from '@/lib/print/day-sheet';
+export { daySheet } from './day-sheet';
 export { timeCards } from './words/cards';
 export { eclipseWords } from './words/eclipse';
 export { astaFacts, grahaSummary, grahaTable, ingressTable } from './words/grahas';

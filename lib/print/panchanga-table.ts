@@ -13,7 +13,7 @@ import { twoDigits } from '@/core/text/digits';
 import { elementStrings, spanName, type NamedSeries } from '@/lib/day/words/elements';
 import { eventWords } from '@/lib/day/words/occasions';
 import { lunarMonthWords, tithiWords } from '@/lib/day/words/tithi';
-import { anandadiName } from '@/lib/patro/names';
+import { anandadiName } from '@/core/almanac/panchanga/cycle-names';
 import { markup } from './html';
 import { adSpan, eventsMarkup, monthCautions, monthTitle, printedDays } from './month';
 import { printPage, type PrintContext } from './page';

@@ -22,7 +22,7 @@ import { LUMINARIES } from '@/core/sky/methods';
 import { moonriseIn, moonsetIn } from '@/core/sky/moon-times';
 import { risesThroughZero } from '@/core/sky/search';
 import { KATHMANDU } from '@/core/sky/sun-times';
-import { anandadiName, samvatsaraName } from '@/lib/patro/names';
+import { anandadiName, samvatsaraName } from '@/core/almanac/panchanga/cycle-names';
 import nepal from '../fixtures/patro/nepal.json';
 import programs from '../fixtures/patro/programs.json';
 import { almanac, cityNamed, dayOn, inNepal, median, minutesApart, numberOf } from '../support/patro';

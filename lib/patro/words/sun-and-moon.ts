@@ -15,7 +15,7 @@ import { lunarMonthWords } from '@/lib/day/words/tithi';
 import { nepalSambatWords, seasonWords } from '@/lib/day/words/year';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
-import { samvatsaraName } from '../names';
+import { samvatsaraName } from '@/core/almanac/panchanga/cycle-names';
 import { termWords, type Term } from '../terms';
 import type { PatroFact } from '../types';
 

@@ -7,7 +7,7 @@ import { bhadrasOf, panchakOf, vasasOf } from '@/core/day/vasa';
 import { endWords } from '@/lib/day/words/ends';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
-import { anandadiName } from '../names';
+import { anandadiName } from '@/core/almanac/panchanga/cycle-names';
 import { termWords, type Term } from '../terms';
 import type { PatroFact, Quality } from '../types';
 

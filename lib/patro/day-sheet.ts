@@ -11,18 +11,18 @@ import { muhuratWords } from '@/lib/day/words/muhurats';
 import { eventWords } from '@/lib/day/words/occasions';
 import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
-import { patroStrings } from '@/lib/patro/strings';
-import type { PatroTable, TimedWords } from '@/lib/patro/types';
-import { timeCards } from '@/lib/patro/words/cards';
-import { eclipseWords } from '@/lib/patro/words/eclipse';
-import { astaFacts, grahaTable } from '@/lib/patro/words/grahas';
-import { placeName } from '@/lib/patro/words/place';
-import { sunAndMoonFacts } from '@/lib/patro/words/sun-and-moon';
-import { choghadiyaTable, horaTable, lagnaTable } from '@/lib/patro/words/tables';
-import { goodAndBadTimes, vasaFacts } from '@/lib/patro/words/times';
-import { markup, type Markup } from './html';
-import { eventsMarkup } from './month';
-import { printPage, type PrintContext } from './page';
+import { patroStrings } from './strings';
+import type { PatroTable, TimedWords } from './types';
+import { timeCards } from './words/cards';
+import { eclipseWords } from './words/eclipse';
+import { astaFacts, grahaTable } from './words/grahas';
+import { placeName } from './words/place';
+import { sunAndMoonFacts } from './words/sun-and-moon';
+import { choghadiyaTable, horaTable, lagnaTable } from './words/tables';
+import { goodAndBadTimes, vasaFacts } from './words/times';
+import { markup, type Markup } from '@/lib/print/html';
+import { eventsMarkup } from '@/lib/print/month';
+import { printPage, type PrintContext } from '@/lib/print/page';
 
 const strings = defineStrings({
   en: {
@@ -48,6 +48,7 @@ h2{margin:2.5mm 0 1mm;font:inherit;font-size:10pt;color:var(--brand);border-bott
 .lines{margin-top:1.5mm}
 .lines span+span::before{content:' · ';color:var(--soft)}
 .row{flex:auto;display:flex;column-gap:5mm}
+.row .row{column-gap:3mm;white-space:nowrap}
 .row>*{flex:1;min-width:0}
 section,ul{display:flex;flex-direction:column}
 ul{flex:auto;padding:0}
