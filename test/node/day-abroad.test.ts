@@ -3,6 +3,7 @@ import { openPackFile } from '@/almanac/bundled';
 import { DAY_MS } from '@/core/dates/types';
 import { instantAt, isUsableZone, NEPAL_ZONE } from '@/core/dates/zone';
 import { dayAt } from '@/core/day/day';
+import { festivalSearchAt } from '@/core/day/festival-search';
 import { differingFestivals, nextKept } from '@/core/day/kept';
 import { nextSeason, seasonsInMonth } from '@/core/day/seasons';
 import { timelineOf } from '@/core/day/timeline';
@@ -68,6 +69,7 @@ describe('a festival with two days', () => {
       .flatMap(({ day }) => differingFestivals(dayAt(sydney, day)))
       .find(({ day, cityDay, festival }) => cityDay > day && festival.rank === 'major');
     expect(nextKept(sydney, later.festival.id, later.cityDay)).toEqual(later);
+    expect(festivalSearchAt(sydney, later.cityDay)(later.festival.name.en)[0].next).toEqual(later);
     expect(nextKept(sydney, later.festival.id, later.cityDay + 1).day).toBeGreaterThan(later.day + 300);
   });
 

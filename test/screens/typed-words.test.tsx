@@ -89,7 +89,7 @@ describe('a search with an extra word', () => {
 
   test('finds the city', async () => {
     await openApp('/settings');
-    await press(/Your city/);
+    await press(/City and time zone/);
     await type('City, district or country', 'Dallas city, Texas');
     expect(screen.getByText('Dallas')).toBeTruthy();
     expect(screen.queryByText('Houston')).toBeNull();
