@@ -4,9 +4,11 @@ import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { dayAt, type DayContext } from '@/core/day/day';
 import { muhuratsOf } from '@/core/day/muhurats';
+import { isEkadashiFast } from '@/core/day/parana';
 import { eventClock, eventInstant } from '@/core/reminders/agenda';
 import type { Morning, Ring } from '@/core/reminders/plan';
 import { morningFestivalLines } from '@/lib/day/words/both-days';
+import { paranaLine } from '@/lib/day/words/parana';
 import { lunarDateLine } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { Notice } from '@/lib/services/notifications';
@@ -28,7 +30,8 @@ function dayListing({ reminder, occurrence: { day } }: Ring, almanac: Almanac): 
 }
 
 /** "Tomorrow, 7:00 am · Friday, 24 Poush 2083", as it will read when it rings. */
-export function ringNotice(ring: Ring, almanac: Almanac, f: Formatter): Notice {
+export function ringNotice(ring: Ring, context: DayContext, f: Formatter): Notice {
+  const { almanac } = context;
   const { id, at, reminder } = ring;
   const { day, sorha, festival } = ring.occurrence;
   const title = headline(ring, f);
@@ -39,6 +42,7 @@ export function ringNotice(ring: Ring, almanac: Almanac, f: Formatter): Notice {
     `${f.daysAway(event.day - wallClock(at, f.zone).day)}, ${f.clockOnDate(event.minute)}`,
     `${f.weekday(event.day)}, ${f.bs(event.day)}`,
     nepalTimeNote(reminder, day, f),
+    festival && isEkadashiFast(festival) && paranaLine(dayAt(context, day), f),
     yearsLabel(ring, almanac, f),
     reminder.note,
   );

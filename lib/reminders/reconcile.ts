@@ -89,7 +89,7 @@ export async function reconcile(runtime: Runtime): Promise<void> {
     : { rings: [], mornings: [] };
   const f = formatterOf(runtime);
   const done = await makePending(notifications, managed, [
-    ...rings.map((ring) => ringNotice(ring, almanac, f)),
+    ...rings.map((ring) => ringNotice(ring, dayContext.store.getState(), f)),
     ...mornings.map((next) => morningNotice(next, dayContext.store.getState(), f)),
   ]);
 
