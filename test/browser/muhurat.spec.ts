@@ -55,7 +55,7 @@ test('a card opens Day Detail, whose bell starts a reminder at the first window'
   await button(page, 'Add reminder: Bibaha, 4 Magh 2083').click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Bibaha muhurat');
   await expect(button(page, /5 Magh 2083/)).toBeVisible();
-  await expect(button(page, /3:44 am/)).toBeVisible();
+  await expect(button(page, /3:44 – 6:43 am/)).toBeVisible();
 });
 
 test('a birth date narrows pasni to the child’s months', async ({ page, open }) => {
