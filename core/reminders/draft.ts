@@ -168,7 +168,9 @@ export function settled(draft: Draft, present: Present): Settled | undefined {
     ...(repeat === 'festival' && { festivalId: draft.festivalId }),
     ...(repeat === 'firstYear' && { death: draft.death }),
     ...(AD_REPEATS.includes(repeat) && { adDate: adDateOf(draft, almanac) }),
-    ...(YEARLY_REPEATS.includes(repeat) && { countsYears: hasOwnDate(draft) && draft.countsYears }),
+    ...(YEARLY_REPEATS.includes(repeat) && {
+      countsYears: (hasOwnDate(draft) || !!personId) && draft.countsYears,
+    }),
     ...(PLACED_REPEATS.includes(repeat) && { follows: draft.follows }),
     ...byTithi,
   };

@@ -22,7 +22,10 @@ export async function announceSaved(runtime: Runtime, { silent }: Reminder): Pro
   runtime.toasts.setState({ toast: { message: t.saved } });
   if (silent || willRing()) return;
   await schedulerOf(runtime).askPermission();
-  if (!willRing()) runtime.toasts.setState({ toast: { message: t.savedUnheard } });
+  if (willRing()) return;
+  const { openSettings } = runtime.services.system;
+  const action = openSettings && { label: t.allow, onPress: openSettings };
+  runtime.toasts.setState({ toast: { message: t.savedUnheard, action } });
 }
 
 /** Gives the answer to every reminder that has none, and remembers it for new ones. */

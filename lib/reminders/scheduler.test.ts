@@ -5,6 +5,7 @@ import { createNotificationsStandIn } from '@/test/stand-ins/notifications';
 import { createStandIns } from '@/test/stand-ins/services';
 import { aReminder, storeReminders } from '@/test/support/reminders';
 
+import { addReminder } from './linked';
 import { morningOf } from './records';
 import { schedulerOf } from './scheduler';
 import { remindersOf } from './store';
@@ -49,6 +50,17 @@ test('running again, or opening again, changes nothing', async () => {
   await resume(phone);
   await open(phone);
   expect({ calls: phone.notifications.calls, items: phone.storage.items }).toEqual(before);
+});
+
+test('a birthday that is added from code twice at once, and again later, is one reminder', async () => {
+  const phone = aPhone([]);
+  const { runtime, state } = await open(phone);
+  const link = { title: 'Asha', date: '2052-11-17', repeat: 'yearlyAd', person: 'p1', source: 'birthday:p1' };
+  const [first] = await Promise.all([addReminder(runtime, link), addReminder(runtime, link)]);
+  expect(await addReminder(runtime, link)).toEqual(first);
+  await settle();
+  expect(state().reminders).toMatchObject([{ personId: 'p1', adDate: '1996-02-29' }]);
+  expect(phone.notifications.scheduled()).toMatchObject([{ body: expect.stringMatching(/31 years$/) }]);
 });
 
 test('notifications follow the language, the time zone and the permission', async () => {

@@ -59,6 +59,6 @@ test('abroad, a local time goes with the local weekday, in the notification and 
   ]);
   await resumeAt(phone, '2027-01-25T09:00-08:00');
   expect(screen.getByRole('button', { name: /Bibaha muhurat/ })).toHaveTextContent(
-    /Mon, 25 January 2027 · 9:07 pm · 12 Magh, 10:52 am Nepal time.*Today/,
+    /Mon, 25 Jan · 9:07 pm · 12 Magh, 10:52 am Nepal time.*Today/,
   );
 });

@@ -78,7 +78,7 @@ test('a stored shraddha from a death opens, and is saved again whole', async () 
   await openApp('/reminders', phone);
   await press(/Buwa/);
   await press('Save');
-  expect(stored(phone, `reminder.${storedShraddha.id}`)).toEqual(storedShraddha);
+  expect(stored(phone, `reminder.${storedShraddha.id}`)).toEqual({ ...storedShraddha, version: 2 });
   expect(ringDays(phone)).toEqual([expect.stringMatching('2084-06')]);
 });
 

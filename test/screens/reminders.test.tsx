@@ -131,6 +131,7 @@ test('a shraddha asks which tithi, adds its Sorha day, and lets one year move', 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose the tithi first.');
   await press(/Ashwin Shukla Dashami/, 'radio');
   await press(/Sorha/, 'switch');
+  await press(/Before the barakhi/, 'switch');
   await press(/26 Ashwin 2081/);
   await press('25', 'radio');
   await press('Done');
@@ -199,7 +200,7 @@ test('Home shows the next three, and tells of a moved date until it has been see
   expect(screen.getByText('Aama’s birthday')).toBeTruthy();
   expect(screen.getByText('Ekadashi fast')).toBeTruthy();
   expect(screen.queryByText(/Sita’s wedding/)).toBeNull();
-  await press(/New calendar data changed/);
+  await press(/changed the date of a reminder/);
   expect(screen.getByText(/“Aama’s birthday” moved from 10 January 2028 to 11 January 2028/)).toBeTruthy();
   await press('Got it');
   expect(phone.storage.items.get('reminders.expected')).not.toContain('shift');
