@@ -24,8 +24,8 @@ import { useToday } from '@/lib/time/use-time';
 
 const SOON_DAYS = 1;
 
-/** Further off than this, a date needs its year. */
-const NEAR_DAYS = 180;
+/** Further off than this, a date needs its year more than a count of days. */
+const NEAR_DAYS = 30;
 
 type Props = Pick<ComponentProps<typeof Row>, 'onPress'> &
   Pick<TouchProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
@@ -64,8 +64,9 @@ export function ReminderRow({ item, brief, ...touch }: Props) {
 
   const { day } = eventClock(reminder, occurrence.day, f.zone);
   const away = day - today;
+  const near = Math.abs(away) <= NEAR_DAYS;
   const years = yearsLabel(item, almanac, f);
-  const date = `${f.weekdayShort(day)}, ${Math.abs(away) > NEAR_DAYS ? f.ad(day) : f.adShort(day)}`;
+  const date = `${f.weekdayShort(day)}, ${near ? f.adShort(day) : f.ad(day)}`;
   const clock = clockLabel({ reminder, occurrence }, f);
   const when = joined(
     brief ? `${f.weekday(day)}, ${clock}` : joined(date, clock),
@@ -93,7 +94,7 @@ export function ReminderRow({ item, brief, ...touch }: Props) {
       title={title}
       detail={when}
       leading={<DateBlock day={day} />}
-      aside={soon ? <Pill tone="saffron" label={f.daysAway(away)} /> : f.daysAway(away)}
+      aside={soon ? <Pill tone="saffron" label={f.daysAway(away)} /> : (brief || near) && f.daysAway(away)}
     >
       {!!why && (
         <Text variant="caption" tone="soft">

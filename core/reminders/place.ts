@@ -21,7 +21,7 @@ export const isUndecided = ({ repeat, follows }: Rule) => !follows && PLACED_REP
 export function firstDifference(
   rule: Rule & Timing,
   present: Present,
-): (Record<Follows, DayNumber> & Pick<Occurrence, 'festival'>) | undefined {
+): (Record<Follows, DayNumber> & Pick<Occurrence, 'festival' | 'step'>) | undefined {
   if (!dependsOnPlace(rule, present)) return undefined;
   const count = rule.repeat === 'firstYear' ? Infinity : DATES_COMPARED;
   const here = coming({ ...rule, follows: 'city' }, count + 1, present);
@@ -33,7 +33,7 @@ export function firstDifference(
         Math.abs(other.day - day) <= MOST_DAYS_APART,
     );
     if (near[0] && near.every((other) => other.day !== day))
-      return { nepal: day, city: near[0].day, festival };
+      return { nepal: day, city: near[0].day, festival, step };
   }
   return undefined;
 }

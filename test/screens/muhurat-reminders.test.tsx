@@ -22,7 +22,7 @@ test('a possible day opens with its window and label, and Add reminder is for th
 test('a published day offers its windows, and one after midnight leads back to the day that lists it', async () => {
   const { notifications } = await openApp('/day/2083-10-04');
   await press('Add reminder');
-  await press(/5 Magh, 3:44 am/);
+  await press(/5 Magh, 3:44/);
   await press('Save');
   const [notice] = notifications.scheduled();
   expect(notice.body).toBe('Tomorrow, 3:44 am · Tuesday, 5 Magh 2083');
@@ -58,6 +58,7 @@ test('abroad, a local time goes with the local weekday, in the notification and 
     },
   ]);
   await resumeAt(phone, '2027-01-25T09:00-08:00');
+  await press('Reminders', 'tab');
   expect(screen.getByRole('button', { name: /Bibaha muhurat/ })).toHaveTextContent(
     /Mon, 25 Jan · 9:07 pm · 12 Magh, 10:52 am Nepal time.*Today/,
   );

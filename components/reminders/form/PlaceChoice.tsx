@@ -7,7 +7,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { formStrings } from '@/lib/reminders/form-strings';
 import { reminderStrings } from '@/lib/reminders/strings';
 import { usePresent } from '@/lib/reminders/use-reminders';
-import { bothDates } from '@/lib/reminders/wording';
+import { bothDates, joined, stepLabel } from '@/lib/reminders/wording';
 
 import type { ReminderFormState } from './use-reminder-form';
 
@@ -27,7 +27,10 @@ export function PlaceChoice({ form: { draft, difference, follows, onChange } }: 
           <OptionRow
             key={option}
             title={titles[option]}
-            detail={difference && bothDates(difference[option], f)}
+            detail={
+              difference &&
+              joined(difference.step && stepLabel(difference.step, f), bothDates(difference[option], f))
+            }
             selected={option === follows}
             onPress={() => onChange({ follows: option })}
           />
