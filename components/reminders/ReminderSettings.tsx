@@ -6,7 +6,7 @@ import { Row, SwitchRow } from '@/components/ui/Rows';
 import { isoDate, isoTime } from '@/core/dates/iso';
 import { DAY_MINUTES } from '@/core/dates/types';
 import { USUAL_MINUTE } from '@/core/reminders/draft';
-import { MAJOR_FESTIVALS_ID, reminderSchema } from '@/core/reminders/reminder';
+import { MAJOR_FESTIVALS_ID, minuteOf, reminderSchema } from '@/core/reminders/reminder';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { morningOf } from '@/lib/reminders/records';
@@ -78,7 +78,7 @@ export function ReminderSettings() {
           <Row
             icon="time-outline"
             title={t.morningTime}
-            detail={f.digits(morning.time)}
+            detail={f.clock(minuteOf(morning.time))}
             onPress={() => setPicking(true)}
           />
         )}
