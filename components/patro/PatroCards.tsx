@@ -10,7 +10,7 @@ import { mayHaveMoonFast } from '@/core/day/moon-fast';
 import { paranasOf } from '@/core/day/parana';
 import { sankrantiOf } from '@/core/day/sankranti';
 import { useFormat } from '@/lib/i18n/use-i18n';
-import type { TimeCardWords } from '@/lib/patro/types';
+import type { TimeCardWords } from '@/lib/patro/words/types';
 import type { Patro } from '@/lib/patro/use-patro';
 import { EclipseCard, EclipseRow } from './EclipseCard';
 import { TermTiles } from './Term';

@@ -5,7 +5,7 @@ import type { Instant } from '@/core/dates/types';
 import { holds } from '@/core/day/local-day';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { patroStrings } from '@/lib/patro/strings';
-import type { PatroFact, PatroTable, Quality, TimedWords } from '@/lib/patro/types';
+import type { PatroFact, PatroTable, Quality, TimedWords } from '@/lib/patro/words/types';
 import type { GrahaTable } from '@/lib/patro/words/grahas';
 import { classes } from '@/lib/theme/classes';
 import { useNow } from '@/lib/time/use-time';

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { FactTiles } from '@/components/ui/Tiles';
 import { Touch } from '@/components/ui/Touch';
-import type { PatroFact, TermWords } from '@/lib/patro/types';
+import type { PatroFact, TermWords } from '@/lib/patro/words/types';
 import { classes } from '@/lib/theme/classes';
 
 /** Explains a term on a tap. */

@@ -12,7 +12,7 @@ import { eventWords } from '@/lib/day/words/occasions';
 import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
 import { patroStrings } from './strings';
-import type { PatroTable, TimedWords } from './types';
+import type { PatroTable, TimedWords } from './words/types';
 import { timeCards } from './words/cards';
 import { eclipseWords } from './words/eclipse';
 import { astaFacts, grahaTable } from './words/grahas';

@@ -7,8 +7,8 @@ import { paranasOf } from '@/core/day/parana';
 import { sankrantiOf } from '@/core/day/sankranti';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
-import { termWords, type Term } from '../terms';
-import type { PatroFact, TimeCardWords } from '../types';
+import { termWords, type Term } from './terms';
+import type { PatroFact, TimeCardWords } from './types';
 import { placeName } from './place';
 import { momentFact } from './sun-and-moon';
 

@@ -4,8 +4,8 @@ import type { LocalEclipse, Sighting } from '@/core/day/eclipse';
 import { magnitudeOf } from '@/core/sky/eclipse-types';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
-import { termWords } from '../terms';
-import type { PatroFact } from '../types';
+import { termWords } from './terms';
+import type { PatroFact } from './types';
 import { placeName } from './place';
 import { momentFact } from './sun-and-moon';
 

@@ -7,8 +7,8 @@ import { GRAHA_NAMES } from '@/core/sky/graha-names';
 import { twoDigits } from '@/core/text/digits';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
-import { termWords } from '../terms';
-import type { PatroFact, TermWords } from '../types';
+import { termWords } from './terms';
+import type { PatroFact, TermWords } from './types';
 
 const strings = defineStrings({
   en: {

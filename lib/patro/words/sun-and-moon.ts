@@ -16,8 +16,8 @@ import { nepalSambatWords, seasonWords } from '@/lib/day/words/year';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
 import { samvatsaraName } from '@/core/almanac/panchanga/cycle-names';
-import { termWords, type Term } from '../terms';
-import type { PatroFact } from '../types';
+import { termWords, type Term } from './terms';
+import type { PatroFact } from './types';
 
 const strings = defineStrings({ en: { none: 'None this day' }, ne: { none: 'यस दिन हुँदैन' } });
 

@@ -8,8 +8,8 @@ import { choghadiyasOf, horasOf, isGoodChoghadiya, type Period, type Periods } f
 import { GRAHA_NAMES } from '@/core/sky/graha-names';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
-import { termWords, type Term } from '../terms';
-import type { PatroTable, Quality, TimedWords } from '../types';
+import { termWords, type Term } from './terms';
+import type { PatroTable, Quality, TimedWords } from './types';
 
 const strings = defineStrings({
   en: {

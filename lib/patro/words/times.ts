@@ -8,8 +8,8 @@ import { endWords } from '@/lib/day/words/ends';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
 import { anandadiName } from '@/core/almanac/panchanga/cycle-names';
-import { termWords, type Term } from '../terms';
-import type { PatroFact, Quality } from '../types';
+import { termWords, type Term } from './terms';
+import type { PatroFact, Quality } from './types';
 
 const strings = defineStrings({
   en: {

@@ -1,5 +1,5 @@
 import { patroStrings } from '@/lib/patro/strings';
-import { termStrings } from '@/lib/patro/terms';
+import { termStrings } from '@/lib/patro/words/terms';
 
 export const OFFLINE_TOURS = {
   async 'the full patro'({ page, visit, inspect, words }) {
