@@ -6,7 +6,8 @@ export type Hand = (typeof HANDS)[number];
 export const LINE_NAMES = ['heart', 'head', 'life', 'fate'] as const;
 export type LineName = (typeof LINE_NAMES)[number];
 
-export const NO_HAND_REASONS = ['no-hand', 'back-of-hand', 'closed-hand'] as const;
+/** Why a photo shows no palm that can be read. */
+export const NO_HAND_REASONS = ['no-hand', 'back-of-hand', 'closed-hand', 'too-far', 'too-soft'] as const;
 export type NoHandReason = (typeof NO_HAND_REASONS)[number];
 
 /** The longest edge, in pixels, of the photo that the app uploads and the server reads. */
@@ -33,6 +34,10 @@ export const palmAnalysisSchema = z.object({
   hand: handSchema,
   /** MediaPipe's 21 points, in its order. One that is off the photo lies on its edge, with `inFrame` false. */
   landmarks: z.array(z.extend(pointSchema, { label: z.string(), inFrame: z.boolean() })),
+  /** The hand's type and its most unusual traits. The first release saved readings without one. */
+  portrait: z.optional(
+    z.object({ title: z.string(), titleNe: z.string(), text: z.string(), textNe: z.string() }),
+  ),
   lines: z.array(lineSchema),
   fingers: z.string(),
   fingersNe: z.string(),

@@ -26,10 +26,6 @@ export function pathLength(points: readonly Point[]): number {
   return sum(points.slice(1).map((point, index) => distance(point, points[index]!)));
 }
 
-export function degreesBetween(a: Point, b: Point): number {
-  return (Math.abs(Math.atan2(cross(a, b), dot(a, b))) * 180) / Math.PI;
-}
-
 export function place({ origin, right, down }: Frame, { x, y }: Point): Point {
   return { x: origin.x + x * right.x + y * down.x, y: origin.y + x * right.y + y * down.y };
 }

@@ -12,7 +12,7 @@ export interface PalmTask {
 
 export type PalmOutcome = PalmResponse | PhotoProblem;
 
-/** How many photos may wait for each worker. A full queue clears in a second or two. */
+/** How many photos may wait for each worker. A full queue clears in a few seconds. */
 export const QUEUE_PER_WORKER = 8;
 
 interface PoolOptions {

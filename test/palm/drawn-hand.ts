@@ -32,12 +32,19 @@ const FOLDED: Digit[] = [
   [550, 470, 520, 640, 62],
 ];
 
+/** Shade that runs up the palm where a fate line would. */
+export const SHADES = {
+  'the hollow of the hand': { path: 'M432 600h34v220h-34z', softness: 8 },
+  'the edge of a shadow': { path: 'M428 420H700V900H458z', softness: 2 },
+};
+
 export interface Drawing {
   creases?: Creases;
   hand?: Hand;
   /** Folds two fingers over the palm. */
   closed?: boolean;
   skin?: string;
+  shade?: { path: string; softness: number };
 }
 
 const INK = '#401808';
@@ -64,15 +71,25 @@ function folded(finger: Digit, skin: string): string {
 }
 
 /** A hand with creases at known places, as a JPEG. The real models accept it. */
-export function drawHand({ creases = CREASES, hand = 'left', closed, skin = '#dca484' }: Drawing = {}) {
+export function drawHand({
+  creases = CREASES,
+  hand = 'left',
+  closed,
+  skin = '#dca484',
+  shade,
+}: Drawing = {}) {
   const lines = Object.values(creases).map(([x, y, ...rest]) => `M${x} ${y}C${rest.join(' ')}`);
   const [spread, curled] = closed ? [SPREAD.slice(0, 3), FOLDED] : [SPREAD, []];
+  const shadow = shade
+    ? `<filter id="soft" filterUnits="userSpaceOnUse"><feGaussianBlur stdDeviation="${shade.softness}"/></filter>
+      <path d="${shade.path}" fill="black" opacity="0.3" filter="url(#soft)"/>`
+    : '';
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" fill="none" stroke-linecap="round">
     <rect width="100%" height="100%" fill="#28343c"/>
     <path fill="${skin}" d="M276 460Q420 400 520 470L578 510C596 620 580 780 520 870L524 1024H312L314 880C260 850 210 780 186 722L236 660Q272 660 274 590Z"/>
     ${spread.map((each) => digit(each, skin, false)).join('')}
     <path d="${lines.join('')}" stroke="${INK}" stroke-width="4" opacity="0.35"/>
-    ${curled.map((each) => folded(each, skin)).join('')}
+    ${curled.map((each) => folded(each, skin)).join('')}${shadow}
   </svg>`;
   return sharp(Buffer.from(svg))
     .flop(hand === 'right')

@@ -12,3 +12,10 @@ export async function readPalm(url: string, photo: Uint8Array, hand?: string): P
   if (!response.ok) throw new Error(await response.text());
   return palmResponseSchema.parse(await response.json());
 }
+
+/** All the English of an answer. */
+export function wordsOf(answer: PalmResponse): string {
+  if (!answer.handFound) return answer.reason;
+  const { portrait, lines, fingers, thumb } = answer;
+  return [portrait?.title, portrait?.text, ...lines.map(({ summary }) => summary), fingers, thumb].join('\n');
+}

@@ -14,10 +14,16 @@ export interface Sighting {
   palmChance: number;
 }
 
-export async function sightHand(model: Model, picture: Picture, gain: number, crop: Crop): Promise<Sighting> {
+export async function sightHand(
+  model: Model,
+  picture: Picture,
+  gain: number,
+  crop: Crop,
+  sample = resample,
+): Promise<Sighting> {
   const frame = frameOf(crop, SIZE);
   const [xyz, presence, handedness] = await model(
-    resample(picture, frame, { size: SIZE, gain, outside: 'edge' }),
+    sample(picture, frame, { size: SIZE, gain, outside: 'edge' }),
   );
   const inCrop = LANDMARK_LABELS.map((_, at) => ({ x: xyz![at * 3]!, y: xyz![at * 3 + 1]! }));
   const rightChance = handedness![0]!;

@@ -1,8 +1,8 @@
 import { MAX_SWERVE, SWERVES, type Corridor } from './corridors';
 
 const SWERVE_COST = 0.01;
-const TURN_COST = 0.15;
-const MAX_TURN = 3;
+export const TURN_COST = 0.15;
+export const MAX_TURN = 3;
 const OFF_CENTRE_COST = 0.3;
 /** A path this far in debt is given up, so a crease that starts too late cannot be padded out to fit. */
 const MOST_DEBT = 2;
@@ -12,6 +12,10 @@ export interface Path {
   /** The station of its first lane. */
   start: number;
   lanes: number[];
+  /** What each step of the corridor earns. */
+  gains: Float32Array;
+  /** The score of the best path that ends with each step. */
+  scores: Float32Array;
 }
 
 /**
@@ -22,6 +26,7 @@ export function bestPath(corridor: Corridor, evidence: Float32Array, ceilings: F
   const { lanes, stations, lastStart, firstEnd, breakEven } = corridor;
   const [swerves, maxSwerve] = [SWERVES, MAX_SWERVE];
   const scores = new Float32Array(evidence.length).fill(-Infinity);
+  const gains = new Float32Array(evidence.length);
   const previous = new Int32Array(evidence.length);
   let score = -Infinity;
   let last = -1;
@@ -45,7 +50,8 @@ export function bestPath(corridor: Corridor, evidence: Float32Array, ceilings: F
             from = straight + turn;
           }
         }
-        best += Math.min(evidence[step]!, ceilings[node]!) - cost - SWERVE_COST * swerve * swerve;
+        gains[step] = Math.min(evidence[step]!, ceilings[node]!) - cost - SWERVE_COST * swerve * swerve;
+        best += gains[step]!;
         if (best < -MOST_DEBT) continue;
         scores[step] = best;
         previous[step] = from;
@@ -62,5 +68,6 @@ export function bestPath(corridor: Corridor, evidence: Float32Array, ceilings: F
   for (let step = last; step >= 0; step = previous[step]!) steps.unshift(step);
   const nodes = steps.map((step) => Math.floor(step / swerves));
   nodes.unshift(nodes[0]! - lanes - ((steps[0]! % swerves) - maxSwerve));
-  return { score, start: Math.floor(nodes[0]! / lanes), lanes: nodes.map((node) => node % lanes) };
+  const start = Math.floor(nodes[0]! / lanes);
+  return { score, start, lanes: nodes.map((node) => node % lanes), gains, scores };
 }

@@ -1,4 +1,4 @@
-import { fitFrame, minus, type Frame } from '../geometry';
+import { fitFrame, type Frame } from '../geometry';
 import type { Landmarks } from '../hand/joints';
 
 /**
@@ -16,11 +16,6 @@ const PINS = [
   { landmark: 13, x: 154, y: 56 },
   { landmark: 17, x: 189, y: 80 },
 ];
-
-export const CHART_PALM_LENGTH = 190;
-
-/** From the index finger’s knuckle to the little finger’s. */
-export const CHART_KNUCKLE_ROW = minus(PINS[5]!, PINS[2]!);
 
 /** Places the chart on the picture. The fit mirrors a right hand by itself. */
 export function chartFrame(landmarks: Landmarks): Frame {

@@ -127,11 +127,11 @@ export const CORRIDORS: Record<LineName, Corridor> = {
 };
 
 /** How much each step of a corridor looks like a piece of a crease: about 1 on bare skin, and 4 at most. */
-export function evidenceIn({ probes }: Corridor, relief: Float32Array): Float32Array {
+export function evidenceIn({ probes }: Corridor, depth: (index: number) => number): Float32Array {
   const evidence = new Float32Array(probes.length / PROBES);
   for (let step = 0, at = 0; step < evidence.length; step++) {
     let total = 0;
-    for (let probe = 0; probe < PROBES; probe++) total += Math.sqrt(relief[probes[at++]!]!);
+    for (let probe = 0; probe < PROBES; probe++) total += Math.sqrt(depth(probes[at++]!));
     evidence[step] = total / PROBES;
   }
   return evidence;

@@ -1,5 +1,5 @@
 import { clamp, type Frame, type Point } from '../geometry';
-import { resample, type Picture } from '../picture';
+import { resampleFinely, type Picture } from '../picture';
 import { blur } from './blur';
 import { CHART } from './chart';
 import { findSkin } from './skin';
@@ -79,12 +79,31 @@ function sound(depths: Float32Array, height: Float32Array, sigma: number, skin: 
   }
 }
 
-/**
- * The charted palm as a landscape in which creases are valleys: for each pixel and direction, the depth
- * of the valley that runs that way, in grains of this skin.
- */
-export function reliefOf(picture: Picture, frame: Frame): Float32Array {
-  const rgb = resample(picture, frame, { size: SIZE, gain: 1 / 255, outside: 'edge' });
+/** The skin is level again this many chart pixels to each side of a crease. */
+const BANK = 3.5;
+
+/** How far a point lies below both of its banks, beyond what the wider hollow around it explains. */
+function narrowDepths(height: Float32Array, grain: number) {
+  return (index: number): number => {
+    const [at, way] = [Math.floor(index / DIRECTIONS), index % DIRECTIONS];
+    const toBank = Math.round(BANK * NORMAL_Y[way]!) * SIZE + Math.round(BANK * NORMAL_X[way]!);
+    const rise = (banks: number) => (height[at + banks * toBank] ?? height[at]!) - height[at]!;
+    // A rounded hollow rises three times as much from one bank's distance to two as from none to one.
+    const hollow = Math.max(0, (rise(2) - rise(1) + rise(-2) - rise(-1)) / 6);
+    return Math.max(0, Math.min(rise(1), rise(-1)) - 2 * hollow) / grain;
+  };
+}
+
+/** For each pixel and direction, the depth of the valley that runs that way, in grains of this skin. */
+export interface Relief {
+  depth(index: number): number;
+  /** Of narrow valleys alone: a hollow's shade is too wide to count, and a shadow's edge has only one bank. */
+  narrowDepth(index: number): number;
+}
+
+/** The charted palm as a landscape in which creases are valleys. */
+export function reliefOf(picture: Picture, frame: Frame): Relief {
+  const rgb = resampleFinely(picture, frame, { size: SIZE, gain: 1 / 255, outside: 'edge' });
   const skin = findSkin(rgb, picture, frame);
 
   // Creases show best in green, which blood absorbs. The logarithm makes them as deep in shade as in light.
@@ -92,6 +111,11 @@ export function reliefOf(picture: Picture, frame: Frame): Float32Array {
   for (let at = 0; at < logGreen.length; at++) logGreen[at] = Math.log(rgb[at * 3 + 1]! + 0.04);
 
   const depths = new Float32Array(SIZE * SIZE * DIRECTIONS);
-  for (const sigma of SIGMAS) sound(depths, blur(logGreen, sigma), sigma, skin);
-  return depths;
+  const heights = SIGMAS.map((sigma) => blur(logGreen, sigma));
+  SIGMAS.forEach((sigma, at) => sound(depths, heights[at]!, sigma, skin));
+  const narrow = narrowDepths(heights[0]!, grainOf(heights[0]!, SIGMAS[0]!, skin));
+  return {
+    depth: (index) => depths[index]!,
+    narrowDepth: (index) => depths[index]! && Math.min(depths[index]!, 1.5 * narrow(index)),
+  };
 }

@@ -1,7 +1,7 @@
 import { LINE_NAMES, type LineName } from '@/core/api/palm';
 import { distance, sum, type Frame, type Point } from '../geometry';
 import type { Picture } from '../picture';
-import { bestPath } from './best-path';
+import { bestPath, type Path } from './best-path';
 import { CORRIDORS, evidenceIn, pointAt } from './corridors';
 import { ceilingsBeside } from './neighbours';
 import { reliefOf } from './relief';
@@ -12,13 +12,15 @@ export interface TracedLine {
   clarity: 'clear' | 'faint';
   /** On the chart. */
   points: Point[];
+  path: Path;
 }
 
 /** The best path through noise alone scores about half of this. */
 const SEEN_SCORE = 3;
 /** A long, shallow path that earns less is the shade in the hollow of the hand. */
 const SEEN_SCORE_PER_STEP = 0.25;
-const CLEAR_SCORE = 8;
+/** The fate line is finer than the others, and only its narrow part is scored. */
+const CLEAR_SCORES: Record<LineName, number> = { heart: 8, head: 8, life: 8, fate: 5 };
 
 /** Many hands have no fate line, so a main line has the better claim to a crease. */
 const FATE_WEIGHT = 0.6;
@@ -45,7 +47,7 @@ function withLine(lines: TracedLine[], name: LineName, evidence: Float32Array): 
   const { score, start, lanes } = path;
   if (score < Math.max(SEEN_SCORE, SEEN_SCORE_PER_STEP * lanes.length)) return lines;
   const points = smooth(lanes).map((lane, at) => pointAt(corridor.stations[start + at]!, lane));
-  return [...lines, { name, score, points, clarity: score >= CLEAR_SCORE ? 'clear' : 'faint' }];
+  return [...lines, { name, score, points, path, clarity: score >= CLEAR_SCORES[name] ? 'clear' : 'faint' }];
 }
 
 function worth(lines: TracedLine[]): number {
@@ -59,7 +61,9 @@ function worth(lines: TracedLine[]): number {
 /** The lines that the picture shows: of several ways to name its creases, the one that explains most. */
 export function traceLines(picture: Picture, chart: Frame): TracedLine[] {
   const relief = reliefOf(picture, chart);
-  const evidence = new Map(LINE_NAMES.map((name) => [name, evidenceIn(CORRIDORS[name], relief)]));
+  // The fate line runs up the hollow of the hand, where shade lies too.
+  const depthFor = (name: LineName) => (name === 'fate' ? relief.narrowDepth : relief.depth);
+  const evidence = new Map(LINE_NAMES.map((name) => [name, evidenceIn(CORRIDORS[name], depthFor(name))]));
 
   // Orders that begin alike share that work.
   const traced = new Map<string, TracedLine[]>([['', []]]);
@@ -71,5 +75,7 @@ export function traceLines(picture: Picture, chart: Frame): TracedLine[] {
     return lines;
   }
 
-  return ORDERS.map(inOrder).reduce((best, lines) => (worth(lines) > worth(best) ? lines : best));
+  const named = ORDERS.map(inOrder).reduce((best, lines) => (worth(lines) > worth(best) ? lines : best));
+  // Every hand has the main lines, but a faint fate line may be only a JPEG's noise.
+  return named.filter(({ name, clarity }) => name !== 'fate' || clarity === 'clear');
 }

@@ -1,84 +1,132 @@
+import type { HandMeasures } from './measures';
 import type { Trait } from './traits';
 
-// The pose of a hand moves these measures nearly as much as its build does, so the middle bands are wide.
+/** It is read only as part of the hand's type. */
+export const PALM_WIDTH = { typical: 61.9, margin: 3.8 };
 
-export const FINGER_LENGTH: Trait = [
-  {
-    below: 80,
-    en: ['The fingers are short: the middle one is #% of the palm’s length', 'quick action'],
-    ne: ['औंलाहरू छोटा छन्: माझी औंला हत्केलाको लम्बाइको #% छ', 'छिटो काम थाल्ने स्वभाव'],
+export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait> = {
+  fingerLength: {
+    part: 'fingers',
+    typical: 87.4,
+    margin: 4.7,
+    low: {
+      hands: 6,
+      en: {
+        seen: 'The fingers are short for the palm',
+        meaning: 'quick action',
+        you: 'You would rather make a start than wait for the perfect plan',
+      },
+      ne: {
+        seen: 'हत्केलाको तुलनामा औंलाहरू छोटा छन्',
+        meaning: 'छिटो काम थाल्ने स्वभाव',
+        you: 'सबै कुरा मिल्ने दिन पर्खनुभन्दा काम थालिहाल्न रुचाउनुहुन्छ',
+      },
+    },
+    high: {
+      hands: 6,
+      en: {
+        seen: 'The fingers are long for the palm',
+        meaning: 'attention to detail',
+        you: 'You notice the small things that others pass by',
+      },
+      ne: {
+        seen: 'हत्केलाको तुलनामा औंलाहरू लामा छन्',
+        meaning: 'मसिना कुरामा ध्यान दिने बानी',
+        you: 'अरूले याद नगर्ने साना कुरा पनि तपाईंको नजरबाट छुट्दैनन्',
+      },
+    },
   },
-  {
-    below: 96,
-    en: ['The fingers are of middling length: the middle one is #% of the palm’s', 'a sense of proportion'],
-    ne: ['औंलाहरू मध्यम छन्: माझी औंला हत्केलाको लम्बाइको #% छ', 'सन्तुलित दृष्टिकोण'],
+  indexToRing: {
+    part: 'fingers',
+    typical: 98.4,
+    margin: 2.7,
+    low: {
+      hands: 6,
+      en: {
+        seen: 'The ring finger, Surya’s, is longer than the index',
+        meaning: 'creativity',
+        you: 'You like to give things a touch of your own',
+      },
+      ne: {
+        seen: 'सूर्यसँग सम्बन्धित साहिँली औंला चोर औंलाभन्दा लामो छ',
+        meaning: 'सिर्जनशीलता',
+        you: 'जुन काममा पनि आफ्नै छाप छोड्न मन पराउनुहुन्छ',
+      },
+    },
+    high: {
+      hands: 5,
+      en: {
+        seen: 'The index finger, Guru’s, is longer than the ring finger',
+        meaning: 'leadership',
+        you: 'When something needs arranging, people look to you',
+      },
+      ne: {
+        seen: 'बृहस्पतिसँग सम्बन्धित चोर औंला साहिँली औंलाभन्दा लामो छ',
+        meaning: 'नेतृत्व क्षमता',
+        you: 'कामको चाँजोपाँजो मिलाउनुपर्दा सबैले तपाईंलाई सम्झन्छन्',
+      },
+    },
   },
-  {
-    en: ['The fingers are long: the middle one is #% of the palm’s length', 'attention to detail'],
-    ne: ['औंलाहरू लामा छन्: माझी औंला हत्केलाको लम्बाइको #% छ', 'मसिना कुरामा ध्यान दिने बानी'],
+  littleToRing: {
+    part: 'fingers',
+    typical: 80.3,
+    margin: 2.5,
+    low: {
+      hands: 7,
+      en: {
+        seen: 'The little finger, Budha’s, is short',
+        meaning: 'measured speech',
+        you: 'You listen first, so your words carry weight',
+      },
+      ne: {
+        seen: 'बुधसँग सम्बन्धित कान्छी औंला छोटो छ',
+        meaning: 'सोचेर बोल्ने बानी',
+        you: 'पहिले सुनेर मात्र बोल्नुहुन्छ, त्यसैले तपाईंको कुरामा वजन हुन्छ',
+      },
+    },
+    high: {
+      hands: 5,
+      en: {
+        seen: 'The little finger, Budha’s, is long',
+        meaning: 'eloquence',
+        you: 'The right words come easily to you',
+      },
+      ne: {
+        seen: 'बुधसँग सम्बन्धित कान्छी औंला लामो छ',
+        meaning: 'बोल्ने कला',
+        you: 'मीठो बोलीले अरूको मन जित्न सक्नुहुन्छ',
+      },
+    },
   },
-];
-
-/** By the index finger's length as a percentage of the ring finger's. */
-export const INDEX_TO_RING: Trait = [
-  {
-    below: 96,
-    en: ['The ring finger, Surya’s, is longer than the index', 'creativity'],
-    ne: ['सूर्यसँग सम्बन्धित साहिँली औंला चोर औंलाभन्दा लामो छ', 'सिर्जनशीलता'],
+  thumbLength: {
+    part: 'thumb',
+    typical: 57.6,
+    margin: 4,
+    low: {
+      hands: 3,
+      en: {
+        seen: 'The thumb is short for the palm',
+        meaning: 'an easy-going nature',
+        you: 'You are easy company, and quick to meet others halfway',
+      },
+      ne: {
+        seen: 'हत्केलाको तुलनामा बुढी औंला छोटो छ',
+        meaning: 'मिलनसार स्वभाव',
+        you: 'जोसँग पनि सजिलै घुलमिल हुन सक्नुहुन्छ',
+      },
+    },
+    high: {
+      hands: 4,
+      en: {
+        seen: 'The thumb is long for the palm',
+        meaning: 'a strong will',
+        you: 'Once you have made up your mind, you see it through',
+      },
+      ne: {
+        seen: 'हत्केलाको तुलनामा बुढी औंला लामो छ',
+        meaning: 'प्रबल इच्छाशक्ति',
+        you: 'एक पटक अठोट गरेपछि काम पूरा गरेरै छोड्नुहुन्छ',
+      },
+    },
   },
-  {
-    below: 104,
-    en: ['The index and ring fingers are about equal', 'quiet confidence'],
-    ne: ['चोर र साहिँली औंला लगभग बराबर छन्', 'शान्त आत्मविश्वास'],
-  },
-  {
-    en: ['The index finger, Guru’s, is longer than the ring finger', 'leadership'],
-    ne: ['बृहस्पतिसँग सम्बन्धित चोर औंला साहिँली औंलाभन्दा लामो छ', 'नेतृत्व क्षमता'],
-  },
-];
-
-export const LITTLE_TO_RING: Trait = [
-  {
-    below: 85,
-    en: ['The little finger, Budha’s, is #% as long as the ring finger', 'measured speech'],
-    ne: ['बुधसँग सम्बन्धित कान्छी औंला साहिँली औंलाको #% छ', 'सोचेर बोल्ने बानी'],
-  },
-  {
-    en: ['The little finger, Budha’s, is long, #% of the ring finger', 'eloquence'],
-    ne: ['बुधसँग सम्बन्धित कान्छी औंला लामो छ, साहिँली औंलाको #%', 'बोल्ने कला'],
-  },
-];
-
-export const THUMB_LENGTH: Trait = [
-  {
-    below: 53,
-    en: ['The thumb is short, #% of the palm’s length', 'an easy-going nature'],
-    ne: ['बुढी औंला छोटो छ, हत्केलाको लम्बाइको #%', 'मिलनसार स्वभाव'],
-  },
-  {
-    below: 64,
-    en: ['The thumb is of middling length, #% of the palm’s', 'a firm but flexible will'],
-    ne: ['बुढी औंला मध्यम छ, हत्केलाको लम्बाइको #%', 'दृढ तर लचिलो इच्छाशक्ति'],
-  },
-  {
-    en: ['The thumb is long, #% of the palm’s length', 'a strong will'],
-    ne: ['बुढी औंला लामो छ, हत्केलाको लम्बाइको #%', 'प्रबल इच्छाशक्ति'],
-  },
-];
-
-export const THUMB_OPENING: Trait = [
-  {
-    below: 25,
-    en: ['In this photo it is held close, #° from the index finger', 'carefulness'],
-    ne: ['फोटोमा बुढी र चोर औंलाबीचको कोण #° मात्र छ', 'होसियारी'],
-  },
-  {
-    below: 50,
-    en: ['In this photo it opens #° from the index finger', 'openness within limits'],
-    ne: ['फोटोमा बुढी र चोर औंलाबीचको कोण #° छ', 'सन्तुलित खुलापन'],
-  },
-  {
-    en: ['In this photo it opens wide, #° from the index finger', 'generosity'],
-    ne: ['फोटोमा बुढी र चोर औंलाबीचको कोण फराकिलो (#°) छ', 'उदारता'],
-  },
-];
+};

@@ -1,133 +1,128 @@
-import type { LineName } from '@/core/api/palm';
+import type { LineMeasures } from './measures';
 import type { Trait } from './traits';
 
-/** By 0 for a faint line and 1 for a clear one. */
-export const CLARITY: Record<LineName, Trait> = {
-  heart: [
-    {
-      below: 1,
-      en: ['The line is faint in this photo', 'a sensitive heart'],
-      ne: ['यो फोटोमा रेखा मधुरो छ', 'संवेदनशील मन'],
+export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
+  heartRise: {
+    part: 'heart',
+    typical: 33.5,
+    margin: 2.9,
+    low: {
+      hands: 8,
+      en: {
+        seen: 'It runs nearly level below the fingers',
+        meaning: 'composure',
+        you: 'You show that you care by what you do, more than by what you say',
+      },
+      ne: { seen: 'रेखा औंलाहरूमुनि लगभग तेर्सो गएको छ', meaning: 'संयम', you: 'माया बोलीले भन्दा व्यवहारले देखाउनुहुन्छ' },
     },
-    { en: ['The line is clearly marked', 'strong feelings'], ne: ['रेखा स्पष्ट छ', 'गहिरो भावना'] },
-  ],
-  head: [
-    {
-      below: 1,
-      en: ['The line is faint in this photo', 'a receptive mind'],
-      ne: ['यो फोटोमा रेखा मधुरो छ', 'ग्रहणशील बुद्धि'],
+    high: {
+      hands: 8,
+      en: {
+        seen: 'It climbs steeply towards the fingers',
+        meaning: 'an expressive nature',
+        you: 'Those you love are never left guessing',
+      },
+      ne: {
+        seen: 'रेखा औंलातिर ठाडो उक्लिएको छ',
+        meaning: 'मनको कुरा खुलेर भन्ने स्वभाव',
+        you: 'आफ्ना मान्छेसँग मनको कुरा खुलेर भन्नुहुन्छ',
+      },
     },
-    { en: ['The line is clearly marked', 'concentration'], ne: ['रेखा स्पष्ट छ', 'एकाग्रता'] },
-  ],
-  life: [
-    {
-      below: 1,
-      en: ['The line is faint in this photo', 'a gentle manner'],
-      ne: ['यो फोटोमा रेखा मधुरो छ', 'कोमल स्वभाव'],
+  },
+  headSlope: {
+    part: 'head',
+    typical: 34.1,
+    margin: 2.7,
+    low: {
+      hands: 6,
+      en: {
+        seen: 'It runs across the palm',
+        meaning: 'a practical mind',
+        you: 'You have a knack for finding what works',
+      },
+      ne: {
+        seen: 'रेखा हत्केलामा तेर्सो गएको छ',
+        meaning: 'व्यावहारिक सोच',
+        you: 'अप्ठ्यारो पर्दा काम लाग्ने उपाय निकाल्न सिपालु हुनुहुन्छ',
+      },
     },
-    { en: ['The line is clearly marked', 'a steady nature'], ne: ['रेखा स्पष्ट छ', 'स्थिर स्वभाव'] },
-  ],
-  fate: [
-    {
-      below: 1,
-      en: ['The line is faint in this photo', 'making your own way'],
-      ne: ['यो फोटोमा रेखा मधुरो छ', 'आफ्नो बाटो आफैं बनाउने स्वभाव'],
+    high: {
+      hands: 9,
+      en: {
+        seen: 'It slopes towards the wrist',
+        meaning: 'imagination',
+        you: 'You can picture things long before they exist',
+      },
+      ne: { seen: 'रेखा नाडीतिर ढल्केको छ', meaning: 'कल्पनाशीलता', you: 'तपाईंको मनमा नयाँ-नयाँ कल्पना फुरिरहन्छन्' },
     },
-    { en: ['The line is clearly marked', 'a steady course in work'], ne: ['रेखा स्पष्ट छ', 'कामको स्थिरता'] },
-  ],
+  },
+  // A line that seems short may only have faded in the photo, so shortness is never claimed.
+  headReach: {
+    part: 'head',
+    typical: 120.6,
+    margin: 9.7,
+    high: {
+      hands: 7,
+      en: {
+        seen: 'It is long, and reaches well past the middle of the palm',
+        meaning: 'thorough thinking',
+        you: 'You like to think a question through to its end',
+      },
+      ne: {
+        seen: 'यो लामो छ र हत्केलाको बीचभन्दा निकै पर पुगेको छ',
+        meaning: 'गहिरो सोचविचार',
+        you: 'कुराको जरैसम्म पुगेर सोच्ने तपाईंको बानी छ',
+      },
+    },
+  },
+  lifeArc: {
+    part: 'life',
+    typical: 107.3,
+    margin: 4.5,
+    low: {
+      hands: 6,
+      en: {
+        seen: 'It keeps close to the thumb',
+        meaning: 'a love of home',
+        you: 'You are happiest with your own people around you',
+      },
+      ne: {
+        seen: 'रेखा बुढी औंलाको नजिकबाट गएको छ',
+        meaning: 'घरप्रतिको लगाव',
+        you: 'घरपरिवारको साथमा सबैभन्दा बढी रमाउनुहुन्छ',
+      },
+    },
+    high: {
+      hands: 11,
+      en: {
+        seen: 'It sweeps wide around the thumb',
+        meaning: 'enthusiasm for new places',
+        you: 'New places and new faces bring out the best in you',
+      },
+      ne: {
+        seen: 'रेखाले बुढी औंलालाई फराकिलो गरी घेरेको छ',
+        meaning: 'नयाँ ठाउँप्रतिको उत्साह',
+        you: 'नयाँ ठाउँ र नयाँ साथीले तपाईंमा जाँगर भर्छन्',
+      },
+    },
+  },
+  // Any clear fate line counts. One that the photo does not show may still be there.
+  fateScore: {
+    part: 'fate',
+    typical: 0,
+    margin: 0,
+    high: {
+      hands: 5,
+      en: {
+        seen: 'A crease runs up the middle of the palm',
+        meaning: 'a steady course in work',
+        you: 'You like to know where your work is leading',
+      },
+      ne: {
+        seen: 'हत्केलाको बीचबाट माथितिर रेखा गएको छ',
+        meaning: 'कामको स्थिरता',
+        you: 'लक्ष्य तय गरेर त्यही बाटोमा लागिरहनुहुन्छ',
+      },
+    },
+  },
 };
-
-/** By the chart's x at the line's end. The index knuckle is at 73 and the middle one at 116. */
-export const HEART_END: Trait = [
-  {
-    below: 86,
-    en: ['It ends below the index finger', 'high ideals in love'],
-    ne: ['रेखा चोर औंलामुनि पुगेर टुङ्गिन्छ', 'प्रेममा उच्च आदर्श'],
-  },
-  {
-    below: 106,
-    en: ['It ends between the index and middle fingers', 'warmth guided by good sense'],
-    ne: ['रेखा चोर र माझी औंलाको बीचतिर टुङ्गिन्छ', 'विवेकपूर्ण माया'],
-  },
-  {
-    en: ['It goes no further than the middle finger', 'a self-contained heart'],
-    ne: ['रेखा माझी औंलाभन्दा पर पुग्दैन', 'आफैंमा सन्तुष्ट मन'],
-  },
-];
-
-/** By its greatest distance from its chord, as a percentage of the chord. */
-export const HEART_BOW: Trait = [
-  { below: 8, en: ['It runs nearly straight', 'composure'], ne: ['यो लगभग सीधा छ', 'संयम'] },
-  { en: ['It is curved', 'an expressive nature'], ne: ['यो घुमाउरो छ', 'मनको कुरा खुलेर भन्ने स्वभाव'] },
-];
-
-export const HEAD_LENGTH: Trait = [
-  {
-    below: 52,
-    en: ['It is short, about #% of the palm’s length', 'quick decisions'],
-    ne: ['यो छोटो छ, हत्केलाको लम्बाइको करिब #%', 'छिटो निर्णय गर्ने बानी'],
-  },
-  {
-    below: 72,
-    en: ['It is of middling length, about #% of the palm’s', 'timely judgement'],
-    ne: ['यो मध्यम छ, हत्केलाको लम्बाइको करिब #%', 'सोचेर समयमै निर्णय गर्ने बानी'],
-  },
-  {
-    en: ['It is long, about #% of the palm’s length', 'thorough thinking'],
-    ne: ['यो लामो छ, हत्केलाको लम्बाइको करिब #%', 'गहिरो सोचविचार'],
-  },
-];
-
-/** By the degrees between its chord and the row of knuckles. */
-export const HEAD_SLOPE: Trait = [
-  {
-    below: 18,
-    en: ['It runs across the palm', 'a practical mind'],
-    ne: ['रेखा हत्केलामा तेर्सो गएको छ', 'व्यावहारिक सोच'],
-  },
-  { en: ['It slopes towards the wrist', 'imagination'], ne: ['रेखा नाडीतिर ढल्केको छ', 'कल्पनाशीलता'] },
-];
-
-/** By the least gap between head and life lines, as a percentage of the palm's length. */
-export const HEAD_GAP: Trait = [
-  {
-    below: 3,
-    en: ['It meets the life line near its start', 'caution'],
-    ne: ['यो सुरुतिर जीवन रेखासँग जोडिएको छ', 'सतर्कता'],
-  },
-  {
-    en: ['It starts apart from the life line', 'independent thinking'],
-    ne: ['यसको सुरुवात जीवन रेखाबाट छुट्टिएको छ', 'स्वतन्त्र विचार'],
-  },
-];
-
-/** By the chart's x at its furthest from the thumb. Its length is never read: that is taken for lifespan. */
-export const LIFE_ARC: Trait = [
-  {
-    below: 113,
-    en: ['It keeps close to the thumb', 'a love of home'],
-    ne: ['रेखा बुढी औंलाको नजिकबाट गएको छ', 'घरप्रतिको लगाव'],
-  },
-  {
-    below: 126,
-    en: ['Its arc reaches the middle of the palm', 'ease in new places'],
-    ne: ['यसको घेरा हत्केलाको बीचसम्म पुग्छ', 'नयाँ ठाउँमा घुलमिल हुने क्षमता'],
-  },
-  {
-    en: ['It sweeps wide around the thumb', 'enthusiasm'],
-    ne: ['यसले बुढी औंलालाई फराकिलो गरी घेरेको छ', 'उत्साह'],
-  },
-];
-
-/** By the chart's y at its start. The knuckles are at 44 and the wrist at 234. */
-export const FATE_START: Trait = [
-  {
-    below: 178,
-    en: ['It is seen from the middle of the palm upwards', 'a calling found through experience'],
-    ne: ['रेखा हत्केलाको बीचबाट माथितिर देखिन्छ', 'अनुभवबाट भेटिने लक्ष्य'],
-  },
-  {
-    en: ['It rises from the lower palm', 'an early sense of direction'],
-    ne: ['रेखा हत्केलाको तल्लो भागबाट उठेको छ', 'सानैदेखिको स्पष्ट लक्ष्य'],
-  },
-];

@@ -1,39 +1,41 @@
-import { toDevanagariDigits } from '@/core/text/digits';
-import type { Bilingual, Language } from '@/core/text/language';
+import type { LineName } from '@/core/api/palm';
+import type { Language } from '@/core/text/language';
 
-/** What was seen, where # stands for the measure, and what tradition makes of it. */
-type Wording = readonly [seen: string, meaning: string];
-
-/** The readings of one measure, from the lowest band to the highest, which has no `below`. */
-export type Trait = readonly { below?: number; en: Wording; ne: Wording }[];
-
-export type Finding = readonly [trait: Trait, measure: number];
-
-function list(items: string[], and: string): string {
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(` ${and} `);
+export interface Wording {
+  /** What the photo shows. */
+  seen: string;
+  /** What tradition links it with. */
+  meaning: string;
+  /** The same, said to the person, for the portrait. */
+  you: string;
 }
 
-const TRADITION: Record<Language, (meanings: string[]) => string> = {
-  en: (meanings) => `Tradition links this with ${list(meanings, 'and')}.`,
-  ne: (meanings) => `परम्परामा यसलाई ${list(meanings, 'र')}को सङ्केत मानिन्छ।`,
-};
+/** One thing that a reading may say of a hand. */
+export interface Claim extends Record<Language, Wording> {
+  /** How many of our sample's hands it fell to. The portrait takes the rarest. */
+  hands: number;
+}
 
-/**
- * Two paragraphs: what was seen, then what tradition makes of it. Every reading is written here, so none
- * can lack a measure. What could not be measured is left out.
- */
-export function compose(findings: readonly (Finding | false | undefined)[]): Bilingual {
-  const bands = findings
-    .filter((finding) => !!finding)
-    .map(([trait, measure]) => {
-      const shown = Math.round(measure);
-      return { shown, ...trait.find(({ below }) => below === undefined || shown < below)! };
-    });
+export type Part = LineName | 'fingers' | 'thumb';
 
-  function write(language: Language, stop: string): string {
-    if (bands.length === 0) return '';
-    const seen = bands.map((band) => band[language][0].replace('#', `${band.shown}`) + stop);
-    return `${seen.join(' ')}\n${TRADITION[language](bands.map((band) => band[language][1]))}`;
-  }
-  return { en: write('en', '.'), ne: toDevanagariDigits(write('ne', '।')) };
+/** The opposite readings of one measure. A hand near the typical value gets neither. */
+export interface Trait {
+  part: Part;
+  typical: number;
+  /** The band of twice this is wider than the measure moves between photos of one pose. */
+  margin: number;
+  low?: Claim;
+  high?: Claim;
+}
+
+export type Side = 'low' | 'high';
+
+/** The side on which a measure stands out, if it does. */
+export function sideOf(
+  { typical, margin }: Pick<Trait, 'typical' | 'margin'>,
+  measure: number | undefined,
+): Side | undefined {
+  if (measure === undefined) return undefined;
+  if (measure > typical + margin) return 'high';
+  return measure < typical - margin ? 'low' : undefined;
 }

@@ -1,0 +1,74 @@
+import type { LineName } from '@/core/api/palm';
+import { distance, pathLength, sum, type Point } from '../geometry';
+import { DIGITS, jointsOf, palmLength, type Digit, type Landmarks } from '../hand/joints';
+import { courseOf, type Waypoint } from '../lines/course';
+import type { TracedLine } from '../lines/trace';
+
+/** The model guesses at joints that are off the photo; such a digit is not measured. */
+const isWhole = (digit: Digit, inFrame: readonly boolean[]) =>
+  DIGITS[digit].slice(1).every((joint) => inFrame[joint]);
+
+/** Proportions, as percentages. The thumb's angle is left out: it tells of the pose, not of the hand. */
+export function measureHand(landmarks: Landmarks, inFrame: readonly boolean[]) {
+  const palm = palmLength(landmarks);
+  const length = (digit: Digit, fromJoint = 0) =>
+    isWhole(digit, inFrame) ? pathLength(jointsOf(landmarks, digit).slice(fromJoint)) : undefined;
+  const percent = (part?: number, whole?: number) => (part && whole ? (100 * part) / whole : undefined);
+  return {
+    palmWidth: percent(distance(jointsOf(landmarks, 'index')[0], jointsOf(landmarks, 'little')[0]), palm),
+    fingerLength: percent(length('middle'), palm),
+    indexToRing: percent(length('index'), length('ring')),
+    littleToRing: percent(length('little'), length('ring')),
+    thumbLength: percent(length('thumb', 1), palm),
+  };
+}
+
+function weightedPoint(course: readonly Waypoint[], weigh: (point: Waypoint) => number): Point {
+  const along = (axis: keyof Point) =>
+    sum(course.map((point) => weigh(point) * point[axis])) / sum(course.map(weigh));
+  return { x: along('x'), y: along('y') };
+}
+
+/** Where a course passes a column or row of the chart, taken over a stretch so that no one point decides. */
+function crossing(course: readonly Waypoint[], axis: keyof Point, at: number, stretch = 10): Point {
+  return weightedPoint(
+    course,
+    (point) => point.presence * Math.exp(-(((point[axis] - at) / stretch) ** 2) / 2),
+  );
+}
+
+/** In degrees, between two columns of the chart. */
+function slope(course: readonly Waypoint[], from: number, to: number): number {
+  const [a, b] = [crossing(course, 'x', from), crossing(course, 'x', to)];
+  return (Math.atan2(b.y - a.y, b.x - a.x) * 180) / Math.PI;
+}
+
+/** Where the head line leaves the edge of the palm, on the chart. */
+const HEAD_START = { x: 50, y: 70 };
+
+/**
+ * In chart pixels and degrees. A faint line may be only partly traced, and is not measured. Nor is the life
+ * line's length, which people take for their lifespan.
+ */
+export function measureLines(lines: readonly TracedLine[]) {
+  const clear = (name: LineName) => lines.find((line) => line.name === name && line.clarity === 'clear');
+  const [heart, head, life] = (['heart', 'head', 'life'] as const)
+    .map(clear)
+    .map((line) => line && courseOf(line));
+  return {
+    heartRise: heart && slope(heart, 115, 150),
+    headSlope: head && slope(head, 90, 130),
+    headReach:
+      head &&
+      distance(
+        HEAD_START,
+        weightedPoint(head, ({ ends }) => ends),
+      ),
+    lifeArc: life && crossing(life, 'y', 140, 15).x,
+    fateScore: clear('fate')?.score,
+  };
+}
+
+export type HandMeasures = ReturnType<typeof measureHand>;
+export type LineMeasures = ReturnType<typeof measureLines>;
+export type Measures = HandMeasures & LineMeasures;
