@@ -1,7 +1,9 @@
 import { View } from 'react-native';
+import { HeroCard } from '@/components/art/HeroCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { IconBox } from '@/components/ui/LeadingBox';
 import { Text } from '@/components/ui/Text';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { palmStrings } from '@/lib/palm/strings';
@@ -9,8 +11,8 @@ import { HandDrawing } from './HandDrawing';
 
 function Term({ icon, children }: { icon: IconName; children: string }) {
   return (
-    <View className="flex-row gap-3">
-      <Icon name={icon} tone="brand" />
+    <View className="flex-row items-center gap-3">
+      <IconBox round icon={icon} />
       <Text className="flex-1">{children}</Text>
     </View>
   );
@@ -19,15 +21,21 @@ function Term({ icon, children }: { icon: IconName; children: string }) {
 export function ConsentStep({ onAgree }: { onAgree(): void }) {
   const t = useStrings(palmStrings);
   return (
-    <Card className="gap-3">
-      <HandDrawing hand="right" height={104} />
-      <Text variant="heading" level={2} className="text-center">
-        {t.intro}
-      </Text>
-      <Term icon="cloud-upload-outline">{t.consent}</Term>
-      <Term icon="lock-closed-outline">{t.staysHere}</Term>
-      <Term icon="book-outline">{t.tradition}</Term>
-      <Button variant="primary" label={t.agree} onPress={onAgree} className="mt-1" />
-    </Card>
+    <>
+      <HeroCard className="flex-row items-center gap-3 py-3 pl-5 pr-3">
+        <Text variant="title" tone="white" level={2} className="flex-1">
+          {t.intro}
+        </Text>
+        <View className="w-[96px]">
+          <HandDrawing onHero hand="right" height={112} />
+        </View>
+      </HeroCard>
+      <Card className="gap-3">
+        <Term icon="cloud-upload-outline">{t.consent}</Term>
+        <Term icon="lock-closed-outline">{t.staysHere}</Term>
+        <Term icon="book-outline">{t.tradition}</Term>
+        <Button variant="primary" label={t.agree} onPress={onAgree} className="mt-1" />
+      </Card>
+    </>
   );
 }

@@ -13,8 +13,15 @@ const CREASES = 'M147 136C126 134 104 128 94 112M70 124C92 128 112 140 128 158M7
 const VIEWFINDER =
   'M8 34V18Q8 8 18 8H34M166 8H182Q192 8 192 18V34M192 202V218Q192 228 182 228H166M34 228H18Q8 228 8 218V202';
 
+interface HandDrawingProps {
+  hand: Hand;
+  height: number;
+  framed?: boolean;
+  onHero?: boolean;
+}
+
 /** An open palm as the camera should see it; with `framed`, inside a viewfinder. */
-export function HandDrawing({ hand, height, framed }: { hand: Hand; height: number; framed?: boolean }) {
+export function HandDrawing({ hand, height, framed, onHero }: HandDrawingProps) {
   const colours = useColours();
   return (
     <View aria-hidden>
@@ -27,8 +34,12 @@ export function HandDrawing({ hand, height, framed }: { hand: Hand; height: numb
           strokeLinejoin="round"
         >
           {framed && <Path d={VIEWFINDER} stroke={colours.outline} />}
-          <Path d={LEFT_PALM} fill={colours['brand-wash']} stroke={colours.brand} />
-          <Path d={CREASES} stroke={colours.saffron} />
+          <Path
+            d={LEFT_PALM}
+            fill={colours[onHero ? 'hero-card' : 'brand-wash']}
+            stroke={colours[onHero ? 'hero-soft' : 'brand']}
+          />
+          <Path d={CREASES} stroke={colours[onHero ? 'gold' : 'saffron']} />
         </G>
       </Svg>
     </View>

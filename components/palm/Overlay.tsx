@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Image, Polyline } from 'react-native-svg';
+import { Text } from '@/components/ui/Text';
 import type { LineName, PalmAnalysis, PalmPoint } from '@/core/api/palm';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { LABEL, placeLabels } from '@/lib/palm/labels';
+import { LINE_COLOURS } from '@/lib/palm/line-colours';
+import { palmStrings } from '@/lib/palm/strings';
 import { viewOf, type Size } from '@/lib/palm/view';
 import { useColours } from '@/lib/theme/use-theme';
 
@@ -24,7 +29,8 @@ interface OverlayProps {
  * the space that it is given, and closes in on the palm while a line is highlighted.
  */
 export function Overlay({ photo: { uri, width, height }, analysis, highlighted }: OverlayProps) {
-  const { gold, night, white } = useColours();
+  const t = useStrings(palmStrings);
+  const { night, white } = useColours();
   const [stage, setStage] = useState<Size>({ width: 360, height: 300 });
   const inPixels = ({ x, y }: PalmPoint) => ({ x: x * width, y: y * height });
   const lines = analysis.lines.filter(({ points }) => points.length > 0);
@@ -33,6 +39,14 @@ export function Overlay({ photo: { uri, width, height }, analysis, highlighted }
   const box = viewOf(shown, { width, height }, stage);
   /** One point of the screen, in pixels of the photo. */
   const unit = box.width / stage.width;
+  const onStage = ({ x, y }: PalmPoint) => ({
+    x: (x * width - box.x) / unit,
+    y: (y * height - box.y) / unit,
+  });
+  const labels = placeLabels(
+    lines.map(({ points }) => points.map(onStage)),
+    stage,
+  );
 
   return (
     <View
@@ -46,7 +60,7 @@ export function Overlay({ photo: { uri, width, height }, analysis, highlighted }
             .map(inPixels)
             .flatMap(({ x, y }) => [x, y])
             .join(' ');
-          const thickness = unit * (name === highlighted ? 4 : 2);
+          const thickness = unit * (name === highlighted ? 4 : 2.5);
           return (
             <G
               key={name}
@@ -57,7 +71,7 @@ export function Overlay({ photo: { uri, width, height }, analysis, highlighted }
               strokeLinejoin="round"
             >
               <Polyline points={path} stroke={night} strokeWidth={thickness + 1.6 * unit} />
-              <Polyline points={path} stroke={gold} strokeWidth={thickness} />
+              <Polyline points={path} stroke={LINE_COLOURS[name]} strokeWidth={thickness} />
             </G>
           );
         })}
@@ -69,6 +83,26 @@ export function Overlay({ photo: { uri, width, height }, analysis, highlighted }
             ))}
         </G>
       </Svg>
+      {lines.map(
+        ({ name }, index) =>
+          (!highlighted || name === highlighted) && (
+            <View
+              key={name}
+              className="absolute items-center justify-center rounded-full border border-night px-1.5"
+              style={{
+                left: labels[index]!.x - LABEL.width / 2,
+                top: labels[index]!.y - LABEL.height / 2,
+                minWidth: LABEL.width,
+                minHeight: LABEL.height,
+                backgroundColor: LINE_COLOURS[name],
+              }}
+            >
+              <Text variant="cell" tone="night" numberOfLines={1} className="pt-0.5 font-bold">
+                {t.lineLabels[name]}
+              </Text>
+            </View>
+          ),
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Notice } from '@/components/ui/States';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -20,8 +21,30 @@ export function PalmScreen() {
   const { hand, photo, sent, analysis, failure } = context;
   const back = () => send({ type: 'back' });
 
+  // Someone who was leaving when asked about a reading goes on once it is saved or dropped.
+  const onward = useRef<() => void>(undefined);
+  const saving = typeof step === 'object' && 'result' in step && step.result === 'saving';
+  const atStart = step === 'consent';
+  useEffect(() => {
+    if (atStart) onward.current?.();
+    if (!saving) onward.current = undefined;
+  }, [atStart, saving]);
+  function leave(type: 'save' | 'discard', goOn?: () => void) {
+    onward.current = goOn;
+    send({ type });
+  }
+
   if (typeof step === 'object' && 'result' in step && photo && analysis) {
-    return <ResultScreen photo={photo} analysis={analysis} chosen={hand} status={step.result} send={send} />;
+    return (
+      <ResultScreen
+        photo={photo}
+        analysis={analysis}
+        chosen={hand}
+        status={step.result}
+        send={send}
+        onLeave={leave}
+      />
+    );
   }
   const capture = typeof step === 'object' && 'capture' in step && step.capture;
 
@@ -44,7 +67,7 @@ export function PalmScreen() {
       )}
       {capture && <CaptureStep hand={hand} status={capture} send={send} />}
       {step === 'upload' && photo && <UploadStep uri={photo.uri} sent={sent} onCancel={back} />}
-      {step === 'failure' && failure && <FailureStep failure={failure} send={send} />}
+      {step === 'failure' && failure && <FailureStep failure={failure} hand={hand} send={send} />}
     </Screen>
   );
 }

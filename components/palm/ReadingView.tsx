@@ -1,123 +1,106 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useContentStyle } from '@/components/shell/Screen';
 import { Card, RowsCard, Section } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { QuietBadge } from '@/components/ui/QuietBadge';
 import { Text } from '@/components/ui/Text';
-import { Pill } from '@/components/ui/Tiles';
-import { Touch } from '@/components/ui/Touch';
-import type { LineName, PalmAnalysis, PalmLine } from '@/core/api/palm';
-import type { Bilingual } from '@/core/text/language';
-import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import type { LineName, PalmAnalysis } from '@/core/api/palm';
+import { useStrings } from '@/lib/i18n/use-i18n';
 import { palmStrings } from '@/lib/palm/strings';
-import { classes } from '@/lib/theme/classes';
+import { useReducedMotion } from '@/lib/theme/use-theme';
+import { Findings, LineRow } from './Findings';
 import { Overlay, type ShownPhoto } from './Overlay';
-
-/** What was seen comes first, in soft ink; its meaning follows. */
-function Paragraphs(text: Bilingual) {
-  return useFormat()
-    .name(text)
-    .split('\n')
-    .map((paragraph, index) => (
-      <Text key={index} tone={index === 1 ? 'ink' : 'soft'}>
-        {paragraph}
-      </Text>
-    ));
-}
-
-function LineRow({ line, highlighted, onPress }: { line: PalmLine; highlighted: boolean; onPress(): void }) {
-  const t = useStrings(palmStrings);
-  const seen = line.points.length > 0;
-  const look = classes('gap-1.5 px-4 py-3', highlighted ? 'bg-brand-wash' : 'bg-card');
-  const content = (
-    <>
-      <View className="flex-row items-center justify-between gap-3">
-        <Text variant="label" className="shrink">
-          {t.lineNames[line.name]}
-        </Text>
-        {seen && <Icon name={highlighted ? 'eye' : 'eye-outline'} tone="brand" />}
-      </View>
-      <Paragraphs en={line.summary} ne={line.summaryNe} />
-    </>
-  );
-  return seen ? (
-    <Touch role="checkbox" aria-checked={highlighted} onPress={onPress} className={look}>
-      {content}
-    </Touch>
-  ) : (
-    <View className={look}>{content}</View>
-  );
-}
+import { Portrait } from './Portrait';
 
 interface ReadingViewProps {
   photo: ShownPhoto;
   analysis: PalmAnalysis;
-  /** What comes before the three sections. */
-  lead?: ReactNode;
-  /** What comes after them. */
-  children: ReactNode;
+  /** Until it is saved, a reading stands above a footer, which keeps it clear of the tabs. */
+  savedAt?: string;
+  /** About the photo, and shown after it. */
+  notices?: ReactNode;
+  /** What comes last. */
+  children?: ReactNode;
 }
 
-/** The photo stays in view while the text scrolls, so that a tapped line is seen to light up. */
-export function ReadingView({ photo, analysis, lead, children }: ReadingViewProps) {
+/** The portrait, the marked photo and the three sections. On a wide screen the photo stands beside the rest. */
+export function ReadingView({ photo, analysis, savedAt, notices, children }: ReadingViewProps) {
   const t = useStrings(palmStrings);
-  const content = useContentStyle();
+  const content = useContentStyle('cards');
   const window = useWindowDimensions();
+  const still = useReducedMotion();
   const [highlighted, setHighlighted] = useState<LineName>();
+  const scroller = useRef<ScrollView>(null);
+  const portraitHeight = useRef(0);
   const sideBySide = window.width > window.height;
+  const paddingBottom = savedAt ? content.paddingBottom : 12;
+
+  function toggle(name: LineName) {
+    setHighlighted(name === highlighted ? undefined : name);
+    if (name !== highlighted && !sideBySide)
+      scroller.current?.scrollTo({ y: portraitHeight.current + 8, animated: !still });
+  }
+
+  const marked = (
+    <View
+      accessible
+      role="img"
+      aria-label={highlighted ? t.overlayOf(t.lineNames[highlighted]) : t.overlay}
+      className="overflow-hidden rounded-xl border border-hairline bg-well"
+      style={
+        sideBySide
+          ? { width: '44%', maxHeight: 620, marginLeft: 16, marginTop: 4, marginBottom: paddingBottom }
+          : { height: Math.min(window.width, 0.48 * window.height) }
+      }
+    >
+      <Overlay photo={photo} analysis={analysis} highlighted={highlighted} />
+    </View>
+  );
 
   return (
-    <View className={classes('flex-1', sideBySide && 'flex-row')}>
-      <View
-        accessible
-        role="img"
-        aria-label={highlighted ? t.overlayOf(t.lineNames[highlighted]) : t.overlay}
-        className={classes(
-          'overflow-hidden border-hairline bg-well',
-          sideBySide ? 'ml-4 mt-4 rounded-xl border' : 'border-b',
-        )}
-        style={sideBySide ? { width: '44%', marginBottom: content.paddingBottom } : { height: '42%' }}
-      >
-        <Overlay photo={photo} analysis={analysis} highlighted={highlighted} />
-        <View className="absolute bottom-2 left-2 right-2 items-start">
-          <Pill label={highlighted ? t.lineNames[highlighted] : t.hands[analysis.hand]} />
-        </View>
-      </View>
-
+    <View className="w-full flex-1 flex-row self-center" style={{ maxWidth: content.maxWidth }}>
+      {sideBySide && marked}
       <ScrollView
+        ref={scroller}
         tabIndex={0}
         style={{ flex: 1 }}
-        contentContainerStyle={[content, { gap: 12, paddingTop: lead ? 16 : 4 }]}
+        contentContainerStyle={[content, { gap: 12, paddingBottom }]}
       >
-        {lead}
-        <Section title={t.lines}>
-          <Text variant="caption" tone="soft" className="-mt-2">
-            {t.tapLine}
-          </Text>
+        <View onLayout={({ nativeEvent }) => (portraitHeight.current = nativeEvent.layout.height)}>
+          <Portrait analysis={analysis} savedAt={savedAt} />
+        </View>
+        {!sideBySide && marked}
+        {notices}
+        <Section
+          title={t.lines}
+          action={
+            <Text variant="caption" tone="soft" className="pt-1.5">
+              {t.tapLine}
+            </Text>
+          }
+        >
           <RowsCard>
             {analysis.lines.map((line) => (
               <LineRow
                 key={line.name}
                 line={line}
                 highlighted={line.name === highlighted}
-                onPress={() => setHighlighted(line.name === highlighted ? undefined : line.name)}
+                onPress={() => toggle(line.name)}
               />
             ))}
           </RowsCard>
         </Section>
         <Section title={t.fingers}>
-          <Card className="gap-1.5">
-            <Paragraphs en={analysis.fingers} ne={analysis.fingersNe} />
+          <Card className="gap-1">
+            <Findings en={analysis.fingers} ne={analysis.fingersNe} />
           </Card>
         </Section>
         <Section title={t.thumb}>
-          <Card className="gap-1.5">
-            <Paragraphs en={analysis.thumb} ne={analysis.thumbNe} />
+          <Card className="gap-1">
+            <Findings en={analysis.thumb} ne={analysis.thumbNe} />
           </Card>
         </Section>
-        <Text variant="caption" tone="soft">
-          {t.tradition}
-        </Text>
+        <QuietBadge label={t.traditionBadge} notes={[t.tradition, t.method]} />
         {children}
       </ScrollView>
     </View>

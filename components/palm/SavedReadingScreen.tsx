@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { goBack, Screen } from '@/components/shell/Screen';
 import { EmptyState } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import type { PalmReading } from '@/lib/palm/reading';
@@ -19,15 +18,7 @@ function SavedReading({ reading, onDelete }: { reading: PalmReading; onDelete():
   const uri = useSavedPhoto(reading);
   const savedAt = useSavedAt(reading);
   return (
-    <ReadingView
-      photo={{ uri, ...reading.photoSize }}
-      analysis={reading}
-      lead={
-        <Text variant="caption" tone="soft" className="-mb-4">
-          {savedAt}
-        </Text>
-      }
-    >
+    <ReadingView photo={{ uri, ...reading.photoSize }} analysis={reading} savedAt={savedAt}>
       <DeleteReading asking={asking} onAsk={setAsking} onDelete={onDelete} />
     </ReadingView>
   );
@@ -45,7 +36,7 @@ export function SavedReadingScreen() {
   }
 
   return (
-    <Screen kind="tool" title={t.savedReading} scroll={!reading} onBack={() => goBack('/palm')}>
+    <Screen kind="tool" title={t.savedReading} width="cards" scroll={!reading} onBack={() => goBack('/palm')}>
       {reading && <SavedReading reading={reading} onDelete={deleteAndLeave} />}
       {!reading && status === 'failed' && <HistoryFailed onRetry={reload} />}
       {!reading && status === 'ready' && (

@@ -16,14 +16,20 @@ const PAGE = 10;
 
 function ReadingRow({ reading }: { reading: PalmReading }) {
   const t = useStrings(palmStrings);
+  const f = useFormat();
   const uri = useSavedPhoto(reading);
+  const { hand, portrait } = reading;
   return (
     <Row
-      title={t.hands[reading.hand]}
+      title={
+        portrait
+          ? `${t.hands[hand]} · ${f.name({ en: portrait.title, ne: portrait.titleNe })}`
+          : t.hands[hand]
+      }
       detail={useSavedAt(reading)}
       onPress={() => router.navigate(`/palm/${reading.id}`)}
       leading={
-        <View aria-hidden className="h-12 w-12 overflow-hidden rounded-lg bg-well">
+        <View aria-hidden className="h-[44px] w-[44px] overflow-hidden rounded-lg bg-well">
           {!!uri && <Image source={{ uri }} style={{ flex: 1 }} />}
         </View>
       }
@@ -49,7 +55,7 @@ export function SavedReadings() {
     <>
       {readings.length > 0 && (
         <Section title={t.history}>
-          <RowsCard>
+          <RowsCard inset="box">
             {readings.slice(0, shown).map((reading) => (
               <ReadingRow key={reading.id} reading={reading} />
             ))}

@@ -16,7 +16,7 @@ export interface PalmContext {
 }
 
 export type PalmEvent =
-  | { type: 'agree' | 'back' | 'retry' | 'save' | 'discard' }
+  | { type: 'agree' | 'back' | 'retry' | 'save' | 'discard' | 'retake' }
   | { type: 'choose'; hand: Hand }
   | { type: 'pick'; source: PhotoSource }
   | { type: 'progress'; sent: number }
@@ -127,12 +127,12 @@ export function createPalmMachine(services: Services, history: History, onSaved:
 
       result: {
         initial: 'shown',
-        on: { save: '.saving', discard: 'consent' },
+        on: { save: '.saving', discard: 'consent', retake: 'capture' },
         states: {
           shown: {},
           notSaved: {},
           saving: {
-            on: { save: {}, discard: {} },
+            on: { save: {}, discard: {}, retake: {} },
             invoke: {
               src: 'save',
               input: ({ context }) => context,

@@ -46,6 +46,10 @@ test('a clear hand gets an overlay and three sections, and once saved opens with
   for (const name of ['Lines', 'Fingers', 'Thumb'])
     await expect(page.getByRole('heading', { name })).toBeVisible();
 
+  await expect(page.getByRole('heading', { name: /^An? \w+ hand$/ })).toBeInViewport();
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+  await expect(overlay).toHaveText('HeartHeadLifeFate');
+
   await page.getByRole('checkbox', { name: /^Life line/ }).click();
   await expect(overlay).toHaveAccessibleName('Your hand, highlighting: Life line');
   await expect(page.getByTestId('line-life')).toBeInViewport({ ratio: 1 });
@@ -139,10 +143,27 @@ test('offline, submitting says that internet is needed and saves nothing; Retry 
   const temporary = await page.getByTestId('palm-photo').getAttribute('href', { timeout: 30_000 });
 
   await button(page, 'Back').click();
-  await button(page, 'Delete reading').click();
+  await button(page, 'Leave without saving').click();
   await expect(button(page, 'Agree and continue')).toBeVisible();
   expect(await stored(page)).toEqual(NOTHING);
   await expect(page.evaluate((uri) => fetch(uri), temporary)).rejects.toThrow('Failed to fetch');
+});
+
+test('going to a tab offers to save the reading, and then goes there', async ({ page, open, standIn }) => {
+  await open('/tools');
+  await page.getByRole('button', { name: /^Palm Reader/ }).click();
+  await submit(page, await drawHand());
+  await expect(button(page, 'Save')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Close').click();
+  await expect(button(page, 'Save')).toBeVisible();
+  await expect(page).toHaveURL('/palm');
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Save reading').click();
+  await expect(page).toHaveURL('/settings');
+  expect((await stored(page)).records).toHaveLength(1);
 });
 
 test('a photo without a hand, and a file that is no photo, each say what to do', async ({
@@ -160,7 +181,7 @@ test('a photo without a hand, and a file that is no photo, each say what to do',
   await expect(page.getByText('No hand found, retake in good light.')).toBeVisible({ timeout: 30_000 });
   await expect(page.getByText(/The whole hand should be in the photo/)).toBeVisible();
 
-  await button(page, 'Use another photo').click();
+  await button(page, 'Retake').click();
   await pick(page, Buffer.from('Not a photo'));
   await expect(page.getByRole('alert')).toHaveText('That photo could not be opened. Try another.');
 });

@@ -90,6 +90,28 @@ test.each([
 });
 
 test.each([
+  ['too-soft', /tap your palm on the screen to focus/],
+  ['too-far', /Bring it closer/],
+])('a photo that is %s gets advice, and Retake leads to the camera', async (reason, advice) => {
+  const { api } = await openCapture();
+  api.palm = { handFound: false, reason };
+  await press('Camera');
+  expect(screen.getByText(advice)).toBeTruthy();
+  await press('Retake');
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeTruthy();
+});
+
+test('a reading with a faint main line offers a retake, which drops its photo', async () => {
+  const services = await openCapture();
+  services.api.palm = palmReading('right');
+  services.api.palm.lines[2].clarity = 'faint';
+  await press('Camera');
+  await press('Retake');
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeTruthy();
+  expect(kept(services)).toEqual(NOTHING);
+});
+
+test.each([
   ['unreachable', 'The server could not be reached.'],
   ['cut-off', 'The server gave no reading.'],
   ['timeout', 'The reading took too long.'],
@@ -162,11 +184,12 @@ test('a damaged record is kept until deleted and hides no other; a photo without
   expect(kept(services)).toEqual(ONE_SAVED);
 });
 
-test('a link opens a saved reading in Nepali, even if its photo is lost', async () => {
+test('a link opens a reading of the first release whole, in Nepali, even if its photo is lost', async () => {
   const services = withSample({ language: 'ne' });
   services.files.items.clear();
   await openApp(`/palm/${sample.id}`, services);
-  expect(screen.getByText(sample.thumbNe.split('\n')[0])).toBeTruthy();
+  const texts = [...sample.lines.map(({ summaryNe }) => summaryNe), sample.fingersNe, sample.thumbNe];
+  for (const paragraph of texts.join('\n').split('\n')) expect(screen.getByText(paragraph)).toBeTruthy();
 });
 
 test('a link to no reading says so, and leads to the reader', async () => {
@@ -176,14 +199,27 @@ test('a link to no reading says so, and leads to the reader', async () => {
   expect(screen).toHavePathname('/palm');
 });
 
-test("the phone's own Back asks before an unsaved reading is lost", async () => {
+test.each([
+  ['Save reading', ONE_SAVED],
+  ['Leave without saving', NOTHING],
+])("the phone's own Back offers to save a reading, and leaves after %s", async (choice, left) => {
   const services = await openCapture();
   await press('Gallery');
   act(() => router.back());
   await settle();
-  await press('Cancel');
-  await press('Save');
-  expect(kept(services)).toEqual(ONE_SAVED);
+  await press(choice);
+  expect(screen).toHavePathname('/tools');
+  expect(kept(services)).toEqual(left);
+});
+
+test('a save that fails on the way out keeps the reading on screen', async () => {
+  const services = await openCapture();
+  await press('Gallery');
+  services.files.failing.writes = true;
+  await press('Home', 'tab');
+  await press('Save reading');
+  expect(screen).toHavePathname('/palm');
+  expect(screen.getByText(/The reading could not be saved/)).toBeTruthy();
 });
 
 test('a photo left by a run that was killed goes at the next start', async () => {
