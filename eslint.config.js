@@ -40,6 +40,7 @@ const browserGlobals = [
 const withBrowserBranch = [
   'device/**',
   'components/shell/Themed.tsx',
+  'components/shell/use-leave-guard.ts',
   'components/reminders/form/LeaveGuard.tsx',
 ];
 
