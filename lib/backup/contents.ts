@@ -1,3 +1,4 @@
+import { peopleOf } from '@/lib/family/people';
 import { forexPreferencesOf } from '@/lib/forex/preferences';
 import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
 import { swasthaniProgressOf } from '@/lib/karmakanda/swasthani/progress';
@@ -18,6 +19,7 @@ export const BACKUP_SECTIONS = [
   collectionSection(storedRemindersOf),
   recordSection(morningOf),
   recordSection(dayChoiceOf),
+  collectionSection(peopleOf),
   recordSection(shortlistOf),
   recordSection(karmakandaPreferencesOf),
   recordSection(swasthaniProgressOf),

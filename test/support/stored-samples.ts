@@ -10,6 +10,7 @@ export const STORED_SAMPLES = [
   ...Object.entries(JSON.parse(sampleText('reminders-v1'))),
   item('reminder', 'reminder-from-death-v1'),
   ...Object.entries(JSON.parse(sampleText('reminders-v2'))),
+  ...Object.entries(JSON.parse(sampleText('people-v1'))),
   item('palm', 'palm-reading-v1'),
   record('settings', 'settings-v1'),
   record('city', 'city-v1'),
