@@ -15,7 +15,7 @@ import { leaveOrAsk } from './use-leave-guard';
 /** `holds` lists the other routes under which a tab shows as current. */
 const TABS = [
   { key: 'home', href: '/', icon: 'home', holds: [] },
-  { key: 'calendar', href: '/calendar', icon: 'calendar', holds: ['/day'] },
+  { key: 'calendar', href: '/calendar', icon: 'calendar', holds: ['/day', '/year'] },
   { key: 'tools', href: '/tools', icon: 'grid', holds: TOOLS.map((tool) => tool.href) },
   { key: 'reminders', href: '/reminders', icon: 'notifications', holds: [] },
   {

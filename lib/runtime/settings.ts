@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { ERAS } from '@/core/dates/types';
 import { HOUR_CYCLES } from '@/core/dates/clock';
 import { NUMERAL_STYLES, type NumeralStyle } from '@/core/text/digits';
 import { LANGUAGES, type Language } from '@/core/text/language';
@@ -17,6 +18,8 @@ const settingsSchema = z.object({
   hourCycle: z.enum(HOUR_CYCLES),
   /** Whether the panchanga's ends are counted from sunrise, and not by the clock. */
   ghadiPala: z.boolean(),
+  /** Whose months the Calendar shows. */
+  monthEra: z.enum(ERAS),
   theme: z.enum(THEMES),
   /** On top of the system's own. */
   textSize: z.enum(TEXT_SIZES),
@@ -46,6 +49,7 @@ export const settingsOf = defineRecord({
       numerals: usualNumerals(language),
       hourCycle: '12',
       ghadiPala: false,
+      monthEra: 'BS',
       theme: 'system',
       textSize: 'normal',
       homeSign: null,

@@ -12,25 +12,8 @@ const strings = defineStrings({
   ne: { lunarMonth: 'चान्द्रमास' },
 });
 
-/** The sixteen names, cut to fit a phone's cell in English and still tell apart. */
-const SHORT_NAMES = [
-  'Prat.',
-  'Dwit.',
-  'Trit.',
-  'Chath.',
-  'Panch.',
-  'Shash.',
-  'Sapt.',
-  'Asht.',
-  'Nav.',
-  'Dash.',
-  'Ekad.',
-  'Dwad.',
-  'Tray.',
-  'Chatd.',
-  'Purn.',
-  'Aunsi',
-];
+/** The two English names that are too wide for a phone's cell. */
+const SHORT_NAMES: Record<number, string> = { 13: 'Trayod.', 14: 'Chaturd.' };
 
 export interface TithiWords {
   /** "Shukla". */
@@ -46,11 +29,11 @@ export function tithiWords(day: Day, f: Formatter): TithiWords {
   return { paksha: f.name(PAKSHA_NAMES[paksha]), names };
 }
 
-/** The same names for a grid's cell: "Purnima" and "+Pratipada", or where it is narrow "Purn." and "+Prat.". */
+/** The same names for a grid's cell: "Purnima" and "+Pratipada". */
 export function tithiCellNames(day: Day, f: Formatter, { narrow }: { narrow: boolean }): [string, string?] {
   const { number, skipped } = tithiOf(day);
   const nameOf = (tithi: number) =>
-    narrow && f.language === 'en' ? SHORT_NAMES[tithiNameNumber(tithi) - 1]! : f.name(tithiName(tithi));
+    (narrow && f.language === 'en' && SHORT_NAMES[tithiNameNumber(tithi)]) || f.name(tithiName(tithi));
   return skipped ? [nameOf(number), `+${nameOf(skipped)}`] : [nameOf(number)];
 }
 
