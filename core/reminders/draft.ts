@@ -16,7 +16,7 @@ import {
   type Reminder,
   type Rule,
 } from './reminder';
-import { isFromDeath } from './rules/by-tithi';
+import { isFromDeath } from './by-tithi';
 import { tithisTouching, type TithiOfDay } from './tithi-key';
 
 /** What saving a draft keeps. */

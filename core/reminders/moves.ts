@@ -2,7 +2,7 @@ import { isoDate } from '../dates/iso';
 import type { DayNumber } from '../dates/types';
 import { isAhead, type Present } from './agenda';
 import type { Move, Rule, Timing } from './reminder';
-import { SAME_YEAR_DAYS, savedDay, stepName, type Occurrence } from './rules/occurrence';
+import { SAME_YEAR_DAYS, savedDay, stepName, type Occurrence } from './days-of-year';
 
 /**
  * A rule's moves with one date put on `to`. Undefined for a day that is too far to be the same date, or is

@@ -6,10 +6,10 @@ import { almanacAt } from '../almanac/pack/at-city';
 import type { Almanac } from '../almanac/pack/types';
 import type { DayContext } from '../day/day';
 import type { Move, Repeat, Rule } from './reminder';
-import { eachAdYear, eachMonth, eachWeek, MONTH_END } from './rules/by-date';
-import { byFestival } from './rules/by-festival';
-import { eachLunarMonth, eachLunarYear, yearsWithoutDay } from './rules/by-tithi';
-import { firstYear } from './rules/first-year';
+import { eachAdYear, eachMonth, eachWeek, MONTH_END } from './by-date';
+import { byFestival } from './by-festival';
+import { eachLunarMonth, eachLunarYear, yearsWithoutDay } from './by-tithi';
+import { firstYear } from './first-year';
 import {
   dayInYear,
   occurrenceKey,
@@ -19,7 +19,7 @@ import {
   stepName,
   type DaysOfYear,
   type Occurrence,
-} from './rules/occurrence';
+} from './days-of-year';
 
 export { occurrenceKey, SAME_YEAR_DAYS, savedDay, type Occurrence };
 

@@ -1,6 +1,6 @@
 import type { DayNumber } from '../dates/types';
 import { isNepalZone } from '../dates/zone';
-import { coming, type Present } from './agenda';
+import { coming, type AgendaItem, type Present } from './agenda';
 import type { Occurrence } from './occurrences';
 import { PLACED_REPEATS, type Follows, type Rule, type Timing } from './reminder';
 
@@ -34,6 +34,17 @@ export function firstDifference(
     );
     if (near[0] && near.every((other) => other.day !== day))
       return { nepal: day, city: near[0].day, festival, step };
+  }
+  return undefined;
+}
+
+/** Abroad, the first of these reminders whose day there is not Nepal's, while the user has yet to choose. */
+export function openQuestion(items: readonly AgendaItem[], present: Present) {
+  const { city } = present;
+  if (!city) return undefined;
+  for (const { reminder } of items) {
+    const days = isUndecided(reminder) && firstDifference(reminder, present);
+    if (days) return { reminder, days, city };
   }
   return undefined;
 }

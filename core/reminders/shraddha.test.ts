@@ -7,7 +7,7 @@ import { isoDate, isoTime } from '../dates/iso';
 import { movedTo } from './moves';
 import { occurrencesBetween } from './occurrences';
 import { chooseNotifications } from './plan';
-import { tithiOfDeath } from './rules/first-year';
+import { tithiOfDeath } from './first-year';
 import { reviewDates } from './shifts';
 import { toTithiKey } from './tithi-key';
 

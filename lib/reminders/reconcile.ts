@@ -59,7 +59,6 @@ export async function reconcile(runtime: Runtime): Promise<void> {
   // Storage that cannot be read is not an empty list.
   if (status !== 'ready') return;
 
-  const { almanac } = runtime.pack.getState();
   const { zone } = runtime.present.getState();
   const morning = morningOf(runtime);
   const dayContext = dayContextOf(runtime);

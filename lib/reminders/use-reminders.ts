@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { agendaOf, type AgendaItem, type Present } from '@/core/reminders/agenda';
-import { firstDifference, isUndecided } from '@/core/reminders/place';
+import { openQuestion } from '@/core/reminders/place';
 import { MAX_REMINDERS, type Reminder } from '@/core/reminders/reminder';
 import { useDayContext } from '@/lib/day/use-day';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -32,16 +32,9 @@ export function useAgenda() {
   return useMemo(() => agendaOf(reminders, present), [reminders, present]);
 }
 
-/** Abroad, the first of these reminders whose day there is not Nepal's, while the user has yet to choose. */
 export function useOpenQuestion(items: readonly AgendaItem[]) {
   const present = usePresent();
-  return useMemo(() => {
-    for (const { reminder } of present.city ? items : []) {
-      const days = isUndecided(reminder) && firstDifference(reminder, present);
-      if (days) return { reminder, days, city: present.city! };
-    }
-    return undefined;
-  }, [items, present]);
+  return useMemo(() => openQuestion(items, present), [items, present]);
 }
 
 /** The dates that an update or a change of city moved, and that the user has yet to see. */

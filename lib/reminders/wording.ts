@@ -7,7 +7,7 @@ import { lunarDateName } from '@/core/almanac/panchanga/lunar-date';
 import { PAKSHA_NAMES, pakshaOf, tithiName } from '@/core/almanac/panchanga/names';
 import { eventClock, ringsOn, type AgendaItem } from '@/core/reminders/agenda';
 import { minuteOf, type Rule, type Timing } from '@/core/reminders/reminder';
-import type { Step } from '@/core/reminders/rules/occurrence';
+import type { Step } from '@/core/reminders/days-of-year';
 import { fromTithiKey } from '@/core/reminders/tithi-key';
 import { yearsOn } from '@/core/reminders/years';
 import { dateStrings } from '@/lib/i18n/date-strings';

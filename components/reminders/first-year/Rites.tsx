@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { Card, RowsCard, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { DateBlock, FactTile, FactTiles } from '@/components/ui/Tiles';
-import { stepName } from '@/core/reminders/rules/occurrence';
+import { stepName } from '@/core/reminders/days-of-year';
 import { useDayContext } from '@/lib/day/use-day';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -3,7 +3,7 @@ import { SwitchRow } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { coming } from '@/core/reminders/agenda';
 import { settled } from '@/core/reminders/draft';
-import { sorhaException } from '@/core/reminders/rules/sorha';
+import { sorhaException } from '@/core/reminders/sorha';
 import { fromTithiKey } from '@/core/reminders/tithi-key';
 import type { Rule } from '@/core/reminders/reminder';
 import { useStrings } from '@/lib/i18n/use-i18n';

@@ -3,7 +3,7 @@ import type { DayContext } from '@/core/day/day';
 import type { Settled } from '@/core/reminders/draft';
 import { isProvisional, occurrencesBetween, placeOf, savedDay } from '@/core/reminders/occurrences';
 import { minuteOf } from '@/core/reminders/reminder';
-import { MOURNING_DAYS, tithiOfDeath, tithiOfRite } from '@/core/reminders/rules/first-year';
+import { MOURNING_DAYS, tithiOfDeath, tithiOfRite } from '@/core/reminders/first-year';
 import type { Formatter } from '@/lib/i18n/formatter';
 
 import { stepLabel, tithiLabel } from '../wording';

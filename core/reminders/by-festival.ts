@@ -1,6 +1,6 @@
-import type { Almanac } from '../../almanac/pack/types';
-import type { Rule } from '../reminder';
-import { shared, type DaysOfYear } from './occurrence';
+import type { Almanac } from '../almanac/pack/types';
+import type { Rule } from './reminder';
+import { shared, type DaysOfYear } from './days-of-year';
 
 /** One for each day, under its highest-ranking festival. */
 export function byFestival(almanac: Almanac, { repeat, festivalId }: Rule): DaysOfYear {

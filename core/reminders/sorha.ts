@@ -1,9 +1,9 @@
-import { addDays, type DayNumber } from '../../dates/types';
-import { observanceDay } from '../../almanac/observance/observance';
-import { tithiName } from '../../almanac/panchanga/names';
-import type { Almanac } from '../../almanac/pack/types';
-import type { LunarDate } from '../tithi-key';
-import { SAME_YEAR_DAYS, shared, type Occurrence } from './occurrence';
+import { addDays, type DayNumber } from '../dates/types';
+import { observanceDay } from '../almanac/observance/observance';
+import { tithiName } from '../almanac/panchanga/names';
+import type { Almanac } from '../almanac/pack/types';
+import type { LunarDate } from './tithi-key';
+import { SAME_YEAR_DAYS, shared, type Occurrence } from './days-of-year';
 
 /** Sorha Shraddha is the dark fortnight of amanta Bhadra. */
 const SORHA_MONTH = 5;

@@ -1,11 +1,11 @@
-import { fromIsoDate } from '../../dates/iso';
-import { asInstant, type BsDate, type DayNumber } from '../../dates/types';
-import { packClock } from '../../dates/zone';
-import { observanceDay, observanceIn, type DayPart } from '../../almanac/observance/observance';
-import type { Almanac } from '../../almanac/pack/types';
-import type { Rule } from '../reminder';
-import { fromTithiKey, tithisTouching, toTithiKey, type LunarDate } from '../tithi-key';
-import { dayInYear, on, SAME_YEAR_DAYS, savedDay, shared, type DaysOfYear } from './occurrence';
+import { fromIsoDate } from '../dates/iso';
+import { asInstant, type BsDate, type DayNumber } from '../dates/types';
+import { packClock } from '../dates/zone';
+import { observanceDay, observanceIn, type DayPart } from '../almanac/observance/observance';
+import type { Almanac } from '../almanac/pack/types';
+import type { Rule } from './reminder';
+import { fromTithiKey, tithisTouching, toTithiKey, type LunarDate } from './tithi-key';
+import { dayInYear, on, SAME_YEAR_DAYS, savedDay, shared, type DaysOfYear } from './days-of-year';
 import { sorhaIn } from './sorha';
 
 /** A lunar year with an adhik month, and some days over. */

@@ -1,13 +1,13 @@
-import { addDays, type DayNumber } from '../../dates/types';
-import { instantAt } from '../../dates/zone';
-import type { LocalSun } from '../../almanac/observance/local-sun';
-import { monthKeeping, observanceIn } from '../../almanac/observance/observance';
-import type { Almanac } from '../../almanac/pack/types';
-import { lunarDateAt } from '../../almanac/panchanga/lunar-date';
-import type { LunarMonth } from '../../almanac/panchanga/types';
-import { minuteOf, type Death, type Rule } from '../reminder';
-import { toTithiKey } from '../tithi-key';
-import { savedDay, shared, type DaysOfYear, type Occurrence, type Step } from './occurrence';
+import { addDays, type DayNumber } from '../dates/types';
+import { instantAt } from '../dates/zone';
+import type { LocalSun } from '../almanac/observance/local-sun';
+import { monthKeeping, observanceIn } from '../almanac/observance/observance';
+import type { Almanac } from '../almanac/pack/types';
+import { lunarDateAt } from '../almanac/panchanga/lunar-date';
+import type { LunarMonth } from '../almanac/panchanga/types';
+import { minuteOf, type Death, type Rule } from './reminder';
+import { toTithiKey } from './tithi-key';
+import { savedDay, shared, type DaysOfYear, type Occurrence, type Step } from './days-of-year';
 
 export const MOURNING_DAYS = 13;
 const TRAIPAKSHIK_DAY = 45;

@@ -1,7 +1,7 @@
-import { adToDay, daysInAdMonth, weekdayOf } from '../../dates/gregorian';
-import { addDays, type AdDate } from '../../dates/types';
-import type { Almanac } from '../../almanac/pack/types';
-import { dayInYear, on, shared, type DaysOfYear, type Occurrence } from './occurrence';
+import { adToDay, daysInAdMonth, weekdayOf } from '../dates/gregorian';
+import { addDays, type AdDate } from '../dates/types';
+import type { Almanac } from '../almanac/pack/types';
+import { dayInYear, on, shared, type DaysOfYear, type Occurrence } from './days-of-year';
 
 /** No month is longer, so this day is each month's last. */
 export const MONTH_END = 32;

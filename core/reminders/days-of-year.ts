@@ -1,9 +1,9 @@
-import type { Calendar } from '../../dates/calendar';
-import { fromIsoDate } from '../../dates/iso';
-import { bsDate, type BsDate, type DayNumber } from '../../dates/types';
-import type { Festival } from '../../almanac/festivals/types';
-import type { Almanac } from '../../almanac/pack/types';
-import type { Move } from '../reminder';
+import type { Calendar } from '../dates/calendar';
+import { fromIsoDate } from '../dates/iso';
+import { bsDate, type BsDate, type DayNumber } from '../dates/types';
+import type { Festival } from '../almanac/festivals/types';
+import type { Almanac } from '../almanac/pack/types';
+import type { Move } from './reminder';
 
 /** One rite of the first year after a death. */
 export interface Step {
