@@ -18,8 +18,9 @@ describe('the holiday list', () => {
     expect(button(/Guru Nanak/)).toHaveTextContent(/Date as reported/);
     expect(screen.getByText('Eid al-Fitr')).toBeTruthy();
     expect(screen.queryByRole('button', { name: /Eid al-Fitr/ })).toBeNull();
-    expect(screen.getByText(/notice for 2083, Ministry of Home Affairs/)).toBeTruthy();
     expect(screen.getByText(/Saturday, Sunday\./)).toBeTruthy();
+    await press('From the government’s notice');
+    expect(screen.getByText(/notice for 2083, Ministry of Home Affairs/)).toBeTruthy();
   });
 
   test('keeps its filter in a year without a notice, whose holidays are only expected', async () => {
@@ -28,7 +29,9 @@ describe('the holiday list', () => {
     await press('Women', 'radio');
     expect(screen.queryByText('Indra Jatra')).toBeNull();
     await press('Next year');
+    await press('Expected holidays');
     expect(screen.getByText(/notice for 2084 is not out yet/)).toBeTruthy();
+    await press('Close');
     expect(button(/Dashain holiday/)).toHaveTextContent(/Nationwide.*Expected/);
     expect(screen.queryByText('Indra Jatra')).toBeNull();
     await press(/Haritalika Teej/);

@@ -4,7 +4,6 @@ import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Notice } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { ownOffice } from '@/core/day/office';
 import { entryKey, withEntries } from '@/core/office/calendar/edit';
 import { MAX_OFFICE_FILE_BYTES, readOfficeFile, type OfficeFileProblem } from '@/core/office/calendar/file';

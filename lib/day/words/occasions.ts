@@ -62,6 +62,7 @@ export function eventWords(day: Day, f: Formatter, { withMinor = false } = {}): 
   const festivals = (withMinor ? festivalsOf(day).map(({ festival }) => festival) : mainFestivals(day))
     .filter(({ id }) => !holidaysOf(day).some(({ festivalId }) => festivalId === id))
     .map(({ name }) => ({ name: f.name(name), isHoliday: false, groups: [] }))
-    .filter(({ name }) => !taken.has(namesIn(name)[0]!));
+    .filter(({ name }) => !taken.has(namesIn(name)[0]!))
+    .filter(({ name }, _, all) => !all.some((longer) => longer.name.endsWith(` ${name}`)));
   return [...festivals, ...later];
 }
