@@ -1,13 +1,14 @@
 import { DateError } from '@/core/dates/errors';
 import { PackError } from '@/core/almanac/pack/format';
 import { build } from './commands/build';
+import { chart } from './commands/chart';
 import { days } from './commands/days';
 import { muhurats } from './commands/muhurats';
 import { keygen, sign } from './commands/signing';
 import { InputError } from './errors';
 
 const COMMANDS = new Map<string, (args: string[]) => void | Promise<void>>(
-  Object.entries({ build, days, muhurats, keygen, sign }),
+  Object.entries({ build, days, muhurats, chart, keygen, sign }),
 );
 
 const USAGE = `Usage: npm run -s almanac -- COMMAND
@@ -17,6 +18,8 @@ const USAGE = `Usage: npm run -s almanac -- COMMAND
   days FROM TO [--pack FILE]              Print each day between two BS dates, as JSON lines
         [--city NAME]                     with that city's festivals, sunrise and sunset
   muhurats YEAR CEREMONY                  Print the days that the rules alone find, as JSON lines
+  chart MOMENT --place=NORTH,EAST         Print the lagna and grahas in sidereal degrees, as JSON
+        [--modern] [--pack FILE]          with the modern Sun and Moon in place of the patro's
   keygen --out FILE                       Make a key for signing packs
   sign --key FILE [--pack F] [--out F]    Sign a pack for the backend to serve`;
 

@@ -29,7 +29,7 @@ export interface BsSpan {
 }
 
 /** The same day of a later month, or that month's last day where it has no such day. */
-function monthsAfter(calendar: Calendar, date: BsDate, months: number): DayNumber {
+export function monthsAfter(calendar: Calendar, date: BsDate, months: number): DayNumber {
   const { year, month } = addMonths(date, months);
   const { firstDay, days } = calendar.month(year, month);
   return addDays(firstDay, Math.min(date.day, days) - 1);

@@ -1,32 +1,17 @@
 import { SETTING_PLANETS, type Ingress } from '../almanac/planets/section';
-import { addMinutes, addMs, DAY_MS } from '../dates/types';
-import { degreesPast, GRAHAS, signOf, type Graha } from '../sky/grahas';
+import { addMs, DAY_MS } from '../dates/types';
+import { grahaPlaces, type GrahaPlace } from '../sky/graha-places';
+import { GRAHAS } from '../sky/grahas';
 import { LUMINARIES } from '../sky/methods';
-import { siderealLongitude } from '../sky/planets';
 import { oncePerDay, type Day } from './day';
 import { localDayOf } from './local-day';
 import { yearStatusOf } from './year';
 
-export interface GrahaPlace {
-  readonly graha: Graha;
-  /** Degrees from the start of Mesha. */
-  readonly longitude: number;
-  readonly sign: number;
-  /** Rahu and Ketu always move backwards, so patros do not mark them. */
-  readonly retrograde: boolean;
-}
-
 /** At the city's sunrise. The Sun and Moon follow the year's method, so that they agree with its panchanga. */
 export const grahasOf = oncePerDay((day): GrahaPlace[] => {
   const { start } = localDayOf(day).whole;
-  const luminaries = LUMINARIES[yearStatusOf(day).method];
-  return GRAHAS.map((graha) => {
-    const isLuminary = graha === 'sun' || graha === 'moon';
-    const longitude = isLuminary ? luminaries[graha](start) : siderealLongitude(graha, start);
-    const canTurn = !isLuminary && graha !== 'rahu' && graha !== 'ketu';
-    const retrograde = canTurn && degreesPast(longitude, siderealLongitude(graha, addMinutes(start, 10))) < 0;
-    return { graha, longitude, sign: signOf(longitude), retrograde };
-  });
+  const { sun, moon } = LUMINARIES[yearStatusOf(day).method];
+  return grahaPlaces(start, { sun: sun(start), moon: moon(start) });
 });
 
 /** Longer than Saturn stays in a sign. */

@@ -3,6 +3,7 @@ import { timeSchema } from '../reminders/reminder';
 
 export const MAX_PEOPLE = 500;
 export const MAX_NAME_LENGTH = 40;
+export const LAST_NWARAN_DAY = 366;
 
 export const GENDERS = ['female', 'male'] as const;
 export type Gender = (typeof GENDERS)[number];
@@ -45,6 +46,8 @@ export const personSchema = z.object({
   rashi: z.optional(oneTo(12)),
   nakshatra: z.optional(oneTo(27)),
   pada: z.optional(oneTo(4)),
+  /** The day of life on which the family holds the nwaran, if not the usual one. */
+  nwaranDay: z.optional(oneTo(LAST_NWARAN_DAY)),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });

@@ -4,9 +4,9 @@ import { wallClock } from '@/core/dates/zone';
 import type { Day } from '@/core/day/day';
 import { astasOf, comingIngresses, grahasOf } from '@/core/day/grahas';
 import { GRAHA_NAMES } from '@/core/sky/graha-names';
-import { twoDigits } from '@/core/text/digits';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
+import { degreesAndMinutes } from './degrees';
 import { termWords } from './terms';
 import type { PatroFact, TermWords } from './types';
 
@@ -33,11 +33,6 @@ const strings = defineStrings({
 
 export interface GrahaTable extends TermWords {
   readonly rows: readonly { name: string; mark?: string; sign: string; value: string }[];
-}
-
-function degreesAndMinutes(longitude: number, f: Formatter): string {
-  const minutes = Math.floor((longitude % 30) * 60);
-  return f.digits(`${Math.floor(minutes / 60)}° ${twoDigits(minutes % 60)}′`);
 }
 
 export function grahaTable(day: Day, f: Formatter): GrahaTable {

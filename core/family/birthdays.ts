@@ -1,0 +1,44 @@
+import type { Almanac } from '../almanac/pack/types';
+import { dayToAd } from '../dates/gregorian';
+import { isoDate } from '../dates/iso';
+import { addDays, latest, type DayNumber } from '../dates/types';
+import type { ReminderLink } from '../reminders/link';
+import { nextOccurrences } from '../reminders/occurrences';
+import type { Birth } from './birth';
+import { birthTithis, type BirthTithi } from './birth-panchanga';
+
+export const BIRTHDAY_SOURCE = 'birthday:';
+
+/** The regular month follows a birth in an adhik one at once, and that is no birthday. */
+const SOONEST_DAYS = 180;
+
+export interface Birthday {
+  readonly repeat: 'yearlyBs' | 'yearlyTithi' | 'yearlyAd';
+  readonly tithi?: BirthTithi;
+  readonly next: DayNumber | undefined;
+  /** Its source names the date, so a reminder made before the birth was corrected is not taken for this one. */
+  readonly link: ReminderLink;
+}
+
+/** By BS date, by each tithi that the birth may have had, and by AD date. */
+export function birthdaysOf(almanac: Almanac, person: string, birth: Birth, today: DayNumber): Birthday[] {
+  const [bsDate, adDate] = [isoDate(almanac.calendar.toBs(birth.day)), isoDate(dayToAd(birth.day))];
+  const from = latest(today, addDays(birth.day, SOONEST_DAYS));
+  function birthday(repeat: Birthday['repeat'], tithi?: BirthTithi): Birthday {
+    const [next] = nextOccurrences(
+      almanac,
+      { bsDate, adDate, repeat, tithiKey: tithi?.key, rite: 'puja' },
+      from,
+      1,
+    );
+    const source = `${BIRTHDAY_SOURCE}${person}:${adDate}:${tithi?.key ?? repeat}`;
+    return {
+      repeat,
+      tithi,
+      next: next?.day,
+      link: { date: bsDate, repeat, person, source, ...(tithi && { tithi: tithi.key }) },
+    };
+  }
+  const byTithi = birthTithis(almanac.panchanga, birth).map((tithi) => birthday('yearlyTithi', tithi));
+  return [birthday('yearlyBs'), ...byTithi, birthday('yearlyAd')];
+}
