@@ -12,6 +12,7 @@ export const STORED_SAMPLES = [
   ...Object.entries(JSON.parse(sampleText('reminders-v2'))),
   ...Object.entries(JSON.parse(sampleText('people-v1'))),
   item('palm', 'palm-reading-v1'),
+  item('palm', 'palm-reading-with-portrait-v1'),
   record('settings', 'settings-v1'),
   record('city', 'city-v1'),
   record('holiday-groups', 'holiday-groups-v1'),
