@@ -9,19 +9,20 @@ interface ReminderBellProps {
   /** What it is for, and the label until it has a reminder. */
   subject: string;
   addLabel(subject: string): string;
+  variant?: 'quiet-on-hero';
   className?: string;
 }
 
 /** Starts a reminder. Once there is one, it is filled, and opens that one. */
-export function ReminderBell({ link, subject, addLabel, className }: ReminderBellProps) {
+export function ReminderBell({ link, subject, addLabel, ...look }: ReminderBellProps) {
   const t = useStrings(reminderStrings);
   const { reminder, open } = useLinkedReminder(link);
   return (
     <IconButton
       label={reminder ? t.isSet(subject) : addLabel(subject)}
       icon={reminder ? 'notifications' : 'notifications-outline'}
-      className={className}
       onPress={open}
+      {...look}
     />
   );
 }

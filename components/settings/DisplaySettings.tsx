@@ -2,17 +2,12 @@ import { Card, Section } from '@/components/ui/Card';
 import { Segments, type ChoiceProps } from '@/components/ui/Choices';
 import { Labelled } from '@/components/ui/Labelled';
 import { HOUR_CYCLES } from '@/core/dates/clock';
-import type { Language } from '@/core/text/language';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { TEXT_SIZES, THEMES, usualNumerals } from '@/lib/runtime/settings';
+import { TEXT_SIZES, THEMES } from '@/lib/runtime/settings';
 import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
 import { displayStrings } from '@/lib/settings/display-strings';
+import { useLanguageChoice } from '@/lib/settings/use-language-choice';
 
-// Each is written in itself, so that it can be found from the other.
-const LANGUAGE_OPTIONS = [
-  { value: 'ne', label: 'नेपाली' },
-  { value: 'en', label: 'English' },
-] as const;
 const NUMERAL_OPTIONS = [
   { value: 'devanagari', label: '१ २ ३' },
   { value: 'latin', label: '1 2 3' },
@@ -33,15 +28,10 @@ export function LanguageSettings() {
   const t = useStrings(displayStrings);
   const f = useFormat();
   const update = useUpdateSettings();
-  // Numerals go along with the language, unless the user has set them apart from it.
-  const speak = (language: Language) =>
-    update({
-      language,
-      numerals: f.numerals === usualNumerals(f.language) ? usualNumerals(language) : f.numerals,
-    });
+  const language = useLanguageChoice();
   return (
     <Card className="gap-3">
-      <Choice label={t.language} options={LANGUAGE_OPTIONS} value={f.language} onChange={speak} />
+      <Choice {...language} />
       <Choice
         label={t.numerals}
         options={NUMERAL_OPTIONS}

@@ -29,6 +29,8 @@ const settingsSchema = z.object({
   timeZone: z.string(),
   /** Whether `timeZone` was found from the location. */
   useLocation: z.boolean(),
+  /** Whether Home's first-run card has been closed. */
+  welcomed: z.boolean(),
   /** The version of the last pack that was downloaded; empty before the first. */
   dataPackVersion: z.string(),
 });
@@ -55,12 +57,13 @@ export const settingsOf = defineRecord({
       homeSign: null,
       timeZone: DEVICE_ZONE,
       useLocation: false,
+      welcomed: false,
       dataPackVersion: '',
     };
   },
   backup: {
     name: { en: 'Settings', ne: 'सेटिङ' },
-    deviceOnly: ['dataPackVersion'],
+    deviceOnly: ['welcomed', 'dataPackVersion'],
     takenWhole: [
       ['language', 'numerals'],
       ['timeZone', 'useLocation'],

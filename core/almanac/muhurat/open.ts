@@ -6,10 +6,14 @@ import type { AlmanacBase } from '../panchanga/types';
 import { decodeDays, decodeList } from './columns';
 import { CEREMONY_NAMES, windowReason } from './names';
 import type { MuhuratsSection, PackedList } from './schema';
-import { ceremonyOf, type Ceremony, type Muhurat, type MuhuratDay, type Muhurats, type Rite } from './types';
-
-/** Rudri and hom fall on most days, and business and mundan days on many: their dots would drown the grid. */
-const MARKED_RITES: readonly Rite[] = ['bibaha', 'pasni', 'bratabandha', 'griha-pravesh', 'griha-arambha'];
+import {
+  ceremonyOf,
+  MARKED_RITES,
+  type Ceremony,
+  type Muhurat,
+  type MuhuratDay,
+  type Muhurats,
+} from './types';
 
 function toMuhurat(
   { calendar, panchanga }: AlmanacBase,

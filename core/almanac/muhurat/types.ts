@@ -12,6 +12,15 @@ export const RITES = [...NAMED_CEREMONIES, ...OTHER_RITES] as const;
 /** A ceremony, with "other" told apart. */
 export type Rite = (typeof RITES)[number];
 
+/** The rarer rites, which mark a day. Rudri and hom fall on most days, and business and mundan days on many. */
+export const MARKED_RITES: readonly Rite[] = [
+  'bibaha',
+  'pasni',
+  'bratabandha',
+  'griha-pravesh',
+  'griha-arambha',
+];
+
 export const ceremonyOf = (rite: Rite): Ceremony =>
   NAMED_CEREMONIES.find((named) => named === rite) ?? 'other';
 

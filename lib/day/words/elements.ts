@@ -44,7 +44,12 @@ export const spanName = (series: NamedSeries, { number }: Span, f: Formatter) =>
   f.name(NAMES[series](number));
 
 /** What holds at sunrise and when it ends, then whatever follows before the next sunrise. */
-export function elementWords(day: Day, series: NamedSeries, f: Formatter): FactWords {
+export function elementWords(
+  day: Day,
+  series: NamedSeries,
+  f: Formatter,
+  { withNext = true } = {},
+): FactWords {
   const t = elementStrings[f.language];
   const { atSunrise, skipped, next } = courseOf(day, series);
   const until = ({ end }: Span) => endWords(day, end, f);
@@ -58,7 +63,7 @@ export function elementWords(day: Day, series: NamedSeries, f: Formatter): FactW
     details: [
       until(atSunrise),
       ...skipped.map((span) => `${followedBy(span)} ${until(span)}`),
-      ...(next ? [followedBy(next)] : []),
+      ...(next && withNext ? [followedBy(next)] : []),
     ],
   };
 }
