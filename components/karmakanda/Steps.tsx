@@ -7,7 +7,7 @@ import type { Bilingual } from '@/core/text/language';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { useReaderType, useReading } from './reading';
 
-/** A danda or a verse number must not be left alone on a line. */
+/** A danda must not be left alone on a line. A verse number may: tied to a long word, it would be split. */
 export const holdDandas = (text: string) => text.replace(/ (?=[।॥])/g, '\u00a0');
 
 export function StepHeading({ step, number }: { step: Step; number?: number }) {
@@ -57,7 +57,7 @@ export function VerseBlock({ verse: { lead, lines, meaning }, number, source, ve
           </Text>
         )}
         <Text testID="verse" style={type.verse}>
-          {holdDandas(number ? `${words} ॥\u2060${f.number(number)}॥` : `${words} ॥`)}
+          {number ? `${holdDandas(words)} ॥\u2060${f.number(number)}॥` : holdDandas(`${words} ॥`)}
         </Text>
         <Roman of={words} vernacular={vernacular} />
         {meaning && !number && (

@@ -82,7 +82,7 @@ test('the sankalpa follows the clock, and takes names as they are typed', async 
 });
 
 test('a clock outside the pack leaves the rite readable, without a false sankalpa', async () => {
-  await openApp('/karmakanda/dashain-tika', createStandIns({ now: '2050-01-01T00:00Z' }));
+  await openApp('/karmakanda/dashain-tika', createStandIns({ now: '2080-01-01T00:00Z' }));
   expect(screen.getByText('Calendar data for this year is not available yet.')).toBeTruthy();
   expect(screen.queryByText(/वैक्रमाब्दे/)).toBeNull();
   expect(screen.getByText(/अपवित्रः पवित्रो वा/)).toBeTruthy();
