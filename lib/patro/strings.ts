@@ -20,7 +20,7 @@ export const patroStrings = defineStrings({
     allEclipses: 'All eclipses',
     nextSeen: 'The next to be seen',
     others: 'The year’s other eclipses',
-    noneSeen: 'None of this year’s is kept here',
+    noneSeen: 'No sutak here this year',
     ghadiPala: 'Ends in ghadi and pala',
     ghadiPalaDetail: 'Counted from sunrise, as in a printed patro',
   },
