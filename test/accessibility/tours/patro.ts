@@ -10,7 +10,7 @@ export const OFFLINE_TOURS = {
     await inspect('open folds');
     await tap(words(termStrings).dinamana.label);
     await inspect('a term');
-    await visit('/eclipses?year=2084');
+    await visit('/eclipses?year=2082');
     await page.getByTestId('eclipse').first().waitFor();
     await inspect('eclipses');
   },
