@@ -100,7 +100,7 @@ export const karmakandaStrings = defineStrings({
     ready: (ticked, all) => `${all} मध्ये ${ticked} तयार`,
     clearTicks: 'सबै चिनो हटाउनुहोस्',
     ticksCleared: 'सबै चिनो हटाइयो।',
-    shareList: 'किनमेलको सूची सेयर गर्नुहोस्',
+    shareList: 'किन्ने सामान सेयर गर्नुहोस्',
     shoppingList: (rite) => `${rite}: किनमेलको सूची`,
     alreadyHave: 'तयार भइसकेका',
     firstYear: 'पहिलो वर्षका मिति',
