@@ -1,94 +1,78 @@
-import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DayDetail } from '@/components/day/DayDetail';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Screen } from '@/components/shell/Screen';
-import { SourceBadge } from '@/components/sources/SourceBadge';
 import { LastLinkKeeper } from '@/components/tools/last-link';
-import { IconButton } from '@/components/ui/Button';
-import { EmptyState, Notice } from '@/components/ui/States';
+import { Notice } from '@/components/ui/States';
 import type { DayNumber } from '@/core/dates/types';
-import { monthAt } from '@/core/day/day';
 import { calendarStrings } from '@/lib/calendar/strings';
-import { useShownMonth } from '@/lib/calendar/use-shown-month';
-import { useDayContext } from '@/lib/day/use-day';
-import { festivalStrings } from '@/lib/festivals/strings';
-import { commonStrings } from '@/lib/i18n/common-strings';
-import { useStrings } from '@/lib/i18n/use-i18n';
+import { useChosenMonth } from '@/lib/calendar/use-chosen-month';
 import { useLayout } from '@/lib/theme/use-theme';
-import { useToday } from '@/lib/time/use-time';
-import { DateBar } from './DateBar';
 import { MonthEvents } from './MonthEvents';
-import { Legend, MonthGrid } from './MonthGrid';
-import { MonthSwipe } from './MonthSwipe';
+import { MonthHeader } from './MonthHeader';
+import { MonthCard, useMonthWidth } from './MonthPanel';
+import { ShownMonth, useShown } from './ShownMonth';
+import { SlidingMonths } from './SlidingMonths';
 
 export function CalendarScreen() {
-  const { screens } = useStrings(commonStrings);
-  const { search } = useStrings(festivalStrings);
+  const { isTablet } = useLayout();
   return (
-    <Screen
-      kind="tab"
-      width="full"
-      title={screens.calendar}
-      action={
-        <IconButton label={search} icon="search-outline" onPress={() => router.navigate('/festivals')} />
-      }
-    >
-      <LastLinkKeeper />
-      <Month />
-    </Screen>
+    <ChosenMonth>
+      <Screen kind="tab" width="full" title={isTablet ? null : <MonthHeader level={1} />}>
+        <LastLinkKeeper />
+        <BadLinkNotice />
+        {isTablet ? <MonthInCard /> : <MonthEdgeToEdge />}
+      </Screen>
+    </ChosenMonth>
   );
 }
 
-function Month() {
-  const t = useStrings(calendarStrings);
-  const { yearUnavailable } = useStrings(commonStrings);
-  const context = useDayContext();
-  const today = useToday();
+function ChosenMonth({ children }: { children: ReactNode }) {
+  return (
+    <ShownMonth state={useChosenMonth()} width={useMonthWidth()}>
+      {children}
+    </ShownMonth>
+  );
+}
+
+function BadLinkNotice() {
+  const { badLink, f } = useShown();
+  return badLink && <Notice message={calendarStrings[f.language].badMonth} />;
+}
+
+function MonthEdgeToEdge() {
+  const openDay = useOpenDay();
+  return (
+    <>
+      <View className="-mx-4 border-y border-hairline bg-card">
+        <SlidingMonths withBadge onPress={openDay} />
+      </View>
+      <MonthEvents onPress={openDay} />
+    </>
+  );
+}
+
+/** On a wide screen the chosen day stands beside the month, and carries the badge. */
+function MonthInCard() {
   const { isWide } = useLayout();
   const openDay = useOpenDay();
   const [picked, setPicked] = useState<DayNumber>();
-  const navigation = useShownMonth();
-  const { year, month } = navigation.shown;
-
-  const days = useMemo(
-    () => (context.almanac.calendar.hasYear(year) ? monthAt(context, { year, month }) : []),
-    [context, month, year],
-  );
-  // The grid is drawn first; the list beneath it follows a moment later.
-  const listed = useDeferredValue(days, []);
-  const inPane = isWide ? (days.find(({ number }) => number === (picked ?? today)) ?? days[0]) : undefined;
+  const cells = useShown().model?.weeks.flatMap((week) => week.cells) ?? [];
+  const beside = isWide
+    ? (cells.find(({ day }) => day.number === picked) ?? cells.find(({ isToday }) => isToday) ?? cells[0])
+        ?.day
+    : undefined;
   const choose = isWide ? setPicked : openDay;
-
-  function goToToday() {
-    setPicked(undefined);
-    navigation.show();
-  }
-
   return (
-    <View className="flex-row items-start gap-6">
+    <View className="flex-row items-start gap-5 pt-4">
       <View className="flex-1 gap-3">
-        <DateBar {...navigation} onToday={goToToday} />
-        {navigation.badLink && <Notice message={t.badMonth} />}
-        <MonthSwipe onStep={navigation.step}>
-          {days.length > 0 ? (
-            <MonthGrid days={days} selected={inPane?.number} onPress={choose} />
-          ) : (
-            <EmptyState icon="calendar-outline" message={yearUnavailable} />
-          )}
-        </MonthSwipe>
-        {days.length > 0 && (
-          <>
-            <Legend />
-            <SourceBadge year={year} />
-            <MonthEvents days={listed} onPress={choose} />
-          </>
-        )}
+        <MonthCard level={1} withBadge={!isWide} selected={beside?.number} onPress={choose} />
+        <MonthEvents onPress={choose} />
       </View>
-      {inPane && (
-        <View className="w-[360px] gap-3">
-          <DayDetail day={inPane} />
+      {beside && (
+        <View className="w-[376px] gap-3">
+          <DayDetail day={beside} />
         </View>
       )}
     </View>

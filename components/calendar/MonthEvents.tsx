@@ -1,53 +1,47 @@
-import { memo } from 'react';
-import { RowsCard, Section } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Rows';
-import { Text } from '@/components/ui/Text';
-import { DateBlock } from '@/components/ui/Tiles';
+import { router } from 'expo-router';
+import { memo, useDeferredValue } from 'react';
+import { View } from 'react-native';
+import { SectionHeading } from '@/components/ui/Card';
 import type { DayNumber } from '@/core/dates/types';
-import type { Day } from '@/core/day/day';
-import { dayOffOf, officeEntriesOf } from '@/core/day/holidays';
-import { occasionsOf } from '@/core/day/occasions';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { holidayCount, listedDays } from '@/lib/calendar/month-list';
+import type { MonthModel } from '@/lib/calendar/month-model';
+import { seasonsOf } from '@/lib/calendar/month-seasons';
 import { calendarStrings } from '@/lib/calendar/strings';
-import { holidayLabel } from '@/lib/day/words/holidays';
-import { occasionNames } from '@/lib/day/words/occasions';
-import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { MonthList } from './MonthList';
+import { SeasonCards } from './SeasonCards';
+import { useShown } from './ShownMonth';
+import { ViewChoices } from './ViewChoices';
 
-interface MonthEventsProps {
-  days: readonly Day[];
+interface EventsProps {
+  model?: MonthModel;
+  eclipses?: ReadonlyMap<DayNumber, string>;
   onPress(day: DayNumber): void;
 }
 
-export const MonthEvents = memo(function MonthEvents({ days, onPress }: MonthEventsProps) {
-  const t = useStrings(calendarStrings);
-  const f = useFormat();
-  const { holidays } = useAlmanac();
-  const eventful = days.filter((day) => occasionsOf(day).length + officeEntriesOf(day).length > 0);
-  if (!eventful[0]) return null;
+const Events = memo(function Events({ model, eclipses, onPress }: EventsProps) {
+  if (!model || !eclipses) return null;
+  const seasons = seasonsOf(model);
+  const count = holidayCount(model);
+  const { year } = model.cells.at(-1)!.day.date;
   return (
-    <Section title={t.thisMonth}>
-      <RowsCard>
-        {eventful.map((day, place) => (
-          <Row
-            key={place}
-            leading={<DateBlock day={day.number} holiday={dayOffOf(day).holiday === 'mine'} />}
-            title={[...occasionNames(day, f), ...officeEntriesOf(day).map(({ name }) => name)].join(' · ')}
-            detail={`${f.weekday(day.number)}, ${f.adShort(day.number)}`}
-            onPress={() => onPress(day.number)}
-          >
-            {!!holidayLabel(day, f) && (
-              <Text variant="caption" tone="red">
-                {holidayLabel(day, f)}
-              </Text>
-            )}
-          </Row>
-        ))}
-      </RowsCard>
-      {eventful[0].date.year < holidays.firstYear && (
-        <Text variant="caption" tone="soft">
-          {t.noNotice}
-        </Text>
-      )}
-    </Section>
+    <>
+      {seasons.length > 0 && <SeasonCards seasons={seasons} />}
+      <ViewChoices />
+      <View className="-my-2.5">
+        <SectionHeading
+          title={calendarStrings[model.inputs.f.language].thisMonth}
+          link={
+            count ? { label: count, onPress: () => router.navigate(`/holidays?year=${year}`) } : undefined
+          }
+        />
+      </View>
+      <MonthList days={listedDays(model, eclipses)} onPress={onPress} />
+    </>
   );
 });
+
+/** All that lies under the grid. The grid is drawn first, and this follows a moment later. */
+export function MonthEvents({ onPress }: Pick<EventsProps, 'onPress'>) {
+  const shown = useDeferredValue<Omit<EventsProps, 'onPress'>>(useShown(), {});
+  return <Events model={shown.model} eclipses={shown.eclipses} onPress={onPress} />;
+}

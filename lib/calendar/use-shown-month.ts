@@ -1,53 +1,56 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
-import { isoMonth } from '@/core/dates/iso';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import type { Era } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
-import { useKeptState } from '@/lib/runtime/use-kept-state';
+import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
 import { useStartDay } from '@/lib/time/use-time';
-import { addMonths, parseMonth, type YearMonth } from '@/core/dates/months';
+import { canReach, inOtherEra, linkedMonth, monthAfter, monthHolding, monthLink, type Month } from './months';
+import type { MonthState } from './use-chosen-month';
 
-/** The month as a link names it, which may be nonsense, and the way to change it. */
-type MonthState = [month: unknown, setMonth: (month?: string) => void];
-
-/** In a browser the address holds the month, so that it can be reloaded and shared. */
-function useMonthInLink(): MonthState {
-  const navigation = useNavigation<{ setParams(params: { month?: string }): void }>();
-  return [useLocalSearchParams().month, (month) => navigation.setParams({ month })];
+/** These stay the same from month to month, so a button that uses one is not drawn again. */
+export interface MonthActions {
+  shown(): Month;
+  /** Without a month, goes back to following today. */
+  show(month?: Month): void;
+  step(count: number): void;
+  /** Changes calendar, and remembers the choice. */
+  turnTo(era: Era): void;
 }
 
-/** A phone has no address bar, and changing a link redraws every navigator, so memory holds the month. */
-function useMonthInMemory(): MonthState {
-  const [linked, setLinked] = useMonthInLink();
-  const [month, setMonth] = useKeptState<unknown>('calendar.month');
-  // A link's month is taken out of it, so that the same link works a second time.
-  useEffect(() => {
-    if (linked === undefined) return;
-    setMonth(linked);
-    setLinked(undefined);
-  });
-  return [linked ?? month, setMonth];
-}
-
-const useChosenMonth = Platform.OS === 'web' ? useMonthInLink : useMonthInMemory;
-
-/** The month last chosen or linked to. Without one it follows today. */
-export function useShownMonth() {
+/** The month last chosen or linked to. Without one it follows today, in the calendar that the user prefers. */
+export function useShownMonth([link, setLink]: MonthState) {
   const { calendar } = useAlmanac();
-  const current = calendar.toBs(useStartDay());
-  const [link, setLink] = useChosenMonth();
-  const linked = parseMonth(link);
-  const shown: YearMonth = linked ?? current;
-  const show = (month?: YearMonth) => setLink(month && isoMonth(month.year, month.month));
-  const canStep = (count: number) => {
-    const { year } = addMonths(shown, count);
-    return year >= calendar.firstYear - 1 && year <= calendar.lastYear + 1;
-  };
-  return {
-    shown,
-    badLink: !!link && !linked,
-    show,
-    canStep,
-    step: (count: number) => canStep(count) && show(addMonths(shown, count)),
-  };
+  const today = useStartDay();
+  const preferred = useSetting('monthEra');
+  const updateSettings = useUpdateSettings();
+  const linked = useMemo(() => linkedMonth(link), [link]);
+  const month = useMemo(
+    () => linked ?? monthHolding(calendar, preferred, today),
+    [calendar, linked, preferred, today],
+  );
+
+  const latest = useRef({ month, setLink });
+  useLayoutEffect(() => {
+    latest.current = { month, setLink };
+  });
+
+  const actions = useMemo((): MonthActions => {
+    const shown = () => latest.current.month;
+    const show = (next?: Month) => latest.current.setLink(next && monthLink(next));
+    return {
+      shown,
+      show,
+      step(count) {
+        const next = monthAfter(shown(), count);
+        if (canReach(calendar, next)) show(next);
+      },
+      turnTo(era) {
+        void updateSettings({ monthEra: era });
+        if (era === shown().era) return;
+        const next = inOtherEra(calendar, shown(), today);
+        show(monthLink(next) === monthLink(monthHolding(calendar, era, today)) ? undefined : next);
+      },
+    };
+  }, [calendar, today, updateSettings]);
+
+  return { month, badLink: !!link && !linked, actions };
 }
