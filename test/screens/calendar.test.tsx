@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import * as days from '@/core/day/day';
+import * as cells from '@/lib/calendar/cells';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
 
@@ -170,7 +170,7 @@ describe('faults', () => {
   test('a screen that throws leaves a way out', async () => {
     const spies = [
       jest.spyOn(console, 'error').mockImplementation(),
-      jest.spyOn(days, 'monthAt').mockImplementation(() => {
+      jest.spyOn(cells, 'cellOf').mockImplementation(() => {
         throw new Error('A damaged month');
       }),
     ];
