@@ -5,7 +5,7 @@ import { drawHand } from '../../palm/drawn-hand';
 export const ONLINE_TOURS = {
   async 'the palm reader'({ page, connect, visit, inspect, press, pickFile, words }) {
     const t = words(palmStrings);
-    const { retry, save } = words(commonStrings);
+    const { retry, back } = words(commonStrings);
     await visit('/palm');
     await press(t.agree);
     await press(t.hands.left, 'radio');
@@ -17,7 +17,9 @@ export const ONLINE_TOURS = {
     await press(retry);
     await page.getByTestId('palm-photo').waitFor({ timeout: 60_000 });
     await inspect('palm reading');
-    await press(save);
+    await press(back);
+    await inspect('offer to save');
+    await press(t.saveReading);
     await page.getByRole('heading', { name: t.history }).waitFor();
     await inspect('saved readings');
     await visit('/palm/missing');
