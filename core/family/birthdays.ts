@@ -20,24 +20,20 @@ export interface Birthday {
   readonly link: ReminderLink;
 }
 
+/** Nepal's day, today or later. */
+export function nextBirthday(almanac: Almanac, { day }: Birth, today: DayNumber, repeat: Birthday['repeat'], tithiKey?: string): DayNumber | undefined {
+  const dates = { bsDate: isoDate(almanac.calendar.toBs(day)), adDate: isoDate(dayToAd(day)) };
+  const from = latest(today, addDays(day, SOONEST_DAYS));
+  return nextOccurrences(almanac, { ...dates, repeat, tithiKey, rite: 'puja' }, from, 1)[0]?.day;
+}
+
 /** By BS date, by each tithi that the birth may have had, and by AD date. */
 export function birthdaysOf(almanac: Almanac, person: string, birth: Birth, today: DayNumber): Birthday[] {
-  const [bsDate, adDate] = [isoDate(almanac.calendar.toBs(birth.day)), isoDate(dayToAd(birth.day))];
-  const from = latest(today, addDays(birth.day, SOONEST_DAYS));
+  const date = isoDate(almanac.calendar.toBs(birth.day));
   function birthday(repeat: Birthday['repeat'], tithi?: BirthTithi): Birthday {
-    const [next] = nextOccurrences(
-      almanac,
-      { bsDate, adDate, repeat, tithiKey: tithi?.key, rite: 'puja' },
-      from,
-      1,
-    );
-    const source = `${BIRTHDAY_SOURCE}${person}:${adDate}:${tithi?.key ?? repeat}`;
-    return {
-      repeat,
-      tithi,
-      next: next?.day,
-      link: { date: bsDate, repeat, person, source, ...(tithi && { tithi: tithi.key }) },
-    };
+    const source = `${BIRTHDAY_SOURCE}${person}:${date}:${tithi?.key ?? repeat}`;
+    const link = { date, repeat, person, source, ...(tithi && { tithi: tithi.key }) };
+    return { repeat, tithi, link, next: nextBirthday(almanac, birth, today, repeat, tithi?.key) };
   }
   const byTithi = birthTithis(almanac.panchanga, birth).map((tithi) => birthday('yearlyTithi', tithi));
   return [birthday('yearlyBs'), ...byTithi, birthday('yearlyAd')];

@@ -12,6 +12,7 @@ import { nakshatraName, rashiName } from '@/core/almanac/panchanga/names';
 import { pickerStrings } from '@/lib/family/strings/picker';
 import { useFamily, useSomeone, type Who } from '@/lib/family/use-family';
 import { starLine } from '@/lib/family/words/star';
+import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { NumberChoices } from './NumberChoices';
 import { NwaranNameField } from './NwaranNameField';
@@ -33,6 +34,7 @@ export function WhoSheet({
   ...sheet
 }: WhoChoice & { visible: boolean; title: string; onClose(): void }) {
   const t = useStrings(pickerStrings);
+  const common = useStrings(commonStrings);
   const f = useFormat();
   const { members } = useFamily();
   const [chosenWay, setWay] = useSheetState<Way>(sheet.visible);
@@ -62,10 +64,10 @@ export function WhoSheet({
       {...sheet}
       footer={
         <View className="flex-row flex-wrap gap-2">
-          {value && <Button label={t.clear} className="grow" onPress={() => finish(undefined)} />}
+          {value && <Button label={common.clear} className="grow" onPress={() => finish(undefined)} />}
           <Button
             variant="primary"
-            label={t.done}
+            label={common.done}
             className="grow"
             disabled={!isReady}
             onPress={() => finish(who)}

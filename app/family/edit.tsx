@@ -1,0 +1,1 @@
+export { PersonFormScreen as default } from '@/components/family/form/PersonForm';

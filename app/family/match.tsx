@@ -1,0 +1,1 @@
+export { MatchScreen as default } from '@/components/family/match/MatchScreen';

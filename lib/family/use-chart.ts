@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Profile } from '@/core/family/profile';
+import { KATHMANDU } from '@/core/sky/sun-times';
+
+/** A person's chart, and the Sun and Moon by both methods. Only a known time of birth loads the ephemeris. */
+export function useChart(profile: Profile | undefined) {
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['birth-chart'],
+    queryFn: async () => ({ ...(await import('@/core/family/chart')) }),
+    enabled: !!profile?.moon,
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+  const drawn = useMemo(() => {
+    if (!data || !profile?.moon || profile.birth?.at === undefined) return undefined;
+    const { at, place = KATHMANDU, modern } = profile.birth;
+    const skies = { patro: data.patroSky(profile.almanac, at), modern: data.modernSky(at) };
+    const sky = { sun: (modern ?? skies.patro).sun, moon: profile.moon.longitude };
+    return { skies, chart: data.birthChart(at, place, sky) };
+  }, [data, profile]);
+  return { ...drawn, isError, retry: () => void refetch() };
+}
+
+export type Skies = NonNullable<ReturnType<typeof useChart>['skies']>;
