@@ -96,7 +96,12 @@ export function FamilyScreen() {
         </RowsCard>
       )}
       <RowsCard>
-        <Row icon="heart-outline" title={match.title} detail={match.summary} onPress={() => router.navigate('/family/match')} />
+        <Row
+          icon="heart-outline"
+          title={match.title}
+          detail={match.summary}
+          onPress={() => router.navigate('/family/match')}
+        />
       </RowsCard>
       <Text variant="caption" tone="soft" className="text-center">
         {t.private}

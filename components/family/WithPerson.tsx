@@ -22,7 +22,11 @@ export function WithPerson({ id, children }: { id: string; children(person: Pers
         <Notice error message={t.notRead} action={{ label: common.retry, onPress: () => void reload() }} />
       )}
       {status === 'ready' && (
-        <EmptyState icon="people-outline" message={t.gone} action={{ label: t.seeFamily, onPress: () => router.dismissTo('/family') }} />
+        <EmptyState
+          icon="people-outline"
+          message={t.gone}
+          action={{ label: t.seeFamily, onPress: () => router.dismissTo('/family') }}
+        />
       )}
     </Screen>
   );

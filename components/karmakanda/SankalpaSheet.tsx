@@ -1,3 +1,4 @@
+import { SankalpaPeople } from '@/components/family/picker/SankalpaPeople';
 import { TimeField } from '@/components/ui/time-sheet/TimeSheet';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Choices';
@@ -114,6 +115,7 @@ export function SankalpaSheet({ time, onTime, ...sheet }: TimeProps & { visible:
       {...sheet}
     >
       <TimeChoice time={time} onTime={onTime} />
+      <SankalpaPeople />
       <PerformerFields />
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { FamilySigns } from '@/components/family/picker/FamilySigns';
 import { LastUpdated, NotDownloaded } from '@/components/query/DownloadStatus';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
@@ -59,6 +60,7 @@ export function RashifalScreen() {
         )
       }
     >
+      <FamilySigns value={sign} onChange={choose} />
       <View onLayout={({ nativeEvent }) => (signsHeight.current = nativeEvent.layout.height)}>
         <Card className="overflow-hidden p-0">
           <CardTabs

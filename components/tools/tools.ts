@@ -20,7 +20,10 @@ const GROUPS: Record<GroupKey, readonly Tool[]> = {
     { key: 'festivals', href: '/festivals', icon: 'flame-outline', art: 'tihar' },
     { key: 'holidays', href: '/holidays', icon: 'flag-outline', art: 'flag' },
   ],
-  family: [{ key: 'karmakanda', href: '/karmakanda', icon: 'book-outline' }],
+  family: [
+    { key: 'family', href: '/family', icon: 'people-outline' },
+    { key: 'karmakanda', href: '/karmakanda', icon: 'book-outline' },
+  ],
   daily: [
     { key: 'converter', href: '/converter', icon: 'swap-horizontal-outline' },
     { key: 'rashifal', href: '/rashifal', icon: 'planet-outline' },

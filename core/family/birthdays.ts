@@ -21,7 +21,13 @@ export interface Birthday {
 }
 
 /** Nepal's day, today or later. */
-export function nextBirthday(almanac: Almanac, { day }: Birth, today: DayNumber, repeat: Birthday['repeat'], tithiKey?: string): DayNumber | undefined {
+export function nextBirthday(
+  almanac: Almanac,
+  { day }: Birth,
+  today: DayNumber,
+  repeat: Birthday['repeat'],
+  tithiKey?: string,
+): DayNumber | undefined {
   const dates = { bsDate: isoDate(almanac.calendar.toBs(day)), adDate: isoDate(dayToAd(day)) };
   const from = latest(today, addDays(day, SOONEST_DAYS));
   return nextOccurrences(almanac, { ...dates, repeat, tithiKey, rite: 'puja' }, from, 1)[0]?.day;

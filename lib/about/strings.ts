@@ -10,7 +10,7 @@ export const aboutStrings = defineStrings({
       passages: {
         device: {
           heading: 'Your records stay with you',
-          text: 'There are no accounts, adverts or trackers. Reminders, saved palm readings, your name and gotra, your city and your settings are kept on this device. They leave it only in a file or message that you choose to share, or in your phone’s own backup.',
+          text: 'There are no accounts, adverts or trackers. Reminders, saved palm readings, your name and gotra, your city and your settings are kept on this device. They leave it only in a file or message that you choose to share, or in your phone’s own backup. So too with your family’s birth details: charts and matching are worked out here, and nothing of them reaches our server.',
         },
         server: {
           heading: 'What reaches our server',
@@ -26,7 +26,7 @@ export const aboutStrings = defineStrings({
         },
         erase: {
           heading: 'Deleting',
-          text: 'You can delete any one reminder or reading. “Delete all local data” in Settings removes everything.',
+          text: 'You can delete any one person, reminder or reading. “Delete all local data” in Settings removes everything.',
         },
       },
     },
@@ -58,7 +58,7 @@ export const aboutStrings = defineStrings({
       passages: {
         device: {
           heading: 'तपाईंको विवरण तपाईंसँगै',
-          text: 'यसमा खाता, विज्ञापन वा ट्र्याकर छैन। सम्झना, हस्तरेखाका फलादेश, नाम र गोत्र, सहर र सेटिङ यही उपकरणमा रहन्छन्। तपाईं आफैंले पठाएको फाइल वा सन्देश र फोनको आफ्नै ब्याकअपबाहेक ती अन्त कतै जाँदैनन्।',
+          text: 'यसमा खाता, विज्ञापन वा ट्र्याकर छैन। सम्झना, हस्तरेखाका फलादेश, नाम र गोत्र, सहर र सेटिङ यही उपकरणमा रहन्छन्। तपाईं आफैंले पठाएको फाइल वा सन्देश र फोनको आफ्नै ब्याकअपबाहेक ती अन्त कतै जाँदैनन्। परिवारको जन्मविवरण पनि यसै गरी रहन्छ। कुण्डली र गुण मिलानको गणना यहीं हुन्छ, केही पनि हाम्रो सर्भरमा पुग्दैन।',
         },
         server: {
           heading: 'हाम्रो सर्भरमा के पुग्छ',
@@ -74,7 +74,7 @@ export const aboutStrings = defineStrings({
         },
         erase: {
           heading: 'मेटाउने तरिका',
-          text: 'जुनसुकै सम्झना वा फलादेश छुट्टाछुट्टै मेटाउन सकिन्छ। सेटिङको “सबै डेटा मेटाउनुहोस्” ले सबै कुरा हटाउँछ।',
+          text: 'जुनसुकै सदस्यको विवरण, सम्झना वा फलादेश छुट्टाछुट्टै मेटाउन सकिन्छ। सेटिङको “सबै डेटा मेटाउनुहोस्” ले सबै कुरा हटाउँछ।',
         },
       },
     },

@@ -7,13 +7,18 @@ import type { ColourRole } from '@/lib/theme/use-theme';
 
 export const CHART_SIZE = { width: 332, height: 250 };
 
-const at = (x: number, y: number) => point(1 + (x * (CHART_SIZE.width - 2)) / 100, 1 + (y * (CHART_SIZE.height - 2)) / 100);
+const at = (x: number, y: number) =>
+  point(1 + (x * (CHART_SIZE.width - 2)) / 100, 1 + (y * (CHART_SIZE.height - 2)) / 100);
 
 /** The top petal, through a function that turns it to its side. */
 const petal = (to: typeof at) =>
   `M${to(50, 50)}L${to(25, 25)}C${to(33.5, 12)} ${to(45.5, 13)} ${to(50, 0)}C${to(54.5, 13)} ${to(66.5, 12)} ${to(75, 25)}z`;
 
-const OTHER_PETALS = [petal((x, y) => at(y, x)), petal((x, y) => at(x, 100 - y)), petal((x, y) => at(100 - y, x))].join('');
+const OTHER_PETALS = [
+  petal((x, y) => at(y, x)),
+  petal((x, y) => at(x, 100 - y)),
+  petal((x, y) => at(100 - y, x)),
+].join('');
 const FRAME = `M${at(0, 0)}L${at(100, 0)}L${at(100, 100)}L${at(0, 100)}z`;
 const DIAGONALS = `M${at(0, 0)}L${at(100, 100)}M${at(100, 0)}L${at(0, 100)}`;
 
@@ -29,7 +34,12 @@ export const chartDrawing = (colours: Record<ColourRole, string>): Drawing => ({
 });
 
 const box = (x: number, y: number, width: number, height: number) =>
-  ({ left: `${x - width / 2}%`, top: `${y - height / 2}%`, width: `${width}%`, height: `${height}%` }) as const;
+  ({
+    left: `${x - width / 2}%`,
+    top: `${y - height / 2}%`,
+    width: `${width}%`,
+    height: `${height}%`,
+  }) as const;
 
 /** `room` is how many names a house holds before they are cut to a syllable. */
 const SHAPES = {

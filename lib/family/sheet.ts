@@ -20,7 +20,10 @@ import { CHART_COLUMNS, chartRows, drawnHouses } from './words/chart';
 import { dashaList, mangalikList, saturnList, type PeriodList, type PeriodWords } from './words/periods';
 
 const strings = defineStrings({
-  en: { key: (date: string) => `Bold periods were running on ${date}. Numbers in the charts are signs, from Mesha.` },
+  en: {
+    key: (date: string) =>
+      `Bold periods were running on ${date}. Numbers in the charts are signs, from Mesha.`,
+  },
   ne: { key: (date) => `${date} मा चलिरहेका दशा मोटो अक्षरमा छन्। कुण्डलीका अङ्कले राशि जनाउँछन्।` },
 });
 
@@ -51,7 +54,10 @@ const MOST_PERIODS = 10;
 const section = (title: string, body: Markup, aside?: string) =>
   markup`<section><h2><b>${title}</b> <small>${aside}</small></h2>${body}</section>`;
 
-const styleOf = (box: object) => Object.entries(box).map(([side, size]) => `${side}:${size}`).join(';');
+const styleOf = (box: object) =>
+  Object.entries(box)
+    .map(([side, size]) => `${side}:${size}`)
+    .join(';');
 
 function diagram(chart: BirthChart, kind: ChartKind, f: Formatter) {
   const houses = drawnHouses(chart, kind, f).map(
@@ -64,8 +70,13 @@ function diagram(chart: BirthChart, kind: ChartKind, f: Formatter) {
 
 function grahaTable(chart: BirthChart, f: Formatter) {
   const t = birthStrings[f.language];
-  const rows = chartRows(chart, 'lagna', f).map((row) => markup`<tr>${CHART_COLUMNS.map((key) => markup`<td>${row[key]}</td>`)}</tr>`);
-  return section(t.table, markup`<table><tr>${CHART_COLUMNS.map((key) => markup`<th>${t.columns[key]}</th>`)}</tr>${rows}</table>`);
+  const rows = chartRows(chart, 'lagna', f).map(
+    (row) => markup`<tr>${CHART_COLUMNS.map((key) => markup`<td>${row[key]}</td>`)}</tr>`,
+  );
+  return section(
+    t.table,
+    markup`<table><tr>${CHART_COLUMNS.map((key) => markup`<th>${t.columns[key]}</th>`)}</tr>${rows}</table>`,
+  );
 }
 
 const list = (periods: readonly PeriodWords[], datesOf: (period: PeriodWords) => string) =>
@@ -79,28 +90,42 @@ function dashas({ title, about, periods }: PeriodList, f: Formatter) {
   const index = periods.findIndex(({ running }) => running);
   const first = Math.max(0, index + 4 - MOST_PERIODS);
   const running = periods[index];
-  const ends = (shown: readonly PeriodWords[] = []) =>
-    list(shown, ({ to }) => t.until(to));
-  const parts = running && markup`<p class="own"><b>${t.partsOf(running.name)}</b></p>${ends(running.parts?.())}`;
+  const ends = (shown: readonly PeriodWords[] = []) => list(shown, ({ to }) => t.until(to));
+  const parts =
+    running && markup`<p class="own"><b>${t.partsOf(running.name)}</b></p>${ends(running.parts?.())}`;
   return section(title, markup`${ends(periods.slice(first, first + MOST_PERIODS))}${parts}`, about);
 }
 
 function remark({ title, summary, about, periods }: PeriodList, f: Formatter) {
   const { sadeSati } = periodStrings[f.language].saturn;
-  return section(title, markup`<p><b>${summary}</b></p><p class="soft">${about}</p>${list(periods.filter(({ name }) => name === sadeSati), ({ from, to }) => `${from} – ${to}`)}`);
+  return section(
+    title,
+    markup`<p><b>${summary}</b></p><p class="soft">${about}</p>${list(
+      periods.filter(({ name }) => name === sadeSati),
+      ({ from, to }) => `${from} – ${to}`,
+    )}`,
+  );
 }
 
 /** A person's china on one side of A4. */
-export function chinaSheet(profile: Profile & { birth: Birth }, chart: BirthChart, now: Instant, shown: Formatter) {
+export function chinaSheet(
+  profile: Profile & { birth: Birth },
+  chart: BirthChart,
+  now: Instant,
+  shown: Formatter,
+) {
   const { almanac, person, birth, moon } = profile;
   const context = createPrintContext({ almanac }, shown);
   const { f } = context;
   const t = birthStrings[f.language];
   const born = almanac.calendar.toBs(birth.day);
   const tiles = birthFacts(profile, f).map(
-    ({ label, value, details = [] }) => markup`<p><span>${[label, ...details].join(' · ')}</span><b>${value}</b></p>`,
+    ({ label, value, details = [] }) =>
+      markup`<p><span>${[label, ...details].join(' · ')}</span><b>${value}</b></p>`,
   );
-  const remarks = [saturnList(profile, now, f), mangalikList(chart, f)].map((each) => each && remark(each, f));
+  const remarks = [saturnList(profile, now, f), mangalikList(chart, f)].map(
+    (each) => each && remark(each, f),
+  );
   const systems = DASHA_SYSTEMS.flatMap((system) => dashaList(profile, system, now, f) ?? []);
   const china = moon?.china ? [moon.china === 'near' ? t.chinaNear : t.chinaFar] : [];
   return printPage(context, {
@@ -110,7 +135,12 @@ export function chinaSheet(profile: Profile & { birth: Birth }, chart: BirthChar
     title: person.name,
     subtitle: birthLines(profile, f).join(' · '),
     css: CSS,
-    notes: [`${basisWords(profile, f)} ·`, strings[f.language].key(f.bs(packClock(now).day)), ...china, t.notes.tradition],
+    notes: [
+      `${basisWords(profile, f)} ·`,
+      strings[f.language].key(f.bs(packClock(now).day)),
+      ...china,
+      t.notes.tradition,
+    ],
     body: markup`<div class="tiles">${tiles}</div>
 <div class="row">${CHART_KINDS.map((kind) => diagram(chart, kind, f))}</div>
 <div class="row">${grahaTable(chart, f)}<div>${remarks}</div></div>

@@ -8,7 +8,7 @@ export const settingsStrings = defineStrings({
     erase: 'Delete all local data',
     eraseTitle: 'Delete all local data?',
     eraseWarning:
-      'Your reminders, palm readings, downloads and settings will be removed from this device, and every notification cancelled. This cannot be undone.',
+      'Your reminders, family’s details, palm readings, downloads and settings will be removed from this device, and every notification cancelled. This cannot be undone.',
     eraseConfirm: 'Delete everything',
   },
   ne: {
@@ -18,7 +18,7 @@ export const settingsStrings = defineStrings({
     erase: 'सबै डेटा मेटाउनुहोस्',
     eraseTitle: 'सबै डेटा मेटाउने?',
     eraseWarning:
-      'तपाईंका सम्झना, हस्तरेखाका फलादेश, डाउनलोड र सेटिङ यो उपकरणबाट हट्नेछन् र सबै सूचना रद्द हुनेछन्। मेटिएपछि फिर्ता ल्याउन सकिँदैन।',
+      'तपाईंका सम्झना, परिवारको विवरण, हस्तरेखाका फलादेश, डाउनलोड र सेटिङ यो उपकरणबाट हट्नेछन् र सबै सूचना रद्द हुनेछन्। मेटिएपछि फिर्ता ल्याउन सकिँदैन।',
     eraseConfirm: 'सबै मेटाउनुहोस्',
   },
 });

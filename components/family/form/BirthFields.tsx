@@ -27,19 +27,42 @@ export function BirthFields({ draft, error, onChange }: BirthFieldsProps) {
     <View className="flex-row gap-1">
       <View className="flex-1">{field}</View>
       {draft[key] !== undefined && (
-        <IconButton label={t.clear(label)} icon="close-outline" className="-mr-2 mt-[1.45rem]" onPress={() => onChange({ [key]: undefined })} />
+        <IconButton
+          label={t.clear(label)}
+          icon="close-outline"
+          className="-mr-2 mt-[1.45rem]"
+          onPress={() => onChange({ [key]: undefined })}
+        />
       )}
     </View>
   );
 
   return (
     <Card className="gap-3">
-      {clearable('day', t.birthDate, <DateField label={t.birthDate} value={draft.day} error={error} onChange={(day) => onChange({ day })} />)}
-      {clearable('time', t.birthTime, <TimeField label={t.birthTime} value={draft.time} onChange={(time) => onChange({ time })} />)}
+      {clearable(
+        'day',
+        t.birthDate,
+        <DateField
+          label={t.birthDate}
+          value={draft.day}
+          error={error}
+          onChange={(day) => onChange({ day })}
+        />,
+      )}
+      {clearable(
+        'time',
+        t.birthTime,
+        <TimeField label={t.birthTime} value={draft.time} onChange={(time) => onChange({ time })} />,
+      )}
       {clearable(
         'place',
         t.birthPlace,
-        <PickerField label={t.birthPlace} value={draft.place ? f.name(draft.place.name) : t.choosePlace} icon="location-outline" onPress={() => setChoosing(true)} />,
+        <PickerField
+          label={t.birthPlace}
+          value={draft.place ? f.name(draft.place.name) : t.choosePlace}
+          icon="location-outline"
+          onPress={() => setChoosing(true)}
+        />,
       )}
       <Text variant="caption" tone="soft">
         {t.birthHint}

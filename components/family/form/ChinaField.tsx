@@ -26,11 +26,20 @@ export function ChinaField({ value, onChange }: { value: China; onChange(china: 
   const { rashi, nakshatra, pada } = value;
   return (
     <View className="gap-1">
-      <PickerField label={t.moon} value={chinaLine(value, f) || t.asCalculated} onPress={() => setOpen(true)} />
+      <PickerField
+        label={t.moon}
+        value={chinaLine(value, f) || t.asCalculated}
+        onPress={() => setOpen(true)}
+      />
       <Text variant="caption" tone="soft">
         {t.chinaHint}
       </Text>
-      <Sheet visible={open} title={t.moon} onClose={close} footer={<Button variant="primary" label={done} onPress={close} />}>
+      <Sheet
+        visible={open}
+        title={t.moon}
+        onClose={close}
+        footer={<Button variant="primary" label={done} onPress={close} />}
+      >
         <NumberChoices
           label={words.rashi}
           numbers={SIGNS}

@@ -27,7 +27,9 @@ function PersonForm({ person, stay }: { person?: Person; stay?: boolean }) {
   const common = useStrings(commonStrings);
   const { add, unreadableName } = useStrings(pickerStrings);
   const runtime = useRuntime();
-  const [first] = useState((): PersonDraft => (person ? draftOf(person) : { id: runtime.services.system.newId(), name: '' }));
+  const [first] = useState((): PersonDraft =>
+    person ? draftOf(person) : { id: runtime.services.system.newId(), name: '' },
+  );
   const [draft, setDraft] = useState(first);
   const [stage, setStage] = useState<'editing' | 'refused' | 'saving' | 'saved' | 'discarded'>('editing');
   const change = (changed: Partial<PersonDraft>) => setDraft((current) => ({ ...current, ...changed }));
@@ -55,11 +57,21 @@ function PersonForm({ person, stay }: { person?: Person; stay?: boolean }) {
       footer={
         <>
           {error && (
-            <Text aria-hidden={shown !== 'unreadableName'} variant="caption" tone="red" className="text-center">
+            <Text
+              aria-hidden={shown !== 'unreadableName'}
+              variant="caption"
+              tone="red"
+              className="text-center"
+            >
               {error}
             </Text>
           )}
-          <Button variant="primary" label={common.save} busy={stage === 'saving'} onPress={() => void save()} />
+          <Button
+            variant="primary"
+            label={common.save}
+            busy={stage === 'saving'}
+            onPress={() => void save()}
+          />
         </>
       }
     >
@@ -73,7 +85,11 @@ function PersonForm({ person, stay }: { person?: Person; stay?: boolean }) {
         onChangeText={(name) => change({ name })}
       />
       <Section title={t.birth}>
-        <BirthFields draft={draft} onChange={change} error={shown === 'needsDate' || shown === 'inFuture' ? error : undefined} />
+        <BirthFields
+          draft={draft}
+          onChange={change}
+          error={shown === 'needsDate' || shown === 'inFuture' ? error : undefined}
+        />
       </Section>
       <Section title={t.china}>
         <Card className="gap-3">
@@ -83,11 +99,20 @@ function PersonForm({ person, stay }: { person?: Person; stay?: boolean }) {
       </Section>
       <Section title={t.forRites}>
         <Card className="gap-3">
-          <Field label={t.gotra} value={draft.gotra ?? ''} maxLength={MAX_NAME_LENGTH} autoCorrect={false} onChangeText={(gotra) => change({ gotra })} />
+          <Field
+            label={t.gotra}
+            value={draft.gotra ?? ''}
+            maxLength={MAX_NAME_LENGTH}
+            autoCorrect={false}
+            onChangeText={(gotra) => change({ gotra })}
+          />
           <Labelled label={t.gender}>
             <Segments
               label={t.gender}
-              options={[...GENDERS, undefined].map((value) => ({ value, label: value ? t.genders[value] : t.unsaid }))}
+              options={[...GENDERS, undefined].map((value) => ({
+                value,
+                label: value ? t.genders[value] : t.unsaid,
+              }))}
               value={draft.gender}
               onChange={(gender) => change({ gender })}
             />
@@ -97,7 +122,10 @@ function PersonForm({ person, stay }: { person?: Person; stay?: boolean }) {
       <Text variant="caption" tone="soft" className="text-center">
         {t.private}
       </Text>
-      <LeaveGuard unsaved={draft !== first && stage !== 'saved' && stage !== 'discarded'} onDiscard={() => setStage('discarded')} />
+      <LeaveGuard
+        unsaved={draft !== first && stage !== 'saved' && stage !== 'discarded'}
+        onDiscard={() => setStage('discarded')}
+      />
     </Screen>
   );
 }

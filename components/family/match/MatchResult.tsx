@@ -26,22 +26,38 @@ export function MatchResult({ by, bride, groom, names }: MatchResultProps) {
   const { notCaste } = useStrings(birthStrings);
   const f = useFormat();
   const { total, rows, eased } = matchOf(groom, bride);
-  const notes: Record<string, string> = { varna: notCaste, ...Object.fromEntries(eased.map((koota) => [koota, t.eased[koota]])) };
+  const notes: Record<string, string> = {
+    varna: notCaste,
+    ...Object.fromEntries(eased.map((koota) => [koota, t.eased[koota]])),
+  };
   return (
     <>
       <HeroCard testID="guna-total" className="gap-1 px-5 pb-2 pt-4">
         <View className="flex-row flex-wrap items-center gap-3">
           <View className="shrink grow basis-[10rem]">
-            <Text variant="link" tone="hero-soft">{t.by[by]}</Text>
+            <Text variant="link" tone="hero-soft">
+              {t.by[by]}
+            </Text>
             <Text variant={total.least < total.most ? 'result' : 'hero'} tone="white" level={2}>
               {t.outOf(pointsWords(total, f), f.number(MOST_GUNAS))}
             </Text>
-            <Text variant="label" tone="white">{names}</Text>
+            <Text variant="label" tone="white">
+              {names}
+            </Text>
           </View>
           <Medallion name="kalash" size={76} />
         </View>
-        {total.least < total.most && <Text variant="caption" tone="hero-soft">{t.inDoubt}</Text>}
-        <QuietBadge tone="on-hero" className="self-start" label={t.differ} notes={[t.notes.differ, t.notes.scale]} />
+        {total.least < total.most && (
+          <Text variant="caption" tone="hero-soft">
+            {t.inDoubt}
+          </Text>
+        )}
+        <QuietBadge
+          tone="on-hero"
+          className="self-start"
+          label={t.differ}
+          notes={[t.notes.differ, t.notes.scale]}
+        />
       </HeroCard>
       <Section title={t.rows}>
         <RowsCard testID="kootas">
@@ -52,12 +68,18 @@ export function MatchResult({ by, bride, groom, names }: MatchResultProps) {
               detail={`${COMPARED[koota](bride, f)} · ${COMPARED[koota](groom, f)}`}
               aside={
                 <View className="min-w-[4rem] items-end gap-1">
-                  <Text variant="link" tone="brand">{t.outOf(pointsWords(points, f), f.number(outOf))}</Text>
+                  <Text variant="link" tone="brand">
+                    {t.outOf(pointsWords(points, f), f.number(outOf))}
+                  </Text>
                   <Meter shape="bar" value={points.least} max={outOf} />
                 </View>
               }
             >
-              {notes[koota] && <Text variant="small" tone="soft">{notes[koota]}</Text>}
+              {notes[koota] && (
+                <Text variant="small" tone="soft">
+                  {notes[koota]}
+                </Text>
+              )}
             </Row>
           ))}
         </RowsCard>

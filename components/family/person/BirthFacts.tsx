@@ -28,7 +28,10 @@ function SkyOptions({ person, skies }: { person: Person; skies: Skies }) {
         return (
           <OptionRow
             key={sky}
-            title={chinaLine({ rashi: rashiOf(quarter), nakshatra: nakshatraOf(quarter), pada: padaOf(quarter) }, f)}
+            title={chinaLine(
+              { rashi: rashiOf(quarter), nakshatra: nakshatraOf(quarter), pada: padaOf(quarter) },
+              f,
+            )}
             detail={t.skies[sky]}
             selected={!modern === !person.birth?.modern}
             onPress={() => void savePerson(runtime, { ...person, birth: { ...person.birth!, modern } })}
@@ -50,7 +53,11 @@ export function BirthFacts({ profile, skies, onEdit }: { profile: Profile; skies
     <Section
       title={t.title}
       action={
-        <QuietBadge label={basisWords(profile, f)} title={t.about} notes={[birth && t.notes.sky, moon && t.notes.time, caution, t.notes.tradition]}>
+        <QuietBadge
+          label={basisWords(profile, f)}
+          title={t.about}
+          notes={[birth && t.notes.sky, moon && t.notes.time, caution, t.notes.tradition]}
+        >
           {options && <RowsCard>{options}</RowsCard>}
         </QuietBadge>
       }
@@ -73,7 +80,11 @@ export function BirthFacts({ profile, skies, onEdit }: { profile: Profile; skies
             </Text>
           </View>
           {options}
-          <Row title={person.rashi ? chinaLine(person, f) : t.neither} detail={!!person.rashi && t.overrules} onPress={onEdit} />
+          <Row
+            title={person.rashi ? chinaLine(person, f) : t.neither}
+            detail={!!person.rashi && t.overrules}
+            onPress={onEdit}
+          />
         </RowsCard>
       )}
     </Section>

@@ -20,16 +20,23 @@ export function Birthdays({ person, birth }: { person: Person; birth: Birth }) {
   const f = useFormat();
   const almanac = useAlmanac();
   const today = useToday();
-  const birthdays = useMemo(() => birthdaysOf(almanac, person.id, birth, today), [almanac, person.id, birth, today]);
+  const birthdays = useMemo(
+    () => birthdaysOf(almanac, person.id, birth, today),
+    [almanac, person.id, birth, today],
+  );
   const outdated = useReminders('reminders').filter(
     ({ personId, source }) =>
-      personId === person.id && source?.startsWith(BIRTHDAY_SOURCE) && !birthdays.some(({ link }) => link.source === source),
+      personId === person.id &&
+      source?.startsWith(BIRTHDAY_SOURCE) &&
+      !birthdays.some(({ link }) => link.source === source),
   );
   return (
     <Section title={t.birthday}>
       <RowsCard inset="icon">
         {birthdays.map(({ repeat, tithi, next, link }) => {
-          const by = tithi ? `${t.by[repeat]} · ${f.name(lunarDateName(tithi.month, tithi.tithi))}` : t.by[repeat];
+          const by = tithi
+            ? `${t.by[repeat]} · ${f.name(lunarDateName(tithi.month, tithi.tithi))}`
+            : t.by[repeat];
           const dateOf = repeat === 'yearlyAd' ? f.adShort : f.bsShort;
           const when = next !== undefined && `${dateOf(next)} · ${f.daysAway(next - today)}`;
           return (
@@ -39,12 +46,23 @@ export function Birthdays({ person, birth }: { person: Person; birth: Birth }) {
               title={when || by}
               detail={when && by}
               className="pr-1"
-              trailing={<OneTapBell link={{ ...link, title: t.birthdayOf[repeat](person.name) }} subject={`${t.birthday}, ${by}`} />}
+              trailing={
+                <OneTapBell
+                  link={{ ...link, title: t.birthdayOf[repeat](person.name) }}
+                  subject={`${t.birthday}, ${by}`}
+                />
+              }
             />
           );
         })}
         {outdated.map(({ id, title }) => (
-          <Row key={id} icon="alert-circle-outline" title={title} detail={t.outdated} onPress={() => router.navigate(`/reminder/${id}`)} />
+          <Row
+            key={id}
+            icon="alert-circle-outline"
+            title={title}
+            detail={t.outdated}
+            onPress={() => router.navigate(`/reminder/${id}`)}
+          />
         ))}
       </RowsCard>
     </Section>

@@ -34,7 +34,9 @@ function Diagram({ chart, kind, stressed }: ChartProps) {
       role="img"
       aria-label={t.charts[kind]}
       style={{ aspectRatio: CHART_SIZE.width / CHART_SIZE.height }}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setScale(layout.width / CHART_SIZE.width)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setScale(layout.width / CHART_SIZE.width)
+      }
     >
       <View className="absolute inset-0">
         <Art drawing={chartDrawing(useColours())} width="100%" height="100%" />
@@ -46,9 +48,19 @@ function Diagram({ chart, kind, stressed }: ChartProps) {
           </Text>
         </View>,
         occupants.length > 0 && (
-          <View key={`in ${sign}`} className="absolute flex-row flex-wrap content-center justify-center gap-x-[4px]" style={namesBox}>
+          <View
+            key={`in ${sign}`}
+            className="absolute flex-row flex-wrap content-center justify-center gap-x-[4px]"
+            style={namesBox}
+          >
             {occupants.map(({ key, name }) => (
-              <Text key={key} variant="label" allowFontScaling={false} tone={key === 'lagna' ? 'brand' : key === stressed ? 'saffron' : 'ink'} style={sized(13.5)}>
+              <Text
+                key={key}
+                variant="label"
+                allowFontScaling={false}
+                tone={key === 'lagna' ? 'brand' : key === stressed ? 'saffron' : 'ink'}
+                style={sized(13.5)}
+              >
                 {name}
               </Text>
             ))}
@@ -59,7 +71,12 @@ function Diagram({ chart, kind, stressed }: ChartProps) {
   );
 }
 
-const COLUMN_WIDTHS = { graha: 'min-w-[5.5rem] flex-1', sign: 'w-[4.75rem]', house: 'w-[2.5rem] text-center', degrees: 'w-[3.5rem] text-right' };
+const COLUMN_WIDTHS = {
+  graha: 'min-w-[5.5rem] flex-1',
+  sign: 'w-[4.75rem]',
+  house: 'w-[2.5rem] text-center',
+  degrees: 'w-[3.5rem] text-right',
+};
 const TABLE_ROW = 'flex-row flex-wrap items-center rounded-lg px-2 pb-1.5 pt-2';
 
 function Table({ chart, kind }: ChartProps) {
@@ -84,7 +101,12 @@ function Table({ chart, kind }: ChartProps) {
           className={classes(TABLE_ROW, index % 2 === 0 && 'bg-well')}
         >
           {CHART_COLUMNS.map((key) => (
-            <Text key={key} role={key === 'graha' ? 'rowheader' : 'cell'} variant={key === 'graha' ? 'link' : 'body'} className={COLUMN_WIDTHS[key]}>
+            <Text
+              key={key}
+              role={key === 'graha' ? 'rowheader' : 'cell'}
+              variant={key === 'graha' ? 'link' : 'body'}
+              className={COLUMN_WIDTHS[key]}
+            >
               {row[key]}
             </Text>
           ))}
@@ -100,7 +122,12 @@ export function ChartCard(props: Omit<ChartProps, 'kind'>) {
   return (
     <Card className="overflow-hidden p-0">
       <View className="p-1.5">
-        <Segments label={t.chart} options={CHART_KINDS.map((value) => ({ value, label: t.charts[value] }))} value={kind} onChange={setKind} />
+        <Segments
+          label={t.chart}
+          options={CHART_KINDS.map((value) => ({ value, label: t.charts[value] }))}
+          value={kind}
+          onChange={setKind}
+        />
       </View>
       <View className="px-3 pt-1">
         <Diagram {...props} kind={kind} />

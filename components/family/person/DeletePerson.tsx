@@ -28,12 +28,23 @@ export function DeletePerson({ person }: { person: Person }) {
 
   return (
     <>
-      <Button variant="quiet-danger" icon="trash-outline" label={t.deletePerson} onPress={() => setAsking(true)} />
+      <Button
+        variant="quiet-danger"
+        icon="trash-outline"
+        label={t.deletePerson}
+        onPress={() => setAsking(true)}
+      />
       <Sheet visible={asking} title={t.deleteTitle(person.name)} onClose={close}>
         <Text tone="soft">{t.deleteWarning}</Text>
         {theirs.length > 0 && <Text>{t.theirReminders(theirs.map(({ title }) => title).join('; '))}</Text>}
-        <Button variant="danger" label={theirs.length > 0 ? t.withReminders : common.delete} onPress={() => void remove(theirs)} />
-        {theirs.length > 0 && <Button variant="quiet-danger" label={t.keepReminders} onPress={() => void remove([])} />}
+        <Button
+          variant="danger"
+          label={theirs.length > 0 ? t.withReminders : common.delete}
+          onPress={() => void remove(theirs)}
+        />
+        {theirs.length > 0 && (
+          <Button variant="quiet-danger" label={t.keepReminders} onPress={() => void remove([])} />
+        )}
         <Button label={common.cancel} onPress={close} />
       </Sheet>
     </>

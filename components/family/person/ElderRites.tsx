@@ -25,7 +25,9 @@ export function ElderRites({ birth }: { birth: Birth }) {
           <Row
             key={rite}
             title={t.rites[rite]}
-            detail={rite === 'chaurasi' ? t.eightyFourth : t.age(f.number(years), f.number(months), f.number(days))}
+            detail={
+              rite === 'chaurasi' ? t.eightyFourth : t.age(f.number(years), f.number(months), f.number(days))
+            }
             aside={f.bs(day)}
             className={rite === next ? 'bg-saffron-wash' : undefined}
           />

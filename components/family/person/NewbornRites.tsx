@@ -33,8 +33,16 @@ function PasniMonth({ nth, firstDay, lastDay, muhurats }: ReturnType<typeof pasn
     muhurats.flatMap(({ day, standing }) => (standing === wanted ? f.bsShort(day) : [])).join(', '),
   );
   return (
-    <Row leading={<IconBox icon="restaurant-outline" tone="saffron" />} title={t.pasniMonth(f.number(nth))} detail={`${f.bsShort(firstDay)} – ${f.bs(lastDay)}`}>
-      {!!published && <Text variant="link" tone="brand">{published}</Text>}
+    <Row
+      leading={<IconBox icon="restaurant-outline" tone="saffron" />}
+      title={t.pasniMonth(f.number(nth))}
+      detail={`${f.bsShort(firstDay)} – ${f.bs(lastDay)}`}
+    >
+      {!!published && (
+        <Text variant="link" tone="brand">
+          {published}
+        </Text>
+      )}
       {!!possible && <Text variant="caption">{t.possibly(possible)}</Text>}
       {muhurats.length === 0 && <Text variant="caption">{t.noPasniDay}</Text>}
     </Row>
@@ -53,7 +61,11 @@ export function NewbornRites({ almanac, person, birth, star }: Profile & { birth
   const nths = { chhaiti: CHHAITI_DAY, nwaran: person.nwaranDay ?? NWARAN_DAY };
   const sourceOf = (rite: keyof typeof nths) => `${rite}:${person.id}:${birth.day}`;
   const { reminder } = useLinkedReminder({ source: sourceOf('nwaran') });
-  if (today > dayOfLife(birth.day, LAST_NWARAN_DAY) || !calendar.hasDay(dayOfLife(birth.day, LAST_NWARAN_DAY))) return null;
+  if (
+    today > dayOfLife(birth.day, LAST_NWARAN_DAY) ||
+    !calendar.hasDay(dayOfLife(birth.day, LAST_NWARAN_DAY))
+  )
+    return null;
 
   async function moveNwaran(day: DayNumber) {
     const nwaranDay = day - birth.day + 1;
@@ -66,23 +78,42 @@ export function NewbornRites({ almanac, person, birth, star }: Profile & { birth
   const months = person.gender ? pasniMonths(almanac, birth.day, person.gender) : [];
   const coming = months.filter(({ lastDay }) => lastDay >= today).slice(0, 2);
   const year = calendar.toBs(coming[0]?.muhurats[0]?.day ?? coming[0]?.firstDay ?? birth.day).year;
-  const openMuhurats = () => router.navigate({ pathname: '/muhurat', params: { ceremony: 'pasni', year, person: person.id } });
+  const openMuhurats = () =>
+    router.navigate({ pathname: '/muhurat', params: { ceremony: 'pasni', year, person: person.id } });
 
   return (
     <Section title={t.firstRites} link={coming[0] && { label: t.pasniTimes, onPress: openMuhurats }}>
       <RowsCard inset="box" testID="first-rites">
         {(['chhaiti', 'nwaran'] as const).map((rite) => {
           const day = dayOfLife(birth.day, nths[rite]);
-          const link = { title: t.riteOf(person.name, t[rite]), date: isoDate(calendar.toBs(day)), person: person.id, source: sourceOf(rite) };
+          const link = {
+            title: t.riteOf(person.name, t[rite]),
+            date: isoDate(calendar.toBs(day)),
+            person: person.id,
+            source: sourceOf(rite),
+          };
           return (
             <View key={rite} className="flex-row flex-wrap items-center justify-end pr-1">
-              <Row className="shrink grow basis-[11rem] pr-0" leading={<DateBlock day={day} />} title={`${t[rite]}, ${t.dayOfLife(f.number(nths[rite]))}`} detail={`${f.weekday(day)}, ${f.adShort(day)}`} />
-              {rite === 'nwaran' && <IconButton label={t.moveNwaran} icon="calendar-outline" onPress={() => setMoving(true)} />}
+              <Row
+                className="shrink grow basis-[11rem] pr-0"
+                leading={<DateBlock day={day} />}
+                title={`${t[rite]}, ${t.dayOfLife(f.number(nths[rite]))}`}
+                detail={`${f.weekday(day)}, ${f.adShort(day)}`}
+              />
+              {rite === 'nwaran' && (
+                <IconButton label={t.moveNwaran} icon="calendar-outline" onPress={() => setMoving(true)} />
+              )}
               {day >= today && <OneTapBell link={link} />}
             </View>
           );
         })}
-        {star && <Row leading={<IconBox icon="language-outline" tone="saffron" />} title={syllablesOf(star, f)} detail={t.syllables} />}
+        {star && (
+          <Row
+            leading={<IconBox icon="language-outline" tone="saffron" />}
+            title={syllablesOf(star, f)}
+            detail={t.syllables}
+          />
+        )}
         {coming.map((month) => (
           <PasniMonth key={month.nth} {...month} />
         ))}

@@ -7,7 +7,13 @@ import { reminderStrings } from '@/lib/reminders/strings';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 /** Saves a reminder with no form. Once there is one, it is filled, and opens that one. */
-export function OneTapBell({ link, subject = link.title }: { link: ReminderLink & { title: string }; subject?: string }) {
+export function OneTapBell({
+  link,
+  subject = link.title,
+}: {
+  link: ReminderLink & { title: string };
+  subject?: string;
+}) {
   const t = useStrings(dayStrings);
   const { isSet } = useStrings(reminderStrings);
   const runtime = useRuntime();

@@ -9,9 +9,16 @@ import { Touch } from '@/components/ui/Touch';
 import type { BirthChart } from '@/core/family/chart';
 import { DASHA_SYSTEMS } from '@/core/family/dashas';
 import type { Profile } from '@/core/family/profile';
+import { GRAHA_NAMES } from '@/core/sky/graha-names';
 import { birthStrings } from '@/lib/family/strings/birth';
 import { periodStrings } from '@/lib/family/strings/periods';
-import { dashaList, mangalikList, saturnList, type PeriodWords, type runningDasha } from '@/lib/family/words/periods';
+import {
+  dashaList,
+  mangalikList,
+  saturnList,
+  type PeriodWords,
+  type runningDasha,
+} from '@/lib/family/words/periods';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { useNow } from '@/lib/time/use-time';
@@ -24,18 +31,28 @@ export function RunningDasha(dasha: NonNullable<ReturnType<typeof runningDasha>>
     <Card className="gap-1.5 py-2.5" testID="running-dasha">
       <View className={SPREAD}>
         <View className="max-w-full">
-          <Text variant="caption" tone="soft">{t.running}</Text>
-          <Text variant="heading" tone="saffron">{dasha.name}</Text>
+          <Text variant="caption" tone="soft">
+            {t.running}
+          </Text>
+          <Text variant="heading" tone="saffron">
+            {dasha.name}
+          </Text>
         </View>
         <View className="max-w-full items-end">
-          <Text variant="caption" tone="soft">{dasha.part}</Text>
+          <Text variant="caption" tone="soft">
+            {dasha.part}
+          </Text>
           <Text variant="link">{dasha.partEnd}</Text>
         </View>
       </View>
       <Meter shape="bar" value={dasha.share} max={1} />
       <View className={SPREAD}>
-        <Text variant="caption" tone="soft">{dasha.start}</Text>
-        <Text variant="caption" tone="soft">{dasha.next}</Text>
+        <Text variant="caption" tone="soft">
+          {dasha.start}
+        </Text>
+        <Text variant="caption" tone="soft">
+          {dasha.next}
+        </Text>
       </View>
     </Card>
   );
@@ -58,7 +75,11 @@ function Period(period: PeriodWords) {
   const [open, setOpen] = useState(period.running);
   return (
     <View className={classes('rounded-lg', period.running ? 'bg-saffron-wash' : 'bg-well')}>
-      <Touch aria-expanded={open} className="min-h-11 flex-row items-center gap-2 rounded-lg px-3 py-1" onPress={() => setOpen(!open)}>
+      <Touch
+        aria-expanded={open}
+        className="min-h-11 flex-row items-center gap-2 rounded-lg px-3 py-1"
+        onPress={() => setOpen(!open)}
+      >
         <NameAndDates {...period} />
         <Icon name={open ? 'chevron-up-outline' : 'chevron-down-outline'} tone="soft" size={14} />
       </Touch>
@@ -79,20 +100,26 @@ export function Periods({ profile, chart }: { profile: Profile; chart?: BirthCha
   const f = useFormat();
   const now = useNow();
   const folds = [
-    ...DASHA_SYSTEMS.map((name) => ({ name, icon: 'hourglass-outline' as const, list: dashaList(profile, name, now, f) })),
+    ...DASHA_SYSTEMS.map((name) => ({
+      name,
+      icon: 'hourglass-outline' as const,
+      list: dashaList(profile, name, now, f),
+    })),
     { name: 'saturn', icon: 'planet-outline' as const, list: saturnList(profile, now, f) },
     { name: 'mangalik', icon: 'flame-outline' as const, list: chart && mangalikList(chart, f) },
   ].flatMap(({ list, ...fold }) => (list ? { ...fold, ...list } : []));
   if (folds.length === 0) return null;
   return (
-    <Section title={profile.moon ? t.title : t.saturnAlone}>
+    <Section title={profile.moon ? t.title : f.name(GRAHA_NAMES.saturn)}>
       <RowsCard inset="icon">
         {folds.map(({ about, periods, name, icon, title, summary }) => (
           <Fold key={name} {...{ name, icon, title, summary }}>
             <View className="gap-1">
               <View className="px-2.5 pb-1">
                 {summary && <Text variant="label">{summary}</Text>}
-                <Text variant="caption" tone="soft">{about}</Text>
+                <Text variant="caption" tone="soft">
+                  {about}
+                </Text>
               </View>
               {periods.map((period) => (
                 <Period key={period.to} {...period} />
@@ -101,7 +128,11 @@ export function Periods({ profile, chart }: { profile: Profile; chart?: BirthCha
           </Fold>
         ))}
       </RowsCard>
-      {profile.moon?.china === 'near' && <Text variant="caption" tone="soft">{chinaNear}</Text>}
+      {profile.moon?.china === 'near' && (
+        <Text variant="caption" tone="soft">
+          {chinaNear}
+        </Text>
+      )}
     </Section>
   );
 }

@@ -35,14 +35,25 @@ function Hero({ profile, chart }: { profile: Profile; chart?: BirthChart }) {
   const facts = mainFacts(profile, chart, f);
   const [first, second] = birthLines(profile, f);
   return (
-    <HeroCard className="flex-row flex-wrap items-center gap-x-4 p-4" foot={facts.length > 0 && <HeroFacts facts={facts} />}>
+    <HeroCard
+      className="flex-row flex-wrap items-center gap-x-4 p-4"
+      foot={facts.length > 0 && <HeroFacts facts={facts} />}
+    >
       <Initial name={profile.person.name} size={64} />
       <View className="min-w-[9rem] flex-1">
         <Text variant="result" tone="white" level={2}>
           {profile.person.name}
         </Text>
-        {first && <Text variant="link" tone="white">{first}</Text>}
-        {second && <Text variant="caption" tone="hero-soft">{second}</Text>}
+        {first && (
+          <Text variant="link" tone="white">
+            {first}
+          </Text>
+        )}
+        {second && (
+          <Text variant="caption" tone="hero-soft">
+            {second}
+          </Text>
+        )}
       </View>
     </HeroCard>
   );
@@ -63,14 +74,21 @@ function PersonPage({ person }: { person: Person }) {
     onPress: () => router.navigate({ pathname: '/family/edit', params: { id: person.id } }),
   };
   return (
-    <Screen width="cards" title={common.screens.family} action={<IconButton icon="create-outline" {...edit} />} onBack={() => goBack('/family')}>
+    <Screen
+      width="cards"
+      title={common.screens.family}
+      action={<IconButton icon="create-outline" {...edit} />}
+      onBack={() => goBack('/family')}
+    >
       <View className="gap-3 md:flex-row md:items-start md:gap-4">
         <View className="gap-3 md:flex-1">
           <Hero profile={profile} chart={chart} />
           {birth && <NewbornRites {...profile} birth={birth} />}
           {!moon && <Notice message={birth ? t.needsTime : t.needsBirth} />}
           {moon?.china === 'far' && <Notice message={t.chinaFar} />}
-          {moon && isError && <Notice error message={t.notLoaded} action={{ label: common.retry, onPress: retry }} />}
+          {moon && isError && (
+            <Notice error message={t.notLoaded} action={{ label: common.retry, onPress: retry }} />
+          )}
           {moon && !skies && !isError && <Skeleton blocks={['h-[356px]']} />}
           {skies && !chart && <Notice message={t.polar} />}
           {chart && <ChartCard chart={chart} stressed={dasha?.lord} />}

@@ -9,7 +9,9 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 export function FamilySigns({ value, onChange }: { value: number; onChange(sign: number): void }) {
   const t = useStrings(pickerStrings);
   const f = useFormat();
-  const signs = useFamily().members.flatMap(({ person, star }) => (star?.rashis ?? []).map((rashi) => ({ person, rashi })));
+  const signs = useFamily().members.flatMap(({ person, star }) =>
+    (star?.rashis ?? []).map((rashi) => ({ person, rashi })),
+  );
   if (signs.length === 0) return null;
   return (
     <View role="group" aria-label={t.fromFamily} className="flex-row flex-wrap gap-1.5">

@@ -21,7 +21,9 @@ export function SankalpaPeople() {
         options={people.map((person) => ({ value: person, label: person.name }))}
         value={people.find((person) => person.name === name)}
         // Another person's gotra must not stay: it changes at marriage.
-        onChange={({ name, gotra = '', gender }) => update({ name, gotra, ...(gender && { speaker: SPEAKERS[gender] }) })}
+        onChange={({ name, gotra = '', gender }) =>
+          update({ name, gotra, ...(gender && { speaker: SPEAKERS[gender] }) })
+        }
       />
     </Labelled>
   );

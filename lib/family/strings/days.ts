@@ -28,12 +28,17 @@ export const dayStrings = defineStrings({
     pasniTimes: 'Pasni times',
     oldAge: 'Janku and chaurasi',
     rites: {
-      bhimaratha: 'Bhimaratha janku', chaurasi: 'Chaurasi puja', chandraratha: 'Chandraratha janku',
-      devaratha: 'Devaratha janku', divyaratha: 'Divyaratha janku', mahadivyaratha: 'Mahadivyaratha janku',
+      bhimaratha: 'Bhimaratha janku',
+      chaurasi: 'Chaurasi puja',
+      chandraratha: 'Chandraratha janku',
+      devaratha: 'Devaratha janku',
+      divyaratha: 'Divyaratha janku',
+      mahadivyaratha: 'Mahadivyaratha janku',
     },
     age: (years: string, months: string, days: string) => `${years} years, ${months} months, ${days} days`,
     eightyFourth: 'The 84th year begins',
-    aboutOldAge: 'These are the days on which each age is reached. A priest sets the rite’s own day, for a couple by the husband’s age. Janku is a Newar custom; some keep the second at 82 and the last at 108.',
+    aboutOldAge:
+      'These are the days on which each age is reached. A priest sets the rite’s own day, for a couple by the husband’s age. Janku is a Newar custom; some keep the second at 82 and the last at 108.',
   },
   ne: {
     birthday: 'जन्मदिन',
@@ -61,11 +66,16 @@ export const dayStrings = defineStrings({
     pasniTimes: 'पास्नीको साइत',
     oldAge: 'जङ्कु र चौरासी',
     rites: {
-      bhimaratha: 'भीमरथारोहण', chaurasi: 'चौरासी पूजा', chandraratha: 'चन्द्ररथारोहण',
-      devaratha: 'देवरथारोहण', divyaratha: 'दिव्यरथारोहण', mahadivyaratha: 'महादिव्यरथारोहण',
+      bhimaratha: 'भीमरथारोहण',
+      chaurasi: 'चौरासी पूजा',
+      chandraratha: 'चन्द्ररथारोहण',
+      devaratha: 'देवरथारोहण',
+      divyaratha: 'दिव्यरथारोहण',
+      mahadivyaratha: 'महादिव्यरथारोहण',
     },
     age: (years, months, days) => `${years} वर्ष ${months} महिना ${days} दिन`,
     eightyFourth: '८४ वर्ष लाग्ने दिन',
-    aboutOldAge: 'यी उमेर पुग्ने दिन हुन्। कर्म गर्ने दिन पुरोहितले जुराउँछन्, दम्पतीको भए श्रीमान्‌को उमेरबाट। जङ्कु नेवार परम्परा हो। कतै दोस्रो ८२ र अन्तिम १०८ वर्षमा गरिन्छ।',
+    aboutOldAge:
+      'यी उमेर पुग्ने दिन हुन्। कर्म गर्ने दिन पुरोहितले जुराउँछन्, दम्पतीको भए श्रीमान्‌को उमेरबाट। जङ्कु नेवार परम्परा हो। कतै दोस्रो ८२ र अन्तिम १०८ वर्षमा गरिन्छ।',
   },
 });

@@ -4,7 +4,8 @@ import { defineStrings } from '@/lib/i18n/strings';
 export const familyStrings = defineStrings({
   en: {
     welcome: 'Everyone’s china, in your pocket',
-    welcomeText: 'Add a birth to see its rashi, chart, dashas and birthday by tithi. A nwaran name is enough to start.',
+    welcomeText:
+      'Add a birth to see its rashi, chart, dashas and birthday by tithi. A nwaran name is enough to start.',
     private: 'Birth details stay on this device. There is no sign-in.',
     notRead: 'The family could not be read from this device’s storage.',
     unreadable: (count: string) => `Kept, but damaged or saved by a newer release: ${count}`,
@@ -23,7 +24,8 @@ export const familyStrings = defineStrings({
     needsDate: 'Give the date too, or clear the time and place.',
     inFuture: 'This date has not come yet.',
     china: 'From the china',
-    chinaHint: 'What your china says overrules the calculation. With no birth date, this or a nwaran name is enough.',
+    chinaHint:
+      'What your china says overrules the calculation. With no birth date, this or a nwaran name is enough.',
     moon: 'Rashi and nakshatra',
     asCalculated: 'Not given',
     forRites: 'For rites',

@@ -18,11 +18,13 @@ export const periodStrings = defineStrings({
     underWay: (date: string) => `Under way, until ${date}`,
     next: (date: string) => `Not now; next from ${date}`,
     notNow: 'Not now',
-    aboutSaturn: 'Sade Sati is Saturn in the 12th, 1st or 2nd sign from the rashi; adhaiya is the 4th or 8th. Both come to everyone in turn.',
+    aboutSaturn:
+      'Sade Sati is Saturn in the 12th, 1st or 2nd sign from the rashi; adhaiya is the 4th or 8th. Both come to everyone in turn.',
     mangalik: 'Mangalik',
     isMangalik: { no: 'No', yes: 'Yes', lifted: 'Yes, but lifted' },
     marsIn: (house: string) => `Mars in house ${house}`,
-    aboutMangalik: 'Mangalik means Mars in house 1, 4, 7, 8 or 12 from the lagna, as it is for two people in five. It cancels when both partners have it.',
+    aboutMangalik:
+      'Mangalik means Mars in house 1, 4, 7, 8 or 12 from the lagna, as it is for two people in five. It cancels when both partners have it.',
     liftedBy: (reasons: string) => `Nepal’s almanacs lift it here for ${reasons}.`,
     liftings: {
       saturn: 'Saturn in house 1, 4, 7, 9 or 12',
@@ -48,11 +50,13 @@ export const periodStrings = defineStrings({
     underWay: (date) => `चलिरहेको छ, ${date} सम्म`,
     next: (date) => `अहिले छैन, अब ${date} देखि`,
     notNow: 'अहिले छैन',
-    aboutSaturn: 'शनि आफ्नो राशिबाट बाह्रौं, पहिलो वा दोस्रो राशिमा हुँदा साढेसाती र चौथो वा आठौंमा हुँदा अढैया भनिन्छ। यी पालैपालो सबैलाई आउँछन्।',
+    aboutSaturn:
+      'शनि आफ्नो राशिबाट बाह्रौं, पहिलो वा दोस्रो राशिमा हुँदा साढेसाती र चौथो वा आठौंमा हुँदा अढैया भनिन्छ। यी पालैपालो सबैलाई आउँछन्।',
     mangalik: 'माङ्गलिक',
     isMangalik: { no: 'होइन', yes: 'हो', lifted: 'हो, तर परिहार छ' },
     marsIn: (house) => `मङ्गल भाव ${house} मा`,
-    aboutMangalik: 'लग्नबाट भाव १, ४, ७, ८ वा १२ मा मङ्गल भए माङ्गलिक भनिन्छ। पाँचमध्ये दुई जना माङ्गलिक हुन्छन्। वर र वधू दुवै माङ्गलिक भए यो काटिन्छ।',
+    aboutMangalik:
+      'लग्नबाट भाव १, ४, ७, ८ वा १२ मा मङ्गल भए माङ्गलिक भनिन्छ। पाँचमध्ये दुई जना माङ्गलिक हुन्छन्। वर र वधू दुवै माङ्गलिक भए यो काटिन्छ।',
     liftedBy: (reasons) => `नेपाली पञ्चाङ्गअनुसार यहाँ यसको परिहार छ: ${reasons}।`,
     liftings: {
       saturn: 'भाव १, ४, ७, ९ वा १२ मा शनि',

@@ -39,7 +39,10 @@ export function birthLines({ person, birth }: Profile, f: Formatter): string[] {
 }
 
 export const traitWords = (traits: readonly (keyof typeof TRAIT_NAMES)[], f: Formatter) =>
-  eitherOf(traits.map((trait) => f.name(TRAIT_NAMES[trait])), f);
+  eitherOf(
+    traits.map((trait) => f.name(TRAIT_NAMES[trait])),
+    f,
+  );
 
 export const syllablesOf = ({ quarters }: Star, f: Formatter) =>
   quarters
@@ -71,7 +74,10 @@ function changeTimes({ almanac, person, star }: Profile, birth: Birth, f: Format
       birthStrings[f.language].change(f.name(names[index]!), there.until(at, birth.day)),
     );
   return {
-    tithi: lines('tithi', birthTithis(almanac.panchanga, birth).map(({ tithi }) => tithiName(tithi))),
+    tithi: lines(
+      'tithi',
+      birthTithis(almanac.panchanga, birth).map(({ tithi }) => tithiName(tithi)),
+    ),
     nakshatra: star?.nakshatra ? [] : lines('nakshatra', ofDay.nakshatras.map(nakshatraName)),
     rashi: star?.rashi ? [] : lines('rashi', ofDay.rashis.map(rashiName)),
   };
@@ -90,20 +96,24 @@ function momentFacts({ almanac, birth, moon, star }: Profile, f: Formatter): Fac
   return {
     weekday: { value: f.weekday(number), details: number < birth.day ? [t.beforeSunrise] : [] },
     ishta: sunrise && { value: length({ start: sunrise, end: birth.at }), details: [t.ghadiPala] },
-    ...(star && !birth.modern && !moon?.china && { nakshatra: { value: nakshatraWords(star, f), details: [passed] } }),
+    ...(star &&
+      !birth.modern &&
+      !moon?.china && { nakshatra: { value: nakshatraWords(star, f), details: [passed] } }),
   };
 }
 
 /** All that a china opens with. What is in doubt is given as its candidates. */
 export function birthFacts(profile: Profile, f: Formatter): FactWords[] {
   const { almanac, birth, star } = profile;
-  const tithis = birth && birthTithis(almanac.panchanga, birth).map(({ month, tithi }) => lunarDateName(month, tithi));
+  const tithis =
+    birth && birthTithis(almanac.panchanga, birth).map(({ month, tithi }) => lunarDateName(month, tithi));
   const facts: Facts = {
     tithi: tithis && { value: eitherOf(tithis.map(f.name), f) },
     ...(star && starFacts(star, f)),
     ...momentFacts(profile, f),
   };
-  const changes: Record<string, string[]> = birth && birth.at === undefined ? changeTimes(profile, birth, f) : {};
+  const changes: Record<string, string[]> =
+    birth && birth.at === undefined ? changeTimes(profile, birth, f) : {};
   return Object.entries(birthStrings[f.language].facts).flatMap(([key, label]) => {
     const fact = facts[key as keyof Facts];
     return fact ? { label, details: changes[key], ...fact } : [];
@@ -111,7 +121,11 @@ export function birthFacts(profile: Profile, f: Formatter): FactWords[] {
 }
 
 /** The rashi, nakshatra, lagna and tithi, as far as they are certain. */
-export function mainFacts({ almanac, birth, star }: Profile, chart: BirthChart | undefined, f: Formatter): FactWords[] {
+export function mainFacts(
+  { almanac, birth, star }: Profile,
+  chart: BirthChart | undefined,
+  f: Formatter,
+): FactWords[] {
   const { facts } = birthStrings[f.language];
   const tithi = birth && only(birthTithis(almanac.panchanga, birth))?.tithi;
   const paksha = tithi && tithi % 15 > 0 ? `${f.name(PAKSHA_NAMES[pakshaOf(tithi)])} ` : '';

@@ -30,7 +30,10 @@ export function drawnHouses(chart: BirthChart, kind: ChartKind, f: Formatter) {
   return HOUSE_BOXES.map(({ room, ...boxes }, index) => {
     const sign = ((firstSign + index - 1) % 12) + 1;
     const inside = OCCUPANTS.filter((each) => signs[each] === sign);
-    const occupants = inside.map((key) => ({ key, name: SHORT_NAMES[key][f.language][inside.length > room ? 1 : 0] }));
+    const occupants = inside.map((key) => ({
+      key,
+      name: SHORT_NAMES[key][f.language][inside.length > room ? 1 : 0],
+    }));
     return { ...boxes, sign: f.number(sign), occupants };
   });
 }

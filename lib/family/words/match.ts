@@ -13,7 +13,11 @@ export const COMPARED: Record<Koota, (star: Star, f: Formatter) => string> = {
   vashya: ({ rashis }, f) => traitWords(rashis.map(vashyaOf), f),
   tara: nakshatraWords,
   yoni: ({ nakshatras }, f) => traitWords(nakshatras.map(yoniOf), f),
-  maitri: ({ rashis }, f) => eitherOf(rashis.map((rashi) => f.name(GRAHA_NAMES[lordOf(rashi)])), f),
+  maitri: ({ rashis }, f) =>
+    eitherOf(
+      rashis.map((rashi) => f.name(GRAHA_NAMES[lordOf(rashi)])),
+      f,
+    ),
   gana: ({ nakshatras }, f) => traitWords(nakshatras.map(ganaOf), f),
   bhakuta: rashiWords,
   nadi: ({ nakshatras }, f) => traitWords(nakshatras.map(nadiOf), f),

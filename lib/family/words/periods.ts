@@ -40,7 +40,11 @@ function dateWords({ almanac: { calendar } }: Profile, at: Instant, f: Formatter
 /** Words periods that are cut off at the birth. */
 function wording(profile: Profile, now: Instant, f: Formatter) {
   const born = profile.birth?.at ?? profile.birth?.wholeDay.start;
-  return <T extends Interval>(all: readonly T[], nameOf: (each: T) => string, partsOf?: (each: T) => PeriodWords[]) =>
+  return <T extends Interval>(
+    all: readonly T[],
+    nameOf: (each: T) => string,
+    partsOf?: (each: T) => PeriodWords[],
+  ) =>
     all
       .filter(({ end }) => born === undefined || end > born)
       .map((each): PeriodWords => ({
@@ -55,11 +59,18 @@ function wording(profile: Profile, now: Instant, f: Formatter) {
 const dashasFor = ({ birth, moon }: Profile, system: DashaSystem) =>
   birth?.at !== undefined && moon && moon.china !== 'far' ? dashasOf(system, birth.at, moon.longitude) : [];
 
-export function dashaList(profile: Profile, system: DashaSystem, now: Instant, f: Formatter): PeriodList | undefined {
+export function dashaList(
+  profile: Profile,
+  system: DashaSystem,
+  now: Instant,
+  f: Formatter,
+): PeriodList | undefined {
   const t = periodStrings[f.language];
   const worded = wording(profile, now, f);
   const lordOf = ({ lord }: Dasha) => f.name(LORD_NAMES[lord]);
-  const periods = worded(dashasFor(profile, system), lordOf, (dasha) => worded(antardashasOf(system, dasha), lordOf));
+  const periods = worded(dashasFor(profile, system), lordOf, (dasha) =>
+    worded(antardashasOf(system, dasha), lordOf),
+  );
   if (periods.length === 0) return undefined;
   const running = periods.find((each) => each.running);
   const summary = running && t.lordUntil(running.name, running.to);
@@ -93,8 +104,13 @@ export function saturnList(profile: Profile, now: Instant, f: Formatter): Period
   const date = (at: Instant) => dateWords(profile, at, f);
   const passages = saturnPassages(almanac.planets, star.rashi, birth?.wholeDay.start ?? now);
   const running = passages.find(({ stays }) => stays.some((stay) => holds(stay, now)));
-  const next = passages.flatMap(({ kind, stays }) => (kind === 'sadeSati' ? stays : [])).find(({ start }) => start > now);
-  const waiting = [next ? t.next(date(next.start)) : t.notNow, running && t.lordUntil(t.saturn.adhaiya, date(running.end))];
+  const next = passages
+    .flatMap(({ kind, stays }) => (kind === 'sadeSati' ? stays : []))
+    .find(({ start }) => start > now);
+  const waiting = [
+    next ? t.next(date(next.start)) : t.notNow,
+    running && t.lordUntil(t.saturn.adhaiya, date(running.end)),
+  ];
   const periods = worded(
     passages,
     ({ kind }) => t.saturn[kind],
@@ -102,7 +118,8 @@ export function saturnList(profile: Profile, now: Instant, f: Formatter): Period
   );
   return {
     title: t.saturn.sadeSati,
-    summary: running?.kind === 'sadeSati' ? t.underWay(date(running.end)) : waiting.filter(Boolean).join(' · '),
+    summary:
+      running?.kind === 'sadeSati' ? t.underWay(date(running.end)) : waiting.filter(Boolean).join(' · '),
     about: f.digits(t.aboutSaturn),
     // In a gap between two stays, their passage is not running.
     periods: periods.map((each) => ({ ...each, running: each.running && !!running })),

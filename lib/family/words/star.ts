@@ -20,7 +20,11 @@ export const starLine = (star: Star, f: Formatter) =>
 
 /** "Dhanu · Purva Ashadha · Pada 3", as far as it is given. */
 export const chinaLine = ({ rashi, nakshatra, pada }: China, f: Formatter) =>
-  [rashi && f.name(rashiName(rashi)), nakshatra && f.name(nakshatraName(nakshatra)), pada && `${pickerStrings[f.language].pada} ${f.number(pada)}`]
+  [
+    rashi && f.name(rashiName(rashi)),
+    nakshatra && f.name(nakshatraName(nakshatra)),
+    pada && `${pickerStrings[f.language].pada} ${f.number(pada)}`,
+  ]
     .filter(Boolean)
     .join(' · ');
 
