@@ -2,7 +2,7 @@ import { consecutiveDays, type DayNumber } from '../dates/types';
 import { cached } from '../almanac/columns/cached';
 import type { DayContext } from '../day/day';
 import { occurrencesBetween, type Occurrence } from './occurrences';
-import { minuteOf, type Reminder } from './reminder';
+import type { Reminder } from './reminder';
 
 /** A reminder or note on one of its days. */
 export interface OwnEvent {
@@ -19,7 +19,9 @@ export interface OwnEvents {
 
 const YEARS_KEPT = 3;
 
-const orderInDay = ({ reminder }: OwnEvent) => (reminder.silent ? -1 : minuteOf(reminder.time));
+const timeOf = ({ reminder }: OwnEvent) => (reminder.silent ? '' : reminder.time);
+
+const byTime = (a: OwnEvent, b: OwnEvent) => (timeOf(a) < timeOf(b) ? -1 : Number(timeOf(a) > timeOf(b)));
 
 /**
  * The user's events by day. A BS year is laid out once, and only as far as a question needs: among
@@ -49,8 +51,6 @@ export function ownEventsOf(all: readonly Reminder[], context: DayContext): OwnE
   return {
     has: (day) => eventsOn(day, true) !== undefined,
     between: (from, to) =>
-      consecutiveDays(from, to - from + 1).flatMap(
-        (day) => eventsOn(day, false)?.sort((a, b) => orderInDay(a) - orderInDay(b)) ?? [],
-      ),
+      consecutiveDays(from, to - from + 1).flatMap((day) => eventsOn(day, false)?.sort(byTime) ?? []),
   };
 }
