@@ -17,6 +17,9 @@ import type { SaveOutcome } from '@/lib/storage/collection';
 
 import { useDraft } from './use-draft';
 
+/** Save lies where the tab bar will be, so the form stays long enough to take a double tap's second. */
+const DOUBLE_TAP_MS = 300;
+
 export type ReminderFormState = ReturnType<typeof useReminderForm>[0];
 
 /** A draft from its first edit to its saving or deleting, and the ref for its title's input. */
@@ -53,7 +56,10 @@ export function useReminderForm(initial: Draft, saved: Reminder | undefined) {
     if (!titled || !fields || problem) return setAttempt('incomplete');
     setAttempt('saving');
     const reminder = reminderSchema.parse(stamped(runtime, fields, id, saved?.createdAt));
-    const outcome = await remindersOf(runtime).save([reminder]);
+    const [outcome] = await Promise.all([
+      remindersOf(runtime).save([reminder]),
+      new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
+    ]);
     setAttempt(outcome);
     if (outcome !== 'saved') return;
     if (draft.follows && !remembered) void dayChoice.update({ follows: draft.follows });
