@@ -1,46 +1,51 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
-import { DayFestivals } from '@/components/festivals/DayFestivals';
-import { DayMuhurats } from '@/components/muhurat/DayMuhurats';
-import { DayReminderButton } from '@/components/muhurat/DayReminderButton';
+import { RiteLink } from '@/components/karmakanda/RiteLink';
 import { FullPatro } from '@/components/patro/FullPatro';
 import { PatroCards } from '@/components/patro/PatroCards';
-import { SourceBadge } from '@/components/sources/SourceBadge';
-import { Button } from '@/components/ui/Button';
-import { isoDate } from '@/core/dates/iso';
+import { Later } from '@/components/ui/Later';
+import { Text } from '@/components/ui/Text';
 import type { Day } from '@/core/day/day';
-import { dayStrings } from '@/lib/day/strings';
-import { useStrings } from '@/lib/i18n/use-i18n';
-import { CityTithiNote } from './CityTithiNote';
-import { FiveElements } from './Elements';
-import { Hero } from './Hero';
-import { MoonAndSeason } from './MoonAndSeason';
+import { holidaysOf } from '@/core/day/holidays';
+import { leadingFestival } from '@/core/day/leading';
+import { useFormat } from '@/lib/i18n/use-i18n';
+import { DayActions } from './DayActions';
+import { DayBadge } from './DayBadge';
+import { DayEvents } from './DayEvents';
+import { DayFestivalHero, TithiHero } from './DayHero';
+import { ElementTiles } from './ElementTiles';
 import { SunCard } from './SunCard';
+import { Timeline } from './timeline/Timeline';
 
-/** All that is known of a day: a screen on a phone, a pane beside the grid on a wide one. */
-export function DayDetail({ day }: { day: Day }) {
-  const t = useStrings(dayStrings);
+function DateHeading({ day: { date, number } }: { day: Day }) {
+  const f = useFormat();
+  return (
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-0.5">
+      <Text variant="title" level={2}>
+        {f.date(date)}
+      </Text>
+      <Text variant="caption" tone="soft">{`${f.weekday(number)}, ${f.ad(number)}`}</Text>
+    </View>
+  );
+}
+
+/** All that is known of a day. It is `dated` beside the grid, where no header names it. */
+export function DayDetail({ day, dated }: { day: Day; dated?: boolean }) {
+  const lead = leadingFestival(day);
   return (
     <>
-      <Hero day={day} />
+      {dated && <DateHeading day={day} />}
+      {lead ? <DayFestivalHero day={day} kept={lead} /> : <TithiHero day={day} />}
+      <DayEvents day={day} />
+      <DayActions day={day} />
       <PatroCards day={day} />
-      <FiveElements day={day} />
-      <CityTithiNote day={day} />
-      <SunCard day={day} abhijit />
-      <DayFestivals day={day} />
-      <DayMuhurats day={day} />
-      <MoonAndSeason day={day} />
-      <FullPatro day={day} />
-      <SourceBadge year={day.date.year} />
-      <View className="flex-row flex-wrap gap-2">
-        <DayReminderButton day={day} label={t.addReminder} />
-        <Button
-          icon="swap-horizontal-outline"
-          label={t.convert}
-          className="grow"
-          onPress={() => router.navigate(`/converter?date=${isoDate(day.date)}`)}
-        />
-      </View>
+      <ElementTiles day={day} withTithi={!!lead || holidaysOf(day).length > 0} />
+      <Later>
+        <Timeline day={day} />
+        <SunCard day={day} />
+        {lead && <RiteLink festival={lead.festival.id} />}
+        <FullPatro day={day} />
+        <DayBadge day={day} />
+      </Later>
     </>
   );
 }

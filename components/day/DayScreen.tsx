@@ -6,17 +6,16 @@ import type { DayNumber } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { linkedDay } from '@/lib/day/linked-day';
 import { dayStrings } from '@/lib/day/strings';
-import { useDay } from '@/lib/day/use-day';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { DayDetail } from './DayDetail';
-import { ShareDayButton } from './ShareDayButton';
+import { DayPages, useDaySteps } from './DayPages';
 
 function FoundDay({ number }: { number: DayNumber }) {
-  const t = useStrings(dayStrings);
-  const day = useDay(number);
+  const f = useFormat();
+  const arrows = useDaySteps(number);
   return (
-    <Screen title={t.title} action={<ShareDayButton day={day} />}>
-      <DayDetail day={day} />
+    <Screen title={f.bs(number)} subtitle={`${f.weekday(number)}, ${f.ad(number)}`} arrows={arrows}>
+      <DayPages number={number} Content={DayDetail} />
     </Screen>
   );
 }

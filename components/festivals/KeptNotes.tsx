@@ -4,14 +4,19 @@ import { bothDaysLine } from '@/lib/day/words/both-days';
 import { saitLines } from '@/lib/day/words/saits';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { useToday } from '@/lib/time/use-time';
-import { Text } from '../ui/Text';
+import { Text, type TextProps } from '../ui/Text';
+
+interface KeptNotesProps extends Pick<TextProps, 'variant' | 'tone'> {
+  context: DayContext;
+  kept: KeptFestival;
+}
 
 /** A festival's two days, where they differ, and its saits. */
-export function KeptNotes({ context, kept }: { context: DayContext; kept: KeptFestival }) {
+export function KeptNotes({ context, kept, variant = 'link', tone = 'brand' }: KeptNotesProps) {
   const f = useFormat();
   const lines = [bothDaysLine(context, kept, f), ...saitLines(context, kept, f, useToday())];
   return lines.filter(Boolean).map((line) => (
-    <Text key={line} variant="link" tone="brand">
+    <Text key={line} variant={variant} tone={tone}>
       {line}
     </Text>
   ));

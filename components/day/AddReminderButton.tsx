@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
+import { MARKED_RITES } from '@/core/almanac/muhurat/types';
 import { isoDate } from '@/core/dates/iso';
 import type { Day } from '@/core/day/day';
 import { muhuratsOf } from '@/core/day/muhurats';
@@ -14,15 +15,16 @@ import { useServices } from '@/lib/runtime/runtime';
 
 /**
  * Day Detail's "Add reminder". On a day that was opened from a muhurat's card, it is for that muhurat.
- * On any other day that has muhurats, it asks.
+ * It asks only on a day that is marked for a wedding or the like.
  */
-export function DayReminderButton({ day, label }: { day: Day; label: string }) {
+export function AddReminderButton({ day, ...look }: { day: Day; label: string; className: string }) {
   const t = useStrings(muhuratStrings);
   const f = useFormat();
   const { clock } = useServices();
   const link = useLocalSearchParams();
   const [asking, setAsking] = useState(false);
   const muhurats = muhuratsOf(day);
+  const marked = muhurats.filter(({ rite }) => MARKED_RITES.includes(rite));
   const plainReminder = `/reminder/new?date=${isoDate(day.date)}`;
 
   function open(form: Href) {
@@ -33,13 +35,13 @@ export function DayReminderButton({ day, label }: { day: Day; label: string }) {
   function add() {
     const meant = muhurats.find(({ rite }) => rite === link.muhurat);
     if (meant) open(reminderLink(meant, clock.now(), f));
-    else if (muhurats.length > 0) setAsking(true);
+    else if (marked.length > 0) setAsking(true);
     else open(plainReminder);
   }
 
   return (
     <>
-      <Button variant="primary" icon="notifications-outline" label={label} className="grow" onPress={add} />
+      <Button variant="primary" icon="add-outline" onPress={add} {...look} />
       <Sheet
         visible={asking}
         title={t.remindOfWhat}
@@ -47,7 +49,7 @@ export function DayReminderButton({ day, label }: { day: Day; label: string }) {
         footer={<Button icon="create-outline" label={t.somethingElse} onPress={() => open(plainReminder)} />}
       >
         <RowsCard>
-          {muhurats.flatMap((muhurat) =>
+          {marked.flatMap((muhurat) =>
             muhurat.windows.map((window) => (
               <Row
                 key={`${muhurat.id} ${window.start}`}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Term } from '@/components/patro/Term';
+import { Card } from '@/components/ui/Card';
+import { LeadingBox } from '@/components/ui/LeadingBox';
+import { Text } from '@/components/ui/Text';
+import { FactTiles } from '@/components/ui/Tiles';
+import type { Day } from '@/core/day/day';
+import { dayStrings } from '@/lib/day/strings';
+import { cityTithiLine } from '@/lib/day/words/city-tithi';
+import { elementWords, varaWords } from '@/lib/day/words/elements';
+import type { FactWords } from '@/lib/day/words/fact';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { classes } from '@/lib/theme/classes';
+import { DayMoon } from './DayMoon';
+import { RunningTithi } from './RunningTithi';
+
+interface TileProps extends FactWords {
+  about: string;
+  /** With a picture, it takes a whole row. */
+  picture?: ReactNode;
+  children?: ReactNode;
+}
+
+function Tile({ label, value, details, about, picture, children }: TileProps) {
+  const f = useFormat();
+  return (
+    <Term
+      term={{ label, about: f.digits(about) }}
+      className={classes(
+        'grow flex-row flex-wrap gap-2 rounded-lg bg-well px-3 py-2',
+        picture ? 'basis-full items-center' : 'min-w-[8rem] basis-2/5',
+      )}
+    >
+      <View className="min-w-[6.5rem] flex-1">
+        <Text variant="caption" tone="soft">
+          {label}
+        </Text>
+        <Text variant="heading">{value}</Text>
+        <Text variant="caption" tone="soft">
+          {details?.join(picture ? ', ' : '\n')}
+        </Text>
+        {children}
+      </View>
+      {picture}
+    </Term>
+  );
+}
+
+/** The five elements, each with its end. `withTithi` is false under a hero that already gives it. */
+export function ElementTiles({ day, withTithi = true }: { day: Day; withTithi?: boolean }) {
+  const t = useStrings(dayStrings);
+  const f = useFormat();
+  const inCity = cityTithiLine(day, f);
+  return (
+    <Card testID="elements" className="p-1.5">
+      <FactTiles>
+        {withTithi && (
+          <Tile
+            {...elementWords(day, 'tithi', f)}
+            about={t.about.tithi}
+            picture={
+              <LeadingBox round ground="night" size={50}>
+                <DayMoon day={day} size={34} />
+              </LeadingBox>
+            }
+          >
+            <RunningTithi day={day} tone="brand" />
+          </Tile>
+        )}
+        {(['nakshatra', 'yoga', 'karana'] as const).map((series) => (
+          <Tile key={series} {...elementWords(day, series, f, { withNext: false })} about={t.about[series]} />
+        ))}
+        <Tile {...varaWords(day, f)} details={[t.untilNextSunrise]} about={t.about.vara} />
+      </FactTiles>
+      {!!inCity && (
+        <Text variant="caption" tone="soft" className="px-3 pb-1 pt-2">
+          {inCity}
+        </Text>
+      )}
+    </Card>
+  );
+}

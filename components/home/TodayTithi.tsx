@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import type { Day } from '@/core/day/day';
+import { tithiEndLines, tithiTitle } from '@/lib/day/words/tithi-lines';
+import { useFormat } from '@/lib/i18n/use-i18n';
+
+/** The day's own tithi, as a patro prints it, with its end. */
+export function TodayTithi({ day, onHero }: { day: Day; onHero?: boolean }) {
+  const f = useFormat();
+  return (
+    <View className="min-w-[7.5rem] flex-1">
+      <Text variant="row" tone={onHero ? 'white' : 'ink'} className="text-right">
+        {tithiTitle(day, f)}
+      </Text>
+      <Text variant="caption" tone={onHero ? 'hero-soft' : 'soft'} className="text-right">
+        {tithiEndLines(day, f).join(', ')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Festival } from '../almanac/festivals/types';
+import type { DayNumber } from '../dates/types';
+import type { Bilingual } from '../text/language';
+import { dayAfter, dayAt, type Day } from './day';
+import { dayOffOf } from './holidays';
+import { keptFestivals, nextKeptWhere, type KeptFestival } from './kept';
+import { seasonIn, seasonOfFestival, type SeasonRun } from './seasons';
+
+export interface Coming {
+  /** Nepal's date for it. */
+  readonly day: Day;
+  /** The day on which the user keeps it. */
+  readonly ownDay: DayNumber;
+  /** A string is the office's own name for it. */
+  readonly name: Bilingual | string;
+  /** Missing for a holiday that has no festival. */
+  readonly kept?: KeptFestival;
+}
+
+const FURTHEST_AHEAD = 366;
+
+const asComing = (today: Day, kept: KeptFestival): Coming => ({
+  day: dayAt(today, kept.day),
+  ownDay: kept.cityDay,
+  name: kept.festival.name,
+  kept,
+});
+
+function nextFestival(today: Day, wanted: (festival: Festival) => boolean): Coming[] {
+  const isAhead = ({ day, cityDay }: KeptFestival) => day > today.number && cityDay > today.number;
+  const kept = nextKeptWhere(today, today.number, wanted, isAhead);
+  return kept ? [asComing(today, kept)] : [];
+}
+
+/** The next holiday that the user has off. More days of today's own are no news. */
+function nextHoliday(today: Day): Coming | undefined {
+  const running = dayOffOf(today);
+  for (let day = dayAfter(today); day && day.number <= today.number + FURTHEST_AHEAD; day = dayAfter(day)) {
+    const { holiday, kept, ruling } = dayOffOf(day);
+    if (holiday !== 'mine') continue;
+    const ownDay = day.number;
+    if (ruling && ruling !== running.ruling) return { day, ownDay, name: ruling.name };
+    const next = kept.find(({ id }) => !running.kept.some((each) => each.id === id));
+    if (!next) continue;
+    const festival = keptFestivals(day).find(
+      (each) => each.festival.id === next.festivalId && each.day === ownDay,
+    );
+    if (!festival) return { day, ownDay, name: next.name };
+    // One that the city keeps today is already on show as today's.
+    if (festival.cityDay > today.number) return asComing(today, festival);
+  }
+  return undefined;
+}
+
+/** The next holiday, major festival and Ekadashi after today, by date, each once. */
+export function comingUp(today: Day): Coming[] {
+  const festivals = [
+    ...nextFestival(today, ({ rank }) => rank === 'major'),
+    ...nextFestival(today, ({ rank, series }) => series === 'ekadashi' && rank !== 'major'),
+  ];
+  const holiday = nextHoliday(today);
+  const isNew = holiday && !festivals.some(({ day }) => day.number === holiday.day.number);
+  return [...festivals, ...(isNew ? [holiday] : [])].sort((a, b) => a.ownDay - b.ownDay);
+}
+
+/** The season that has begun, and has one of these festivals still to come. */
+export function seasonUnderWay(
+  { almanac, date, number }: Day,
+  coming: readonly Coming[],
+): SeasonRun | undefined {
+  const [season] = coming.flatMap(
+    ({ kept }) => (kept && seasonOfFestival({ almanac }, kept.festival.id)) ?? [],
+  );
+  const run = season && seasonIn({ almanac }, season, date.year);
+  return run && run.firstDay <= number && number <= run.lastDay ? run : undefined;
+}
