@@ -72,7 +72,7 @@ function MonthInCard() {
       </View>
       {beside && (
         <View className="w-[376px] gap-3">
-          <DayDetail day={beside} />
+          <DayDetail dated day={beside} />
         </View>
       )}
     </View>

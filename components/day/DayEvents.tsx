@@ -1,13 +1,17 @@
 import { View } from 'react-native';
+import { Motif } from '@/components/art/Motif';
 import { OwnEventRow } from '@/components/reminders/OwnEventRow';
 import { RowsCard } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
+import { IconBox, LeadingBox } from '@/components/ui/LeadingBox';
 import type { Day } from '@/core/day/day';
 import { officeEntriesOf } from '@/core/day/holidays';
 import { leadingFestival } from '@/core/day/leading';
 import { listedOn, type Listed } from '@/core/day/listed';
 import { muhuratsOf } from '@/core/day/muhurats';
 import { occurrenceId } from '@/core/reminders/plan';
+import { emblemOf } from '@/lib/art/festival-motif';
+import { isAlwaysRed } from '@/lib/art/motif';
 import { dayStrings } from '@/lib/day/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useOwnEvents } from '@/lib/reminders/use-own-events';
@@ -17,12 +21,30 @@ import { OccasionRow, OfficeRow } from './OccasionRows';
 
 const EVENTS_IN_VIEW = 3;
 
+/** As small as the marks of the rows beside it. */
+function SmallEmblem({ kept }: Listed) {
+  if (!kept) return <IconBox round icon="calendar-clear-outline" tone="red" />;
+  const emblem = emblemOf(kept.festival);
+  if (!emblem || emblem === 'moon')
+    return <IconBox round icon={emblem ? 'moon-outline' : 'calendar-clear-outline'} tone="soft" />;
+  return (
+    <LeadingBox round ground={isAlwaysRed(emblem) ? 'paper' : 'saffron'}>
+      <Motif name={emblem} size={26} />
+    </LeadingBox>
+  );
+}
+
 function WithBell({ day, listed }: { day: Day; listed: Listed }) {
-  if (!listed.kept) return <OccasionRow day={day} listed={listed} />;
   return (
     <View className="flex-row items-center pr-1">
-      <OccasionRow day={day} listed={listed} className="flex-1 pr-0" />
-      <FestivalBell day={day} festival={listed.kept.festival} />
+      <OccasionRow
+        day={day}
+        listed={listed}
+        leading={<SmallEmblem {...listed} />}
+        trailing={false}
+        className="flex-1 pr-0"
+      />
+      {listed.kept && <FestivalBell day={day} festival={listed.kept.festival} />}
     </View>
   );
 }
@@ -52,14 +74,14 @@ export function DayEvents({ day }: { day: Day }) {
       <Fold
         key="festivals"
         name="other-festivals"
-        icon="sparkles-outline"
+        icon="calendar-outline"
         title={t.alsoThisDay}
         summary={folded.map(({ name }) => f.name(name)).join(' · ')}
       >
         {folded.map(occasionRow)}
       </Fold>
     ),
-    ...officeEntriesOf(day).map((entry, index) => <OfficeRow key={index} entry={entry} />),
+    ...officeEntriesOf(day).map((entry, index) => <OfficeRow key={index} entry={entry} round />),
     ...events.slice(0, inView),
     events.length > inView && (
       <Fold

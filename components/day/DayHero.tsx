@@ -10,6 +10,7 @@ import { vaishnavasFastNextDay } from '@/core/day/festivals';
 import type { KeptFestival } from '@/core/day/kept';
 import { seasonOfFestival } from '@/core/day/seasons';
 import { emblemOf } from '@/lib/art/festival-motif';
+import { dayStrings } from '@/lib/day/strings';
 import { elementWords } from '@/lib/day/words/elements';
 import { lunarMonthWords } from '@/lib/day/words/tithi';
 import { tithiTitle } from '@/lib/day/words/tithi-lines';
@@ -55,6 +56,7 @@ interface FestivalProps {
 
 function FestivalFoot({ day, kept, onPress }: FestivalProps & { onPress(): void }) {
   const t = useStrings(festivalStrings);
+  const { moreAbout } = useStrings(dayStrings);
   const f = useFormat();
   const { festival } = kept;
   return (
@@ -62,9 +64,13 @@ function FestivalFoot({ day, kept, onPress }: FestivalProps & { onPress(): void 
       <Touch onPress={onPress} className="min-h-11 flex-1 flex-row items-center gap-1">
         <View className="flex-1 gap-0.5">
           <KeptNotes context={day} kept={kept} tone="gold" />
-          <Text variant="caption" tone="hero-soft">
-            {f.name(festival.about ?? festival.name)}
-            {vaishnavasFastNextDay(day, festival) && ` ${t.smartaDay}`}
+          {vaishnavasFastNextDay(day, festival) && (
+            <Text variant="link" tone="white">
+              {t.smartaDay}
+            </Text>
+          )}
+          <Text variant="caption" tone="hero-soft" numberOfLines={3}>
+            {festival.about ? f.name(festival.about) : moreAbout(f.name(festival.name))}
           </Text>
         </View>
         <Icon name="chevron-forward-outline" tone="hero-soft" size={16} />
@@ -94,7 +100,7 @@ export function DayFestivalHero({ day, kept }: FestivalProps) {
       foot={<FestivalFoot day={day} kept={kept} onPress={() => openFestival(kept)} />}
     >
       <View className="min-w-[7.5rem] flex-1 items-start">
-        <Text variant="title" tone="white" level={2}>
+        <Text variant={f.language === 'ne' ? 'screen' : 'title'} tone="white" level={2}>
           {name}
         </Text>
         <Text tone="hero-soft">

@@ -9,7 +9,7 @@ import type { Day } from '@/core/day/day';
 import { dayStrings } from '@/lib/day/strings';
 import { cityTithiLine } from '@/lib/day/words/city-tithi';
 import { elementWords, varaWords } from '@/lib/day/words/elements';
-import type { FactWords } from '@/lib/day/words/fact';
+import { inOneLine, type FactWords } from '@/lib/day/words/fact';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { DayMoon } from './DayMoon';
@@ -51,6 +51,7 @@ function Tile({ label, value, details, about, picture, children }: TileProps) {
 export function ElementTiles({ day, withTithi = true }: { day: Day; withTithi?: boolean }) {
   const t = useStrings(dayStrings);
   const f = useFormat();
+  const karana = elementWords(day, 'karana', f);
   const inCity = cityTithiLine(day, f);
   return (
     <Card testID="elements" className="p-1.5">
@@ -68,9 +69,15 @@ export function ElementTiles({ day, withTithi = true }: { day: Day; withTithi?: 
             <RunningTithi day={day} tone="brand" />
           </Tile>
         )}
-        {(['nakshatra', 'yoga', 'karana'] as const).map((series) => (
+        {(['nakshatra', 'yoga'] as const).map((series) => (
           <Tile key={series} {...elementWords(day, series, f, { withNext: false })} about={t.about[series]} />
         ))}
+        {/* A day has two or three karanas. The tile gives the first, and its sheet gives them all. */}
+        <Tile
+          {...karana}
+          details={karana.details?.slice(0, 1)}
+          about={`${t.about.karana}\n\n${inOneLine(karana)}`}
+        />
         <Tile {...varaWords(day, f)} details={[t.untilNextSunrise]} about={t.about.vara} />
       </FactTiles>
       {!!inCity && (

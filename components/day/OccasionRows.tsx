@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ComponentProps } from 'react';
 import { FestivalBox } from '@/components/art/FestivalBox';
 import { KeptNotes } from '@/components/festivals/KeptNotes';
 import { IconBox } from '@/components/ui/LeadingBox';
@@ -13,11 +14,11 @@ import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useOpenFestival } from './use-open-festival';
 
-interface OccasionRowProps {
+type RowLook = Pick<ComponentProps<typeof Row>, 'leading' | 'aside' | 'trailing' | 'className'>;
+
+interface OccasionRowProps extends RowLook {
   day: Day;
   listed: Listed;
-  aside?: string;
-  className?: string;
 }
 
 /** A festival, which opens its page, or a holiday that has none. */
@@ -52,13 +53,21 @@ export function OccasionRow({ day, listed: { name, kept, holidays }, ...row }: O
 }
 
 /** A holiday, vacation, event or working day of the user's office. */
-export function OfficeRow({ entry: { kind, name }, aside }: { entry: OfficeEntry; aside?: string }) {
+export function OfficeRow({
+  entry: { kind, name },
+  round,
+  aside,
+}: {
+  entry: OfficeEntry;
+  round?: boolean;
+  aside?: string;
+}) {
   const closed = kind === 'holiday' || kind === 'vacation';
   return (
     <Row
       title={name}
       detail={useFormat().name(OFFICE_KIND_NAMES[kind])}
-      leading={<IconBox icon="business-outline" tone={closed ? 'red' : 'brand'} />}
+      leading={<IconBox round={round} icon="business-outline" tone={closed ? 'red' : 'brand'} />}
       aside={aside}
       onPress={() => router.navigate('/office')}
     />

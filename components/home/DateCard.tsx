@@ -28,8 +28,8 @@ export function DateCard({ day }: { day: Day }) {
   const { date, number } = day;
   return (
     <Card className="px-3.5 pb-1.5 pt-2.5" onPress={() => openDay(number)}>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="mr-auto max-w-full">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="max-w-full">
           <Text variant="title">
             {`${f.month('BS', date.month)} ${f.number(date.day)} `}
             <Text variant="caption" tone="soft">
@@ -38,10 +38,12 @@ export function DateCard({ day }: { day: Day }) {
           </Text>
           <Text variant="caption" tone="soft">{`${f.weekdayShort(number)}, ${f.ad(number)}`}</Text>
         </View>
-        <TodayTithi day={day} />
-        <LeadingBox round ground="night" size={32}>
-          <PresentMoon day={day} size={24} />
-        </LeadingBox>
+        <View className="max-w-full grow basis-[10rem] flex-row items-center gap-2">
+          <TodayTithi day={day} />
+          <LeadingBox round ground="night" size={32}>
+            <PresentMoon day={day} size={24} />
+          </LeadingBox>
+        </View>
       </View>
       <RunningTithi day={day} tone="brand" className="pt-1 text-right" />
       <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-1">

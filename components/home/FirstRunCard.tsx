@@ -32,7 +32,7 @@ export function FirstRunCard() {
         />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <View className="max-w-full grow">
+        <View className="max-w-full grow basis-[9.75rem]">
           <Segments {...language} />
         </View>
         <PickerChip

@@ -8,7 +8,7 @@ import { useFormat } from '@/lib/i18n/use-i18n';
 export function TodayTithi({ day, onHero }: { day: Day; onHero?: boolean }) {
   const f = useFormat();
   return (
-    <View className="min-w-[7.5rem] flex-1">
+    <View className="shrink grow basis-[7.5rem]">
       <Text variant="row" tone={onHero ? 'white' : 'ink'} className="text-right">
         {tithiTitle(day, f)}
       </Text>

@@ -15,7 +15,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { useNow } from '@/lib/time/use-time';
 import { DaylightStrip, SunMarks } from './Daylight';
-import { Lane, SPAN_LOOKS, type LaneSpan } from './Lane';
+import { Lane, useSpanLooks, type LaneSpan } from './Lane';
 import { shareAt } from './share';
 
 const LABEL_WIDTH = { en: 68, ne: 42 };
@@ -51,6 +51,7 @@ export function Timeline({ day }: { day: Day }) {
   const t = useStrings(dayStrings);
   const labels = useStrings(elementStrings);
   const f = useFormat();
+  const looks = useSpanLooks();
   const whole = timelineOf(day, f.zone, useNow());
   const [outerWidth, setOuterWidth] = useState(USUAL_WIDTH);
   const indent = LABEL_WIDTH[f.language];
@@ -99,8 +100,8 @@ export function Timeline({ day }: { day: Day }) {
           ))}
         </View>
         <View className="flex-row flex-wrap gap-x-3 pt-1" style={{ marginLeft: indent }}>
-          <Key mark={SPAN_LOOKS.atSunrise.ground} label={t.atSunrise} />
-          <Key mark={SPAN_LOOKS.other.ground} label={whole.start < dawn ? t.atOtherTimes : t.later} />
+          <Key mark={looks.atSunrise.ground} label={t.atSunrise} />
+          <Key mark={looks.other.ground} label={whole.start < dawn ? t.atOtherTimes : t.later} />
           {whole.now !== undefined && <Key mark="w-[3px] bg-saffron" label={t.now} />}
         </View>
       </Card>
