@@ -26,10 +26,10 @@ const asComing = (today: Day, kept: KeptFestival): Coming => ({
   kept,
 });
 
-function nextFestival(today: Day, wanted: (festival: Festival) => boolean): Coming[] {
+function nextFestival(today: Day, wanted: (festival: Festival) => boolean): Coming | undefined {
   const isAhead = ({ day, cityDay }: KeptFestival) => day > today.number && cityDay > today.number;
   const kept = nextKeptWhere(today, today.number, wanted, isAhead);
-  return kept ? [asComing(today, kept)] : [];
+  return kept && asComing(today, kept);
 }
 
 /** The next holiday that the user has off. More days of today's own are no news. */
@@ -54,13 +54,15 @@ function nextHoliday(today: Day): Coming | undefined {
 
 /** The next holiday, major festival and Ekadashi after today, by date, each once. */
 export function comingUp(today: Day): Coming[] {
-  const festivals = [
-    ...nextFestival(today, ({ rank }) => rank === 'major'),
-    ...nextFestival(today, ({ rank, series }) => series === 'ekadashi' && rank !== 'major'),
-  ];
+  const major = nextFestival(today, ({ rank }) => rank === 'major');
+  const ekadashi = nextFestival(today, ({ series }) => series === 'ekadashi');
   const holiday = nextHoliday(today);
-  const isNew = holiday && !festivals.some(({ day }) => day.number === holiday.day.number);
-  return [...festivals, ...(isNew ? [holiday] : [])].sort((a, b) => a.ownDay - b.ownDay);
+  // Each row says whether its day is off, so the major festival's speaks for any holiday on that day.
+  const all = [major, holiday?.day.number === major?.day.number ? undefined : holiday, ekadashi];
+  return all
+    .filter((each) => each !== undefined)
+    .filter(({ name }, index, list) => list.findIndex((each) => each.name === name) === index)
+    .sort((a, b) => a.ownDay - b.ownDay);
 }
 
 /** The season that has begun, and has one of these festivals still to come. */

@@ -2,9 +2,7 @@ import { defineStrings } from '../i18n/strings';
 
 export const festivalStrings = defineStrings({
   en: {
-    nextFestival: 'Next festival',
     festivals: 'Festivals',
-    festivalsAndHolidays: 'Festivals and holidays',
     search: 'Search festivals',
     searchExample: 'Dashain, छठ, Teej 2085…',
     comingUp: 'Coming up',
@@ -18,8 +16,6 @@ export const festivalStrings = defineStrings({
     provisional: 'Dates in years whose patro is not out yet are calculated, and may change.',
     smartaDay: 'Smartas fast on this day, Vaishnavas on the next.',
     remind: (name: string) => `Remind me of ${name}`,
-    holidayFor: (scope: string) => `Holiday: ${scope}`,
-    expectedFor: (scope: string) => `Holiday expected: ${scope}`,
     expected: 'Expected',
     reported: 'Date as reported',
     days: (count: string) => `${count} days`,
@@ -35,9 +31,7 @@ export const festivalStrings = defineStrings({
     weekend: (days: string) => `Weekly days off at present: ${days}.`,
   },
   ne: {
-    nextFestival: 'आउँदो चाड',
     festivals: 'चाडपर्व',
-    festivalsAndHolidays: 'चाडपर्व र बिदा',
     search: 'चाडपर्व खोज्नुहोस्',
     searchExample: 'दशैं, chhath, तीज 2085…',
     comingUp: 'आउँदा चाडपर्व',
@@ -50,8 +44,6 @@ export const festivalStrings = defineStrings({
     provisional: 'पात्रो प्रकाशित भइनसकेका सालका मिति गणनाबाट निकालिएका हुन्, फेरिन सक्छन्।',
     smartaDay: 'स्मार्तको व्रत यस दिन, वैष्णवको भोलिपल्ट।',
     remind: (name) => `सम्झना थप्नुहोस्: ${name}`,
-    holidayFor: (scope) => `बिदा: ${scope}`,
-    expectedFor: (scope) => `सम्भावित बिदा: ${scope}`,
     expected: 'सम्भावित',
     reported: 'समाचारअनुसारको मिति',
     days: (count) => `${count} दिन`,

@@ -4,9 +4,7 @@ const button = (page, name) => page.getByRole('button', { name });
 
 test('acceptance 1: a fresh install shows today and its tithi with no network', async ({ page, open }) => {
   await open();
-  await expect(page.getByTestId('hero')).toHaveText(
-    /Today.*Poush 23.*Thursday, 2083 BS.*7 January 2027.*Aunsi/,
-  );
+  await expect(page.getByTestId('hero')).toHaveText(/Thursday · 2083 BSPoush 237 January 2027.*Aunsi/);
   await expect(button(page, /Sunrise 6:57 am.*Sunset 5:23 pm/)).toBeVisible();
   await page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(button(page, '23 Poush 2083, Thursday, 7 January 2027, Today, Aunsi')).toBeVisible();
@@ -53,7 +51,7 @@ test('acceptance 4: a holiday cell opens the holiday and all five elements', asy
   await expect(page).toHaveURL('/day/2083-07-04');
   await expect(page.getByTestId('hero')).toContainText('Public holiday');
   await expect(page.getByTestId('elements')).toHaveText(
-    /TithiAshwin Shukla Dashamiuntil 10:51 am.*VaraWednesdayNakshatraDhanishtha.*YogaGanda.*KaranaGara/s,
+    /TithiAshwin Shukla Dashamiuntil 10:51 am.*NakshatraDhanishtha.*YogaGanda.*KaranaGara.*VaraWednesday/s,
   );
   await button(page, 'Convert').click();
   await expect(page.getByTestId('converted')).toContainText('21 October 2026');
@@ -118,6 +116,6 @@ test('a wide screen shows the chosen day beside the grid', async ({ page, open }
   await page.setViewportSize({ width: 1280, height: 900 });
   await open('/calendar');
   await button(page, /^27 Poush 2083/).click();
-  await expect(page.getByTestId('hero')).toContainText('Poush 27');
+  await expect(page.getByRole('heading', { name: '27 Poush 2083' })).toBeVisible();
   await expect(page).toHaveURL('/calendar');
 });

@@ -11,7 +11,7 @@ test('a search from the Calendar finds next year’s Dashain in either script', 
   }
   await page.getByRole('button', { name: /Vijaya Dashami/ }).click();
   await expect(page).toHaveURL(/\/day\/2084-06-/);
-  await expect(page.getByText('Holiday expected: Nationwide')).toBeVisible();
+  await expect(page.getByTestId('hero')).toContainText('Expected holiday');
 });
 
 test('the holiday list opens at the next holiday, and its address keeps the filter', async ({

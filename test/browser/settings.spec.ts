@@ -32,6 +32,6 @@ test.describe('in Dallas with location allowed', () => {
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/32\.7|96\.7/);
     await page.getByRole('tab', { name: 'Home' }).click();
     await expect(page.getByTestId('hero')).toContainText('Poush 22');
-    await expect(page.getByText(/In Nepal it is 10:0\d on Thursday, 23 Poush/)).toBeVisible();
+    await expect(page.getByText(/In Nepal it is 10:0\d am on Thursday, 23 Poush/)).toBeVisible();
   });
 });

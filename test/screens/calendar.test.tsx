@@ -9,7 +9,7 @@ const hero = () => screen.getByTestId('hero');
 describe('today', () => {
   test('is in Nepali on a Nepali device', async () => {
     await openApp('/', createStandIns({ language: 'ne' }));
-    expect(hero()).toHaveTextContent(/आजपुस २३बिहीबार, २०८३ वि.सं.७ जनवरी २०२७कृष्ण पक्षऔंसी/);
+    expect(hero()).toHaveTextContent(/बिहीबार · वि.सं. २०८३पुस २३७ जनवरी २०२७कृष्ण औंसी/);
   });
 
   test('rolls over at midnight, and on resume follows the clock and the zone', async () => {
@@ -20,7 +20,7 @@ describe('today', () => {
 
     clock.set('2027-01-15T01:00:00+05:45');
     act(() => clock.resume());
-    expect(hero()).toHaveTextContent(/Magh 1.*Maghe Sankranti.*Public holiday/);
+    expect(hero()).toHaveTextContent(/Maghe SankrantiPublic holiday.*Magh 1/);
 
     system.timeZone.mockReturnValue('America/Los_Angeles');
     act(() => clock.resume());
@@ -45,7 +45,7 @@ describe('a day', () => {
   test('shows a tithi that holds no sunrise, with its end', async () => {
     await openApp('/day/2083-09-09');
     expect(screen.getByTestId('elements')).toHaveTextContent(
-      /Purnimauntil \d:\d\d am then Pratipada until 10 Poush, \d:\d\d am/,
+      /Purnimauntil \d:\d\d am, then Pratipada until 10 Poush, \d:\d\d am/,
     );
   });
 
@@ -117,7 +117,7 @@ describe('the time zone', () => {
 
   test("is Nepal's when the device's own is rejected", async () => {
     await openApp('/', createStandIns({ timeZone: 'Nowhere/Town' }));
-    expect(screen.getByText('Nepal time')).toBeTruthy();
+    expect(hero()).toHaveTextContent(/Aunsiuntil 1:21 am tomorrow/);
   });
 });
 

@@ -34,6 +34,7 @@ function phoneOn(date, language) {
   const notifications = createNotificationsStandIn({ permission: 'granted' });
   const phone = createStandIns({ now, language, notifications });
   phone.storage.items.set('reminders.morning', '{"version":1,"enabled":true,"time":"06:00"}');
+  phone.storage.items.set('settings', '{"version":1,"hourCycle":"24"}');
   return phone;
 }
 
@@ -59,7 +60,7 @@ test('2083 skips these tithis and no others', () => {
 test.each(SKIPPED)('%s is %s, then %s, wherever the day shows', async (date, tithi, skipped) => {
   const month = date.slice(0, 7);
   const phone = await openApp('/', phoneOn(date, 'en'));
-  expect(screen.getByTestId('hero')).toHaveTextContent(`${tithi}then ${skipped}`, { exact: false });
+  expect(screen.getByTestId('hero')).toHaveTextContent(new RegExp(`${tithi}until [\\d:]+, then ${skipped}`));
   expect(phone.notifications.scheduled()[0]).toMatchObject({
     path: `/day/${date}`,
     body: expect.stringContaining(`${tithi}, then ${skipped}`),
@@ -76,8 +77,8 @@ test.each(SKIPPED)('%s is %s, then %s, wherever the day shows', async (date, tit
   const [, firstEnd, secondEnd] = phone.sharing.shareText.mock.lastCall[0].match(
     new RegExp(`${tithi}, until ${end}, then ${skipped} until ${end}`),
   );
-  expect(screen.getByTestId('elements')).toHaveTextContent(
-    new RegExp(`${tithi}until ${firstEnd} then ${skipped} until \\d+ \\w+, ${secondEnd}`),
+  expect(screen.getByTestId('day-grid')).toHaveTextContent(
+    new RegExp(`${tithi}until ${firstEnd}, then ${skipped} until ${secondEnd} tomorrow`),
   );
 
   expect(await printed(phone, `what=calendar&month=${month}`)).toContain(`${tithi} then ${skipped}`);
@@ -89,8 +90,8 @@ test.each(SKIPPED)('%s is %s, then %s, wherever the day shows', async (date, tit
 test('a skipped tithi has the same Nepali words on the screen, in a message and in a notification', async () => {
   const phone = await openApp('/day/2083-09-09', phoneOn('2083-09-09', 'ne'));
   await press('यो दिन सेयर गर्नुहोस्');
-  const words = /त्यसपछि प्रतिपदा १० पुस, ०[०-९]:[०-९]{2} सम्म/;
-  expect(screen.getByTestId('elements')).toHaveTextContent(words);
+  const words = /त्यसपछि प्रतिपदा (१० पुस,|भोलि) ०[०-९]:[०-९]{2} बजेसम्म/;
+  expect(screen.getByTestId('day-grid')).toHaveTextContent(words);
   expect(phone.sharing.shareText.mock.lastCall[0]).toMatch(words);
   expect(phone.notifications.scheduled()[0].body).toContain('मार्गशीर्ष शुक्ल पूर्णिमा, त्यसपछि प्रतिपदा');
 });
