@@ -16,6 +16,12 @@ for (const key of process.env.EXPO_PUBLIC_PACK_KEYS?.toLowerCase().match(/[^\s,]
     throw new Error(`EXPO_PUBLIC_PACK_KEYS must not list the ${exposed} key, whose private half is public.`);
 }
 
+/** iOS 17 reads the second key, and earlier versions the first. */
+const calendarText = (text) => ({
+  NSCalendarsUsageDescription: text,
+  NSCalendarsFullAccessUsageDescription: text,
+});
+
 const permissionTexts = {
   en: {
     NSCameraUsageDescription: 'Ghadipala uses the camera to photograph your palm for a reading.',
@@ -23,6 +29,7 @@ const permissionTexts = {
     NSLocationWhenInUseUsageDescription:
       'Ghadipala uses your location once to find your time zone. It is neither stored nor sent.',
     NSMotionUsageDescription: 'Ghadipala never reads your motion or fitness activity.',
+    ...calendarText('Ghadipala keeps your reminders in a calendar of its own. It reads no other events.'),
   },
   ne: {
     NSCameraUsageDescription: 'हस्तरेखाका लागि हत्केलाको फोटो खिच्न घडीपलाले क्यामेरा प्रयोग गर्छ।',
@@ -30,6 +37,7 @@ const permissionTexts = {
     NSLocationWhenInUseUsageDescription:
       'समय क्षेत्र पत्ता लगाउन घडीपलाले एक पटक तपाईंको स्थान प्रयोग गर्छ। त्यो कतै राखिँदैन, पठाइँदैन।',
     NSMotionUsageDescription: 'घडीपलाले तपाईंको हिँडडुल वा व्यायामको विवरण कहिल्यै पढ्दैन।',
+    ...calendarText('घडीपलाले तपाईंका सम्झना आफ्नै छुट्टै क्यालेन्डरमा राख्छ। अरू कार्यक्रम पढ्दैन।'),
   },
 };
 
@@ -130,6 +138,10 @@ module.exports = {
       },
     ],
     ['expo-notifications', { icon: './assets/icons/notification.png', color: palette.light.brand }],
+    [
+      'expo-calendar',
+      { calendarPermission: permissionTexts.en.NSCalendarsUsageDescription, remindersPermission: false },
+    ],
     [
       'expo-image-picker',
       {

@@ -10,12 +10,17 @@ process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
 module.exports = function metroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
-  // These are written into compiled modules, so a build must not reuse another's address, keys or config.
+  // These are written into compiled modules, so a build must not reuse another's. The web's expo-constants
+  // holds the app's config, of which only the last three are ever read.
   config.cacheVersion = JSON.stringify([
     process.env.EXPO_PUBLIC_API_URL,
     process.env.EXPO_PUBLIC_PACK_KEYS,
-    appConfig,
+    appConfig.version,
+    appConfig.scheme,
+    appConfig.plugins.find((plugin) => plugin[0] === 'expo-router'),
   ]);
+  // A Devanagari letter takes three bytes as itself, and six as an escape.
+  config.transformer.minifierConfig.output.ascii_only = false;
   // A module runs when it is first used, so start-up pays only for the first screen.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },

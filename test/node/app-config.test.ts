@@ -29,10 +29,12 @@ test('Android gets only the permissions that the app uses', () => {
     'CAMERA',
     'INTERNET',
     'POST_NOTIFICATIONS',
+    'READ_CALENDAR',
     'RECEIVE_BOOT_COMPLETED',
     'SCHEDULE_EXACT_ALARM',
     'USE_EXACT_ALARM',
     'VIBRATE',
+    'WRITE_CALENDAR',
     'WRITE_EXTERNAL_STORAGE',
   ]);
   expect(declared.filter((entry) => /WRITE_EXTERNAL/.test(entry['android:name']))).toMatchObject([
@@ -40,9 +42,11 @@ test('Android gets only the permissions that the app uses', () => {
   ]);
 });
 
-test('iOS asks for the camera, one photo and the location in use, in both languages', () => {
+test('iOS asks for the calendar, the camera, one photo and the location in use, in both languages', () => {
   const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   expect(asked.sort()).toEqual([
+    'NSCalendarsFullAccessUsageDescription',
+    'NSCalendarsUsageDescription',
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMotionUsageDescription', // Never asked, but an upload without it is refused.
