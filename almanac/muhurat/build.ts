@@ -6,7 +6,7 @@ import * as cell from '../tables/cells';
 import { readTable } from '../tables/table';
 import { possibleDays } from './possible';
 import { readPublishedLists } from './published';
-import { bestWindows, judgeDay } from './windows';
+import { bestWindows, judgeDay } from '@/core/muhurat/windows/windows';
 
 export function buildMuhurats(context: BuildContext): MuhuratsSection {
   const { sources, calendar } = context;

@@ -25,7 +25,7 @@ import { siderealLongitude } from '@/core/sky/planets';
 import { risesThroughZero } from '@/core/sky/search';
 import { KATHMANDU } from '@/core/sky/sun-times';
 import type { BuildContext } from '../context';
-import { THRESHOLDS } from '../muhurat/seasons';
+import { THRESHOLDS } from '@/core/muhurat/windows/seasons';
 import * as cell from '../tables/cells';
 import { readTable, refuse } from '../tables/table';
 import { eventSpan } from './span';

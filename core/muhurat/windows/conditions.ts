@@ -1,5 +1,5 @@
-import { agniVasa, isBhadra } from '@/core/almanac/panchanga/vasa';
-import { GRAHAS, type Graha } from '@/core/sky/grahas';
+import { agniVasa, isBhadra } from '../../almanac/panchanga/vasa';
+import { GRAHAS, type Graha } from '../../sky/grahas';
 import type { Stretch } from './stretches';
 
 /** Something that a good moment has to meet. */

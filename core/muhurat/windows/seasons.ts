@@ -1,8 +1,8 @@
 import { SearchLunarEclipse } from 'astronomy-engine';
-import { addDays, type DayNumber, MINUTE_MS } from '@/core/dates/types';
-import type { Panchanga } from '@/core/almanac/panchanga/types';
-import { kalamsha } from '@/core/sky/horizon';
-import { KATHMANDU } from '@/core/sky/sun-times';
+import { addDays, type DayNumber, MINUTE_MS } from '../../dates/types';
+import type { Panchanga } from '../../almanac/panchanga/types';
+import { kalamsha } from '../../sky/horizon';
+import { KATHMANDU } from '../../sky/sun-times';
 
 /** The only numbers that are fitted to the published lists. */
 export interface Thresholds {

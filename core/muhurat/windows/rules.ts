@@ -1,4 +1,4 @@
-import type { Rite, WindowRule } from '@/core/almanac/muhurat/types';
+import type { Rite, WindowRule } from '../../almanac/muhurat/types';
 import {
   MALEFICS,
   all,

@@ -1,4 +1,4 @@
-import { weekdayOf } from '@/core/dates/gregorian';
+import { weekdayOf } from '../../dates/gregorian';
 import {
   addMinutes,
   addMs,
@@ -9,13 +9,13 @@ import {
   type Interval,
   midpoint,
   nearestMinute,
-} from '@/core/dates/types';
-import type { AlmanacBase } from '@/core/almanac/panchanga/types';
-import { lagnaStarts } from '@/core/sky/horizon';
-import { LUMINARIES } from '@/core/sky/methods';
-import { siderealLongitude } from '@/core/sky/planets';
-import { KATHMANDU } from '@/core/sky/sun-times';
-import type { Graha } from '@/core/sky/grahas';
+} from '../../dates/types';
+import type { AlmanacBase } from '../../almanac/panchanga/types';
+import { lagnaStarts } from '../../sky/horizon';
+import { LUMINARIES } from '../../sky/methods';
+import { siderealLongitude } from '../../sky/planets';
+import { KATHMANDU } from '../../sky/sun-times';
+import type { Graha } from '../../sky/grahas';
 
 /** A stretch of a day in which the lagna and the panchanga's elements stay the same. */
 export interface Stretch extends Interval {

@@ -6,16 +6,16 @@ import {
   midpoint,
   MINUTE_MS,
   nearestMinute,
-} from '@/core/dates/types';
-import { bitsOfRules, rulesOfBits } from '@/core/almanac/muhurat/columns';
+} from '../../dates/types';
+import { bitsOfRules, rulesOfBits } from '../../almanac/muhurat/columns';
 import {
   WINDOW_RULES,
   type MuhuratDay,
   type Rite,
   type TimeWindow,
   type WindowRule,
-} from '@/core/almanac/muhurat/types';
-import type { AlmanacBase, Panchanga } from '@/core/almanac/panchanga/types';
+} from '../../almanac/muhurat/types';
+import type { AlmanacBase, Panchanga } from '../../almanac/panchanga/types';
 import { stretchesOf } from './stretches';
 import { RULES } from './rules';
 

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@/core/dates/types';
-import { bitsOfRules } from '@/core/almanac/muhurat/columns';
+import { MINUTE_MS } from '../../dates/types';
+import { bitsOfRules } from '../../almanac/muhurat/columns';
 import { bestWindows } from './windows';
 
 /** A day of parts, each [minutes, lagna, ...broken rules]; gives the windows in minutes. */
