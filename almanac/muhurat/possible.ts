@@ -1,13 +1,10 @@
 import { weekdayOf } from '@/core/dates/gregorian';
 import { MINUTE_MS } from '@/core/dates/types';
-import type { MuhuratDay, Rite, WindowRule } from '@/core/almanac/muhurat/types';
+import type { MuhuratDay, Rite } from '@/core/almanac/muhurat/types';
 import type { AlmanacBase } from '@/core/almanac/panchanga/types';
 import { RULES } from '@/core/muhurat/windows/rules';
 import { THRESHOLDS } from '@/core/muhurat/windows/seasons';
-import { bestWindows, judgeDay, windowsWith } from '@/core/muhurat/windows/windows';
-
-/** These choose the hour but not the day: published lists are full of days on which they cannot be kept. */
-const FORGIVEN: readonly WindowRule[] = ['houses', 'yoga'];
+import { bestWindows, FORGIVEN, judgeDay, windowsWith } from '@/core/muhurat/windows/windows';
 
 /** The days of a year that the rules alone find for a rite. */
 export function possibleDays(

@@ -1,8 +1,8 @@
 import { isoDate, isoTime } from '../../dates/iso';
-import type { DayNumber, Interval } from '../../dates/types';
+import type { DayNumber } from '../../dates/types';
 import { packClock } from '../../dates/zone';
 import { cached } from '../columns/cached';
-import type { AlmanacBase } from '../panchanga/types';
+import type { AlmanacBase, Panchanga } from '../panchanga/types';
 import { decodeDays, decodeList } from './columns';
 import { CEREMONY_NAMES, windowReason } from './names';
 import type { MuhuratsSection, PackedList } from './schema';
@@ -13,20 +13,21 @@ import {
   type Muhurat,
   type MuhuratDay,
   type Muhurats,
+  type MuhuratWindow,
+  type TimeWindow,
 } from './types';
+
+export function withElements(panchanga: Panchanga, window: TimeWindow): MuhuratWindow {
+  const during = (series: 'nakshatra' | 'tithi') => panchanga.during(series, window).map(({ number }) => number);
+  return { ...window, nakshatras: during('nakshatra'), tithis: during('tithi') };
+}
 
 function toMuhurat(
   { calendar, panchanga }: AlmanacBase,
   { rite, source }: PackedList,
   found: MuhuratDay,
 ): Muhurat {
-  const during = (series: 'nakshatra' | 'tithi', window: Interval) =>
-    panchanga.during(series, window).map(({ number }) => number);
-  const windows = found.windows.map((window) => ({
-    ...window,
-    nakshatras: during('nakshatra', window),
-    tithis: during('tithi', window),
-  }));
+  const windows = found.windows.map((window) => withElements(panchanga, window));
   const first = windows[0]!;
   const bsDate = isoDate(calendar.toBs(found.day));
   return {

@@ -1,4 +1,4 @@
-import type { DayNumber, Interval } from '../../dates/types';
+import { MINUTE_MS, type DayNumber, type Interval } from '../../dates/types';
 import type { Bilingual } from '../../text/language';
 
 /** The ceremonies that have a list of their own, and "possible days" where none is published. */
@@ -39,9 +39,12 @@ export const WINDOW_RULES = [
 ] as const;
 export type WindowRule = (typeof WINDOW_RULES)[number];
 
+/** One ghadi: nothing shorter is of use to a ceremony. */
+export const SHORTEST_WINDOW = 24 * MINUTE_MS;
+
 /** An unbroken stretch of good time. */
 export interface TimeWindow extends Interval {
-  /** The signs that rise over Kathmandu during it, in order. */
+  /** The signs that rise during it, in order. In the pack they are Kathmandu's. */
   readonly lagnas: readonly number[];
 }
 

@@ -14,7 +14,7 @@ import type { AlmanacBase } from '../../almanac/panchanga/types';
 import { lagnaStarts } from '../../sky/horizon';
 import { LUMINARIES } from '../../sky/methods';
 import { siderealLongitude } from '../../sky/planets';
-import { KATHMANDU } from '../../sky/sun-times';
+import type { Place } from '../../sky/sun-times';
 import type { Graha } from '../../sky/grahas';
 
 /** A stretch of a day in which the lagna and the panchanga's elements stay the same. */
@@ -54,11 +54,12 @@ export function stretchesOf(
   { calendar, panchanga, status }: AlmanacBase,
   day: DayNumber,
   hours: Interval,
+  place: Place,
 ): Stretch[] {
   // The Sun has to be the one from which the year's tithis and sankrantis were worked out.
   const { sun } = LUMINARIES[status(calendar.toBs(day).year).method];
-  const oneTurn = lagnaStarts(addMs(hours.start, -DAY_MS / 4), KATHMANDU);
-  const lagnas = [...oneTurn, ...lagnaStarts(addMinutes(oneTurn[11]!.start, 1), KATHMANDU)].map(
+  const oneTurn = lagnaStarts(addMs(hours.start, -DAY_MS / 4), place);
+  const lagnas = [...oneTurn, ...lagnaStarts(addMinutes(oneTurn[11]!.start, 1), place)].map(
     ({ sign, start }) => ({
       sign,
       start: nearestMinute(start),

@@ -4,11 +4,11 @@ import {
   type Instant,
   type Interval,
   midpoint,
-  MINUTE_MS,
   nearestMinute,
 } from '../../dates/types';
 import { bitsOfRules, rulesOfBits } from '../../almanac/muhurat/columns';
 import {
+  SHORTEST_WINDOW,
   WINDOW_RULES,
   type MuhuratDay,
   type Rite,
@@ -16,11 +16,12 @@ import {
   type WindowRule,
 } from '../../almanac/muhurat/types';
 import type { AlmanacBase, Panchanga } from '../../almanac/panchanga/types';
+import { KATHMANDU, type Place } from '../../sky/sun-times';
 import { stretchesOf } from './stretches';
 import { RULES } from './rules';
 
-/** One ghadi: nothing shorter is of use to a ceremony. */
-const SHORTEST_WINDOW = 24 * MINUTE_MS;
+/** These choose the hour but not the day: published lists are full of days on which they cannot be kept. */
+export const FORGIVEN: readonly WindowRule[] = ['houses', 'yoga'];
 
 interface JudgedMoment extends Interval {
   readonly lagna: number;
@@ -39,10 +40,13 @@ function hoursOf(panchanga: Panchanga, rite: Rite, day: DayNumber): Interval {
   return { start, end: ends[RULES[rite].until] };
 }
 
-/** The hours of a day that are open to a rite, with what speaks against each part of them. */
-export function judgeDay(almanac: AlmanacBase, rite: Rite, day: DayNumber): JudgedMoment[] {
+/**
+ * The hours of a day that are open to a rite, with what speaks against each part of them.
+ * The almanac's sunrise and sunset have to be those of the place.
+ */
+export function judgeDay(almanac: AlmanacBase, rite: Rite, day: DayNumber, place: Place = KATHMANDU): JudgedMoment[] {
   const conditions = RULES[rite].window;
-  return stretchesOf(almanac, day, hoursOf(almanac.panchanga, rite, day)).map((stretch) => ({
+  return stretchesOf(almanac, day, hoursOf(almanac.panchanga, rite, day), place).map((stretch) => ({
     start: stretch.start,
     end: stretch.end,
     lagna: stretch.lagna,

@@ -1,0 +1,43 @@
+// This needs the ephemeris, so the app loads it only when a town other than Kathmandu is shown.
+import { withElements } from '../almanac/muhurat/open';
+import type { Muhurat } from '../almanac/muhurat/types';
+import type { AlmanacBase, Panchanga } from '../almanac/panchanga/types';
+import { addDays, type DayNumber } from '../dates/types';
+import { isNepalZone } from '../dates/zone';
+import { citySunTimes } from '../places/city-sun';
+import type { City } from '../places/types';
+import { lagnaDegree } from '../sky/lagna';
+import { heldWindow, type HeldMuhurat } from './held';
+import { eclipseNight, THRESHOLDS } from './windows/seasons';
+import { bestWindows, FORGIVEN, judgeDay } from './windows/windows';
+
+/** The panchanga with the town's sun, from one day's sunrise to the next. Nothing where there is no lagna. */
+function underSunOf(town: City, panchanga: Panchanga, day: DayNumber): Panchanga | undefined {
+  const { sunrise, sunset } = citySunTimes(town, day);
+  const nextSunrise = citySunTimes(town, addDays(day, 1)).sunrise;
+  if (!sunrise || !sunset || !nextSunrise || lagnaDegree(sunrise, town) === undefined) return undefined;
+  return { ...panchanga, sunrise: (asked) => (asked === day ? sunrise : nextSunrise), sunset: () => sunset };
+}
+
+/** The same date's windows by a town's own sunrise and lagna. */
+export function heldInTown(almanac: AlmanacBase, muhurat: Muhurat, town: City): HeldMuhurat {
+  const { day, rite } = muhurat;
+  const withoutWindows = { ...muhurat, town, windows: [], relaxed: [] };
+  const panchanga = underSunOf(town, almanac.panchanga, day);
+  if (!panchanga) return withoutWindows;
+  const { windows, relaxed } = bestWindows(day, judgeDay({ ...almanac, panchanga }, rite, day, town));
+
+  // A list vouches for its dates in Nepal. Abroad the date holds other hours, and may miss the nakshatra.
+  if (muhurat.standing === 'possible' || !isNepalZone(town.zone)) {
+    const mayRelax = [...FORGIVEN, ...muhurat.relaxed];
+    if (relaxed.some((rule) => !mayRelax.includes(rule)) || eclipseNight(panchanga, day, THRESHOLDS))
+      return withoutWindows;
+  }
+  const sunset = panchanga.sunset(day);
+  return {
+    ...muhurat,
+    town,
+    relaxed,
+    windows: windows.map((window) => heldWindow(withElements(panchanga, window), sunset)),
+  };
+}
