@@ -68,8 +68,8 @@ describe('files', () => {
 
   test('a muhurat list that may be incomplete says so, and its publisher keeps its name', () => {
     expect(muhuratsOf(english, 2081, 'bibaha').entries[0].note).toContain('may be incomplete');
-    expect(muhuratsOf(english, 2082, 'bibaha').entries[0].note).toBe('Date published by rat32');
-    expect(muhuratsOf(nepali, 2082, 'bibaha').entries[0].note).toContain('rat32');
+    expect(muhuratsOf(english, 2082, 'bibaha').entries[0].note).toBe('Date published by the Nepali Calendar website');
+    expect(muhuratsOf(nepali, 2082, 'bibaha').entries[0].note).toContain('नेपाली क्यालेन्डर');
   });
 
   test('merely possible muhurats stay in the app', () => {
