@@ -45,7 +45,7 @@ const withBrowserBranch = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', '**/.expo'] },
+  { ignores: ['dist', 'build', 'bench/bare-app/build', '**/.expo'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
