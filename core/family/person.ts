@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { timeSchema } from '../reminders/reminder';
 
-export const MAX_PEOPLE = 500;
+export const MAX_PEOPLE = 100;
 export const MAX_NAME_LENGTH = 40;
 export const LAST_NWARAN_DAY = 366;
 

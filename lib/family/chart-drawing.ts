@@ -45,7 +45,7 @@ const box = (x: number, y: number, width: number, height: number) =>
 const SHAPES = {
   petal: { width: 28, height: 30, room: 5 },
   flat: { width: 30, height: 16, room: 2 },
-  upright: { width: 15, height: 34, room: 3 },
+  upright: { width: 14, height: 34, room: 3 },
 };
 
 /** Each house's shape, the middle of its names, and the middle of its sign's number. */

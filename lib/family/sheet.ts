@@ -33,16 +33,16 @@ header p{max-width:50%}
 main{font-size:8pt;line-height:1.35;display:flex;flex-direction:column;justify-content:space-between}
 h2{margin:2.5mm 0 1mm;font:inherit;font-size:10pt;color:var(--brand);border-bottom:.3mm solid var(--brand)}
 h2 small{font-size:7pt;color:var(--soft)}
-.tiles{display:grid;grid-template-columns:repeat(4,1fr);gap:1.2mm}
+.tiles{display:grid;grid-template-columns:repeat(6,1fr);gap:1.2mm}
 .tiles p{padding:1mm 2mm;border-radius:2mm;background:var(--well)}
-.tiles p:first-child{grid-column:span 2}
-.tiles b{display:block;font-size:10pt}
+.tiles p:nth-child(4){grid-column:span 2}
+.tiles b{display:block;font-size:10pt;line-height:1.3}
 .tiles span{font-size:7pt;color:var(--soft)}
 .row{display:flex;column-gap:4mm}
 .row>*{flex:1;min-width:0}
 .chart{position:relative}
 .chart svg{display:block;width:100%;height:auto}
-.chart p{position:absolute;display:flex;align-items:center;justify-content:center;text-align:center;font-size:7pt;line-height:1.2}
+.chart p{position:absolute;display:flex;align-items:center;justify-content:center;text-align:center;font-size:7pt;line-height:1.2;word-spacing:.6mm}
 td{padding:.2mm 1.2mm}
 ul{padding:0}
 ul+p{margin-top:1.5mm}
@@ -121,7 +121,7 @@ export function chinaSheet(
   const born = almanac.calendar.toBs(birth.day);
   const tiles = birthFacts(profile, f).map(
     ({ label, value, details = [] }) =>
-      markup`<p><span>${[label, ...details].join(' · ')}</span><b>${value}</b></p>`,
+      markup`<p><span>${label}</span><b>${value}</b><span>${details.join(', ')}</span></p>`,
   );
   const remarks = [saturnList(profile, now, f), mangalikList(chart, f)].map(
     (each) => each && remark(each, f),

@@ -29,6 +29,11 @@ test('the app starts and shows Home without loading the ephemeris', () => {
   expect(chainTo('astronomy-engine', firstScreen)).toBeUndefined();
 });
 
+test('the family’s screens leave the ephemeris until a chart is drawn', () => {
+  const screens = ['index', '[id]', 'edit', 'match'].map((name) => `app/family/${name}.tsx`);
+  expect(chainTo('astronomy-engine', screens)).toBeUndefined();
+});
+
 test('the same search finds the ephemeris behind a chart', () => {
   expect(chainTo('astronomy-engine', ['server/rashifal/gochara.ts'])).toEqual([
     'server/rashifal/gochara.ts',

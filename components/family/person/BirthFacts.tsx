@@ -7,6 +7,7 @@ import { FactTile, FactTiles } from '@/components/ui/Tiles';
 import type { Person } from '@/core/family/person';
 import type { Profile } from '@/core/family/profile';
 import { nakshatraOf, padaOf, quarterAt, rashiOf } from '@/core/family/quarters';
+import type { FactWords } from '@/lib/day/words/fact';
 import { savePerson } from '@/lib/family/save';
 import { birthStrings } from '@/lib/family/strings/birth';
 import type { Skies } from '@/lib/family/use-chart';
@@ -15,6 +16,10 @@ import { chinaLine } from '@/lib/family/words/star';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useRuntime } from '@/lib/runtime/runtime';
 import { cautionOf } from '@/lib/sources/status-text';
+
+const tile = ({ label, value, details }: FactWords) => (
+  <FactTile key={label} label={label} value={value} hint={details?.join('\n')} />
+);
 
 function SkyOptions({ person, skies }: { person: Person; skies: Skies }) {
   const t = useStrings(birthStrings);
@@ -47,6 +52,9 @@ export function BirthFacts({ profile, skies, onEdit }: { profile: Profile; skies
   const t = useStrings(birthStrings);
   const f = useFormat();
   const { almanac, person, birth, moon } = profile;
+  const facts = birthFacts(profile, f);
+  // The tithi's name is long, so it has a row to itself.
+  const wide = birth ? 1 : 0;
   const options = skies && <SkyOptions person={person} skies={skies} />;
   const caution = birth && cautionOf(almanac.status(almanac.calendar.toBs(birth.day).year), f);
   return (
@@ -62,12 +70,9 @@ export function BirthFacts({ profile, skies, onEdit }: { profile: Profile; skies
         </QuietBadge>
       }
     >
-      <Card className="p-1.5" testID="birth-facts">
-        <FactTiles>
-          {birthFacts(profile, f).map(({ label, value, details }) => (
-            <FactTile key={label} label={label} value={value} hint={details?.join('\n')} />
-          ))}
-        </FactTiles>
+      <Card className="gap-1.5 p-1.5" testID="birth-facts">
+        {wide > 0 && <FactTiles>{facts.slice(0, wide).map(tile)}</FactTiles>}
+        <FactTiles>{facts.slice(wide).map(tile)}</FactTiles>
       </Card>
       {skies && quarterAt(skies.patro.moon) !== quarterAt(skies.modern.moon) && (
         <RowsCard>

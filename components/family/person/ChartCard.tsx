@@ -59,7 +59,7 @@ function Diagram({ chart, kind, stressed }: ChartProps) {
                 variant="label"
                 allowFontScaling={false}
                 tone={key === 'lagna' ? 'brand' : key === stressed ? 'saffron' : 'ink'}
-                style={sized(13.5)}
+                style={sized(occupants.length > 6 ? 11 : 14)}
               >
                 {name}
               </Text>
@@ -124,7 +124,7 @@ export function ChartCard(props: Omit<ChartProps, 'kind'>) {
       <View className="p-1.5">
         <Segments
           label={t.chart}
-          options={CHART_KINDS.map((value) => ({ value, label: t.charts[value] }))}
+          options={CHART_KINDS.map((value) => ({ value, label: t.tabs[value] }))}
           value={kind}
           onChange={setKind}
         />

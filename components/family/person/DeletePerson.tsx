@@ -21,9 +21,10 @@ export function DeletePerson({ person }: { person: Person }) {
   const close = () => setAsking(false);
   const theirs = useReminders('reminders').filter(({ personId }) => personId === person.id);
 
-  async function remove(reminders: readonly Reminder[]) {
+  function remove(reminders: readonly Reminder[]) {
     close();
-    if (await deletePerson(runtime, person, reminders)) router.dismissTo('/family');
+    router.dismissTo('/family');
+    void deletePerson(runtime, person, reminders);
   }
 
   return (
@@ -40,10 +41,10 @@ export function DeletePerson({ person }: { person: Person }) {
         <Button
           variant="danger"
           label={theirs.length > 0 ? t.withReminders : common.delete}
-          onPress={() => void remove(theirs)}
+          onPress={() => remove(theirs)}
         />
         {theirs.length > 0 && (
-          <Button variant="quiet-danger" label={t.keepReminders} onPress={() => void remove([])} />
+          <Button variant="quiet-danger" label={t.keepReminders} onPress={() => remove([])} />
         )}
         <Button label={common.cancel} onPress={close} />
       </Sheet>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { MotifBox } from '@/components/art/FestivalBox';
 import { IconButton } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Choices';
@@ -30,11 +31,13 @@ function PasniMonth({ nth, firstDay, lastDay, muhurats }: ReturnType<typeof pasn
   const t = useStrings(dayStrings);
   const f = useFormat();
   const [published, possible] = (['published', 'possible'] as const).map((wanted) =>
-    muhurats.flatMap(({ day, standing }) => (standing === wanted ? f.bsShort(day) : [])).join(', '),
+    muhurats
+      .flatMap(({ day, standing }) => (standing === wanted ? f.bsShort(day).replace(' ', '\u00a0') : []))
+      .join(', '),
   );
   return (
     <Row
-      leading={<IconBox icon="restaurant-outline" tone="saffron" />}
+      leading={<MotifBox name="kalash" />}
       title={t.pasniMonth(f.number(nth))}
       detail={`${f.bsShort(firstDay)} – ${f.bs(lastDay)}`}
     >

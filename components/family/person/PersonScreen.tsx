@@ -73,6 +73,9 @@ function PersonPage({ person }: { person: Person }) {
     label: useStrings(familyStrings).edit,
     onPress: () => router.navigate({ pathname: '/family/edit', params: { id: person.id } }),
   };
+  // With no chart, the facts move up to take its place.
+  const facts = star && <BirthFacts profile={profile} skies={skies} onEdit={edit.onPress} />;
+  const birthdays = birth && <Birthdays person={person} birth={birth} />;
   return (
     <Screen
       width="cards"
@@ -93,12 +96,12 @@ function PersonPage({ person }: { person: Person }) {
           {skies && !chart && <Notice message={t.polar} />}
           {chart && <ChartCard chart={chart} stressed={dasha?.lord} />}
           {dasha && <RunningDasha {...dasha} />}
-          {birth && <Birthdays person={person} birth={birth} />}
-          {birth && <ElderRites birth={birth} />}
+          {moon ? birthdays : facts}
         </View>
         <View className="gap-3 md:flex-1">
-          {star && <BirthFacts profile={profile} skies={skies} onEdit={edit.onPress} />}
+          {moon ? facts : birthdays}
           <Periods profile={profile} chart={chart} />
+          {birth && <ElderRites birth={birth} />}
           {birth && chart && <PrintButtons job={chinaSheet({ ...profile, birth }, chart, now, f)} />}
           <DeletePerson person={person} />
         </View>

@@ -1,5 +1,7 @@
-import { ChoiceChips } from '@/components/ui/Choices';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/Choices';
 import { Labelled } from '@/components/ui/Labelled';
+import type { Person } from '@/core/family/person';
 import { pickerStrings } from '@/lib/family/strings/picker';
 import { useFamily } from '@/lib/family/use-family';
 import { useStrings } from '@/lib/i18n/use-i18n';
@@ -12,19 +14,26 @@ export function SankalpaPeople() {
   const t = useStrings(pickerStrings);
   const people = useFamily().members.map(({ person }) => person);
   const { update } = usePreferences();
-  const name = usePreference('name');
+  const chosen = usePreference('name');
   if (people.length === 0) return null;
+
+  // Another person's gotra must not stay: it changes at marriage.
+  const choose = ({ name, gotra = '', gender }: Person) =>
+    update({ name, gotra, ...(gender && { speaker: SPEAKERS[gender] }) });
+
   return (
     <Labelled label={t.fromFamily}>
-      <ChoiceChips
-        label={t.fromFamily}
-        options={people.map((person) => ({ value: person, label: person.name }))}
-        value={people.find((person) => person.name === name)}
-        // Another person's gotra must not stay: it changes at marriage.
-        onChange={({ name, gotra = '', gender }) =>
-          update({ name, gotra, ...(gender && { speaker: SPEAKERS[gender] }) })
-        }
-      />
+      <View role="radiogroup" aria-label={t.fromFamily} className="flex-row flex-wrap gap-1.5">
+        {people.map((person) => (
+          <Chip
+            key={person.id}
+            role="radio"
+            label={person.name}
+            selected={person.name === chosen}
+            onPress={() => choose(person)}
+          />
+        ))}
+      </View>
     </Labelled>
   );
 }

@@ -5,7 +5,7 @@ export const pickerStrings = defineStrings({
     or: 'or',
     choose: 'A person, rashi or nwaran name',
     knownBy: 'Choose by',
-    ways: { person: 'My family', rashi: 'Rashi', name: 'Nwaran name' },
+    ways: { person: 'Family', rashi: 'Rashi', name: 'Name' },
     rashi: 'Rashi',
     nakshatra: 'Nakshatra',
     nakshatraIfKnown: 'Nakshatra, if you know it',

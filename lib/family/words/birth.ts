@@ -105,8 +105,12 @@ function momentFacts({ almanac, birth, moon, star }: Profile, f: Formatter): Fac
 /** All that a china opens with. What is in doubt is given as its candidates. */
 export function birthFacts(profile: Profile, f: Formatter): FactWords[] {
   const { almanac, birth, star } = profile;
+  // A later candidate repeats its month and paksha only if it opens a new one.
   const tithis =
-    birth && birthTithis(almanac.panchanga, birth).map(({ month, tithi }) => lunarDateName(month, tithi));
+    birth &&
+    birthTithis(almanac.panchanga, birth).map(({ month, tithi }, index) =>
+      index > 0 && tithi % 15 !== 1 ? tithiName(tithi) : lunarDateName(month, tithi),
+    );
   const facts: Facts = {
     tithi: tithis && { value: eitherOf(tithis.map(f.name), f) },
     ...(star && starFacts(star, f)),
