@@ -7,6 +7,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPackTrust } from './pack-trust';
 import { photos } from './photos';
+import { createPictures } from './pictures';
 import { createPrinter } from './printer';
 import { sharing } from './sharing';
 import { createStorage } from './storage';
@@ -24,6 +25,7 @@ export function deviceServices({ apiUrl, packKeys }: { apiUrl?: string; packKeys
     filePicker,
     notifications: createNotifications(),
     photos,
+    pictures: createPictures(),
     printer: createPrinter(),
     network: createNetwork(),
     api: createApi(apiUrl),

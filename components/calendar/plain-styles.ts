@@ -1,13 +1,8 @@
 // A month is some two hundred views, and NativeWind's work on each was a quarter of a change of month.
 // So the files that draw them opt out, with a `@jsxImportSource react` comment, and take plain styles.
 import { Platform, type PressableStateCallbackType, type ViewStyle } from 'react-native';
+import { FONTS } from '@/lib/theme/fonts';
 import { textSize } from '@/lib/theme/text-size';
-
-const FONTS = {
-  normal: 'NotoSansDevanagari_400Regular',
-  semibold: 'NotoSansDevanagari_600SemiBold',
-  bold: 'NotoSansDevanagari_700Bold',
-};
 
 /** Points and type that grow with the user's text size: by `scale` on a phone, and by the rem in a browser. */
 export function growing(scale: number, mostTimes?: number) {

@@ -23,6 +23,7 @@ const GROUPS: Record<GroupKey, readonly Tool[]> = {
   family: [
     { key: 'family', href: '/family', icon: 'people-outline' },
     { key: 'karmakanda', href: '/karmakanda', icon: 'book-outline' },
+    { key: 'greetings', href: '/greetings', icon: 'paper-plane-outline' },
   ],
   daily: [
     { key: 'converter', href: '/converter', icon: 'swap-horizontal-outline' },

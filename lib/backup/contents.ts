@@ -1,5 +1,6 @@
 import { peopleOf } from '@/lib/family/people';
 import { forexPreferencesOf } from '@/lib/forex/preferences';
+import { greetingSenderOf } from '@/lib/greetings/sender';
 import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
 import { swasthaniProgressOf } from '@/lib/karmakanda/swasthani/progress';
 import { shortlistOf } from '@/lib/muhurat/shortlist';
@@ -23,6 +24,7 @@ export const BACKUP_SECTIONS = [
   recordSection(shortlistOf),
   recordSection(karmakandaPreferencesOf),
   recordSection(swasthaniProgressOf),
+  recordSection(greetingSenderOf),
   collectionSection(readingsOf),
   recordSection(forexPreferencesOf),
   recordSection(officeOf),

@@ -1,5 +1,6 @@
 import { seasonsInMonth, type SeasonRun } from '@/core/day/seasons';
 import { otherDayLine } from '@/lib/day/words/both-days';
+import { spansText } from '@/lib/festivals/spans';
 import type { MonthModel } from './month-model';
 import { shortDate } from './months';
 
@@ -20,10 +21,8 @@ export interface SeasonWords {
 function wordsOf(run: SeasonRun, { month: { era }, inputs: { context, f } }: MonthModel): SeasonWords {
   const { season, year, firstDay, lastDay, main } = run;
   const { calendar } = context.almanac;
-  const first = calendar.toDate(era, firstDay);
-  const inOneMonth = first.month === calendar.toDate(era, lastDay).month;
-  const from = inOneMonth ? `${f.number(first.day)}–` : `${shortDate(era, firstDay, f)} – `;
-  const dates = from + shortDate(era, lastDay, f);
+  const inOneMonth = calendar.toDate(era, firstDay).month === calendar.toDate(era, lastDay).month;
+  const dates = spansText(calendar, era, [run], f);
   const mainDay = `${f.name(season.mainName)} ${shortDate(era, main.day, f)}`;
   return {
     id: season.id,

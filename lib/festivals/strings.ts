@@ -10,6 +10,7 @@ export const festivalStrings = defineStrings({
     noMatch: 'No festival matches. Try another spelling or another year.',
     notAnnounced: 'Date not announced yet',
     noLaterDate: 'No later date in this calendar',
+    withoutDate: 'Without a date',
     mayMove: 'May move',
     unsettled:
       'A lunar month drops out around this time (a kshaya month). The committee has yet to rule, so festival dates may move.',
@@ -39,6 +40,7 @@ export const festivalStrings = defineStrings({
     noMatch: 'कुनै चाडपर्व भेटिएन। अर्को हिज्जे वा अर्को साल लेखेर हेर्नुहोस्।',
     notAnnounced: 'मिति घोषणा हुन बाँकी',
     noLaterDate: 'यो पात्रोमा यसपछिको मिति छैन',
+    withoutDate: 'मिति नतोकिएका',
     mayMove: 'मिति सर्न सक्छ',
     unsettled: 'यस अवधिमा क्षयमास पर्छ। समितिको निर्णय आउन बाँकी भएकाले चाडपर्वका मिति सर्न सक्छन्।',
     provisional: 'पात्रो प्रकाशित भइनसकेका सालका मिति गणनाबाट निकालिएका हुन्, फेरिन सक्छन्।',

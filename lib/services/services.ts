@@ -6,6 +6,7 @@ import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PackTrust } from './pack-trust';
 import type { Photos } from './photos';
+import type { Pictures } from './pictures';
 import type { Printer } from './printer';
 import type { Sharing } from './sharing';
 import type { FileStore, KeyValueStorage } from './storage';
@@ -22,6 +23,7 @@ export interface Services {
   readonly filePicker: FilePicker;
   readonly notifications: Notifications;
   readonly photos: Photos;
+  readonly pictures: Pictures;
   readonly printer: Printer;
   readonly network: Network;
   readonly api: Api;

@@ -49,16 +49,16 @@ describe('the holiday list', () => {
   });
 });
 
-test('a search gives the next date and the days to go, and opens the day', async () => {
+test('a search gives the next date and the days to go, and opens the festival’s page', async () => {
   await openApp('/festivals');
   await search('eid');
   expect(screen.getAllByText('Date not announced yet')).toHaveLength(2);
   await search('lorem ipsum');
   expect(screen.getByText(/No festival matches/)).toBeTruthy();
   await search('sivaratri');
-  expect(button(/Maha Shivaratri/)).toHaveTextContent(/22 Falgun 2083 · 6 March 2027.*In 58 days/);
+  expect(button(/Maha Shivaratri/)).toHaveTextContent(/22 Falgun 2083 · Sat 6 Mar.*In 58 days/);
   await press(/Maha Shivaratri/);
-  expect(screen).toHavePathname('/day/2083-11-22');
+  expect(screen).toHavePathname('/festival/maha-shivaratri');
 });
 
 describe('Day Detail', () => {

@@ -5,6 +5,7 @@ import { createNetworkStandIn } from './network';
 import { createNotificationsStandIn } from './notifications';
 import { createPackTrustStandIn } from './pack-trust';
 import { createPhotosStandIn } from './photos';
+import { createPicturesStandIn } from './pictures';
 import { createPrinterStandIn } from './printer';
 import { createFilesStandIn, createStorageStandIn } from './storage';
 
@@ -54,6 +55,7 @@ export function createStandIns({
     },
     notifications: createNotificationsStandIn(),
     photos: createPhotosStandIn(),
+    pictures: createPicturesStandIn(),
     printer: createPrinterStandIn(),
     network: createNetworkStandIn(),
     api: createApiStandIn(),

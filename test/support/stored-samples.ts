@@ -20,6 +20,7 @@ export const STORED_SAMPLES = [
   record('muhurat-shortlist', 'muhurat-shortlist-v1'),
   record('karmakanda', 'karmakanda-v1'),
   record('swasthani', 'swasthani-v1'),
+  record('greetings', 'greetings-v1'),
   record('forex', 'forex-preferences-v1'),
   record('pack-checks', 'pack-checks-v1'),
 ];

@@ -1,0 +1,1 @@
+export { FestivalScreen as default } from '@/components/festivals/page/FestivalScreen';

@@ -1,0 +1,1 @@
+export { GreetingsScreen as default } from '@/components/greetings/GreetingsScreen';

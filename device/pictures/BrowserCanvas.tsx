@@ -1,0 +1,57 @@
+import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { svgText } from '@/lib/art/svg-text';
+import type { CanvasProps, Picture, PictureLine } from '@/lib/services/pictures';
+import { FONTS } from '@/lib/theme/fonts';
+
+const fontOf = ({ size, weight }: PictureLine, scale = 1) => `${size * scale}px ${FONTS[weight]}, sans-serif`;
+
+function write(pen: CanvasRenderingContext2D, line: PictureLine) {
+  pen.font = fontOf(line);
+  pen.font = fontOf(line, Math.min(1, line.width / pen.measureText(line.text).width));
+  const { fontBoundingBoxAscent: above, fontBoundingBoxDescent: below } = pen.measureText(line.text);
+  pen.fillStyle = line.colour;
+  pen.textAlign = 'center';
+  pen.fillText(line.text, line.x, line.y + (above - below) / 2);
+}
+
+const loaded = (scenery: HTMLImageElement, { lines }: Picture) =>
+  Promise.all([scenery.decode(), ...lines.map((line) => document.fonts.load(fontOf(line), line.text))]);
+
+/** An SVG image cannot reach the page's fonts, so the words are written on the canvas itself. */
+function paint(canvas: HTMLCanvasElement, scenery: HTMLImageElement, { drawing, lines, pixels }: Picture) {
+  const pen = canvas.getContext('2d')!;
+  pen.resetTransform();
+  pen.drawImage(scenery, 0, 0);
+  pen.scale(pixels / drawing.width, pixels / drawing.width);
+  for (const line of lines) write(pen, line);
+}
+
+export default function BrowserCanvas({ picture, side, ref }: CanvasProps) {
+  const { drawing, pixels } = picture;
+  const canvas = useRef<HTMLCanvasElement>(null);
+  const scenery = useMemo(() => {
+    const image = new Image();
+    image.src = `data:image/svg+xml,${encodeURIComponent(svgText(drawing, pixels))}`;
+    return image;
+  }, [drawing, pixels]);
+
+  useEffect(() => {
+    let current = true;
+    void loaded(scenery, picture).then(
+      () => current && canvas.current && paint(canvas.current, scenery, picture),
+    );
+    return () => void (current = false);
+  }, [scenery, picture]);
+
+  useImperativeHandle(ref, () => ({
+    async toPng() {
+      await loaded(scenery, picture);
+      paint(canvas.current!, scenery, picture);
+      const png = await new Promise<Blob | null>((resolve) => canvas.current!.toBlob(resolve));
+      if (!png) throw new Error('The browser made no picture.');
+      return new Uint8Array(await png.arrayBuffer());
+    },
+  }));
+
+  return <canvas ref={canvas} width={pixels} height={pixels} style={{ width: side, height: side }} />;
+}
