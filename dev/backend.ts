@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { signPack } from '@/almanac/signing/sign';
 import { asInstant } from '@/core/dates/types';
 import { buildServer } from '@/server/app';
+import { openHistory } from '@/server/forex/history';
 import { nepalDate } from '@/server/forex/nepal-date';
 import { readSpreadsheet } from '@/server/forex/spreadsheet';
 import { loadRates, saveRates } from '@/server/forex/store';
@@ -15,13 +16,21 @@ const DATA_DIR = join(__dirname, 'data');
 
 const readText = (path: string) => readFile(join(__dirname, path), 'utf8');
 
-/** Fills what is missing, so that rates or a pack that a developer put there stay. */
-async function seedData(): Promise<void> {
-  await mkdir(DATA_DIR, { recursive: true });
-  if (!(await loadRates(DATA_DIR))) {
-    const { table } = readSpreadsheet(await readText('sample-rates.csv'), nepalDate(asInstant(Date.now())));
-    await saveRates(DATA_DIR, table);
-  }
+/** Five days that Nepal Rastra Bank published. Rates that a developer put there stay. */
+async function seedRates(): Promise<void> {
+  if (await loadRates(DATA_DIR)) return;
+  const { table, earlier } = readSpreadsheet(
+    await readText('sample-rates.csv'),
+    nepalDate(asInstant(Date.now())),
+  );
+  const history = await openHistory(DATA_DIR, table);
+  history.fill(earlier);
+  await history.save();
+  await saveRates(DATA_DIR, table);
+}
+
+/** A pack that a developer put there stays. */
+async function seedPack(): Promise<void> {
   const packFile = join(DATA_DIR, SIGNED_PACK_FILE);
   if (!existsSync(packFile)) {
     const pack = await readText('../assets/pack.json');
@@ -31,10 +40,15 @@ async function seedData(): Promise<void> {
   }
 }
 
-/** The real server on dev/data, with the sample rates and a pack signed by the dev key. */
+/** The real server on dev/data, with a pack signed by the dev key, and the feed's rates or the sample. */
 export async function startDevBackend({ host, port }: { host: string; port: number }) {
-  await seedData();
-  const app = await buildServer(readSettings({ DATA_DIR, LOG_LEVEL: 'warn', PALM_WORKERS: '1' }));
+  const { FOREX_FEED_URL } = process.env;
+  await mkdir(DATA_DIR, { recursive: true });
+  if (!FOREX_FEED_URL) await seedRates();
+  await seedPack();
+  const app = await buildServer(
+    readSettings({ DATA_DIR, FOREX_FEED_URL, LOG_LEVEL: 'warn', PALM_WORKERS: '1' }),
+  );
   const url = await app.listen({ host, port });
   return { url, close: () => app.close() };
 }

@@ -55,8 +55,9 @@ async function addressIn(log: Readable): Promise<string> {
 
 async function callEveryRoute(url: string): Promise<void> {
   const json = async (route: string) => (await fetch(url + route)).json();
-  assert.deepEqual(await json('/health'), { status: 'ok' });
+  assert.equal((await json('/health')).rates.publishedOn, '2026-04-01');
   assert.equal((await json('/forex')).rates[0].buy, 151.44);
+  assert.equal((await json('/forex/history?currency=USD')).days.length, 1);
   assert.equal((await json('/rashifal?period=yearly&key=2083')).length, 12);
   assert.equal((await json('/packs/latest')).code, 'no-pack');
   assert.equal((await readPalm(url, await drawHand())).handFound, true);

@@ -1,14 +1,19 @@
+import { join } from 'node:path';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import etag from '@fastify/etag';
 import fastify, { type FastifyInstance } from 'fastify';
 import { asInstant } from '../core/dates/types';
 import type { ServerContext } from './context';
+import { watchFile } from './files/watched-file';
 import { forexRoutes } from './forex/routes';
+import { ratesFile, readStoredRates } from './forex/store';
 import { AnonymousLog } from './http/anonymous-log';
 import { HttpError, sendError } from './http/errors';
 import { limitRate } from './http/rate-limit';
-import { packRoutes } from './packs/routes';
+import { readHealth } from './monitoring/health';
+import { serveMetrics } from './monitoring/metrics';
+import { packRoutes, readSignedPack, SIGNED_PACK_FILE } from './packs/routes';
 import { palmRoutes } from './palm/routes';
 import { rashifalRoutes } from './rashifal/routes';
 import type { Settings } from './settings';
@@ -49,16 +54,22 @@ export async function buildServer(
   // On a day's texts Brotli takes four times as long as gzip, and saves nothing.
   await app.register(compress, { encodings: ['gzip', 'identity'], globalDecompression: false });
 
-  app.get('/health', (_request, reply) => {
-    void reply.header('cache-control', 'no-store').send({ status: 'ok' });
-  });
+  const rates = watchFile(app.log, ratesFile(settings.DATA_DIR), readStoredRates);
+  const pack = watchFile(app.log, join(settings.DATA_DIR, SIGNED_PACK_FILE), readSignedPack);
+  const health = () => readHealth(rates, pack, now());
+  if (settings.METRICS_PORT !== undefined) {
+    serveMetrics(app, { host: settings.METRICS_HOST, port: settings.METRICS_PORT }, health);
+  }
+  app.get('/health', async (_request, reply) =>
+    reply.header('cache-control', 'no-store').send(await health()),
+  );
 
   const context: ServerContext = { dataDir: settings.DATA_DIR, now };
   await app.register(async (limited) => {
     await limitRate(limited, settings);
     await limited.register(rashifalRoutes, context);
-    await limited.register(forexRoutes, { ...context, feedUrl: settings.FOREX_FEED_URL });
-    await limited.register(packRoutes, context);
+    await limited.register(forexRoutes, { ...context, rates, feedUrl: settings.FOREX_FEED_URL });
+    await limited.register(packRoutes, { published: pack });
     await limited.register(palmRoutes, { workers: settings.PALM_WORKERS });
   });
   return app;

@@ -31,6 +31,9 @@ const settingsSchema = z.object({
   /** Requests a minute from one address. A mobile carrier puts thousands of phones behind each. */
   RATE_LIMIT: z._default(wholeNumber(1, 1e9), 6000),
   PALM_WORKERS: z.optional(wholeNumber(1, 64)),
+  /** Without a port there are no metrics. Their host does not follow HOST, which may be public. */
+  METRICS_PORT: z.optional(wholeNumber(0, 65_535)),
+  METRICS_HOST: z._default(z.string(), '127.0.0.1'),
   LOG_LEVEL: z._default(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
 });
 

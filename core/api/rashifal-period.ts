@@ -1,5 +1,6 @@
+import type { Calendar } from '../dates/calendar';
 import { isoDate, isoMonth } from '../dates/iso';
-import { bsDate, type BsDate } from '../dates/types';
+import { addDays, bsDate, type BsDate, type DayNumber } from '../dates/types';
 import type { Bilingual } from '../text/language';
 
 export const PERIODS = ['daily', 'monthly', 'yearly'] as const;
@@ -13,6 +14,12 @@ export const PERIOD_NAMES: Record<Period, Bilingual> = {
 
 /** From Mesha to Mina. */
 export const SIGNS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+
+export const TOPICS = ['work', 'money', 'family', 'health'] as const;
+export const TOP_RATING = 5;
+
+/** How many later periods one request may add: enough to cover the coming week. */
+export const MOST_AHEAD: Record<Period, number> = { daily: 7, monthly: 1, yearly: 1 };
 
 export const KEY_FORMS: Record<Period, RegExp> = {
   daily: /^\d{4}-\d\d-\d\d$/,
@@ -30,4 +37,13 @@ export function periodKeyOf(period: Period, date: BsDate): string {
 export function keyStart(key: string): BsDate {
   const [year = NaN, month = 1, day = 1] = key.split('-').map(Number);
   return bsDate(year, month, day);
+}
+
+/** The keys of the periods that `today` and the week after it lie in, as far as the calendar goes. */
+export function keysForWeek(calendar: Calendar, period: Period, today: DayNumber): string[] {
+  const length = Math.min(MOST_AHEAD.daily, calendar.lastDay - today) + 1;
+  const keys = Array.from({ length }, (_, ahead) =>
+    periodKeyOf(period, calendar.toBs(addDays(today, ahead))),
+  );
+  return [...new Set(keys)];
 }

@@ -1,27 +1,29 @@
 import { readFile, stat } from 'node:fs/promises';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyBaseLogger } from 'fastify';
 
 const RECHECK_MS = 100;
 
-export interface WatchedFile<T> {
+interface FileState<T> {
   /** The last good reading, or undefined when there has been none or the file is gone. */
   value: T | undefined;
   /** The file is there, but could not be read or was refused. */
   damaged: boolean;
 }
 
+export type WatchedFile<T> = () => Promise<Readonly<FileState<T>>>;
+
 /**
- * Follows a file in DATA_DIR that an operator or another replica may replace at any time. In the plugin's
- * handlers, the result holds what `read` made of it. A file that `read` refuses is logged once.
+ * Follows a file in DATA_DIR that an operator or another replica may replace at any time. Calling the
+ * result gives what `read` made of it. A file that `read` refuses is logged once.
  *
- * It looks at the file when a request comes, since change events do not cross network file systems.
+ * It looks at the file when it is called, since change events do not cross network file systems.
  */
 export function watchFile<T>(
-  plugin: FastifyInstance,
+  log: FastifyBaseLogger,
   path: string,
   read: (text: string) => T | Promise<T>,
-): Readonly<WatchedFile<T>> {
-  const file: WatchedFile<T> = { value: undefined, damaged: false };
+): WatchedFile<T> {
+  const file: FileState<T> = { value: undefined, damaged: false };
   let seen = '';
   let complaint = '';
   let looking: Promise<void> | undefined;
@@ -47,16 +49,15 @@ export function watchFile<T>(
         file.value = undefined;
       } else if (message !== complaint) {
         complaint = message;
-        plugin.log.error({ file: path, cause: message }, 'A file was ignored');
+        log.error({ file: path, cause: message }, 'A file was ignored');
       }
     }
     nextLook = performance.now() + RECHECK_MS;
     looking = undefined;
   }
 
-  plugin.addHook('onRequest', (_request, _reply, done) => {
-    if (performance.now() < nextLook) done();
-    else void (looking ??= look()).then(() => done());
-  });
-  return file;
+  return async () => {
+    if (performance.now() >= nextLook) await (looking ??= look());
+    return file;
+  };
 }

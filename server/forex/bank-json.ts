@@ -26,8 +26,11 @@ const ratesSchema = z.array(
 );
 
 export interface ReadRates {
+  /** The newest day. */
   table: RateTable;
-  /** Why each later day was not taken. */
+  /** The days before it, newest first. */
+  earlier: RateTable[];
+  /** Why each other day was not taken. */
   passedOver: string[];
 }
 
@@ -58,23 +61,32 @@ function readRates(listed: unknown): Rate[] {
 }
 
 /**
- * The newest sound day, not after `today`, in Nepal Rastra Bank's JSON. Its days have come out of
+ * The sound days up to `today` in Nepal Rastra Bank's JSON, newest first. Its days have come out of
  * order, empty, misdated and with zero rates; one bad rate casts doubt on its whole day.
  */
-export function readBankJson(text: string, today: string): ReadRates {
+export function readBankDays(text: string, today: string) {
   const days = readDays(text);
   const dated = days.filter((day) => day !== undefined).sort((a, b) => b.date.localeCompare(a.date));
   const passedOver = dated.length < days.length ? ['A day has no date in the form YYYY-MM-DD.'] : [];
 
+  const tables: RateTable[] = [];
   for (const { date, rates } of dated) {
     try {
       if (date > today) throw new RatesError('it has not begun in Nepal.');
       checkYear(Number(date.slice(0, 4)));
-      return { table: { publishedOn: date, rates: readRates(rates) }, passedOver };
+      if (tables.at(-1)?.publishedOn !== date) tables.push({ publishedOn: date, rates: readRates(rates) });
     } catch (error) {
       if (!(error instanceof RatesError)) throw error;
       passedOver.push(`${date}: ${error.message}`);
     }
   }
+  return { tables, passedOver };
+}
+
+/** As `readBankDays`, but there must be a sound day. */
+export function readBankJson(text: string, today: string): ReadRates {
+  const { tables, passedOver } = readBankDays(text, today);
+  const [table, ...earlier] = tables;
+  if (table) return { table, earlier, passedOver };
   throw new RatesError(['No day has usable rates.', ...passedOver.slice(0, 3)].join(' '));
 }

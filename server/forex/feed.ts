@@ -1,14 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import axios from 'axios';
 import type { FastifyBaseLogger } from 'fastify';
-import { addMs, DAY_MS, MINUTE_MS } from '@/core/dates/types';
+import { addDays, consecutiveDays, MINUTE_MS, type DayNumber } from '@/core/dates/types';
+import { packClock } from '@/core/dates/zone';
+import { SPAN_DAYS } from '@/core/forex/history';
 import type { ServerContext } from '../context';
-import { readBankJson } from './bank-json';
-import { nepalDate } from './nepal-date';
+import { readBankDays, readBankJson } from './bank-json';
+import { openHistory } from './history';
+import { dateOfDay, nepalDate } from './nepal-date';
 import { lostCurrencies, mergeSameDay, wildRates } from './review';
 import { loadRates, saveRates } from './store';
 
 const DAYS_ASKED = 10;
+/** The most that the bank puts on a page. */
+const PAGE_DAYS = 100;
 const MAX_ANSWER_BYTES = 1024 * 1024;
 
 const PACE = { timeoutMs: 20_000, intervalMs: 30 * MINUTE_MS, firstRetryMs: 30_000 };
@@ -18,12 +23,22 @@ export interface Feed extends ServerContext {
   log: Pick<FastifyBaseLogger, 'info' | 'warn'>;
 }
 
-async function download({ url, now }: Feed, timeoutMs: number, stopped: AbortSignal): Promise<string> {
+/** So many days, of which the last is `back` days before Nepal's today. */
+const daysBack = ({ now }: Feed, back: number, count: number) =>
+  consecutiveDays(addDays(packClock(now()).day, 1 - back - count), count);
+
+async function download(
+  url: string,
+  days: readonly DayNumber[],
+  timeoutMs: number,
+  stopped: AbortSignal,
+): Promise<string> {
+  stopped.throwIfAborted();
   const address = new URL(url);
-  address.searchParams.set('from', nepalDate(addMs(now(), -(DAYS_ASKED - 1) * DAY_MS)));
-  address.searchParams.set('to', nepalDate(now()));
+  address.searchParams.set('from', dateOfDay(days[0]!));
+  address.searchParams.set('to', dateOfDay(days.at(-1)!));
   address.searchParams.set('page', '1');
-  address.searchParams.set('per_page', '100');
+  address.searchParams.set('per_page', `${PAGE_DAYS}`);
 
   // axios's own timeout ends when the headers arrive, so it misses a body that trickles.
   const request = new AbortController();
@@ -45,19 +60,45 @@ async function download({ url, now }: Feed, timeoutMs: number, stopped: AbortSig
   }
 }
 
-async function keep({ dataDir, now, log }: Feed, answer: string): Promise<void> {
-  const { table: newest, passedOver } = readBankJson(answer, nepalDate(now()));
-  if (passedOver.length > 0) log.warn({ causes: passedOver }, 'The rate feed has unusable days');
+function warnOfDays({ log }: Feed, causes: readonly string[]) {
+  if (causes.length > 0) log.warn({ causes }, 'The rate feed has unusable days');
+}
+
+async function keep(feed: Feed, answer: string): Promise<void> {
+  const { dataDir, now, log } = feed;
+  const { table: newest, earlier, passedOver } = readBankJson(answer, nepalDate(now()));
+  warnOfDays(feed, passedOver);
   const stored = await loadRates(dataDir);
-  if (stored && stored.publishedOn > newest.publishedOn) return;
-  const table = mergeSameDay(stored, newest);
-  if (JSON.stringify(stored) === JSON.stringify(table)) return;
+  const isPast = !!stored && stored.publishedOn > newest.publishedOn;
+  const table = isPast ? stored : mergeSameDay(stored, newest);
   const doubts = [...wildRates(stored, table), lostCurrencies(stored, table)].filter(Boolean);
   if (doubts.length > 0) {
     throw new Error(`${doubts.join(' ')} If that is right, import the day with "npm run forex".`);
   }
+  const history = await openHistory(dataDir, stored);
+  history.put(table);
+  warnOfDays(feed, history.fill(isPast ? [newest, ...earlier] : earlier));
+  await history.save();
+  if (JSON.stringify(stored) === JSON.stringify(table)) return;
   await saveRates(dataDir, table);
   log.info({ publishedOn: table.publishedOn }, 'New exchange rates');
+}
+
+/** Asks for each page of the past year in which the history lacks a day. */
+async function fillYear(feed: Feed, ask: (days: DayNumber[]) => Promise<string>): Promise<void> {
+  const open = async () => openHistory(feed.dataDir, await loadRates(feed.dataDir));
+  const { has } = await open();
+  for (let back = DAYS_ASKED; back < SPAN_DAYS.year; back += PAGE_DAYS) {
+    const missing = daysBack(feed, back, PAGE_DAYS).filter((day) => !has(day));
+    if (missing.length === 0) continue;
+    const { tables, passedOver } = readBankDays(await ask(missing), nepalDate(feed.now()));
+    const wanted = missing.map(dateOfDay);
+    // Opened afresh, since an import may have run during the download.
+    const history = await open();
+    const doubts = history.fill(tables.filter(({ publishedOn }) => wanted.includes(publishedOn)));
+    warnOfDays(feed, [...passedOver, ...doubts]);
+    await history.save();
+  }
 }
 
 /** The wait before the next request. It doubles with each failure in a row, up to the usual interval. */
@@ -65,16 +106,22 @@ export function waitAfter(failures: number, { intervalMs, firstRetryMs } = PACE)
   return failures === 0 ? intervalMs : Math.min(firstRetryMs * 2 ** (failures - 1), intervalMs);
 }
 
-/** Keeps the stored table current from a feed in the bank's format. Returns the function that stops it. */
+/** Keeps the rates and their history current from a feed in the bank's format. Returns the function that stops it. */
 export function followFeed(feed: Feed, pace = PACE): () => Promise<void> {
   const running = new AbortController();
   const { signal } = running;
 
+  const ask = (days: DayNumber[]) => download(feed.url, days, pace.timeoutMs, signal);
+
   async function run() {
     let failures = 0;
+    let filled = false;
     while (!signal.aborted) {
       try {
-        await keep(feed, await download(feed, pace.timeoutMs, signal));
+        await keep(feed, await ask(daysBack(feed, 0, DAYS_ASKED)));
+        // After failures too, which may have lasted longer than the days just asked for.
+        if (!filled || failures > 0) await fillYear(feed, ask);
+        filled = true;
         failures = 0;
       } catch (error) {
         if (signal.aborted) return;

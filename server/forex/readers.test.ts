@@ -27,7 +27,11 @@ test("Nepal's date changes at 18:15 UTC", () => {
 describe("the bank's JSON", () => {
   test('gives the newest day, wherever it stands', () => {
     const days = [bankDay('2026-03-30', '150'), bankDay('2026-04-01'), bankDay('2026-03-31', '149')];
-    expect(readBankJson(bankReply(days), TODAY)).toEqual({ table: TABLE, passedOver: [] });
+    expect(readBankJson(bankReply(days), TODAY)).toMatchObject({
+      table: TABLE,
+      earlier: [{ publishedOn: '2026-03-31' }, { publishedOn: '2026-03-30' }],
+      passedOver: [],
+    });
   });
 
   test('takes ISO3 as the documentation spells it', () => {
@@ -48,7 +52,7 @@ describe("the bank's JSON", () => {
     ['null', null],
   ])('passes over a day that is or has %s', (_name, day) => {
     const read = readBankJson(bankReply([day, bankDay('2026-04-01')]), TODAY);
-    expect(read).toEqual({ table: TABLE, passedOver: [expect.any(String)] });
+    expect(read).toEqual({ table: TABLE, earlier: [], passedOver: [expect.any(String)] });
   });
 
   test.each([

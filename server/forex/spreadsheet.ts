@@ -39,7 +39,7 @@ function readDate(text: string, order?: DateOrder): string {
   return isoDate(date);
 }
 
-/** The newest day, not after `today`, in a CSV. Its author is at hand, so any wrong row refuses the file. */
+/** The days up to `today` in a CSV. Its author is at hand, so any wrong row refuses the file. */
 export function readSpreadsheet(text: string, today: string, { date, order }: DateOptions = {}): ReadRates {
   const days = new Map<string, Rate[]>();
   let day = date && readDate(date, order);
@@ -64,8 +64,10 @@ export function readSpreadsheet(text: string, today: string, { date, order }: Da
   const passedOver = newestFirst.flatMap(([later]) =>
     later > today ? `${later}: it has not begun in Nepal.` : [],
   );
-  const [publishedOn, rates] = newestFirst[passedOver.length] ?? [];
-  if (publishedOn && rates) return { table: { publishedOn, rates }, passedOver };
+  const [table, ...earlier] = newestFirst
+    .slice(passedOver.length)
+    .map(([publishedOn, rates]) => ({ publishedOn, rates }));
+  if (table) return { table, earlier, passedOver };
   throw new RatesError(days.size ? `${passedOver[0]} Dates must be AD, not BS.` : 'The file lists no rates.');
 }
 

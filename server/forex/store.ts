@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import * as z from 'zod/mini';
 import { rateTableSchema, type RateTable } from '@/core/api/forex';
+import { replaceFile } from '../files/replace-file';
 
 const FORMAT = 1;
 const storedSchema = z.object({ format: z.literal(FORMAT), table: rateTableSchema });
@@ -22,14 +22,5 @@ export function loadRates(dataDir: string): Promise<RateTable | undefined> {
     .catch(() => undefined);
 }
 
-/** Replaces the stored table in one step, so that neither a reader nor a crash meets half of it. */
-export async function saveRates(dataDir: string, table: RateTable): Promise<void> {
-  const draft = `${ratesFile(dataDir)}.${randomUUID()}.tmp`;
-  await mkdir(dataDir, { recursive: true });
-  try {
-    await writeFile(draft, JSON.stringify({ format: FORMAT, table }), { flush: true });
-    await rename(draft, ratesFile(dataDir));
-  } finally {
-    await rm(draft, { force: true });
-  }
-}
+export const saveRates = (dataDir: string, table: RateTable) =>
+  replaceFile(ratesFile(dataDir), JSON.stringify({ format: FORMAT, table }));

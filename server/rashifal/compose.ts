@@ -1,8 +1,8 @@
 import type { Period, Rashifal } from '@/core/api/rashifal';
 import type { Calendar } from '@/core/dates/calendar';
-import { consecutiveDays, type DayNumber } from '@/core/dates/types';
+import { addDays, consecutiveDays, type DayNumber } from '@/core/dates/types';
 import type { AlmanacBase } from '@/core/almanac/panchanga/types';
-import { keyStart, SIGNS } from '@/core/api/rashifal-period';
+import { keyStart, periodKeyOf, SIGNS } from '@/core/api/rashifal-period';
 import { dailyReading } from './daily';
 import { chartsOn } from './gochara';
 import { monthlyReading } from './monthly';
@@ -17,6 +17,12 @@ function daysOf(calendar: Calendar, period: Period, key: string): DayNumber[] {
     yearly: calendar.year(start.year).lastDay + 1 - first,
   };
   return consecutiveDays(first, lengths[period]);
+}
+
+/** The key of the period after this one, if the calendar has it. */
+export function nextKey(calendar: Calendar, period: Period, key: string): string | undefined {
+  const day = addDays(daysOf(calendar, period, key).at(-1)!, 1);
+  return calendar.hasDay(day) ? periodKeyOf(period, calendar.toBs(day)) : undefined;
 }
 
 /** A period's twelve readings, from its transits alone. Throws a `DateError` if the calendar lacks the period. */
@@ -36,7 +42,7 @@ export function composeRashifal(
     yearly: (sign: number) => yearlyReading(charted, sign),
   }[period];
   return SIGNS.map((sign) => {
-    const { ne, en } = read(sign);
-    return { sign, period, periodKey, textNe: ne, textEn: en };
+    const { text, outline } = read(sign);
+    return { sign, period, periodKey, textNe: text.ne, textEn: text.en, outline };
   });
 }

@@ -1,15 +1,15 @@
 import type { Chart } from '@/core/sky/chart';
 import type { Graha } from '@/core/sky/grahas';
 import type { DayNumber } from '@/core/dates/types';
-import type { Bilingual } from '@/core/text/language';
 import { strengthOf, transitOf } from './gochara';
+import { byTopic, luckOf, luckySentence, ratingOf, type Written } from './outline';
 import { FAMILY } from './prose/daily-family';
 import { MONEY } from './prose/daily-money';
 import { VIGOUR } from './prose/daily-vigour';
 import { WORK } from './prose/daily-work';
 import { MOON, MOON_PROMISES } from './prose/moon';
 import type { DailyTopic, Tone } from './prose/types';
-import { column, inTurn, luckySentence, transitSentence } from './sentences';
+import { column, inTurn, transitSentence } from './sentences';
 
 /** Each topic takes its tone from the Moon and the graha that rules it. A stride shares no factor with twelve. */
 const TOPICS: readonly { prose: DailyTopic; ruler: Graha; stride: number }[] = [
@@ -21,7 +21,7 @@ const TOPICS: readonly { prose: DailyTopic; ruler: Graha; stride: number }[] = [
 
 const toneOf = (strength: number): Tone => (strength >= 2 ? 'bright' : strength < 0 ? 'careful' : 'steady');
 
-export function dailyReading(chart: Chart, day: DayNumber, rashi: number): Bilingual {
+export function dailyReading(chart: Chart, day: DayNumber, rashi: number): Written {
   const moon = transitOf(chart, 'moon', rashi);
   const does = moon.vedha ? MOON_PROMISES[moon.house]! : inTurn(MOON[moon.house - 1]!, day);
   // The stride gives each rashi its own sentence, and each day moves it on. Every twelfth day the topics slip
@@ -30,5 +30,12 @@ export function dailyReading(chart: Chart, day: DayNumber, rashi: number): Bilin
     const tone = toneOf(strengthOf(moon) + strengthOf(transitOf(chart, ruler, rashi)));
     return inTurn(prose[tone], rashi * stride + day + slip * Math.floor(day / 12));
   });
-  return column([[transitSentence(moon, does, day + rashi), ...topics, luckySentence(rashi, day)]]);
+  const astrology = transitSentence(moon, does, day + rashi);
+  const luck = luckOf(rashi, day);
+  // The same transits as set the topics' tones, so that the verdict and the lines agree.
+  const rating = ratingOf(TOPICS.flatMap(({ ruler }) => [moon, transitOf(chart, ruler, rashi)]));
+  return {
+    text: column([[astrology, ...topics, luckySentence(luck)]]),
+    outline: { rating, lines: byTopic(topics), ...luck, astrology: column([[astrology]]) },
+  };
 }

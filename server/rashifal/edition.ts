@@ -1,13 +1,16 @@
 import { LRUCache } from 'lru-cache';
+import { MAX_ANSWER_BYTES } from '@/core/api/patience';
 import type { Rashifal, RashifalQuery } from '@/core/api/rashifal';
 import { DateError } from '@/core/dates/errors';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { HttpError } from '../http/errors';
-import { composeRashifal } from './compose';
+import { composeRashifal, nextKey } from './compose';
 import { readOwnTexts, slotOf, type OwnTable } from './own-texts';
 
-/** About a year of daily readings, or thirty yearly ones. */
-const CACHED_CHARACTERS = 2_500_000;
+/** Some months of daily readings, or thirty yearly ones. */
+const CACHED_BYTES = 5_000_000;
+
+const bytesOf = (texts: Rashifal[]) => Buffer.byteLength(JSON.stringify(texts));
 
 /** The answers that follow from one pack and one state of the astrologer's file. */
 export function createEdition(almanac: Almanac, table: OwnTable | undefined) {
@@ -17,7 +20,13 @@ export function createEdition(almanac: Almanac, table: OwnTable | undefined) {
     try {
       return composeRashifal(almanac, period, key).map((composed) => {
         const text = own.texts.get(slotOf(key, composed.sign));
-        return { ...composed, textNe: text?.ne || composed.textNe, textEn: text?.en || composed.textEn };
+        if (!text) return composed;
+        return {
+          ...composed,
+          textNe: text.ne || composed.textNe,
+          textEn: text.en || composed.textEn,
+          outline: undefined,
+        };
       });
     } catch (error) {
       throw error instanceof DateError
@@ -27,19 +36,33 @@ export function createEdition(almanac: Almanac, table: OwnTable | undefined) {
   }
 
   /** All twelve signs' texts, by the period's key. */
-  function createCache() {
-    const periods = new LRUCache<string, Rashifal[], RashifalQuery>({
-      maxSize: CACHED_CHARACTERS,
-      sizeCalculation: (texts) =>
-        texts.reduce((sum, { textNe, textEn }) => sum + textNe.length + textEn.length, 0),
-      memoMethod: (_key, _stale, { context }) => write(context),
-    });
-    return {
-      ready: (query: RashifalQuery) => periods.get(query.key),
-      read: (query: RashifalQuery) => periods.memo(query.key, { context: query }),
-    };
+  const periods = new LRUCache<string, Rashifal[], RashifalQuery>({
+    maxSize: CACHED_BYTES,
+    sizeCalculation: bytesOf,
+    memoMethod: (_key, _stale, { context }) => write(context),
+  });
+
+  /** The period and those ahead of it. An astrologer's long texts may leave room for fewer than were asked for. */
+  function withAhead({ period, key, ahead = 0 }: RashifalQuery): Rashifal[] {
+    const texts: Rashifal[] = [];
+    let room = MAX_ANSWER_BYTES;
+    let next: string | undefined = key;
+    for (let step = 0; next && step <= ahead; step++) {
+      const twelve = periods.memo(next, { context: { period, key: next } });
+      room -= bytesOf(twelve);
+      if (step > 0 && room < 0) break;
+      texts.push(...twelve);
+      next = nextKey(almanac.calendar, period, next);
+    }
+    return texts;
   }
 
-  // Kept apart, so that a walk through other periods cannot push out the ones that every phone wants.
-  return { almanac, table, faults: own.faults, current: createCache(), others: createCache() };
+  return {
+    almanac,
+    table,
+    faults: own.faults,
+    isWritten: ({ key, ahead }: RashifalQuery) => !ahead && periods.has(key),
+    answer: (query: RashifalQuery) =>
+      query.sign ? periods.memo(query.key, { context: query })[query.sign - 1] : withAhead(query),
+  };
 }

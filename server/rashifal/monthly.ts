@@ -1,17 +1,19 @@
 import type { Graha } from '@/core/sky/grahas';
-import type { Bilingual } from '@/core/text/language';
 import { strengthOf, transitOf } from './gochara';
+import { byTopic, luckOf, luckySentence, ratingOf, type Written } from './outline';
 import { MARS } from './prose/mars';
 import { MERCURY } from './prose/mercury';
+import { MONTHLY_MONEY } from './prose/short-lines';
 import { SUN } from './prose/sun';
 import type { Effect, Line, Twelve } from './prose/types';
 import { VENUS } from './prose/venus';
-import { column, listed, luckySentence, transitSentence } from './sentences';
+import { column, listed, transitSentence } from './sentences';
 import { mainStay, staysOf, type ChartedDay } from './stays';
 
-const TOPICS: readonly { title: Line; ruler: Graha; prose: Twelve<Effect> }[] = [
+/** A topic's short line is its advice, unless it has a `brief`. */
+const TOPICS: readonly { title: Line; ruler: Graha; prose: Twelve<Effect>; brief?: Twelve<Line> }[] = [
   { title: ['कामकाज:', 'Work:'], ruler: 'sun', prose: SUN },
-  { title: ['धन र पढाइ:', 'Money and study:'], ruler: 'mercury', prose: MERCURY },
+  { title: ['धन र पढाइ:', 'Money and study:'], ruler: 'mercury', prose: MERCURY, brief: MONTHLY_MONEY },
   { title: ['परिवार:', 'Family:'], ruler: 'venus', prose: VENUS },
   { title: ['स्वास्थ्य र यात्रा:', 'Health and travel:'], ruler: 'mars', prose: MARS },
 ];
@@ -35,7 +37,7 @@ function dates(month: readonly ChartedDay[], rashi: number): Line {
   ];
 }
 
-export function monthlyReading(month: readonly ChartedDay[], rashi: number): Bilingual {
+export function monthlyReading(month: readonly ChartedDay[], rashi: number): Written {
   const { date } = month[0]!;
   const turn = date.year * 13 + date.month;
   const topics = TOPICS.map((topic) => {
@@ -59,8 +61,19 @@ export function monthlyReading(month: readonly ChartedDay[], rashi: number): Bil
         return [transitSentence(stay, does, wording++), ...(stay === main ? [advice] : [])];
       }),
   ]);
-  return column([
-    ...paragraphs,
-    [['अनुकूल मिति:', 'Better dates:'], dates(month, rashi), luckySentence(rashi, turn)],
-  ]);
+  const betterDates: Line[] = [['अनुकूल मिति:', 'Better dates:'], dates(month, rashi)];
+  const luck = luckOf(rashi, turn);
+  const lines = topics.map(
+    ({ prose, brief, main }) => brief?.[main.house - 1] ?? prose[main.house - 1]!.advice,
+  );
+  const reasons = paragraphs.map((paragraph) => paragraph.filter((line) => !lines.includes(line)));
+  return {
+    text: column([...paragraphs, [...betterDates, luckySentence(luck)]]),
+    outline: {
+      rating: ratingOf(topics.map(({ main }) => main)),
+      lines: byTopic(lines),
+      ...luck,
+      astrology: column([...reasons, betterDates]),
+    },
+  };
 }

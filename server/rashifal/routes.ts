@@ -9,6 +9,7 @@ import type { ServerContext } from '../context';
 import { watchFile } from '../files/watched-file';
 import { cdnCaching } from '../http/caching';
 import { readQuery } from '../http/errors';
+import { keepPrepared, sendPrepared } from '../http/prepared';
 import { SIGNED_PACK_FILE } from '../packs/routes';
 import { almanacAfter, BUNDLED_ALMANAC } from './almanac';
 import { createEdition } from './edition';
@@ -28,22 +29,28 @@ function isCurrent(key: string, calendar: Calendar, now: Instant): boolean {
 
 export async function rashifalRoutes(app: FastifyInstance, { dataDir, now }: ServerContext): Promise<void> {
   const file = join(dataDir, OWN_TEXTS_FILE);
-  const ownTable = watchFile(app, file, readOwnTable);
-  const published = watchFile(app, join(dataDir, SIGNED_PACK_FILE), almanacAfter);
+  const ownTable = watchFile(app.log, file, readOwnTable);
+  const published = watchFile(app.log, join(dataDir, SIGNED_PACK_FILE), almanacAfter);
   const inSlowLane = createSlowLane();
+  // Only current periods are kept ready, so that a walk through others cannot push them out.
+  const prepared = keepPrepared();
   let edition = createEdition(BUNDLED_ALMANAC, undefined);
 
   app.get('/rashifal', async (request, reply) => {
     const query = readQuery(rashifalQuerySchema, request);
-    const almanac = published.value ?? BUNDLED_ALMANAC;
-    if (edition.almanac !== almanac || edition.table !== ownTable.value) {
-      edition = createEdition(almanac, ownTable.value);
+    const almanac = (await published()).value ?? BUNDLED_ALMANAC;
+    const { value: table } = await ownTable();
+    if (edition.almanac !== almanac || edition.table !== table) {
+      edition = createEdition(almanac, table);
       for (const cause of edition.faults) app.log.error({ file, cause }, 'A row was ignored');
     }
-    const { current, others } = edition;
-    const texts = isCurrent(query.key, almanac.calendar, now())
-      ? current.read(query)
-      : (others.ready(query) ?? (await inSlowLane(() => others.read(query))));
-    return reply.headers(CACHING).send(query.sign ? texts[query.sign - 1] : texts);
+    const { answer, isWritten } = edition;
+    const write = () => answer(query);
+    if (isCurrent(query.key, almanac.calendar, now())) {
+      const ready = await prepared(`${query.key} ${query.sign} ${query.ahead ?? 0}`, [edition], write);
+      return sendPrepared(reply.headers(CACHING), ready);
+    }
+    const texts = isWritten(query) ? write() : await inSlowLane(write);
+    return reply.headers(CACHING).send(texts);
   });
 }

@@ -6,7 +6,6 @@ import { rashiName } from '@/core/almanac/panchanga/names';
 import { toDevanagariDigits } from '@/core/text/digits';
 import type { Bilingual } from '@/core/text/language';
 import type { Transit } from './gochara';
-import { LUCKY_COLOURS } from './prose/moon';
 import type { Line } from './prose/types';
 import type { Stay } from './stays';
 
@@ -99,13 +98,6 @@ export function returnSentence(stay: Stay): Line {
     `${dates[0]}${graha.ne} फेरि ${sign.ne} राशिमै रहनेछ`,
     `${dates[1]}${graha.en} is back in ${sign.en}`,
   );
-}
-
-/** A newspaper's convention, not a result of gochara: both simply take turns. */
-export function luckySentence(rashi: number, turn: number): Line {
-  const [ne, en] = inTurn(LUCKY_COLOURS, rashi * 4 + turn * 3);
-  const number = inTurn([3, 7, 1, 9, 5, 2, 8, 4, 6], rashi * 2 + turn);
-  return sentence(`शुभ रङ ${ne}, शुभ अङ्क ${number}`, `lucky colour ${en}, lucky number ${number}`);
 }
 
 /** "3, 4 and 9". */

@@ -1,10 +1,11 @@
 import { bsMonthName } from '@/core/dates/names';
-import type { Bilingual } from '@/core/text/language';
 import { strengthOf, transitOf, type Transit } from './gochara';
+import { byTopic, luckOf, type Written } from './outline';
 import { JUPITER } from './prose/jupiter';
 import { KETU } from './prose/ketu';
 import { RAHU } from './prose/rahu';
 import { SATURN, SATURN_PERIODS } from './prose/saturn';
+import { YEAR_IN_BRIEF } from './prose/short-lines';
 import type { Line, Tone } from './prose/types';
 import { MARRIAGE, STUDY, WELLBEING } from './prose/yearly-life';
 import { ABROAD, CAREER, MEANS } from './prose/yearly-livelihood';
@@ -17,6 +18,12 @@ type SlowGraha = keyof typeof COURSES;
 
 const SHORTEST_STAY = 20;
 const MOST_REMEDIES = 2;
+
+/** By the slow grahas' support, from 0 to 6. It steps where the opening sentence changes its tone. */
+const RATINGS = [2, 3, 3, 4, 4, 5, 5];
+
+const toneUnder = (transit: Transit): Tone =>
+  transit.favourable ? 'bright' : strengthOf(transit) < 0 ? 'careful' : 'steady';
 
 /** One graha's course through the year, and the stay that sets the year's tone. */
 function follow(year: readonly ChartedDay[], graha: SlowGraha, rashi: number, turn: number) {
@@ -46,7 +53,7 @@ function seasons(year: readonly ChartedDay[], rashi: number): Line {
   ];
 }
 
-export function yearlyReading(year: readonly ChartedDay[], rashi: number): Bilingual {
+export function yearlyReading(year: readonly ChartedDay[], rashi: number): Written {
   const jupiter = follow(year, 'jupiter', rashi, 0);
   const saturn = follow(year, 'saturn', rashi, 1);
   const rahu = follow(year, 'rahu', rashi, 2);
@@ -63,7 +70,7 @@ export function yearlyReading(year: readonly ChartedDay[], rashi: number): Bilin
     .slice(0, MOST_REMEDIES)
     .map(({ graha }) => REMEDIES[graha]);
 
-  return column([
+  const text = column([
     [OUTLOOK[tone], seasons(year, rashi)],
     jupiter.lines,
     [['आर्थिक पक्ष:', 'Money:'], MEANS[jupiter.house - 1]!],
@@ -77,4 +84,12 @@ export function yearlyReading(year: readonly ChartedDay[], rashi: number): Bilin
     ketu.lines,
     [['उपाय:', 'Remedies:'], ...(remedies.length > 0 ? remedies : [REMEDIES.none]), CLOSING],
   ]);
+  const { work, money, family, health } = YEAR_IN_BRIEF;
+  const lines = byTopic([
+    work[toneUnder(saturn)],
+    money[toneUnder(jupiter)],
+    family[toneUnder(jupiter)],
+    health[toneUnder(saturn)],
+  ]);
+  return { text, outline: { rating: RATINGS[support]!, lines, ...luckOf(rashi, year[0]!.date.year) } };
 }

@@ -74,7 +74,21 @@ export const MOON_PROMISES: Readonly<Record<number, Line>> = {
   11: ['लाभको सङ्केत गर्छ', 'hints at gain'],
 };
 
-export const LUCKY_COLOURS: readonly Line[] = [
+export const SWATCHES = {
+  red: '#c62828',
+  white: '#ffffff',
+  green: '#2e7d32',
+  yellow: '#fdd835',
+  blue: '#1e66c8',
+  pink: '#f48fb1',
+  gold: '#d4a017',
+  brown: '#795548',
+  saffron: '#f28c28',
+  purple: '#7b3fa0',
+  grey: '#9e9e9e',
+};
+
+export const LUCKY_COLOURS: readonly (readonly [ne: string, en: keyof typeof SWATCHES])[] = [
   ['रातो', 'red'],
   ['सेतो', 'white'],
   ['हरियो', 'green'],
