@@ -51,7 +51,7 @@ describe('a day', () => {
 
   test("before 1986 is on Nepal's clock of the time", async () => {
     await openApp('/day/2040-09-23');
-    expect(screen.getByText('6:42 am')).toBeTruthy();
+    expect(screen.getByTestId('timeline')).toHaveTextContent(/^Sunrise6:42 am/);
   });
 
   test('off for one group says for whom', async () => {

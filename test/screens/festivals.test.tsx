@@ -75,7 +75,7 @@ describe('Day Detail', () => {
 
   test.each([
     ['2083-10-04', /Vaishnavas on the next/],
-    ['2083-05-13', /Holiday: Newar community/],
+    ['2083-05-13', /^Holiday: .*Newar community/],
   ])('of %s says %s', async (date, text) => {
     await openApp(`/day/${date}`);
     expect(screen.getByText(text)).toBeTruthy();

@@ -78,6 +78,6 @@ test('a damaged city leaves Kathmandu’s times', async () => {
     '/day/2083-09-23',
     phoneWith({ city: { version: 1, city: { ...storedCity.city, latitude: 'x' } } }),
   );
-  expect(screen.getByText('6:57 am')).toBeTruthy();
+  expect(screen.getByTestId('timeline')).toHaveTextContent(/^Sunrise6:57 am/);
   expect(screen.queryByText('Dallas')).toBeNull();
 });

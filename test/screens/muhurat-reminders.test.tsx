@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
@@ -22,7 +22,8 @@ test('a possible day opens with its window and label, and Add reminder is for th
 test('a published day offers its windows, and one after midnight leads back to the day that lists it', async () => {
   const { notifications } = await openApp('/day/2083-10-04');
   await press('Add reminder');
-  await press(/5 Magh, 3:44/);
+  fireEvent.press(screen.getAllByRole('button', { name: /5 Magh, 3:44/ }).at(-1));
+  await settle();
   await press('Save');
   const [notice] = notifications.scheduled();
   expect(notice.body).toBe('Tomorrow, 3:44 am · Tuesday, 5 Magh 2083');
