@@ -12,7 +12,7 @@ import { defineStrings } from '@/lib/i18n/strings';
 import { Markup, markup } from '@/lib/print/html';
 import { createPrintContext, printPage } from '@/lib/print/page';
 import palette from '@/lib/theme/palette.json';
-import { chartDrawing } from './chart-drawing';
+import { chartDrawing } from '@/lib/art/birth-chart';
 import { birthStrings } from './strings/birth';
 import { periodStrings } from './strings/periods';
 import { basisWords, birthFacts, birthLines } from './words/birth';

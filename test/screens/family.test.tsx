@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createStandIns } from '../stand-ins/services';
 import { STORED_FAMILY } from '../support/family';
+import { pick, pickDate, type } from '../support/forms';
 import { openApp, press, settle } from '../support/open-app';
 import { ringDays } from '../support/reminder-phone';
 
@@ -14,17 +15,6 @@ function withFamily(url) {
   return openApp(url, phone);
 }
 
-async function type(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
-}
-
-async function pick(field, label, text) {
-  await press(field);
-  await type(label, text);
-  await press('Done');
-}
-const pickDate = (field, text) => pick(field, 'Type or paste a date', text);
 const facts = () => screen.getByTestId('birth-facts');
 
 test('a birth typed in BS gives its china, in either sky, and prints with the name as text', async () => {

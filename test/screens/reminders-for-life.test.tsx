@@ -4,24 +4,13 @@ import ICAL from 'ical.js';
 import samples from '../fixtures/stored/reminders-v2.json';
 import { createNotificationsStandIn } from '../stand-ins/notifications';
 import { createStandIns } from '../stand-ins/services';
+import { pick, pickDate, type } from '../support/forms';
 import { openApp, press, settle } from '../support/open-app';
 import { phoneWith, ringDays } from '../support/reminder-phone';
 import { aReminder } from '../support/reminders';
 
 const saved = ({ storage }) =>
   [...storage.items].filter(([key]) => key.startsWith('reminder.')).map(([, text]) => JSON.parse(text));
-
-async function type(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
-}
-
-async function pick(field, label, text) {
-  await press(field);
-  await type(label, text);
-  await press('Done');
-}
-const pickDate = (field, text) => pick(field, 'Type or paste a date', text);
 
 test('rent rings on each month’s last day until its end, with its note', async () => {
   const phone = await openApp('/reminder/new?title=Rent');

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { BirthChart } from '@/core/family/chart';
 import type { Lord } from '@/core/family/dashas';
 import { CHART_KINDS, type ChartKind } from '@/core/family/houses';
-import { CHART_SIZE, chartDrawing } from '@/lib/family/chart-drawing';
+import { CHART_SIZE, chartDrawing } from '@/lib/art/birth-chart';
 import { birthStrings } from '@/lib/family/strings/birth';
 import { CHART_COLUMNS, chartRows, drawnHouses } from '@/lib/family/words/chart';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -5,7 +5,7 @@ import { GRAHA_NAMES } from '@/core/sky/graha-names';
 import { GRAHAS, houseFrom } from '@/core/sky/grahas';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { degreesAndMinutes } from '@/lib/patro/words/degrees';
-import { HOUSE_BOXES } from '../chart-drawing';
+import { HOUSE_BOXES } from '@/lib/art/birth-chart';
 import { birthStrings } from '../strings/birth';
 
 const OCCUPANTS = ['lagna', ...GRAHAS] as const;

@@ -1,5 +1,5 @@
-import { point } from '@/lib/art/drawing/paths';
-import type { Drawing } from '@/lib/art/drawing/shapes';
+import { point } from './drawing/paths';
+import type { Drawing } from './drawing/shapes';
 import type { ColourRole } from '@/lib/theme/use-theme';
 
 // The North-Indian chart. House 1 is the top petal, and the houses run anticlockwise.
