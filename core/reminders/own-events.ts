@@ -13,6 +13,8 @@ export interface OwnEvent {
 export interface OwnEvents {
   /** Whether the day has any. Much cheaper than listing them, so a grid asks this. */
   has(day: DayNumber): boolean;
+  /** Any `count` of the day's, in order. Nearly as cheap as `has`. */
+  few(day: DayNumber, count: number): OwnEvent[];
   /** From `from` to `to`, both included: by day, notes first, then by time. */
   between(from: DayNumber, to: DayNumber): OwnEvent[];
 }
@@ -36,11 +38,11 @@ export function ownEventsOf(all: readonly Reminder[], context: DayContext): OwnE
     YEARS_KEPT,
   );
 
-  function eventsOn(day: DayNumber, oneIsEnough: boolean): OwnEvent[] | undefined {
+  function eventsOn(day: DayNumber, enough: number): OwnEvent[] | undefined {
     if (reminders.length === 0 || !calendar.hasDay(day)) return undefined;
     const year = years(calendar.toBs(day).year);
     const { firstDay, lastDay, byDay } = year;
-    while (year.placed < reminders.length && !(oneIsEnough && byDay[day - firstDay])) {
+    while (year.placed < reminders.length && (byDay[day - firstDay]?.length ?? 0) < enough) {
       const reminder = reminders[year.placed++]!;
       for (const occurrence of occurrencesBetween(context, reminder, firstDay, lastDay))
         (byDay[occurrence.day - firstDay] ??= []).push({ reminder, occurrence });
@@ -49,8 +51,9 @@ export function ownEventsOf(all: readonly Reminder[], context: DayContext): OwnE
   }
 
   return {
-    has: (day) => eventsOn(day, true) !== undefined,
+    has: (day) => eventsOn(day, 1) !== undefined,
+    few: (day, count) => eventsOn(day, count)?.slice(0, count).sort(byTime) ?? [],
     between: (from, to) =>
-      consecutiveDays(from, to - from + 1).flatMap((day) => eventsOn(day, false)?.sort(byTime) ?? []),
+      consecutiveDays(from, to - from + 1).flatMap((day) => eventsOn(day, Infinity)?.sort(byTime) ?? []),
   };
 }

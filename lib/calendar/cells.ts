@@ -71,13 +71,12 @@ const NAMED_FIRST = new Set(['vijaya-dashami', 'laxmi-puja', 'bhai-tika', 'chhat
 
 function remindersLine({ number }: Day, { own, f }: MonthInputs): string | undefined {
   if (!own.has(number)) return undefined;
-  const events = own.between(number, number);
+  const events = own.few(number, REMINDERS_NAMED + 1);
   const named = events
     .slice(0, REMINDERS_NAMED)
     .map((event) => headline(event, f))
     .join(', ');
-  const more = events.length - REMINDERS_NAMED;
-  return more > 0 ? calendarStrings[f.language].andMore(named, f.number(more)) : named;
+  return events.length > REMINDERS_NAMED ? calendarStrings[f.language].andMore(named) : named;
 }
 
 function occasionsWithEkadashi(day: Day, festivals: readonly Festival[], f: Formatter): readonly string[] {

@@ -1,10 +1,10 @@
-import { cached } from '@/core/almanac/columns/cached';
+import { LRUCache } from 'lru-cache';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { addDays, clampDay } from '@/core/dates/types';
 import type { DayRange } from '@/core/day/eclipses-near';
 import { isWeeklyDayOff } from '@/core/day/holidays';
 import { cellOf, type Cell, type MonthInputs } from './cells';
-import { daysIn, linkedMonth, monthLink, rangeOf, type Month } from './months';
+import { daysIn, monthLink, rangeOf, type Month } from './months';
 
 /** A run of like holidays within a week. */
 export interface Band {
@@ -98,6 +98,10 @@ export type MonthModels = (month: Month) => MonthModel | undefined;
 
 /** Makes each month once, and keeps the last few. */
 export function modelsOf(inputs: MonthInputs): MonthModels {
-  const byLink = cached((link: string) => ({ model: modelOf(linkedMonth(link)!, inputs) }), MONTHS_KEPT);
-  return (month) => byLink(monthLink(month)).model;
+  const kept = new LRUCache<string, MonthModel>({ max: MONTHS_KEPT });
+  return (month) => {
+    const key = monthLink(month);
+    if (!kept.has(key)) kept.set(key, modelOf(month, inputs));
+    return kept.get(key);
+  };
 }
