@@ -1,6 +1,8 @@
 const { withAndroidManifest, withEntitlementsPlist } = require('expo/config-plugins');
 const palette = require('./lib/theme/palette.json');
 const { version, description } = require('./package.json');
+const withoutPhotosInBackups = require('./scripts/native/backup-rules');
+const widgetPlugins = require('./scripts/native/widgets');
 
 const id = 'app.ghadipala.patro';
 
@@ -66,12 +68,23 @@ const withOptionalHardware = (config) =>
     return mod;
   });
 
-/** expo-notifications always adds the push entitlement. Every notification of ours is local. */
+/** expo-notifications and expo-widgets always add the push entitlement. Every notification of ours is local. */
 const withoutPush = (config) =>
   withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
     return mod;
   });
+
+/**
+ * Classes that are found by name. Waiting notifications are stored as Java objects, which a later release
+ * must read back, and WorkManager, which runs the widgets, makes its workers and database by reflection.
+ */
+const KEPT_FROM_R8 = [
+  'expo.modules.notifications.**',
+  'com.reactnativeandroidwidget.**',
+  '* extends androidx.work.InputMerger',
+  '* extends androidx.room.RoomDatabase',
+];
 
 module.exports = {
   name: 'Ghadipala',
@@ -124,8 +137,21 @@ module.exports = {
     withStorageForOldCameras,
     withOptionalHardware,
     withoutPush,
-    // Built with Xcode 27, an app without the scene life cycle stops at launch.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    withoutPhotosInBackups,
+    ...widgetPlugins(id),
+    [
+      'expo-build-properties',
+      {
+        android: {
+          enableMinifyInReleaseBuilds: true,
+          enableShrinkResourcesInReleaseBuilds: true,
+          buildArchs: ['armeabi-v7a', 'arm64-v8a'],
+          extraProguardRules: KEPT_FROM_R8.map((name) => `-keep class ${name} { *; }`).join('\n'),
+        },
+        // Built with Xcode 27, an app without the scene life cycle stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     // Both languages run left to right, also on a phone that is set to Arabic or Hebrew.
     ['expo-localization', { supportedLocales: ['en', 'ne'], supportsRTL: false }],
     [

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createPhoneNotifications } from './phone-notifications';
 
@@ -52,7 +52,7 @@ test.each([
     Array(timesSet).fill([
       notice.id,
       { title: notice.title, body: notice.body, sound: true, data },
-      { type: 'date', timestamp: notice.at, channelId: 'reminders' },
+      { type: 'date', timestamp: notice.at, channelId: 'reminders-2' },
     ]),
   );
 });
@@ -95,13 +95,55 @@ test('the tap that started the app is reported once', async () => {
 test('Android gets a loud channel for reminders and a quiet one for mornings', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   // Jest resolves the library as iOS does, where this call does nothing.
-  const setNotificationChannelAsync = jest.fn();
+  const [setNotificationChannelAsync, deleteNotificationChannelAsync] = [jest.fn(), jest.fn()];
   const notifications = createPhoneNotifications(
-    Promise.resolve({ ...library, setNotificationChannelAsync }),
+    Promise.resolve({ ...library, setNotificationChannelAsync, deleteNotificationChannelAsync }),
   );
   await notifications.nameChannels({ reminders: 'सम्झना', morning: 'बिहान' });
   expect(setNotificationChannelAsync.mock.calls).toEqual([
-    ['reminders', { name: 'सम्झना', importance: library.AndroidImportance.HIGH }],
+    ['reminders-2', { name: 'सम्झना', importance: library.AndroidImportance.HIGH, enableVibrate: true }],
     ['morning', { name: 'बिहान', importance: library.AndroidImportance.LOW }],
   ]);
+  expect(deleteNotificationChannelAsync).toHaveBeenCalledWith('reminders');
+});
+
+test.each([
+  ['HIGH', 'default', 'loud'],
+  ['HIGH', null, 'silent'],
+  ['LOW', 'default', 'silent'],
+  ['NONE', 'default', 'off'],
+])('a channel of importance %s and sound %s is %s', async (level, sound, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const getNotificationChannelAsync = async () => ({ importance: library.AndroidImportance[level], sound });
+  const notifications = createPhoneNotifications(
+    Promise.resolve({ ...library, getNotificationChannelAsync }),
+  );
+  expect(await notifications.loudness()).toBe(expected);
+});
+
+test('old mornings are taken away, but not the latest or any reminder', async () => {
+  const shown = (identifier, at, channel) => ({
+    request: { identifier, content: { data: { at, channel } } },
+  });
+  const { dismissNotificationAsync } = native('ExpoNotificationPresenter', {
+    getPresentedNotificationsAsync: async () => [
+      shown('old', 1, 'morning'),
+      shown('latest', 3, 'morning'),
+      shown('shraddha', 2, 'reminders'),
+    ],
+    dismissNotificationAsync: jest.fn(),
+  });
+  await adapterOn('android').dismissOldMornings();
+  expect(dismissNotificationAsync.mock.calls).toEqual([['old']]);
+});
+
+test('Android opens the channel’s own page, or else the app’s', async () => {
+  const sendIntent = jest.spyOn(Linking, 'sendIntent').mockRejectedValue(new Error('No such page'));
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await adapterOn('android').openSettings('channel');
+  expect(sendIntent).toHaveBeenCalledWith(
+    'android.settings.CHANNEL_NOTIFICATION_SETTINGS',
+    expect.arrayContaining([{ key: 'android.provider.extra.CHANNEL_ID', value: 'reminders-2' }]),
+  );
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });

@@ -4,8 +4,20 @@ import { Platform } from 'react-native';
 import { asInstant } from '@/core/dates/types';
 import type { Notice, Notifications } from '@/lib/services/notifications';
 
+import { openSettingsPage } from './settings-pages';
+
 /** iOS keeps 64 waiting notifications. Android throws at 500 alarms, and sets each again at start-up. */
 const LIMITS = { ios: 64, android: 200 };
+
+/**
+ * On Android no notification replaces another, and some phones show only 24 of an app's, then drop the rest.
+ * Mornings that pile up while the app stays closed must leave room for reminders.
+ */
+const MOST_ANDROID_MORNINGS = 18;
+
+/** A channel's settings freeze once it is made, so a change to them needs a new id. */
+const CHANNEL_IDS = { reminders: 'reminders-2', morning: 'morning' };
+const CHANNEL_WITHOUT_VIBRATION = 'reminders';
 
 /** The time is read from `data`, because iOS turns a date trigger into a count of seconds. */
 function toNotice({ identifier, content }: Expo.NotificationRequest): Notice {
@@ -41,20 +53,48 @@ export function createPhoneNotifications(loading: Promise<typeof Expo>): Notific
     await expo.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: channel === 'reminders', data: { at, path, channel } },
-      trigger: { type: expo.SchedulableTriggerInputTypes.DATE, date: at, channelId: channel },
+      trigger: { type: expo.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL_IDS[channel] },
     });
   }
 
   return {
     reach: 'always',
     limit: android ? LIMITS.android : LIMITS.ios,
+    mostMornings: android ? MOST_ANDROID_MORNINGS : undefined,
     schedule,
+    openSettings: (page) => openSettingsPage(page, CHANNEL_IDS.reminders),
 
     async nameChannels(names) {
       if (!android) return;
-      const { setNotificationChannelAsync: setChannel, AndroidImportance } = await library;
-      await setChannel('reminders', { name: names.reminders, importance: AndroidImportance.HIGH });
-      await setChannel('morning', { name: names.morning, importance: AndroidImportance.LOW });
+      const expo = await library;
+      const { HIGH, LOW } = expo.AndroidImportance;
+      const setChannel = expo.setNotificationChannelAsync;
+      await setChannel(CHANNEL_IDS.reminders, {
+        name: names.reminders,
+        importance: HIGH,
+        enableVibrate: true,
+      });
+      await setChannel(CHANNEL_IDS.morning, { name: names.morning, importance: LOW });
+      await expo.deleteNotificationChannelAsync(CHANNEL_WITHOUT_VIBRATION);
+    },
+
+    async loudness() {
+      const expo = await library;
+      if (!android) return (await expo.getPermissionsAsync()).ios?.allowsSound ? 'loud' : 'silent';
+      const channel = await expo.getNotificationChannelAsync(CHANNEL_IDS.reminders);
+      // Android 7 has no channels.
+      if (!channel) return 'loud';
+      if (channel.importance === expo.AndroidImportance.NONE) return 'off';
+      return channel.sound && channel.importance >= expo.AndroidImportance.DEFAULT ? 'loud' : 'silent';
+    },
+
+    async dismissOldMornings() {
+      const expo = await library;
+      const mornings = (await expo.getPresentedNotificationsAsync())
+        .map(({ request }) => toNotice(request))
+        .filter(({ channel }) => channel === 'morning')
+        .sort((a, b) => b.at - a.at);
+      await Promise.all(mornings.slice(1).map(({ id }) => expo.dismissNotificationAsync(id)));
     },
 
     async permission() {

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -14,6 +15,7 @@ const CACHE_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
 const inBrowser = Platform.OS === 'web';
 const objectUrls: string[] = [];
+let recovered: ImagePickerAsset | undefined;
 
 function removeCacheFolder(name: string) {
   const folder = new Directory(Paths.cache, name);
@@ -46,8 +48,10 @@ async function pick(source: PhotoSource, longestEdge: number): Promise<PickedPho
   }
   // The system's gallery picker needs no permission.
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const original = (await launch({ mediaTypes: 'images', quality: 1 })).assets?.[0];
+  const original =
+    source === 'recovered' ? recovered : (await launch({ mediaTypes: 'images', quality: 1 })).assets?.[0];
   if (!original) return { kind: 'cancelled' };
+  recovered = undefined;
 
   try {
     const { uri, width, height } = await shrink(original, longestEdge);
@@ -62,7 +66,18 @@ async function pick(source: PhotoSource, longestEdge: number): Promise<PickedPho
 
 async function discardAll() {
   if (inBrowser) objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
-  else CACHE_FOLDERS.forEach(removeCacheFolder);
+  else if (!recovered) CACHE_FOLDERS.forEach(removeCacheFolder);
 }
 
-export const photos: Photos = { pick, discardAll };
+async function recover() {
+  const result = await getPendingResultAsync();
+  recovered = result && 'assets' in result ? result.assets?.[0] : undefined;
+}
+
+export const photos: Photos = {
+  pick,
+  discardAll,
+  recover,
+  hasRecovered: () => recovered !== undefined,
+  forgetRecovered: () => (recovered = undefined),
+};

@@ -29,9 +29,19 @@ async function shareFile({ name, mimeType, content }: FileToSave) {
   await shareAsync(file.uri, { mimeType });
 }
 
+async function saveToFolder({ name, mimeType, content }: FileToSave) {
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  });
+  if (!folder) return false;
+  folder.createFile(name, mimeType).write(content);
+  return true;
+}
+
 export const sharing: Sharing = {
   forgetSavedFiles,
   saveFile: inBrowser ? download : shareFile,
+  saveToFolder: Platform.OS === 'android' ? saveToFolder : undefined,
 
   async shareText(text) {
     if (inBrowser && !('share' in navigator)) {

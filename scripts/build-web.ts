@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import palette from '@/lib/theme/palette.json';
 import { description } from '@/package.json';
@@ -19,6 +19,16 @@ const MANIFEST = {
   ],
 };
 
+/** Cloudflare Pages and Firebase upload no folder named node_modules, where Expo puts the fonts and icons. */
+function moveLibraryAssets(output: string) {
+  const [from, to] = ['/assets/node_modules', '/assets/libraries'];
+  renameSync(path.join(output, from), path.join(output, to));
+  for (const name of readdirSync(output, { recursive: true, encoding: 'utf8' })) {
+    const file = path.join(output, name);
+    if (/\.(js|css|html)$/.test(name)) writeFileSync(file, readFileSync(file, 'utf8').replaceAll(from, to));
+  }
+}
+
 /** The first screen waits for the fonts, so they are fetched beside the script and not after it. */
 function preloadFonts(output: string) {
   const links = readdirSync(output, { recursive: true, encoding: 'utf8' })
@@ -32,6 +42,7 @@ async function main(folder = 'dist') {
   const output = path.resolve(ROOT, folder);
   expo('export', '--platform', 'web', '--output-dir', output);
   writeFileSync(path.join(output, 'manifest.webmanifest'), JSON.stringify(MANIFEST));
+  moveLibraryAssets(output);
   preloadFonts(output);
 
   const { count, size } = await writeServiceWorker(output);

@@ -19,7 +19,6 @@ export async function writeServiceWorker(folder: string) {
     swDest: path.join(folder, 'service-worker.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // This also replaces the default, which would leave out the fonts under assets/node_modules.
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     manifestTransforms: [

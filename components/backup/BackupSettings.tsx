@@ -19,6 +19,8 @@ import { JSON_FILE_TYPES } from '@/lib/services/file-picker';
 import { useStartDay } from '@/lib/time/use-time';
 import { RestorePreview, RestoreRefusal } from './RestorePreview';
 
+type Destination = 'share' | 'folder';
+
 function BackUpRow() {
   const t = useStrings(backupStrings);
   const runtime = useRuntime();
@@ -26,17 +28,30 @@ function BackUpRow() {
   const name = `ghadipala-backup-${isoDate(useAlmanac().calendar.toBs(useStartDay()))}.json`;
   const warn = (message: string) => toast({ message, tone: 'error' });
 
-  async function backUp() {
+  const { sharing } = runtime.services;
+
+  async function handOver(content: string, to: Destination) {
+    const file = { name, mimeType: 'application/json', content };
+    if (to === 'share') await sharing.saveFile(file);
+    else if (await sharing.saveToFolder?.(file)) toast({ message: t.savedToFolder });
+  }
+
+  async function backUp(to: Destination) {
     const backup = await makeBackup(runtime).catch(() => undefined);
     if (!backup) return warn(t.notRead);
     const { text, unreadable } = backup;
-    if (text) await runtime.services.sharing.saveFile({ name, mimeType: 'application/json', content: text });
+    if (text) await handOver(text, to);
     if (unreadable > 0) warn(t.leftBehind(formatterOf(runtime).number(unreadable)));
     else if (!text) toast({ message: t.nothingToSave });
   }
 
   const { start } = useAction(backUp, t.fileNotSaved);
-  return <Row icon="download-outline" title={t.backUp} detail={t.backUpHint} onPress={() => start()} />;
+  return (
+    <>
+      <Row icon="download-outline" title={t.backUp} detail={t.backUpHint} onPress={() => start('share')} />
+      {sharing.saveToFolder && <Row icon="save-outline" title={t.toFolder} onPress={() => start('folder')} />}
+    </>
+  );
 }
 
 interface OpenedBackup {

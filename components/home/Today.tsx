@@ -1,5 +1,6 @@
 import { SwasthaniCard } from '@/components/karmakanda/swasthani/SwasthaniCard';
 import { PatroCards } from '@/components/patro/PatroCards';
+import { FellDueCard } from '@/components/ringing/FellDueCard';
 import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import type { DayNumber } from '@/core/dates/types';
@@ -43,6 +44,9 @@ export function Today({ today }: { today: DayNumber }) {
     <>
       {festival ? <FestivalHero day={day} kept={festival} /> : <SkyHero day={day} />}
       <NepalDate today={today} />
+      <Later>
+        <FellDueCard />
+      </Later>
       {!welcomed && <FirstRunCard />}
       {!festival && <TodayOccasions day={day} />}
       {isWide ? <TodayPanchanga day={day} /> : <WeekStrip today={day} />}

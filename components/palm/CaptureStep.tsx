@@ -21,7 +21,8 @@ interface CaptureStepProps {
 
 export function CaptureStep({ hand, status, send }: CaptureStepProps) {
   const t = useStrings(palmStrings);
-  const { openSettings } = useServices().system;
+  const { system, photos } = useServices();
+  const { openSettings } = system;
   const [lastSource, setLastSource] = useState<PhotoSource>();
   const buttonFor = (source: PhotoSource) => ({
     label: t[source],
@@ -50,6 +51,7 @@ export function CaptureStep({ hand, status, send }: CaptureStepProps) {
         value={hand}
         onChange={(chosen) => send({ type: 'choose', hand: chosen })}
       />
+      {photos.hasRecovered() && <Button variant="primary" {...buttonFor('recovered')} className="" />}
       <Card className="gap-3">
         <HandDrawing framed hand={hand} height={236} />
         <Text tone="soft" className="text-center">

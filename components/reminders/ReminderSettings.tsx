@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { RingingRow } from '@/components/ringing/RingingRow';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Row, SwitchRow } from '@/components/ui/Rows';
 import { isoDate, isoTime } from '@/core/dates/iso';
@@ -82,6 +83,7 @@ export function ReminderSettings() {
             onPress={() => setPicking(true)}
           />
         )}
+        <RingingRow />
         {!failed && <ExportRow />}
       </RowsCard>
       {(morning.enabled || major) && <PermissionBanner needed />}

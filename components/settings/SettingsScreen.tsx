@@ -1,8 +1,10 @@
 import { BackupSettings } from '@/components/backup/BackupSettings';
 import { PackSettings } from '@/components/packs/PackSettings';
 import { GhadiPalaSetting } from '@/components/patro/GhadiPalaSetting';
+import { PhoneCalendarSettings } from '@/components/phone-calendar/PhoneCalendarSettings';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { Screen } from '@/components/shell/Screen';
+import { WidgetSettings } from '@/components/widgets/WidgetSettings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { AboutSettings } from './AboutSettings';
@@ -19,6 +21,8 @@ export function SettingsScreen() {
       <AppearanceSettings />
       <PlaceSettings />
       <ReminderSettings />
+      <PhoneCalendarSettings />
+      <WidgetSettings />
       <BackupSettings />
       <PackSettings />
       <AboutSettings />

@@ -15,6 +15,7 @@ import { RuntimeContext } from '@/lib/runtime/runtime';
 import { useStartedRuntime } from '@/lib/startup/use-started-runtime';
 import { useLayout } from '@/lib/theme/use-theme';
 import { CrashScreen } from './CrashScreen';
+import { PhoneKeeper } from './PhoneKeeper';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 import { Themed } from './Themed';
@@ -28,6 +29,7 @@ function BackgroundWork() {
       <ReminderScheduler />
       <PackWatcher />
       <PhotoSweeper />
+      <PhoneKeeper />
     </>
   );
 }

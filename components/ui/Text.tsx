@@ -1,6 +1,7 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 import { useEnlarged } from '@/lib/theme/text-size';
+import { FittedText } from './FittedText';
 
 const inBrowser = Platform.OS === 'web';
 
@@ -54,11 +55,6 @@ export function Text({ variant = 'body', tone = 'ink', level, fit, className, ..
     className: classes('max-w-full', VARIANTS[variant], TONES[tone], className),
     ...props,
   });
-  return (
-    <NativeText
-      {...(level && { role: 'heading', 'aria-level': level })}
-      {...(fit && !inBrowser && { numberOfLines: 1, adjustsFontSizeToFit: true })}
-      {...sized}
-    />
-  );
+  const Drawn = fit && !inBrowser ? FittedText : NativeText;
+  return <Drawn {...(level && { role: 'heading', 'aria-level': level })} {...sized} />;
 }

@@ -4,6 +4,8 @@ export const backupStrings = defineStrings({
   en: {
     title: 'Backup',
     backUp: 'Back up your data',
+    toFolder: 'Back up to a folder on this phone',
+    savedToFolder: 'The backup is in that folder.',
     backUpHint: 'All that you made here, in a file to keep or take to a new phone. Palm photos are left out.',
     nothingToSave: 'There is nothing to back up yet.',
     notRead: 'This device’s storage could not be read, so no backup was made. Try again.',
@@ -36,6 +38,8 @@ export const backupStrings = defineStrings({
   ne: {
     title: 'ब्याकअप',
     backUp: 'डेटा ब्याकअप गर्नुहोस्',
+    toFolder: 'यही फोनको फोल्डरमा ब्याकअप राख्नुहोस्',
+    savedToFolder: 'ब्याकअप त्यो फोल्डरमा राखियो।',
     backUpHint: 'तपाईंले यहाँ राखेका सबै कुरा, साँच्न वा नयाँ फोनमा लैजान मिल्ने फाइलमा। हत्केलाका फोटो यसमा पर्दैनन्।',
     nothingToSave: 'ब्याकअप गर्न अहिले केही छैन।',
     notRead: 'यो उपकरणको भण्डारण पढ्न नसकिएकाले ब्याकअप बनेन। फेरि प्रयास गर्नुहोस्।',

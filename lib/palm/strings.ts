@@ -7,7 +7,7 @@ export const palmStrings = defineStrings({
     intro: 'See the lines of your own palm',
     consent: 'Your photo is sent to our server for analysis and is not kept there.',
     staysHere:
-      'Its location and camera details are removed first. A reading that you save stays on this device.',
+      'Its location and camera details are removed first. A reading that you save is kept on this device, and in the phone’s own backup if that is on.',
     tradition: 'Palmistry is a tradition, not a science. Do not base decisions on it.',
     traditionBadge: 'A tradition, not a science',
     method:
@@ -19,6 +19,7 @@ export const palmStrings = defineStrings({
       'Hold your hand flat with the palm to the camera and the fingers apart. Fit the whole hand in, in good light.',
     camera: 'Camera',
     gallery: 'Gallery',
+    recovered: 'Use the photo you just took',
     cameraDenied: 'The camera is not allowed. You can still pick a photo from the gallery.',
     openSettings: 'Open settings',
     unreadable: 'That photo could not be opened. Try another.',
@@ -98,7 +99,8 @@ export const palmStrings = defineStrings({
   ne: {
     intro: 'आफ्नै हत्केलाका रेखा हेर्नुहोस्',
     consent: 'तपाईंको फोटो विश्लेषणका लागि हाम्रो सर्भरमा पठाइन्छ, तर त्यहाँ राखिँदैन।',
-    staysHere: 'पठाउनुअघि फोटोबाट स्थान र क्यामेराको विवरण हटाइन्छ। सुरक्षित गरेको फलादेश यही उपकरणमा मात्र रहन्छ।',
+    staysHere:
+      'पठाउनुअघि फोटोबाट स्थान र क्यामेराको विवरण हटाइन्छ। सुरक्षित गरेको फलादेश यही उपकरणमा, र फोनको आफ्नै ब्याकअप खुला भए त्यसमा पनि रहन्छ।',
     tradition: 'हस्तरेखा परम्परा हो, विज्ञान होइन। यसकै भरमा निर्णय नगर्नुहोस्।',
     traditionBadge: 'परम्परा हो, विज्ञान होइन',
     method: 'फलादेशमा फोटोबाट प्रस्ट छुट्टिने लक्षण मात्र भनिन्छ। आयु वा स्वास्थ्यबारे केही भनिँदैन।',
@@ -108,6 +110,7 @@ export const palmStrings = defineStrings({
     howToHold: 'औंला फिँजाएर हत्केला सीधा क्यामेरातिर फर्काउनुहोस्। राम्रो उज्यालोमा पूरै हात आउने गरी खिच्नुहोस्।',
     camera: 'क्यामेरा',
     gallery: 'ग्यालरी',
+    recovered: 'भर्खर खिचेको फोटो प्रयोग गर्नुहोस्',
     cameraDenied: 'क्यामेरा चलाउने अनुमति छैन। ग्यालरीबाट भने फोटो छान्न सक्नुहुन्छ।',
     openSettings: 'सेटिङ खोल्नुहोस्',
     unreadable: 'त्यो फोटो खोल्न सकिएन। अर्को छान्नुहोस्।',

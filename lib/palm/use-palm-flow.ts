@@ -15,6 +15,12 @@ const machineOf = perRuntime((runtime) =>
 /** One run of the palm machine. Leaving the screen cancels its upload and removes its photo. */
 export function usePalmFlow() {
   const runtime = useRuntime();
-  useEffect(() => () => discardPhotos(runtime.services, historyOf(runtime)), [runtime]);
+  useEffect(
+    () => () => {
+      runtime.services.photos.forgetRecovered();
+      discardPhotos(runtime.services, historyOf(runtime));
+    },
+    [runtime],
+  );
   return useMachine(machineOf(runtime));
 }

@@ -1,4 +1,4 @@
-import { addDays, MINUTE_MS } from '@/core/dates/types';
+import { addDays, MINUTE_MS, type DayNumber } from '@/core/dates/types';
 import { writeIcs, type IcsEvent } from '@/core/files/ics';
 import { earliestDay, eventInstant, isAhead, ringOf, ringsOn, type Present } from '@/core/reminders/agenda';
 import { isProvisional, occurrencesBetween } from '@/core/reminders/occurrences';
@@ -11,13 +11,13 @@ import { headline, joined, repeatLabel, yearsLabel } from './wording';
 
 export const YEARS_EXPORTED = 10;
 
-/** The reminders' coming dates as an .ics file, or undefined if they have none. */
-export function remindersAsIcs(reminders: readonly Reminder[], present: Present, f: Formatter) {
+/** The reminders' dates in the coming `days`, in words for another calendar. */
+export function reminderEvents(reminders: readonly Reminder[], present: Present, days: number, f: Formatter) {
   const { almanac, now, zone } = present;
   const t = reminderStrings[f.language];
   const from = earliestDay(now);
-  const to = addDays(from, YEARS_EXPORTED * 366);
-  const events: IcsEvent[] = [];
+  const to = addDays(from, days);
+  const events: (IcsEvent & { day: DayNumber })[] = [];
   for (const reminder of reminders) {
     for (const occurrence of occurrencesBetween(present, reminder, from, to)) {
       const { day } = occurrence;
@@ -32,6 +32,7 @@ export function remindersAsIcs(reminders: readonly Reminder[], present: Present,
       );
       events.push({
         id: occurrenceId(reminder, occurrence),
+        day,
         title: headline(item, f),
         description: reminder.note ? `${about}\n${reminder.note}` : about,
         ...(ringsOn(reminder, occurrence)
@@ -40,5 +41,12 @@ export function remindersAsIcs(reminders: readonly Reminder[], present: Present,
       });
     }
   }
-  return events.length > 0 ? writeIcs({ name: t.channels.reminders, now, events }) : undefined;
+  return events;
+}
+
+/** The reminders' coming dates as an .ics file, or undefined if they have none. */
+export function remindersAsIcs(reminders: readonly Reminder[], present: Present, f: Formatter) {
+  const events = reminderEvents(reminders, present, YEARS_EXPORTED * 366, f);
+  const name = reminderStrings[f.language].channels.reminders;
+  return events.length > 0 ? writeIcs({ name, now: present.now, events }) : undefined;
 }

@@ -7,7 +7,7 @@ import { reviewDates } from '@/core/reminders/shifts';
 import { dayContextOf } from '@/lib/day/context';
 import { formatterOf } from '@/lib/i18n/use-i18n';
 import type { Runtime } from '@/lib/runtime/runtime';
-import type { Notice, Notifications } from '@/lib/services/notifications';
+import { TEST_NOTICE_ID, type Notice, type Notifications } from '@/lib/services/notifications';
 
 import { morningNotice, ringNotice } from './notices';
 import { expectedDatesOf, morningOf } from './records';
@@ -69,12 +69,13 @@ export async function reconcile(runtime: Runtime): Promise<void> {
     morning.loaded,
     dayContext.loaded,
     reviewExpectedDates(runtime),
+    notifications.dismissOldMornings?.().catch(() => undefined),
   ]);
 
   const now = clock.now();
   const isLeftAlone = ({ id, at }: Notice) =>
     at > now
-      ? unreadableIds.some((owner) => id.startsWith(notificationIdOf(owner)))
+      ? id === TEST_NOTICE_ID || unreadableIds.some((owner) => id.startsWith(notificationIdOf(owner)))
       : at > now - LATEST_DELIVERY_MS &&
         reminders.some(({ notificationId }) => id.startsWith(notificationId));
   const managed = pending.filter((notice) => !isLeftAlone(notice));
@@ -89,7 +90,9 @@ export async function reconcile(runtime: Runtime): Promise<void> {
   const f = formatterOf(runtime);
   const done = await makePending(notifications, managed, [
     ...rings.map((ring) => ringNotice(ring, dayContext.store.getState(), f)),
-    ...mornings.map((next) => morningNotice(next, dayContext.store.getState(), f)),
+    ...mornings
+      .slice(0, notifications.mostMornings)
+      .map((next) => morningNotice(next, dayContext.store.getState(), f)),
   ]);
 
   const last = rings[room - 1]?.at;

@@ -17,11 +17,24 @@ export interface Notice {
   readonly channel: NoticeChannel;
 }
 
+/** The user's test, which belongs to no reminder. */
+export const TEST_NOTICE_ID = 'test';
+
+export type SettingsPage = 'app' | 'notifications' | 'channel' | 'battery';
+
 export interface Notifications {
   /** A browser can notify only while the page is open. */
   readonly reach: 'always' | 'while-open';
   /** How many notifications the system keeps waiting. */
   readonly limit: number;
+  /** How many morning notifications may wait, where those on show would crowd out a reminder. */
+  readonly mostMornings?: number;
+  /** Takes away every morning notification on show but the latest. */
+  dismissOldMornings?(): Promise<void>;
+  /** How the user has set reminders to come, apart from the permission. A browser does not tell. */
+  loudness?(): Promise<'loud' | 'silent' | 'off'>;
+  /** Opens a page of the system's settings. Missing in a browser. */
+  openSettings?: (page: SettingsPage) => Promise<void>;
   /** Comes before `requestPermission`: Android 13 shows no prompt until a channel exists. */
   nameChannels(names: Record<NoticeChannel, string>): Promise<void>;
   permission(): Promise<NotificationPermission>;

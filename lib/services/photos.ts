@@ -1,4 +1,5 @@
-export type PhotoSource = 'camera' | 'gallery';
+/** `recovered` is the photo that `recover` found. */
+export type PhotoSource = 'camera' | 'gallery' | 'recovered';
 
 /** A temporary, upright JPEG that holds pixels and no metadata. */
 export interface Photo {
@@ -15,6 +16,11 @@ export type PickedPhoto =
 export interface Photos {
   /** Shrinks the user's photo to at most `longestEdge` pixels. Rejects if it cannot be opened as a picture. */
   pick(source: PhotoSource, longestEdge: number): Promise<PickedPhoto>;
+  /** Android may kill the app behind the camera. At the next start this looks for the photo that was taken. */
+  recover(): Promise<void>;
+  /** That photo waits, safe from `discardAll`, until one is picked or `forgetRecovered` is called. */
+  hasRecovered(): boolean;
+  forgetRecovered(): void;
   /** Removes every temporary photo, including any left by a run that was killed. */
   discardAll(): Promise<void>;
 }

@@ -5,12 +5,14 @@ import type { FilePicker } from './file-picker';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PackTrust } from './pack-trust';
+import type { PhoneCalendar } from './phone-calendar';
 import type { Photos } from './photos';
 import type { Pictures } from './pictures';
 import type { Printer } from './printer';
 import type { Sharing } from './sharing';
 import type { FileStore, KeyValueStorage } from './storage';
 import type { Clock, System } from './system';
+import type { Widgets } from './widgets';
 
 /** All that the app needs from outside itself. An entry point or a test hands it in. */
 export interface Services {
@@ -28,6 +30,9 @@ export interface Services {
   readonly network: Network;
   readonly api: Api;
   readonly packTrust: PackTrust;
+  /** These two are missing in a browser and in Expo Go. */
+  readonly widgets?: Widgets;
+  readonly phoneCalendar?: PhoneCalendar;
 }
 
 export const ServicesContext = createContext<Services | undefined>(undefined);

@@ -11,6 +11,8 @@ export interface Sharing {
   shareText(text: string): Promise<'shared' | 'copied'>;
   /** The share sheet on a phone, a download in a browser. */
   saveFile(file: FileToSave): Promise<void>;
+  /** On Android, whose share sheet need not offer the phone's own storage. False if the user backs out. */
+  saveToFolder?: (file: FileToSave) => Promise<boolean>;
   /** Deletes the copy that `saveFile` leaves in the app's cache. */
   forgetSavedFiles(): Promise<void>;
 }

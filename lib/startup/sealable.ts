@@ -16,7 +16,7 @@ export function sealable(services: Services): { services: Services; seal(): Prom
       await pending.finally(() => running.delete(pending));
     };
 
-  const { storage, files, notifications } = services;
+  const { storage, files, notifications, phoneCalendar } = services;
   return {
     services: {
       ...services,
@@ -32,6 +32,10 @@ export function sealable(services: Services): { services: Services; seal(): Prom
         multiRemove: guard((keys) => storage.multiRemove(keys)),
       },
       notifications: { ...notifications, schedule: guard((notice) => notifications.schedule(notice)) },
+      phoneCalendar: phoneCalendar && {
+        ...phoneCalendar,
+        keep: guard((events) => phoneCalendar.keep(events)),
+      },
       files: {
         ...files,
         writeText: guard((name, text) => files.writeText(name, text)),

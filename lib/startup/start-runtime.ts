@@ -9,7 +9,10 @@ import type { Runtime, Toast } from '@/lib/runtime/runtime';
 import { openRecords } from '@/lib/storage/records';
 import { sealable } from './sealable';
 
-async function erase({ storage, files, sharing, notifications, photos }: Services): Promise<boolean> {
+async function erase(services: Services): Promise<boolean> {
+  const { storage, files, sharing, notifications, photos, phoneCalendar } = services;
+  // This comes first, since storage holds the calendar's id.
+  const calendar = await Promise.allSettled([phoneCalendar?.remove()]);
   const outcomes = await Promise.allSettled([
     notifications.cancelAll(),
     sharing.forgetSavedFiles(),
@@ -17,7 +20,7 @@ async function erase({ storage, files, sharing, notifications, photos }: Service
     storage.getAllKeys().then((keys) => (keys.length > 0 ? storage.multiRemove(keys) : undefined)),
     files.list().then((names) => Promise.all(names.map((name) => files.remove(name)))),
   ]);
-  return outcomes.every(({ status }) => status === 'fulfilled');
+  return [...calendar, ...outcomes].every(({ status }) => status === 'fulfilled');
 }
 
 function announce(runtime: Runtime, key: 'notSaved' | 'erased' | 'notErased', tone?: Toast['tone']) {

@@ -53,7 +53,9 @@ test('iOS asks for the calendar, the camera, one photo and the location in use, 
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
-  expect(ios.entitlements).toEqual({});
+  expect(ios.entitlements).toEqual({
+    'com.apple.security.application-groups': ['group.app.ghadipala.patro'],
+  });
   for (const key of asked) {
     expect(config.locales.en.ios[key]).toBe(ios.infoPlist[key]);
     expect(config.locales.ne.ios[key]).toContain('घडीपला');
@@ -68,7 +70,7 @@ test('both stores have an id and their pictures', () => {
   expect(config.android.package).toMatch(/^(\w+\.){2}\w+$/);
   expect(config.ios.bundleIdentifier).toBe(config.android.package);
   const pictures = new Set(JSON.stringify({ ...config, _internal: null }).match(/\.\/[\w/-]+\.png/g));
-  expect(pictures.size).toBe(6);
+  expect(pictures.size).toBe(9);
   expect([...pictures].filter((file) => !existsSync(file))).toEqual([]);
 });
 

@@ -8,7 +8,14 @@ export function createPhotosStandIn() {
     next: 'picked' as 'picked' | 'cancelled' | 'unreadable',
     temporary: new Set<string>(),
 
+    /** Set it to have Android hand over a photo at the next start. */
+    leftByCamera: false,
+    recover: async () => undefined,
+    hasRecovered: () => photos.leftByCamera,
+    forgetRecovered: () => void (photos.leftByCamera = false),
+
     async pick(source, longestEdge) {
+      photos.leftByCamera = false;
       if (source === 'camera' && !photos.cameraAllowed) return { kind: 'camera-denied' };
       if (photos.next === 'cancelled') return { kind: 'cancelled' };
       if (photos.next === 'unreadable') throw new Error('Not a picture');

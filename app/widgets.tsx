@@ -1,0 +1,1 @@
+export { WidgetsScreen as default } from '@/components/widgets/WidgetsScreen';

@@ -1,0 +1,70 @@
+import type { Festival } from '@/core/almanac/festivals/types';
+import { dayAfter, type Day } from '@/core/day/day';
+import { isMain } from '@/core/day/festivals';
+import { dayOffOf } from '@/core/day/holidays';
+import { keptFestivals, nextKeptWhere } from '@/core/day/kept';
+import { emblemOf } from '@/lib/art/festival-motif';
+import { tithiWords } from '@/lib/day/words/tithi';
+import type { Formatter } from '@/lib/i18n/formatter';
+import { faceStrings } from './face-strings';
+
+/** The highest festival that is kept on the day where the user is. */
+export const festivalOn = (day: Day) =>
+  keptFestivals(day).find(({ festival, cityDay }) => cityDay === day.number && isMain(festival))?.festival;
+
+/** Its name in full, then any short form. */
+export const namesOf = ({ name, shortName }: Festival, f: Formatter) =>
+  (shortName ? [name, shortName] : [name]).map(f.name);
+
+export function motifFor(festival: Parameters<typeof emblemOf>[0]) {
+  const emblem = emblemOf(festival);
+  return emblem === 'moon' ? undefined : emblem;
+}
+
+/** "Shukla Dwitiya": the day's own tithi, as a patro prints it. */
+export function tithiName(day: Day, f: Formatter) {
+  const { paksha, names } = tithiWords(day, f);
+  return `${paksha} ${names[0]}`;
+}
+
+export interface Coming {
+  names: string[];
+  motif?: string;
+  when: string;
+}
+
+/** Today's or the next major festival, on the day that the user's city keeps it. */
+export function nextFestival(day: Day, f: Formatter): Coming | undefined {
+  const kept = nextKeptWhere(
+    day,
+    day.number,
+    ({ rank }) => rank === 'major',
+    ({ cityDay }) => cityDay >= day.number,
+  );
+  if (!kept) return undefined;
+  const { festival, cityDay, differs } = kept;
+  // The grid keeps Nepal's day, so a day that differs from it says whose it is.
+  const detail = differs && day.city ? f.name(day.city.name) : f.weekday(cityDay);
+  return {
+    names: namesOf(festival, f),
+    motif: motifFor(festival),
+    when: `${f.daysAway(cityDay - day.number)} · ${detail}`,
+  };
+}
+
+/** The first public holiday that the user has off, while a weekday's name is enough to place it. */
+export function holidayThisWeek(today: Day, f: Formatter): Coming | undefined {
+  const t = faceStrings[f.language];
+  for (let ahead = 0; ahead < 7; ahead++) {
+    const day = dayAfter(today, ahead);
+    const holiday = day && dayOffOf(day).kept[0];
+    if (!holiday) continue;
+    const weekday = ahead === 0 ? f.daysAway(0) : f.weekday(day.number);
+    return {
+      names: [f.name(holiday.name)],
+      motif: holiday.festivalId ? motifFor({ id: holiday.festivalId }) : undefined,
+      when: holiday.basis === 'expected' ? t.likelyOff(weekday) : t.off(weekday),
+    };
+  }
+  return undefined;
+}
