@@ -17,7 +17,12 @@ test.each([
   ['2085-07-15', modernSun, sunLongitude],
 ])('the Sun of %s follows the method of its year', (date, ownMethod, otherMethod) => {
   const day = bundled.calendar.dayOfIso(date);
-  const [{ start, end, longitude }] = stretchesOf(modernFrom2085, day, daylightOf(bundled.panchanga, day), KATHMANDU);
+  const [{ start, end, longitude }] = stretchesOf(
+    modernFrom2085,
+    day,
+    daylightOf(bundled.panchanga, day),
+    KATHMANDU,
+  );
   expect(longitude('sun')).toBeCloseTo(ownMethod((start + end) / 2), 6);
   expect(longitude('sun')).not.toBeCloseTo(otherMethod((start + end) / 2), 1);
 });

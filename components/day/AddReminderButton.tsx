@@ -8,9 +8,10 @@ import { MARKED_RITES } from '@/core/almanac/muhurat/types';
 import { isoDate } from '@/core/dates/iso';
 import type { Day } from '@/core/day/day';
 import { muhuratsOf } from '@/core/day/muhurats';
-import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useStrings } from '@/lib/i18n/use-i18n';
 import { muhuratStrings } from '@/lib/muhurat/strings';
-import { reminderLink, reminderTitle } from '@/lib/muhurat/wording';
+import { useAtVenue, useVenue } from '@/lib/muhurat/venue';
+import { nextWindow, reminderLink, reminderTitle } from '@/lib/muhurat/wording';
 import { useServices } from '@/lib/runtime/runtime';
 
 /**
@@ -19,11 +20,18 @@ import { useServices } from '@/lib/runtime/runtime';
  */
 export function AddReminderButton({ day, ...look }: { day: Day; label: string; className: string }) {
   const t = useStrings(muhuratStrings);
-  const f = useFormat();
+  const venue = useVenue();
+  const { calendar } = day.almanac;
   const { clock } = useServices();
   const link = useLocalSearchParams();
   const [asking, setAsking] = useState(false);
-  const muhurats = muhuratsOf(day);
+  const { atVenue, retry } = useAtVenue(muhuratsOf(day).length > 0);
+  const muhurats = atVenue
+    ? muhuratsOf(day)
+        .map(atVenue)
+        .filter(({ windows }) => windows.length > 0)
+    : [];
+  const isLoading = muhuratsOf(day).length > 0 && !atVenue && !retry;
   const marked = muhurats.filter(({ rite }) => MARKED_RITES.includes(rite));
   const plainReminder = `/reminder/new?date=${isoDate(day.date)}`;
 
@@ -34,14 +42,14 @@ export function AddReminderButton({ day, ...look }: { day: Day; label: string; c
 
   function add() {
     const meant = muhurats.find(({ rite }) => rite === link.muhurat);
-    if (meant) open(reminderLink(meant, clock.now(), f));
+    if (meant) open(reminderLink(meant, nextWindow(meant, clock.now()), venue, calendar));
     else if (marked.length > 0) setAsking(true);
     else open(plainReminder);
   }
 
   return (
     <>
-      <Button variant="primary" icon="add-outline" onPress={add} {...look} />
+      <Button variant="primary" icon="add-outline" busy={isLoading} onPress={add} {...look} />
       <Sheet
         visible={asking}
         title={t.remindOfWhat}
@@ -54,9 +62,9 @@ export function AddReminderButton({ day, ...look }: { day: Day; label: string; c
               <Row
                 key={`${muhurat.id} ${window.start}`}
                 icon="time-outline"
-                title={reminderTitle(muhurat, f)}
-                detail={f.timeRange(window, day.number)}
-                onPress={() => open(reminderLink(muhurat, window.start, f))}
+                title={reminderTitle(muhurat, venue)}
+                detail={venue.f.timeRange(window, day.number)}
+                onPress={() => open(reminderLink(muhurat, window, venue, calendar))}
               />
             )),
           )}

@@ -9,6 +9,7 @@ import { polarNote } from '@/lib/day/words/both-days';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { muhuratStrings } from '@/lib/muhurat/strings';
+import { useVenue } from '@/lib/muhurat/venue';
 import { calculatedNote } from '@/lib/muhurat/wording';
 
 /** Day Detail's one badge, which holds every caveat about the day. */
@@ -17,6 +18,7 @@ export function DayBadge({ day }: { day: Day }) {
   const { timesIn } = useStrings(dayStrings);
   const { possibleDayNote } = useStrings(muhuratStrings);
   const f = useFormat();
+  const venue = useVenue();
   const { year } = day.date;
   const holidays = holidaysOf(day);
   const muhurats = muhuratsOf(day);
@@ -26,7 +28,7 @@ export function DayBadge({ day }: { day: Day }) {
     polarNote(day, keptFestivals(day), f),
     holidays.some(({ basis }) => basis === 'expected') && t.noticeNotOut(f.number(year)),
     ...holidays.map(({ name, basis }) => basis === 'reported' && `${t.reported}: ${f.name(name)}`),
-    muhurats.length > 0 && calculatedNote(f),
+    muhurats.length > 0 && calculatedNote(venue),
     muhurats.some(({ standing }) => standing === 'possible') && possibleDayNote,
   ];
   return <SourceBadge year={year} notes={notes} />;

@@ -1,59 +1,31 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { RiteLink } from '@/components/karmakanda/RiteLink';
+import { AwaitingTown } from '@/components/muhurat/AwaitingTown';
+import { ReasonsSheet } from '@/components/muhurat/ReasonsSheet';
 import { RemindButton } from '@/components/muhurat/RemindButton';
-import { RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { LeadingBox } from '@/components/ui/LeadingBox';
 import { Row } from '@/components/ui/Rows';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { CEREMONY_NAMES, windowReason } from '@/core/almanac/muhurat/names';
+import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import type { Muhurat } from '@/core/almanac/muhurat/types';
-import { dayStrings } from '@/lib/day/strings';
-import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useStrings } from '@/lib/i18n/use-i18n';
 import { muhuratStrings } from '@/lib/muhurat/strings';
-import { calculatedNote, relaxedNote, reminderLink, reminderTitle } from '@/lib/muhurat/wording';
+import { useAtVenue, useVenue } from '@/lib/muhurat/venue';
 
-/** Each window with its reason and a way to a reminder for it, then what the times rest on. */
-function Reasons({ muhurat, onLeave }: { muhurat: Muhurat; onLeave(): void }) {
-  const { tapAWindow } = useStrings(dayStrings);
-  const { possibleDayNote } = useStrings(muhuratStrings);
-  const f = useFormat();
-  const caution = [muhurat.standing === 'possible' && possibleDayNote, relaxedNote(muhurat, f)]
-    .filter(Boolean)
-    .join(' ');
-  return (
-    <>
-      <RowsCard>
-        {muhurat.windows.map((window) => (
-          <Row
-            key={window.start}
-            title={f.timeRange(window, muhurat.day)}
-            detail={windowReason(muhurat.rite, window, f.language)}
-            trailing={<Icon name="notifications-outline" tone="brand" />}
-            onPress={() => {
-              onLeave();
-              router.navigate(reminderLink(muhurat, window.start, f));
-            }}
-          />
-        ))}
-      </RowsCard>
-      {!!caution && <Text tone="saffron">{caution}</Text>}
-      <Text variant="caption" tone="soft">{`${tapAWindow} ${calculatedNote(f)}`}</Text>
-      <RiteLink ceremony={muhurat.rite} onOpen={onLeave} />
-    </>
-  );
-}
-
-/** A ceremony's good times on a day, with its own bell. A possible day keeps its label. */
-export function MuhuratRow({ muhurat }: { muhurat: Muhurat }) {
+/** A ceremony's good times on a day, in the town where it is held. A possible day keeps its label. */
+export function MuhuratRow({ muhurat: listed }: { muhurat: Muhurat }) {
   const t = useStrings(muhuratStrings);
-  const f = useFormat();
+  const { f, name, needsNaming, isOnUsersClock } = useVenue();
+  const { atVenue, retry } = useAtVenue();
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  if (!atVenue) return <AwaitingTown retry={retry} blocks={['m-3 h-10']} />;
+
+  const muhurat = atVenue(listed);
   const possible = muhurat.standing === 'possible';
+  const times = muhurat.windows.map((window) => f.timeRange(window, muhurat.day));
+  const place = isOnUsersClock ? `(${name})` : `(${name}, ${f.zoneLabel})`;
+  const details = times.length === 0 ? [t.noWindow(name)] : needsNaming ? [...times, place] : times;
   return (
     <View className="flex-row items-center pr-1">
       <Row
@@ -73,17 +45,15 @@ export function MuhuratRow({ muhurat }: { muhurat: Muhurat }) {
               {t.possibleDay}
             </Text>
           )}
-          {muhurat.windows.map((window) => (
-            <Text key={window.start} variant="caption" tone="soft">
-              {f.timeRange(window, muhurat.day)}
+          {details.map((detail) => (
+            <Text key={detail} variant="caption" tone="soft">
+              {detail}
             </Text>
           ))}
         </View>
       </Row>
       <RemindButton muhurat={muhurat} />
-      <Sheet visible={open} title={reminderTitle(muhurat, f)} onClose={close}>
-        <Reasons muhurat={muhurat} onLeave={close} />
-      </Sheet>
+      <ReasonsSheet muhurat={muhurat} visible={open} onClose={() => setOpen(false)} />
     </View>
   );
 }

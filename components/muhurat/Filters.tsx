@@ -1,98 +1,93 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Chip, ChoiceChips } from '@/components/ui/Choices';
+import { Chip, PickerChip } from '@/components/ui/Choices';
 import { DateSheet } from '@/components/ui/date-sheet/DateSheet';
 import { Text } from '@/components/ui/Text';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
-import { CHILDREN } from '@/core/almanac/muhurat/pasni';
-import { OTHER_RITES, type Ceremony } from '@/core/almanac/muhurat/types';
+import type { FeedingMonth } from '@/core/almanac/muhurat/pasni';
+import { CEREMONIES, OTHER_RITES, type Ceremony } from '@/core/almanac/muhurat/types';
+import { bsDate, latest } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { useShortlist } from '@/lib/muhurat/shortlist';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import type { Finder } from '@/lib/muhurat/use-finder';
-import { useStartDay } from '@/lib/time/use-time';
+import type { Party } from '@/lib/muhurat/use-party';
+import { useToday } from '@/lib/time/use-time';
+import { PartyChip } from './PartyChip';
 
-function BirthChip({ finder: { baby, chooseBaby } }: { finder: Finder }) {
+export const showYear = (year: number) => router.setParams({ year: `${year}` });
+
+/** How much of the row stays in view before the chip that a link chose. */
+const CHIP_LEAD = 170;
+
+export function CeremonyChips({ ceremony }: { ceremony: Ceremony | undefined }) {
   const t = useStrings(muhuratStrings);
   const f = useFormat();
-  const { calendar } = useAlmanac();
-  const startDay = useStartDay();
-  const [open, setOpen] = useState(false);
+  const row = useRef<ScrollView>(null);
   return (
-    <>
-      <Chip
-        label={baby ? t.born(f.bs(baby.birth)) : t.birthDate}
-        icon={baby ? 'close-outline' : 'happy-outline'}
-        selected={!!baby}
-        onPress={() => (baby ? chooseBaby(undefined) : setOpen(true))}
-      />
-      <DateSheet
-        visible={open}
-        mode="day"
-        title={t.birthDate}
-        value={calendar.toBs(startDay)}
-        onDone={(date) => chooseBaby({ birth: calendar.toDay(date), child: 'boy' })}
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -mb-1 grow-0">
+      <View role="radiogroup" aria-label={t.ceremony} className="flex-row gap-1.5 px-4">
+        {CEREMONIES.map((each) => (
+          <Chip
+            key={each}
+            role="radio"
+            label={f.name(CEREMONY_NAMES[each])}
+            selected={each === ceremony}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (each === ceremony)
+                row.current?.scrollTo({ x: Math.max(0, layout.x - CHIP_LEAD), animated: false });
+            }}
+            onPress={() => router.setParams({ ceremony: each })}
+          />
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
-function FeedingMonths({ finder: { baby, feedingMonths, chooseBaby } }: { finder: Finder }) {
+function FeedingMonths({ months }: { months: readonly FeedingMonth[] }) {
   const t = useStrings(muhuratStrings);
   const f = useFormat();
-  if (!baby || !feedingMonths) return null;
   return (
-    <Card className="gap-2 p-3">
-      <ChoiceChips
-        fill
-        label={t.child}
-        options={CHILDREN.map((value) => ({ value, label: t.children[value] }))}
-        value={baby.child}
-        onChange={(child) => chooseBaby({ ...baby, child })}
-      />
-      <View>
-        {feedingMonths.map(({ nth, firstDay, lastDay }) => (
-          <View key={nth} className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="caption" tone="soft">
-              {t.monthsOfLife[nth]}
-            </Text>
-            <Text variant="caption">{`${f.bsShort(firstDay)} – ${f.bs(lastDay)}`}</Text>
-          </View>
-        ))}
-      </View>
+    <Card className="w-full px-3.5 py-2.5">
+      {months.map(({ nth, firstDay, lastDay }) => (
+        <View key={nth} className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="caption" tone="soft">
+            {t.monthsOfLife[nth]}
+          </Text>
+          <Text variant="caption">{`${f.bsShort(firstDay)} – ${f.bs(lastDay)}`}</Text>
+        </View>
+      ))}
     </Card>
   );
 }
 
-interface FiltersProps {
-  finder: Finder;
-  ceremony: Ceremony | undefined;
-  onOpenShortlist(): void;
-  /** Leads the row of filters. */
-  children: ReactNode;
-}
-
-export function Filters({ finder, ceremony, onOpenShortlist, children }: FiltersProps) {
-  const t = useStrings(muhuratStrings);
+/** The year, the people and, for "Other", the rite. */
+export function Filters({ finder, party }: { finder: Finder; party: Party }) {
+  const common = useStrings(commonStrings);
   const f = useFormat();
-  const starred = useShortlist().length;
+  const { calendar } = useAlmanac();
+  const today = useToday();
+  const [choosingYear, setChoosingYear] = useState(false);
+  const months = party.feedingMonths ?? [];
+
+  function turnToFeedingYear() {
+    const next = months.find(({ lastDay }) => lastDay >= today);
+    const day = next ? latest(next.firstDay, today) : months[0]?.firstDay;
+    if (day !== undefined) showYear(calendar.toBs(day).year);
+  }
+
   return (
-    <>
-      <View className="flex-row flex-wrap gap-2">
-        {children}
-        <Chip
-          label={t.weekends}
-          icon={finder.weekendsOnly ? 'checkmark-outline' : 'funnel-outline'}
-          selected={finder.weekendsOnly}
-          onPress={() => finder.setWeekendsOnly(!finder.weekendsOnly)}
-        />
-        {ceremony === 'pasni' && <BirthChip finder={finder} />}
-        {ceremony === 'other' &&
-          OTHER_RITES.map((rite) => (
+    <View className="flex-row flex-wrap gap-x-1.5 gap-y-2">
+      <PickerChip label={common.year} value={f.number(finder.year)} onPress={() => setChoosingYear(true)} />
+      <PartyChip party={party} onChosen={turnToFeedingYear} />
+      {months.length > 0 && <FeedingMonths months={months} />}
+      {finder.ceremony === 'other' && (
+        <View className="w-full flex-row flex-wrap gap-1.5">
+          {OTHER_RITES.map((rite) => (
             <Chip
               key={rite}
               label={f.name(CEREMONY_NAMES[rite])}
@@ -101,15 +96,15 @@ export function Filters({ finder, ceremony, onOpenShortlist, children }: Filters
               onPress={() => finder.setOtherRite(rite === finder.otherRite ? undefined : rite)}
             />
           ))}
-        {starred > 0 && (
-          <Button
-            icon="star-outline"
-            label={`${t.shortlist} (${f.number(starred)})`}
-            onPress={onOpenShortlist}
-          />
-        )}
-      </View>
-      <FeedingMonths finder={finder} />
-    </>
+        </View>
+      )}
+      <DateSheet
+        visible={choosingYear}
+        mode="year"
+        value={bsDate(finder.year, 1, 1)}
+        onDone={({ year }) => showYear(year)}
+        onClose={() => setChoosingYear(false)}
+      />
+    </View>
   );
 }

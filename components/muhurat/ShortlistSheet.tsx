@@ -9,7 +9,8 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { setShortlisted, useShortlist } from '@/lib/muhurat/shortlist';
 import { muhuratStrings } from '@/lib/muhurat/strings';
-import { shortlistText, subjectOf } from '@/lib/muhurat/wording';
+import { useAtVenue, useVenue } from '@/lib/muhurat/venue';
+import { muhuratMessage, subjectOf } from '@/lib/muhurat/wording';
 import { useRuntime, useToast } from '@/lib/runtime/runtime';
 import { useShareText } from '@/lib/sharing/use-sharing';
 
@@ -20,11 +21,15 @@ export function ShortlistSheet({ visible, onClose }: { visible: boolean; onClose
   const runtime = useRuntime();
   const toast = useToast();
   const shareText = useShareText();
+  const venue = useVenue();
+  const { atVenue } = useAtVenue(visible);
   const entries = useShortlist();
   const muhurats = entries.flatMap(({ muhurat }) => muhurat ?? []);
 
   // The sheet closes afterwards: on iOS, a share sheet goes away with the modal that it was opened from.
-  const share = () => void shareText(shortlistText(muhurats, f)).then(onClose);
+  function share() {
+    if (atVenue) void shareText(muhuratMessage(t.shortlistTitle, muhurats.map(atVenue), venue)).then(onClose);
+  }
 
   function clear() {
     const ids = entries.map(({ id }) => id);
@@ -42,7 +47,7 @@ export function ShortlistSheet({ visible, onClose }: { visible: boolean; onClose
         variant="primary"
         icon="share-social-outline"
         label={common.share}
-        disabled={muhurats.length === 0}
+        disabled={muhurats.length === 0 || !atVenue}
         onPress={share}
       />
       <Button label={common.clear} onPress={clear} />

@@ -1,30 +1,43 @@
 import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Pill } from '@/components/ui/Tiles';
-import { windowReason } from '@/core/almanac/muhurat/names';
-import type { Muhurat } from '@/core/almanac/muhurat/types';
-import { useFormat } from '@/lib/i18n/use-i18n';
-import { relaxedNote } from '@/lib/muhurat/wording';
+import { Touch } from '@/components/ui/Touch';
+import type { HeldMuhurat } from '@/core/muhurat/held';
+import { useStrings } from '@/lib/i18n/use-i18n';
+import { muhuratStrings } from '@/lib/muhurat/strings';
+import { useVenue } from '@/lib/muhurat/venue';
+import { lagnaNames, windowHours } from '@/lib/muhurat/wording';
 
-/** A day's good times, each with its reason, and any rule that was relaxed to find them. */
-export function Windows({ muhurat }: { muhurat: Muhurat }) {
-  const f = useFormat();
-  const relaxed = relaxedNote(muhurat, f);
+/** A day's good times with their lagnas. A tap asks for the reasoning. */
+export function Windows({ muhurat, onPress }: { muhurat: HeldMuhurat; onPress(): void }) {
+  const t = useStrings(muhuratStrings);
+  const { f, name } = useVenue();
   return (
-    <View className="gap-2">
+    <Touch
+      accessibilityHint={t.why}
+      className="min-h-11 grow justify-center rounded-lg bg-well px-2.5 py-1"
+      onPress={onPress}
+    >
       {muhurat.windows.map((window) => (
-        <View key={window.start} className="items-start gap-0.5">
-          <Pill icon="time-outline" label={f.timeRange(window, muhurat.day)} />
-          <Text variant="caption" tone="soft">
-            {windowReason(muhurat.rite, window, f.language)}
+        <View key={window.start} className="min-h-8 flex-row flex-wrap content-center items-center gap-x-2">
+          <Icon
+            name={window.daytime ? 'sunny-outline' : 'moon-outline'}
+            tone={window.daytime ? 'saffron' : 'brand'}
+            size={16}
+          />
+          <Text variant="label" className="shrink pt-0.5">
+            {windowHours(window, muhurat.day, f)}
+          </Text>
+          <Text variant="caption" tone="soft" className="grow pt-0.5 text-right">
+            {lagnaNames(window, f)}
           </Text>
         </View>
       ))}
-      {!!relaxed && (
-        <Text variant="caption" tone="saffron">
-          {relaxed}
+      {muhurat.windows.length === 0 && (
+        <Text variant="caption" tone="soft">
+          {t.noWindow(name)}
         </Text>
       )}
-    </View>
+    </Touch>
   );
 }

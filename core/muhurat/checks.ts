@@ -58,8 +58,13 @@ function grahaCheck(who: Participant, graha: CheckedGraha, signs: readonly numbe
 }
 
 /** A check passes only if it holds all through the window. Tara is left out where the nakshatra is not known. */
-export function checksOf(panchanga: Panchanga, window: MuhuratWindow, people: readonly Participant[]): Check[] {
-  const signsOf = (graha: CheckedGraha) => panchanga.during(`${graha}Sign`, window).map(({ number }) => number);
+export function checksOf(
+  panchanga: Panchanga,
+  window: MuhuratWindow,
+  people: readonly Participant[],
+): Check[] {
+  const signsOf = (graha: CheckedGraha) =>
+    panchanga.during(`${graha}Sign`, window).map(({ number }) => number);
   return people.flatMap((who) => {
     const checks = GRAHAS_OF[who.role].map((graha) => grahaCheck(who, graha, signsOf(graha)));
     const { nakshatra } = who.star;
@@ -71,4 +76,5 @@ export function checksOf(panchanga: Panchanga, window: MuhuratWindow, people: re
   });
 }
 
-export const countPassed = (checks: readonly Check[]) => checks.filter(({ verdict }) => verdict === 'good').length;
+export const countPassed = (checks: readonly Check[]) =>
+  checks.filter(({ verdict }) => verdict === 'good').length;

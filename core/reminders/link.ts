@@ -3,7 +3,7 @@ import { asInstant, DAY_MINUTES, type DayNumber } from '../dates/types';
 import { NEPAL_ZONE, wallClock } from '../dates/zone';
 import type { Present } from './agenda';
 import { blankDraft, startDay, withTithi, type Draft } from './draft';
-import { OWN_REPEATS, referenceSchema, type Reminder } from './reminder';
+import { OWN_REPEATS, referenceSchema, timeSchema, type Reminder } from './reminder';
 import { TITHI_KEY } from './tithi-key';
 
 export const LINK_FIELDS = [
@@ -13,6 +13,8 @@ export const LINK_FIELDS = [
   'date',
   /** An instant in milliseconds, kept in Nepal time. */
   'at',
+  /** "HH:MM" on the user's own clock. */
+  'time',
   /** A festival's id. */
   'festival',
   'repeat',
@@ -46,18 +48,20 @@ function dayOf(link: ReminderLink, present: Present): DayNumber | undefined {
 
 /** Undefined when the link names a date, moment, festival, repeat or tithi that there is not. */
 export function newDraft(link: ReminderLink, present: Present): Draft | undefined {
-  const { title = '', note, festival, tithi, source, person } = link;
+  const { title = '', note, festival, tithi, source, person, time } = link;
   const day = dayOf(link, present);
   const repeat = festival ? 'festival' : OWN_REPEATS.find((each) => each === (link.repeat ?? 'none'));
   const sound = [source, person].every(
     (text) => text === undefined || referenceSchema.safeParse(text).success,
   );
   if (day === undefined || !repeat || !sound || (tithi && !TITHI_KEY.test(tithi))) return undefined;
+  if (time && !timeSchema.safeParse(time).success) return undefined;
 
   const moment = momentOf(link);
   const bsDate = isoDate(present.almanac.calendar.toBs(day));
   return {
     ...withTithi(blankDraft({ bsDate, repeat }, present), tithi || undefined, present.almanac),
+    ...(time && { time, timeChosen: true, leadMinutes: DAY_MINUTES }),
     ...(moment && {
       time: isoTime(moment.minute),
       timeChosen: true,

@@ -35,11 +35,11 @@ export const aboutStrings = defineStrings({
       passages: {
         calendar: {
           heading: 'Calendar and festivals',
-          text: 'Month lengths, festival dates and the figures that we check against were published by Hamro Patro, Nepali Patro, Ratopati and rat32, and by open-source date converters.',
+          text: 'Month lengths, festival dates and the figures that we check against were published by Hamro Patro, Nepali Patro, Ratopati and the Nepali Calendar website (nepalicalendar.rat32.com), and by open-source date converters.',
         },
         muhurats: {
           heading: 'Muhurats and holidays',
-          text: 'Muhurat dates and festival saits come from the Nepal Panchanga Nirnayak Bikas Samiti, Surya Panchanga, Ratopati and rat32. Holidays come from the notices of the Ministry of Home Affairs. None of them has endorsed this app.',
+          text: 'Muhurat dates and festival saits come from the Nepal Panchanga Nirnayak Bikas Samiti, Surya Panchanga, Ratopati and the Nepali Calendar website. Holidays come from the notices of the Ministry of Home Affairs. None of them has endorsed this app.',
         },
         other: {
           heading: 'Other data',
@@ -83,11 +83,11 @@ export const aboutStrings = defineStrings({
       passages: {
         calendar: {
           heading: 'पात्रो र चाडपर्व',
-          text: 'महिनाका दिनको सङ्ख्या, चाडपर्वका मिति र हामीले भिडाएका विवरण “हाम्रो पात्रो”, “नेपाली पात्रो”, रातोपाटी, rat32 र खुला स्रोतका मिति रूपान्तरकले प्रकाशित गरेका हुन्।',
+          text: 'महिनाका दिनको सङ्ख्या, चाडपर्वका मिति र हामीले भिडाएका विवरण “हाम्रो पात्रो”, “नेपाली पात्रो”, रातोपाटी, नेपाली क्यालेन्डर वेबसाइट (nepalicalendar.rat32.com) र खुला स्रोतका मिति रूपान्तरकले प्रकाशित गरेका हुन्।',
         },
         muhurats: {
           heading: 'साइत र बिदा',
-          text: 'साइतहरू नेपाल पञ्चाङ्ग निर्णायक विकास समिति, सूर्य पञ्चाङ्ग, रातोपाटी र rat32 बाट लिइएका हुन्। बिदा गृह मन्त्रालयका सूचनाअनुसार छन्। यीमध्ये कसैले पनि यो एपलाई अनुमोदन गरेको छैन।',
+          text: 'साइतहरू नेपाल पञ्चाङ्ग निर्णायक विकास समिति, सूर्य पञ्चाङ्ग, रातोपाटी र नेपाली क्यालेन्डर वेबसाइटबाट लिइएका हुन्। बिदा गृह मन्त्रालयका सूचनाअनुसार छन्। यीमध्ये कसैले पनि यो एपलाई अनुमोदन गरेको छैन।',
         },
         other: {
           heading: 'अन्य डेटा',

@@ -4,6 +4,7 @@ import { greetingSenderOf } from '@/lib/greetings/sender';
 import { karmakandaPreferencesOf } from '@/lib/karmakanda/preferences';
 import { swasthaniProgressOf } from '@/lib/karmakanda/swasthani/progress';
 import { shortlistOf } from '@/lib/muhurat/shortlist';
+import { ceremonyTownOf } from '@/lib/muhurat/venue';
 import { officeOf } from '@/lib/day/office';
 import { readingsOf } from '@/lib/palm/reading';
 import { dayChoiceOf, morningOf, storedRemindersOf } from '@/lib/reminders/records';
@@ -22,6 +23,7 @@ export const BACKUP_SECTIONS = [
   recordSection(dayChoiceOf),
   collectionSection(peopleOf),
   recordSection(shortlistOf),
+  recordSection(ceremonyTownOf),
   recordSection(karmakandaPreferencesOf),
   recordSection(swasthaniProgressOf),
   recordSection(greetingSenderOf),

@@ -15,7 +15,6 @@ export const dayStrings = defineStrings({
     moreAbout: (name: string) => `More about ${name}`,
     alsoThisDay: 'Also on this day',
     moreEvents: (count: string) => `${count} more of your own`,
-    tapAWindow: 'Tap a time to be reminded of it.',
     untilNextSunrise: 'until next sunrise',
     about: {
       tithi:
@@ -49,7 +48,6 @@ export const dayStrings = defineStrings({
     moreAbout: (name) => `${name}बारे थप जानकारी`,
     alsoThisDay: 'यसै दिन पर्ने',
     moreEvents: (count) => `अरू ${count} सम्झना`,
-    tapAWindow: 'सम्झना राख्न चाहेको समय थिच्नुहोस्।',
     untilNextSunrise: 'अर्को सूर्योदयसम्म',
     about: {
       tithi: 'चन्द्रमा सूर्यभन्दा १२ अंश अघि बढ्न लाग्ने समय। सूर्योदयमा रहेको तिथि नै त्यस दिनको तिथि मानिन्छ।',

@@ -1,5 +1,6 @@
 import type { Calendar } from '@/core/dates/calendar';
 import { CEREMONIES, type Ceremony, type Muhurat } from '@/core/almanac/muhurat/types';
+import type { Almanac } from '@/core/almanac/pack/types';
 import { toLatinDigits } from '@/core/text/digits';
 
 type Parameter = string | string[] | undefined;
@@ -22,21 +23,40 @@ export function readSelection(
   };
 }
 
-/** One line of the list: some cards side by side, under their month's name if they open the month. */
-export interface ListLine {
-  readonly key: string;
-  readonly opensMonth: boolean;
+/** The published days. A year whose list is still to come has its possible days instead. */
+export function listedDays(
+  { muhurats, status }: Almanac,
+  ceremony: Ceremony,
+  year: number,
+  thisYear: number,
+) {
+  const published = muhurats.published(year, ceremony);
+  const isAwaited = year > thisYear || status(year).panchanga === 'provisional';
+  return published.length === 0 && isAwaited ? muhurats.possible(year, ceremony) : published;
+}
+
+export interface MuhuratMonth {
   readonly month: number;
   readonly muhurats: Muhurat[];
 }
 
-export function listLines(muhurats: readonly Muhurat[], calendar: Calendar, columns: number): ListLine[] {
-  const lines: ListLine[] = [];
+/** The months that have any of a year's muhurats, which come in order of date. */
+export function byMonth(muhurats: readonly Muhurat[], calendar: Calendar): MuhuratMonth[] {
+  const months: MuhuratMonth[] = [];
   for (const muhurat of muhurats) {
     const { month } = calendar.toBs(muhurat.day);
-    const last = lines[lines.length - 1];
-    if (last?.month === month && last.muhurats.length < columns) last.muhurats.push(muhurat);
-    else lines.push({ key: muhurat.id, opensMonth: last?.month !== month, month, muhurats: [muhurat] });
+    const last = months[months.length - 1];
+    if (last?.month === month) last.muhurats.push(muhurat);
+    else months.push({ month, muhurats: [muhurat] });
   }
-  return lines;
+  return months;
+}
+
+/** The other months, as runs such as Shrawan to Kartik. */
+export function emptyRuns(months: readonly MuhuratMonth[]): { first: number; last: number }[] {
+  const edges = [0, ...months.map(({ month }) => month), 13];
+  return edges
+    .slice(1)
+    .map((month, index) => ({ first: edges[index]! + 1, last: month - 1 }))
+    .filter(({ first, last }) => first <= last);
 }

@@ -1,83 +1,67 @@
 import { useMemo } from 'react';
-import { type DayNumber, latest } from '@/core/dates/types';
-import { feedingMonthOn, feedingMonths, type Child } from '@/core/almanac/muhurat/pasni';
-import type { Ceremony, Rite } from '@/core/almanac/muhurat/types';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { feedingMonthOn } from '@/core/almanac/muhurat/pasni';
+import type { Ceremony, Muhurat, Rite } from '@/core/almanac/muhurat/types';
+import { wallClock } from '@/core/dates/zone';
+import { isWeeklyDayOff } from '@/core/day/holidays';
+import { useDayContext } from '@/lib/day/use-day';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
-import { useNow, useToday } from '@/lib/time/use-time';
-
-export interface Baby {
-  readonly birth: DayNumber;
-  readonly child: Child;
-}
+import { useNow, useStartDay } from '@/lib/time/use-time';
+import { listedDays } from './selection';
+import type { Party } from './use-party';
+import { useAtVenue, useVenue } from './venue';
 
 export type Finder = ReturnType<typeof useFinder>;
 
 /** The Muhurat screen's filters, and the days that they leave. */
-export function useFinder(
-  ceremony: Ceremony | undefined,
-  year: number | undefined,
-  showYear: (year: number) => void,
-) {
-  const { calendar, holidays, muhurats } = useAlmanac();
-  const today = useToday();
+export function useFinder(ceremony: Ceremony, year: number, party: Party) {
+  const context = useDayContext();
+  const { almanac } = context;
   const now = useNow();
+  const thisYear = almanac.calendar.toBs(useStartDay()).year;
+  const today = wallClock(now, useVenue().f.zone).day;
+  const { atVenue, retry } = useAtVenue();
   const [weekendsOnly, setWeekendsOnly] = useKeptState('muhurat.weekendsOnly', false);
   const [otherRite, setOtherRite] = useKeptState<Rite>('muhurat.otherRite');
-  const [baby, setBaby] = useKeptState<Baby>('muhurat.baby');
-  // Each list is asked for afresh, so that possible days are never taken for published ones.
-  const list = `${ceremony} ${year}`;
-  const [possibleShownFor, setPossibleShownFor] = useKeptState('muhurat.possibleShownFor', '');
-  const [earlierShownFor, setEarlierShownFor] = useKeptState('muhurat.earlierShownFor', '');
+  const { feedingMonths } = party;
+  const isRanked = party.people.length > 0;
 
-  const months = useMemo(
-    () => (ceremony === 'pasni' && baby ? feedingMonths(calendar, baby.birth, baby.child) : undefined),
-    [baby, calendar, ceremony],
+  const all = useMemo(
+    () => listedDays(almanac, ceremony, year, thisYear),
+    [almanac, ceremony, year, thisYear],
   );
+  const days = useMemo(() => {
+    const ofRite = all.filter(({ rite }) => ceremony !== 'other' || !otherRite || rite === otherRite);
+    // A ranking hides no day.
+    if (isRanked) return ofRite;
+    return ofRite
+      .filter(({ day }) => !weekendsOnly || isWeeklyDayOff({ ...context, number: day }))
+      .filter(({ day }) => !feedingMonths || feedingMonthOn(feedingMonths, day));
+  }, [all, ceremony, context, feedingMonths, isRanked, otherRite, weekendsOnly]);
 
-  const published = ceremony && year ? muhurats.published(year, ceremony) : [];
-  const possible = ceremony && year ? muhurats.possible(year, ceremony) : [];
-  const showsPossible = possible.length > 0 && possibleShownFor === list;
-  const all = showsPossible ? possible : published;
-  const matching = all
-    .filter(({ day }) => !weekendsOnly || holidays.isWeeklyDayOff(day))
-    .filter(({ day }) => !months || feedingMonthOn(months, day))
-    .filter(({ rite }) => ceremony !== 'other' || !otherRite || rite === otherRite);
   // Yesterday's wedding window may lie after midnight, and be still to come.
-  const upcoming = matching.filter(
-    ({ day, windows }) => day >= today || windows.some(({ end }) => end > now),
-  );
-  const shown = upcoming.length === 0 || earlierShownFor === list ? matching : upcoming;
+  const hasPassed = (muhurat: Muhurat) =>
+    muhurat.day === today - 1
+      ? !atVenue?.(muhurat).windows.some(({ end }) => end > now)
+      : muhurat.day < today;
 
   return {
-    shown,
-    hasPublished: published.length > 0,
-    allPassed: matching.length > 0 && upcoming.length === 0,
-    earlierCount: matching.length - shown.length,
-    showEarlier: () => setEarlierShownFor(list),
-    showsPossible,
-    offersPossible: possible.length > 0 && !showsPossible,
-    showPossible: () => setPossibleShownFor(list),
-    isFiltered: matching.length < all.length,
+    ceremony,
+    year,
+    /** In order of date, so those that have passed come first. */
+    days,
+    passedCount: days.filter(hasPassed).length,
+    standing: all[0]?.standing ?? 'published',
+    atVenue,
+    retry,
+    isFiltered: days.length < all.length,
     clearFilters() {
       setWeekendsOnly(false);
       setOtherRite(undefined);
-      if (months) setBaby(undefined);
+      if (feedingMonths && !weekendsOnly) party.clear();
     },
     weekendsOnly,
     setWeekendsOnly,
     otherRite,
     setOtherRite,
-    baby,
-    feedingMonths: months,
-    /** Also turns to the year of the child's next feeding month. */
-    chooseBaby(chosen: Baby | undefined) {
-      setBaby(chosen);
-      if (!chosen) return;
-      const feeding = feedingMonths(calendar, chosen.birth, chosen.child);
-      const next = feeding.find(({ lastDay }) => lastDay >= today);
-      const day = next ? latest(next.firstDay, today) : feeding[0]?.firstDay;
-      if (day !== undefined) showYear(calendar.toBs(day).year);
-    },
   };
 }

@@ -11,6 +11,7 @@ import { morningFestivalLines } from '@/lib/day/words/both-days';
 import { paranaLine } from '@/lib/day/words/parana';
 import { lunarDateLine } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
+import { listedDateOf } from '@/lib/muhurat/reminder-source';
 import type { Notice } from '@/lib/services/notifications';
 
 import { reminderStrings } from './strings';
@@ -21,6 +22,13 @@ const dayPath = ({ calendar }: Almanac, day: DayNumber) => `/day/${isoDate(calen
 /** A muhurat's window after midnight is listed under the day before, since a day runs to the next sunrise. */
 function dayListing({ reminder, occurrence: { day } }: Ring, almanac: Almanac): DayNumber {
   const dayBefore = addDays(day, -1);
+  const listedDate = listedDateOf(reminder.source);
+  const listed = [day, dayBefore, addDays(day, 1)].find(
+    (near) =>
+      listedDate && almanac.calendar.hasDay(near) && isoDate(almanac.calendar.toBs(near)) === listedDate,
+  );
+  if (listed !== undefined) return listed;
+  // A reminder that does not name its muhurat is matched by its time.
   if (reminder.repeat !== 'none' || !reminder.nepalTime || !almanac.calendar.hasDay(dayBefore)) return day;
   const event = eventInstant(reminder, day, NEPAL_ZONE);
   const lastNight =

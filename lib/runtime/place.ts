@@ -13,7 +13,7 @@ import { perRuntime } from './runtime';
 const bilingual = z.object({ ne: z.string(), en: z.string() });
 const degrees = (limit: number) => z.number().check(z.gte(-limit), z.lte(limit));
 
-const citySchema: z.ZodMiniType<City> = z.object({
+export const citySchema: z.ZodMiniType<City> = z.object({
   id: z.string(),
   name: bilingual,
   region: bilingual,
@@ -39,7 +39,7 @@ export interface UserPlace {
   readonly clockName?: Bilingual;
 }
 
-const IN_KATHMANDU: UserPlace = { name: { ne: 'काठमाडौं', en: 'Kathmandu' } };
+export const IN_KATHMANDU: UserPlace = { name: { ne: 'काठमाडौं', en: 'Kathmandu' } };
 
 function placeFrom(chosen: City | null, zone: string, now: Instant): UserPlace {
   if (chosen ? chosen.id === KATHMANDU_ID : isNepalZone(zone)) return IN_KATHMANDU;

@@ -1,8 +1,17 @@
 import { expect, test } from '../support/browser';
+import { storeFamily } from '../support/family';
 
 const EMPTY = 'No muhurat listed for this selection.';
-const cards = (page) => page.getByRole('button', { name: /lagna/ });
+const cards = (page) => page.getByTestId('muhurat-card');
+const rankedDays = (page) => page.getByTestId('ranked-day');
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const radio = (page, name) => page.getByRole('radio', { name });
+const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+async function finish(page, name = 'Done') {
+  await button(page, name).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
 
 test('acceptance 5: bibaha in 2082 has a list, and a type with no entries has the empty message', async ({
   page,
@@ -11,36 +20,49 @@ test('acceptance 5: bibaha in 2082 has a list, and a type with no entries has th
 }) => {
   await open('/muhurat');
   await context.setOffline(true);
-  await page.getByRole('radio', { name: 'Bibaha' }).click();
-  await button(page, 'Previous year').click();
-  await expect(cards(page).first()).toContainText('14 April 2025');
-  await expect(cards(page).first()).toContainText(/\d:\d\d.* – .*Swati nakshatra/);
+  await radio(page, 'Bibaha').click();
+  await button(page, 'Year: 2083').click();
+  await radio(page, '2082').click();
+  await finish(page);
+  await expect(cards(page).first()).toContainText(/14 Apr 2025 · Swati.*\d:\d\d.* – /);
   await expect(page.getByText(EMPTY)).toHaveCount(0);
+  await button(page, 'Published').click();
+  await expect(page.getByText(/published by the Nepali Calendar website/)).toBeVisible();
+  await finish(page, 'Close');
 
-  await page.getByRole('radio', { name: 'Pasni' }).click();
+  await radio(page, 'Pasni').click();
   await expect(page.getByText(EMPTY)).toBeVisible();
   await expect(cards(page)).toHaveCount(0);
 });
 
-test('the list opens at today, and the weekend filter keeps days off', async ({ page, open }) => {
+test('the year opens at the next date, a month selects its cards, and reasons wait for a tap', async ({
+  page,
+  open,
+}) => {
   await open('/muhurat');
-  await expect(cards(page).first()).toContainText('18 January 2027');
-  await expect(cards(page).first()).toContainText('Relaxed: planets’ houses');
-  await expect(cards(page).first()).toBeInViewport();
-  await button(page, /Show earlier dates/).click();
-  await expect(cards(page).first()).toContainText('20 April 2026');
+  await expect(page.getByText('41 wedding dates')).toBeInViewport();
+  await expect(radio(page, /^Magh/)).toBeChecked();
+  await expect(cards(page).first()).toContainText(/Mon, 18 Jan 2027.*Tue 3:44 – 6:43 am/);
+  await expect(page.getByText(/planets’ houses/)).toHaveCount(0);
+  await button(page, /3:44 – 6:43 am/).click();
+  await expect(page.getByText(/an allowance for planets’ houses/)).toBeVisible();
+  await finish(page, 'Close');
 
-  await page.getByRole('checkbox', { name: 'Weekends' }).click();
-  await expect(cards(page).filter({ hasNotText: /Saturday|Sunday/ })).toHaveCount(0);
+  await radio(page, /^Baisakh/).click();
+  await expect(cards(page).first()).toContainText(/20 Apr 2026.*Passed/);
+  await expect(cards(page).first()).toBeInViewport();
+  await page.getByRole('checkbox', { name: 'Weekends only' }).click();
+  await expect(cards(page).filter({ hasNotText: /Sat,|Sun,/ })).toHaveCount(0);
   await expect(cards(page).first()).toBeVisible();
 });
 
-test('possible days show only when asked for, under their own label', async ({ page, open }) => {
+test('a coming year shows its possible days at once, under one badge', async ({ page, open }) => {
   await open('/muhurat?ceremony=bibaha&year=2084');
-  await expect(page.getByText(EMPTY)).toBeVisible();
-  await button(page, 'Show possible days').click();
+  await expect(page.getByText(/^\d+ possible days/)).toBeInViewport();
+  await expect(page.getByText(/found by rule/)).toHaveCount(0);
+  await button(page, 'Not yet published').click();
   await expect(page.getByText(/found by rule, not published/)).toBeVisible();
-  await expect(cards(page).first()).toContainText('Possible day');
+  await finish(page, 'Close');
   await button(page, /^Add reminder/)
     .first()
     .click();
@@ -49,24 +71,90 @@ test('possible days show only when asked for, under their own label', async ({ p
 
 test('a card opens Day Detail, whose bell starts a reminder at the first window', async ({ page, open }) => {
   await open('/muhurat');
-  await cards(page).first().click();
+  await button(page, /18 Jan 2027/).click();
   await expect(page).toHaveURL(/\/day\/2083-10-04/);
   await expect(page.getByText('5 Magh, 3:44 – 6:43 am').filter({ visible: true })).toBeVisible();
   await button(page, 'Add reminder: Bibaha, 4 Magh 2083').click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Bibaha muhurat');
   await expect(button(page, /5 Magh 2083/)).toBeVisible();
-  await expect(button(page, /3:44 – 6:43 am/)).toBeVisible();
+  await expect(button(page, 'Time: 3:44 am')).toBeVisible();
+});
+
+test('a rashi and a nwaran name rank every day for a couple, and save no one', async ({
+  page,
+  context,
+  open,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await open('/muhurat');
+  await button(page, /For a couple/).click();
+  await button(page, /^Bride/).click();
+  await radio(page.getByRole('dialog'), /Mina/).click();
+  await finish(page);
+  await button(page, /^Groom/).click();
+  await radio(page, 'Nwaran name').click();
+  await page.getByRole('textbox', { name: 'Nwaran name' }).fill('राम');
+  await finish(page);
+  await button(page, 'Show the dates').click();
+
+  await expect(page.getByTestId('best-day')).toContainText(/Best for both · \d of 5.*2027/);
+  await expect(rankedDays(page)).toHaveCount(40);
+  await expect(page.getByRole('heading', { name: 'Already passed' })).toBeAttached();
+  // रा belongs to Tula, from which the Sun of Magh stands fourth.
+  await rankedDays(page)
+    .filter({ hasText: '26 Jan 2027' })
+    .filter({ hasText: /Sun.* weak for राम/ })
+    .click();
+  await expect(page.getByRole('dialog')).toContainText('Sun: Weak · house 4 from the rashi');
+  await expect(page.getByRole('dialog')).toContainText('Jupiter: Good · house 5 from the rashi');
+  await finish(page, 'Close');
+  await button(page, 'Share').click();
+  await expect.poll(() => clipboard(page)).toMatch(/^Best for .* and राम[^]*lagna of Kathmandu/);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/person\.|राम/);
+});
+
+test('another town has its own windows, in the list, Day Detail and a reminder', async ({ page, open }) => {
+  await open('/muhurat');
+  const card = cards(page).filter({ hasText: '26 Jan 2027' });
+  await expect(card).toContainText('10:52 – 11:39 am');
+  await button(page, 'Ceremony held in: Kathmandu').click();
+  await page.getByRole('searchbox').fill('Pokhara');
+  await radio(page, /^Pokhara/).click();
+  // Pokhara lies 1.3° west, so Mesha rises five minutes later. The end is the panchanga's, and stays.
+  await expect(card).toContainText('10:57 – 11:39 am');
+
+  await open('/day/2083-10-12?muhurat=bibaha');
+  await expect(button(page, /^Bibaha muhurat/)).toContainText(/10:57 – 11:39 am.*Pokhara/);
+  await button(page, 'Add reminder').click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Bibaha muhurat, Pokhara');
+  await expect(button(page, 'Time: 10:57 am')).toBeVisible();
 });
 
 test('a birth date narrows pasni to the child’s months', async ({ page, open }) => {
   await open('/muhurat?ceremony=pasni');
-  await page.getByRole('checkbox', { name: 'Child’s birth date' }).click();
+  await button(page, /For a baby/).click();
+  await button(page, /^Child’s birth date/).click();
   await page.getByRole('dialog').getByText('Bhadra', { exact: true }).click();
-  await button(page, 'Done').click();
-  await expect(page.getByRole('checkbox', { name: 'Born 23 Bhadra 2083' })).toBeChecked();
-  await expect(cards(page).first()).toContainText(/8 February 2027.*6th month/);
-  await page.getByRole('radio', { name: 'Girl' }).click();
-  await expect(cards(page).first()).toContainText(/29 January 2027.*5th month/);
+  await finish(page);
+  await expect(button(page, /Born 23 Bhadra 2083/)).toBeVisible();
+  await radio(page, 'Boy').click();
+  await expect(cards(page).first()).toContainText(/6th month.*8 Feb 2027/);
+  await radio(page, 'Girl').click();
+  await expect(cards(page).first()).toContainText(/5th month.*29 Jan 2027/);
+});
+
+test('a link to a saved baby ranks the days of the pasni months first, and hides no other', async ({
+  page,
+  open,
+}) => {
+  await storeFamily(page);
+  await open('/muhurat?ceremony=pasni&year=2084&person=baby');
+  await button(page, 'For whom: नानी').click();
+  await radio(page, 'Girl').click();
+  await expect(page.getByTestId('best-day')).toContainText(/Best for नानी · 2 of 2.*(5|7|9|11)th month/);
+  await expect(page.getByRole('heading', { name: 'Outside the pasni months' })).toBeAttached();
+  await button(page, 'Clear').click();
+  await expect(cards(page).first()).toBeAttached();
 });
 
 test('a shortlist outlasts a restart and is shared as text', async ({ page, context, open }) => {
@@ -75,13 +163,12 @@ test('a shortlist outlasts a restart and is shared as text', async ({ page, cont
   await page.getByRole('checkbox', { name: 'Shortlist: Bibaha, 12 Magh 2083' }).click();
   await expect(page.getByText('Added to your shortlist')).toBeVisible();
   await open('/muhurat?year=2084');
-  await button(page, 'Show possible days').click();
   await page.getByRole('checkbox', { name: 'Shortlist: Bibaha, 6 Baisakh 2084' }).click();
   await button(page, 'Shortlist (2)').click();
   await button(page, 'Share').click();
   await expect(page.getByText('Copied')).toBeVisible();
 
-  const text = await page.evaluate(() => navigator.clipboard.readText());
+  const text = await clipboard(page);
   expect(text).toContain(
     'Bibaha, 12 Magh 2083\nTuesday, 26 January 2027\n• 10:52 – 11:39 am (Uttara Phalguni nakshatra · Mesha lagna)',
   );
@@ -92,10 +179,10 @@ test('a shortlist outlasts a restart and is shared as text', async ({ page, cont
 test('a bad link says what is wrong and leads on', async ({ page, open }) => {
   await open('/muhurat?ceremony=party&year=2200');
   await expect(page.getByText(/a ceremony that is not listed/)).toBeVisible();
-  await page.getByRole('radio', { name: 'Other' }).click();
+  await radio(page, 'Other').click();
   await expect(page.getByText('Calendar data for this year is not available yet.')).toBeVisible();
   await button(page, 'Show this year').click();
   await expect(cards(page).first()).toContainText('Opening a business');
   await page.getByRole('checkbox', { name: 'Griha pravesh', exact: true }).click();
-  await expect(cards(page)).toHaveText([/4 March 2027/]);
+  await expect(cards(page)).toHaveText([/4 Mar 2027/]);
 });

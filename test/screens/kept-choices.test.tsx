@@ -55,7 +55,7 @@ test('the Converter keeps what was typed over a link, and a new link replaces it
 });
 
 test.each([
-  ['Muhurat', 'Next year', /^2084/],
+  ['Muhurat', 'Go on to 2084', 'Year: 2084'],
   ['Holidays', 'Previous year', /^2082/],
   ['Panchanga', 'Next day', /24 Poush|Poush 24/],
   ['Print and export', 'Next month', /^Magh 2083/],
@@ -69,7 +69,7 @@ test.each([
 
 test.each([
   ['Muhurat', 'Pasni', 'radio'],
-  ['Muhurat', 'Weekends', 'checkbox'],
+  ['Muhurat', 'Weekends only', 'checkbox'],
   ['Rashifal', 'Tula', 'radio'],
   ['Print and export', /Panchanga table/, 'radio'],
 ])('%s keeps %s chosen', async (tool, name, role) => {

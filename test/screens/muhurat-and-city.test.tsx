@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import storedCity from '../fixtures/stored/city-v1.json';
 import storedShortlist from '../fixtures/stored/muhurat-shortlist-v1.json';
+import storedTown from '../fixtures/stored/muhurat-town-v1.json';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press } from '../support/open-app';
 
@@ -20,6 +21,18 @@ test('a stored shortlist of version 1 opens whole, and clearing it can be undone
   await press('Shortlist (2)');
   await press('Share');
   expect(shared(services)).toMatch(/Bibaha, 12 Magh 2083[^]*Griha arambha, 13 Falgun 2083/);
+});
+
+test('a stored town of version 1 gives the list and its shared text that town’s times', async () => {
+  const stored = { 'muhurat-shortlist': storedShortlist, 'muhurat-town': storedTown };
+  const services = await openApp('/muhurat', phoneWith(stored));
+  expect(screen.getByText('Dallas time')).toBeTruthy();
+  expect(screen.getAllByTestId('muhurat-card')).not.toHaveLength(0);
+  expect(screen.queryByText('10:52 – 11:39 am')).toBeNull();
+  await press('Shortlist (2)');
+  await press('Share');
+  expect(shared(services)).toContain('the lagna of Dallas, and shown in Dallas time');
+  expect(shared(services)).not.toContain('10:52');
 });
 
 test('a shortlisted day that the pack no longer lists is flagged, not dropped', async () => {
@@ -42,7 +55,8 @@ test('the list opens with a damaged shortlist and a clock outside the pack', asy
 
 test('last night’s wedding day stays in the list until its window has closed', async () => {
   await openApp('/muhurat', createStandIns({ now: '2027-01-19T02:00+05:45' }));
-  expect(screen.getByText('5 Magh, 3:44 – 6:43 am')).toBeTruthy();
+  expect(screen.getByText('Tue 3:44 – 6:43 am')).toBeTruthy();
+  expect(screen.queryByText(/Passed/)).toBeNull();
 });
 
 test('a year whose dates are all behind us says so', async () => {

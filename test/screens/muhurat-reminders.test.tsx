@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { findCities } from '@/core/places/world';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
 import { phoneWith, resumeAt, ringDays } from '../support/reminder-phone';
@@ -7,8 +8,7 @@ import { aReminder } from '../support/reminders';
 
 test('a possible day opens with its window and label, and Add reminder is for that window', async () => {
   const phone = await openApp('/muhurat?year=2084');
-  await press('Show possible days');
-  await press(/23 April 2027/);
+  await press(/23 Apr 2027/);
   expect(screen).toHavePathname('/day/2084-01-10');
   expect(screen.getByText('2:43 – 3:33 pm')).toBeTruthy();
   expect(screen.getAllByText('Possible day')).not.toHaveLength(0);
@@ -45,15 +45,32 @@ test('a muhurat day can take a reminder for something else', async () => {
   expect(screen.getByRole('button', { name: 'Time: 7:00 am' })).toBeTruthy();
 });
 
-test('abroad, a local time goes with the local weekday, in the notification and the list', async () => {
+test('abroad, Day Detail and the reminder have the user’s own town’s window, on its clock', async () => {
   const phone = await openApp(
     '/day/2083-10-12?muhurat=bibaha',
-    createStandIns({ timeZone: 'America/Los_Angeles' }),
+    createStandIns({ timeZone: 'America/New_York' }),
   );
+  await press('Add reminder');
+  await press('Save');
+  const [{ title, body, path }] = phone.notifications.scheduled();
+  expect([title, path]).toEqual(['Bibaha muhurat, New York', '/day/2083-10-12']);
+  expect(body).not.toMatch(/Nepal time|12:07 am/);
+  const [start] = body.match(/\d+:\d\d/);
+  expect(screen.getByRole('button', { name: /^Bibaha muhurat.*\(New York\)/ })).toHaveTextContent(
+    new RegExp(start),
+  );
+});
+
+test('abroad, a local time goes with the local weekday, in the notification and the list', async () => {
+  const phone = createStandIns({ timeZone: 'America/Los_Angeles' });
+  phone.storage.items.set('muhurat-town', JSON.stringify({ version: 1, town: findCities('Kathmandu')[0] }));
+  await openApp('/day/2083-10-12?muhurat=bibaha', phone);
+  expect(screen.getAllByText('(Kathmandu, Nepal time)')).not.toHaveLength(0);
   await press('Add reminder');
   await press('Save');
   expect(phone.notifications.scheduled()).toMatchObject([
     {
+      title: 'Bibaha muhurat, Kathmandu',
       body: 'Tomorrow, 9:07 pm · Monday, 11 Magh 2083 · 12 Magh, 10:52 am Nepal time',
       path: '/day/2083-10-12',
     },

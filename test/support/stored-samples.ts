@@ -18,6 +18,7 @@ export const STORED_SAMPLES = [
   record('holiday-groups', 'holiday-groups-v1'),
   record('holiday-groups', 'office-v1'),
   record('muhurat-shortlist', 'muhurat-shortlist-v1'),
+  record('muhurat-town', 'muhurat-town-v1'),
   record('karmakanda', 'karmakanda-v1'),
   record('swasthani', 'swasthani-v1'),
   record('greetings', 'greetings-v1'),

@@ -18,7 +18,8 @@ import {
 } from './types';
 
 export function withElements(panchanga: Panchanga, window: TimeWindow): MuhuratWindow {
-  const during = (series: 'nakshatra' | 'tithi') => panchanga.during(series, window).map(({ number }) => number);
+  const during = (series: 'nakshatra' | 'tithi') =>
+    panchanga.during(series, window).map(({ number }) => number);
   return { ...window, nakshatras: during('nakshatra'), tithis: during('tithi') };
 }
 

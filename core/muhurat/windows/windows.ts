@@ -44,7 +44,12 @@ function hoursOf(panchanga: Panchanga, rite: Rite, day: DayNumber): Interval {
  * The hours of a day that are open to a rite, with what speaks against each part of them.
  * The almanac's sunrise and sunset have to be those of the place.
  */
-export function judgeDay(almanac: AlmanacBase, rite: Rite, day: DayNumber, place: Place = KATHMANDU): JudgedMoment[] {
+export function judgeDay(
+  almanac: AlmanacBase,
+  rite: Rite,
+  day: DayNumber,
+  place: Place = KATHMANDU,
+): JudgedMoment[] {
   const conditions = RULES[rite].window;
   return stretchesOf(almanac, day, hoursOf(almanac.panchanga, rite, day), place).map((stretch) => ({
     start: stretch.start,

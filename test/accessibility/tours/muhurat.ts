@@ -1,4 +1,7 @@
+import { commonStrings } from '@/lib/i18n/common-strings';
+import { rankingStrings } from '@/lib/muhurat/ranking-strings';
 import { muhuratStrings } from '@/lib/muhurat/strings';
+import { storeFamily } from '../../support/family';
 
 export const OFFLINE_TOURS = {
   async muhurats({ page, visit, inspect, press, words }) {
@@ -9,5 +12,20 @@ export const OFFLINE_TOURS = {
     await press(t.shortlist);
     await inspect('shortlist');
     await visit('/day/2083-10-12');
+  },
+
+  async 'muhurats for a couple'({ page, open, inspect, press, closeSheet, words }) {
+    const t = words(rankingStrings);
+    await storeFamily(page);
+    await open('/muhurat');
+    await press(t.forWhom);
+    for (const [role, name] of Object.entries({ bride: 'आशा', groom: 'विवेक' })) {
+      await press(`${t.roles[role]}:`);
+      await press(name, 'radio');
+      await closeSheet(words(commonStrings).done);
+    }
+    await inspect('ranked days');
+    await page.getByTestId('ranked-day').first().click();
+    await inspect('a day’s checks');
   },
 };

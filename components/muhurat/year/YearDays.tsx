@@ -1,0 +1,83 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { SectionHeading } from '@/components/ui/Card';
+import { feedingMonthOn } from '@/core/almanac/muhurat/pasni';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { byMonth } from '@/lib/muhurat/selection';
+import { muhuratStrings } from '@/lib/muhurat/strings';
+import type { Finder } from '@/lib/muhurat/use-finder';
+import type { Party } from '@/lib/muhurat/use-party';
+import { useKeptState } from '@/lib/runtime/use-kept-state';
+import { AwaitingTown } from '../AwaitingTown';
+import { MuhuratCard } from '../MuhuratCard';
+import { YearCard } from './YearCard';
+
+interface YearDaysProps {
+  finder: Finder;
+  party: Party;
+  onShortlisted(): void;
+  /** Asks the screen to bring this far down its content into view. */
+  onReveal(top: number): void;
+}
+
+/** The year by month, then the cards of one month: at first, that of the next date. */
+export function YearDays({ finder, party, onShortlisted, onReveal }: YearDaysProps) {
+  const t = useStrings(muhuratStrings);
+  const f = useFormat();
+  const { calendar } = useAlmanac();
+  const { days, passedCount, atVenue, weekendsOnly } = finder;
+  const [chosen, choose] = useKeptState<number>(`muhurat.month.${finder.ceremony}.${finder.year}`);
+  const yearCardFoot = useRef(0);
+  const months = byMonth(days, calendar);
+  const next = days[passedCount] ?? days[0]!;
+  const { month, muhurats } =
+    months.find((each) => each.month === chosen) ?? months.find((each) => each.muhurats.includes(next))!;
+  const counted = finder.standing === 'possible' ? t.possibleDays : t.dates;
+
+  function select(each: number) {
+    choose(each);
+    onReveal(yearCardFoot.current);
+  }
+
+  return (
+    <>
+      <View onLayout={({ nativeEvent: { layout } }) => (yearCardFoot.current = layout.y + layout.height)}>
+        <YearCard finder={finder} months={months} selected={month} onSelect={select} />
+      </View>
+      <View className="-mt-3">
+        <SectionHeading
+          title={`${f.month('BS', month)} · ${counted(f.number(muhurats.length), muhurats.length === 1)}`}
+          action={
+            <Button
+              role="checkbox"
+              aria-checked={weekendsOnly}
+              variant="quiet"
+              icon={weekendsOnly ? 'checkmark-circle' : undefined}
+              label={t.weekendsOnly}
+              className="gap-1 border-0 px-0 pb-0"
+              onPress={() => finder.setWeekendsOnly(!weekendsOnly)}
+            />
+          }
+        />
+        {atVenue ? (
+          <View className="-m-[5px] flex-row flex-wrap">
+            {muhurats.map((muhurat) => (
+              <View key={muhurat.id} className="w-full p-[5px] md:w-1/2">
+                <MuhuratCard
+                  muhurat={atVenue(muhurat)}
+                  monthOfLife={feedingMonthOn(party.feedingMonths ?? [], muhurat.day)?.nth}
+                  hasPassed={muhurat.day < next.day}
+                  onShortlisted={onShortlisted}
+                />
+              </View>
+            ))}
+          </View>
+        ) : (
+          <AwaitingTown retry={finder.retry} />
+        )}
+      </View>
+    </>
+  );
+}
