@@ -23,5 +23,7 @@ export const STORED_SAMPLES = [
   record('swasthani', 'swasthani-v1'),
   record('greetings', 'greetings-v1'),
   record('forex', 'forex-preferences-v1'),
+  record('phone-calendar', 'phone-calendar-v1'),
+  record('reminders.seen', 'reminders-seen-v1'),
   record('pack-checks', 'pack-checks-v1'),
 ];
