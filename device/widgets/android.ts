@@ -10,7 +10,7 @@ import { androidFace } from './android-face';
 import { NATIVE_NAMES } from './names';
 
 /** A widget that is not drawn stays blank, or keeps an old date, so no failure may stop it. */
-function faceOf(source: WidgetSource | undefined, widget: HomeWidget, size: Size): Face {
+function faceOrInvitation(source: WidgetSource | undefined, widget: HomeWidget, size: Size): Face {
   try {
     return source?.face(widget, size, source.today) ?? invitation('en', size);
   } catch {
@@ -23,7 +23,11 @@ const draw = (widget: HomeWidget, source?: WidgetSource) =>
     widgetName: NATIVE_NAMES[widget],
     renderWidget(placed) {
       // Some launchers give no size until the widget has been laid out.
-      const face = faceOf(source, widget, placed.width && placed.height ? placed : HOME_WIDGETS[widget]);
+      const face = faceOrInvitation(
+        source,
+        widget,
+        placed.width && placed.height ? placed : HOME_WIDGETS[widget],
+      );
       const theme = source?.theme ?? 'system';
       return theme === 'system'
         ? { light: androidFace(face, 'light'), dark: androidFace(face, 'dark') }

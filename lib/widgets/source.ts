@@ -1,32 +1,15 @@
-import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import { instantAt } from '@/core/dates/zone';
-import { dayAt, type Day } from '@/core/day/day';
+import { dayAt } from '@/core/day/day';
 import { dayContextOf } from '@/lib/day/context';
 import { createFormatter } from '@/lib/i18n/formatter';
 import { placeOf } from '@/lib/runtime/place';
 import type { Runtime } from '@/lib/runtime/runtime';
 import type { WidgetSource } from '@/lib/services/widgets';
-import { HOME_WIDGETS, type Part } from './face';
 import { faceStrings } from './face-strings';
-import { dateLayout } from './faces/date';
-import { dayLayout } from './faces/day';
+import { faceOf, pathOf } from './faces/faces';
 import { invitation } from './faces/invitation';
-import { monthLayout } from './faces/month';
 import { festivalOn, tithiName } from './facts';
-
-const LAYOUTS = { date: dateLayout, day: dayLayout, month: monthLayout };
-
-const pathOf = ({ date }: Day) => `/day/${isoDate(date)}`;
-
-/** Every number in a part is a length. */
-const scaled = (part: Part, scale: number) =>
-  Object.fromEntries(
-    Object.entries(part).map(([key, value]) => [
-      key,
-      typeof value === 'number' ? Math.round(value * scale * 10) / 10 : value,
-    ]),
-  ) as Part;
 
 /**
  * The widgets for the runtime as it stands. Other apps can read an Android widget's picture, so no
@@ -54,24 +37,9 @@ export function widgetSource(runtime: Runtime): WidgetSource {
     theme: settings.theme,
     midnight: (day) => instantAt({ day, minute: 0 }, zone),
 
-    face(widget, { width, height }, number) {
+    face(widget, size, number) {
       const seen = seenOn(number);
-      if (!seen) return invitation(settings.language, { width, height });
-      const { day, f } = seen;
-      // The design is scaled until it meets one pair of edges, and spreads out to meet the other.
-      const scale = Math.min(width / HOME_WIDGETS[widget].width, height / HOME_WIDGETS[widget].height);
-      const { ground, parts, spoken } = LAYOUTS[widget](day, f, {
-        width: width / scale,
-        height: height / scale,
-      });
-      return {
-        width,
-        height,
-        ground,
-        parts: parts.map((part) => scaled(part, scale)),
-        label: [f.weekday(day.number), f.date(day.date), ...spoken].filter(Boolean).join(', '),
-        path: pathOf(day),
-      };
+      return seen ? faceOf(widget, size, seen.day, seen.f) : invitation(settings.language, size);
     },
 
     lock(number) {
