@@ -9,7 +9,7 @@ import { rashiName } from '@/core/almanac/panchanga/names';
 import type { HeldMuhurat } from '@/core/muhurat/held';
 import type { ReminderLink } from '@/core/reminders/link';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { muhuratSource } from './reminder-source';
+import { muhuratSource } from '@/core/muhurat/reminder-source';
 import { muhuratStrings } from './strings';
 import type { Venue } from './venue';
 

@@ -11,7 +11,7 @@ import { morningFestivalLines } from '@/lib/day/words/both-days';
 import { paranaLine } from '@/lib/day/words/parana';
 import { lunarDateLine } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { listedDateOf } from '@/lib/muhurat/reminder-source';
+import { listedDateOf } from '@/core/muhurat/reminder-source';
 import type { Notice } from '@/lib/services/notifications';
 
 import { reminderStrings } from './strings';

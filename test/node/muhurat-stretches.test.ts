@@ -2,7 +2,7 @@ import { daylightOf } from '@/core/almanac/panchanga/day-parts';
 import { siderealLongitude } from '@/core/sky/planets';
 import { KATHMANDU } from '@/core/sky/sun-times';
 import { sunLongitude } from '@/core/sky/surya-siddhanta';
-import { openPackFile } from '../bundled';
+import { openPackFile } from '@/almanac/bundled';
 import { stretchesOf } from '@/core/muhurat/windows/stretches';
 
 const bundled = openPackFile();

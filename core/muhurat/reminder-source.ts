@@ -1,4 +1,4 @@
-import type { HeldMuhurat } from '@/core/muhurat/held';
+import type { HeldMuhurat } from './held';
 
 /** What a reminder records of its muhurat: "muhurat:bibaha:2083-10-04", then any town but Kathmandu. */
 export const muhuratSource = ({ rite, bsDate, town }: HeldMuhurat) =>
