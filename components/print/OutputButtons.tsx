@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useStrings } from '@/lib/i18n/use-i18n';
-import { csvFile, icsFile } from '@/lib/print/files';
+import { csvFile, icsFile, xlsxFile } from '@/lib/print/files';
 import type { YearList } from '@/lib/print/lists';
 import type { PrintContext } from '@/lib/print/page';
 import { printStrings } from '@/lib/print/strings';
@@ -37,15 +37,17 @@ export function PrintButtons({ job }: { job: PrintJob }) {
 }
 
 const FORMATS = [
+  { format: 'xlsx', icon: 'grid-outline', makeFile: xlsxFile },
   { format: 'ics', icon: 'calendar-number-outline', makeFile: icsFile },
-  { format: 'csv', icon: 'grid-outline', makeFile: csvFile },
+  { format: 'csv', icon: 'document-text-outline', makeFile: csvFile },
 ] as const;
 
 export function FileButtons({ context, list }: { context: PrintContext; list: YearList }) {
   const t = useStrings(printStrings);
   const { sharing, clock } = useServices();
   const { start, pendingInput } = useAction(
-    (makeFile: typeof icsFile) => sharing.saveFile(makeFile(context, list, clock.now())),
+    async (makeFile: (typeof FORMATS)[number]['makeFile']) =>
+      sharing.saveFile(await makeFile(context, list, clock.now())),
     t.notSaved,
   );
   return (

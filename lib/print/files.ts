@@ -4,6 +4,7 @@ import { isoDate } from '@/core/dates/iso';
 import type { Instant } from '@/core/dates/types';
 import { ICS_MIME_TYPE, writeIcs, type IcsEvent } from '@/core/files/ics';
 import type { FileToSave } from '@/lib/services/sharing';
+import { workbookFile } from '@/lib/sharing/workbook-file';
 import { standingOf } from '@/lib/sources/status-text';
 import type { ListEntry, YearList } from './lists';
 import type { PrintContext } from './page';
@@ -18,7 +19,7 @@ function noteOf({ almanac, f }: PrintContext, { year }: YearList, { note }: List
 }
 
 /** Its dates are in Latin digits whatever the setting, so that a spreadsheet can sort them. */
-export function csvFile(context: PrintContext, list: YearList): FileToSave {
+function tableOf(context: PrintContext, list: YearList): string[][] {
   const { almanac, f, t } = context;
   const header = [t.columns.bs, t.columns.ad, t.columns.weekday, ...list.headings, t.columns.note];
   const rows = list.entries.map((entry) => {
@@ -29,7 +30,15 @@ export function csvFile(context: PrintContext, list: YearList): FileToSave {
         : [isoDate(almanac.calendar.toBs(day)), isoDate(dayToAd(day)), f.weekday(day)];
     return [...when, entry.name, entry.detail, noteOf(context, list, entry)];
   });
-  return { name: `${list.name}.csv`, mimeType: CSV_MIME_TYPE, content: writeCsv([header, ...rows]) };
+  return [header, ...rows];
+}
+
+export function csvFile(context: PrintContext, list: YearList): FileToSave {
+  return { name: `${list.name}.csv`, mimeType: CSV_MIME_TYPE, content: writeCsv(tableOf(context, list)) };
+}
+
+export function xlsxFile(context: PrintContext, list: YearList): Promise<FileToSave> {
+  return workbookFile(list.name, [{ name: `${list.year}`, rows: tableOf(context, list) }]);
 }
 
 /** One all-day event for each entry that has a date. */

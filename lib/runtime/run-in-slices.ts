@@ -15,3 +15,6 @@ export function runInSlices<Progress, Result>(
   });
   return () => clearTimeout(timer);
 }
+
+/** Lets a busy sign appear before work that cannot be cut into slices. */
+export const afterDrawing = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

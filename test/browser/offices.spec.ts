@@ -15,7 +15,7 @@ async function download(page, name) {
 async function openFile(page, text, encoding = 'utf8') {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, 'Open a CSV file').click(),
+    button(page, 'Open a workbook or CSV file').click(),
   ]);
   await chooser.setFiles({ name: 'pupils.csv', mimeType: 'text/csv', buffer: Buffer.from(text, encoding) });
 }

@@ -4,12 +4,12 @@ import { openApp, press } from '../support/open-app';
 /** Opens these lines as a file and asks for AD dates. Returns a way to save, which gives the CSV's rows. */
 async function convertFile(...lines: string[]) {
   const { filePicker, sharing } = await openApp('/bulk-convert');
-  filePicker.pickText.mockResolvedValueOnce({
+  filePicker.pickBytes.mockResolvedValueOnce({
     kind: 'picked',
     name: 'list.csv',
-    content: lines.join('\r\n'),
+    content: Buffer.from(lines.join('\r\n')),
   });
-  await press('Open a CSV file');
+  await press('Open a workbook or CSV file');
   await press('BS to AD', 'radio');
   return async () => {
     await press('Save as CSV');
@@ -60,7 +60,7 @@ test('saves the other columns as they were', async () => {
 
 test('says when a cell is kept from running as a formula', async () => {
   const save = await convertFile('Born,Fee', '2078-01-18,500', '2078-01-18,=B2*2');
-  expectShown(/run as a formula: 1, the first on line 3/);
+  expectShown(/run as a formula: 1, the first in row 3/);
   expect((await save())[2]).toBe(`2078-01-18,2021-05-01,Saturday,,"'=B2*2"`);
 });
 
@@ -76,7 +76,7 @@ test('finds the header under titles that hold numbers and a date', async () => {
     'Roll,Name,DOB,2nd Test',
     '1,Asha,2078-01-18,61',
   );
-  expectShown('Line 3 is taken as the heading.', '1 converted');
+  expectShown('Row 3 is taken as the heading.', '1 converted');
   expect((await save())[2]).toBe('Roll,Name,DOB,AD date,Weekday,Note,2nd Test');
 });
 

@@ -39,18 +39,22 @@ test('a file that fails to open leaves typed dates, and a new list is asked its 
   const { filePicker } = await openApp('/bulk-convert');
   fireEvent.changeText(screen.getByLabelText('Dates, one on each line'), '2030-01-18');
   await press('BS to AD', 'radio');
-  filePicker.pickText.mockRejectedValueOnce(new Error('Unreadable'));
-  await press('Open a CSV file');
+  filePicker.pickBytes.mockRejectedValueOnce(new Error('Unreadable'));
+  await press('Open a workbook or CSV file');
   expect(screen.getByText(/The file could not be opened/)).toBeVisible();
   expect(screen.getByText('1 converted')).toBeVisible();
 
-  filePicker.pickText.mockResolvedValueOnce({ kind: 'picked', name: 'visas.csv', content: '2030-01-18' });
-  await press('Open a CSV file');
+  filePicker.pickBytes.mockResolvedValueOnce({
+    kind: 'picked',
+    name: 'visas.csv',
+    content: Buffer.from('2030-01-18'),
+  });
+  await press('Open a workbook or CSV file');
   expect(screen.getByRole('radio', { name: 'BS to AD' })).not.toBeChecked();
   expect(screen.queryByText('1 converted')).toBeNull();
 
   await press('Remove this list');
-  filePicker.pickText.mockResolvedValueOnce({ kind: 'too-large', name: 'census.csv' });
-  await press('Open a CSV file');
+  filePicker.pickBytes.mockResolvedValueOnce({ kind: 'too-large', name: 'census.csv' });
+  await press('Open a workbook or CSV file');
   expect(screen.getByText(/larger than 20 MB/)).toBeVisible();
 });

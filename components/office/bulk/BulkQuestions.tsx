@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { ChoiceChips, type ChoiceProps } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { likeliestColumn } from '@/core/office/bulk/columns';
@@ -7,22 +6,15 @@ import type { BulkChoices } from '@/core/office/bulk/reading';
 import type { Sheet } from '@/core/office/bulk/sheet';
 import type { DateOrder } from '@/core/dates/parse';
 import type { Era } from '@/core/dates/types';
+import type { ListSource } from '@/lib/office/bulk/list';
 import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useConversion } from '@/lib/office/bulk/use-conversion';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { BulkResults } from './BulkResults';
+import { Question } from './Question';
 
 const ERAS: readonly Era[] = ['BS', 'AD'];
 const ORDERS: readonly DateOrder[] = ['day-first', 'month-first'];
-
-function Question<T>(props: ChoiceProps<T> & { fill?: boolean }) {
-  return (
-    <View className="gap-1.5">
-      <Text variant="label">{props.label}</Text>
-      <ChoiceChips {...props} />
-    </View>
-  );
-}
 
 export interface Answers extends Partial<BulkChoices> {
   /** The user has said that the dates are in the chosen era, though they look like the other's. */
@@ -31,12 +23,13 @@ export interface Answers extends Partial<BulkChoices> {
 
 interface BulkQuestionsProps {
   sheet: Sheet;
+  workbook: ListSource['workbook'];
   answers: Answers;
   onAnswer(answers: Answers): void;
 }
 
 /** Nothing is converted until the user has stated the era, and the column is beyond doubt. */
-export function BulkQuestions({ sheet, answers, onAnswer }: BulkQuestionsProps) {
+export function BulkQuestions({ sheet, workbook, answers, onAnswer }: BulkQuestionsProps) {
   const t = useStrings(bulkStrings);
   const f = useFormat();
   const { era, order, insisted } = answers;
@@ -65,7 +58,7 @@ export function BulkQuestions({ sheet, answers, onAnswer }: BulkQuestionsProps) 
           onChange={(index) => onAnswer({ era, column: index })}
         />
       )}
-      {era && !column && <Notice message={t.columnHint} />}
+      {era && !column && <Notice message={sheet.dates > 0 ? t.columnHint : t.noDates} />}
       {era && otherEra && (
         <Notice
           message={t.otherEra(f.era(otherEra), t.ways[otherEra])}
@@ -76,6 +69,7 @@ export function BulkQuestions({ sheet, answers, onAnswer }: BulkQuestionsProps) 
         <Conversion
           key={`${column.index} ${era}`}
           sheet={sheet}
+          workbook={workbook}
           choices={{ column: column.index, era, order }}
           onOrder={(value) => onAnswer({ ...answers, order: value })}
         />
@@ -86,14 +80,15 @@ export function BulkQuestions({ sheet, answers, onAnswer }: BulkQuestionsProps) 
 
 interface ConversionProps {
   sheet: Sheet;
+  workbook: ListSource['workbook'];
   choices: BulkChoices;
   onOrder(order: DateOrder): void;
 }
 
-function Conversion({ sheet, choices, onOrder }: ConversionProps) {
+function Conversion({ sheet, workbook, choices, onOrder }: ConversionProps) {
   const t = useStrings(bulkStrings);
   const f = useFormat();
-  const { era, order } = choices;
+  const { order } = choices;
   const step = useConversion(sheet, choices);
   const ambiguous = step?.done ? step.value.ambiguous : undefined;
 
@@ -114,7 +109,12 @@ function Conversion({ sheet, choices, onOrder }: ConversionProps) {
         />
       )}
       {!!ambiguous && <Notice message={t.orderHint(ambiguous)} />}
-      {step && (step.done ? <BulkResults result={step.value} era={era} /> : <Progress share={step.value} />)}
+      {step &&
+        (step.done ? (
+          <BulkResults list={{ sheet, workbook, choices, result: step.value }} />
+        ) : (
+          <Progress share={step.value} />
+        ))}
     </>
   );
 }

@@ -1,39 +1,35 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Card, Section } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
-import type { BulkResult, BulkRow } from '@/core/office/bulk/convert';
-import { CSV_MIME_TYPE } from '@/core/files/csv/write';
-import type { Era } from '@/core/dates/types';
+import { asCsv, asWorkbook, type ConvertedList } from '@/lib/office/bulk/files';
 import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useAction } from '@/lib/query/use-action';
 import { useServices } from '@/lib/runtime/runtime';
 import { useCopyText } from '@/lib/sharing/use-sharing';
-import { classes } from '@/lib/theme/classes';
+import { ResultTable } from './ResultTable';
 
-const ROW = 'min-h-11 flex-row flex-wrap content-center items-center gap-x-2 px-3 py-1.5';
-const LINE = 'min-w-[2.5rem]';
-const CELL = 'min-w-[6rem] flex-1';
-
-export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
+export function BulkResults({ list }: { list: ConvertedList }) {
   const t = useStrings(bulkStrings);
   const f = useFormat();
   const { sharing } = useServices();
   const copy = useCopyText();
   const [wantsFlagged, setWantsFlagged] = useState(false);
+  const saving = useAction(
+    async (makeFile: typeof asCsv) => sharing.saveFile(await makeFile(list)),
+    t.notSaved,
+  );
 
+  const { result, workbook, choices } = list;
   const { converted, failed, doubtful, emptyRows, guarded } = result;
   const flagged = failed + doubtful;
-  const target = era === 'BS' ? 'AD' : 'BS';
-  const onlyFlagged = wantsFlagged && flagged > 0;
-  const rows = onlyFlagged ? result.firstFlagged : result.firstRows;
-  const file = { name: `dates-${era}-to-${target}.csv`, mimeType: CSV_MIME_TYPE, content: result.csv };
-  const saving = useAction(() => sharing.saveFile(file), t.notSaved);
+  const onlyFlagged = flagged > 0 && (wantsFlagged || converted === doubtful);
+  const rows = onlyFlagged ? result.flaggedRows : result.firstRows;
 
   return (
     <Section title={t.result}>
@@ -47,23 +43,26 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button
-          className="grow"
+          className="w-full"
           variant="primary"
-          icon="copy-outline"
-          label={t.copy}
-          onPress={() => copy(result.clipboard)}
+          icon="download-outline"
+          label={t.saveWorkbook}
+          busy={saving.pendingInput === asWorkbook}
+          onPress={() => saving.start(asWorkbook)}
         />
+        <Button className="grow" icon="copy-outline" label={t.copy} onPress={() => copy(result.clipboard)} />
         <Button
           className="grow"
-          icon="download-outline"
+          icon="document-text-outline"
           label={t.save}
-          busy={saving.isPending}
-          onPress={saving.start}
+          busy={saving.pendingInput === asCsv}
+          onPress={() => saving.start(asCsv)}
         />
       </View>
       <Text variant="caption" tone="soft">
-        {t.takeHint}
+        {workbook ? `${t.takeHint} ${t.noFormatting}` : t.takeHint}
       </Text>
+      {workbook?.hasFormulas && <Notice message={t.noFormulas} />}
       {guarded && <Notice message={t.guarded(f.number(guarded.cells), f.number(guarded.firstLine))} />}
       {flagged > 0 && converted > doubtful && (
         <Chip
@@ -74,25 +73,8 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
           onPress={() => setWantsFlagged(!onlyFlagged)}
         />
       )}
-      <Card role="table" aria-label={t.result} className="overflow-hidden p-0">
-        <View role="row" className={classes(ROW, 'bg-well')}>
-          {[t.line, t.dateIn(f.era(era)), t.dateIn(f.era(target))].map((heading, index) => (
-            <Text
-              key={index}
-              role="columnheader"
-              variant="caption"
-              tone="soft"
-              className={index ? CELL : LINE}
-            >
-              {heading}
-            </Text>
-          ))}
-        </View>
-        {rows.map((row, index) => (
-          <ResultRow key={index} {...row} striped={index % 2 === 1} />
-        ))}
-      </Card>
-      {rows.length < (onlyFlagged ? flagged : converted + failed) && (
+      <ResultTable key={rows.length} rows={rows} era={choices.era} />
+      {!onlyFlagged && rows.length < converted + failed && (
         <Text variant="caption" tone="soft">
           {t.firstOnly(f.number(rows.length))}
         </Text>
@@ -100,39 +82,3 @@ export function BulkResults({ result, era }: { result: BulkResult; era: Era }) {
     </Section>
   );
 }
-
-const ResultRow = memo(function ResultRow({
-  line,
-  input,
-  date,
-  weekday,
-  note,
-  flagged,
-  otherCells,
-  striped,
-}: BulkRow & { striped: boolean }) {
-  const f = useFormat();
-  const plain = striped ? 'bg-well' : 'bg-card';
-  const wash = date ? 'bg-saffron-wash' : 'bg-red-wash';
-  return (
-    <View role="row" className={classes(ROW, flagged ? wash : plain)}>
-      <Text role="cell" variant="caption" tone="soft" className={LINE}>
-        {f.number(line)}
-      </Text>
-      <View role="cell" className={CELL}>
-        <Text numberOfLines={4}>{input || '—'}</Text>
-        {!!otherCells && (
-          <Text variant="caption" tone="soft" numberOfLines={2}>
-            {otherCells}
-          </Text>
-        )}
-      </View>
-      <View role="cell" className={CELL}>
-        {!!date && <Text variant="label">{f.digits(date)}</Text>}
-        <Text variant="caption" tone={date ? 'soft' : 'red'}>
-          {[weekday, note].filter(Boolean).join(' · ')}
-        </Text>
-      </View>
-    </View>
-  );
-});

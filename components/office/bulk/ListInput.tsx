@@ -1,25 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
 import { Platform, View, type TextInput } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Rows';
-import { MAX_MEGABYTES, type SheetProblem } from '@/core/office/bulk/sheet';
+import { XLSX_MIME_TYPE } from '@/core/files/workbook/types';
+import { MAX_MEGABYTES } from '@/core/office/bulk/sheet';
+import { listFromFile, type ListSource } from '@/lib/office/bulk/list';
 import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { afterDrawing } from '@/lib/runtime/run-in-slices';
 import { useServices, useToast } from '@/lib/runtime/runtime';
-
-export interface ListSource {
-  text: string;
-  /** Set for a file or a long paste, which is shown by name and not in the field. */
-  name?: string;
-  refusal?: SheetProblem;
-}
 
 /** A text field that holds more than this is slow to draw and to type in. */
 const LONGEST_EDITABLE = 10_000;
 
 /** Phones and Windows give CSV files all of these types. */
 const CSV_TYPES = ['text/*', 'text/csv', 'application/csv', 'application/vnd.ms-excel'];
+const FILE_TYPES = [XLSX_MIME_TYPE, ...CSV_TYPES];
 
 interface ListInputProps {
   source: ListSource;
@@ -33,15 +31,20 @@ export function ListInput({ source, lines, onType, onReplace }: ListInputProps) 
   const f = useFormat();
   const { filePicker } = useServices();
   const toast = useToast();
+  const onError = () => toast({ message: t.notOpened, tone: 'error' });
+  const reading = useMutation({
+    async mutationFn({ name, content }: { name: string; content: Uint8Array }) {
+      await afterDrawing();
+      onReplace(await listFromFile(name, content));
+    },
+    onError,
+    gcTime: 0,
+  });
 
   async function openFile() {
-    try {
-      const file = await filePicker.pickText({ mimeTypes: CSV_TYPES, maxBytes: MAX_MEGABYTES * 1e6 });
-      if (file.kind === 'picked') onReplace({ name: file.name, text: file.content });
-      if (file.kind === 'too-large') onReplace({ name: file.name, text: '', refusal: file });
-    } catch {
-      toast({ message: t.notOpened, tone: 'error' });
-    }
+    const file = await filePicker.pickBytes({ mimeTypes: FILE_TYPES, maxBytes: MAX_MEGABYTES * 1e6 });
+    if (file.kind === 'picked') reading.mutate(file);
+    if (file.kind === 'too-large') onReplace({ name: file.name, text: '', refusal: file });
   }
 
   /** A browser would lay out every pasted line before it reported the change. */
@@ -88,7 +91,12 @@ export function ListInput({ source, lines, onType, onReplace }: ListInputProps) 
         autoCorrect={false}
         inputClassName="max-h-60 min-h-36"
       />
-      <Button label={t.openFile} icon="folder-open-outline" onPress={openFile} />
+      <Button
+        label={t.openFile}
+        icon="folder-open-outline"
+        busy={reading.isPending}
+        onPress={() => openFile().catch(onError)}
+      />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { CsvRow } from '../../files/csv/rows';
 import { isDateProblem, parseDate } from '../../dates/parse';
-import type { Era } from '../../dates/types';
+import { bsDate, type BsDate, type Era } from '../../dates/types';
 import { eraNamedBy, namesDates } from './headings';
 
 export interface SheetColumn {
@@ -24,7 +24,19 @@ export function isDate(cell: string): boolean {
   return !isDateProblem(parsed) || parsed.kind !== 'unreadable';
 }
 
+/** How a spreadsheet writes a date that it has recognised. */
+const SPREADSHEET_DATE = /^\d\d?-[a-z]{3}-\d{4}$/i;
+
+/** A spreadsheet turns a typed BS 2080-04-15 into "15-Apr-2080". The year gives it away. */
+export function retypedBsDate(cell: string): BsDate | undefined {
+  if (!SPREADSHEET_DATE.test(cell)) return undefined;
+  const date = parseDate(cell, 'AD');
+  if (isDateProblem(date) || date.year <= SHARED_YEARS.last) return undefined;
+  return bsDate(date.year, date.month, date.day);
+}
+
 function eraOfDate(cell: string): Era | undefined {
+  if (retypedBsDate(cell)) return 'BS';
   const asBs = parseDate(cell, 'BS');
   for (const parsed of [asBs, parseDate(cell, 'AD')])
     if (isDateProblem(parsed) && parsed.kind === 'other-era') return parsed.written;
@@ -39,9 +51,12 @@ function eraOfMost(dates: readonly string[]): Era | undefined {
   return (['BS', 'AD'] as const).find((era) => eras.filter((one) => one === era).length * 2 > eras.length);
 }
 
+/** How far a row's last filled cell lies. Spreadsheets often save thousands of empty ones after it. */
+export const filledWidth = ({ cells }: CsvRow) => cells.findLastIndex(Boolean) + 1;
+
 /** The cells of each column, without the empty ones. */
 export function cellsByColumn(rows: readonly CsvRow[]): string[][] {
-  const width = Math.max(0, ...rows.map((row) => row.cells.length));
+  const width = Math.max(0, ...rows.map(filledWidth));
   return Array.from({ length: width }, (_, index) =>
     rows.map((row) => row.cells[index] ?? '').filter(Boolean),
   );
@@ -49,7 +64,9 @@ export function cellsByColumn(rows: readonly CsvRow[]): string[][] {
 
 /** The columns that have a heading or a value. */
 export function describeColumns(header: CsvRow | undefined, body: readonly CsvRow[]): SheetColumn[] {
-  return cellsByColumn(body).flatMap((cells, index) => {
+  const filled = cellsByColumn(body);
+  const width = Math.max(filled.length, header ? filledWidth(header) : 0);
+  return Array.from({ length: width }, (_, index) => filled[index] ?? []).flatMap((cells, index) => {
     const heading = header?.cells[index] ?? '';
     if (!heading && cells.length === 0) return [];
     const dates = cells.filter(isDate);

@@ -9,7 +9,7 @@ import { findDoubts, type Doubt } from './doubts';
 import { readDate, type BulkChoices, type CellFault, type Reading } from './reading';
 import type { Sheet } from './sheet';
 
-/** How many rows, and how many flagged rows, are kept for the screen. */
+/** How many of the first rows are kept for the screen. */
 const PREVIEW_ROWS = 50;
 const BATCH_ROWS = 200;
 
@@ -46,7 +46,9 @@ export interface BulkResult {
   /** The first date that waits for the order of day and month. */
   ambiguous?: string;
   firstRows: BulkRow[];
-  firstFlagged: BulkRow[];
+  flaggedRows: BulkRow[];
+  /** The three new cells of every row, from the sheet's first. */
+  added: Cells[];
   /** The added columns alone, row for row, to paste beside the dates. */
   clipboard: string;
   /** The whole sheet, with the added columns after the dates. */
@@ -55,8 +57,9 @@ export interface BulkResult {
 
 const NOTHING_ADDED = ['', '', ''] as const;
 
-function widen({ untrimmed }: CsvRow, column: number, added: Cells): Cells {
-  const cells = [...untrimmed];
+/** The row with the added cells after its date. */
+export function widen<Cell>(row: readonly Cell[], column: number, added: Cells): (Cell | string)[] {
+  const cells: (Cell | string)[] = [...row];
   while (cells.length <= column) cells.push('');
   cells.splice(column + 1, 0, ...added);
   return cells;
@@ -80,7 +83,8 @@ export function* convertSheet(
     doubtful: 0,
     emptyRows: 0,
     firstRows: [],
-    firstFlagged: [],
+    flaggedRows: [],
+    added: [],
     clipboard: '',
     csv: '',
   };
@@ -127,7 +131,7 @@ export function* convertSheet(
       list.push({ line, input, ...added, otherCells: others.join(' · ') });
     };
     if (result.firstRows.length < PREVIEW_ROWS) keepIn(result.firstRows);
-    if (added.flagged && result.firstFlagged.length < PREVIEW_ROWS) keepIn(result.firstFlagged);
+    if (added.flagged) keepIn(result.flaggedRows);
     return [added.date, added.weekday, added.note];
   }
 
@@ -137,7 +141,8 @@ export function* convertSheet(
     if (start > 0) yield (1 + start / rows.length) / 2;
     const batch = rows.slice(start, start + BATCH_ROWS);
     const added = batch.map((row, index) => addedTo(row, readings[start + index]));
-    const widened = batch.map((row, index) => widen(row, column, added[index]!));
+    const widened = batch.map((row, index) => widen(row.untrimmed, column, added[index]!));
+    result.added.push(...added);
     clipboard.push(writeRows(added, '\t'));
     csv.push(writeRows(widened, ','));
     for (const { line, untrimmed } of batch)

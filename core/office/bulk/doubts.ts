@@ -1,7 +1,7 @@
 import type { Reading } from './reading';
 
 /** Why a date that was converted should be checked. */
-export type Doubt = 'far-off' | 'mixed-order';
+export type Doubt = 'far-off' | 'mixed-order' | 'retyped';
 
 /** Twenty years with no date in them part one group of dates from the next. */
 const GAP_DAYS = 20 * 365;
@@ -27,10 +27,11 @@ function strayDays(days: readonly number[]): Set<number> {
 export function findDoubts(readings: readonly Reading[]): (reading: Reading) => Doubt[] {
   const stray = strayDays(readings.map(({ found }) => found).filter((found) => typeof found === 'number'));
   const mixed = readings.some(({ order }) => order === 'other');
-  return ({ found, order }) => {
+  return ({ found, order, retyped }) => {
     const doubts: Doubt[] = [];
     if (typeof found === 'number' && stray.has(found)) doubts.push('far-off');
     if (mixed && order === 'chosen') doubts.push('mixed-order');
+    if (retyped) doubts.push('retyped');
     return doubts;
   };
 }

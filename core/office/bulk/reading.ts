@@ -3,6 +3,7 @@ import type { DateProblem } from '../../dates/errors';
 import { isDateProblem, parseDate, type DateOrder } from '../../dates/parse';
 import type { DayNumber, Era } from '../../dates/types';
 import type { Almanac } from '../../almanac/pack/types';
+import { retypedBsDate } from './columns';
 
 /** What is wrong with a date's cell, or with the row around it. */
 export type CellFault = 'no-date' | 'serial-number' | 'lost-letters' | 'stray-quote' | 'extra-cells';
@@ -19,6 +20,8 @@ export interface Reading {
   readonly found: DayNumber | DateProblem | CellFault;
   /** Set where the chosen order decided the date, and where its only reading is in the other order. */
   readonly order?: 'chosen' | 'other';
+  /** A BS date to which a spreadsheet gave an AD month's name. */
+  readonly retyped?: true;
 }
 
 function faultOf(cell: string): CellFault | undefined {
@@ -44,5 +47,7 @@ export function readDate(
   if (!isDateProblem(alone))
     return { found: calendar.locate(alone), order: isDateProblem(inOrder) ? 'other' : undefined };
   if (!isDateProblem(inOrder)) return { found: calendar.locate(inOrder), order: 'chosen' };
+  const retyped = era === 'BS' && retypedBsDate(cell);
+  if (retyped) return { found: calendar.locate(retyped), retyped: true };
   return { found: faultOf(cell) ?? (alone.kind === 'ambiguous-order' ? inOrder : alone) };
 }

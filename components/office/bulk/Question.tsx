@@ -1,0 +1,12 @@
+import { View } from 'react-native';
+import { ChoiceChips, type ChoiceProps } from '@/components/ui/Choices';
+import { Text } from '@/components/ui/Text';
+
+export function Question<T>(props: ChoiceProps<T> & { fill?: boolean }) {
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{props.label}</Text>
+      <ChoiceChips {...props} />
+    </View>
+  );
+}
