@@ -1,6 +1,5 @@
 import { point } from './drawing/paths';
 import type { Drawing } from './drawing/shapes';
-import type { ColourRole } from '@/lib/theme/use-theme';
 
 // The North-Indian chart. House 1 is the top petal, and the houses run anticlockwise.
 // Places are in hundredths of the width and height.
@@ -21,6 +20,8 @@ const OTHER_PETALS = [
 ].join('');
 const FRAME = `M${at(0, 0)}L${at(100, 0)}L${at(100, 100)}L${at(0, 100)}z`;
 const DIAGONALS = `M${at(0, 0)}L${at(100, 100)}M${at(100, 0)}L${at(0, 100)}`;
+
+type ColourRole = 'card' | 'brand' | 'brand-wash' | 'saffron-wash' | 'gold';
 
 export const chartDrawing = (colours: Record<ColourRole, string>): Drawing => ({
   ...CHART_SIZE,
