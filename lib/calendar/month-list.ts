@@ -7,7 +7,6 @@ import { otherDayLine } from '@/lib/day/words/both-days';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { Cell } from './cells';
 import type { MonthModel } from './month-model';
-import { shortDate } from './months';
 import { calendarStrings } from './strings';
 
 /** A day on which something happens, for the list under the grid. */
@@ -27,7 +26,7 @@ function officeNames({ day }: Cell, { firstDay, month, inputs: { f } }: MonthMod
     const days = daysOfEntry(day.almanac.calendar, entry);
     if (day.number !== firstDay && day.number !== days[0]) return [];
     if (days.length === 1) return entry.name;
-    return `${entry.name} (${shortDate(month.era, days[0]!, f)} – ${shortDate(month.era, days.at(-1)!, f)})`;
+    return `${entry.name} (${f.short(month.era, days[0]!)} – ${f.short(month.era, days.at(-1)!)})`;
   });
 }
 
@@ -51,7 +50,7 @@ export function listedDays(model: MonthModel, eclipses: ReadonlyMap<DayNumber, s
     );
     const title = [...new Set(names)].join(' · ') || cell.reminders;
     if (!title) continue;
-    const date = shortDate(otherEra(model.month.era), number, f);
+    const date = f.short(otherEra(model.month.era), number);
     listed.push({
       cell,
       weekday: f.weekdayShort(number),

@@ -2,7 +2,6 @@ import { seasonsInMonth, type SeasonRun } from '@/core/day/seasons';
 import { otherDayLine } from '@/lib/day/words/both-days';
 import { spansText } from '@/lib/festivals/spans';
 import type { MonthModel } from './month-model';
-import { shortDate } from './months';
 
 export interface SeasonWords {
   readonly id: string;
@@ -23,7 +22,7 @@ function wordsOf(run: SeasonRun, { month: { era }, inputs: { context, f } }: Mon
   const { calendar } = context.almanac;
   const inOneMonth = calendar.toDate(era, firstDay).month === calendar.toDate(era, lastDay).month;
   const dates = spansText(calendar, era, [run], f);
-  const mainDay = `${f.name(season.mainName)} ${shortDate(era, main.day, f)}`;
+  const mainDay = `${f.name(season.mainName)} ${f.short(era, main.day)}`;
   return {
     id: season.id,
     year,

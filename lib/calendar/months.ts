@@ -82,10 +82,6 @@ export function linkedMonth(link: unknown): Month | undefined {
 export const shortMonthName = ({ era, month }: Month, f: Formatter) =>
   era === 'AD' ? f.name(adMonthShortName(month)) : f.month(era, month);
 
-/** "25 Poush" or "9 Jan". */
-export const shortDate = (era: Era, day: DayNumber, f: Formatter) =>
-  era === 'BS' ? f.bsShort(day) : f.adShort(day);
-
 /** The months of that era that some days run through: "Dec 2026 – Jan 2027" or "Poush – Magh 2083". */
 export function spanIn(era: Era, calendar: Calendar, { firstDay, lastDay }: DayRange, f: Formatter): string {
   const first = calendar.toDate(era, firstDay);

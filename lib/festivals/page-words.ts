@@ -7,7 +7,6 @@ import type { SeasonRun } from '@/core/day/seasons';
 import { daysOfHolidays, seasonHolidays, spansOf } from '@/core/festivals/season-steps';
 import { holidaysFor, widestOf } from '@/core/festivals/turns';
 import type { SeasonWords } from '@/lib/calendar/month-seasons';
-import { shortDate } from '@/lib/calendar/months';
 import { bothDays, otherDayLine } from '@/lib/day/words/both-days';
 import { saitLines } from '@/lib/day/words/saits';
 import type { Formatter } from '@/lib/i18n/formatter';
@@ -25,7 +24,7 @@ export interface PageFact {
 /** People in Nepal plan by the BS date, and people abroad by the AD date. */
 const eraOf = (f: Formatter): Era => (isNepalZone(f.zone) ? 'BS' : 'AD');
 
-const withWeekday = (day: DayNumber, f: Formatter) => `${f.weekdayShort(day)} ${shortDate(eraOf(f), day, f)}`;
+const withWeekday = (day: DayNumber, f: Formatter) => `${f.weekdayShort(day)} ${f.short(eraOf(f), day)}`;
 
 const scopesOf = (holidays: readonly Holiday[], f: Formatter) =>
   [...new Set(holidays.map(({ scope }) => f.name(scope.name)))].join(', ');

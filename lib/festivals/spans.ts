@@ -1,7 +1,6 @@
 import type { Calendar } from '@/core/dates/calendar';
 import type { DayNumber, Era } from '@/core/dates/types';
 import type { DaySpan } from '@/core/festivals/season-steps';
-import { shortDate } from '@/lib/calendar/months';
 import type { Formatter } from '@/lib/i18n/formatter';
 
 /** "1, 6–12 Oct" or "25 Ashwin – 8 Kartik": a month is named after its last day. */
@@ -9,7 +8,7 @@ export function spansText(calendar: Calendar, era: Era, spans: readonly DaySpan[
   const inOneMonth = (day: DayNumber, other?: DayNumber) =>
     other !== undefined && calendar.toDate(era, day).month === calendar.toDate(era, other).month;
   const before = (day: DayNumber, next?: DayNumber) =>
-    inOneMonth(day, next) ? f.number(calendar.toDate(era, day).day) : shortDate(era, day, f);
+    inOneMonth(day, next) ? f.number(calendar.toDate(era, day).day) : f.short(era, day);
   return spans
     .map(({ firstDay, lastDay }, place) => {
       const end = before(lastDay, spans[place + 1]?.firstDay);

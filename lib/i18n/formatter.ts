@@ -55,6 +55,11 @@ export function createFormatter({
   const bsOrAd = (day: DayNumber) => (calendar.hasDay(day) ? calendar.toBs(day) : dayToAd(day));
   const bsShort = (day: DayNumber) => dayAndMonth(bsOrAd(day));
 
+  function adShort(day: DayNumber) {
+    const ad = dayToAd(day);
+    return digits(`${ad.day} ${adMonthShortName(ad.month)[language]}`);
+  }
+
   function explain(problem: DateProblem): string {
     switch (problem.kind) {
       case 'out-of-range':
@@ -105,10 +110,9 @@ export function createFormatter({
     bsShort,
     ad: (day: DayNumber) => date(dayToAd(day)),
     /** "7 Jan" or "७ जनवरी". */
-    adShort(day: DayNumber) {
-      const ad = dayToAd(day);
-      return digits(`${ad.day} ${adMonthShortName(ad.month)[language]}`);
-    },
+    adShort,
+    /** "23 Poush" or "7 Jan". */
+    short: (era: Era, day: DayNumber) => (era === 'BS' ? bsShort(day) : adShort(day)),
     weekday: (day: DayNumber) => weekdayName(weekdayOf(day))[language],
     weekdayShort: (day: DayNumber) => weekdayShortName(weekdayOf(day))[language],
     ...createTimeFormatter({ language, hourCycle, zone, today, digits, dayName: bsShort }),
