@@ -8,7 +8,6 @@ import { keptAt, type KeptFestival } from '@/core/day/kept';
 import { bothDays, otherDayLine } from '@/lib/day/words/both-days';
 import { citySaitLine } from '@/lib/day/words/saits';
 import { festivalStrings } from '@/lib/festivals/strings';
-import { muhuratStrings } from '@/lib/muhurat/strings';
 import type { PrintContext } from './page';
 
 export interface ListEntry {
@@ -145,7 +144,7 @@ export function muhuratsOf(
       name: t.muhuratFor(f.name(CEREMONY_NAMES[rite])),
       qualifiers: [],
       detail: windows.map((window) => f.timeRange(window, day)).join(' / '),
-      note: partial ? `${credit} · ${muhuratStrings[f.language].partial}` : credit,
+      note: partial ? `${credit} · ${t.partialList}` : credit,
     })),
   };
 }

@@ -61,6 +61,7 @@ export const printStrings = defineStrings({
     holidaysExpected:
       'The government’s notice for this year is not out, so its public holidays are the expected ones.',
     holidaysUnknown: 'This year’s public holidays are not known, so none is marked.',
+    partialList: 'This year’s list may be incomplete.',
     datesFrom: (publishers: string) => `Date published by ${publishers}`,
     columns: {
       date: 'Date',
@@ -141,6 +142,7 @@ export const printStrings = defineStrings({
     expected: 'सम्भावित',
     holidaysExpected: 'यो सालको सरकारी सूचना आइनसकेकाले सार्वजनिक बिदा सम्भावित मात्र हुन्।',
     holidaysUnknown: 'यो सालका सार्वजनिक बिदा थाहा नभएकाले देखाइएका छैनन्।',
+    partialList: 'यो सालको सूची अधुरो हुन सक्छ।',
     datesFrom: (publishers) => `मितिको स्रोत: ${publishers}`,
     columns: {
       date: 'गते',
