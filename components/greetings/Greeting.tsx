@@ -1,4 +1,4 @@
-import { Suspense, useMemo, useRef, useState } from 'react';
+import { Suspense, useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
@@ -48,6 +48,11 @@ export function Greeting({ occasion }: { occasion: Occasion }) {
   );
   const picture = useCard(occasion, language, sender);
   const shown = useRef<ShownPicture>(null);
+  const [ready, setReady] = useState(false);
+  const attach = useCallback((canvas: ShownPicture | null) => {
+    shown.current = canvas;
+    if (canvas) setReady(true);
+  }, []);
   const [side, setSide] = useState(USUAL_SIDE);
   const share = useAction(async () => {
     const png = await shown.current!.toPng();
@@ -69,7 +74,7 @@ export function Greeting({ occasion }: { occasion: Occasion }) {
           >
             <View className="absolute inset-0">
               <Suspense>
-                <pictures.Canvas ref={shown} picture={picture} side={side} />
+                <pictures.Canvas ref={attach} picture={picture} side={side} />
               </Suspense>
             </View>
           </View>
@@ -96,6 +101,7 @@ export function Greeting({ occasion }: { occasion: Occasion }) {
           variant="primary"
           icon="paper-plane-outline"
           label={t.share}
+          disabled={!ready}
           busy={share.isPending}
           onPress={share.start}
         />

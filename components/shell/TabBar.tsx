@@ -16,7 +16,12 @@ import { leaveOrAsk } from './use-leave-guard';
 const TABS = [
   { key: 'home', href: '/', icon: 'home', holds: [] },
   { key: 'calendar', href: '/calendar', icon: 'calendar', holds: ['/day', '/year'] },
-  { key: 'tools', href: '/tools', icon: 'grid', holds: TOOLS.map((tool) => tool.href) },
+  {
+    key: 'tools',
+    href: '/tools',
+    icon: 'grid',
+    holds: [...TOOLS.map((tool) => tool.href), '/festival', '/season'],
+  },
   { key: 'reminders', href: '/reminders', icon: 'notifications', holds: [] },
   {
     key: 'settings',
