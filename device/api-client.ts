@@ -1,18 +1,15 @@
 import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from 'zod/mini';
 import { errorSchema } from '@/core/api/error';
-import { rateTableSchema } from '@/core/api/forex';
+import { latestRatesSchema, rateHistorySchema } from '@/core/api/forex';
 import { MAX_PACK_BYTES, signedPackSchema } from '@/core/api/packs';
 import { palmResponseSchema } from '@/core/api/palm';
-import { TIMEOUT_MS } from '@/core/api/patience';
+import { MAX_ANSWER_BYTES, TIMEOUT_MS } from '@/core/api/patience';
 import { rashifalSetSchema } from '@/core/api/rashifal';
 import { ApiError, type Api, type ApiProblem } from '@/lib/services/api';
 
 /** A pack takes this many times as long as other answers may, for slow mobile connections. */
 const PACK_PATIENCE = 4;
-
-/** Bounds every answer but a pack, and with it what the cache can grow to. */
-const MAX_ANSWER_BYTES = 512 * 1024;
 
 function readBody<T>(schema: z.ZodMiniType<T>, text: string): T {
   let json: unknown;
@@ -95,17 +92,24 @@ export function createApiClient(baseURL: string, timeout = TIMEOUT_MS): Api {
   }
 
   return {
-    async rashifal(period, key, { signal } = {}) {
-      const { data } = await send({ url: '/rashifal', params: { period, key } }, signal);
+    async rashifal(period, key, { signal, ahead } = {}) {
+      const { data } = await send({ url: '/rashifal', params: { period, key, ahead } }, signal);
       const texts = readBody(rashifalSetSchema, data);
       // A cache that ignores the query would otherwise pass one day's text off as another's.
-      if (texts.some((text) => text.period !== period || text.periodKey !== key))
+      if (texts[0]!.periodKey !== key || texts.some((text) => text.period !== period))
         throw new ApiError('garbled');
       return texts;
     },
 
     async forex({ signal } = {}) {
-      return readBody(rateTableSchema, (await send({ url: '/forex' }, signal)).data);
+      return readBody(latestRatesSchema, (await send({ url: '/forex' }, signal)).data);
+    },
+
+    async rateHistory(currency, { signal } = {}) {
+      const { data } = await send({ url: '/forex/history', params: { currency } }, signal);
+      const history = readBody(rateHistorySchema, data);
+      if (history.currency !== currency) throw new ApiError('garbled');
+      return history;
     },
 
     async latestPack(version, { signal } = {}) {

@@ -17,6 +17,7 @@ export function createApi(baseUrl: string | undefined): Api {
   return {
     rashifal: async (...args) => (await load()).rashifal(...args),
     forex: async (...args) => (await load()).forex(...args),
+    rateHistory: async (...args) => (await load()).rateHistory(...args),
     latestPack: async (...args) => (await load()).latestPack(...args),
     readPalm: async (...args) => (await load()).readPalm(...args),
   };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { HeroCard } from '@/components/art/HeroCard';
 import { IconButton } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { Field, PickerField } from '@/components/ui/Field';
@@ -43,8 +44,32 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
   const money = (code: string, value: string) => `${sign(code)} ${f.digits(value)}`;
 
   return (
-    <Card className="gap-3">
-      <View className="gap-3 md:flex-row">
+    <>
+      <HeroCard
+        className="flex-row flex-wrap items-center gap-2 px-5 py-4"
+        foot={
+          <Text variant="caption" tone="hero-soft" className="px-1">
+            {t.price[price]}: {money(rate.currency, `${rate.unit}`)} ={' '}
+            {money(RUPEE, formatPrice(rate[price]))}
+          </Text>
+        }
+      >
+        <View role="status" aria-live="polite" className="shrink grow basis-[10rem]">
+          <Text variant="row" tone="hero-soft">
+            {money(from, error ? '—' : `${given} =`)}
+          </Text>
+          <Text variant={received.length > LONG_SUM ? 'title' : 'result'} tone="white">
+            {money(to, error ? '—' : received)}
+          </Text>
+        </View>
+        <IconButton
+          label={t.swap}
+          icon="swap-vertical-outline"
+          variant="gold"
+          onPress={() => setDirection(from === RUPEE ? 'to-rupees' : 'from-rupees')}
+        />
+      </HeroCard>
+      <Card className="gap-3 md:flex-row">
         <CurrencyPicker rates={rates} rate={rate} onChoose={onChoose} />
         <Field
           className="md:flex-1"
@@ -58,25 +83,8 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
           autoComplete="off"
           autoCorrect={false}
         />
-      </View>
-      <View className="flex-row flex-wrap items-center gap-2 rounded-lg bg-well p-3">
-        <View role="status" aria-live="polite" className="shrink grow basis-[10rem]">
-          <Text tone="soft">{money(from, error ? '—' : `${given} =`)}</Text>
-          <Text variant={received.length > LONG_SUM ? 'title' : 'result'} tone="brand">
-            {money(to, error ? '—' : received)}
-          </Text>
-        </View>
-        <IconButton
-          label={t.swap}
-          icon="swap-vertical-outline"
-          variant="secondary"
-          onPress={() => setDirection(from === RUPEE ? 'to-rupees' : 'from-rupees')}
-        />
-      </View>
-      <Text variant="caption" tone="soft">
-        {t.price[price]}: {money(rate.currency, `${rate.unit}`)} = {money(RUPEE, formatPrice(rate[price]))}
-      </Text>
-    </Card>
+      </Card>
+    </>
   );
 }
 

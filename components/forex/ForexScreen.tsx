@@ -3,11 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { LastUpdated, NotDownloaded } from '@/components/query/DownloadStatus';
 import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
+import { QuietBadge } from '@/components/ui/QuietBadge';
 import { Notice, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import type { RateTable } from '@/core/api/forex';
-import { adToDay } from '@/core/dates/gregorian';
-import { fromIsoDate } from '@/core/dates/iso';
+import type { LatestRates } from '@/core/api/forex';
+import { dayOfRates } from '@/core/forex/history';
 import { useCurrencies } from '@/lib/forex/preferences';
 import { forexStrings } from '@/lib/forex/strings';
 import { useRates } from '@/lib/forex/use-forex';
@@ -17,6 +17,7 @@ import type { Downloaded } from '@/lib/query/use-download';
 import { useReducedMotion } from '@/lib/theme/use-theme';
 import { useToday } from '@/lib/time/use-time';
 import { Calculator } from './Calculator';
+import { HistoryCard } from './HistoryCard';
 import { RatesCard } from './RatesCard';
 
 /** A long weekend can pass without a new table. */
@@ -44,12 +45,12 @@ export function ForexScreen() {
   );
 }
 
-function Rates({ table, download }: { table: RateTable; download: Downloaded<RateTable> }) {
+function Rates({ table, download }: { table: LatestRates; download: Downloaded<unknown> }) {
   const t = useStrings(forexStrings);
   const f = useFormat();
   const content = useContentStyle();
   const { rates, chosen, isPinned, choose, togglePin } = useCurrencies(table.rates);
-  const day = adToDay(fromIsoDate('AD', table.publishedOn)!);
+  const day = dayOfRates(table.publishedOn);
   const age = useToday() - day;
 
   const scroller = useRef<ScrollView>(null);
@@ -70,25 +71,30 @@ function Rates({ table, download }: { table: RateTable; download: Downloaded<Rat
     >
       {age > USUAL_AGE_DAYS && <Notice icon="time-outline" message={t.aged(f.number(age))} />}
       <Calculator rates={rates} rate={chosen} onChoose={choose} />
-      <View className="mt-3">
+      <HistoryCard currency={chosen.currency} publishedOn={table.publishedOn} />
+      <View className="mt-2 px-0.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="heading" level={2}>
             {t.ratesFor(f.bs(day))}
           </Text>
           <Text tone="soft">{f.ad(day)}</Text>
         </View>
+        {table.previous && (
+          <Text variant="caption" tone="soft">
+            {t.movesSince(f.bs(dayOfRates(table.previous.publishedOn)))}
+          </Text>
+        )}
         <LastUpdated download={download} />
       </View>
       <RatesCard
         rates={rates}
+        previous={table.previous}
         chosen={chosen}
         isPinned={isPinned}
         onChoose={calculateWith}
         onPin={togglePin}
       />
-      <Text variant="caption" tone="soft">
-        {t.source}
-      </Text>
+      <QuietBadge label={t.basis} notes={[t.source]} />
     </ScrollView>
   );
 }

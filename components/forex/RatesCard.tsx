@@ -5,13 +5,15 @@ import { Icon } from '@/components/ui/Icon';
 import { spokenLabel } from '@/components/ui/spoken-label';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import type { Rate } from '@/core/api/forex';
-import { formatPrice } from '@/core/forex/amount';
+import type { Rate, RateTable } from '@/core/api/forex';
 import { currencyName } from '@/core/forex/currencies';
+import { moveSince } from '@/core/forex/history';
 import { forexStrings } from '@/lib/forex/strings';
+import { priceWords, signedPrice } from '@/lib/forex/words';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useFontScale } from '@/lib/theme/text-size';
 import { classes } from '@/lib/theme/classes';
+import { Move } from './Move';
 
 interface RowActions {
   onChoose(currency: string): void;
@@ -20,27 +22,28 @@ interface RowActions {
 
 interface RatesCardProps extends RowActions {
   rates: readonly Rate[];
+  previous?: RateTable;
   chosen: Rate;
   isPinned(rate: Rate): boolean;
 }
 
-export function RatesCard({ rates, chosen, isPinned, ...actions }: RatesCardProps) {
+export function RatesCard({ rates, previous, chosen, isPinned, ...actions }: RatesCardProps) {
   const t = useStrings(forexStrings);
   return (
     <Card className="overflow-hidden p-0">
       {/* Each row speaks its own column names. */}
-      <View aria-hidden className="border-b border-hairline bg-well py-1 pl-11">
+      <View aria-hidden className="bg-well py-1 pl-11">
         <Columns figures={[t.unit, t.buy, t.sell]} variant="caption" tone="soft">
           <Text variant="caption" tone="soft">
             {t.currency}
           </Text>
         </Columns>
       </View>
-      {rates.map((rate, index) => (
+      {rates.map((rate) => (
         <RateRow
           key={rate.currency}
           rate={rate}
-          striped={index % 2 === 1}
+          move={moveSince(previous, rate)}
           chosen={rate === chosen}
           pinned={isPinned(rate)}
           {...actions}
@@ -50,21 +53,26 @@ export function RatesCard({ rates, chosen, isPinned, ...actions }: RatesCardProp
   );
 }
 
-type RateRowProps = RowActions & { rate: Rate; striped: boolean; chosen: boolean; pinned: boolean };
+type RateRowProps = RowActions & { rate: Rate; move?: number; chosen: boolean; pinned: boolean };
 
-const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose, onPin }: RateRowProps) {
+const RateRow = memo(function RateRow({ rate, move, chosen, pinned, onChoose, onPin }: RateRowProps) {
   const t = useStrings(forexStrings);
   const f = useFormat();
   const { currency } = rate;
   const name = f.name(currencyName(currency));
-  const [unit, buy, sell] = [
-    f.number(rate.unit),
-    f.digits(formatPrice(rate.buy)),
-    f.digits(formatPrice(rate.sell)),
+  const [unit, buy, sell] = [f.number(rate.unit), priceWords(rate.buy, f), priceWords(rate.sell, f)];
+  const moved = move === undefined ? [] : [signedPrice(move, f)];
+  const spoken = [
+    currency,
+    name,
+    `${t.unit} ${unit}`,
+    `${t.buy} ${buy}`,
+    `${t.sell} ${sell}`,
+    ...moved.map((by) => `${t.move} ${by}`),
   ];
 
   return (
-    <View className={classes('flex-row', chosen ? 'bg-brand-wash' : striped ? 'bg-well' : 'bg-card')}>
+    <View className={classes('flex-row border-t border-hairline', chosen ? 'bg-brand-wash' : 'bg-card')}>
       <Touch
         role="checkbox"
         aria-label={t.pin(name)}
@@ -77,10 +85,7 @@ const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose,
       <Touch
         role="radio"
         aria-checked={chosen}
-        aria-label={spokenLabel(
-          `${currency}, ${name}, ${t.unit} ${unit}, ${t.buy} ${buy}, ${t.sell} ${sell}`,
-          [name, currency, unit, buy, sell],
-        )}
+        aria-label={spokenLabel(spoken.join(', '), [name, currency, ...moved, unit, buy, sell])}
         onPress={() => onChoose(currency)}
         className="flex-1"
       >
@@ -88,9 +93,10 @@ const RateRow = memo(function RateRow({ rate, striped, chosen, pinned, onChoose,
           <Text variant="caption" tone="soft">
             {name}
           </Text>
-          <View className="flex-row items-center gap-1.5">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text variant="label">{currency}</Text>
             {chosen && <Icon name="checkmark-circle" tone="brand" size={16} />}
+            {move !== undefined && <Move by={move} />}
           </View>
         </Columns>
       </Touch>

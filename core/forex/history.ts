@@ -3,8 +3,9 @@ import type { Rate, RateHistory, RateTable } from '../api/forex';
 import { adToDay } from '../dates/gregorian';
 import { fromIsoDate } from '../dates/iso';
 
-export const SPAN_DAYS = { week: 7, month: 30, year: 365 };
-export type Span = keyof typeof SPAN_DAYS;
+export const SPANS = ['week', 'month', 'year'] as const;
+export type Span = (typeof SPANS)[number];
+export const SPAN_DAYS: Record<Span, number> = { week: 7, month: 30, year: 365 };
 
 /** The day of a table's date, which has passed the schema. */
 export const dayOfRates = (publishedOn: string) => adToDay(fromIsoDate('AD', publishedOn)!);

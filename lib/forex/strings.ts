@@ -16,6 +16,18 @@ export const forexStrings = defineStrings({
     ratesFor: (date: string) => `Rates for ${date}`,
     aged: (days: string) => `These rates are ${days} days old.`,
     pin: (name: string) => `Pin ${name} to the top`,
+    movesSince: (date: string) => `Moves are in the buying rate, since ${date}.`,
+    move: 'Move',
+    historyOf: (money: string) => `Buying rate of ${money}`,
+    span: 'Length of the chart',
+    spans: { week: 'Week', month: 'Month', year: 'Year' },
+    chart: (first: string, last: string, low: string, high: string) =>
+      `From ${first} to ${last}. Lowest ${low}, highest ${high}.`,
+    oneDay: 'There is only one day’s rate in this period.',
+    historyOffline: 'This currency’s chart will show once you are online.',
+    historyFailed: 'The chart could not be downloaded.',
+    loadHistory: 'Load the chart',
+    basis: 'Nepal Rastra Bank’s rates',
     source:
       'Nepal Rastra Bank’s rates, in rupees for the unit shown. Banks and remittance companies set their own.',
     problems: {
@@ -40,6 +52,18 @@ export const forexStrings = defineStrings({
     ratesFor: (date: string) => `${date} को दर`,
     aged: (days: string) => `यी दर ${days} दिन पुराना हुन्।`,
     pin: (name: string) => `${name} सिरानमा राख्नुहोस्`,
+    movesSince: (date: string) => `घटबढ ${date} को खरिद दरको तुलनामा हो।`,
+    move: 'घटबढ',
+    historyOf: (money: string) => `${money} को खरिद दर`,
+    span: 'ग्राफको अवधि',
+    spans: { week: 'हप्ता', month: 'महिना', year: 'वर्ष' },
+    chart: (first: string, last: string, low: string, high: string) =>
+      `सुरुमा ${first}, अन्त्यमा ${last}। न्यूनतम ${low}, अधिकतम ${high}।`,
+    oneDay: 'यो अवधिमा एक दिनको दर मात्र उपलब्ध छ।',
+    historyOffline: 'इन्टरनेट जोडिएपछि यो मुद्राको ग्राफ देखिनेछ।',
+    historyFailed: 'ग्राफ डाउनलोड हुन सकेन।',
+    loadHistory: 'ग्राफ ल्याउनुहोस्',
+    basis: 'नेपाल राष्ट्र बैंकको दर',
     source: 'नेपाल राष्ट्र बैंकको दर, तोकिएको एकाइका लागि रुपैयाँमा। बैंक र रेमिट्यान्स कम्पनीको दर फरक पर्न सक्छ।',
     problems: {
       unreadable: 'अङ्क मात्र लेख्नुहोस्, जस्तै 1,500.50।',

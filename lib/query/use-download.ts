@@ -21,6 +21,8 @@ export interface Download<T> {
   slot: string;
   /** Whatever else `fetch` depends on, such as a day. */
   edition?: string;
+  /** While false, neither storage nor the backend is asked. */
+  enabled?: boolean;
   fetch(api: Api, signal: AbortSignal): Promise<T>;
   /** A stored value that fails it counts as none. */
   schema: z.ZodMiniType<T>;
@@ -38,7 +40,14 @@ export interface Downloaded<T> {
 }
 
 /** Something from the backend, kept on the device and fetched again when it is no longer fresh. */
-export function useDownload<T>({ slot, edition, fetch, schema, isFresh }: Download<T>): Downloaded<T> {
+export function useDownload<T>({
+  slot,
+  edition,
+  enabled = true,
+  fetch,
+  schema,
+  isFresh,
+}: Download<T>): Downloaded<T> {
   const { services, present } = useRuntime();
   const { api, clock, storage } = services;
   const persister = useMemo(() => createPersister(storage, slot, schema), [storage, slot, schema]);
@@ -48,6 +57,7 @@ export function useDownload<T>({ slot, edition, fetch, schema, isFresh }: Downlo
 
   const { data, isFetching, error, refetch } = useQuery<Copy<T>, Error & { problem: DownloadProblem }>({
     queryKey: [slot],
+    enabled,
     async queryFn({ signal }) {
       const answer = whileConnected(services, (stop) => fetch(api, stop), signal);
       const value = await answer.catch(async (cause: unknown) => {
@@ -63,10 +73,10 @@ export function useDownload<T>({ slot, edition, fetch, schema, isFresh }: Downlo
   });
 
   // Judged again as each minute passes.
-  const due = useStore(present, () => isDue(data));
+  const due = useStore(present, () => enabled && isDue(data));
   useEffect(() => {
     if (due) void refetch({ cancelRefetch: false });
-  }, [due, edition, refetch]);
+  }, [due, slot, edition, refetch]);
 
   return {
     copy: data,

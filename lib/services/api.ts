@@ -1,4 +1,4 @@
-import type { RateTable } from '@/core/api/forex';
+import type { LatestRates, RateHistory } from '@/core/api/forex';
 import type { SignedPack } from '@/core/api/packs';
 import type { Hand, PalmResponse } from '@/core/api/palm';
 import type { Period, Rashifal } from '@/core/api/rashifal';
@@ -43,9 +43,10 @@ export interface UploadOptions extends CallOptions {
 
 /** Our backend. Whatever a call returns has passed the schemas in core/api. */
 export interface Api {
-  /** The period's texts for all twelve signs, in order. */
-  rashifal(period: Period, key: string, options?: CallOptions): Promise<Rashifal[]>;
-  forex(options?: CallOptions): Promise<RateTable>;
+  /** The period's texts for all twelve signs, in order, then those of up to `ahead` later periods. */
+  rashifal(period: Period, key: string, options?: CallOptions & { ahead?: number }): Promise<Rashifal[]>;
+  forex(options?: CallOptions): Promise<LatestRates>;
+  rateHistory(currency: string, options?: CallOptions): Promise<RateHistory>;
   /** Null when the server has nothing newer than `version`. The signature is for the caller to check. */
   latestPack(version: number, options?: CallOptions): Promise<SignedPack | null>;
   readPalm(upload: { photo: Photo; hand: Hand }, options?: UploadOptions): Promise<PalmResponse>;

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { createServer, type ServerResponse } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -62,6 +62,30 @@ test("asks for Nepal's last ten days, and takes each new day and each correction
 
   answer = (response) => response.end(bankReply([bankDay('2026-04-05', '151.00')]));
   await until(async () => expect((await loadRates(dataDir)).rates[1].buy).toBe(151));
+});
+
+test('fills in the past year once, a page at a time, with only the days that the bank has', async () => {
+  const published = ['2025-04-10', '2025-12-01', '2026-03-30', '2026-04-05'];
+  answer = (response) => {
+    const { from, to } = Object.fromEntries(new URL(asked.at(-1), url).searchParams);
+    expect((Date.parse(to) - Date.parse(from)) / 86_400_000).toBeLessThan(100);
+    response.end(bankReply(published.filter((day) => day >= from && day <= to).map((day) => bankDay(day))));
+  };
+  follow();
+  await until(() => expect(asked.length).toBeGreaterThan(7));
+  const { tables } = JSON.parse(readFileSync(join(dataDir, 'forex-history.json'), 'utf8'));
+  expect(tables.map(({ publishedOn }) => publishedOn)).toEqual([...published, RATES.publishedOn].sort());
+  expect(asked.filter((query) => query !== asked[0])).toHaveLength(4);
+});
+
+test('catches up from a table so old that a rate has drifted by over a tenth', async () => {
+  await saveRates(dataDir, {
+    publishedOn: '2025-01-01',
+    rates: [{ currency: 'USD', unit: 1, buy: 130, sell: 130.6 }],
+  });
+  answer = withRates('2026-04-05', USD);
+  follow();
+  await until(async () => expect(await storedDay()).toBe('2026-04-05'));
 });
 
 test('a correction of one currency keeps the others', async () => {

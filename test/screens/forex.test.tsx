@@ -5,6 +5,7 @@ import savedCopy from '../fixtures/stored/cache-forex-v2.json';
 import { RATES } from '../stand-ins/replies';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
+import { sampleText } from '../support/stored-samples';
 
 const USD_ROW = 'USD, US dollar, Unit 1, Buy 151.44, Sell 152.04';
 const NEWER = { publishedOn: '2027-01-07', rates: [{ currency: 'XAU', unit: 1, buy: 150, sell: 150.6 }] };
@@ -108,6 +109,50 @@ test.each([
   fireEvent.changeText(screen.getByLabelText(/^Amount in/), typed);
   expect(screen.getByRole('alert')).toHaveTextContent(cause);
   expect(screen.getByText('NPR —')).toBeTruthy();
+});
+
+test("it starts on the currency of the user's country, until another is chosen", async () => {
+  const services = await openApp('/forex', online({ timeZone: 'Australia/Sydney' }));
+  expect(screen.getByLabelText('Amount in AUD')).toBeTruthy();
+  await settle();
+  expect(screen.getByText('There is only one day’s rate in this period.')).toBeTruthy();
+  await press(/^USD, /, 'radio');
+  await restart(services);
+  expect(screen.getByLabelText('Amount in USD')).toBeTruthy();
+});
+
+test('one download serves the week, the month and the year, offline too', async () => {
+  const services = online();
+  services.api.earlierRates = Object.entries({
+    '2025-06-01': 140,
+    '2026-03-10': 152,
+    '2026-03-30': 151.09,
+  }).map(([publishedOn, buy]) => ({ publishedOn, rates: [{ ...RATES.rates[1], buy }] }));
+  await openApp('/forex', services);
+  await settle();
+  services.api.state = 'unreachable';
+  await restart(services, '2027-01-09T10:00:00+05:45');
+  await settle();
+  expect(screen.getByLabelText(`${USD_ROW}, Move +0.35`)).toBeTruthy();
+  expect(screen.getByText('Moves are in the buying rate, since 16 Chaitra 2082.')).toBeTruthy();
+  expect(screen.getByLabelText('From 152.00 to 151.44. Lowest 151.09, highest 152.00.')).toBeTruthy();
+  await press('Week', 'radio');
+  expect(screen.getByLabelText(/^From 151.09 to/)).toBeTruthy();
+  await press('Year', 'radio');
+  expect(screen.getByText('+11.44')).toBeTruthy();
+});
+
+test('the stored samples of moves and of a chart open whole', async () => {
+  const services = createStandIns();
+  services.storage.items.set('cache.forex', sampleText('cache-forex-with-previous-v2'));
+  services.storage.items.set('cache.forex.USD', sampleText('cache-forex-history-v2'));
+  await openApp('/forex', services);
+  await settle();
+  expect(screen.getAllByLabelText(/, Move /)).toHaveLength(22);
+  expect(screen.getByLabelText(/^From 151.44 to 148.67/)).toBeTruthy();
+  await press(/^EUR, /, 'radio');
+  await settle();
+  expect(screen.getByText('This currency’s chart will show once you are online.')).toBeTruthy();
 });
 
 test('pins and the chosen currency outlast a restart', async () => {
