@@ -9,7 +9,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { signTitle } from '@/lib/rashifal/sign-title';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
-import { SignGlyph } from './SignGlyph';
+import { Rashi } from './Rashi';
 
 export function HomeSignSheet({ visible, onClose }: { visible: boolean; onClose(): void }) {
   const t = useStrings(rashifalStrings);
@@ -29,14 +29,14 @@ export function HomeSignSheet({ visible, onClose }: { visible: boolean; onClose(
             key={sign}
             title={f.name(signTitle(sign))}
             detail={f.name(nameSyllables(sign))}
-            leading={<SignGlyph sign={sign} />}
+            leading={<Rashi sign={sign} size={40} />}
             selected={sign === chosen}
             onPress={choose(sign)}
           />
         ))}
         <OptionRow
           title={t.clearSign}
-          leading={<View className="w-6" />}
+          leading={<View className="w-[40px]" />}
           selected={chosen === null}
           onPress={choose(null)}
         />

@@ -2,51 +2,93 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, RowsCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { LeadingBox } from '@/components/ui/LeadingBox';
+import { Meter } from '@/components/ui/Meter';
 import { Row } from '@/components/ui/Rows';
 import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { rashiName } from '@/core/almanac/panchanga/names';
+import { TOP_RATING } from '@/core/api/rashifal-period';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { downloadStrings } from '@/lib/query/strings';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { useReading } from '@/lib/rashifal/use-reading';
 import { useSetting } from '@/lib/runtime/use-settings';
+import { useLayout } from '@/lib/theme/use-theme';
 import { HomeSignSheet } from './HomeSignSheet';
-import { SignGlyph } from './SignGlyph';
+import { Rashi } from './Rashi';
 
-function DailyCard({ sign }: { sign: number }) {
+/** The day's first lines, or why there are none. */
+function Gist({ reading, download: { busy, problem = 'offline' } }: ReturnType<typeof useReading>) {
   const t = useStrings(rashifalStrings);
   const causes = useStrings(downloadStrings);
   const f = useFormat();
-  const { reading, download } = useReading('daily', sign);
-  const { problem = 'offline' } = download;
+  if (!reading && busy) return <Skeleton blocks={['h-4', 'h-4 w-2/3']} />;
+  if (!reading) return <Text tone="soft">{problem === 'offline' ? t.connectOnce : causes[problem]}</Text>;
+  const lines = reading.outline?.lines;
   return (
-    <Card className="gap-2" onPress={() => router.navigate('/rashifal')}>
-      <View className="flex-row items-center gap-2">
-        <SignGlyph sign={sign} size={20} />
-        <Text variant="heading" className="flex-1">
-          {t.titleFor(f.name(rashiName(sign)))}
-        </Text>
-        <Icon name="chevron-forward-outline" tone="soft" size={16} />
-      </View>
-      {reading && !reading.current && (
+    <>
+      {!reading.current && (
         <Text variant="caption" tone="saffron">
           {t.earlier(reading.date)}
         </Text>
       )}
-      {reading ? (
-        <Text numberOfLines={3}>{reading.text.replace(/\s+/g, ' ')}</Text>
-      ) : download.busy ? (
-        <Skeleton blocks={['h-4', 'h-4', 'h-4 w-2/3']} />
+      {lines ? (
+        <Text>{`${f.name(lines.work)} ${f.name(lines.family)}`}</Text>
       ) : (
-        <Text tone="soft">{problem === 'offline' ? t.connectOnce : causes[problem]}</Text>
+        <Text numberOfLines={3}>{reading.text.replace(/\s+/g, ' ')}</Text>
       )}
+    </>
+  );
+}
+
+function DailyCard({ sign }: { sign: number }) {
+  const t = useStrings(rashifalStrings);
+  const name = useFormat().name(rashiName(sign));
+  // Beside the month, Home's column has less height to spare.
+  const { isWide } = useLayout();
+  const daily = useReading('daily', sign);
+  const { verdict, current } = daily.reading ?? {};
+  const title = current ? t.todayFor(name) : t.titleFor(name);
+  const headline = verdict && (isWide ? `${name}: ${verdict.words.toLowerCase()}` : verdict.words);
+  return (
+    <Card className="gap-1.5 px-3 py-3" onPress={() => router.navigate('/rashifal')}>
+      <View className="flex-row items-center gap-3">
+        <LeadingBox round ground="brand" size={44}>
+          <Rashi sign={sign} size={32} />
+        </LeadingBox>
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <View className="shrink grow basis-[8rem]">
+              {verdict && !isWide && (
+                <Text variant="caption" tone="soft">
+                  {title}
+                </Text>
+              )}
+              <Text variant="heading" tone="brand">
+                {headline ?? title}
+              </Text>
+            </View>
+            {verdict && (
+              <View className="items-end gap-1">
+                <Meter value={verdict.rating} max={TOP_RATING} label={isWide ? verdict.score : undefined} />
+                {!isWide && (
+                  <Text variant="small" tone="soft">
+                    {verdict.score}
+                  </Text>
+                )}
+              </View>
+            )}
+          </View>
+          {isWide && <Gist {...daily} />}
+        </View>
+      </View>
+      {!isWide && <Gist {...daily} />}
     </Card>
   );
 }
 
-/** Home's horoscope. Until a rashi is chosen it asks for one, and asks the backend for nothing. */
+/** Home's horoscope. Until a rashi is chosen it asks for one. */
 export function HoroscopeCard() {
   const t = useStrings(rashifalStrings);
   const sign = useSetting('homeSign');

@@ -7,9 +7,12 @@ import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { CardTabs } from '@/components/ui/Choices';
+import { QuietBadge } from '@/components/ui/QuietBadge';
 import { SwitchRow } from '@/components/ui/Rows';
+import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { rashiName } from '@/core/almanac/panchanga/names';
+import { nameSyllables } from '@/core/almanac/panchanga/rashi-names';
 import { PERIOD_NAMES, PERIODS } from '@/core/api/rashifal-period';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -18,8 +21,9 @@ import { useReadingOfAll, type Reading } from '@/lib/rashifal/use-reading';
 import { useShareText } from '@/lib/sharing/use-sharing';
 import { useSetting, useUpdateSettings } from '@/lib/runtime/use-settings';
 import { useReducedMotion } from '@/lib/theme/use-theme';
-import { ReadingCard } from './ReadingCard';
+import { ReadingCards } from './ReadingCards';
 import { SignGrid } from './SignGrid';
+import { VerdictHero } from './VerdictHero';
 
 export function RashifalScreen() {
   const common = useStrings(commonStrings);
@@ -46,8 +50,10 @@ export function RashifalScreen() {
       page.current?.scrollTo({ y: signsHeight.current, animated: !still });
   }
 
-  const share = ({ date, text }: Reading) =>
-    shareText(`${t.titleFor(f.name(rashiName(sign)))} · ${date}\n\n${text}`);
+  function share({ date, verdict, text }: Reading) {
+    const title = `${t.titleFor(f.name(rashiName(sign)))} · ${date}`;
+    return shareText(`${title}${verdict ? `\n${verdict.words} (${verdict.score})` : ''}\n\n${text}`);
+  }
 
   return (
     <Screen
@@ -72,12 +78,16 @@ export function RashifalScreen() {
           <SignGrid value={sign} onChange={choose} />
         </Card>
       </View>
-      {reading || download.busy ? (
-        <ReadingCard sign={sign} reading={reading} />
-      ) : (
-        <NotDownloaded download={download} message={t.connectOnce} />
-      )}
-      <LastUpdated download={download} />
+      {reading && <VerdictHero sign={sign} reading={reading} />}
+      {reading && <ReadingCards reading={reading} />}
+      {!reading && download.busy && <Skeleton blocks={['h-32', 'h-64']} />}
+      {!reading && !download.busy && <NotDownloaded download={download} message={t.connectOnce} />}
+      <View>
+        <Text variant="caption" tone="soft">
+          {t.syllables(f.name(nameSyllables(sign)))}
+        </Text>
+        <LastUpdated download={download} />
+      </View>
       <RowsCard>
         <SwitchRow
           icon="home-outline"
@@ -86,9 +96,7 @@ export function RashifalScreen() {
           onChange={(shown) => void update({ homeSign: shown ? sign : null })}
         />
       </RowsCard>
-      <Text variant="caption" tone="soft">
-        {t.tradition}
-      </Text>
+      <QuietBadge label={t.basis} notes={[t.tradition]} />
     </Screen>
   );
 }

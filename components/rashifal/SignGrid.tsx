@@ -7,16 +7,19 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useFontScale } from '@/lib/theme/text-size';
 import { rashifalStrings } from '@/lib/rashifal/strings';
 import { classes } from '@/lib/theme/classes';
-import { SignGlyph } from './SignGlyph';
+import { useLayout } from '@/lib/theme/use-theme';
+import { Rashi } from './Rashi';
 
-/** Twelve tiles, four across, or fewer where large text needs the room. */
+/** Twelve tiles, six across, or fewer where English names or large text need the room. */
 export function SignGrid({ value, onChange }: { value: number; onChange(sign: number): void }) {
   const t = useStrings(rashifalStrings);
   const f = useFormat();
   const fontScale = useFontScale();
-  const width = fontScale > 1.4 ? 'basis-2/5' : fontScale > 1.1 ? 'basis-1/4' : 'basis-1/5';
+  const { isTablet } = useLayout();
+  const usual = isTablet || f.language === 'ne' ? 'basis-[15%]' : 'min-w-[3.9rem] basis-[22%]';
+  const width = fontScale > 1.4 ? 'basis-2/5' : fontScale > 1.1 ? 'basis-[30%]' : usual;
   return (
-    <View role="radiogroup" aria-label={t.sign} className="flex-row flex-wrap gap-1.5 p-2">
+    <View role="radiogroup" aria-label={t.sign} className="flex-row flex-wrap gap-0.5 p-1.5">
       {SIGNS.map((sign) => {
         const selected = sign === value;
         return (
@@ -26,13 +29,13 @@ export function SignGrid({ value, onChange }: { value: number; onChange(sign: nu
             aria-checked={selected}
             onPress={() => onChange(sign)}
             className={classes(
-              'min-w-[3.9rem] grow items-center gap-0.5 rounded-lg pb-1 pt-2.5',
+              'min-w-[2.75rem] grow items-center rounded-lg border-2 pt-1',
               width,
-              selected ? 'bg-brand' : 'bg-well',
+              selected ? 'border-brand bg-brand-wash' : 'border-card bg-card',
             )}
           >
-            <SignGlyph sign={sign} size={26} tone={selected ? 'on-brand' : 'brand'} />
-            <Text variant="caption" tone={selected ? 'on-brand' : 'ink'} className="font-semibold">
+            <Rashi sign={sign} size={isTablet ? 52 : 36} />
+            <Text variant="caption" tone={selected ? 'brand' : 'ink'} className="pt-0.5 font-semibold">
               {f.name(rashiName(sign))}
             </Text>
           </Touch>

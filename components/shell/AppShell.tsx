@@ -9,6 +9,7 @@ import { useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 import { PackWatcher } from '@/components/packs/PackWatcher';
 import { PhotoSweeper } from '@/components/palm/PhotoSweeper';
+import { ReadingsKeeper } from '@/components/rashifal/ReadingsKeeper';
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { RuntimeContext } from '@/lib/runtime/runtime';
@@ -29,6 +30,7 @@ function BackgroundWork() {
       <ReminderScheduler />
       <PackWatcher />
       <PhotoSweeper />
+      <ReadingsKeeper />
       <PhoneKeeper />
     </>
   );

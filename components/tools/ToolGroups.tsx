@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useDay } from '@/lib/day/use-day';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useReading } from '@/lib/rashifal/use-reading';
 import { useSetting } from '@/lib/runtime/use-settings';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
@@ -20,10 +21,15 @@ function useSubtitles() {
   const { subtitles } = useStrings(toolStrings);
   const f = useFormat();
   const sign = useSetting('homeSign');
+  const { reading } = useReading('daily', sign);
+  const rating = reading?.current ? reading.verdict?.rating : undefined;
   const day = useDay(useStartDay());
   // A wrong clock can put today outside the pack.
   const known = useToday() === day.number;
-  const live = useMemo(() => (known ? liveSubtitles(day, f, sign) : {}), [day, f, known, sign]);
+  const live = useMemo(
+    () => (known ? liveSubtitles(day, f, sign, rating) : {}),
+    [day, f, known, sign, rating],
+  );
   return (key: ToolKey): Subtitle => live[key] ?? { text: subtitles[key] ?? '' };
 }
 

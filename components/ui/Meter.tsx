@@ -8,9 +8,11 @@ interface MeterProps {
   label?: string;
   /** Dashes and dots count whole steps; a bar fills its width and shows any part. */
   shape?: 'dashes' | 'dots' | 'bar';
+  /** Gold steps, for the teal sky. */
+  onHero?: boolean;
 }
 
-export function Meter({ value, max, label, shape = 'dashes' }: MeterProps) {
+export function Meter({ value, max, label, shape = 'dashes', onHero }: MeterProps) {
   const spoken = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };
@@ -23,6 +25,7 @@ export function Meter({ value, max, label, shape = 'dashes' }: MeterProps) {
         />
       </View>
     );
+  const [reached, rest] = onHero ? ['bg-gold', 'bg-night'] : ['bg-brand', 'bg-hairline'];
   return (
     <View {...spoken} className="flex-row gap-[3px]">
       {Array.from({ length: max }, (_, step) => (
@@ -31,7 +34,7 @@ export function Meter({ value, max, label, shape = 'dashes' }: MeterProps) {
           className={classes(
             'h-[5px] rounded-full',
             shape === 'dots' ? 'w-1.5' : 'w-3.5',
-            step < value ? 'bg-brand' : 'bg-hairline',
+            step < value ? reached : rest,
           )}
         />
       ))}

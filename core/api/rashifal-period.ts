@@ -1,6 +1,6 @@
 import type { Calendar } from '../dates/calendar';
 import { isoDate, isoMonth } from '../dates/iso';
-import { addDays, bsDate, type BsDate, type DayNumber } from '../dates/types';
+import { addDays, bsDate, consecutiveDays, type BsDate, type DayNumber } from '../dates/types';
 import type { Bilingual } from '../text/language';
 
 export const PERIODS = ['daily', 'monthly', 'yearly'] as const;
@@ -42,8 +42,23 @@ export function keyStart(key: string): BsDate {
 /** The keys of the periods that `today` and the week after it lie in, as far as the calendar goes. */
 export function keysForWeek(calendar: Calendar, period: Period, today: DayNumber): string[] {
   const length = Math.min(MOST_AHEAD.daily, calendar.lastDay - today) + 1;
-  const keys = Array.from({ length }, (_, ahead) =>
-    periodKeyOf(period, calendar.toBs(addDays(today, ahead))),
-  );
+  const keys = consecutiveDays(today, length).map((day) => periodKeyOf(period, calendar.toBs(day)));
   return [...new Set(keys)];
+}
+
+export function daysOf(calendar: Calendar, period: Period, key: string): DayNumber[] {
+  const start = keyStart(key);
+  const first = calendar.toDay(start);
+  const lengths = {
+    daily: 1,
+    monthly: calendar.month(start.year, start.month).days,
+    yearly: calendar.year(start.year).lastDay + 1 - first,
+  };
+  return consecutiveDays(first, lengths[period]);
+}
+
+/** The key of the period after this one, if the calendar has it. */
+export function nextKey(calendar: Calendar, period: Period, key: string): string | undefined {
+  const day = addDays(daysOf(calendar, period, key).at(-1)!, 1);
+  return calendar.hasDay(day) ? periodKeyOf(period, calendar.toBs(day)) : undefined;
 }

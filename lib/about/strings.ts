@@ -1,7 +1,7 @@
 import { defineStrings } from '@/lib/i18n/strings';
 
 const LIBRARIES =
-  'React, React Native, Expo, NativeWind, Tailwind CSS, TanStack Query, XState, Zustand, Zod, axios, noble-curves, Papa Parse, big.js, Sanscript, Ionicons, Gesture Handler, Reanimated, react-native-svg, Async Storage, Astronomy Engine, Fastify, Piscina, Workbox (MIT); MediaPipe Hands, LiteRT, sharp, idb-keyval (Apache); libvips (LGPL); tz-lookup (Creative Commons Zero); Noto Sans Devanagari (SIL Open Font License)';
+  'React, React Native, Expo, NativeWind, Tailwind CSS, TanStack Query, XState, Zustand, Zod, axios, noble-curves, Papa Parse, big.js, Sanscript, Ionicons, Gesture Handler, Reanimated, react-native-svg, Async Storage, Astronomy Engine, Fastify, Piscina, Workbox (MIT); MediaPipe Hands, LiteRT, sharp, prom-client, idb-keyval (Apache); libvips (LGPL); tz-lookup (Creative Commons Zero); Noto Sans Devanagari (SIL Open Font License)';
 
 export const aboutStrings = defineStrings({
   en: {
@@ -14,7 +14,7 @@ export const aboutStrings = defineStrings({
         },
         server: {
           heading: 'What reaches our server',
-          text: 'The app asks our server for horoscopes and exchange rates when it shows them, and about every six hours, while it is in use, for a newer calendar. All twelve signs are fetched together, so the server does not learn yours. Like any server it sees your internet address, which it does not log.',
+          text: 'While it is in use, the app asks our server for horoscopes once a day, and about every six hours for a newer calendar. It asks for exchange rates, and the chosen currency’s chart, when it shows them. All twelve signs are fetched together, so the server does not learn yours. Like any server it sees your internet address, which it does not log.',
         },
         palm: {
           heading: 'Palm photos',
@@ -62,7 +62,7 @@ export const aboutStrings = defineStrings({
         },
         server: {
           heading: 'हाम्रो सर्भरमा के पुग्छ',
-          text: 'राशिफल र विनिमय दर देखाउँदा, अनि नयाँ पात्रो आए-नआएको हेर्न (एप चलाएका बेला) करिब छ-छ घण्टामा एपले हाम्रो सर्भरलाई सोध्छ। बाह्रै राशि एकसाथ ल्याइने भएकाले सर्भरलाई तपाईंको राशि थाहा हुँदैन। अरू सर्भरले जस्तै यसले तपाईंको इन्टरनेट ठेगाना देख्छ, तर त्यसको अभिलेख राख्दैन।',
+          text: 'राशिफलका लागि दिनमा एक पटक, विनिमय दर र रोजेको मुद्राको ग्राफ देखाउँदा, अनि नयाँ पात्रो आए-नआएको हेर्न (एप चलाएका बेला) करिब छ-छ घण्टामा एपले हाम्रो सर्भरलाई सोध्छ। बाह्रै राशि एकसाथ ल्याइने भएकाले सर्भरलाई तपाईंको राशि थाहा हुँदैन। अरू सर्भरले जस्तै यसले तपाईंको इन्टरनेट ठेगाना देख्छ, तर त्यसको अभिलेख राख्दैन।',
         },
         palm: {
           heading: 'हातको फोटो',

@@ -1,13 +1,9 @@
-import * as z from 'zod/mini';
-import { rashifalSetSchema, type Rashifal } from '@/core/api/rashifal';
-import { wallClock } from '@/core/dates/zone';
-import { KEY_FORMS, keyStart, periodKeyOf, type Period } from '@/core/api/rashifal-period';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import type { Outline } from '@/core/api/rashifal';
+import { keyStart, TOP_RATING, type Period } from '@/core/api/rashifal-period';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { useDownload, type Downloaded } from '@/lib/query/use-download';
-import { ApiError } from '@/lib/services/api';
-import { useStartDay } from '@/lib/time/use-time';
+import type { Downloaded } from '@/lib/query/use-download';
 import { rashifalStrings } from './strings';
+import { useReadings } from './use-readings';
 
 export interface Reading {
   readonly text: string;
@@ -15,49 +11,39 @@ export interface Reading {
   readonly date: string;
   /** False for a saved reading whose period has passed. */
   readonly current: boolean;
+  /** An astrologer's own text has no outline, and so no verdict. */
+  readonly outline?: Outline;
+  /** Such as 4, "A good day" and "4 of 5". */
+  readonly verdict?: { rating: number; words: string; score: string };
 }
 
-function namesRealPeriod({ period, periodKey }: Rashifal): boolean {
-  const { month } = keyStart(periodKey);
-  return KEY_FORMS[period].test(periodKey) && month >= 1 && month <= 12;
-}
-
-/** A saved set is shown under its own date, so its key must name one. */
-const savedSetSchema = rashifalSetSchema.check(z.refine((texts) => texts.every(namesRealPeriod)));
-
-/** A sign's newest reading. All twelve are fetched together, once a day, and kept until the next arrive. */
+/** A sign's reading for now or, failing that, the last one saved. Without a sign, nothing is loaded. */
 export function useReading(
   period: Period,
-  sign: number,
+  sign: number | null,
 ): { reading?: Reading; download: Downloaded<unknown> } {
   const f = useFormat();
   const t = useStrings(rashifalStrings);
-  const key = periodKeyOf(period, useAlmanac().calendar.toBs(useStartDay()));
-  const download = useDownload<Rashifal[]>({
-    slot: `rashifal.${period}`,
-    edition: key,
-    async fetch(api, signal) {
-      const texts = await api.rashifal(period, key, { signal });
-      // A cache that ignores the query would answer with another period's readings.
-      if (texts.some(({ periodKey }) => periodKey !== key)) throw new ApiError('garbled');
-      return texts;
-    },
-    schema: savedSetSchema,
-    isFresh: ({ value, fetchedAt }, now) =>
-      value[0]!.periodKey === key && wallClock(fetchedAt, f.zone).day === wallClock(now, f.zone).day,
-  });
+  const { key, download } = useReadings(period, { enabled: !!sign });
 
-  const saved = download.copy?.value[sign - 1];
+  const ofSign = download.copy?.value.filter((each) => each.sign === sign) ?? [];
+  const saved = ofSign.filter(({ periodKey }) => periodKey <= key).at(-1) ?? ofSign[0];
   if (!saved) return { download };
-  const start = keyStart(saved.periodKey);
+  const { periodKey, textNe, textEn, outline } = saved;
+  const start = keyStart(periodKey);
   const year = f.number(start.year);
   const date = {
     daily: f.date(start),
     monthly: `${f.month('BS', start.month)} ${year}`,
     yearly: t.year(year),
   }[period];
-  const text = f.name({ ne: saved.textNe, en: saved.textEn });
-  return { download, reading: { text, date, current: saved.periodKey === key } };
+  const verdict = outline && {
+    rating: outline.rating,
+    words: `${t.verdicts[outline.rating - 1]} ${t.periods[period]}`,
+    score: t.score(f.number(outline.rating), f.number(TOP_RATING)),
+  };
+  const text = f.name({ ne: textNe, en: textEn });
+  return { download, reading: { text, date, current: periodKey === key, outline, verdict } };
 }
 
 /** As `useReading`, but fetches the other periods too, so that one connection is enough for all three tabs. */

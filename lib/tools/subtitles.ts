@@ -6,6 +6,7 @@ import { nextKeptWhere } from '@/core/day/kept';
 import { tithiOf } from '@/core/day/tithi';
 import { tithiWords } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
+import { rashifalStrings } from '@/lib/rashifal/strings';
 import { toolStrings, type ByTool } from './strings';
 
 export interface Subtitle {
@@ -58,13 +59,25 @@ function nextHoliday(today: Day, f: Formatter): Subtitle | undefined {
   return { text: t.dayOff(away < 2 ? f.daysAway(away) : f.weekday(next.day)), red: true };
 }
 
+function horoscope(f: Formatter, sign: number, rating?: number): Subtitle {
+  const name = f.name(rashiName(sign));
+  return {
+    text: rating ? rashifalStrings[f.language].inBrief(name, rating) : toolStrings[f.language].forSign(name),
+  };
+}
+
 /** What each tool has to say today, where it has anything. */
-export function liveSubtitles(today: Day, f: Formatter, sign?: number | null): ByTool<Subtitle> {
+export function liveSubtitles(
+  today: Day,
+  f: Formatter,
+  sign?: number | null,
+  rating?: number,
+): ByTool<Subtitle> {
   return {
     panchanga: tithi(today, f),
     muhurat: nextWedding(today, f),
     festivals: nextFestival(today, f),
     holidays: nextHoliday(today, f),
-    rashifal: sign ? { text: toolStrings[f.language].forSign(f.name(rashiName(sign))) } : undefined,
+    rashifal: sign ? horoscope(f, sign, rating) : undefined,
   };
 }

@@ -5,6 +5,10 @@ import { rashiName } from '@/core/almanac/panchanga/names';
 import { SIGNS } from '@/core/api/rashifal-period';
 import { composeRashifal } from './compose';
 import { transitOf } from './gochara';
+import { FAMILY } from './prose/daily-family';
+import { MONEY } from './prose/daily-money';
+import { VIGOUR } from './prose/daily-vigour';
+import { WORK } from './prose/daily-work';
 import { LUCKY_COLOURS } from './prose/moon';
 
 const almanac = openPackFile();
@@ -138,4 +142,23 @@ test('a graha in the paired house cancels a favourable transit, unless the two a
   expect(transitOf(chart, 'moon', 1).vedha).toBeUndefined();
   expect(transitOf({ ...chart, mars: 9 }, 'sun', 1).vedha).toBe('mars');
   expect(transitOf(chart, 'sun', 12)).toMatchObject({ house: 4, favourable: false });
+});
+
+test("a day's rating agrees with its lines, and Chandrashtama is never a good day", () => {
+  const linesOf = (tone) =>
+    new Set([WORK, MONEY, FAMILY, VIGOUR].flatMap((topic) => topic[tone].map(([, en]) => en)));
+  const [bright, careful] = [linesOf('bright'), linesOf('careful')];
+  const atOdds = sets.daily.flat().filter(({ outline: { rating, lines, astrology } }) => {
+    const has = (tone) => Object.values(lines).some(({ en }) => tone.has(en));
+    return rating >= 4 ? has(careful) || astrology.en.includes('eighth') : rating === 1 && has(bright);
+  });
+  expect(atOdds.map(named)).toEqual([]);
+});
+
+test.each(Object.keys(sets))('no one rating falls to most %s readings', (period) => {
+  const ratings = sets[period].flat().map(({ outline }) => outline.rating);
+  const shares = range(1, 5).map(
+    (rating) => ratings.filter((each) => each === rating).length / ratings.length,
+  );
+  expect(Math.max(...shares)).toBeLessThan(0.5);
 });

@@ -1,10 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import { MAX_ANSWER_BYTES } from '@/core/api/patience';
 import type { Rashifal, RashifalQuery } from '@/core/api/rashifal';
+import { nextKey } from '@/core/api/rashifal-period';
 import { DateError } from '@/core/dates/errors';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { HttpError } from '../http/errors';
-import { composeRashifal, nextKey } from './compose';
+import { composeRashifal } from './compose';
 import { readOwnTexts, slotOf, type OwnTable } from './own-texts';
 
 /** Some months of daily readings, or thirty yearly ones. */

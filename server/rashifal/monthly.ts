@@ -70,7 +70,8 @@ export function monthlyReading(month: readonly ChartedDay[], rashi: number): Wri
   return {
     text: column([...paragraphs, [...betterDates, luckySentence(luck)]]),
     outline: {
-      rating: ratingOf(topics.map(({ main }) => main)),
+      // The Sun, whose sign makes the month, counts double.
+      rating: ratingOf(topics.flatMap(({ ruler, main }) => (ruler === 'sun' ? [main, main] : [main]))),
       lines: byTopic(lines),
       ...luck,
       astrology: column([...reasons, betterDates]),

@@ -47,6 +47,25 @@ test('it serves the composed twelve, or one of them, and 304 to a caller that ha
   );
 });
 
+test('one request brings the periods ahead, across a new year and as far as the calendar goes', async () => {
+  const keys = async (query) => [...new Set((await read(query)).map(({ periodKey }) => periodKey))];
+  const week = await read('period=daily&key=2083-09-25&ahead=7');
+  expect(week.slice(7 * 12)).toEqual(composeRashifal(BUNDLED_ALMANAC, 'daily', '2083-10-02'));
+  expect(await keys('period=monthly&key=2083-12&ahead=1')).toEqual(['2083-12', '2084-01']);
+  expect(await keys('period=yearly&key=2083&ahead=1')).toEqual(['2083', '2084']);
+  expect(await keys('period=daily&key=2130-12-29&ahead=7')).toEqual(['2130-12-29', '2130-12-30']);
+});
+
+test("an astrologer's long texts replace a prepared week, and shorten it to what the app will take", async () => {
+  const query = 'period=daily&key=2083-09-25&ahead=7';
+  expect(await read(query)).toHaveLength(8 * 12);
+  const rows = [25, 26].flatMap((day) =>
+    Array.from({ length: 12 }, (_, index) => `daily,2083-09-${day},${index + 1},${'क'.repeat(9000)},Long`),
+  );
+  await put('rashifal.csv', HEADER + rows.join('\n'));
+  expect((await read(query)).map(({ textEn }) => textEn)).toEqual(Array(12).fill('Long'));
+});
+
 test('a key that the calendar lacks gets 400 and the cause', async () => {
   for (const [query, cause] of [
     ['period=daily&key=2083-09-31', 'that month has 30 days'],
@@ -62,8 +81,8 @@ test("an astrologer's texts take precedence, without a restart, and only where t
   const before = await read('period=daily&key=2083-09-23');
   await put('rashifal.csv', readFileSync(SAMPLE));
   expect(await read('period=daily&key=2083-09-23')).toEqual([
-    { ...before[0], textNe: 'आँटेको काम बन्नेछ।', textEn: 'What you begin, you finish.' },
-    { ...before[1], textNe: 'बिस्तारै हिँड्नुहोला।' },
+    { ...before[0], textNe: 'आँटेको काम बन्नेछ।', textEn: 'What you begin, you finish.', outline: undefined },
+    { ...before[1], textNe: 'बिस्तारै हिँड्नुहोला।', outline: undefined },
     ...before.slice(2),
   ]);
   expect((await read('period=monthly&key=2083-09&sign=7')).textEn).toBe(

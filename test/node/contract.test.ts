@@ -56,6 +56,11 @@ describe.each([
 
   test('gives the rates', async () => {
     expect(await api.forex()).toEqual(RATES);
+    expect(await api.rateHistory('JPY')).toEqual({
+      currency: 'JPY',
+      unit: 10,
+      days: [{ publishedOn: '2026-04-01', buy: 9.49, sell: 9.53 }],
+    });
   });
 
   test('gives the pack, unless the caller has it', async () => {
@@ -79,6 +84,9 @@ describe.each([
     ['/rashifal?sign=&period=daily&key=2083-09-23', 400],
     ['/rashifal?sign=1&period=weekly&key=2083-09-23', 400],
     ['/rashifal?sign=1&period=yearly&key=2083-09', 400],
+    ['/rashifal?period=daily&key=2083-09-23&ahead=8', 400],
+    ['/rashifal?period=yearly&key=2083&ahead=2', 400],
+    ['/rashifal?sign=1&period=daily&key=2083-09-23&ahead=1', 400],
     ['/packs/latest?after=soon', 400],
     ['/nowhere', 404],
   ])('refuses %s with %i', async (path, expected) => {

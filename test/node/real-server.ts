@@ -43,6 +43,8 @@ export async function startRealServer(env: Record<string, string> = {}) {
     dataDir,
     pid: child.pid!,
     log: () => log,
+    /** Only with METRICS_PORT. */
+    metricsUrl: () => /"url":"([^"]+)","msg":"Serving metrics"/.exec(log)?.[1],
     importRates: (...args: string[]) => runCommand('server/forex/import.ts', args, { DATA_DIR: dataDir }),
     /** Resolves to the exit code. Calling it again does no harm. */
     async close(): Promise<number | null> {

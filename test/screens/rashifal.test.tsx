@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import savedAhead from '../fixtures/stored/cache-rashifal-ahead-v2.json';
 import saved from '../fixtures/stored/cache-rashifal-v1.json';
 import savedV2 from '../fixtures/stored/cache-rashifal-v2.json';
 import { rashifalTexts } from '../stand-ins/replies';
@@ -46,6 +47,50 @@ test('one visit online keeps every sign and period for later', async () => {
   expect(services.api.calls.filter((call) => call.startsWith('rashifal'))).toHaveLength(3);
 });
 
+test('having been online on any screen is enough, and an ordinary day costs one request', async () => {
+  const services = await openApp('/settings', phone('online'));
+  await settle(3000);
+  await settle();
+  await resumeAt(services, '2027-01-08T09:00+05:45');
+  expect(services.api.calls.filter((call) => call.startsWith('rashifal'))).toEqual([
+    'rashifal daily 2083-09-23',
+    'rashifal monthly 2083-09',
+    'rashifal yearly 2083',
+    'rashifal daily 2083-09-24',
+  ]);
+
+  screen.unmount();
+  services.api.state = 'unreachable';
+  services.clock.set('2027-01-15T09:00+05:45');
+  await openApp('/rashifal', services);
+  expect(screen.getByText('The daily reading of sign 1 for 2083-10-01.')).toBeTruthy();
+  await press('Monthly', 'tab');
+  expect(screen.getByText('The monthly reading of sign 1 for 2083-10.')).toBeTruthy();
+});
+
+test('a saved day ahead gives its verdict to Rashifal, Tools and Home', async () => {
+  const services = phone('unreachable', { now: '2027-01-05T09:00+05:45' });
+  await services.storage.setItem(DAILY_SLOT, JSON.stringify(savedAhead));
+  const { lines, colour, number, astrology } = savedAhead.state.data.value[23].outline;
+  await openApp('/rashifal?sign=12', services);
+  const parts = [...Object.values(lines), astrology].map(({ en }) => en);
+  for (const text of [
+    '21 Poush 2083',
+    'A mixed day',
+    '3 of 5',
+    `Lucky colour: ${colour.en}`,
+    `Number: ${number}`,
+    ...parts,
+  ]) {
+    expect(screen.getByText(text)).toBeTruthy();
+  }
+  await press(/^Show this rashi on Home/, 'switch');
+  await press('Back');
+  expect(screen.getByText('Mixed for Mina')).toBeTruthy();
+  await press('Home', 'tab');
+  expect(screen.getByRole('button', { name: /Mina · Today’s rashifal/ })).toHaveTextContent(/A mixed day/);
+});
+
 test('readings still show when storage fails', async () => {
   const services = phone('online');
   Object.assign(services.storage.failing, { reads: true, writes: true });
@@ -66,8 +111,7 @@ test('leaving in mid-request cancels it, and coming back asks afresh', async () 
 
 test('Home shows the chosen sign, and refreshes it once a day', async () => {
   const services = await openApp('/', phone('online'));
-  const calls = () => services.api.calls.filter((call) => call.startsWith('rashifal'));
-  expect(calls()).toEqual([]);
+  const calls = () => services.api.calls.filter((call) => call.startsWith('rashifal daily'));
   await press(/Choose your rashi/);
   await press(/Simha/, 'radio');
   expect(screen.getByText('The daily reading of sign 5 for 2083-09-23.')).toBeTruthy();
@@ -75,7 +119,7 @@ test('Home shows the chosen sign, and refreshes it once a day', async () => {
   await resumeAt(services, '2027-01-07T23:50+05:45');
   await resumeAt(services, '2027-01-08T00:10+05:45');
   expect(calls()).toEqual(['rashifal daily 2083-09-23', 'rashifal daily 2083-09-24']);
-  await press(/Rashifal · Simha/);
+  await press(/Simha · Today’s rashifal/);
   expect(screen.getByRole('radio', { name: 'Simha', checked: true })).toBeTruthy();
   expect(screen.getByText('The daily reading of sign 5 for 2083-09-24.')).toBeTruthy();
 });

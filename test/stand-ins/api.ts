@@ -1,7 +1,8 @@
+import type { RateTable } from '@/core/api/forex';
 import type { SignedPack } from '@/core/api/packs';
 import type { PalmResponse } from '@/core/api/palm';
 import { ApiError, type Api, type ApiProblem } from '@/lib/services/api';
-import { palmReading, rashifalTexts, RATES } from './replies';
+import { palmReading, rashifalAhead, rateHistory, RATES } from './replies';
 
 /**
  * The backend as screens meet it. It starts unreachable: set `state` to 'online', to another problem,
@@ -27,6 +28,8 @@ export function createApiStandIn() {
     state: 'unreachable' as 'online' | 'waiting' | ApiProblem,
     refusal: { status: 503 } as { status: number; code?: string },
     rates: RATES,
+    /** The days before `rates`, oldest first. */
+    earlierRates: [] as RateTable[],
     pack: null as SignedPack | null,
     /** Without it, a full reading of the chosen hand. */
     palm: undefined as PalmResponse | undefined,
@@ -34,8 +37,13 @@ export function createApiStandIn() {
     release: () => held.splice(0).forEach((resume) => resume()),
 
     rashifal: (period, key, options) =>
-      answer(`rashifal ${period} ${key}`, options?.signal, () => rashifalTexts(period, key)),
-    forex: (options) => answer('forex', options?.signal, () => api.rates),
+      answer(`rashifal ${period} ${key}`, options?.signal, () => rashifalAhead(period, key, options?.ahead)),
+    forex: (options) =>
+      answer('forex', options?.signal, () => ({ ...api.rates, previous: api.earlierRates.at(-1) })),
+    rateHistory: (currency, options) =>
+      answer(`history ${currency}`, options?.signal, () =>
+        rateHistory([...api.earlierRates, api.rates], currency),
+      ),
     latestPack: (version, options) => answer(`pack after ${version}`, options?.signal, () => api.pack),
     readPalm({ hand }, options) {
       options?.onProgress?.(0.5);

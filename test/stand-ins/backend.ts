@@ -2,10 +2,11 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { historyQuerySchema } from '@/core/api/forex';
 import { MAX_PACK_BYTES, packQuerySchema, type SignedPack } from '@/core/api/packs';
 import type { Hand } from '@/core/api/palm';
 import { rashifalQuerySchema } from '@/core/api/rashifal';
-import { NO_HAND, palmReading, rashifalTexts, RATES } from './replies';
+import { NO_HAND, palmReading, rashifalAhead, rateHistory, RATES } from './replies';
 
 /** A number is an error status. */
 export type Fault = number | 'timeout' | 'garbled' | 'portal' | 'cut-off' | 'oversized';
@@ -23,10 +24,14 @@ export async function startBackendStandIn() {
         return [200, { status: 'ok' }];
       case 'GET /forex':
         return [200, RATES];
+      case 'GET /forex/history': {
+        const { data } = historyQuerySchema.safeParse(query);
+        return data ? [200, rateHistory([RATES], data.currency)] : BAD_REQUEST;
+      }
       case 'GET /rashifal': {
         const { data } = rashifalQuerySchema.safeParse(query);
         if (!data) return BAD_REQUEST;
-        const texts = rashifalTexts(data.period, data.key);
+        const texts = rashifalAhead(data.period, data.key, data.ahead);
         return [200, data.sign ? texts[data.sign - 1] : texts];
       }
       case 'GET /packs/latest': {

@@ -1,6 +1,10 @@
-import type { RateTable } from '@/core/api/forex';
+import type { RateHistory, RateTable } from '@/core/api/forex';
 import { LINE_NAMES, type Hand, type PalmResponse } from '@/core/api/palm';
 import type { Period, Rashifal } from '@/core/api/rashifal';
+import pack from '@/assets/pack.json';
+import { openPack } from '@/core/almanac/pack/open';
+import { nextKey } from '@/core/api/rashifal-period';
+import { historyOf } from '@/core/forex/history';
 
 /** Part of Nepal Rastra Bank's table for that day. */
 export const RATES: RateTable = {
@@ -16,6 +20,13 @@ export const RATES: RateTable = {
   ],
 };
 
+export function rateHistory(tables: RateTable[], currency: string): RateHistory {
+  return historyOf(
+    tables,
+    tables.at(-1)!.rates.find((rate) => rate.currency === currency)!,
+  );
+}
+
 export const rashifalTexts = (period: Period, periodKey: string): Rashifal[] =>
   Array.from({ length: 12 }, (_, index) => ({
     sign: index + 1,
@@ -24,6 +35,11 @@ export const rashifalTexts = (period: Period, periodKey: string): Rashifal[] =>
     textNe: `राशि ${index + 1} को ${periodKey} को फल।`,
     textEn: `The ${period} reading of sign ${index + 1} for ${periodKey}.`,
   }));
+
+export function rashifalAhead(period: Period, key: string, ahead = 0): Rashifal[] {
+  const next = ahead > 0 && nextKey(openPack(pack).calendar, period, key);
+  return [...rashifalTexts(period, key), ...(next ? rashifalAhead(period, next, ahead - 1) : [])];
+}
 
 export const NO_HAND: PalmResponse = { handFound: false, reason: 'no-hand' };
 
