@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -12,18 +12,10 @@ import { readPalm } from '@/test/palm/post-palm';
 
 // Installs the server alone in an empty folder, as an operator would, and uses each of its features.
 
-/** npm wants every workspace's package.json, to check the lockfile against. */
+/** Exactly what the container is given, so that a file left out of it fails here. */
 const FILES = [
-  '.npmrc',
-  'package.json',
-  'package-lock.json',
-  'tsconfig.json',
-  'almanac/package.json',
-  'dev/package.json',
-  'assets/pack.json',
-  'core',
-  'server',
-];
+  ...readFileSync(path.join(__dirname, '../deploy/Containerfile'), 'utf8').matchAll(/^COPY (.+) \S+$/gm),
+].flatMap(([, sources]) => sources!.split(' '));
 const APP_ONLY = /^(@?expo|@?react|metro)/;
 const RATES = 'date,currency,unit,buy,sell\n2026-04-01,USD,1,151.44,152.04\n';
 
