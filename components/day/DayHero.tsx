@@ -69,7 +69,7 @@ function FestivalFoot({ day, kept, onPress }: FestivalProps & { onPress(): void 
               {t.smartaDay}
             </Text>
           )}
-          <Text variant="caption" tone="hero-soft" numberOfLines={3}>
+          <Text variant="caption" tone="hero-soft">
             {festival.about ? f.name(festival.about) : moreAbout(f.name(festival.name))}
           </Text>
         </View>

@@ -38,7 +38,7 @@ export function DateCard({ day }: { day: Day }) {
           </Text>
           <Text variant="caption" tone="soft">{`${f.weekdayShort(number)}, ${f.ad(number)}`}</Text>
         </View>
-        <View className="max-w-full grow basis-[10rem] flex-row items-center gap-2">
+        <View className="max-w-full grow basis-[8.5rem] flex-row items-center gap-2">
           <TodayTithi day={day} />
           <LeadingBox round ground="night" size={32}>
             <PresentMoon day={day} size={24} />

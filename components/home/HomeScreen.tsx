@@ -16,6 +16,16 @@ import { useToday } from '@/lib/time/use-time';
 import { Today } from './Today';
 import { Wordmark } from './Wordmark';
 
+/** Under large text the place moves below the name. */
+function HomeHeader() {
+  return (
+    <View className="flex-1 flex-row flex-wrap items-center justify-between">
+      <Wordmark />
+      <PlaceButton />
+    </View>
+  );
+}
+
 export function HomeScreen() {
   const t = useStrings(homeStrings);
   const { yearUnavailable } = useStrings(commonStrings);
@@ -29,7 +39,7 @@ export function HomeScreen() {
     </Later>
   );
   return (
-    <Screen kind="tab" width="full" title={withMonth ? null : <Wordmark />} action={<PlaceButton />}>
+    <Screen kind="tab" width="full" title={withMonth ? null : <HomeHeader />}>
       <View className="gap-3 md:flex-row md:items-start md:gap-5 lg:pt-4">
         <View className={classes('gap-3', withMonth ? 'w-[376px]' : 'md:flex-1')}>
           {hasToday ? (

@@ -4,13 +4,14 @@ import { Text } from '@/components/ui/Text';
 import { homeStrings } from '@/lib/home/strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 
+/** The app's name is a logo, so it grows little with the text size. */
 export function Wordmark() {
   const { name } = useStrings(homeStrings);
   return (
-    <View className="flex-1 flex-row items-center gap-2.5 pl-2.5">
+    <View className="flex-row items-center gap-2.5 pl-2.5">
       <Mark size={30} />
-      <Text variant="title" level={1}>
-        <Text variant="title" tone="brand">
+      <Text variant="numeral" level={1}>
+        <Text variant="numeral" tone="brand">
           {name[0]}
         </Text>
         {name[1]}

@@ -17,7 +17,7 @@ export function PlaceButton() {
     <>
       <Touch
         aria-label={t.change(name)}
-        className="min-h-11 max-w-[50%] flex-row items-center gap-1 rounded-lg px-2.5"
+        className="min-h-11 max-w-full flex-row items-center gap-1 rounded-lg px-2.5"
         onPress={() => setOpen(true)}
       >
         <Icon name="location-outline" tone="brand" size={16} />
