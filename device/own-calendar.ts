@@ -98,6 +98,8 @@ export async function keep(storage: KeyValueStorage, events: readonly CalendarEv
   const calendars = await getCalendars(EntityTypes.EVENT);
   const calendar = ours(calendars, await storage.getItem(ID_KEY)) ?? (await create(calendars));
   await storage.setItem(ID_KEY, calendar.id);
+  // Android lists no events of a calendar that the user has hidden, so each run would add them all again.
+  if (calendar.isVisible === false || calendar.isSynced === false) return;
 
   const missing = new Map(events.map(detailsOf).map((details) => [keyOf(details), details]));
   const inDays = (days: number) => new Date(Date.now() + days * DAY_MS);

@@ -5,15 +5,8 @@ import sharp from 'sharp';
 import { NATIVE_NAMES } from '@/device/widgets/names';
 import { svgText } from '@/lib/art/svg-text';
 import { createFormatter } from '@/lib/i18n/formatter';
-import {
-  COLOURS,
-  FACE_RADIUS,
-  HOME_WIDGET_NAMES,
-  HOME_WIDGETS,
-  linesOf,
-  type Face,
-  type Line,
-} from '@/lib/widgets/face';
+import type { Face, Line } from '@/lib/services/widget-face';
+import { COLOURS, FACE_RADIUS, HOME_WIDGET_NAMES, HOME_WIDGETS, linesOf } from '@/lib/widgets/faces/look';
 import { faceShapes } from '@/lib/widgets/face-shapes';
 import { faceOf } from '@/lib/widgets/faces/faces';
 import { asDayNumber, DAY_MS } from '@/core/dates/types';
@@ -33,6 +26,7 @@ const fontFace = (weight: string) => {
 
 const lineHtml = ({ x, y, width, height, size, bold, align, colour, text }: Line) =>
   `<div style="position: absolute; left: ${x}px; top: ${y}px; width: ${width}px; text-align: ${align};
+    white-space: nowrap;
     font: ${bold ? 700 : 400} ${size}px/${height}px Noto; color: ${COLOURS.light[colour]}">${text}</div>`;
 
 const faceHtml = (face: Face) =>

@@ -1,7 +1,8 @@
 /** @jsxImportSource react */
 import { Text, View } from 'react-native';
 import { Art } from '@/components/art/Art';
-import { COLOURS, FACE_RADIUS, fontOf, linesOf, type Face, type Scheme } from '@/lib/widgets/face';
+import type { Face, Scheme } from '@/lib/services/widget-face';
+import { COLOURS, FACE_RADIUS, fontOf, linesOf } from '@/lib/widgets/faces/look';
 import { faceShapes } from '@/lib/widgets/face-shapes';
 
 const LEADING = 1.45;

@@ -1,7 +1,8 @@
 /** @jsxImportSource react */
 import { FlexWidget, OverlapWidget, SvgWidget, TextWidget, type HexColor } from 'react-native-android-widget';
 import { svgText } from '@/lib/art/svg-text';
-import { COLOURS, FACE_RADIUS, fontOf, type Face, type Part, type Scheme } from '@/lib/widgets/face';
+import type { Face, Part, Scheme } from '@/lib/services/widget-face';
+import { COLOURS, FACE_RADIUS, fontOf } from '@/lib/widgets/faces/look';
 import { pictureAt } from '@/lib/widgets/pictures';
 import { appLink } from '../app-link';
 

@@ -16,7 +16,7 @@ import {
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
-import type { Colour, Face, LockWords, Part, Scheme } from '@/lib/widgets/face';
+import type { Colour, Face, LockWords, Part, Scheme } from '@/lib/services/widget-face';
 
 // Babel turns each function below into a string, which runs in the widget's own process. It sees its
 // arguments and @expo/ui, and nothing else: no other import, no constant, and no helper of Babel's.

@@ -1,5 +1,5 @@
 import type { DayNumber, Instant } from '@/core/dates/types';
-import type { Face, HomeWidget, LockWords, Size } from '@/lib/widgets/face';
+import type { Face, HomeWidget, LockWords, Size } from './widget-face';
 
 /** What the widgets show, for one pack and one set of the user's choices. */
 export interface WidgetSource {

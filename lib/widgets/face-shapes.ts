@@ -1,5 +1,6 @@
 import { placed, type Shape } from '@/lib/art/drawing/shapes';
-import { COLOURS, type Box, type Face, type Scheme } from './face';
+import type { Box, Face, Scheme } from '@/lib/services/widget-face';
+import { COLOURS } from './faces/look';
 import { pictureAt } from './pictures';
 
 function outline({ x, y, width, height, radius }: Omit<Box, 'kind' | 'colour'>) {

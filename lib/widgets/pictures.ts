@@ -6,7 +6,7 @@ import { himal } from '@/lib/art/himal';
 import { moon, phaseOfTithi } from '@/lib/art/moon';
 import { isAlwaysRed, motif, MOTIF_NAMES, type MotifName } from '@/lib/art/motif';
 import { sky } from '@/lib/art/sky';
-import type { Scheme } from './face';
+import type { Scheme } from '@/lib/services/widget-face';
 
 type Draw = (scheme: Scheme) => Drawing;
 

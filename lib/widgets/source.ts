@@ -6,10 +6,10 @@ import { createFormatter } from '@/lib/i18n/formatter';
 import { placeOf } from '@/lib/runtime/place';
 import type { Runtime } from '@/lib/runtime/runtime';
 import type { WidgetSource } from '@/lib/services/widgets';
-import { faceStrings } from './face-strings';
+import { faceStrings } from './faces/strings';
 import { faceOf, pathOf } from './faces/faces';
 import { invitation } from './faces/invitation';
-import { festivalOn, tithiName } from './facts';
+import { festivalOn, tithiName } from './faces/facts';
 
 /**
  * The widgets for the runtime as it stands. Other apps can read an Android widget's picture, so no

@@ -1,8 +1,8 @@
 import type { Day } from '@/core/day/day';
 import { isDayOff } from '@/core/day/holidays';
 import type { Formatter } from '@/lib/i18n/formatter';
-import type { Size } from '../face';
-import { festivalOn, motifFor, namesOf } from '../facts';
+import type { Size } from '@/lib/services/widget-face';
+import { festivalOn, motifFor, namesOf } from './facts';
 import { around, fitting, himalFoot, line, picture, type Layout } from './parts';
 
 /** Android may redraw half an hour after midnight, so every face shows its weekday. */

@@ -3,8 +3,8 @@ import type { Day } from '@/core/day/day';
 import { tithiOf } from '@/core/day/tithi';
 import { endWords } from '@/lib/day/words/ends';
 import type { Formatter } from '@/lib/i18n/formatter';
-import type { Size } from '../face';
-import { nextFestival, tithiName } from '../facts';
+import type { Size } from '@/lib/services/widget-face';
+import { nextFestival, tithiName } from './facts';
 import { monthAndWeekday } from './date';
 import { around, BLEED, box, fitting, himalFoot, line, picture, type Layout } from './parts';
 

@@ -1,7 +1,8 @@
 import { isoDate } from '@/core/dates/iso';
 import type { Day } from '@/core/day/day';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { HOME_WIDGETS, type Face, type HomeWidget, type Part, type Size } from '../face';
+import type { Face, HomeWidget, Part, Size } from '@/lib/services/widget-face';
+import { HOME_WIDGETS } from './look';
 import { dateLayout } from './date';
 import { dayLayout } from './day';
 import { monthLayout } from './month';

@@ -1,6 +1,6 @@
 import type { Language } from '@/core/text/language';
-import type { Face, Size } from '../face';
-import { faceStrings } from '../face-strings';
+import type { Face, Size } from '@/lib/services/widget-face';
+import { faceStrings } from './strings';
 import { himalFoot, line } from './parts';
 
 /** Shown when the date is not known, since an old date would mislead and a blank would look broken. */

@@ -4,8 +4,8 @@ import { dayOffOf, isWeeklyDayOff } from '@/core/day/holidays';
 import { tithiOf } from '@/core/day/tithi';
 import { shortMonthName } from '@/lib/calendar/months';
 import type { Formatter } from '@/lib/i18n/formatter';
-import type { Colour, Frame, Part, Size } from '../face';
-import { holidayThisWeek, nextFestival } from '../facts';
+import type { Colour, Frame, Part, Size } from '@/lib/services/widget-face';
+import { holidayThisWeek, nextFestival } from './facts';
 import { around, box, fitting, line, picture, type Layout } from './parts';
 
 const SIDE = 12;
@@ -13,7 +13,7 @@ const INSET = 18;
 const GRID_TOP = 68;
 const FOOT = 44;
 
-const MOON_COLOURS: Record<number, Colour> = { 15: 'gold', 30: 'soft' };
+const MOON_COLOURS: Record<number, Colour> = { 15: 'gold', 30: 'night' };
 
 function cell(day: Day, isToday: boolean, f: Formatter, { x, y, width, height }: Frame): Part[] {
   const [centre, middle] = [x + width / 2, y + height / 2];
@@ -28,7 +28,8 @@ function cell(day: Day, isToday: boolean, f: Formatter, { x, y, width, height }:
   const parts: Part[] = [];
   if (isToday || holiday === 'mine') parts.push(box(isToday ? 'brand' : 'red-wash', tile, 11));
   if (holiday === 'mine') parts.push(...(expected ? [foot(-5, 5), foot(5, 5)] : [foot(0, 14)]));
-  if (moon) parts.push(box(ink(moon), around(centre - 9, middle + 8, 7), 3.5));
+  const disc = (colour: Colour, size: number) => box(colour, around(centre - 9, middle + 8, size), size / 2);
+  if (moon) parts.push(disc(ink('soft'), 8), disc(moon, 6));
   return [
     ...parts,
     line(f.number(day.date.day), {

@@ -1,4 +1,4 @@
-import type { Box, Colour, Face, Frame, Line, Picture } from '../face';
+import type { Box, Colour, Face, Frame, Line, Picture } from '@/lib/services/widget-face';
 
 export type Layout = Pick<Face, 'ground' | 'parts'> & {
   /** What a screen reader says after the date. */

@@ -1,20 +1,20 @@
 import type { Festival } from '@/core/almanac/festivals/types';
 import { dayAfter, type Day } from '@/core/day/day';
-import { isMain } from '@/core/day/festivals';
+import { festivalsOf, isMain } from '@/core/day/festivals';
 import { dayOffOf } from '@/core/day/holidays';
 import { keptFestivals, nextKeptWhere } from '@/core/day/kept';
 import { emblemOf } from '@/lib/art/festival-motif';
 import { tithiWords } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { faceStrings } from './face-strings';
+import { faceStrings } from './strings';
 
 /** The highest festival that is kept on the day where the user is. */
 export const festivalOn = (day: Day) =>
   keptFestivals(day).find(({ festival, cityDay }) => cityDay === day.number && isMain(festival))?.festival;
 
-/** Its name in full, then any short form. */
-export const namesOf = ({ name, shortName }: Festival, f: Formatter) =>
-  (shortName ? [name, shortName] : [name]).map(f.name);
+/** Its name, without a second one in brackets, and then any short form. */
+export const namesOf = ({ name, shortName }: Pick<Festival, 'name' | 'shortName'>, f: Formatter) =>
+  (shortName ? [name, shortName] : [name]).map((each) => f.name(each).replace(/ \(.*\)$/, ''));
 
 export function motifFor(festival: Parameters<typeof emblemOf>[0]) {
   const emblem = emblemOf(festival);
@@ -59,10 +59,11 @@ export function holidayThisWeek(today: Day, f: Formatter): Coming | undefined {
     const day = dayAfter(today, ahead);
     const holiday = day && dayOffOf(day).kept[0];
     if (!holiday) continue;
+    const festival = festivalsOf(day).find((each) => each.festival.id === holiday.festivalId)?.festival;
     const weekday = ahead === 0 ? f.daysAway(0) : f.weekday(day.number);
     return {
-      names: [f.name(holiday.name)],
-      motif: holiday.festivalId ? motifFor({ id: holiday.festivalId }) : undefined,
+      names: namesOf({ ...festival, name: holiday.name }, f),
+      motif: festival && motifFor(festival),
       when: holiday.basis === 'expected' ? t.likelyOff(weekday) : t.off(weekday),
     };
   }

@@ -1,29 +1,27 @@
-import palette from '@/lib/theme/palette.json';
+export type HomeWidget = 'date' | 'day' | 'month';
+export type Scheme = 'light' | 'dark';
+
+/** A role in the palette, or one of the widgets' two grounds. */
+export type Colour =
+  | 'ground'
+  | 'dawn'
+  | 'ink'
+  | 'soft'
+  | 'brand'
+  | 'on-brand'
+  | 'saffron'
+  | 'red'
+  | 'red-wash'
+  | 'hairline'
+  | 'night'
+  | 'gold'
+  | 'white'
+  | 'hero-soft';
 
 export interface Size {
   width: number;
   height: number;
 }
-
-/** Each widget's size as designed. */
-export const HOME_WIDGETS = {
-  date: { width: 158, height: 158 },
-  day: { width: 338, height: 158 },
-  month: { width: 338, height: 336 },
-} satisfies Record<string, Size>;
-
-export type HomeWidget = keyof typeof HOME_WIDGETS;
-export const HOME_WIDGET_NAMES = Object.keys(HOME_WIDGETS) as HomeWidget[];
-
-export const FACE_RADIUS = 24;
-
-export const COLOURS = {
-  light: { ...palette.fixed, ...palette.light, ground: palette.light.card, dawn: palette.fixed.paper },
-  dark: { ...palette.fixed, ...palette.dark, ground: palette.dark.page, dawn: palette.dark.page },
-};
-
-export type Scheme = keyof typeof COLOURS;
-export type Colour = keyof typeof COLOURS.light;
 
 export interface Frame extends Size {
   x: number;
@@ -73,8 +71,3 @@ export interface LockWords {
   details: string[];
   path: string;
 }
-
-export const linesOf = ({ parts }: Face) => parts.filter((part) => part.kind === 'line');
-
-export const fontOf = ({ bold }: Line) =>
-  bold ? 'NotoSansDevanagari_700Bold' : 'NotoSansDevanagari_400Regular';
