@@ -25,6 +25,8 @@ export const MatchRow = memo(function MatchRow({
   const f = useFormat();
   const today = useToday();
   const { calendar } = useAlmanac();
+  // Only within the coming year does the AD year go without saying.
+  const isNear = next && next.day >= today && next.day < today + 365;
   const row = {
     title: f.name(festival.name),
     leading: <FestivalBox festival={festival} day={next?.day} />,
@@ -52,7 +54,10 @@ export const MatchRow = memo(function MatchRow({
             </Text>
           }
         >
-          <TurnDates kept={next} dates={[f.bs(next.day), dateAbroad(next.day, f)]} />
+          <TurnDates
+            kept={next}
+            dates={[f.bs(next.day), isNear ? dateAbroad(next.day, f) : f.ad(next.day)]}
+          />
         </Row>
       ) : (
         <View className="flex-row items-center pr-1.5">

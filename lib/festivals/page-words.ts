@@ -48,10 +48,13 @@ export function festivalFacts(context: DayContext, kept: KeptFestival, f: Format
   const facts = dayFacts(context, kept, f);
   if (year < holidays.firstYear) return facts;
   const declared = holidays.hasNotice(year);
-  const [widest, ...others] = widestOf(holidaysFor(context, kept));
+  const own = widestOf(holidaysFor(context, kept));
+  // Mha Puja has no holiday of its own, but Tihar's gives its day off.
+  const widest = own[0] ?? holidays.declaredOrExpectedOn(kept.day).find(({ scope }) => scope.id === NATIONAL);
   if (!widest) return [...facts, { label: t.dayOff, value: declared ? t.noneGiven : t.noneExpected }];
   const label = declared ? t.dayOff : t.expectedOff;
-  return [...facts, { label, value: f.name(widest.scope.name), hint: scopesOf(others, f) }];
+  const hint = own.length > 0 ? scopesOf(own.slice(1), f) : f.name(widest.name);
+  return [...facts, { label, value: f.name(widest.scope.name), hint }];
 }
 
 function daysOffFacts(context: DayContext, run: SeasonRun, f: Formatter): PageFact[] {

@@ -38,7 +38,7 @@ export function greetingCard(context: DayContext, { festival, year, kept }: Occa
 
   return (sender: string): Picture => {
     const lines: PictureLine[] = [
-      { text: title, x, y: 328, width: 490, size: 42, weight: 'bold', colour: inks.title },
+      { text: title, x, y: 328, width: 470, size: 42, weight: 'bold', colour: inks.title },
       { text: wish, x, y: 368, width: 490, size: 17, weight: 'normal', colour: inks.wish },
       { text: days, x, y: 393, width: 360, size: 14, weight: 'normal', colour: inks.wish },
       {

@@ -120,7 +120,12 @@ function Step({ step, run, withMonth, first, last }: StepProps) {
         </View>
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-1 py-1.5">
-        <View className="shrink grow basis-[7.25rem] pt-0.5">
+        <View
+          className={classes(
+            'shrink grow pt-0.5',
+            f.language === 'en' ? 'basis-[7.25rem]' : 'basis-[5.5rem]',
+          )}
+        >
           {kept && <Text variant={kind === 'main' ? 'heading' : 'row'}>{f.name(kept.festival.name)}</Text>}
           <Text variant="caption" tone="soft">
             {f.name(words)}

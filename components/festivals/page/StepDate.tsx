@@ -20,6 +20,9 @@ export function HolidayFoot({ width, expected }: { width: number; expected: bool
 
 const NUMERALS = { main: 'screen', festival: 'heading', between: 'label' } as const;
 
+/** Nepali writes the AD month in full. */
+const WIDTHS = { en: 'w-[4.75rem]', ne: 'w-[5.5rem]' };
+
 interface StepDateProps {
   span: DaySpan;
   kind: keyof typeof NUMERALS;
@@ -37,7 +40,7 @@ export function StepDate({ span, kind, withMonth }: StepDateProps) {
   const ends = [...new Set([span.firstDay, span.lastDay])].map((day) => calendar.toBs(day));
   const washed = holiday === 'mine' && kind !== 'main' && !(expected && dark);
   return (
-    <View className="my-1 w-[4.75rem] max-w-[36%] items-center py-1">
+    <View className={classes('my-1 max-w-[36%] items-center py-1', WIDTHS[f.language])}>
       {washed && (
         <View className={classes('absolute inset-0 rounded-lg bg-red-wash', expected && 'opacity-50')} />
       )}
