@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { festivalSearchAt, type KeptMatch } from '@/core/day/festival-search';
 import { foundSeasons } from '@/core/festivals/found-seasons';
 import { useDayContext } from '@/lib/day/use-day';
-import { seasonCardWords } from '@/lib/festivals/page-words';
+import { seasonCardWords } from '@/lib/festival-pages/words';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

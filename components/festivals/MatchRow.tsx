@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { KeptMatch } from '@/core/day/festival-search';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dateAbroad } from '@/lib/day/words/both-days';
-import { openFestival } from '@/lib/festivals/links';
+import { openFestival } from '@/lib/festival-pages/links';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';

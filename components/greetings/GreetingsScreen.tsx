@@ -4,7 +4,7 @@ import { Screen } from '@/components/shell/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { isSolemn } from '@/lib/art/festival-motif';
 import { useDayContext } from '@/lib/day/use-day';
-import { useLinkedYear } from '@/lib/festivals/links';
+import { useLinkedYear } from '@/lib/festival-pages/links';
 import { comingOccasions, occasionOf } from '@/lib/greetings/occasions';
 import { greetingStrings } from '@/lib/greetings/strings';
 import { hasGreeting } from '@/lib/greetings/wishes';

@@ -1,9 +1,7 @@
 import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
-import { svgText } from '@/lib/art/svg-text';
 import type { CanvasProps, Picture, PictureLine } from '@/lib/services/pictures';
-import { FONTS } from '@/lib/theme/fonts';
 
-const fontOf = ({ size, weight }: PictureLine, scale = 1) => `${size * scale}px ${FONTS[weight]}, sans-serif`;
+const fontOf = ({ size, font }: PictureLine, scale = 1) => `${size * scale}px ${font}, sans-serif`;
 
 function write(pen: CanvasRenderingContext2D, line: PictureLine) {
   pen.font = fontOf(line);
@@ -18,22 +16,22 @@ const loaded = (scenery: HTMLImageElement, { lines }: Picture) =>
   Promise.all([scenery.decode(), ...lines.map((line) => document.fonts.load(fontOf(line), line.text))]);
 
 /** An SVG image cannot reach the page's fonts, so the words are written on the canvas itself. */
-function paint(canvas: HTMLCanvasElement, scenery: HTMLImageElement, { drawing, lines, pixels }: Picture) {
+function paint(canvas: HTMLCanvasElement, scenery: HTMLImageElement, { units, lines, pixels }: Picture) {
   const pen = canvas.getContext('2d')!;
   pen.resetTransform();
   pen.drawImage(scenery, 0, 0);
-  pen.scale(pixels / drawing.width, pixels / drawing.width);
+  pen.scale(pixels / units, pixels / units);
   for (const line of lines) write(pen, line);
 }
 
 export default function BrowserCanvas({ picture, side, ref }: CanvasProps) {
-  const { drawing, pixels } = picture;
+  const { svg, pixels } = picture;
   const canvas = useRef<HTMLCanvasElement>(null);
   const scenery = useMemo(() => {
     const image = new Image();
-    image.src = `data:image/svg+xml,${encodeURIComponent(svgText(drawing, pixels))}`;
+    image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
     return image;
-  }, [drawing, pixels]);
+  }, [svg]);
 
   useEffect(() => {
     let current = true;

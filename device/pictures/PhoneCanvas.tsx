@@ -2,13 +2,11 @@ import { useImperativeHandle, useMemo, useRef } from 'react';
 import { PixelRatio, Platform, Text, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { captureRef } from 'react-native-view-shot';
-import { svgText } from '@/lib/art/svg-text';
 import type { CanvasProps, PictureLine } from '@/lib/services/pictures';
-import { FONTS } from '@/lib/theme/fonts';
 
 /** The system's own text: react-native-svg places letters one by one, which breaks conjuncts. */
 function Line({
-  line: { text, x, y, width, size, weight, colour },
+  line: { text, x, y, width, size, font, colour },
   unit,
 }: {
   line: PictureLine;
@@ -29,7 +27,7 @@ function Line({
         allowFontScaling={false}
         adjustsFontSizeToFit
         numberOfLines={1}
-        style={{ fontFamily: FONTS[weight], fontSize: size * unit, color: colour, textAlign: 'center' }}
+        style={{ fontFamily: font, fontSize: size * unit, color: colour, textAlign: 'center' }}
       >
         {text}
       </Text>
@@ -38,10 +36,10 @@ function Line({
 }
 
 /** The picture is laid out at its PNG's own size and only shown scaled, so it is sharp from any screen. */
-export default function PhoneCanvas({ picture: { drawing, lines, pixels }, side, ref }: CanvasProps) {
+export default function PhoneCanvas({ picture: { svg, units, lines, pixels }, side, ref }: CanvasProps) {
   const view = useRef<View>(null);
   const points = pixels / PixelRatio.get();
-  const scenery = useMemo(() => <SvgXml xml={svgText(drawing, points)} />, [drawing, points]);
+  const scenery = useMemo(() => <SvgXml xml={svg} width={points} height={points} />, [svg, points]);
   const square = { width: points, height: points };
 
   useImperativeHandle(ref, () => ({
@@ -58,7 +56,7 @@ export default function PhoneCanvas({ picture: { drawing, lines, pixels }, side,
       <View ref={view} collapsable={false} style={square}>
         {scenery}
         {lines.map((line) => (
-          <Line key={line.y} line={line} unit={points / drawing.width} />
+          <Line key={line.y} line={line} unit={points / units} />
         ))}
       </View>
     </View>

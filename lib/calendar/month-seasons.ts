@@ -1,6 +1,6 @@
 import { seasonsInMonth, type SeasonRun } from '@/core/day/seasons';
 import { otherDayLine } from '@/lib/day/words/both-days';
-import { spansText } from '@/lib/festivals/spans';
+import { spansText } from './spans';
 import type { MonthModel } from './month-model';
 
 export interface SeasonWords {

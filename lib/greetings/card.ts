@@ -3,9 +3,11 @@ import type { DayContext } from '@/core/day/day';
 import type { KeptFestival } from '@/core/day/kept';
 import { INKS } from '@/lib/art/drawing/inks';
 import { motifOf } from '@/lib/art/festival-motif';
+import { svgText } from '@/lib/art/svg-text';
 import { bothDaysLine } from '@/lib/day/words/both-days';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { Picture, PictureLine } from '@/lib/services/pictures';
+import { FONTS } from '@/lib/theme/fonts';
 import palette from '@/lib/theme/palette.json';
 import { SIDE } from './ornaments';
 import { sceneOf } from './scene';
@@ -34,24 +36,25 @@ export function greetingCard(context: DayContext, { festival, year, kept }: Occa
   const inks = night ? BY_NIGHT : BY_DAY;
   const { title, wish } = wishesFor(festival, year, f);
   const days = (kept && bothDaysLine(context, kept, f)) ?? '';
+  const svg = svgText(drawing, PIXELS);
   const x = SIDE / 2;
 
   return (sender: string): Picture => {
     const lines: PictureLine[] = [
-      { text: title, x, y: 328, width: 470, size: 42, weight: 'bold', colour: inks.title },
-      { text: wish, x, y: 368, width: 490, size: 17, weight: 'normal', colour: inks.wish },
-      { text: days, x, y: 393, width: 360, size: 14, weight: 'normal', colour: inks.wish },
+      { text: title, x, y: 328, width: 470, size: 42, font: FONTS.bold, colour: inks.title },
+      { text: wish, x, y: 368, width: 490, size: 17, font: FONTS.normal, colour: inks.wish },
+      { text: days, x, y: 393, width: 360, size: 14, font: FONTS.normal, colour: inks.wish },
       {
         text: sender.trim(),
         x,
         y: days ? 420 : 402,
         width: 350,
         size: 18,
-        weight: 'semibold',
+        font: FONTS.semibold,
         colour: inks.sender,
       },
-      { ...name, x: x + MARK_WIDTH / 2, y: 523, size: 12, weight: 'semibold', colour: INKS.cream },
+      { ...name, x: x + MARK_WIDTH / 2, y: 523, size: 12, font: FONTS.semibold, colour: INKS.cream },
     ];
-    return { drawing, pixels: PIXELS, lines: lines.filter(({ text }) => text) };
+    return { svg, units: SIDE, pixels: PIXELS, lines: lines.filter(({ text }) => text) };
   };
 }

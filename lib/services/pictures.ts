@@ -1,21 +1,23 @@
 import type { ComponentType, Ref } from 'react';
-import type { Drawing } from '@/lib/art/drawing/shapes';
-import type { FONTS } from '@/lib/theme/fonts';
 
-/** One line of text, centred on `x` and `y` in its drawing's units. It shrinks to fit `width`. */
+/** One line of text, centred on `x` and `y` in its picture's units. It shrinks to fit `width`. */
 export interface PictureLine {
   text: string;
   x: number;
   y: number;
   width: number;
   size: number;
-  weight: keyof typeof FONTS;
+  /** A family that the app has loaded. */
+  font: string;
   colour: string;
 }
 
 /** A square drawing with words on it. They stay text, since only the system joins Devanagari rightly. */
 export interface Picture {
-  drawing: Drawing;
+  /** The drawing, as an SVG document that is `pixels` wide. */
+  svg: string;
+  /** Its side, in the units of its lines. */
+  units: number;
   lines: readonly PictureLine[];
   /** The side of its PNG. */
   pixels: number;

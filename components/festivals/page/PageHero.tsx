@@ -6,7 +6,7 @@ import { Medallion } from '@/components/art/Motif';
 import { Text } from '@/components/ui/Text';
 import { dashainHillside, hillside } from '@/lib/art/festive';
 import type { MotifName } from '@/lib/art/motif';
-import type { PageFact } from '@/lib/festivals/page-words';
+import type { PageFact } from '@/lib/festival-pages/words';
 
 interface PageHeroProps {
   name: string;

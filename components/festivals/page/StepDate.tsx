@@ -6,7 +6,7 @@ import { dayOffOf } from '@/core/day/holidays';
 import type { DaySpan } from '@/core/festivals/season-steps';
 import { useDayContext } from '@/lib/day/use-day';
 import { dateAbroad } from '@/lib/day/words/both-days';
-import { spansText } from '@/lib/festivals/spans';
+import { spansText } from '@/lib/calendar/spans';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { useColours, useIsDark } from '@/lib/theme/use-theme';

@@ -8,7 +8,7 @@ import { isDayOff } from '@/core/day/holidays';
 import type { KeptFestival } from '@/core/day/kept';
 import { turnsIn } from '@/core/festivals/turns';
 import { useDayContext } from '@/lib/day/use-day';
-import { pageStrings } from '@/lib/festivals/page-strings';
+import { pageStrings } from '@/lib/festival-pages/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { TurnDates } from '../TurnDates';
 

@@ -1,4 +1,4 @@
-import { defineStrings } from '../i18n/strings';
+import { defineStrings } from '@/lib/i18n/strings';
 
 export const pageStrings = defineStrings({
   en: {

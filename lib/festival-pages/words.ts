@@ -10,9 +10,9 @@ import type { SeasonWords } from '@/lib/calendar/month-seasons';
 import { bothDays, otherDayLine } from '@/lib/day/words/both-days';
 import { saitLines } from '@/lib/day/words/saits';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { pageStrings } from './page-strings';
-import { spansText, spanWithYear } from './spans';
-import { festivalStrings } from './strings';
+import { pageStrings } from './strings';
+import { spansText, spanWithYear } from '@/lib/calendar/spans';
+import { festivalStrings } from '@/lib/festivals/strings';
 
 export interface PageFact {
   readonly label: string;
