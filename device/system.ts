@@ -9,6 +9,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { AppState, Platform } from 'react-native';
+import uuid from 'react-native-uuid';
 import { asInstant, MINUTE_MS } from '@/core/dates/types';
 import { NEPAL_ZONE } from '@/core/dates/zone';
 import type { Clock, LocatedZone, System } from '@/lib/services/system';
@@ -42,14 +43,8 @@ async function locateZone(): Promise<LocatedZone> {
   }
 }
 
-/** A version 4 UUID. Browsers withhold `randomUUID` from a page on plain http, as on an office network. */
-function newId(): string {
-  const random = getRandomValues(new Uint8Array(36));
-  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (digit, at: number) => {
-    const byte = random[at] ?? 0;
-    return (digit === 'x' ? byte % 16 : 8 + (byte % 4)).toString(16);
-  });
-}
+/** Browsers withhold `randomUUID` from a page on plain http, as on an office network. */
+const newId = () => uuid.v4({ random: [...getRandomValues(new Uint8Array(16))] });
 
 let wakeLocks = 0;
 
