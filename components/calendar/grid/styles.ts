@@ -50,7 +50,7 @@ function inkStyles({ colours, dark, scale, language, roomy, room }: Look, only?:
     redNumeral: { ...large.type(numeral, 'bold'), ...place, marginBottom: -3, color: only ?? colours.red },
     nextMonthNumeral: large.type(numeral),
     // With a skipped tithi and a festival too, five lines close up into the height of four.
-    crowdedNumeral: { ...large.type({ size: 18, line: 24 }, 'bold'), marginTop: -2, marginBottom: -4 },
+    crowdedNumeral: { ...large.type({ size: 18, line: 24 }, 'bold'), marginTop: -2, marginBottom: -2.5 },
     crowdedTithi: { ...soft, ...place, marginBottom: -3.5 },
     own: { ...bookmark(only ?? colours.brand), marginVertical: 1.5 },
     muhurat: { ...disc(7, only ?? colours.green), marginVertical: 3 },
