@@ -36,6 +36,7 @@ export function CeremonyChips({ ceremony }: { ceremony: Ceremony | undefined }) 
             role="radio"
             label={f.name(CEREMONY_NAMES[each])}
             selected={each === ceremony}
+            className="px-2.5"
             onLayout={({ nativeEvent: { layout } }) => {
               if (each === ceremony)
                 row.current?.scrollTo({ x: Math.max(0, layout.x - CHIP_LEAD), animated: false });

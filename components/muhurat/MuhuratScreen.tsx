@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
@@ -32,22 +33,35 @@ export function MuhuratScreen() {
   const thisYear = calendar.toBs(useStartDay()).year;
   const { ceremony, year } = readSelection(useLocalSearchParams(), calendar, thisYear);
 
+  // Under large text the town moves below the heading.
+  const title = (
+    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="max-w-full pt-0.5">
+        <Text variant={isOnUsersClock ? 'title' : 'heading'} level={1}>
+          {common.screens.muhurat}
+        </Text>
+        {!isOnUsersClock && (
+          <Text variant="caption" tone="soft">
+            {f.zoneLabel}
+          </Text>
+        )}
+      </View>
+      <TownButton />
+    </View>
+  );
+
   return (
     <Screen
-      title={common.screens.muhurat}
-      subtitle={isOnUsersClock ? undefined : f.zoneLabel}
+      title={title}
       kind="tool"
       width="cards"
       scrollRef={scroller}
       action={
-        <>
-          <TownButton />
-          <IconButton
-            label={`${t.shortlist} (${f.number(starred)})`}
-            icon={starred > 0 ? 'star' : 'star-outline'}
-            onPress={openShortlist}
-          />
-        </>
+        <IconButton
+          label={`${t.shortlist} (${f.number(starred)})`}
+          icon={starred > 0 ? 'star' : 'star-outline'}
+          onPress={openShortlist}
+        />
       }
     >
       <CeremonyChips ceremony={ceremony} />

@@ -31,7 +31,7 @@ export function TownButton() {
         icon="location-outline"
         label={name}
         aria-label={t.town(name)}
-        className="max-w-[40%] gap-1 px-1"
+        className="gap-1 px-0"
         onPress={() => setOpen(true)}
       />
       <Sheet tall visible={open} title={t.whichTown} onClose={() => setOpen(false)}>

@@ -15,7 +15,7 @@ export function Windows({ muhurat, onPress }: { muhurat: HeldMuhurat; onPress():
   return (
     <Touch
       accessibilityHint={t.why}
-      className="min-h-11 grow justify-center rounded-lg bg-well px-2.5 py-1"
+      className="min-h-11 grow rounded-lg bg-well px-2.5 py-1.5"
       onPress={onPress}
     >
       {muhurat.windows.map((window) => (

@@ -32,8 +32,13 @@ export function layoutFaults(root: Element) {
     if (getComputedStyle(node.parentElement).webkitLineClamp === '3') continue;
     const chain = ancestors(node.parentElement);
     const scroller = chain.find(scrolls);
+    // A row of choices may scroll sideways, so its words need only fit their own chips.
+    const row =
+      node.parentElement.closest('[role=radio]') &&
+      chain.find((element) => getComputedStyle(element).overflow === 'auto hidden');
+    const outermost = row || scroller;
     const frames = chain
-      .slice(0, scroller && chain.indexOf(scroller))
+      .slice(0, outermost && chain.indexOf(outermost))
       .filter((element) => {
         const { overflow, backgroundColor, borderLeftWidth } = getComputedStyle(element);
         return overflow !== 'visible' || backgroundColor !== 'rgba(0, 0, 0, 0)' || borderLeftWidth !== '0px';
@@ -49,7 +54,7 @@ export function layoutFaults(root: Element) {
       if (lines.at(-1)?.top > lines[0]?.top + SLACK && width < innerWidth * 0.7)
         faults.add(`broken word: ${text}`);
       for (const line of lines) {
-        if (widerThan({ left: 0, right: innerWidth }, line)) faults.add(`off the side: ${text}`);
+        if (!row && widerThan({ left: 0, right: innerWidth }, line)) faults.add(`off the side: ${text}`);
         else if (frames.some((box) => widerThan(box, line) || tallerThan(box, line)))
           faults.add(`clipped: ${text}`);
         words.push({ text, line, node, scroller });

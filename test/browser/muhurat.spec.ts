@@ -92,7 +92,7 @@ test('a rashi and a nwaran name rank every day for a couple, and save no one', a
   await radio(page.getByRole('dialog'), /Mina/).click();
   await finish(page);
   await button(page, /^Groom/).click();
-  await radio(page, 'Nwaran name').click();
+  await radio(page, /^Name/).click();
   await page.getByRole('textbox', { name: 'Nwaran name' }).fill('राम');
   await finish(page);
   await button(page, 'Show the dates').click();
@@ -102,8 +102,8 @@ test('a rashi and a nwaran name rank every day for a couple, and save no one', a
   await expect(page.getByRole('heading', { name: 'Already passed' })).toBeAttached();
   // रा belongs to Tula, from which the Sun of Magh stands fourth.
   await rankedDays(page)
-    .filter({ hasText: '26 Jan 2027' })
-    .filter({ hasText: /Sun.* weak for राम/ })
+    .filter({ hasText: /Magh.*Feb 2027.*Sun.* weak for राम/ })
+    .first()
     .click();
   await expect(page.getByRole('dialog')).toContainText('Sun: Weak · house 4 from the rashi');
   await expect(page.getByRole('dialog')).toContainText('Jupiter: Good · house 5 from the rashi');

@@ -69,11 +69,11 @@ export function BestDay({ muhurat, window, checks, passed, tag, onPress, onShort
       className="flex-row flex-wrap items-center gap-2 px-5 pb-4 pt-9"
       onPress={onPress}
     >
-      <View className="min-w-[9rem] flex-1">
+      <View className="min-w-[7.5rem] flex-1">
         <Text variant="link" tone="gold">
           {`${names.length > 1 ? t.bestForBoth : t.bestFor(names[0]!)} · ${score}`}
         </Text>
-        <Text variant="hero" tone="white">
+        <Text fit variant="hero" tone="white">
           {f.bsShort(muhurat.day)}
         </Text>
         <Text tone="hero-soft" className="-mt-1">

@@ -30,7 +30,7 @@ export function CheckMarks({ checks }: { checks: readonly Check[] }) {
                 {who.name}
               </Text>
             )}
-            <View className="min-w-[11rem] flex-1 flex-row flex-wrap">
+            <View className="min-w-[7.5rem] flex-1 flex-row flex-wrap">
               {own.map((check) => (
                 <View
                   key={check.subject}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SectionHeading } from '@/components/ui/Card';
 import { feedingMonthOn } from '@/core/almanac/muhurat/pasni';
+import type { Muhurat } from '@/core/almanac/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { byMonth } from '@/lib/muhurat/selection';
@@ -34,6 +35,8 @@ export function YearDays({ finder, party, onShortlisted, onReveal }: YearDaysPro
   const next = days[passedCount] ?? days[0]!;
   const { month, muhurats } =
     months.find((each) => each.month === chosen) ?? months.find((each) => each.muhurats.includes(next))!;
+  const hasPassed = ({ day }: Muhurat) => day < next.day;
+  const passedLast = [...muhurats.filter((each) => !hasPassed(each)), ...muhurats.filter(hasPassed)];
   const counted = finder.standing === 'possible' ? t.possibleDays : t.dates;
 
   function select(each: number) {
@@ -63,12 +66,12 @@ export function YearDays({ finder, party, onShortlisted, onReveal }: YearDaysPro
         />
         {atVenue ? (
           <View className="-m-[5px] flex-row flex-wrap">
-            {muhurats.map((muhurat) => (
+            {passedLast.map((muhurat) => (
               <View key={muhurat.id} className="w-full p-[5px] md:w-1/2">
                 <MuhuratCard
                   muhurat={atVenue(muhurat)}
                   monthOfLife={feedingMonthOn(party.feedingMonths ?? [], muhurat.day)?.nth}
-                  hasPassed={muhurat.day < next.day}
+                  hasPassed={hasPassed(muhurat)}
                   onShortlisted={onShortlisted}
                 />
               </View>
