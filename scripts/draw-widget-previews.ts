@@ -31,7 +31,7 @@ const lineHtml = ({ x, y, width, height, size, bold, align, colour, text }: Line
 
 const faceHtml = (face: Face) =>
   `<style>${fontFace('400Regular')}${fontFace('700Bold')}</style>
-  <main style="position: absolute; display: flex; overflow: hidden; border-radius: ${FACE_RADIUS}px">
+  <main lang="ne" style="position: absolute; display: flex; overflow: hidden; border-radius: ${FACE_RADIUS}px">
     ${svgText({ ...face, shapes: faceShapes(face, 'light') })}${linesOf(face).map(lineHtml).join('')}
   </main>`;
 

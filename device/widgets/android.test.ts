@@ -66,6 +66,7 @@ test('the date follows the phone into another zone, and Tika is on the city’s 
   phone.system.timeZone.mockReturnValue('America/New_York');
   const { link, texts } = await wake(phone, 'DayWidget');
   expect(link).toBe('ghadipala://day/2084-06-22');
+  expect(texts).toContain('Shukla Dashami');
   expect(texts.slice(-2)).toEqual(['Vijaya Dashami', 'Today · New York']);
 });
 

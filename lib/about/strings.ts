@@ -1,7 +1,7 @@
 import { defineStrings } from '@/lib/i18n/strings';
 
 const LIBRARIES =
-  'React, React Native, Expo, NativeWind, Tailwind CSS, TanStack Query, XState, Zustand, Zod, axios, noble-curves, Papa Parse, read-excel-file, write-excel-file, fflate, big.js, Sanscript, Ionicons, Gesture Handler, Reanimated, react-native-svg, react-native-webview, react-native-view-shot, react-native-android-widget, react-native-uuid, Async Storage, Astronomy Engine, Fastify, Piscina, Workbox (MIT); MediaPipe Hands, LiteRT, sharp, prom-client, idb-keyval (Apache); libvips (LGPL); tz-lookup (Creative Commons Zero); Noto Sans Devanagari (SIL Open Font License)';
+  'React, React Native, Expo, NativeWind, Tailwind CSS, TanStack Query, XState, Zustand, Zod, axios, noble-curves, Papa Parse, read-excel-file, write-excel-file, fflate, big.js, Sanscript, Ionicons, Gesture Handler, Reanimated, react-native-svg, react-native-android-widget, react-native-webview, react-native-view-shot, react-native-android-widget, react-native-uuid, Async Storage, Astronomy Engine, Fastify, Piscina, Workbox (MIT); MediaPipe Hands, LiteRT, sharp, prom-client, idb-keyval (Apache); libvips (LGPL); tz-lookup (Creative Commons Zero); Noto Sans Devanagari (SIL Open Font License)';
 
 export const aboutStrings = defineStrings({
   en: {
@@ -23,6 +23,10 @@ export const aboutStrings = defineStrings({
         location: {
           heading: 'Location',
           text: 'If you allow it, your location is used once to find your time zone, on this device. It is neither stored nor sent.',
+        },
+        calendar: {
+          heading: 'Your phone’s calendar',
+          text: 'If you ask, your reminders are copied into a calendar of our own, which other apps with calendar access can read and an iPhone may keep in iCloud. We read no other calendar’s events.',
         },
         erase: {
           heading: 'Deleting',
@@ -71,6 +75,10 @@ export const aboutStrings = defineStrings({
         location: {
           heading: 'स्थान',
           text: 'तपाईंले अनुमति दिनुभयो भने समय क्षेत्र पत्ता लगाउन यही उपकरणमा एक पटक स्थान प्रयोग हुन्छ। त्यो कतै राखिँदैन, पठाइँदैन।',
+        },
+        calendar: {
+          heading: 'फोनको क्यालेन्डर',
+          text: 'तपाईंले रोजेमा सम्झनाहरू फोनमा हाम्रो छुट्टै क्यालेन्डरमा राखिन्छन्। क्यालेन्डरको अनुमति पाएका अरू एपले त्यो पढ्न सक्छन्, र आइफोनले आइक्लाउडमा राख्न सक्छ। अरू क्यालेन्डरका कार्यक्रम हामी पढ्दैनौं।',
         },
         erase: {
           heading: 'मेटाउने तरिका',

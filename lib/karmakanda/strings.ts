@@ -67,7 +67,7 @@ export const karmakandaStrings = defineStrings({
     speakers: { man: 'A man', woman: 'A woman' },
     land: 'Country',
     lands: { nepal: 'In Nepal', abroad: 'Abroad' },
-    private: 'Gotra, name and place are optional, and stay on this device.',
+    private: 'Gotra, name and place are optional, and never reach our server.',
   },
   ne: {
     search: 'पूजा वा स्तोत्र खोज्नुहोस्',
@@ -133,6 +133,6 @@ export const karmakandaStrings = defineStrings({
     speakers: { man: 'पुरुष', woman: 'महिला' },
     land: 'देश',
     lands: { nepal: 'नेपालमा', abroad: 'विदेशमा' },
-    private: 'गोत्र, नाम र ठाउँ नलेखे पनि हुन्छ। लेखेको कुरा यही उपकरणमा मात्र रहन्छ।',
+    private: 'गोत्र, नाम र ठाउँ नलेखे पनि हुन्छ। लेखेको कुरा हाम्रो सर्भरमा पुग्दैन।',
   },
 });

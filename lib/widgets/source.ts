@@ -9,7 +9,7 @@ import type { WidgetSource } from '@/lib/services/widgets';
 import { faceStrings } from './faces/strings';
 import { faceOf, pathOf } from './faces/faces';
 import { invitation } from './faces/invitation';
-import { festivalOn, tithiName } from './faces/facts';
+import { festivalOn, shownTithi } from './faces/facts';
 
 /**
  * The widgets for the runtime as it stands. Other apps can read an Android widget's picture, so no
@@ -52,7 +52,7 @@ export function widgetSource(runtime: Runtime): WidgetSource {
         numeral: f.number(day.date.day),
         month: f.month('BS', day.date.month),
         date: `${f.bsShort(day.number)}, ${f.weekday(day.number)}`,
-        details: [tithiName(day, f), ...(festival ? [f.name(festival.name)] : [])],
+        details: [shownTithi(day, f).name, ...(festival ? [f.name(festival.name)] : [])],
         path: pathOf(day),
       };
     },

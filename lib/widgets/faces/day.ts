@@ -1,10 +1,9 @@
 import { dayToAd } from '@/core/dates/gregorian';
 import type { Day } from '@/core/day/day';
-import { tithiOf } from '@/core/day/tithi';
 import { endWords } from '@/lib/day/words/ends';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { Size } from '@/lib/services/widget-face';
-import { nextFestival, tithiName } from './facts';
+import { nextFestival, shownTithi } from './facts';
 import { monthAndWeekday } from './date';
 import { around, BLEED, box, fitting, himalFoot, line, picture, type Layout } from './parts';
 
@@ -32,9 +31,8 @@ function datePanel(day: Day, f: Formatter, { width, height }: Size) {
 export function dayLayout(day: Day, f: Formatter, size: Size): Layout {
   const { width, height } = size;
   const words = { x: WORDS_X, width: width - WORDS_X - 8, align: 'left' } as const;
-  const { panchanga } = day.almanac;
-  const tithi = tithiName(day, f);
-  const until = endWords(day, panchanga.at('tithi', panchanga.sunrise(day.number)).end, f);
+  const tithi = shownTithi(day, f);
+  const until = endWords(day, tithi.end, f);
   const coming = nextFestival(day, f);
   const upper = coming ? height / 4 + 2 : height / 2;
   const lower = (height * 3) / 4 - 2;
@@ -42,8 +40,8 @@ export function dayLayout(day: Day, f: Formatter, size: Size): Layout {
   const parts = [
     ...datePanel(day, f, size),
     box('night', around(EMBLEM_X, upper, 38), 19),
-    picture(`moon-${tithiOf(day).number}`, around(EMBLEM_X, upper, 26)),
-    line(tithi, { ...words, middle: upper - 9, size: 15, colour: 'ink' }),
+    picture(`moon-${tithi.number}`, around(EMBLEM_X, upper, 26)),
+    line(tithi.name, { ...words, middle: upper - 9, size: 15, colour: 'ink' }),
     line(until, { ...words, middle: upper + 11, size: 12, colour: 'soft', bold: false }),
   ];
   if (coming) {
@@ -54,5 +52,5 @@ export function dayLayout(day: Day, f: Formatter, size: Size): Layout {
     );
     if (coming.motif) parts.push(picture(coming.motif, around(EMBLEM_X, lower, 38)));
   }
-  return { ground: 'ground', parts, spoken: [tithi, until, coming?.names[0], coming?.when] };
+  return { ground: 'ground', parts, spoken: [tithi.name, until, coming?.names[0], coming?.when] };
 }

@@ -1,10 +1,12 @@
 import type { Festival } from '@/core/almanac/festivals/types';
+import { PAKSHA_NAMES, pakshaOf, tithiName } from '@/core/almanac/panchanga/names';
+import { asInstant } from '@/core/dates/types';
 import { dayAfter, type Day } from '@/core/day/day';
 import { festivalsOf, isMain } from '@/core/day/festivals';
 import { dayOffOf } from '@/core/day/holidays';
 import { keptFestivals, nextKeptWhere } from '@/core/day/kept';
+import { localDayOf } from '@/core/day/local-day';
 import { emblemOf } from '@/lib/art/festival-motif';
-import { tithiWords } from '@/lib/day/words/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { faceStrings } from './strings';
 
@@ -12,19 +14,24 @@ import { faceStrings } from './strings';
 export const festivalOn = (day: Day) =>
   keptFestivals(day).find(({ festival, cityDay }) => cityDay === day.number && isMain(festival))?.festival;
 
-/** Its name, without a second one in brackets, and then any short form. */
-export const namesOf = ({ name, shortName }: Pick<Festival, 'name' | 'shortName'>, f: Formatter) =>
-  (shortName ? [name, shortName] : [name]).map((each) => f.name(each).replace(/ \(.*\)$/, ''));
+/** Its name in full, then without what it has in brackets, then any short form. */
+export const namesOf = ({ name, shortName }: Pick<Festival, 'name' | 'shortName'>, f: Formatter) => [
+  f.name(name),
+  f.name(name).replace(/ \(.*\)$/, ''),
+  ...(shortName ? [f.name(shortName)] : []),
+];
 
 export function motifFor(festival: Parameters<typeof emblemOf>[0]) {
   const emblem = emblemOf(festival);
   return emblem === 'moon' ? undefined : emblem;
 }
 
-/** "Shukla Dwitiya": the day's own tithi, as a patro prints it. */
-export function tithiName(day: Day, f: Formatter) {
-  const { paksha, names } = tithiWords(day, f);
-  return `${paksha} ${names[0]}`;
+/** The tithi that a patro prints for the day or, if that is over by the city's sunrise, the one running then. */
+export function shownTithi(day: Day, f: Formatter) {
+  const { panchanga } = day.almanac;
+  const laterSunrise = Math.max(panchanga.sunrise(day.number), localDayOf(day).whole.start);
+  const { number, end } = panchanga.at('tithi', asInstant(laterSunrise));
+  return { number, end, name: `${f.name(PAKSHA_NAMES[pakshaOf(number)])} ${f.name(tithiName(number))}` };
 }
 
 export interface Coming {

@@ -23,11 +23,11 @@ function cell(day: Day, isToday: boolean, f: Formatter, { x, y, width, height }:
   const moon = MOON_COLOURS[number] ?? MOON_COLOURS[skipped];
   const ink = (colour: Colour) => (isToday ? 'on-brand' : colour);
   const foot = (offset: number, length: number) =>
-    box(ink('red'), around(centre + offset, tile.y + tile.height - 1.5, length, 2), 1);
+    box('red', around(centre + offset, tile.y + tile.height - 1.5, length, 2), 1);
 
   const parts: Part[] = [];
   if (isToday || holiday === 'mine') parts.push(box(isToday ? 'brand' : 'red-wash', tile, 11));
-  if (holiday === 'mine') parts.push(...(expected ? [foot(-5, 5), foot(5, 5)] : [foot(0, 14)]));
+  if (holiday === 'mine' && !isToday) parts.push(...(expected ? [foot(-5, 5), foot(5, 5)] : [foot(0, 14)]));
   const disc = (colour: Colour, size: number) => box(colour, around(centre - 9, middle + 8, size), size / 2);
   if (moon) parts.push(disc(ink('soft'), 8), disc(moon, 6));
   return [
