@@ -1,23 +1,25 @@
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { exportForPhones } from './expo';
+import { describe, it } from 'node:test';
+import { buildBundle, bundleFile, compile, ownSources } from '@/test/phone/bundles';
+import { plantFaults } from '@/test/phone/planted-faults';
+import { tour } from '@/test/phone/tour';
 
-const output = exportForPhones('--platform', 'android', '--platform', 'ios', '--source-maps');
+const chosen = process.argv[2];
 
-for (const platform of ['android', 'ios']) {
-  const folder = path.join(output, '_expo/static/js', platform);
-  const sources = readdirSync(folder)
-    .filter((file) => file.endsWith('.map'))
-    .flatMap(
-      (file) => (JSON.parse(readFileSync(path.join(folder, file), 'utf8')) as { sources: string[] }).sources,
-    )
-    .filter((source) => !source.includes('node_modules'));
+for (const platform of ['android', 'ios'] as const) {
+  if (chosen && chosen !== platform) continue;
+  buildBundle(platform);
+  const file = bundleFile(platform);
 
-  assert(sources.includes('/device/services.ts'), `The ${platform} bundle lacks the real services.`);
-  const strays = sources.filter((source) =>
-    /^\/(dev|test|bench|scripts|server|almanac)\/|\.test\./.test(source),
-  );
-  assert.deepEqual(strays, [], `The ${platform} bundle holds files that must not ship: ${strays.join(', ')}`);
-  console.log(`The ${platform} bundle has ${sources.length} of our files, and none from dev/ or test/.`);
+  describe(`The ${platform} bundle`, () => {
+    it('holds the real services, and nothing that must not ship', () => {
+      const sources = ownSources(file);
+      assert(sources.includes('/device/services.ts'));
+      const isStray = (source: string) =>
+        /^\/(dev|test|bench|scripts|server|almanac)\/|\.test\./.test(source);
+      assert.deepEqual(sources.filter(isStray), []);
+    });
+    tour(platform, compile(file));
+  });
+  if (platform === 'android') describe('The tour', () => plantFaults(file));
 }

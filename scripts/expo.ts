@@ -13,17 +13,17 @@ export const OFFLINE_ENV = {
   BROWSER: 'none',
 };
 
-/** Runs an Expo command to its end, with more in its environment, and returns what it printed. */
-export function expoWith(env: Record<string, string>, ...args: string[]): string {
+/** Runs an Expo command to its end in a project's folder, and returns what it printed. */
+export function expoIn({ project = ROOT, env = {} }, ...args: string[]): string {
   return execFileSync(process.execPath, [EXPO_CLI, ...args], {
-    cwd: ROOT,
+    cwd: project,
     env: { ...OFFLINE_ENV, ...env },
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
 
-export const expo = (...args: string[]) => expoWith({}, ...args);
+export const expo = (...args: string[]) => expoIn({}, ...args);
 
 /** Exports phone bundles, which needs no native SDK, and returns their folder. */
 export function exportForPhones(...options: string[]): string {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import vm from 'node:vm';
-import { expoWith, ROOT } from '@/scripts/expo';
+import { expoIn, ROOT } from '@/scripts/expo';
 import { TEST_BUILD_ENV } from '../support/build-web';
 import type { Platform } from './native/device';
 
@@ -13,8 +13,8 @@ const outputOf = (platform: Platform, project: string) => path.join(project, 'bu
  */
 export function buildBundle(platform: Platform, project = ROOT) {
   if (process.env.REUSE_BUILD) return;
-  const options = ['--platform', platform, '--no-bytecode', '--no-minify', '--source-maps=true'];
-  expoWith(TEST_BUILD_ENV, 'export', '--output-dir', outputOf(platform, project), ...options, project);
+  const options = ['--platform', platform, '--no-bytecode', '--no-minify', '--source-maps'];
+  expoIn({ project, env: TEST_BUILD_ENV }, 'export', '--output-dir', outputOf(platform, project), ...options);
 }
 
 export function bundleFile(platform: Platform, project = ROOT): string {

@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { compile } from './bundles';
 import { HANDSETS, startPhone } from './phone';
-import { opensNotification, schedulesReminder, startsFromLink, visitScreens, type Start } from './tour';
+import {
+  fillsWidgets,
+  opensNotification,
+  schedulesReminder,
+  startsFromLink,
+  visitScreens,
+  type Start,
+} from './tour';
 
 type Check = (start: Start) => Promise<void>;
 
@@ -39,6 +46,7 @@ const FAULTS: Record<string, [find: RegExp, put: string, check: Check, says: Reg
     schedulesReminder,
     /no channel/,
   ],
+  'a blank widget': [/\.drawWidgetById\(/g, '.forget(', fillsWidgets, /0 widgets/],
   'a lost notification': [
     /default\.getLastNotificationResponse\(/,
     'default.forget(',

@@ -99,6 +99,15 @@ export async function opensNotification(start: Start) {
   }
 }
 
+export async function fillsWidgets(start: Start) {
+  const { device, settle } = await start({ hasWidgets: true });
+  await settle(5000);
+  const method = { android: 'AndroidWidget.drawWidgetById', ios: 'Widget.updateTimeline' };
+  const drawn = device.callsTo(method[device.options.platform]);
+  assert(drawn.length >= 3, `${drawn.length} widgets were drawn.`);
+  for (const call of drawn) assert(JSON.stringify(call).includes('day/2083-09-23'), 'A widget lacks today.');
+}
+
 export function tour(platform: Platform, bundle: Script) {
   const start: Start = (options) => startPhone(bundle, { platform, ...options });
   const screen = { ...HANDSETS[platform].screen, fontScale: 1.3 };
@@ -111,4 +120,5 @@ export function tour(platform: Platform, bundle: Script) {
   it('starts cold from a link, and Back leads to Home', () => startsFromLink(start));
   it('hands a saved reminder to the system, once', () => schedulesReminder(start));
   it('opens the day of a tapped notification, running or cold', () => opensNotification(start));
+  it('draws every widget, with a link to today', () => fillsWidgets(start));
 }

@@ -15,9 +15,16 @@ interface Box {
 /** Rounding to pixels moves each of two edges by up to half a point. */
 const SLACK = 1;
 
+/** The share of the window that is left between a page's gutters. */
+const FULL_LINE = 0.8;
+
 const SWITCH = { width: 51, height: 31 };
 
-const linesAllowed = ({ props }: NativeView) => Number(props.numberOfLines) || Infinity;
+/** On Android, FittedText listens for its lines, and shrinks to one as soon as it wraps. */
+const linesAllowed = ({ props }: NativeView) =>
+  props.onTextLayout ? 1 : Number(props.numberOfLines) || Infinity;
+const scaleOf = ({ props }: NativeView) =>
+  Array.isArray(props.transform) ? props.transform.reduce<number>((all, { scale = 1 }) => all * scale, 1) : 1;
 const nameOf = (view: NativeView) => `"${labelOf(view).replaceAll('\n', ' ').slice(0, 50) || view.type}"`;
 
 /** The children that take part in a view's layout. A sheet has a window of its own. */
@@ -56,13 +63,15 @@ export async function loadOverflowFinder() {
     return { view, node, children };
   }
 
-  function* textFaults({ view, node }: Box, words: Word[]) {
+  function* textFaults({ view, node }: Box, words: Word[], windowWidth: number) {
     const rim = (edge: typeof Left | typeof Right) =>
       node.getComputedPadding(edge) + node.getComputedBorder(edge);
     const room = node.getComputedWidth() - rim(Left) - rim(Right) + SLACK;
     // Text with a limit on its lines shrinks, or ends in an ellipsis, by design.
     const broken = linesAllowed(view) === Infinity && words.find((word) => word.width > room);
-    if (broken) yield `${nameOf(view)} breaks inside "${broken.text.trim()}"`;
+    // A Sanskrit compound can be longer than a whole line of the page, and no layout mends that.
+    if (broken && room < FULL_LINE * windowWidth)
+      yield `${nameOf(view)} breaks inside "${broken.text.trim()}"`;
     const lost = wrap(words, room, linesAllowed(view)).height - node.getComputedHeight();
     if (lost > SLACK) yield `${nameOf(view)} is cut short by ${Math.round(lost)}`;
   }
@@ -70,7 +79,13 @@ export async function loadOverflowFinder() {
   function* spillFaults({ view, node }: Box, parent: Box) {
     const isCroppedArt = parent.view.props.overflow === 'hidden' && !textOf(view);
     if (view.props.position === 'absolute' || isCroppedArt) return;
-    const { left, top, width, height } = node.getComputedLayout();
+    const laidOut = node.getComputedLayout();
+    const scale = scaleOf(view);
+    // A preview is laid out at full size and drawn smaller. Only its drawn size must fit.
+    const { left, top, width, height } =
+      scale === 1
+        ? laidOut
+        : { left: 0, top: 0, width: laidOut.width * scale, height: laidOut.height * scale };
     // A negative margin reaches out on purpose.
     const [before = 0, after = 0, above = 0, below = 0] = [Left, Right, Top, Bottom].map((edge) =>
       Math.min(node.getComputedMargin(edge), 0),
@@ -83,11 +98,11 @@ export async function loadOverflowFinder() {
       yield `${nameOf(view)} is ${Math.round(downwards)} too tall`;
   }
 
-  function* faultsIn(box: Box): Generator<string> {
-    if (box.words) yield* textFaults(box, box.words);
+  function* faultsIn(box: Box, windowWidth: number): Generator<string> {
+    if (box.words) yield* textFaults(box, box.words, windowWidth);
     for (const child of box.children) {
       yield* spillFaults(child, box);
-      yield* faultsIn(child);
+      yield* faultsIn(child, windowWidth);
     }
   }
 
@@ -98,7 +113,7 @@ export async function loadOverflowFinder() {
     return [shown, ...sheets.map((sheet) => sheet.children)].flatMap((children) => {
       const window = build({ tag: 0, type: 'Window', props: {}, children, fiber: null }, screen);
       window.node.calculateLayout(screen.width, screen.height, yoga.Direction.LTR);
-      const faults = [...faultsIn(window)];
+      const faults = [...faultsIn(window, screen.width)];
       window.node.freeRecursive();
       return faults;
     });

@@ -27,6 +27,8 @@ export interface DeviceOptions {
   screen: { width: number; height: number; scale: number; fontScale: number };
   insets: { top: number; bottom: number; left: number; right: number };
   disk: ReturnType<typeof emptyDisk>;
+  /** Whether one of each widget is on Android's home screen. */
+  hasWidgets?: boolean;
   /** The link or the notification that starts the app. */
   link?: string;
   tapped?: Alarm;

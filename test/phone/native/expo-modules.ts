@@ -80,7 +80,13 @@ function modulesOf(device: Device): Record<string, NativeModule> {
   return {
     ...notificationModules(device),
     ExpoApplication: { applicationId: 'app.ghadipala.patro' },
-    ExpoAsset: { downloadAsync: (url: string) => thread.answer(url) },
+    ExpoAsset: {
+      downloadAsync(_url: string, hash: string, type: string) {
+        const uri = `file:///cache/${hash}.${type}`;
+        options.disk.files.set(uri, '');
+        return thread.answer(uri);
+      },
+    },
     ExpoClipboard: {},
     ExpoCrypto: {
       getRandomValues: (bytes: Uint8Array) => randomFillSync(bytes),
@@ -111,6 +117,13 @@ function modulesOf(device: Device): Record<string, NativeModule> {
     ExpoSharing: { isAvailableAsync: () => thread.answer(true) },
     ExpoSplashScreen: {},
     ExpoSystemUI: {},
+    ExpoUI: {},
+    ExpoWidgets: {
+      widgetsDirectory: 'file:///group/',
+      Widget: function Widget() {
+        return device.recording('Widget', {});
+      },
+    },
     FileSystem: fileSystem(device),
   };
 }
@@ -118,7 +131,11 @@ function modulesOf(device: Device): Record<string, NativeModule> {
 /** The `expo` global that expo-modules-core installs before the bundle runs. */
 export function expoGlobal(device: Device) {
   const modules = Object.entries(modulesOf(device)).map(
-    ([name, module]) => [name, device.recording(name, Object.assign(new EventEmitter(), module))] as const,
+    ([name, module]) =>
+      [
+        name,
+        device.recording(name, Object.assign(new EventEmitter(), module, { __expo_module_name__: name })),
+      ] as const,
   );
   return {
     modules: Object.fromEntries(modules),

@@ -30,6 +30,9 @@ export function fileSystem({ thread, options: { disk } }: Device): NativeModule 
     delete() {
       files.delete(this.uri);
     }
+    async copy(target: FileSystemFile) {
+      target.write(this.textSync());
+    }
     moveSync(target: FileSystemFile) {
       target.write(this.textSync());
       this.delete();

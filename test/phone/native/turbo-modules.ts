@@ -136,6 +136,10 @@ export function turboModules(device: Device, app: Record<string, unknown>) {
     Vibration: {},
     WebSocketModule: {},
 
+    AndroidWidget: {
+      getWidgetInfo: (widgetName: string) =>
+        thread.answer(options.hasWidgets ? [{ widgetName, widgetId: 1, width: 320, height: 320 }] : []),
+    },
     ReanimatedModule: installing('__reanimatedModuleProxy'),
     RNCAsyncStorage: asyncStorage(device),
     RNCSafeAreaContext: constants({ initialWindowMetrics: null }),
@@ -144,6 +148,7 @@ export function turboModules(device: Device, app: Record<string, unknown>) {
     RNSModule: {},
     RNSVGRenderableModule: {},
     RNSVGSvgViewModule: {},
+    RNViewShot: {},
     WorkletsModule: installing('__workletsModuleProxy'),
   };
   return Object.fromEntries(
