@@ -59,7 +59,7 @@ function DailyCard({ sign }: { sign: number }) {
         </LeadingBox>
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <View className="shrink grow basis-[8rem]">
+            <View className="max-w-full grow basis-[8rem]">
               {verdict && !isWide && (
                 <Text variant="caption" tone="soft">
                   {title}

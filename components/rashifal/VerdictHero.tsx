@@ -21,7 +21,7 @@ export function VerdictHero({
   const f = useFormat();
   return (
     <HeroCard className="flex-row flex-wrap items-center gap-3 py-4 pl-5 pr-4">
-      <View className="shrink grow basis-[10rem]">
+      <View className="max-w-full grow basis-[10rem]">
         <Text variant="link" tone="hero-soft">
           {current ? date : t.earlier(date)}
         </Text>

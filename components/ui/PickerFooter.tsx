@@ -16,7 +16,7 @@ export function PickerFooter({ value, detail, disabled, onDone }: PickerFooterPr
   const t = useStrings(commonStrings);
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 border-t border-hairline pt-3">
-      <View testID="picked" aria-live="polite" className="shrink grow basis-[8rem]">
+      <View testID="picked" aria-live="polite" className="max-w-full grow basis-[8rem]">
         {!!value && (
           <Text variant="heading" tone="brand">
             {value}

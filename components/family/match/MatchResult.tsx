@@ -34,7 +34,7 @@ export function MatchResult({ by, bride, groom, names }: MatchResultProps) {
     <>
       <HeroCard testID="guna-total" className="gap-1 px-5 pb-2 pt-4">
         <View className="flex-row flex-wrap items-center gap-3">
-          <View className="shrink grow basis-[10rem]">
+          <View className="max-w-full grow basis-[10rem]">
             <Text variant="link" tone="hero-soft">
               {t.by[by]}
             </Text>

@@ -98,7 +98,7 @@ export function NewbornRites({ almanac, person, birth, star }: Profile & { birth
           return (
             <View key={rite} className="flex-row flex-wrap items-center justify-end pr-1">
               <Row
-                className="shrink grow basis-[11rem] pr-0"
+                className="max-w-full grow basis-[11rem] pr-0"
                 leading={<DateBlock day={day} />}
                 title={`${t[rite]}, ${t.dayOfLife(f.number(nths[rite]))}`}
                 detail={`${f.weekday(day)}, ${f.adShort(day)}`}

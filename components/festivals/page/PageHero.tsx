@@ -29,7 +29,7 @@ export function PageHero({ name, countdown, date, adDate, art, facts }: PageHero
         className="absolute inset-x-0 -bottom-px"
       />
       <View className="flex-row flex-wrap gap-x-2 px-5 pb-14">
-        <View className="shrink grow basis-[11rem]">
+        <View className="max-w-full grow basis-[11rem]">
           {countdown && (
             <Text variant="label" tone="hero-soft">
               {countdown}
