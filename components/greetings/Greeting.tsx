@@ -21,7 +21,7 @@ import { OccasionField } from './OccasionField';
 const NUMERALS = { ne: 'devanagari', en: 'latin' } as const;
 
 /** On the commonest phones, until the card is measured. */
-const USUAL_SIDE = 328;
+const USUAL_SIDE = 326;
 
 function useCard(occasion: Occasion, language: Language, sender: string) {
   const f = useFormat();
