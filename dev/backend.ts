@@ -42,7 +42,7 @@ async function seedPack(): Promise<void> {
 
 /** The real server on dev/data, with a pack signed by the dev key, and the feed's rates or the sample. */
 export async function startDevBackend({ host, port }: { host: string; port: number }) {
-  const { FOREX_FEED_URL } = process.env;
+  const FOREX_FEED_URL = process.env.FOREX_FEED_URL;
   await mkdir(DATA_DIR, { recursive: true });
   if (!FOREX_FEED_URL) await seedRates();
   await seedPack();
