@@ -48,9 +48,9 @@ test('a slow, refusing or garbled backend, or a sign-in page, never harms the sa
   standIn,
 }) => {
   const saved = () => page.evaluate(() => localStorage['cache.rashifal.daily']);
-  const reading = shown(page, 'The daily reading of sign 1 for 2083-09-23.');
+  const reading = shown(page, 'The daily reading of sign 1 for 2083-09-24.');
   await open('/rashifal', { now, settings });
-  await expect(reading).toBeVisible();
+  await expect(shown(page, 'The daily reading of sign 1 for 2083-09-23.')).toBeVisible();
   const before = await saved();
 
   await page.clock.setSystemTime(new Date('2027-01-08T09:00+05:45'));

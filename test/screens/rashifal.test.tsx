@@ -52,11 +52,15 @@ test('having been online on any screen is enough, and an ordinary day costs one 
   await settle(3000);
   await settle();
   await resumeAt(services, '2027-01-08T09:00+05:45');
+  await resumeAt(services, '2027-01-09T09:00+05:45');
   expect(services.api.calls.filter((call) => call.startsWith('rashifal'))).toEqual([
     'rashifal daily 2083-09-23',
     'rashifal monthly 2083-09',
     'rashifal yearly 2083',
     'rashifal daily 2083-09-24',
+    // Magh has come within the week.
+    'rashifal monthly 2083-09',
+    'rashifal daily 2083-09-25',
   ]);
 
   screen.unmount();

@@ -11,6 +11,7 @@ export const ONLINE_TOURS = {
     connect();
     await press(words(commonStrings).retry);
     await page.getByRole('button', { name: words(forexStrings).swap }).waitFor();
+    await page.getByRole('radio', { name: words(forexStrings).spans.week }).click();
     await page.getByRole('textbox').fill('2500');
     await inspect('rates');
 
