@@ -76,6 +76,9 @@ function fitsWithSlip({ joined, edges }: Phrase, query: string): boolean {
 /** Of two equal fits, the one spelt as typed scores higher. */
 const scoreOf = (asWritten: number, asSpoken: number) => Math.max(2 * asWritten, 2 * asSpoken - 1);
 
+/** For a whole name with an ending, as "छठको": above a name that only holds that word, below the name itself. */
+export const NAME_WITH_ENDING = scoreOf(FIT.word, FIT.none) + 0.5;
+
 /** How well all of a query fits a name; 0 if it does not. */
 export function scoreQuery(name: Forms, { written, spoken }: Forms): number {
   const bySound = spoken.joined.length >= SHORTEST_SPOKEN;

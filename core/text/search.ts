@@ -1,5 +1,5 @@
 import { isCommonWord, withoutEnding } from './common-words';
-import { formsOf, scoreQuery, scoreWithSlip, scoreWord, type Forms } from './fit';
+import { formsOf, NAME_WITH_ENDING, scoreQuery, scoreWithSlip, scoreWord, type Forms } from './fit';
 
 const LONGEST_QUERY = 100;
 const MOST_WORDS = 10;
@@ -14,6 +14,14 @@ type Index = readonly (readonly Forms[])[];
 function scoreAll(index: Index, query: Forms, score: typeof scoreQuery): number[] | undefined {
   const scores = index.map((names) => names.reduce((best, name) => Math.max(best, score(name, query)), 0));
   return scores.some(Boolean) ? scores : undefined;
+}
+
+/** A name that holds "छठको" must not hide छठ itself. */
+function scoreWholeQuery(index: Index, query: Forms): number[] | undefined {
+  const stem = withoutEnding(query.written.joined);
+  return scoreAll(index, query, scoreQuery)?.map((score, at) =>
+    index[at]!.some(({ written }) => written.joined === stem) ? Math.max(score, NAME_WITH_ENDING) : score,
+  );
 }
 
 function scoreOneWord(index: Index, word: string): number[] {
@@ -56,7 +64,7 @@ export function createGroupedSearch<T>(
     if (!forms.written.joined) return [];
     index ??= items.map((item) => namesOf(item).map(formsOf));
     const scores =
-      scoreAll(index, forms, scoreQuery) ??
+      scoreWholeQuery(index, forms) ??
       scoreByWords(index, forms.written.words.slice(0, MOST_WORDS)) ??
       scoreAll(index, forms, scoreWithSlip) ??
       [];

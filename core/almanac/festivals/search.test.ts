@@ -81,6 +81,10 @@ test.each([
   expect(queries.map((query) => [query, ids(query)[0]])).toEqual(queries.map((query) => [query, id]));
 });
 
+test.each(['छठको', 'chhathko'])('“%s” finds Chhath, and then the day that is named after it', (query) => {
+  expect(ids(query).slice(0, 2)).toEqual(['chhath', 'chhath-kharna']);
+});
+
 test('no extra word or year takes first place from a major festival', () => {
   const queries = almanac.festivals
     .all()
