@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePinnedBar } from '@/components/shell/pinned-bar';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
 import { useStrings } from '@/lib/i18n/use-i18n';
@@ -28,8 +29,9 @@ export function ReaderBar({ onContents }: { onContents(): void }) {
   const { bottom } = useSafeAreaInsets();
   const { update } = usePreferences();
   const roman = useRoman();
+  const measure = usePinnedBar();
   return (
-    <View className="border-t border-hairline bg-page" style={{ paddingBottom: bottom }}>
+    <View onLayout={measure} className="border-t border-hairline bg-page" style={{ paddingBottom: bottom }}>
       <View className="w-full max-w-[680px] flex-row flex-wrap gap-2 self-center px-3 py-2">
         <Button icon="list-outline" label={t.contents} className="grow px-2 py-1" onPress={onContents} />
         <SizeButton by={-1} />

@@ -8,6 +8,7 @@ import { ToolMenu } from '@/components/tools/ToolMenu';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
 import { Header, HeroHeader, type HeaderProps } from './Header';
+import { usePinnedBar } from './pinned-bar';
 import { useHasTabs, useTabBarTop } from './TabBar';
 import { useSystemBack } from './use-system-back';
 
@@ -34,8 +35,13 @@ export function goBack(fallback = '/') {
 function Footer({ maxWidth, children }: { maxWidth: number; children: ReactNode }) {
   const tabBarTop = useTabBarTop();
   const { bottom } = useSafeAreaInsets();
+  const measure = usePinnedBar();
   return (
-    <View className="border-t border-hairline" style={{ paddingBottom: useHasTabs() ? tabBarTop : bottom }}>
+    <View
+      onLayout={measure}
+      className="border-t border-hairline"
+      style={{ paddingBottom: useHasTabs() ? tabBarTop : bottom }}
+    >
       <View className="w-full gap-2 self-center px-4 py-2.5" style={{ maxWidth }}>
         {children}
       </View>

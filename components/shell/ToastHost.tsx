@@ -6,13 +6,14 @@ import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { useRuntime } from '@/lib/runtime/runtime';
 import { SHADOWS } from '@/lib/theme/use-theme';
+import { usePinnedBarHeight } from './pinned-bar';
 import { useTabBarTop } from './TabBar';
 
-/** A passing message above the tab bar. One with an action or an error stays longer. */
+/** A passing message above the tab bar, or the screen's own. One with an action or an error stays longer. */
 export function ToastHost() {
   const { toasts } = useRuntime();
   const toast = useStore(toasts, (state) => state.toast);
-  const bottom = useTabBarTop() + 8;
+  const bottom = Math.max(useTabBarTop(), usePinnedBarHeight()) + 8;
 
   useEffect(() => {
     if (!toast) return;
@@ -32,6 +33,7 @@ export function ToastHost() {
   return (
     <View
       role="status"
+      testID="toasts"
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center"
       style={{ bottom }}

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
 import { sampleText } from '../support/stored-samples';
@@ -57,6 +57,10 @@ test('the shopping list keeps what is at hand apart, and cleared ticks come back
   );
   await press('Clear all ticks');
   expect(screen.getByText('0 of 2 ready')).toBeTruthy();
+  const layout = { height: 130 };
+  fireEvent(screen.getByRole('button', { name: 'Contents' }), 'layout', { nativeEvent: { layout } });
+  await settle();
+  expect(screen.getByTestId('toasts')).toHaveStyle({ bottom: layout.height + 8 });
   await press('Undo');
   expect(screen.getByRole('checkbox', { name: 'A rudraksha rosary', checked: true })).toBeTruthy();
 });
