@@ -5,7 +5,7 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { palmStrings } from '@/lib/palm/strings';
 import { usePalmFlow } from '@/lib/palm/use-palm-flow';
-import { useOnline } from '@/lib/palm/use-online';
+import { useOnline } from '@/lib/query/use-online';
 import { CaptureStep } from './CaptureStep';
 import { ConsentStep } from './ConsentStep';
 import { FailureStep } from './FailureStep';

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { perRuntime, useRuntime } from '@/lib/runtime/runtime';
 import { onChanceToConnect } from './connection';
@@ -17,6 +17,13 @@ const clientOf = perRuntime(
 export function QueryProvider({ children }: { children: ReactNode }) {
   const runtime = useRuntime();
   const client = clientOf(runtime);
+  const { network } = runtime.services;
+  useEffect(() => {
+    onlineManager.setEventListener((setOnline) => {
+      void network.isOnline().then(setOnline);
+      return network.subscribe(setOnline);
+    });
+  }, [network]);
   useEffect(
     () =>
       onChanceToConnect(runtime.services, () => {
