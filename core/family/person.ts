@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { citySchema } from '../places/schema';
 import { timeSchema } from '../reminders/reminder';
 
 export const MAX_PEOPLE = 100;
@@ -11,7 +12,6 @@ export type Gender = (typeof GENDERS)[number];
 const words = z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_NAME_LENGTH));
 const between = (least: number, most: number) => z.number().check(z.gte(least), z.lte(most));
 const oneTo = (most: number) => z.int().check(z.gte(1), z.lte(most));
-const bilingual = z.object({ ne: z.string(), en: z.string() });
 
 const birthSchema = z.object({
   /** In AD, so that no later almanac can move the moment. */
@@ -19,16 +19,7 @@ const birthSchema = z.object({
   /** On the birthplace's clock. */
   time: z.optional(timeSchema),
   /** A copy, so that a chart outlives any change to the list of cities. */
-  place: z.optional(
-    z.object({
-      id: z.string(),
-      name: bilingual,
-      region: bilingual,
-      zone: z.string(),
-      latitude: between(-90, 90),
-      longitude: between(-180, 180),
-    }),
-  ),
+  place: z.optional(citySchema),
   /** Set where the family goes by the modern Sun and Moon. Their degrees are kept, so no list needs an ephemeris. */
   modern: z.optional(z.object({ sun: between(0, 360), moon: between(0, 360) })),
 });

@@ -7,12 +7,13 @@ import { presentZoneName } from '@/core/dates/zone';
 import { zoneOf } from '@/core/day/local-day';
 import { KATHMANDU_ID } from '@/core/day/sun';
 import { heldInKathmandu, type HeldMuhurat } from '@/core/muhurat/held';
+import { citySchema } from '@/core/places/schema';
 import type { City } from '@/core/places/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { useCity } from '@/lib/places/city';
-import { citySchema, IN_KATHMANDU } from '@/lib/runtime/place';
+import { IN_KATHMANDU } from '@/lib/runtime/place';
 import { useRuntime } from '@/lib/runtime/runtime';
 import { defineRecord } from '@/lib/storage/define';
 

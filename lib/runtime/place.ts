@@ -4,23 +4,12 @@ import type { Instant } from '@/core/dates/types';
 import { isNepalZone, presentZoneName } from '@/core/dates/zone';
 import { KATHMANDU_ID } from '@/core/day/sun';
 import { mainCityOf } from '@/core/places/main-city';
+import { citySchema } from '@/core/places/schema';
 import type { City } from '@/core/places/types';
 import { zoneName } from '@/core/places/zone-name';
 import type { Bilingual } from '@/core/text/language';
 import { defineRecord } from '@/lib/storage/define';
 import { perRuntime } from './runtime';
-
-const bilingual = z.object({ ne: z.string(), en: z.string() });
-const degrees = (limit: number) => z.number().check(z.gte(-limit), z.lte(limit));
-
-export const citySchema: z.ZodMiniType<City> = z.object({
-  id: z.string(),
-  name: bilingual,
-  region: bilingual,
-  zone: z.string(),
-  latitude: degrees(90),
-  longitude: degrees(180),
-});
 
 /** The whole city is stored, so that Home needs no list to show it. While it is null, the zone names the city. */
 export const cityChoiceOf = defineRecord({
