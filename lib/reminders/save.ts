@@ -1,7 +1,7 @@
 import type { Settled } from '@/core/reminders/draft';
 import { isUndecided } from '@/core/reminders/place';
 import type { Follows, Reminder } from '@/core/reminders/reminder';
-import type { Runtime } from '@/lib/runtime/runtime';
+import type { Runtime, Toast } from '@/lib/runtime/runtime';
 
 import { dayChoiceOf } from './records';
 import { schedulerOf } from './scheduler';
@@ -15,17 +15,30 @@ export function stamped<T extends Settled>(runtime: Runtime, fields: T, id: stri
   return { ...fields, id, createdAt: createdAt ?? updatedAt, updatedAt };
 }
 
+/** Why a saved reminder will not ring, with the way to mend that. Nothing if it will. */
+function whyUnheard(runtime: Runtime): Toast | undefined {
+  const t = reminderStrings[runtime.settings.store.getState().language];
+  const { permission = 'undetermined' } = remindersOf(runtime).store.getState();
+  const { openSettings } = runtime.services.system;
+  if (permission === 'granted') return undefined;
+
+  const toast = { message: t.savedUnheard[permission], tone: 'error' } as const;
+  if (permission === 'unsupported') return toast;
+  if (permission === 'undetermined')
+    return { ...toast, action: { label: t.allow, onPress: schedulerOf(runtime).askPermission } };
+  return openSettings
+    ? { ...toast, action: { label: t.turnOn, onPress: openSettings } }
+    : { ...toast, message: `${toast.message} ${t.siteSettings}` };
+}
+
 /** Says that it is saved, asks for notifications if need be, and says so if it will not ring. */
 export async function announceSaved(runtime: Runtime, { silent }: Reminder): Promise<void> {
   const t = reminderStrings[runtime.settings.store.getState().language];
-  const willRing = () => remindersOf(runtime).store.getState().permission === 'granted';
   runtime.toasts.setState({ toast: { message: t.saved } });
-  if (silent || willRing()) return;
+  if (silent || !whyUnheard(runtime)) return;
   await schedulerOf(runtime).askPermission();
-  if (willRing()) return;
-  const { openSettings } = runtime.services.system;
-  const action = openSettings && { label: t.allow, onPress: openSettings };
-  runtime.toasts.setState({ toast: { message: t.savedUnheard, action } });
+  const toast = whyUnheard(runtime);
+  if (toast) runtime.toasts.setState({ toast });
 }
 
 /** Gives the answer to every reminder that has none, and remembers it for new ones. */

@@ -67,7 +67,7 @@ test('a muhurat’s bell shows its reminder and makes no second one, even with n
   await press('Add reminder: Bibaha, 4 Magh 2083');
   await press('Save');
   expect(screen).toHavePathname('/muhurat');
-  expect(screen.getByText(/will not ring until you allow/)).toBeTruthy();
+  expect(screen.getByText(/notifications are turned off/)).toBeTruthy();
   await press('Reminder set: Bibaha, 4 Magh 2083');
   await press('Save');
   expect(saved(phone)).toHaveLength(1);
