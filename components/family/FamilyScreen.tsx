@@ -10,7 +10,7 @@ import { Notice, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
 import { birthOf } from '@/core/family/birth';
-import { nextBirthday } from '@/core/family/birthdays';
+import { nextBirthday } from '@/core/reminders/birthday';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dayStrings } from '@/lib/family/strings/days';
 import { familyStrings } from '@/lib/family/strings/family';
@@ -33,7 +33,7 @@ function MemberRow({ person, star }: Member) {
   const almanac = useAlmanac();
   const today = useToday();
   const birth = birthOf(almanac, person.birth);
-  const away = ((birth && nextBirthday(almanac, birth, today, 'yearlyBs')) ?? Infinity) - today;
+  const away = ((birth && nextBirthday(almanac, birth.day, today)) ?? Infinity) - today;
   return (
     <Row
       leading={<Initial name={person.name} size={44} />}

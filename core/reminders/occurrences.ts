@@ -5,7 +5,7 @@ import { addDays, type BsDate, type DayNumber, earliest, END_OF_TIME, latest } f
 import { almanacAt } from '../almanac/pack/at-city';
 import type { Almanac } from '../almanac/pack/types';
 import type { DayContext } from '../day/day';
-import type { Move, Repeat, Rule } from './reminder';
+import { isFromBirth, type Move, type Repeat, type Rule } from './reminder';
 import { eachAdYear, eachMonth, eachWeek, MONTH_END } from './by-date';
 import { byFestival } from './by-festival';
 import { eachLunarMonth, eachLunarYear, yearsWithoutDay } from './by-tithi';
@@ -30,7 +30,7 @@ export function isProvisional(almanac: Almanac, day: DayNumber): boolean {
 }
 
 /** A rule keeps Nepal's day unless the user chose the city's for it. */
-export const placeOf = ({ almanac, city }: DayContext, { follows }: Rule) =>
+export const placeOf = ({ almanac, city }: DayContext, { follows }: Pick<Rule, 'follows'>) =>
   follows === 'city' ? almanacAt(almanac, city) : almanac;
 
 export const skippedYears = (context: DayContext, rule: Rule, today: DayNumber, count: number) =>
@@ -64,7 +64,7 @@ function yearly(almanac: Almanac, rule: Rule, first: BsDate): DaysOfYear {
   }
 }
 
-/** Where a repeat that comes several times a year begins. */
+/** Where a birthday, or a repeat that comes several times a year, begins. */
 function firstDayOf(calendar: Calendar, rule: Rule, first: BsDate): DayNumber | undefined {
   switch (rule.repeat) {
     case 'weekly':
@@ -79,8 +79,11 @@ function firstDayOf(calendar: Calendar, rule: Rule, first: BsDate): DayNumber | 
       const picked = dayInYear(calendar, first, first.year);
       return picked === undefined ? undefined : addDays(picked, -1);
     }
-    default:
-      return undefined;
+    default: {
+      // A birth's tithi can hold the next sunrise too, or return straight after an adhik month.
+      const born = isFromBirth(rule) ? dayInYear(calendar, first, first.year) : undefined;
+      return born === undefined ? undefined : addDays(born, SAME_YEAR_DAYS);
+    }
   }
 }
 

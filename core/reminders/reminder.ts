@@ -137,10 +137,21 @@ export type Rule = Pick<
   | 'festivalId'
   | 'death'
   | 'moves'
+  | 'source'
+  | 'personId'
 > & { createdAt?: string };
 
 /** The part of a reminder that decides the moment at which it rings. */
 export type Timing = Pick<Reminder, 'time' | 'nepalTime' | 'leadMinutes' | 'silent'>;
+
+export const BIRTHDAY_SOURCE = 'birthday:';
+
+/** How the source of a person's birthday begins, given the BS date of the birth. */
+export const birthdaySource = (personId: string, born: string) => `${BIRTHDAY_SOURCE}${personId}:${born}:`;
+
+/** Whether the rule is a person's birthday, and still holds the date of the birth. */
+export const isFromBirth = ({ repeat, source, personId, bsDate }: Rule) =>
+  !!personId && YEARLY_REPEATS.includes(repeat) && !!source?.startsWith(birthdaySource(personId, bsDate));
 
 export const notificationIdOf = (reminderId: string) => `reminder.${reminderId}.`;
 

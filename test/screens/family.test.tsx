@@ -1,5 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
+import dallas from '../fixtures/stored/city-v1.json';
+import { createNotificationsStandIn } from '../stand-ins/notifications';
 import { createStandIns } from '../stand-ins/services';
 import { STORED_FAMILY } from '../support/family';
 import { pick, pickDate, type } from '../support/forms';
@@ -9,8 +11,7 @@ import { ringDays } from '../support/reminder-phone';
 const saved = ({ storage }, kind) =>
   [...storage.items].filter(([key]) => key.startsWith(`${kind}.`)).map(([, text]) => JSON.parse(text));
 
-function withFamily(url) {
-  const phone = createStandIns();
+function withFamily(url, phone = createStandIns()) {
   for (const [key, text] of Object.entries(STORED_FAMILY)) phone.storage.items.set(key, text);
   return openApp(url, phone);
 }
@@ -119,4 +120,54 @@ test('a person picks the rashifal’s sign', async () => {
   await withFamily('/rashifal');
   await press('काका · Makara', 'checkbox');
   expect(screen).toHaveSearchParams({ sign: '10' });
+});
+
+test('abroad, a birthday by tithi shows the day on which its bell rings', async () => {
+  const phone = createStandIns();
+  phone.storage.items.set('city', JSON.stringify(dallas));
+  phone.storage.items.set('reminders.day', '{"version":1,"follows":"city"}');
+  await withFamily('/family/elder', phone);
+  expect(screen.getByText(/^15 As/)).toBeTruthy();
+  fireEvent.press(screen.getAllByRole('button', { name: /^Remind me: Birthday, By tithi/ })[0]);
+  await settle();
+  expect(ringDays(phone)).toEqual(['2084-03-15']);
+});
+
+describe('a reminder that cannot ring', () => {
+  const answering = (answer) => createStandIns({ notifications: createNotificationsStandIn({ answer }) });
+
+  test('says why on a phone, and leads to its settings', async () => {
+    const phone = await withFamily('/family/asha', answering('denied'));
+    await press(/^Remind me: Birthday, By BS/);
+    expect(screen.getByText(/notifications are turned off/)).toBeTruthy();
+    await press('Turn on in settings');
+    expect(phone.system.openSettings).toHaveBeenCalled();
+    expect(saved(phone, 'reminder')).toHaveLength(1);
+  });
+
+  test.each([
+    ['denied', /turned off. Allow them in the site’s settings/],
+    ['unsupported', /this browser has no notifications/],
+  ])('says why in a browser with notifications %s', async (answer, cause) => {
+    const browser = answering(answer);
+    browser.system.openSettings = undefined;
+    await withFamily('/family/asha', browser);
+    await press(/^Remind me: Birthday, By BS/);
+    expect(screen.getByText(cause)).toBeTruthy();
+  });
+});
+
+test('people go with “Delete all local data”, and come back from a backup', async () => {
+  const phone = await withFamily('/settings');
+  const people = saved(phone, 'person');
+  await press(/^Back up/);
+  await press(/^Delete all local data/);
+  await press('Delete everything');
+  expect(saved(phone, 'person')).toEqual([]);
+
+  const [{ content }] = phone.sharing.saveFile.mock.calls[0];
+  phone.filePicker.pickText.mockResolvedValue({ kind: 'picked', content });
+  await press('Restore from a backup');
+  await press('Restore');
+  expect(new Set(saved(phone, 'person'))).toEqual(new Set(people));
 });

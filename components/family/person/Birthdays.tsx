@@ -1,15 +1,20 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { lunarDateName } from '@/core/almanac/panchanga/lunar-date';
 import type { Birth } from '@/core/family/birth';
-import { BIRTHDAY_SOURCE, birthdaysOf } from '@/core/family/birthdays';
+import { birthdaysOf } from '@/core/family/birthdays';
 import type { Person } from '@/core/family/person';
-import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { placeOf } from '@/core/reminders/occurrences';
+import { BIRTHDAY_SOURCE } from '@/core/reminders/reminder';
+import { useDayContext } from '@/lib/day/use-day';
 import { dayStrings } from '@/lib/family/strings/days';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { dayChoiceOf } from '@/lib/reminders/records';
 import { useReminders } from '@/lib/reminders/use-reminders';
+import { useRuntime } from '@/lib/runtime/runtime';
 import { useToday } from '@/lib/time/use-time';
 import { OneTapBell } from './OneTapBell';
 
@@ -18,7 +23,9 @@ const ICONS = { yearlyBs: 'gift-outline', yearlyTithi: 'moon-outline', yearlyAd:
 export function Birthdays({ person, birth }: { person: Person; birth: Birth }) {
   const t = useStrings(dayStrings);
   const f = useFormat();
-  const almanac = useAlmanac();
+  const follows = useStore(dayChoiceOf(useRuntime()).store).follows ?? undefined;
+  // Abroad, the day that is shown is the one on which its bell would ring.
+  const almanac = placeOf(useDayContext(), { follows });
   const today = useToday();
   const birthdays = useMemo(
     () => birthdaysOf(almanac, person.id, birth, today),

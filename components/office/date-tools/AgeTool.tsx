@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Rows';
 import { EmptyState, Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { DateBlock } from '@/components/ui/Tiles';
-import { nextBirthday } from '@/core/office/date-tools/birthday';
+import { nextBirthday } from '@/core/reminders/birthday';
 import { spanBetween } from '@/core/dates/months';
 import type { DayNumber } from '@/core/dates/types';
 import { NEPAL_ZONE, wallClock } from '@/core/dates/zone';

@@ -3,7 +3,7 @@ import { openPackFile } from '@/almanac/bundled';
 import { isoDate } from '../../dates/iso';
 import { withScope } from '../../almanac/festivals/scopes';
 import { tithisTouching } from '../../reminders/tithi-key';
-import { nextBirthday } from './birthday';
+import { nextBirthday } from '../../reminders/birthday';
 import { fiscalYearOf } from './fiscal-year';
 import { spanBetween } from '../../dates/months';
 import { GOVERNMENT_OFFICE } from '../../day/office';

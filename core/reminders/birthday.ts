@@ -1,8 +1,9 @@
-import { isoDate } from '../../dates/iso';
-import { addDays, type DayNumber, latest } from '../../dates/types';
-import type { Almanac } from '../../almanac/pack/types';
-import { nextOccurrences, SAME_YEAR_DAYS } from '../../reminders/occurrences';
-import type { Rule } from '../../reminders/reminder';
+import { dayToAd } from '../dates/gregorian';
+import { isoDate } from '../dates/iso';
+import { addDays, type DayNumber, latest } from '../dates/types';
+import type { Almanac } from '../almanac/pack/types';
+import { nextOccurrences, SAME_YEAR_DAYS } from './occurrences';
+import type { Repeat, Rule } from './reminder';
 
 /**
  * The first birthday on or after `from`, by BS date or, given its key, by tithi. These are the days on
@@ -13,8 +14,9 @@ export function nextBirthday(
   birth: DayNumber,
   from: DayNumber,
   tithiKey?: string,
+  repeat: Repeat = tithiKey ? 'yearlyTithi' : 'yearlyBs',
 ): DayNumber | undefined {
   const bsDate = isoDate(almanac.calendar.toBs(birth));
-  const rule: Rule = { bsDate, tithiKey, repeat: tithiKey ? 'yearlyTithi' : 'yearlyBs' };
+  const rule: Rule = { bsDate, adDate: isoDate(dayToAd(birth)), tithiKey, repeat };
   return nextOccurrences(almanac, rule, latest(from, addDays(birth, SAME_YEAR_DAYS)), 1)[0]?.day;
 }
