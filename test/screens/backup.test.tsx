@@ -1,5 +1,5 @@
-import { screen } from 'expo-router/testing-library';
-import { openApp, press } from '../support/open-app';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { openApp, press, settle } from '../support/open-app';
 import { phoneWith, ringDays } from '../support/reminder-phone';
 import { aReminder } from '../support/reminders';
 
@@ -63,7 +63,27 @@ test('a backup says what it could not hold, and is never made from storage that 
 
   phone.storage.failing.reads = false;
   phone.storage.items.set('palm.damaged', '{');
+  // Any sooner, and it would count as a double tap.
+  await settle();
   await press(/^Back up/);
   expect(screen.getByText(/cannot read were left out: 1/)).toBeTruthy();
   expect(savedFile(phone).name).toBe('ghadipala-backup-2083-09-23.json');
+});
+
+test.each([/^Back up/, /^Export to another/])('a double tap on %s saves one file', async (name) => {
+  const { sharing } = await openApp('/settings', phoneWith(aReminder()));
+  const row = screen.getByRole('button', { name });
+  for (let tap = 0; tap < 2; tap++) {
+    fireEvent.press(row);
+    await settle(150);
+  }
+  expect(sharing.saveFile).toHaveBeenCalledTimes(1);
+});
+
+test('a restored morning notification shows its time as people say it', async () => {
+  const phone = await openApp('/settings');
+  const records = { 'reminders.morning': { version: 1, enabled: true, time: '06:00' } };
+  await pick(phone, JSON.stringify({ kind: 'ghadipala-reminders', version: 2, records }));
+  await press('Restore');
+  expect(screen.getByText('6:00 am')).toBeTruthy();
 });
