@@ -54,7 +54,7 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
           </Text>
         }
       >
-        <View role="status" aria-live="polite" className="shrink grow basis-[10rem]">
+        <View role="status" aria-live="polite" className="max-w-full grow basis-[10rem]">
           <Text variant="row" tone="hero-soft">
             {money(from, error ? '—' : `${given} =`)}
           </Text>

@@ -120,7 +120,7 @@ function Columns({ figures: [unit, buy, sell], children, ...look }: ColumnsProps
       >
         {children}
       </View>
-      <View className="shrink grow basis-[9rem] flex-row">
+      <View className="max-w-full grow basis-[9rem] flex-row">
         <Text {...look} tone="soft" className="w-[22%] text-right">
           {unit}
         </Text>
