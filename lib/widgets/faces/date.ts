@@ -39,8 +39,8 @@ export function dateLayout(day: Day, f: Formatter, { width, height }: Size): Lay
     spoken: [f.ad(day.number)],
     parts: [
       ...himalFoot(width, height),
-      line(monthAndWeekday(day, f), { ...across, middle: middle - 56, size: 14, colour: 'brand' }),
-      line(f.number(day.date.day), { ...across, middle: middle - 10, size: 64, colour }),
+      line(monthAndWeekday(day, f), { ...across, middle: middle - 58, size: 14, colour: 'brand' }),
+      line(f.number(day.date.day), { ...across, middle: middle - 7, size: 64, colour }),
       line(f.ad(day.number), { ...across, middle: height - 13, size: 12, colour: 'white' }),
     ],
   };

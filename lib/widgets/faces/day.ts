@@ -21,8 +21,8 @@ function datePanel(day: Day, f: Formatter, { width, height }: Size) {
     ...himalFoot(PANEL, height),
     // Covers the mountains where they run past the panel.
     box('ground', { ...tall, x: PANEL, width: width - PANEL + BLEED }),
-    line(monthAndWeekday(day, f), { ...across, middle: height / 2 - 54, size: 14, colour: 'hero-soft' }),
-    line(f.number(day.date.day), { ...across, middle: height / 2 - 9, size: 58, colour: 'white' }),
+    line(monthAndWeekday(day, f), { ...across, middle: height / 2 - 55, size: 14, colour: 'hero-soft' }),
+    line(f.number(day.date.day), { ...across, middle: height / 2 - 7, size: 58, colour: 'white' }),
     line(adDate, { ...across, middle: height - 13, size: 12, colour: 'white' }),
   ];
 }
