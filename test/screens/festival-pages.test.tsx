@@ -19,7 +19,7 @@ async function type(label, text) {
 test('a search for दशैं on the day after the tika leads to the Dashain that still runs', async () => {
   await openApp('/festivals', createStandIns({ now: '2025-10-03T09:00:00+05:45' }));
   await type('Search festivals', 'दशैं');
-  await press(/Dashain.*Ashwin 2082/s);
+  await press(/6–20 Ashwin 2082/);
   expect(screen).toHavePathname('/season/dashain');
   for (const text of ['Under way', 'Days off', '6, 13–18 Ashwin', 'Sait 11:53 am, Nepal time'])
     expect(screen.getByText(text)).toBeVisible();
@@ -35,8 +35,9 @@ test('a season abroad gives both days, expected days off and an awaited sait, an
     'Dashain Tika',
   ])
     expect(screen.getByText(text)).toBeVisible();
-  expect(button(/^Vijaya Dashami.*23 Ashwin.*Expected holiday, In New York: Sat 9 Oct/)).toBeVisible();
-  expect(button(/^Visiting relatives, 24–25 Ashwin/)).toBeVisible();
+  expect(button('Vijaya Dashami')).toHaveTextContent(/23Sun 10 Oct.*New YorkSat 9 Oct/);
+  expect(screen.getAllByLabelText('Expected holiday')).toHaveLength(7);
+  expect(button('Visiting relatives')).toHaveTextContent(/24–25/);
   await press('Share the dates');
   expect(phone.sharing.shareText.mock.calls[0][0]).toMatch(
     /Vijaya Dashami: Sunday, 23 Ashwin 2084 \(10 October 2027\)\nIn New York: Sat 9 Oct.*may change/s,

@@ -4,17 +4,15 @@ import { useOpenDay } from '@/components/day/use-open-day';
 import { Card, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
-import { dayAt } from '@/core/day/day';
 import type { SeasonRun } from '@/core/day/seasons';
 import { seasonHolidays, seasonSteps, type SeasonStep } from '@/core/festivals/season-steps';
 import { INKS } from '@/lib/art/drawing/inks';
 import { circle, rosette } from '@/lib/art/drawing/paths';
 import { useDayContext } from '@/lib/day/use-day';
-import { bothDays, otherDayLine } from '@/lib/day/words/both-days';
-import { dayOffStrings, holidayLabel } from '@/lib/day/words/holidays';
+import { bothDays } from '@/lib/day/words/both-days';
+import { dayOffStrings } from '@/lib/day/words/holidays';
 import { openFestival } from '@/lib/festival-pages/links';
 import { pageStrings } from '@/lib/festival-pages/strings';
-import { spansText } from '@/lib/calendar/spans';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { HolidayFoot, StepDate } from './StepDate';
@@ -83,26 +81,15 @@ interface StepProps {
 function Step({ step, run, withMonth, first, last }: StepProps) {
   const f = useFormat();
   const context = useDayContext();
-  const { calendar } = context.almanac;
   const openDay = useOpenDay();
   const { kept, words, firstDay } = step;
   const kind = !kept ? 'between' : kept === run.main ? 'main' : 'festival';
   const city = kept && bothDays(context, kept, f)?.city;
-  const spoken = [
-    kept && f.name(kept.festival.name),
-    f.name(words),
-    kept && f.weekday(firstDay),
-    spansText(calendar, 'BS', [step], f),
-    spansText(calendar, 'AD', [step], f),
-    holidayLabel(dayAt(context, firstDay), f),
-    kept && otherDayLine(context, kept, f),
-  ];
   return (
     <Touch
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => (kept ? openFestival(kept.festival.id, run.year) : openDay(firstDay))}
       className={classes(
-        'min-h-14 flex-row items-center gap-1 rounded-lg pl-1 pr-2',
+        'min-h-14 flex-row flex-wrap content-stretch items-center gap-x-1 rounded-lg pl-1 pr-2',
         kind === 'main' && 'bg-saffron-wash',
       )}
     >
@@ -119,7 +106,7 @@ function Step({ step, run, withMonth, first, last }: StepProps) {
           <Art drawing={{ width: 26, height: 26, shapes: BEADS[kind] }} />
         </View>
       </View>
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-1 py-1.5">
+      <View className="min-w-[6rem] flex-1 flex-row flex-wrap items-center gap-x-1 py-1.5">
         <View
           className={classes(
             'shrink grow pt-0.5',

@@ -7,6 +7,7 @@ import type { DaySpan } from '@/core/festivals/season-steps';
 import { useDayContext } from '@/lib/day/use-day';
 import { dateAbroad } from '@/lib/day/words/both-days';
 import { spansText } from '@/lib/calendar/spans';
+import { holidayLabel } from '@/lib/day/words/holidays';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { useColours, useIsDark } from '@/lib/theme/use-theme';
@@ -36,7 +37,8 @@ export function StepDate({ span, kind, withMonth }: StepDateProps) {
   const context = useDayContext();
   const dark = useIsDark();
   const { calendar } = context.almanac;
-  const { isOff, holiday, expected } = dayOffOf(dayAt(context, span.firstDay));
+  const first = dayAt(context, span.firstDay);
+  const { isOff, holiday, expected } = dayOffOf(first);
   const ends = [...new Set([span.firstDay, span.lastDay])].map((day) => calendar.toBs(day));
   const washed = holiday === 'mine' && kind !== 'main' && !(expected && dark);
   return (
@@ -56,7 +58,11 @@ export function StepDate({ span, kind, withMonth }: StepDateProps) {
         {ends.length === 1 ? dateAbroad(span.firstDay, f) : spansText(calendar, 'AD', [span], f)}
       </Text>
       {holiday && (
-        <View className="absolute inset-x-0 bottom-0 items-center">
+        <View
+          role="img"
+          aria-label={holidayLabel(first, f)}
+          className="absolute inset-x-0 bottom-0 items-center"
+        >
           <HolidayFoot width={holiday === 'mine' ? 43 : 13} expected={expected} />
         </View>
       )}
