@@ -109,7 +109,7 @@ function Step({ step, run, withMonth, first, last }: StepProps) {
       <View className="min-w-[6rem] flex-1 flex-row flex-wrap items-center gap-x-1 py-1.5">
         <View
           className={classes(
-            'shrink grow pt-0.5',
+            'max-w-full grow pt-0.5',
             f.language === 'en' ? 'basis-[7.25rem]' : 'basis-[5.5rem]',
           )}
         >
