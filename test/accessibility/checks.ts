@@ -24,7 +24,10 @@ export async function wcagFaults(page) {
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
   const violations = await page.evaluate(async () => {
     const runOnly = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-    return (await window.axe.run({ runOnly, resultTypes: ['violations'], preload: false })).violations;
+    // axe skips text that looks like an icon font's ligature, as joined Devanagari does. Have it read all.
+    const checks = { 'label-content-name-mismatch': { options: { pixelThreshold: Infinity } } };
+    return (await window.axe.run({ runOnly, checks, resultTypes: ['violations'], preload: false }))
+      .violations;
   });
   return violations.map(({ id, nodes: [first] }) => `${id}: ${first.failureSummary} ${first.html}`);
 }
