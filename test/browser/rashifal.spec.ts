@@ -60,7 +60,8 @@ test('a slow, refusing or garbled backend, or a sign-in page, never harms the sa
     await open('/rashifal');
     await asked;
     await expect(reading).toBeVisible();
-    if (fault === 'timeout') await page.clock.fastForward(31_000);
+    // Not in one leap, which would start the background fetch after the time limit instead of within it.
+    if (fault === 'timeout') await page.clock.runFor(31_000);
     await expect(page.getByRole('alert')).toBeVisible();
     await expect(reading).toBeVisible();
     expect(await saved()).toBe(before);
