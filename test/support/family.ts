@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 const KATHMANDU = {
   id: 'np-kathmandu',
   name: { ne: 'काठमाडौं', en: 'Kathmandu' },
@@ -29,5 +31,5 @@ export const STORED_FAMILY = Object.fromEntries(
   }),
 );
 
-export const storeFamily = (page) =>
+export const storeFamily = (page: Page) =>
   page.addInitScript((stored) => void Object.assign(localStorage, stored), STORED_FAMILY);
