@@ -9,7 +9,7 @@ const weekOn = composeRashifal(openPackFile(), 'daily', '2083-09-30');
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
-test('acceptance 12: never online, Rashifal asks to connect once; after that it works offline', async ({
+test('never online, Rashifal asks to connect once; after that it works offline', async ({
   page,
   open,
   site,

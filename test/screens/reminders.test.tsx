@@ -1,24 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import stored from '../fixtures/stored/reminders-v1.json';
 import { createNotificationsStandIn } from '../stand-ins/notifications';
 import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
-import { phoneWith, resumeAt, ringDays } from '../support/reminder-phone';
+import { phoneWith, resumeAt, ringDays, savedKeys, swipe } from '../support/reminder-phone';
 import { aReminder } from '../support/reminders';
 
 const typeTitle = (title) => fireEvent.changeText(screen.getByLabelText('Title'), title);
-const savedKeys = ({ storage }) => [...storage.items.keys()].filter((key) => key.startsWith('reminder.'));
 
-async function swipe(id, distance) {
-  act(() =>
-    fireGestureHandler(getByGestureTestId(`swipe-${id}`), [{ translationX: 0 }, { translationX: -distance }]),
-  );
-  await settle();
-}
-
-test('a yearly reminder is listed once, and has one notification, a day before', async () => {
+test('a reminder needs a title, a double tap saves it once, and its notification opens its day', async () => {
   const phone = await openApp('/reminders');
   expect(screen.getByText(/No reminders yet/)).toBeTruthy();
   await press('Add reminder');

@@ -1,4 +1,5 @@
 import { act } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createNotificationsStandIn } from '../stand-ins/notifications';
 import { createStandIns } from '../stand-ins/services';
@@ -19,5 +20,15 @@ export const ringDays = ({ notifications }) =>
 export async function resumeAt({ clock }, time) {
   clock.set(time);
   act(() => clock.resume());
+  await settle();
+}
+
+export const savedKeys = ({ storage }) =>
+  [...storage.items.keys()].filter((key) => key.startsWith('reminder.'));
+
+export async function swipe(id, distance) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`swipe-${id}`), [{ translationX: 0 }, { translationX: -distance }]),
+  );
   await settle();
 }
