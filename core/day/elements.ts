@@ -17,10 +17,6 @@ export interface Course {
   readonly lastsAllDay: boolean;
 }
 
-/** Every span of a series that touches the day, in order and uncut. */
-export const spansOf = (day: Day, series: Series) =>
-  day.almanac.panchanga.during(series, sunriseToSunrise(day));
-
 export function courseOf(day: Day, series: Series): Course {
   const whole = sunriseToSunrise(day);
   const [first, ...later] = day.almanac.panchanga.during(series, whole);

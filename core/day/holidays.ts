@@ -7,7 +7,7 @@ import { daysOfEntry, entriesByDay, type Office, type OfficeEntry } from './offi
 const NONE: readonly never[] = [];
 
 /** The holidays that a notice declares, national ones first. */
-export const declaredHolidays = ({ almanac, number }: Day): readonly Holiday[] => almanac.holidays.on(number);
+const declaredHolidays = ({ almanac, number }: Day): readonly Holiday[] => almanac.holidays.on(number);
 
 /** The declared holidays or, in a year with no notice yet, the expected ones. */
 export const holidaysOf = ({ almanac, number }: Day) => almanac.holidays.declaredOrExpectedOn(number);

@@ -15,7 +15,7 @@ const forUnit = (rate: Rate, side: 'buy' | 'sell', unit: number) =>
   rate.unit === unit ? rate[side] : new Big(rate[side]).times(unit).div(rate.unit).round(8).toNumber();
 
 /** Exact, where 148.67 − 151.44 in floating point is not. */
-export const priceMove = (from: number, to: number) => new Big(to).minus(from).toNumber();
+const priceMove = (from: number, to: number) => new Big(to).minus(from).toNumber();
 
 /** How far the buying rate has moved since an earlier table, if that lists the currency. */
 export function moveSince(earlier: RateTable | undefined, rate: Rate): number | undefined {

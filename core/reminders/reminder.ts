@@ -116,8 +116,6 @@ export const reminderSchema = z.pipe(
 
 export type Reminder = z.output<typeof reminderSchema>;
 export type Move = NonNullable<Reminder['moves']>[number];
-export type MonthRule = NonNullable<Reminder['monthRule']>;
-
 export type Death = NonNullable<Reminder['death']>;
 
 /** The part of a reminder that decides its days. */

@@ -11,7 +11,7 @@ import { sharePicture } from './ios-pictures';
 import { NATIVE_NAMES } from './names';
 
 /** iOS draws a whole timeline at once, in about 30 MB, so a busier face gets fewer days. */
-export const DAYS_AHEAD = { date: 120, day: 60, month: 35, lock: 120 };
+const DAYS_AHEAD = { date: 120, day: 60, month: 35, lock: 120 };
 
 /** From Apple's Human Interface Guidelines, by the least height of the screen. The first three are iPads. */
 const SIZES = [

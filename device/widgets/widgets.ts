@@ -6,7 +6,7 @@ import type { Widgets } from '@/lib/services/widgets';
  * The task that Android runs, with the app closed, when a widget is added, resized or due. It must be known
  * before the first screen, and the library's `registerWidgetTaskHandler` would load all of it by then.
  */
-export const WIDGET_TASK = 'RNWidgetBackgroundTask';
+const WIDGET_TASK = 'RNWidgetBackgroundTask';
 
 /** The phone's widgets. Each release bundle keeps only its own branch, and loads that when first needed. */
 export function startWidgets(services: Services): Widgets | undefined {

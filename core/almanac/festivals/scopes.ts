@@ -27,7 +27,7 @@ export function withScope(scopes: readonly string[], added: string): string[] {
 }
 
 /** Tests for the days off of some groups: the nation's, their own, and their region's (or else each region's). */
-export function isHolidayFor(scopes: readonly string[]): (holiday: Holiday) => boolean {
+function isHolidayFor(scopes: readonly string[]): (holiday: Holiday) => boolean {
   const region = regionOf(scopes);
   const ids = [NATIONAL, ...scopes, ...(region ? [region] : REGIONS)];
   return ({ scope }) => ids.includes(scope.id);

@@ -1,6 +1,6 @@
 import { NATIONAL } from '@/core/almanac/festivals/types';
 import type { Day } from '@/core/day/day';
-import { dayOffOf, holidaysOf, officeEntriesOf } from '@/core/day/holidays';
+import { dayOffOf, holidaysOf } from '@/core/day/holidays';
 import { OFFICE_KIND_NAMES } from '@/core/day/office';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { defineStrings } from '@/lib/i18n/strings';
@@ -36,7 +36,3 @@ export const holidayWords = (day: Day, f: Formatter): FactWords[] =>
     label: dayOffStrings[f.language][basis === 'expected' ? 'expectedHoliday' : 'holiday'],
     value: `${f.name(name)} (${f.name(scope.name)})`,
   }));
-
-/** What the user's office adds: "Vacation: Winter break". */
-export const officeWords = (day: Day, f: Formatter): FactWords[] =>
-  officeEntriesOf(day).map(({ kind, name }) => ({ label: f.name(OFFICE_KIND_NAMES[kind]), value: name }));
