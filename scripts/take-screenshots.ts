@@ -16,18 +16,19 @@ const ENGLISH = { language: 'en', numerals: 'latin' };
 /** A morning shortly before Dashain 2083. */
 const NOW = '2026-10-05T09:30+05:45';
 
+/** `last` is text in the part of the screen that is drawn last. */
 const SHOTS = [
-  { route: '/', settings: NEPALI },
-  { route: '/calendar?month=2083-07', settings: NEPALI },
-  { route: '/season/dashain', settings: ENGLISH },
-  { route: '/family/asha', settings: { ...ENGLISH, theme: 'dark' } },
+  { route: '/', last: 'मेरा सम्झना', settings: NEPALI },
+  { route: '/calendar?month=2083-07', last: 'विजया दशमी', settings: NEPALI },
+  { route: '/season/dashain', last: 'Phulpati', settings: ENGLISH },
+  { route: '/family/asha', last: 'mahadasha', settings: { ...ENGLISH, theme: 'dark' } },
 ];
 
 const ROUND_CORNERS = Buffer.from(
   `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="36"/></svg>`,
 );
 
-async function take({ newPage }: WebApp, { route, settings }: (typeof SHOTS)[number]) {
+async function take({ newPage }: WebApp, { route, last, settings }: (typeof SHOTS)[number]) {
   const page = await newPage({
     throttle: 1,
     viewport: PHONE,
@@ -40,7 +41,7 @@ async function take({ newPage }: WebApp, { route, settings }: (typeof SHOTS)[num
     settings: JSON.stringify({ version: 1, welcomed: true, ...settings }),
   });
   await page.goto(route);
-  await page.getByRole('heading', { level: 1 }).first().waitFor();
+  await page.getByText(last).first().waitFor();
   await page.waitForLoadState('networkidle');
   await page.evaluate(() => document.fonts.ready);
   const shot = await page.screenshot();
