@@ -1,4 +1,4 @@
-import type { Announcement, Eclipse } from '../almanac/eclipses/section';
+import type { Announcement, Eclipse, Eclipses } from '../almanac/eclipses/section';
 import {
   addMinutes,
   addMs,
@@ -12,6 +12,7 @@ import {
   nearestMinute,
 } from '../dates/types';
 import { isNepalZone, wallClock } from '../dates/zone';
+import type { City } from '../places/types';
 import {
   kindOf,
   magnitudeOf,
@@ -100,11 +101,25 @@ export function sightingAt(world: Eclipse, place: Place, announcement?: Announce
 }
 
 /** An announcement holds throughout Nepal, and nowhere else. */
-function localEclipse(context: DayContext, world: Eclipse): LocalEclipse {
+function seenFrom(context: DayContext, world: Eclipse): LocalEclipse {
   const zone = zoneOf(context);
   const inNepal = !context.city || isNepalZone(context.city.zone);
   const seen = sightingAt(world, placeOf(context), inNepal ? world.announcement : undefined);
   return { world, seen, day: wallClock(seen?.inSight.start ?? world.greatest, zone).day };
+}
+
+/** Each eclipse of a pack, by its greatest moment, in the city for which it was last worked out. */
+const workedOut = new WeakMap<Eclipses, Map<Instant, { city?: City; eclipse: LocalEclipse }>>();
+
+function localEclipse(context: DayContext, world: Eclipse): LocalEclipse {
+  const { almanac, city } = context;
+  if (!workedOut.has(almanac.eclipses)) workedOut.set(almanac.eclipses, new Map());
+  const known = workedOut.get(almanac.eclipses)!;
+  const last = known.get(world.greatest);
+  if (last && last.city === city) return last.eclipse;
+  const eclipse = seenFrom(context, world);
+  known.set(world.greatest, { city, eclipse });
+  return eclipse;
 }
 
 const around = (context: DayContext, days: DayRange) =>

@@ -1,14 +1,15 @@
 // This needs the ephemeris, so the app loads it only when a town other than Kathmandu is shown.
 import { withElements } from '../almanac/muhurat/open';
 import type { Muhurat } from '../almanac/muhurat/types';
-import type { AlmanacBase, Panchanga } from '../almanac/panchanga/types';
-import { addDays, type DayNumber } from '../dates/types';
+import type { Almanac } from '../almanac/pack/types';
+import type { Panchanga } from '../almanac/panchanga/types';
+import { addDays, addMs, DAY_MS, type DayNumber } from '../dates/types';
 import { isNepalZone } from '../dates/zone';
 import { citySunTimes } from '../places/city-sun';
 import type { City } from '../places/types';
 import { lagnaDegree } from '../sky/lagna';
 import { heldWindow, type HeldMuhurat } from './held';
-import { eclipseNight, THRESHOLDS } from './windows/seasons';
+import { touchesNight } from './windows/seasons';
 import { bestWindows, FORGIVEN, judgeDay } from './windows/windows';
 
 /** The panchanga with the town's sun, from one day's sunrise to the next. Nothing where there is no lagna. */
@@ -19,8 +20,16 @@ function underSunOf(town: City, panchanga: Panchanga, day: DayNumber): Panchanga
   return { ...panchanga, sunrise: (asked) => (asked === day ? sunrise : nextSunrise), sunset: () => sunset };
 }
 
+/** The pack lists eclipses, which saves the search that its builder has to make. */
+function hasEclipseAtNight({ eclipses }: Almanac, panchanga: Panchanga, day: DayNumber): boolean {
+  const start = panchanga.sunrise(day);
+  return eclipses
+    .during({ start, end: addMs(start, 2 * DAY_MS) })
+    .some(({ umbra }) => umbra && touchesNight(panchanga, day, umbra));
+}
+
 /** The same date's windows by a town's own sunrise and lagna. */
-export function heldInTown(almanac: AlmanacBase, muhurat: Muhurat, town: City): HeldMuhurat {
+export function heldInTown(almanac: Almanac, muhurat: Muhurat, town: City): HeldMuhurat {
   const { day, rite } = muhurat;
   const withoutWindows = { ...muhurat, town, windows: [], relaxed: [] };
   const panchanga = underSunOf(town, almanac.panchanga, day);
@@ -30,7 +39,7 @@ export function heldInTown(almanac: AlmanacBase, muhurat: Muhurat, town: City): 
   // A list vouches for its dates in Nepal. Abroad the date holds other hours, and may miss the nakshatra.
   if (muhurat.standing === 'possible' || !isNepalZone(town.zone)) {
     const mayRelax = [...FORGIVEN, ...muhurat.relaxed];
-    if (relaxed.some((rule) => !mayRelax.includes(rule)) || eclipseNight(panchanga, day, THRESHOLDS))
+    if (relaxed.some((rule) => !mayRelax.includes(rule)) || hasEclipseAtNight(almanac, panchanga, day))
       return withoutWindows;
   }
   const sunset = panchanga.sunset(day);

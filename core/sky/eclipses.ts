@@ -8,17 +8,13 @@ import {
   Horizon,
   KM_PER_AU,
   Observer,
-  type Vector,
+  ObserverVector,
+  Vector,
 } from 'astronomy-engine';
 import { addMinutes, addMs, type Instant, type Interval, midpoint } from '../dates/types';
-import {
-  magnitudeOf,
-  type Contacts,
-  type Cover,
-  type EclipsedBody,
-  type WorldEclipse,
-} from './eclipse-types';
+import type { Contacts, Cover, EclipsedBody, WorldEclipse } from './eclipse-types';
 import { moonriseIn, moonsetIn } from './moon-times';
+import { exactPath, pathDuring, type Path } from './path';
 import { risesThroughZero } from './search';
 import { sunEventIn } from './sun-events';
 import type { Place } from './sun-times';
@@ -37,14 +33,20 @@ const observerAt = ({ latitude, longitude }: Place) => new Observer(latitude, lo
 /** The angle, in radians, that a length fills at a body's distance. */
 const angleOf = (km: number, body: Vector) => km / (body.Length() * KM_PER_AU);
 
-export function coverAt(body: EclipsedBody, instant: Instant, place: Place): Cover {
-  const date = new Date(instant);
-  if (body === 'sun') {
-    const seen = (each: Body) => Equator(each, date, observerAt(place), false, true).vec;
-    const [sun, moon] = [seen(Body.Sun), seen(Body.Moon)];
+/** How the Moon covers the Sun at a place, as the two follow their paths. */
+const solarCover =
+  (sunPath: Path, moonPath: Path, place: Place) =>
+  (at: Instant): Cover => {
+    const here = ObserverVector(new Date(at), observerAt(place), false);
+    const seen = ({ x, y, z, t }: Vector) => new Vector(x - here.x, y - here.y, z - here.z, t);
+    const [sun, moon] = [seen(sunPath(at)), seen(moonPath(at))];
     const size = angleOf(RADIUS.sun, sun);
     return { radius: angleOf(RADIUS.moon, moon) / size, apart: (AngleBetween(sun, moon) * DEG2RAD) / size };
-  }
+  };
+
+export function coverAt(body: EclipsedBody, instant: Instant, place: Place): Cover {
+  if (body === 'sun') return solarCover(exactPath(Body.Sun), exactPath(Body.Moon), place)(instant);
+  const date = new Date(instant);
   const [sun, moon] = [GeoVector(Body.Sun, date, true), GeoMoon(date)];
   const size = angleOf(RADIUS.moon, moon);
   const shadow = angleOf(RADIUS.earth, moon) - angleOf(RADIUS.sun - RADIUS.earth, sun);
@@ -53,10 +55,18 @@ export function coverAt(body: EclipsedBody, instant: Instant, place: Place): Cov
 
 /** The ephemeris's own local search cannot be asked about one eclipse: it runs on for years to the next seen one. */
 function solarContacts(greatest: Instant, place: Place): Contacts | undefined {
-  const depth = (at: Instant) => magnitudeOf(coverAt('sun', at, place));
-  // Squared, since the distance itself turns a sharp corner in a central eclipse.
-  const distance = (at: Instant) => coverAt('sun', at, place).apart ** 2;
   const [start, end] = [addMinutes(greatest, -REACH_MINUTES), addMinutes(greatest, REACH_MINUTES)];
+  const cover = solarCover(
+    pathDuring(Body.Sun, { start, end }),
+    pathDuring(Body.Moon, { start, end }),
+    place,
+  );
+  // Both are in squares, since the distance itself turns a sharp corner in a central eclipse.
+  const distance = (at: Instant) => cover(at).apart ** 2;
+  const depth = (at: Instant) => {
+    const { radius, apart } = cover(at);
+    return (1 + radius) ** 2 - apart ** 2;
+  };
   const madhya = risesThroughZero((at) => distance(addMs(at, 5000)) - distance(addMs(at, -5000)), {
     start,
     end,

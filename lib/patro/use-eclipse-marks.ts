@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { DayNumber } from '@/core/dates/types';
 import { eclipsesNear, type DayRange } from '@/core/day/eclipses-near';
 import { useDayContext } from '@/lib/day/use-day';
@@ -13,9 +13,12 @@ export function useEclipseMarks({ firstDay, lastDay }: DayRange): ReadonlyMap<Da
   const f = useFormat();
   const possible = eclipsesNear(context, { firstDay, lastDay }).some(({ kind }) => kind !== 'penumbral');
   const patro = usePatro(possible).data;
+  // New days are drawn first, and their search follows.
+  const isDue = useDeferredValue(possible && firstDay) === firstDay;
   return useMemo(() => {
-    const seen = patro?.eclipsesIn(context, { firstDay, lastDay }).filter((eclipse) => eclipse.seen);
-    if (!patro || !seen?.length) return NONE;
+    if (!patro || !isDue) return NONE;
+    const seen = patro.eclipsesIn(context, { firstDay, lastDay }).filter((eclipse) => eclipse.seen);
+    if (seen.length === 0) return NONE;
     return new Map(seen.map((eclipse) => [eclipse.day, patro.eclipseWords(eclipse, context, f).title]));
-  }, [patro, context, firstDay, lastDay, f]);
+  }, [patro, isDue, context, firstDay, lastDay, f]);
 }

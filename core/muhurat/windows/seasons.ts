@@ -1,5 +1,5 @@
 import { SearchLunarEclipse } from 'astronomy-engine';
-import { addDays, type DayNumber, MINUTE_MS } from '../../dates/types';
+import { addDays, asInstant, type DayNumber, type Interval, MINUTE_MS } from '../../dates/types';
 import type { Panchanga } from '../../almanac/panchanga/types';
 import { kalamsha } from '../../sky/horizon';
 import { KATHMANDU } from '../../sky/sun-times';
@@ -45,13 +45,18 @@ export const planetSet: Season = (panchanga, day, thresholds) =>
     (planet) => kalamsha(planet, panchanga.sunset(day), KATHMANDU) < thresholds[planet],
   );
 
+export const touchesNight = (panchanga: Panchanga, day: DayNumber, { start, end }: Interval) =>
+  end > panchanga.sunset(day) && start < panchanga.sunrise(addDays(day, 1));
+
 /** The Earth's shadow falls on the Moon that night. The Sun's eclipses need no rule: they come at Aunsi. */
 export const eclipseNight: Season = (panchanga, day) => {
   const sunrise = panchanga.sunrise(day);
   if (![14, 15].includes(panchanga.at('tithi', sunrise).number)) return false;
   const eclipse = SearchLunarEclipse(new Date(sunrise));
   const [peak, half] = [eclipse.peak.date.getTime(), eclipse.sd_partial * MINUTE_MS];
-  return half > 0 && peak + half > panchanga.sunset(day) && peak - half < panchanga.sunrise(addDays(day, 1));
+  return (
+    half > 0 && touchesNight(panchanga, day, { start: asInstant(peak - half), end: asInstant(peak + half) })
+  );
 };
 
 /** The Veda is not begun on a day whose evening belongs to Chaturthi or Trayodashi. */

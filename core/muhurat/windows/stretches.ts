@@ -11,11 +11,12 @@ import {
   nearestMinute,
 } from '../../dates/types';
 import type { AlmanacBase } from '../../almanac/panchanga/types';
+import { TOP_SPEED } from '../../sky/chart';
 import { lagnaStarts } from '../../sky/horizon';
 import { LUMINARIES } from '../../sky/methods';
 import { siderealLongitude } from '../../sky/planets';
 import type { Place } from '../../sky/sun-times';
-import type { Graha } from '../../sky/grahas';
+import { houseFrom, signOf, type Graha } from '../../sky/grahas';
 
 /** A stretch of a day in which the lagna and the panchanga's elements stay the same. */
 export interface Stretch extends Interval {
@@ -33,6 +34,8 @@ export interface Stretch extends Interval {
 
 const CHANGING = ['tithi', 'nakshatra', 'yoga', 'karana', 'moonSign', 'sunSign'] as const;
 
+const DAYS_BETWEEN_READINGS = 10;
+
 const dailyLongitudes = new Map<string, number>();
 
 function dailyLongitude(graha: Graha, day: number): number {
@@ -47,6 +50,16 @@ function planetLongitude(graha: Exclude<Graha, 'sun' | 'moon'>, instant: Instant
   const from = dailyLongitude(graha, day);
   const motion = ((dailyLongitude(graha, day + 1) - from + 540) % 360) - 180;
   return (from + motion * (instant / DAY_MS - day) + 360) % 360;
+}
+
+/** Neighbouring days share one reading, which settles the sign unless the planet is near an edge of it. */
+function planetSign(graha: keyof typeof TOP_SPEED, instant: Instant): number {
+  const days = instant / DAY_MS;
+  const readOn = Math.round(days / DAYS_BETWEEN_READINGS) * DAYS_BETWEEN_READINGS;
+  const reading = dailyLongitude(graha, readOn);
+  const reach = TOP_SPEED[graha] * Math.abs(days - readOn);
+  const isSettled = signOf(reading - reach) === signOf(reading + reach);
+  return signOf(isSettled ? reading : planetLongitude(graha, instant));
 }
 
 /** Cuts some hours of a day, a whole day at most, wherever something that a rule looks at changes. */
@@ -77,8 +90,9 @@ export function stretchesOf(
     const middle = midpoint(start, end);
     const longitude: Stretch['longitude'] = (graha) =>
       graha === 'sun' ? sun(middle) : planetLongitude(graha, middle);
-    const signOf = (graha: Graha) =>
-      graha === 'sun' || graha === 'moon' ? at(`${graha}Sign`) : Math.floor(longitude(graha) / 30) + 1;
+    const signs: Partial<Record<Graha, number>> = {};
+    const sign = (graha: Graha) =>
+      (signs[graha] ??= graha === 'sun' || graha === 'moon' ? at(`${graha}Sign`) : planetSign(graha, middle));
     return {
       start,
       end,
@@ -89,7 +103,7 @@ export function stretchesOf(
       karana: at('karana'),
       lagna,
       longitude,
-      house: (graha) => ((signOf(graha) - lagna + 12) % 12) + 1,
+      house: (graha) => houseFrom(lagna, sign(graha)),
     };
   });
 }
