@@ -70,7 +70,7 @@ export function EclipseCard({ patro, eclipse }: EclipseProps) {
     <Card testID="eclipse" className="gap-1.5 p-1.5">
       <View className="flex-row flex-wrap items-center gap-3 p-1.5">
         <EclipseDrawing eclipse={eclipse} size={76} />
-        <View className="min-w-[9rem] flex-1">
+        <View className="min-w-[8rem] flex-1">
           <Text variant="heading" level={2}>
             {words.title}
           </Text>

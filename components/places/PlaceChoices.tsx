@@ -52,6 +52,9 @@ export function PlaceChoices({ onChosen }: { onChosen(): void }) {
 
   const automatic = (
     <>
+      <Text variant="caption" tone="soft" className="border-b border-hairline px-4 py-2.5">
+        {t.use}
+      </Text>
       <OptionRow
         title={t.fromDevice}
         detail={f.name(deviceCity)}
@@ -79,9 +82,6 @@ export function PlaceChoices({ onChosen }: { onChosen(): void }) {
 
   return (
     <>
-      <Text variant="caption" tone="soft">
-        {t.use}
-      </Text>
       {state && state !== 'locating' && <Notice error message={t[state]} />}
       <CityList
         label={t.title}

@@ -37,7 +37,7 @@ export async function fitFaults(page) {
 }
 
 /** Codes in capitals (USD, PDF), file endings, and the name of the other language. */
-const SAME_IN_NEPALI = /\b[A-Z][A-Z\d]+\b|\.(ics|json)\b|^English$/g;
+const SAME_IN_NEPALI = /\b[A-Z][A-Z\d]+\b|\.(ics|json|xlsx)\b|^English$/g;
 
 export async function englishLeft(page, names?: RegExp) {
   return (await onTop(page).evaluate(wording))
