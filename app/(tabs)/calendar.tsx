@@ -1,1 +1,4 @@
-export { CalendarScreen as default } from '@/components/calendar/CalendarScreen';
+import { memo } from 'react';
+import { CalendarScreen } from '@/components/calendar/CalendarScreen';
+
+export default memo(CalendarScreen);

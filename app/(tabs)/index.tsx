@@ -1,1 +1,4 @@
-export { HomeScreen as default } from '@/components/home/HomeScreen';
+import { memo } from 'react';
+import { HomeScreen } from '@/components/home/HomeScreen';
+
+export default memo(HomeScreen);

@@ -1,1 +1,4 @@
-export { RemindersScreen as default } from '@/components/reminders/RemindersScreen';
+import { memo } from 'react';
+import { RemindersScreen } from '@/components/reminders/RemindersScreen';
+
+export default memo(RemindersScreen);

@@ -1,1 +1,4 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { memo } from 'react';
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
+
+export default memo(SettingsScreen);

@@ -1,1 +1,4 @@
-export { ToolsScreen as default } from '@/components/tools/ToolsScreen';
+import { memo } from 'react';
+import { ToolsScreen } from '@/components/tools/ToolsScreen';
+
+export default memo(ToolsScreen);

@@ -1,6 +1,7 @@
 import { memo, useId, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop, type SvgProps } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import type { Drawing, Gradient, Shape } from '@/lib/art/drawing/shapes';
 import { classes } from '@/lib/theme/classes';
 

@@ -1,7 +1,8 @@
 import { memo, useCallback, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { toran as drawToran } from '@/lib/art/festive';
 import { horizon } from '@/lib/art/himal';
 import { sky as drawSky, stars, type SkyName } from '@/lib/art/sky';

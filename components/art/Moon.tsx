@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { moon, MOON_DISC, type MoonLook } from '@/lib/art/moon';
 import { Art } from './Art';
 

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { halo as drawHalo } from '@/lib/art/festive';
 import { INKS } from '@/lib/art/drawing/inks';
 import { isAlwaysRed, medallion, motif, type MotifName } from '@/lib/art/motif';

@@ -5,12 +5,13 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useDeferredValue, useEffect } from 'react';
-import { View } from 'react-native';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { PackWatcher } from '@/components/packs/PackWatcher';
 import { PhotoSweeper } from '@/components/palm/PhotoSweeper';
 import { ReadingsKeeper } from '@/components/rashifal/ReadingsKeeper';
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
+import { View } from '@/components/ui/View';
+import { WordsProvider } from '@/lib/i18n/WordsProvider';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { RuntimeContext } from '@/lib/runtime/runtime';
 import { useStartedRuntime } from '@/lib/startup/use-started-runtime';
@@ -38,6 +39,7 @@ function BackgroundWork() {
 
 function Frame() {
   const { isWide } = useLayout();
+  useEffect(() => void hideSplash(), []);
   return (
     <View className="flex-1 flex-row bg-page">
       {isWide && <SideRail />}
@@ -50,8 +52,11 @@ function Frame() {
   );
 }
 
-/** Holds the splash screen until the settings, the pack and the fonts are in, then frames every route. */
-export function AppShell() {
+/**
+ * Holds the splash screen until the settings, the pack and the fonts are in, then frames every route.
+ * Without `memo`, the router would draw it again for every link.
+ */
+export const AppShell = memo(function AppShell() {
   const [fontsLoaded, fontError] = useFonts({
     NotoSansDevanagari_400Regular,
     NotoSansDevanagari_600SemiBold,
@@ -59,20 +64,18 @@ export function AppShell() {
     ...Ionicons.font,
   });
   const started = useStartedRuntime();
-  const ready = started !== undefined && (fontsLoaded || fontError !== null);
-  useEffect(() => {
-    if (ready) hideSplash();
-  }, [ready]);
-  if (!ready) return null;
+  if (!started || !(fontsLoaded || fontError)) return null;
 
   return (
     <RuntimeContext key={started.generation} value={started.runtime}>
       <Themed>
         <QueryProvider>
-          <Frame />
-          <BackgroundWork />
+          <WordsProvider>
+            <Frame />
+            <BackgroundWork />
+          </WordsProvider>
         </QueryProvider>
       </Themed>
     </RuntimeContext>
   );
-}
+});

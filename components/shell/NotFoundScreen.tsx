@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { HeroCard, Horizon } from '@/components/art/HeroCard';
 import { Moon } from '@/components/art/Moon';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { phaseOfTithi } from '@/lib/art/moon';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { faultStrings } from '@/lib/i18n/fault-strings';

@@ -1,10 +1,11 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LastLinkKeeper } from '@/components/tools/last-link';
 import { ToolMenu } from '@/components/tools/ToolMenu';
+import { View } from '@/components/ui/View';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
 import { Header, HeroHeader, type HeaderProps } from './Header';
@@ -49,6 +50,34 @@ function Footer({ maxWidth, children }: { maxWidth: number; children: ReactNode 
   );
 }
 
+/** The only part of a screen that is drawn again when it gains or loses the focus. */
+function Page({ hasHero, onBack, children }: { hasHero: boolean; onBack?: () => void; children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const focused = useIsFocused();
+  useSystemBack(focused ? onBack : undefined);
+  return (
+    <View
+      role="main"
+      className={classes(
+        'flex-1 flex-row bg-page',
+        hasHero ? 'border-hero-top' : 'border-page',
+        // A browser would otherwise let the keyboard reach the screens that lie beneath this one.
+        !focused && 'web:invisible',
+      )}
+      // The top border lies under the status bar, and carries a hero's sky up there.
+      style={{
+        borderTopWidth: insets.top,
+        paddingLeft: isWide ? 0 : insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {hasHero && focused && <StatusBar style="light" />}
+      {children}
+    </View>
+  );
+}
+
 interface ScreenProps extends HeaderProps {
   /** A tab has no Back button; a tool has the tools menu on wide screens. */
   kind?: 'tab' | 'tool' | 'page';
@@ -75,33 +104,15 @@ export function Screen({
   children,
   ...header
 }: ScreenProps) {
-  const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   const content = [useContentStyle(width), { gap: 12 }, !!footer && { paddingBottom: 16 }];
   const maxWidth = WIDTHS[width];
-  // A browser would otherwise let the keyboard reach the screens that lie beneath this one.
-  const focused = useIsFocused();
   const back = kind === 'tab' ? undefined : (onBack ?? (() => goBack(kind === 'tool' ? '/tools' : '/')));
-  useSystemBack(focused ? back : undefined);
 
   return (
-    <View
-      role="main"
-      className={classes(
-        'flex-1 flex-row bg-page',
-        hero ? 'border-hero-top' : 'border-page',
-        !focused && 'web:invisible',
-      )}
-      // The top border lies under the status bar, and carries a hero's sky up there.
-      style={{
-        borderTopWidth: insets.top,
-        paddingLeft: isWide ? 0 : insets.left,
-        paddingRight: insets.right,
-      }}
-    >
+    <Page hasHero={!!hero} onBack={back}>
       {kind === 'tool' && <LastLinkKeeper />}
       {kind === 'tool' && isWide && <ToolMenu />}
-      {!!hero && focused && <StatusBar style="light" />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {!hero && header.title !== null && (
           <View className="w-full self-center" style={{ maxWidth }}>
@@ -132,6 +143,6 @@ export function Screen({
         )}
         {footer && <Footer maxWidth={maxWidth}>{footer}</Footer>}
       </KeyboardAvoidingView>
-    </View>
+    </Page>
   );
 }

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mark } from '@/components/art/Mark';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { homeStrings } from '@/lib/home/strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { TabButtons, useHasTabs } from './TabBar';

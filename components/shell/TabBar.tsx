@@ -1,11 +1,12 @@
 import { router, usePathname, type Href } from 'expo-router';
-import { View } from 'react-native';
+import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLastLink } from '@/components/tools/last-link';
 import { TOOLS } from '@/components/tools/tools';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
@@ -54,35 +55,56 @@ export function openTab(href: Href) {
   });
 }
 
-export function TabButtons({ inRail }: { inRail?: boolean }) {
-  const t = useStrings(commonStrings);
-  const path = usePathname();
-  const lastLink = useLastLink();
-  const section = `/${path.split('/')[1]}`;
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  current: boolean;
+  /** The tab's own screen is in front, and none of those that it holds. */
+  isOpen: boolean;
+  inRail?: boolean;
+}
 
-  return TABS.map(({ key, href, icon, holds }) => {
-    const current = [href, ...holds].some((held) => held === section);
-    const tone = current ? 'saffron' : 'soft';
-    return (
-      <Touch
-        key={key}
-        role="tab"
-        aria-selected={current}
-        onPress={() => path !== href && openTab(lastLink(href))}
-        className={classes(
-          'items-center justify-center pt-1',
-          inRail ? 'min-h-[62px] gap-0.5 rounded-xl' : 'flex-1 rounded-[22px]',
-          inRail && key === 'settings' && 'absolute inset-x-2 bottom-0',
-          current ? 'bg-saffron-wash' : 'bg-transparent',
-        )}
-      >
-        <Icon name={current ? icon : `${icon}-outline`} tone={tone} size={22} />
-        <Text fit variant="cell" tone={tone} className={classes('max-w-none', current && 'font-bold')}>
-          {t.screens[key]}
-        </Text>
-      </Touch>
-    );
-  });
+const TabButton = memo(function TabButton({
+  tab: { key, href, icon },
+  current,
+  isOpen,
+  inRail,
+}: TabButtonProps) {
+  const t = useStrings(commonStrings);
+  const lastLink = useLastLink();
+  const tone = current ? 'saffron' : 'soft';
+  return (
+    <Touch
+      key={key}
+      role="tab"
+      aria-selected={current}
+      onPress={() => !isOpen && openTab(lastLink(href))}
+      className={classes(
+        'items-center justify-center pt-1',
+        inRail ? 'min-h-[62px] gap-0.5 rounded-xl' : 'flex-1 rounded-[22px]',
+        inRail && key === 'settings' && 'absolute inset-x-2 bottom-0',
+        current ? 'bg-saffron-wash' : 'bg-transparent',
+      )}
+    >
+      <Icon name={current ? icon : `${icon}-outline`} tone={tone} size={22} />
+      <Text fit variant="cell" tone={tone} className={classes('max-w-none', current && 'font-bold')}>
+        {t.screens[key]}
+      </Text>
+    </Touch>
+  );
+});
+
+export function TabButtons({ inRail }: { inRail?: boolean }) {
+  const path = usePathname();
+  const section = `/${path.split('/')[1]}`;
+  return TABS.map((tab) => (
+    <TabButton
+      key={tab.key}
+      tab={tab}
+      current={[tab.href, ...tab.holds].some((held) => held === section)}
+      isOpen={path === tab.href}
+      inRail={inRail}
+    />
+  ));
 }
 
 export function TabBar() {

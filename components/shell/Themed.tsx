@@ -1,11 +1,12 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { colorScheme, rem } from 'nativewind';
+import { colorScheme } from 'nativewind';
 import { useLayoutEffect, useMemo, useSyncExternalStore, type ReactNode } from 'react';
 import { Appearance, Platform, useWindowDimensions } from 'react-native';
 import { useSetting } from '@/lib/runtime/use-settings';
 import palette from '@/lib/theme/palette.json';
+import { SharedStyles } from '@/lib/theme/shared-styles';
 import { TEXT_SCALES, TextScaleContext } from '@/lib/theme/text-size';
 import { SchemeContext } from '@/lib/theme/use-theme';
 
@@ -38,10 +39,11 @@ export function Themed({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions();
   const textScale = TEXT_SCALES[useSetting('textSize')];
   useLayoutEffect(() => {
-    // A percentage builds on the browser's own size. On a phone, rem only widens the room for text.
+    // A percentage builds on the browser's own size.
     if (inBrowser) document.documentElement.style.fontSize = `${100 * textScale}%`;
-    else rem.set(16 * fontScale * textScale);
-  }, [fontScale, textScale]);
+  }, [textScale]);
+  // On a phone, rem only widens the room for text.
+  const remSize = 16 * fontScale * textScale;
 
   const navigationTheme = useMemo(
     () => ({
@@ -55,7 +57,9 @@ export function Themed({ children }: { children: ReactNode }) {
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ThemeProvider value={navigationTheme}>
-        <TextScaleContext value={textScale}>{children}</TextScaleContext>
+        <TextScaleContext value={textScale}>
+          {inBrowser ? children : <SharedStyles remSize={remSize}>{children}</SharedStyles>}
+        </TextScaleContext>
       </ThemeProvider>
     </SchemeContext>
   );

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { useRuntime } from '@/lib/runtime/runtime';
 import { SHADOWS } from '@/lib/theme/use-theme';
 import { usePinnedBarHeight } from './pinned-bar';

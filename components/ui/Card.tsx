@@ -1,9 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
+import { View } from './View';
 
 /** With `onPress`, the whole card is one button. */
 export function Card({ className, onPress, ...props }: ViewProps & { onPress?: () => void }) {

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
+import { View } from './View';
 
 const CHIP =
   'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-1';

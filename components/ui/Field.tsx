@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
@@ -10,6 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
 import { useAnnouncement } from './use-announcement';
+import { View } from './View';
 
 const BOX = 'min-h-11 rounded-lg border border-outline bg-card px-3 py-2';
 

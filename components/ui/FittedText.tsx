@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { Platform, Text, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
+import { withSharedStyles } from '@/lib/theme/shared-styles';
+
+const Text = withSharedStyles(NativeText);
 
 /**
  * Text that shrinks to one line. Android also shrinks text that already fits, at some densities

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Rows';
+import { View } from './View';
 
 interface FoldProps {
   /** Folds of one name open together, so one left open stays open on the next day's page. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { View } from './View';
 
 /** A group of choices under a label like a field's. The group names itself for screen readers. */
 export function Labelled({ label, hint, children }: { label: string; hint?: string; children: ReactNode }) {

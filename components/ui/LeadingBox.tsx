@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 import { useIsDark } from '@/lib/theme/use-theme';
 import { Icon, type IconName } from './Icon';
+import { View } from './View';
 
 export const WASHES = {
   brand: 'bg-brand-wash',

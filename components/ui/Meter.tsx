@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { classes } from '@/lib/theme/classes';
+import { View } from './View';
 
 interface MeterProps {
   value: number;

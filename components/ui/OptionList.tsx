@@ -1,4 +1,5 @@
-import { FlatList, View, type FlatListProps } from 'react-native';
+import { FlatList, type FlatListProps } from 'react-native';
+import { View } from './View';
 
 /** A long list of OptionRows under a search field, in a tall sheet. */
 export function OptionList<T>({ label, ...list }: FlatListProps<T> & { label: string }) {

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { Button } from './Button';
 import { Text } from './Text';
+import { View } from './View';
 
 interface PickerFooterProps {
   value?: string;

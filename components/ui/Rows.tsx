@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 import { Icon, type IconName } from './Icon';
 import { IconBox } from './LeadingBox';
 import { Text, type Tone } from './Text';
 import { Touch, type TouchProps } from './Touch';
+import { View } from './View';
 
 interface RowProps extends Pick<
   TouchProps,

@@ -7,7 +7,6 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
-  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -15,6 +14,7 @@ import { useStrings } from '@/lib/i18n/use-i18n';
 import { useLayout, useReducedMotion } from '@/lib/theme/use-theme';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
+import { View } from './View';
 
 interface SheetProps {
   visible: boolean;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, Platform } from 'react-native';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
+import { View } from './View';
 
 interface StateProps {
   message: string;

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { classes } from '@/lib/theme/classes';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
+import { View } from './View';
 
 export interface Step {
   label: string;

@@ -1,9 +1,11 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
+import { withSharedStyles } from '@/lib/theme/shared-styles';
 import { useEnlarged } from '@/lib/theme/text-size';
 import { FittedText } from './FittedText';
 
-const inBrowser = Platform.OS === 'web';
+const Flowing = withSharedStyles(NativeText);
+const Fitted = Platform.OS === 'web' ? Flowing : FittedText;
 
 const VARIANTS = {
   date: 'text-date font-bold',
@@ -55,6 +57,6 @@ export function Text({ variant = 'body', tone = 'ink', level, fit, className, ..
     className: classes('max-w-full', VARIANTS[variant], TONES[tone], className),
     ...props,
   });
-  const Drawn = fit && !inBrowser ? FittedText : NativeText;
+  const Drawn = fit ? Fitted : Flowing;
   return <Drawn {...(level && { role: 'heading', 'aria-level': level })} {...sized} />;
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { DayNumber } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat } from '@/lib/i18n/use-i18n';
@@ -7,6 +6,7 @@ import { classes } from '@/lib/theme/classes';
 import { Icon, type IconName } from './Icon';
 import { WASHES, type WashTone } from './LeadingBox';
 import { Text } from './Text';
+import { View } from './View';
 
 /** Lays FactTiles two across. */
 export function FactTiles({ children }: { children: ReactNode }) {

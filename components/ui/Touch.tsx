@@ -1,8 +1,12 @@
 import type { KeyboardEvent } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
+import { SHARES_STYLES, withSharedStyles } from '@/lib/theme/shared-styles';
 
-export interface TouchProps extends Omit<PressableProps, 'onPress'> {
+const Surface = withSharedStyles(Pressable);
+const DIMMED = { opacity: 0.8 };
+
+export interface TouchProps extends Omit<PressableProps, 'onPress' | 'style'>, Pick<ViewProps, 'style'> {
   onPress?: () => void;
 }
 
@@ -17,13 +21,17 @@ export function Touch({ role = 'button', className, onPress, ...props }: TouchPr
         onPress?.();
       },
     };
+  const dimming: PressableProps | false = SHARES_STYLES && {
+    style: ({ pressed }) => [pressed && DIMMED, props.style],
+  };
   return (
-    <Pressable
+    <Surface
       role={role}
       onPress={onPress && (() => onPress())}
-      className={classes('active:opacity-80', props.disabled && 'opacity-40', className)}
+      className={classes(!SHARES_STYLES && 'active:opacity-80', props.disabled && 'opacity-40', className)}
       {...spaceBar}
       {...props}
+      {...dimming}
     />
   );
 }

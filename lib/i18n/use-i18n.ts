@@ -1,12 +1,16 @@
-import { useStore } from 'zustand';
+import { createContext, use } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { NumeralStyle } from '@/core/text/digits';
 import { placeOf } from '@/lib/runtime/place';
-import { perRuntime, useRuntime, type Runtime } from '@/lib/runtime/runtime';
-import { useSetting } from '@/lib/runtime/use-settings';
-import { useToday, useZone } from '@/lib/time/use-time';
+import { perRuntime, type Runtime } from '@/lib/runtime/runtime';
 import { createFormatter, digitsIn, type FormatOptions, type Formatter } from './formatter';
 import type { Catalogue } from './strings';
+
+export const WordingContext = createContext<Pick<FormatOptions, 'language' | 'numerals'>>({
+  language: 'ne',
+  numerals: 'devanagari',
+});
+export const FormatterContext = createContext<Formatter | undefined>(undefined);
 
 /** Digits that are part of a name, such as A4 or UTF-8, stay as they are. */
 const NAME_OR_NUMBER = /([A-Za-z]-?\d+)|[0-9०-९]+/g;
@@ -28,22 +32,19 @@ const prepared = { devanagari: new WeakMap<object, object>(), latin: new WeakMap
  * functions are left alone, since they may carry the user's own text: pass them formatted numbers.
  */
 export function useStrings<T extends object>(catalogue: Catalogue<T>): T {
-  const words = catalogue[useSetting('language')];
-  const numerals = useSetting('numerals');
+  const { language, numerals } = use(WordingContext);
+  const words = catalogue[language];
   if (!prepared[numerals].has(words)) prepared[numerals].set(words, withNumerals(words, numerals));
   return prepared[numerals].get(words) as T;
 }
 
-function keepLastFormatter() {
+const formatterForLater = perRuntime(() => {
   let last: { options: FormatOptions; formatter: Formatter } | undefined;
   return (options: FormatOptions) => {
     if (!last || !shallow(last.options, options)) last = { options, formatter: createFormatter(options) };
     return last.formatter;
   };
-}
-
-const formatterForScreens = perRuntime(keepLastFormatter);
-const formatterForLater = perRuntime(keepLastFormatter);
+});
 
 /** The current formatter, for code outside a screen. Its words are read later, so no time is "tomorrow". */
 export function formatterOf(runtime: Runtime): Formatter {
@@ -55,15 +56,7 @@ export function formatterOf(runtime: Runtime): Formatter {
 }
 
 export function useFormat(): Formatter {
-  const runtime = useRuntime();
-  return formatterForScreens(runtime)({
-    language: useSetting('language'),
-    numerals: useSetting('numerals'),
-    hourCycle: useSetting('hourCycle'),
-    ghadiPala: useSetting('ghadiPala'),
-    zone: useZone(),
-    clockName: useStore(placeOf(runtime), (place) => place.clockName),
-    today: useToday(),
-    calendar: useStore(runtime.pack, (pack) => pack.almanac.calendar),
-  });
+  const formatter = use(FormatterContext);
+  if (!formatter) throw new Error('This screen is outside the app shell.');
+  return formatter;
 }

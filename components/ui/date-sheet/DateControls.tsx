@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { bsDate, otherEra, type DayNumber, type Era } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -9,6 +8,7 @@ import { useStartDay } from '@/lib/time/use-time';
 import { PickerField } from '../Field';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
+import { View } from '../View';
 import { DateSheet } from './DateSheet';
 
 interface DateFieldProps {

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { adMonthShortName } from '@/core/dates/names';
 import { ERAS, type CivilDate, type Era } from '@/core/dates/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
@@ -10,6 +9,7 @@ import { PickerFooter } from '../PickerFooter';
 import { Sheet } from '../Sheet';
 import { Stepper } from '../Stepper';
 import { useSheetState } from '../use-sheet-state';
+import { View } from '../View';
 import { DayGrid, OptionGrid, sequence } from './Grids';
 import { summaryOf, type DateMode } from './summary';
 import { TypedDateField } from './TypedDateField';

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { weekdayOf } from '@/core/dates/gregorian';
 import type { CivilDate } from '@/core/dates/types';
 import { weekdayShortName } from '@/core/dates/names';
@@ -8,6 +7,7 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { Chip, type ChoiceProps } from '../Choices';
 import { Text } from '../Text';
+import { View } from '../View';
 
 export const sequence = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, index) => from + index);

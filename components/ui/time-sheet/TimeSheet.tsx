@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { DAY_PERIODS, faceHour, hoursOf, periodAt, type DayPeriod } from '@/core/dates/clock';
 import { isoTime } from '@/core/dates/iso';
 import { parseTime } from '@/core/dates/parse-time';
@@ -14,6 +13,7 @@ import { Labelled } from '../Labelled';
 import { PickerFooter } from '../PickerFooter';
 import { Sheet } from '../Sheet';
 import { useSheetState } from '../use-sheet-state';
+import { View } from '../View';
 
 const ROUND_MINUTES = sequence(0, 11).map((step) => step * 5);
 
