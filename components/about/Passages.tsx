@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { WideArt } from '@/components/art/Art';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/LeadingBox';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { himal } from '@/lib/art/himal';
 
 interface Passage {

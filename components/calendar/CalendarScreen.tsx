@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { DayDetail } from '@/components/day/DayDetail';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Screen } from '@/components/shell/Screen';
 import { LastLinkKeeper } from '@/components/tools/last-link';
 import { Notice } from '@/components/ui/States';
+import { View } from '@/components/ui/View';
 import type { DayNumber } from '@/core/dates/types';
 import { calendarStrings } from '@/lib/calendar/strings';
 import { useChosenMonth } from '@/lib/calendar/use-chosen-month';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Arrows } from '@/components/shell/Header';
 import { IconButton } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Tiles';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { calendarStrings } from '@/lib/calendar/strings';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';

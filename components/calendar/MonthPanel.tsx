@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { useContentStyle } from '@/components/shell/Screen';
 import { RAIL_WIDTH } from '@/components/shell/SideRail';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/View';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useLayout } from '@/lib/theme/use-theme';
 import { MonthHeader } from './MonthHeader';

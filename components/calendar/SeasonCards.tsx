@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { Art } from '@/components/art/Art';
 import { Medallion } from '@/components/art/Motif';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { INKS } from '@/lib/art/drawing/inks';
 import { motifOf } from '@/lib/art/festival-motif';
 import { kite } from '@/lib/art/festive';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Choices';
+import { View } from '@/components/ui/View';
 import { ERAS, type Era } from '@/core/dates/types';
 import { yearLink } from '@/lib/calendar/months';
 import { calendarStrings } from '@/lib/calendar/strings';

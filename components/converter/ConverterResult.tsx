@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { HeroCard, HeroFacts } from '@/components/art/HeroCard';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { SourceBadge } from '@/components/sources/SourceBadge';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { isoDate } from '@/core/dates/iso';
 import type { DayNumber, Era } from '@/core/dates/types';
 import { useDay } from '@/lib/day/use-day';

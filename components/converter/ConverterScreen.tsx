@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Choices';
@@ -8,6 +7,7 @@ import { TypedDateField } from '@/components/ui/date-sheet/TypedDateField';
 import { PickerField } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { ERAS, otherEra } from '@/core/dates/types';
 import { converterStrings } from '@/lib/converter/strings';
 import { useConverter } from '@/lib/converter/use-converter';

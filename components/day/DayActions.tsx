@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { isoDate } from '@/core/dates/iso';
 import type { Day } from '@/core/day/day';
 import { dayMessage } from '@/lib/day/message';

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { RiteLink } from '@/components/karmakanda/RiteLink';
 import { FullPatro } from '@/components/patro/FullPatro';
 import { PatroCards } from '@/components/patro/PatroCards';
 import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { holidaysOf } from '@/core/day/holidays';
 import { leadingFestival } from '@/core/day/leading';

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { Motif } from '@/components/art/Motif';
 import { OwnEventRow } from '@/components/reminders/OwnEventRow';
 import { RowsCard } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
 import { IconBox, LeadingBox } from '@/components/ui/LeadingBox';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { officeEntriesOf } from '@/core/day/holidays';
 import { leadingFestival } from '@/core/day/leading';

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Medallion } from '@/components/art/Motif';
 import { KeptNotes } from '@/components/festivals/KeptNotes';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { vaishnavasFastNextDay } from '@/core/day/festivals';
 import type { KeptFestival } from '@/core/day/kept';

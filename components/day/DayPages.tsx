@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ComponentType } from 'react';
-import { View } from 'react-native';
 import { SwipePages } from '@/components/ui/swipe/SwipePages';
+import { View } from '@/components/ui/View';
 import { isoDate } from '@/core/dates/iso';
 import { addDays, type DayNumber } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';

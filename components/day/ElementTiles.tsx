@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Term } from '@/components/patro/Term';
 import { Card } from '@/components/ui/Card';
 import { LeadingBox } from '@/components/ui/LeadingBox';
 import { Text } from '@/components/ui/Text';
 import { FactTiles } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { dayStrings } from '@/lib/day/strings';
 import { cityTithiLine } from '@/lib/day/words/city-tithi';

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Pill } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { dayOffOf } from '@/core/day/holidays';
 import { holidayLabel } from '@/lib/day/words/holidays';

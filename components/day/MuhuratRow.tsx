@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { AwaitingTown } from '@/components/muhurat/AwaitingTown';
 import { ReasonsSheet } from '@/components/muhurat/ReasonsSheet';
 import { RemindButton } from '@/components/muhurat/RemindButton';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { LeadingBox } from '@/components/ui/LeadingBox';
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import type { Muhurat } from '@/core/almanac/muhurat/types';
 import { useStrings } from '@/lib/i18n/use-i18n';

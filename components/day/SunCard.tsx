@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Card, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { FactTiles } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import { isNepalZone } from '@/core/dates/zone';
 import type { Day } from '@/core/day/day';
 import { dayStrings } from '@/lib/day/strings';

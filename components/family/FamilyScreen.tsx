@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Medallion } from '@/components/art/Motif';
 import { Screen } from '@/components/shell/Screen';
@@ -9,6 +8,7 @@ import { Row } from '@/components/ui/Rows';
 import { Notice, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import { birthOf } from '@/core/family/birth';
 import { nextBirthday } from '@/core/reminders/birthday';
 import { useAlmanac } from '@/lib/almanac/use-almanac';

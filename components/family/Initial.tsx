@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Medallion } from '@/components/art/Motif';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { INKS } from '@/lib/art/drawing/inks';
 import { initialOf } from '@/lib/family/words/birth';
 

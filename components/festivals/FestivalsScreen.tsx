@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
+import { View } from '@/components/ui/View';
 import { festivalSearchAt, type KeptMatch } from '@/core/day/festival-search';
 import { foundSeasons } from '@/core/festivals/found-seasons';
 import { useDayContext } from '@/lib/day/use-day';

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { toLatinDigits } from '@/core/text/digits';
 import { ALL_SCOPES, linkedScope } from '@/core/office/calendar/year';
 import { useDayContext } from '@/lib/day/use-day';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import type { KeptMatch } from '@/core/day/festival-search';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dateAbroad } from '@/lib/day/words/both-days';

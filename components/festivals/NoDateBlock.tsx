@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { Icon } from '../ui/Icon';
 
 /** Stands where a row's date block would, so that undated rows line up with the rest. */

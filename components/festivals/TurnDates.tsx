@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { KeptFestival } from '@/core/day/kept';
 import { useDayContext } from '@/lib/day/use-day';
 import { otherDayLine } from '@/lib/day/words/both-days';

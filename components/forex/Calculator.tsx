@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { IconButton } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
@@ -7,6 +7,7 @@ import { Field, PickerField } from '@/components/ui/Field';
 import { OptionRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Rate } from '@/core/api/forex';
 import { formatAmount, formatPrice, parseAmount } from '@/core/forex/amount';
 import { convert, exchangeOf, type Direction } from '@/core/forex/convert';

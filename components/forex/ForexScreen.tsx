@@ -1,11 +1,12 @@
 import { useCallback, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { LastUpdated, NotDownloaded } from '@/components/query/DownloadStatus';
 import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { QuietBadge } from '@/components/ui/QuietBadge';
 import { Notice, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { LatestRates } from '@/core/api/forex';
 import { dayOfRates } from '@/core/forex/history';
 import { useCurrencies } from '@/lib/forex/preferences';

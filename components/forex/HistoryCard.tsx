@@ -1,11 +1,11 @@
 import { memo, useCallback, useMemo } from 'react';
-import { View } from 'react-native';
 import { WideArt } from '@/components/art/Art';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Choices';
 import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { SPANS, trendOver, type Span, type Trend } from '@/core/forex/history';
 import { rateChart } from '@/lib/forex/chart';
 import { forexStrings } from '@/lib/forex/strings';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { signedPrice } from '@/lib/forex/words';
 import { useFormat } from '@/lib/i18n/use-i18n';
 

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { spokenLabel } from '@/components/ui/spoken-label';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import type { Rate, RateTable } from '@/core/api/forex';
 import { currencyName } from '@/core/forex/currencies';
 import { moveSince } from '@/core/forex/history';

@@ -1,9 +1,9 @@
 import { Suspense, useCallback, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
+import { View } from '@/components/ui/View';
 import { LANGUAGES, type Language } from '@/core/text/language';
 import { useDayContext } from '@/lib/day/use-day';
 import { greetingCard, type Occasion } from '@/lib/greetings/card';

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { Art } from '@/components/art/Art';
 import { PresentMoon } from '@/components/day/DayMoon';
 import { RunningTithi } from '@/components/day/RunningTithi';
@@ -6,6 +5,7 @@ import { useOpenDay } from '@/components/day/use-open-day';
 import { Card } from '@/components/ui/Card';
 import { LeadingBox } from '@/components/ui/LeadingBox';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { sunArc } from '@/lib/art/sky';
 import { useFormat } from '@/lib/i18n/use-i18n';

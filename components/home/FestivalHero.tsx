@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { WideArt } from '@/components/art/Art';
 import { HeroCard, HeroFacts } from '@/components/art/HeroCard';
 import { Medallion } from '@/components/art/Motif';
@@ -8,6 +7,7 @@ import { HolidayPill } from '@/components/day/HolidayPill';
 import { useOpenFestival } from '@/components/day/use-open-festival';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import type { KeptFestival } from '@/core/day/kept';
 import { seasonOfFestival } from '@/core/day/seasons';

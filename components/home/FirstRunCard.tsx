@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { PlaceSheet } from '@/components/places/PlaceSheet';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PickerChip, Segments } from '@/components/ui/Choices';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { homeStrings } from '@/lib/home/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { usePlace } from '@/lib/places/city';

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { MonthPanel } from '@/components/calendar/MonthPanel';
 import { PlaceButton } from '@/components/places/PlaceButton';
 import { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
@@ -6,6 +5,7 @@ import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
 import { Screen } from '@/components/shell/Screen';
 import { Later } from '@/components/ui/Later';
 import { EmptyState } from '@/components/ui/States';
+import { View } from '@/components/ui/View';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { homeStrings } from '@/lib/home/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';

@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { HeroCard, Horizon } from '@/components/art/HeroCard';
 import { PresentMoon } from '@/components/day/DayMoon';
 import { RunningTithi } from '@/components/day/RunningTithi';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { useFontScale } from '@/lib/theme/text-size';

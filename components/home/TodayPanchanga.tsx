@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { PlaceButton } from '@/components/places/PlaceButton';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { FactTile, FactTiles } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { citySun, kathmanduSun } from '@/core/day/sun';
 import { dayStrings } from '@/lib/day/strings';

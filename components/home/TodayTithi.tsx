@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { tithiEndLines, tithiTitle } from '@/lib/day/words/tithi-lines';
 import { useFormat } from '@/lib/i18n/use-i18n';

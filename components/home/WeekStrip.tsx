@@ -1,10 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { spokenLabel } from '@/components/ui/spoken-label';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { dayToAd } from '@/core/dates/gregorian';
 import { dayAfter, type Day } from '@/core/day/day';
 import { dayOffOf, officeEntriesOf, type DayOff } from '@/core/day/holidays';

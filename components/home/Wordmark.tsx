@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Mark } from '@/components/art/Mark';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { homeStrings } from '@/lib/home/strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 

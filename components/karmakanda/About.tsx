@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { RowsCard } from '@/components/ui/Card';
 import { IconBox } from '@/components/ui/LeadingBox';
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { DayNumber } from '@/core/dates/types';
 import { nextFestivalDays, nextMuhurat } from '@/core/karmakanda/next-dates';
 import { useAlmanac } from '@/lib/almanac/use-almanac';

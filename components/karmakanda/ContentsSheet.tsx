@@ -1,9 +1,10 @@
 import { useRef } from 'react';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import type { RiteListItem } from '@/lib/karmakanda/rows';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { usePreference, usePreferences } from '@/lib/karmakanda/preferences';

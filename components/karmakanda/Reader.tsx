@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Notice } from '@/components/ui/States';
+import { View } from '@/components/ui/View';
 import type { WallClock } from '@/core/dates/zone';
 import type { KarmakandaText } from '@/core/karmakanda/open';
 import { commonStrings } from '@/lib/i18n/common-strings';

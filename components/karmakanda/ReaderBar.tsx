@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePinnedBar } from '@/components/shell/pinned-bar';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
+import { View } from '@/components/ui/View';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { TEXT_SIZES, usePreference, usePreferences, useRoman } from '@/lib/karmakanda/preferences';
 import { karmakandaStrings } from '@/lib/karmakanda/strings';

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useContentStyle } from '@/components/shell/Screen';
+import { View } from '@/components/ui/View';
 import type { RiteListItem } from '@/lib/karmakanda/rows';
 import { useGrowingList } from '@/lib/karmakanda/use-growing-list';
 import { About } from './About';

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { addDays, type DayNumber } from '@/core/dates/types';
 import { wallClock } from '@/core/dates/zone';
 import { tithiName } from '@/core/almanac/panchanga/names';

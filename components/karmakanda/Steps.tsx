@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Step } from '@/core/karmakanda/open';
 import type { Verse } from '@/core/karmakanda/schema';
 import type { Bilingual } from '@/core/text/language';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { View } from 'react-native';
 import { Notice } from '@/components/ui/States';
+import { View } from '@/components/ui/View';
 import type { KarmakandaText } from '@/core/karmakanda/open';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip, PickerChip } from '@/components/ui/Choices';
 import { DateSheet } from '@/components/ui/date-sheet/DateSheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import type { FeedingMonth } from '@/core/almanac/muhurat/pasni';
 import { CEREMONIES, OTHER_RITES, type Ceremony } from '@/core/almanac/muhurat/types';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import type { FeedingMonth } from '@/core/almanac/muhurat/pasni';
 import { nakshatraName } from '@/core/almanac/panchanga/names';

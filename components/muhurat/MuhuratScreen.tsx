@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { type ScrollView } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { WhoField } from '@/components/family/picker/WhoField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PickerChip, Segments } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/date-sheet/DateControls';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { CHILDREN } from '@/core/almanac/muhurat/pasni';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { RiteLink } from '@/components/karmakanda/RiteLink';
 import { RowsCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { windowReason } from '@/core/almanac/muhurat/names';
 import { checksOf, type Participant } from '@/core/muhurat/checks';
 import { firstBornCustoms } from '@/core/muhurat/first-born';

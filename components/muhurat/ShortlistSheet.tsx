@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { setShortlisted, useShortlist } from '@/lib/muhurat/shortlist';

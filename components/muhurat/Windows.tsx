@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import type { HeldMuhurat } from '@/core/muhurat/held';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { muhuratStrings } from '@/lib/muhurat/strings';

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
+import { View } from '@/components/ui/View';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { packStrings } from '@/lib/packs/strings';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { HANDS, type Hand } from '@/core/api/palm';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import type { PalmEvent } from '@/lib/palm/machine';

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/LeadingBox';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { palmStrings } from '@/lib/palm/strings';
 import { HandDrawing } from './HandDrawing';

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import type { PalmLine } from '@/core/api/palm';
 import type { Bilingual } from '@/core/text/language';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

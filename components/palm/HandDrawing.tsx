@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import type { Hand } from '@/core/api/palm';
 import { useColours } from '@/lib/theme/use-theme';
 

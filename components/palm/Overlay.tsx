@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, G, Image, Polyline } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { LineName, PalmAnalysis, PalmPoint } from '@/core/api/palm';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { LABEL, placeLabels } from '@/lib/palm/labels';

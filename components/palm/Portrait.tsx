@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { PalmAnalysis } from '@/core/api/palm';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { palmStrings } from '@/lib/palm/strings';

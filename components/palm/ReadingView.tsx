@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useContentStyle } from '@/components/shell/Screen';
 import { Card, RowsCard, Section } from '@/components/ui/Card';
 import { QuietBadge } from '@/components/ui/QuietBadge';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { LineName, PalmAnalysis } from '@/core/api/palm';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { palmStrings } from '@/lib/palm/strings';

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
+import { View } from '@/components/ui/View';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import type { PalmReading } from '@/lib/palm/reading';

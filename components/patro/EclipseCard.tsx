@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Button } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { DAY_MS, type Instant } from '@/core/dates/types';
 import type { LocalEclipse } from '@/core/day/eclipse';
 import { useDayContext } from '@/lib/day/use-day';

@@ -1,6 +1,6 @@
 import { useId } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Rect } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import type { LocalEclipse } from '@/core/day/eclipse';
 import palette from '@/lib/theme/palette.json';
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 
 /** A dark disc in a ring of light, for a grid's cell or its legend. */
 export const EclipseMark = ({ size = 11 }: { size?: number }) => (

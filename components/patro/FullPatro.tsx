@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
 import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { isoMonth } from '@/core/dates/iso';
 import type { Day } from '@/core/day/day';
 import type { Formatter } from '@/lib/i18n/formatter';

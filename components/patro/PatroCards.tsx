@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { Card, RowsCard } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Rows';
+import { View } from '@/components/ui/View';
 import { addDays } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';
 import { eclipsesNear } from '@/core/day/eclipses-near';

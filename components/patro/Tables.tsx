@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Instant } from '@/core/dates/types';
 import { holds } from '@/core/day/local-day';
 import { useStrings } from '@/lib/i18n/use-i18n';

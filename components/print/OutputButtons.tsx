@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { csvFile, icsFile, xlsxFile } from '@/lib/print/files';
 import type { YearList } from '@/lib/print/lists';

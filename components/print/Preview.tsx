@@ -1,8 +1,9 @@
 import { Suspense, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { printStrings } from '@/lib/print/strings';
 import { useServices } from '@/lib/runtime/runtime';

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Chip, Segments } from '@/components/ui/Choices';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { isoMonth } from '@/core/dates/iso';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { EmptyState, Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { wallClock } from '@/core/dates/zone';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { RowsCard } from '@/components/ui/Card';
 import { OptionRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { SIGNS } from '@/core/api/rashifal-period';
 import { nameSyllables } from '@/core/almanac/panchanga/rashi-names';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

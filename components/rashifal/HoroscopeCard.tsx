@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Card, RowsCard } from '@/components/ui/Card';
 import { LeadingBox } from '@/components/ui/LeadingBox';
 import { Meter } from '@/components/ui/Meter';
 import { Row } from '@/components/ui/Rows';
 import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import { TOP_RATING } from '@/core/api/rashifal-period';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

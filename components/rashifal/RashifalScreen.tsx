@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
-import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { FamilySigns } from '@/components/family/picker/FamilySigns';
 import { LastUpdated, NotDownloaded } from '@/components/query/DownloadStatus';
 import { Screen } from '@/components/shell/Screen';
@@ -11,6 +11,7 @@ import { QuietBadge } from '@/components/ui/QuietBadge';
 import { SwitchRow } from '@/components/ui/Rows';
 import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import { nameSyllables } from '@/core/almanac/panchanga/rashi-names';
 import { PERIOD_NAMES, PERIODS } from '@/core/api/rashifal-period';

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { Card, RowsCard, Section } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/LeadingBox';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Outline } from '@/core/api/rashifal';
 import { TOPICS } from '@/core/api/rashifal-period';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import { SIGNS } from '@/core/api/rashifal-period';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Medallion } from '@/components/art/Motif';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { TOP_RATING } from '@/core/api/rashifal-period';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { signTitle } from '@/lib/rashifal/sign-title';

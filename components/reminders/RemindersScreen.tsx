@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Screen, useContentStyle } from '@/components/shell/Screen';
@@ -10,6 +10,7 @@ import { SearchField } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { wallClock } from '@/core/dates/zone';
 import type { AgendaItem } from '@/core/reminders/agenda';
 import { commonStrings } from '@/lib/i18n/common-strings';

@@ -1,9 +1,10 @@
 import { router, usePathname } from 'expo-router';
 import { Fragment } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';

@@ -1,9 +1,10 @@
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useDayContext } from '@/lib/day/use-day';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useAction } from '@/lib/query/use-action';

@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { openTab } from '@/components/shell/TabBar';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { otherEra } from '@/core/dates/types';
 import {
   canReach,

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
-import { View } from 'react-native';
 import { Art } from '@/components/art/Art';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { addDays } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';
 import { localDayOf, localDayOn } from '@/core/day/local-day';

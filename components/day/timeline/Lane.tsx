@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
 import { useIsDark } from '@/lib/theme/use-theme';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Card, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { isBhadra } from '@/core/almanac/panchanga/vasa';
 import type { Instant } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';

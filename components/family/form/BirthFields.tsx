@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { CityList } from '@/components/places/CityList';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { PickerField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TimeField } from '@/components/ui/time-sheet/TimeSheet';
+import { View } from '@/components/ui/View';
 import type { PersonDraft } from '@/core/family/draft';
 import { familyStrings } from '@/lib/family/strings/family';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

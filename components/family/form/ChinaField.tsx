@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { PickerField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { nakshatraName, rashiName } from '@/core/almanac/panchanga/names';
 import { SIGNS } from '@/core/api/rashifal-period';
 import type { China } from '@/core/family/person';

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Medallion } from '@/components/art/Motif';
 import { RowsCard, Section } from '@/components/ui/Card';
@@ -6,6 +5,7 @@ import { Meter } from '@/components/ui/Meter';
 import { QuietBadge } from '@/components/ui/QuietBadge';
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { matchOf, MOST_GUNAS } from '@/core/family/match';
 import type { Star } from '@/core/family/star';
 import { birthStrings } from '@/lib/family/strings/birth';

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { Card, RowsCard, Section } from '@/components/ui/Card';
 import { QuietBadge } from '@/components/ui/QuietBadge';
 import { OptionRow, Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { FactTile, FactTiles } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import type { Person } from '@/core/family/person';
 import type { Profile } from '@/core/family/profile';
 import { nakshatraOf, padaOf, quarterAt, rashiOf } from '@/core/family/quarters';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Art } from '@/components/art/Art';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Choices';
 import { Fold } from '@/components/ui/Fold';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { BirthChart } from '@/core/family/chart';
 import type { Lord } from '@/core/family/dashas';
 import { CHART_KINDS, type ChartKind } from '@/core/family/houses';

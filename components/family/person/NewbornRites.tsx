@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { MotifBox } from '@/components/art/FestivalBox';
 import { IconButton } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
@@ -11,6 +10,7 @@ import { IconBox } from '@/components/ui/LeadingBox';
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { DateBlock } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import { isoDate } from '@/core/dates/iso';
 import type { DayNumber } from '@/core/dates/types';
 import type { Birth } from '@/core/family/birth';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Card, RowsCard, Section } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import type { BirthChart } from '@/core/family/chart';
 import { DASHA_SYSTEMS } from '@/core/family/dashas';
 import type { Profile } from '@/core/family/profile';

@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { HeroCard, HeroFacts } from '@/components/art/HeroCard';
 import { PrintButtons } from '@/components/print/OutputButtons';
 import { goBack, Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
 import { Notice, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { BirthChart } from '@/core/family/chart';
 import type { Person } from '@/core/family/person';
 import { profileOf, type Profile } from '@/core/family/profile';

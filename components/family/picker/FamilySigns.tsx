@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Chip } from '@/components/ui/Choices';
+import { View } from '@/components/ui/View';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import { pickerStrings } from '@/lib/family/strings/picker';
 import { useFamily } from '@/lib/family/use-family';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Chip } from '@/components/ui/Choices';
 import { Labelled } from '@/components/ui/Labelled';
+import { View } from '@/components/ui/View';
 import type { Person } from '@/core/family/person';
 import { pickerStrings } from '@/lib/family/strings/picker';
 import { useFamily } from '@/lib/family/use-family';

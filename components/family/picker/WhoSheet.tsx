@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { SignGrid } from '@/components/rashifal/SignGrid';
 import { Button } from '@/components/ui/Button';
 import { Card, RowsCard } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { OptionRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { EmptyState } from '@/components/ui/States';
 import { useSheetState } from '@/components/ui/use-sheet-state';
+import { View } from '@/components/ui/View';
 import { nakshatraName, rashiName } from '@/core/almanac/panchanga/names';
 import { pickerStrings } from '@/lib/family/strings/picker';
 import { useFamily, useSomeone, type Who } from '@/lib/family/use-family';

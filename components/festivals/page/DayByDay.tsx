@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { Art } from '@/components/art/Art';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Card, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import type { SeasonRun } from '@/core/day/seasons';
 import { seasonHolidays, seasonSteps, type SeasonStep } from '@/core/festivals/season-steps';
 import { INKS } from '@/lib/art/drawing/inks';

@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { WideArt } from '@/components/art/Art';
 import { HeroCard, HeroFacts } from '@/components/art/HeroCard';
 import { Moon } from '@/components/art/Moon';
 import { Medallion } from '@/components/art/Motif';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { dashainHillside, hillside } from '@/lib/art/festive';
 import type { MotifName } from '@/lib/art/motif';
 import type { PageFact } from '@/lib/festival-pages/words';

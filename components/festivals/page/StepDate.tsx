@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Art } from '@/components/art/Art';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { dayAt } from '@/core/day/day';
 import { dayOffOf } from '@/core/day/holidays';
 import type { DaySpan } from '@/core/festivals/season-steps';

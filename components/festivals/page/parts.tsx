@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { Entries } from '@/components/karmakanda/Entries';
 import { Screen } from '@/components/shell/Screen';
 import { SourceBadge } from '@/components/sources/SourceBadge';
@@ -7,6 +6,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
+import { View } from '@/components/ui/View';
 import type { Festival } from '@/core/almanac/festivals/types';
 import type { KeptFestival } from '@/core/day/kept';
 import { useDayContext } from '@/lib/day/use-day';

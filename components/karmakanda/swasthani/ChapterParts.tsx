@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip, Segments } from '@/components/ui/Choices';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { CHAPTER_COUNT } from '@/core/karmakanda/swasthani-month';
 import type { Bilingual } from '@/core/text/language';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

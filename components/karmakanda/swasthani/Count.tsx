@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { CHAPTER_COUNT } from '@/core/karmakanda/swasthani-month';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useChaptersRead } from '@/lib/karmakanda/swasthani/progress';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/LeadingBox';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { chapterPath, chapterTitle, chapterToOpen } from '@/lib/karmakanda/swasthani/chapters';
 import { useChaptersRead } from '@/lib/karmakanda/swasthani/progress';

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Medallion } from '@/components/art/Motif';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { HeldWindow } from '@/core/muhurat/held';
 import type { RankedDay } from '@/core/muhurat/ranking';
 import { INKS } from '@/lib/art/drawing/inks';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Check } from '@/core/muhurat/checks';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { rankingStrings } from '@/lib/muhurat/ranking-strings';

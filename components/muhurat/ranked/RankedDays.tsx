@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
+import { View } from '@/components/ui/View';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import { feedingMonthOn } from '@/core/almanac/muhurat/pasni';
 import type { Muhurat } from '@/core/almanac/muhurat/types';

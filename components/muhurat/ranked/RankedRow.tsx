@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import type { RankedDay } from '@/core/muhurat/ranking';
 import { useStrings } from '@/lib/i18n/use-i18n';
 import { checksSummary, scoreOf } from '@/lib/muhurat/ranking-words';

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
+import { View } from '@/components/ui/View';
 import { dayToAd } from '@/core/dates/gregorian';
 import { adMonthShortName } from '@/core/dates/names';
 import { addDays, type DayNumber } from '@/core/dates/types';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { likeliestColumn } from '@/core/office/bulk/columns';
 import type { BulkChoices } from '@/core/office/bulk/reading';
 import type { Sheet } from '@/core/office/bulk/sheet';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Choices';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import { asCsv, asWorkbook, type ConvertedList } from '@/lib/office/bulk/files';
 import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

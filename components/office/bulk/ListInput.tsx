@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { Platform, View, type TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Rows';
+import { View } from '@/components/ui/View';
 import { XLSX_MIME_TYPE } from '@/core/files/workbook/types';
 import { MAX_MEGABYTES } from '@/core/office/bulk/sheet';
 import { listFromFile, type ListSource } from '@/lib/office/bulk/list';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { ChoiceChips, type ChoiceProps } from '@/components/ui/Choices';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 export function Question<T>(props: ChoiceProps<T> & { fill?: boolean }) {
   return (

@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { Era } from '@/core/dates/types';
 import type { BulkRow } from '@/core/office/bulk/convert';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Row } from '@/components/ui/Rows';
 import { DateBlock, Pill } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import { daysOfEntry, OFFICE_KIND_NAMES, type OfficeEntry } from '@/core/day/office';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat } from '@/lib/i18n/use-i18n';

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Choices';
 import type { IconName } from '@/components/ui/Icon';
 import { Row, SwitchRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { weekdayName } from '@/core/dates/names';
 import { consecutiveDays } from '@/core/dates/types';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { RowsCard } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/date-sheet/DateControls';
 import { QuietBadge } from '@/components/ui/QuietBadge';
 import { DetailRow } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { DayNumber } from '@/core/dates/types';
 import { dateToolStrings } from '@/lib/office/date-tools/strings';
 import { useYearDoubts, type Doubt } from '@/lib/office/date-tools/use-doubts';

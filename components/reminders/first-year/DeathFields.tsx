@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { CityList } from '@/components/places/CityList';
 import { PickerField } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TimeSheet } from '@/components/ui/time-sheet/TimeSheet';
+import { View } from '@/components/ui/View';
 import { NEPAL_ZONE } from '@/core/dates/zone';
 import type { City } from '@/core/places/types';
 import { minuteOf, type Death } from '@/core/reminders/reminder';

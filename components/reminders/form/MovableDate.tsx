@@ -1,5 +1,4 @@
 import { useState, type ComponentProps } from 'react';
-import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { DateSheet } from '@/components/ui/date-sheet/DateSheet';
@@ -7,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Rows';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { DayNumber } from '@/core/dates/types';
 import type { Settled } from '@/core/reminders/draft';
 import { movedTo } from '@/core/reminders/moves';

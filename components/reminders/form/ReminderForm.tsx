@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-
 import { Field } from '@/components/ui/Field';
 import { TimeField } from '@/components/ui/time-sheet/TimeSheet';
+import { View } from '@/components/ui/View';
 import { hasOwnDate, type Draft } from '@/core/reminders/draft';
 import { TITHI_REPEATS, type Reminder } from '@/core/reminders/reminder';
 import { useStrings } from '@/lib/i18n/use-i18n';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { RowsCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Choices';
 import { Labelled } from '@/components/ui/Labelled';
 import { OptionRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { settled } from '@/core/reminders/draft';
 import { FIRST_REPEATS, OWN_REPEATS, type Repeat } from '@/core/reminders/reminder';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
