@@ -98,7 +98,7 @@ describe('Day Detail', () => {
     const { notifications } = await openApp('/day/2083-10-01');
     expect(button('Add reminder: Rudri, 1 Magh 2083')).toBeTruthy();
     await press(/Rudri muhurat/);
-    expect(screen.getByText(/Times are calculated for Kathmandu/)).toBeTruthy();
+    expect(screen.getByText(/Times are calculated for the lagna of Kathmandu/)).toBeTruthy();
     fireEvent.press(screen.getAllByText('6:57 – 9:08 am').at(-1));
     await settle();
     await press('Save');

@@ -43,7 +43,7 @@ async function expectTabsToWork() {
 test.each(ROUTES)('opened at %s, the tabs work and Back closes the app only from Home', async (route) => {
   await openApp(route);
   expect(screen).toHavePathname(route);
-  if (!screen.queryByRole('tab', { name: 'Calendar' })) expect(await systemBack()).not.toBe('closed');
+  while (!screen.queryByRole('tab', { name: 'Calendar' })) expect(await systemBack()).not.toBe('closed');
   await expectTabsToWork();
   for (const step of ['/', 'closed']) expect(await systemBack()).toBe(step);
 });
