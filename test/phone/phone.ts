@@ -118,6 +118,15 @@ export function createPhone(bundle: vm.Script, options: PhoneOptions) {
       return settle();
     },
 
+    /** Scrolls the open screen a little, upon which its long lists draw the rest of their rows. */
+    scroll() {
+      const size = { width: 0, height: 0 };
+      const event = { contentOffset: { x: 0, y: 10 }, contentSize: size, layoutMeasurement: size };
+      for (const view of flatten(frontScreen(fabric.roots())?.children ?? []))
+        if (view.type === 'RCTScrollView') fabric.send(view, 'topScroll', event);
+      return settle();
+    },
+
     /** Follows a link while the app is running. */
     open(path: string) {
       device.emit('url', { url: linkTo(path) });

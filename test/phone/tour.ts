@@ -27,6 +27,7 @@ export async function visitScreens(phone: Phone, paths: string[]) {
       await phone.open('/');
       const home = phone.text();
       await phone.open(path);
+      await phone.scroll();
       const text = phone.text();
       if (!text || (path !== '/' && text === home)) note('it did not open');
       if (Object.values(faultStrings).some((t) => text.includes(t.noSuchPage))) note('there is no such page');
