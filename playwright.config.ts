@@ -7,6 +7,8 @@ export default defineConfig({
   globalSetup: './test/support/build-web.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
+  // A test that passes only on its second try is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

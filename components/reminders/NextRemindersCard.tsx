@@ -31,7 +31,7 @@ export function NextRemindersCard() {
       title={t.next}
       link={next.length > 0 ? { label: t.addShort, icon: 'add-outline', onPress: add } : undefined}
     >
-      <RowsCard inset="box">
+      <RowsCard inset="box" testID="next-reminders">
         {warning && <Row icon="alert-circle-outline" tone="saffron" title={warning} onPress={openList} />}
         {next.map((item) => (
           <ReminderRow key={item.reminder.id} brief item={item} onPress={openList} />

@@ -101,8 +101,7 @@ test.each([
 
 test.each(['yearlyBs', 'none'])('Home says Today until the day ends, with repeat %s', async (repeat) => {
   const phone = await openApp('/', phoneWith(aReminder({ title: 'Aama', repeat })));
-  const row = () => screen.queryByRole('button', { name: /Aama/ });
-  const today = () => row() && within(row()).queryByText('Today');
+  const today = () => within(screen.getByTestId('next-reminders')).queryByText('Today');
   for (const time of ['07:05', '23:59']) {
     await resumeAt(phone, `2027-01-24T${time}+05:45`);
     expect(today()).toBeTruthy();
