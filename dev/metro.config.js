@@ -1,1 +1,4 @@
-module.exports = require('../metro.shared')(__dirname);
+const metroConfig = require('../metro.shared');
+const withoutUnusedCode = require('../scripts/without-unused-code');
+
+module.exports = withoutUnusedCode(metroConfig(__dirname));
