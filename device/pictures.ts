@@ -1,6 +1,7 @@
 import { lazy } from 'react';
 import { Platform } from 'react-native';
 import type { Pictures } from '@/lib/services/pictures';
+import { BrowserCanvas } from './pictures/BrowserCanvas';
 import { sharing } from './sharing';
 
 const mimeType = 'image/png';
@@ -18,10 +19,10 @@ const shareInBrowser: Pictures['share'] = async (name, content) => {
   return 'shared';
 };
 
-/** The code that draws loads with the first picture. */
+/** On a phone, the code that draws loads with the first picture. */
 export function createPictures(): Pictures {
   return Platform.OS === 'web'
-    ? { Canvas: lazy(() => import('./pictures/BrowserCanvas')), share: shareInBrowser }
+    ? { Canvas: BrowserCanvas, share: shareInBrowser }
     : {
         Canvas: lazy(() => import('./pictures/PhoneCanvas')),
         share: (name, content) => sharing.saveFile({ name, mimeType, content }).then(() => 'shared'),

@@ -24,7 +24,7 @@ function paint(canvas: HTMLCanvasElement, scenery: HTMLImageElement, { units, li
   for (const line of lines) write(pen, line);
 }
 
-export default function BrowserCanvas({ picture, side, ref }: CanvasProps) {
+export function BrowserCanvas({ picture, side, ref }: CanvasProps) {
   const { svg, pixels } = picture;
   const canvas = useRef<HTMLCanvasElement>(null);
   const scenery = useMemo(() => {

@@ -1,17 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Profile } from '@/core/family/profile';
 import { KATHMANDU } from '@/core/sky/sun-times';
+import { usePatro } from '@/lib/patro/use-patro';
 
 /** A person's chart, and the Sun and Moon by both methods. Only a known time of birth loads the ephemeris. */
 export function useChart(profile: Profile | undefined) {
-  const { data, isError, refetch } = useQuery({
-    queryKey: ['birth-chart'],
-    queryFn: async () => ({ ...(await import('@/core/family/chart')) }),
-    enabled: !!profile?.moon,
-    staleTime: Infinity,
-    gcTime: Infinity,
-  });
+  const { data, isError, refetch } = usePatro(!!profile?.moon);
   const drawn = useMemo(() => {
     if (!data || !profile?.moon || profile.birth?.at === undefined) return undefined;
     const { at, place = KATHMANDU, modern } = profile.birth;

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import * as z from 'zod/mini';
 import { useStore } from 'zustand';
@@ -12,6 +11,7 @@ import type { City } from '@/core/places/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
 import { useFormat } from '@/lib/i18n/use-i18n';
+import { usePatro } from '@/lib/patro/use-patro';
 import { useCity } from '@/lib/places/city';
 import { IN_KATHMANDU } from '@/lib/runtime/place';
 import { useRuntime } from '@/lib/runtime/runtime';
@@ -57,8 +57,6 @@ export function useVenue(): Venue {
   }, [almanac, own, city, chosen]);
 }
 
-const loadTownRules = async () => ({ ...(await import('@/core/muhurat/in-town')) });
-
 /** Each muhurat in the town for which it was last worked out. */
 const workedOut = new WeakMap<Muhurat, HeldMuhurat>();
 
@@ -68,13 +66,7 @@ export type AtVenue = (muhurat: Muhurat) => HeldMuhurat;
 export function useAtVenue(needed = true): { atVenue?: AtVenue; retry?: () => void } {
   const almanac = useAlmanac();
   const { town } = useVenue();
-  const rules = useQuery({
-    queryKey: ['muhurat-rules'],
-    queryFn: loadTownRules,
-    enabled: needed && !!town,
-    staleTime: Infinity,
-    gcTime: Infinity,
-  });
+  const rules = usePatro(needed && !!town);
   const heldInTown = rules.data?.heldInTown;
   const atVenue = useMemo((): AtVenue | undefined => {
     if (!town) return (muhurat) => heldInKathmandu(almanac, muhurat);
