@@ -23,8 +23,7 @@ const AFTER_BREAK = /(?<=[ \n/–—-])/;
 const ENDS_IN_BREAK = /[ \n/–—-]$/;
 
 function fontFile(family: string) {
-  if (family === 'ionicons')
-    return require.resolve('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf');
+  if (family === 'ionicons') return require.resolve('../../../assets/fonts/ionicons.ttf');
   return require.resolve(`@expo-google-fonts/noto-sans-devanagari/${family.split('_')[1]}/${family}.ttf`);
 }
 
