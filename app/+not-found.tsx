@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('NotFoundScreen');

@@ -1,1 +1,3 @@
-export { BulkConvertScreen as default } from '@/components/office/bulk/BulkConvertScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('BulkConvertScreen');

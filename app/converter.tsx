@@ -1,1 +1,3 @@
-export { ConverterScreen as default } from '@/components/converter/ConverterScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ConverterScreen');

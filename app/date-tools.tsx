@@ -1,1 +1,3 @@
-export { DateToolsScreen as default } from '@/components/office/date-tools/DateToolsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('DateToolsScreen');

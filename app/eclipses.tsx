@@ -1,1 +1,3 @@
-export { EclipsesScreen as default } from '@/components/patro/EclipsesScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('EclipsesScreen');

@@ -1,1 +1,3 @@
-export { FestivalsScreen as default } from '@/components/festivals/FestivalsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('FestivalsScreen');

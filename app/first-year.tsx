@@ -1,1 +1,3 @@
-export { FirstYearScreen as default } from '@/components/reminders/first-year/FirstYearScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('FirstYearScreen');

@@ -1,1 +1,3 @@
-export { ForexScreen as default } from '@/components/forex/ForexScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ForexScreen');

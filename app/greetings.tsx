@@ -1,1 +1,3 @@
-export { GreetingsScreen as default } from '@/components/greetings/GreetingsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('GreetingsScreen');

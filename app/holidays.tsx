@@ -1,1 +1,3 @@
-export { HolidaysScreen as default } from '@/components/festivals/HolidaysScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('HolidaysScreen');

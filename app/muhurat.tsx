@@ -1,1 +1,3 @@
-export { MuhuratScreen as default } from '@/components/muhurat/MuhuratScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('MuhuratScreen');

@@ -1,1 +1,3 @@
-export { OfficeScreen as default } from '@/components/office/calendar/OfficeScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('OfficeScreen');

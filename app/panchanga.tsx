@@ -1,1 +1,3 @@
-export { PanchangaScreen as default } from '@/components/panchanga/PanchangaScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PanchangaScreen');

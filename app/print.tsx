@@ -1,1 +1,3 @@
-export { PrintScreen as default } from '@/components/print/PrintScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PrintScreen');

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/components/about/AboutScreens';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { RashifalScreen as default } from '@/components/rashifal/RashifalScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('RashifalScreen');

@@ -1,1 +1,3 @@
-export { RingingScreen as default } from '@/components/ringing/RingingScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('RingingScreen');

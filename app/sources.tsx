@@ -1,1 +1,3 @@
-export { SourcesScreen as default } from '@/components/sources/SourcesScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('SourcesScreen');

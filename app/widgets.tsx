@@ -1,1 +1,3 @@
-export { WidgetsScreen as default } from '@/components/widgets/WidgetsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('WidgetsScreen');

@@ -1,4 +1,3 @@
-import { memo } from 'react';
-import { RemindersScreen } from '@/components/reminders/RemindersScreen';
+import { laterScreen } from '@/components/shell/later-screen';
 
-export default memo(RemindersScreen);
+export default laterScreen('RemindersScreen');

@@ -1,4 +1,3 @@
-import { memo } from 'react';
-import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
 
-export default memo(SettingsScreen);
+export default laterScreen('SettingsScreen');

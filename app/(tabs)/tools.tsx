@@ -1,4 +1,3 @@
-import { memo } from 'react';
-import { ToolsScreen } from '@/components/tools/ToolsScreen';
+import { laterScreen } from '@/components/shell/later-screen';
 
-export default memo(ToolsScreen);
+export default laterScreen('ToolsScreen');

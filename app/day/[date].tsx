@@ -1,1 +1,3 @@
-export { DayScreen as default } from '@/components/day/DayScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('DayScreen');

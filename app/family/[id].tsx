@@ -1,1 +1,3 @@
-export { PersonScreen as default } from '@/components/family/person/PersonScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PersonScreen');

@@ -1,1 +1,3 @@
-export { PersonFormScreen as default } from '@/components/family/form/PersonForm';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PersonFormScreen');

@@ -1,1 +1,3 @@
-export { FamilyScreen as default } from '@/components/family/FamilyScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('FamilyScreen');

@@ -1,1 +1,3 @@
-export { MatchScreen as default } from '@/components/family/match/MatchScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('MatchScreen');

@@ -1,1 +1,3 @@
-export { FestivalScreen as default } from '@/components/festivals/page/FestivalScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('FestivalScreen');

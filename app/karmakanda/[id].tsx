@@ -1,1 +1,3 @@
-export { ReaderScreen as default } from '@/components/karmakanda/ReaderScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ReaderScreen');

@@ -1,1 +1,3 @@
-export { LibraryScreen as default } from '@/components/karmakanda/LibraryScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('LibraryScreen');

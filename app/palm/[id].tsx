@@ -1,1 +1,3 @@
-export { SavedReadingScreen as default } from '@/components/palm/SavedReadingScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('SavedReadingScreen');

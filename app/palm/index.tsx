@@ -1,1 +1,3 @@
-export { PalmScreen as default } from '@/components/palm/PalmScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('PalmScreen');

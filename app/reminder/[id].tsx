@@ -1,1 +1,3 @@
-export { ReminderScreen as default } from '@/components/reminders/ReminderScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ReminderScreen');

@@ -1,1 +1,3 @@
-export { SeasonScreen as default } from '@/components/festivals/page/SeasonScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('SeasonScreen');

@@ -1,1 +1,3 @@
-export { YearScreen as default } from '@/components/calendar/year/YearScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('YearScreen');

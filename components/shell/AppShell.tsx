@@ -1,11 +1,11 @@
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { memo, useDeferredValue, useEffect } from 'react';
+import ionicons from '@/assets/fonts/ionicons.ttf';
 import { PackWatcher } from '@/components/packs/PackWatcher';
 import { PhotoSweeper } from '@/components/palm/PhotoSweeper';
 import { ReadingsKeeper } from '@/components/rashifal/ReadingsKeeper';
@@ -17,6 +17,7 @@ import { RuntimeContext } from '@/lib/runtime/runtime';
 import { useStartedRuntime } from '@/lib/startup/use-started-runtime';
 import { useLayout } from '@/lib/theme/use-theme';
 import { CrashScreen } from './CrashScreen';
+import { ScreensLoader } from './later-screen';
 import { PhoneKeeper } from './PhoneKeeper';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
@@ -28,6 +29,7 @@ function BackgroundWork() {
   if (!useDeferredValue(true, false)) return null;
   return (
     <>
+      <ScreensLoader />
       <ReminderScheduler />
       <PackWatcher />
       <PhotoSweeper />
@@ -61,7 +63,7 @@ export const AppShell = memo(function AppShell() {
     NotoSansDevanagari_400Regular,
     NotoSansDevanagari_600SemiBold,
     NotoSansDevanagari_700Bold,
-    ...Ionicons.font,
+    ionicons,
   });
   const started = useStartedRuntime();
   if (!started || !(fontsLoaded || fontError)) return null;

@@ -29,8 +29,8 @@ test('the app starts and shows Home without loading the ephemeris', () => {
   expect(chainTo('astronomy-engine', firstScreen)).toBeUndefined();
 });
 
-test('the family’s screens leave the ephemeris until a chart is drawn', () => {
-  const screens = ['index', '[id]', 'edit', 'match'].map((name) => `app/family/${name}.tsx`);
+test('the other screens leave the ephemeris until they need it', () => {
+  const screens = ['app/(tabs)/calendar.tsx', 'components/shell/later-screens.ts'];
   expect(chainTo('astronomy-engine', screens)).toBeUndefined();
 });
 

@@ -1,1 +1,3 @@
-export { ChapterScreen as default } from '@/components/karmakanda/swasthani/ChapterScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('ChapterScreen');

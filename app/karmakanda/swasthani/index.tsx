@@ -1,1 +1,3 @@
-export { SwasthaniScreen as default } from '@/components/karmakanda/swasthani/SwasthaniScreen';
+import { laterScreen } from '@/components/shell/later-screen';
+
+export default laterScreen('SwasthaniScreen');
