@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Dimensions, StyleSheet } from 'react-native';
 import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { TOOLS } from '@/components/tools/tools';
@@ -17,8 +17,8 @@ const css = execFileSync(
   },
 );
 
-function setFontScale(fontScale: number) {
-  const size = { width: 360, height: 800, scale: 3, fontScale };
+function setFontScale(fontScale: number, width = 360) {
+  const size = { width, height: 800, scale: 3, fontScale };
   Dimensions.set({ window: size, screen: size });
 }
 
@@ -50,6 +50,40 @@ test('text has its font, and colours follow the theme', async () => {
   const grounds = drawnStyles().map((style) => style.backgroundColor);
   expect(grounds).toContain(palette.dark.page);
   expect(grounds).not.toContain(palette.light.page);
+});
+
+test('views that are already drawn follow a wider window and larger text', async () => {
+  await openApp('/');
+  const widestTile = () => Math.max(...drawnStyles().map((style) => Number(style.minWidth) || 0));
+  const hasColumns = () =>
+    drawnStyles().some(
+      (style) => style.flexDirection === 'row' && style.columnGap === 20 && style.alignItems === 'flex-start',
+    );
+  const tile = widestTile();
+  await act(async () => setFontScale(2));
+  expect(widestTile()).toBe(2 * tile);
+
+  expect(hasColumns()).toBe(false);
+  await act(async () => setFontScale(2, 800));
+  expect(hasColumns()).toBe(true);
+});
+
+test('a button dims under the finger, and its neighbours do not', async () => {
+  await openApp('/');
+  const tab = (name: string) => screen.getByRole('tab', { name });
+  fireEvent(tab('Tools'), 'responderGrant', {
+    persist() {},
+    nativeEvent: {},
+    currentTarget: { measure() {} },
+  });
+  expect(tab('Tools')).toHaveStyle({ opacity: 0.8 });
+  expect(tab('Calendar')).not.toHaveStyle({ opacity: 0.8 });
+});
+
+test("no other class depends on one view's state, since views share their looks", () => {
+  expect(css.match(/^\.\S*(active|hover|focus|disabled|group)\S*\\:[\w-]+/gm)).toEqual([
+    '.active\\:opacity-80',
+  ]);
 });
 
 test('no class has two meanings', () => {
