@@ -31,7 +31,7 @@ export const SHARES_STYLES = Platform.OS !== 'web' && process.env.NODE_ENV !== '
 export function SharedStyles({ remSize, children }: { remSize: number; children: ReactNode }) {
   const { colorScheme } = useColorScheme();
   const { width } = useWindowDimensions();
-  const [appliedRem, setAppliedRem] = useState<number>();
+  const [appliedRem, setAppliedRem] = useState(() => rem.get());
   useLayoutEffect(() => {
     rem.set(remSize);
     // eslint-disable-next-line react-hooks/set-state-in-effect -- NativeWind has no hook for its rem.
@@ -41,7 +41,7 @@ export function SharedStyles({ remSize, children }: { remSize: number; children:
     () => ({ colorScheme, width, appliedRem, looks: new Map() }),
     [colorScheme, width, appliedRem],
   );
-  return appliedRem === undefined ? null : <LooksContext value={known}>{children}</LooksContext>;
+  return <LooksContext value={known}>{children}</LooksContext>;
 }
 
 /** Draws nothing. It notes what NativeWind makes of its `className`. */
