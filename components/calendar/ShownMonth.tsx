@@ -1,5 +1,6 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
-import type { DayNumber } from '@/core/dates/types';
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
+import { addDays, type DayNumber } from '@/core/dates/types';
+import type { OwnEvents } from '@/core/reminders/own-events';
 import { modelsOf, type MonthModel, type MonthModels } from '@/lib/calendar/month-model';
 import { canReach, holds, monthAfter, type Month } from '@/lib/calendar/months';
 import type { MonthState } from '@/lib/calendar/use-chosen-month';
@@ -9,6 +10,7 @@ import type { Formatter } from '@/lib/i18n/formatter';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { useOwnEvents } from '@/lib/reminders/use-own-events';
 import { useEclipseMarks } from '@/lib/patro/use-eclipse-marks';
+import { runInSlices } from '@/lib/runtime/run-in-slices';
 import { useStartDay, useToday } from '@/lib/time/use-time';
 import { useGridStyles, type GridStyles } from './grid/styles';
 
@@ -34,6 +36,18 @@ export const useShown = () => use(ShownContext)!;
 
 export const useMonthActions = () => use(ActionsContext)!;
 
+const LONGEST_MONTH = 32;
+
+/** Thousands of reminders would hold up the turn into another year, so that year is laid out beforehand. */
+function usePreparedNeighbours(own: OwnEvents, model?: MonthModel) {
+  useEffect(() => {
+    if (!model) return;
+    const ends = [addDays(model.lastDay, LONGEST_MONTH), addDays(model.firstDay, -LONGEST_MONTH)];
+    const stops = ends.map((day) => runInSlices(own.prepare(day), () => undefined));
+    return () => stops.forEach((stop) => stop());
+  }, [own, model]);
+}
+
 interface ShownMonthProps {
   state: MonthState;
   /** The grid's, which decides how much a cell says. */
@@ -53,6 +67,7 @@ export function ShownMonth({ state, width, children }: ShownMonthProps) {
   const { roomy } = styles;
   const models = useMemo(() => modelsOf({ context, f, own, today, roomy }), [context, f, own, roomy, today]);
   const model = models(month);
+  usePreparedNeighbours(own, model);
   const eclipses = useEclipseMarks(model ?? { firstDay: startDay, lastDay: startDay });
   const { calendar } = context.almanac;
 

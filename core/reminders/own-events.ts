@@ -17,6 +17,8 @@ export interface OwnEvents {
   few(day: DayNumber, count: number): OwnEvent[];
   /** From `from` to `to`, both included: by day, notes first, then by time. */
   between(from: DayNumber, to: DayNumber): OwnEvent[];
+  /** Lays out the day's year a reminder at a time, before any question needs it. */
+  prepare(day: DayNumber): Iterator<void, void>;
 }
 
 const YEARS_KEPT = 3;
@@ -38,15 +40,18 @@ export function ownEventsOf(all: readonly Reminder[], context: DayContext): OwnE
     YEARS_KEPT,
   );
 
+  function placeNext(year: ReturnType<typeof years>) {
+    const { firstDay, lastDay, byDay } = year;
+    const reminder = reminders[year.placed++]!;
+    for (const occurrence of occurrencesBetween(context, reminder, firstDay, lastDay))
+      (byDay[occurrence.day - firstDay] ??= []).push({ reminder, occurrence });
+  }
+
   function eventsOn(day: DayNumber, enough: number): OwnEvent[] | undefined {
     if (reminders.length === 0 || !calendar.hasDay(day)) return undefined;
     const year = years(calendar.toBs(day).year);
-    const { firstDay, lastDay, byDay } = year;
-    while (year.placed < reminders.length && (byDay[day - firstDay]?.length ?? 0) < enough) {
-      const reminder = reminders[year.placed++]!;
-      for (const occurrence of occurrencesBetween(context, reminder, firstDay, lastDay))
-        (byDay[occurrence.day - firstDay] ??= []).push({ reminder, occurrence });
-    }
+    const { firstDay, byDay } = year;
+    while (year.placed < reminders.length && (byDay[day - firstDay]?.length ?? 0) < enough) placeNext(year);
     return byDay[day - firstDay];
   }
 
@@ -55,5 +60,10 @@ export function ownEventsOf(all: readonly Reminder[], context: DayContext): OwnE
     few: (day, count) => eventsOn(day, count)?.slice(0, count).sort(byTime) ?? [],
     between: (from, to) =>
       consecutiveDays(from, to - from + 1).flatMap((day) => eventsOn(day, Infinity)?.sort(byTime) ?? []),
+    *prepare(day) {
+      if (!calendar.hasDay(day)) return;
+      const year = years(calendar.toBs(day).year);
+      while (year.placed < reminders.length) yield placeNext(year);
+    },
   };
 }

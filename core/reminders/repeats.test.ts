@@ -149,6 +149,14 @@ test('the marks, the lists and the notifications of any month agree', () => {
       expect(month.filter(events.has)).toEqual(marked);
       expect(named(events.between(today, today + 30))).toEqual(named(wanted));
 
+      // A question may come while its year is still being prepared.
+      const prepared = ownEventsOf(reminders, { almanac });
+      const steps = prepared.prepare(today);
+      steps.next();
+      prepared.has(today);
+      Array.from(steps);
+      expect(named(prepared.between(today, today + 30))).toEqual(named(wanted));
+
       const { rings } = chooseNotifications(reminders, undefined, 1000, presentOn(today));
       expect(named(rings.filter(({ occurrence }) => month.includes(occurrence.day)))).toEqual(
         named(wanted.filter(({ reminder }) => !reminder.silent)),
