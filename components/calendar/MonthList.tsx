@@ -1,6 +1,7 @@
 /** @jsxImportSource react */
 import { use, useMemo } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { ROW_HEIGHT, useFirstScreenful } from '@/components/ui/first-screenful';
 import type { DayNumber } from '@/core/dates/types';
 import type { ListedDay } from '@/lib/calendar/month-list';
 import { TextScaleContext } from '@/lib/theme/text-size';
@@ -12,7 +13,7 @@ import { bookmark, growing, pressable } from './plain-styles';
 function listLook(colours: Record<ColourRole, string>, scale: number) {
   const { type, points } = growing(scale);
   const row = {
-    minHeight: 58,
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     flexWrap: 'wrap',
@@ -64,37 +65,47 @@ function listLook(colours: Record<ColourRole, string>, scale: number) {
   };
 }
 
+/** The least heights of a week of the grid, and of all else that lies above the list. */
+const LEAST = { week: 75, above: 200 };
+
+interface MonthListProps {
+  days: readonly ListedDay[];
+  weekCount: number;
+  onPress(day: DayNumber): void;
+}
+
 /** A row for each of the month's days on which something happens. */
-export function MonthList({ days, onPress }: { days: readonly ListedDay[]; onPress(day: DayNumber): void }) {
+export function MonthList({ days, weekCount, onPress }: MonthListProps) {
   const colours = useColours();
   const scale = use(TextScaleContext);
   const look = useMemo(() => listLook(colours, scale), [colours, scale]);
   const { styles, boxes } = look;
+  const rows = days.map(({ cell, weekday, title, detail, reminders }, place) => {
+    const date =
+      cell.off.holiday === 'mine' ? boxes.holiday : cell.occasions[0] ? boxes.festival : boxes.other;
+    return (
+      <Pressable
+        key={place}
+        role="button"
+        style={place === 0 ? look.firstRow : look.row}
+        onPress={() => onPress(cell.day.number)}
+      >
+        <View style={date.box}>
+          <Text style={date.number}>{cell.numeral}</Text>
+          <Text style={date.word}>{weekday}</Text>
+        </View>
+        <View style={styles.words}>
+          <Text style={styles.title}>{title}</Text>
+          <Text style={styles.detail}>{detail}</Text>
+          {!!reminders && <Text style={styles.reminders}>{reminders}</Text>}
+        </View>
+        {cell.own ? look.bookmark : look.chevron}
+      </Pressable>
+    );
+  });
   return (
     <View testID="month-list" style={styles.card}>
-      {days.map(({ cell, weekday, title, detail, reminders }, place) => {
-        const date =
-          cell.off.holiday === 'mine' ? boxes.holiday : cell.occasions[0] ? boxes.festival : boxes.other;
-        return (
-          <Pressable
-            key={place}
-            role="button"
-            style={place === 0 ? look.firstRow : look.row}
-            onPress={() => onPress(cell.day.number)}
-          >
-            <View style={date.box}>
-              <Text style={date.number}>{cell.numeral}</Text>
-              <Text style={date.word}>{weekday}</Text>
-            </View>
-            <View style={styles.words}>
-              <Text style={styles.title}>{title}</Text>
-              <Text style={styles.detail}>{detail}</Text>
-              {!!reminders && <Text style={styles.reminders}>{reminders}</Text>}
-            </View>
-            {cell.own ? look.bookmark : look.chevron}
-          </Pressable>
-        );
-      })}
+      {useFirstScreenful(rows, LEAST.above + weekCount * LEAST.week)}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { addDays, consecutiveDays, type DayNumber } from '@/core/dates/types';
 import { holidayRuns } from '@/core/almanac/festivals/holiday-runs';
@@ -12,10 +12,16 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useStartDay } from '@/lib/time/use-time';
 import { useContentStyle } from '../shell/Screen';
 import { RowsCard, Section } from '../ui/Card';
+import { HEADING_HEIGHT } from '../ui/first-screenful';
 import { Text } from '../ui/Text';
+import { View } from '../ui/View';
 import { HolidayRow } from './HolidayRow';
+import { useListOpenedAt } from './use-list-opened-at';
 
 const UNDATED = 0;
+
+/** A name, a date and a line of pills. */
+const LEAST_ROW = 80;
 
 interface HolidayListProps {
   year: number;
@@ -31,11 +37,9 @@ export function HolidayList({ year, scope }: HolidayListProps) {
   const { calendar } = almanac;
   const content = useContentStyle();
   const today = useStartDay();
-  const scroller = useRef<ScrollView>(null);
-  const opened = useRef(false);
 
   const office = scope === OFFICE_SCOPE ? context.office : undefined;
-  const runs = holidayRuns(listedDays(context, year, scope));
+  const runs = useMemo(() => holidayRuns(listedDays(context, year, scope)), [context, year, scope]);
   const monthOf = ({ day }: { day?: DayNumber }) => (day === undefined ? UNDATED : calendar.toBs(day).month);
   const months = [...new Set(runs.map(monthOf))];
   const thisYear = calendar.toBs(today).year;
@@ -43,24 +47,30 @@ export function HolidayList({ year, scope }: HolidayListProps) {
   const monday = addDays(today, 1 - weekdayOf(today));
   const weekend = consecutiveDays(monday, 7).filter((number) => isWeeklyDayOff({ almanac, office, number }));
 
-  function openAt({ nativeEvent }: LayoutChangeEvent) {
-    if (!opened.current) scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-    opened.current = true;
-  }
+  const runsByMonth = months.map((month) => runs.filter((run) => monthOf(run) === month));
+  const heights = runsByMonth.map(({ length }) => HEADING_HEIGHT + length * LEAST_ROW);
+  const start = upcoming ? months.indexOf(monthOf(upcoming)) : 0;
+  const { isDrawn, onStartLayout, scrollProps } = useListOpenedAt(start, heights);
 
   return (
-    <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={[content, { paddingTop: 8, gap: 12 }]}>
-      {months.map((month) => (
-        <View key={month} onLayout={upcoming && month === monthOf(upcoming) ? openAt : undefined}>
-          <Section title={month === UNDATED ? t.undated : f.month('BS', month)}>
-            <RowsCard>
-              {runs
-                .filter((run) => monthOf(run) === month)
-                .map((run) => (
+    <ScrollView {...scrollProps} tabIndex={0} contentContainerStyle={[content, { paddingTop: 8, gap: 12 }]}>
+      {months.map((month, place) => (
+        <View
+          key={month}
+          collapsable={false}
+          onLayout={upcoming && place === start ? onStartLayout : undefined}
+        >
+          {isDrawn(place) ? (
+            <Section title={month === UNDATED ? t.undated : f.month('BS', month)}>
+              <RowsCard>
+                {runsByMonth[place]!.map((run) => (
                   <HolidayRow key={`${run.id} ${run.day}`} run={run} />
                 ))}
-            </RowsCard>
-          </Section>
+              </RowsCard>
+            </Section>
+          ) : (
+            <View style={{ height: heights[place] }} />
+          )}
         </View>
       ))}
       {year >= thisYear && weekend.length > 0 && (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { memo } from 'react';
 import { useOpenDay } from '@/components/day/use-open-day';
 import type { HolidayRun } from '@/core/almanac/festivals/holiday-runs';
 import { NATIONAL } from '@/core/almanac/festivals/types';
@@ -11,9 +11,10 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { MotifBox } from '../art/FestivalBox';
 import { Row } from '../ui/Rows';
 import { DateBlock, Pill } from '../ui/Tiles';
+import { View } from '../ui/View';
 import { NoDateBlock } from './NoDateBlock';
 
-export function HolidayRow({ run }: { run: HolidayRun<ListedDay> }) {
+export const HolidayRow = memo(function HolidayRow({ run }: { run: HolidayRun<ListedDay> }) {
   const { id, festivalId, scope, day, days, basis, entry } = run;
   const t = useStrings(festivalStrings);
   const f = useFormat();
@@ -51,4 +52,4 @@ export function HolidayRow({ run }: { run: HolidayRun<ListedDay> }) {
       </View>
     </Row>
   );
-}
+});

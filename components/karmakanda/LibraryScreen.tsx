@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Section } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/Field';
+import { HEADING_HEIGHT, ROW_HEIGHT, useFirstScreenful } from '@/components/ui/first-screenful';
 import { EmptyState } from '@/components/ui/States';
 import { GROUPS } from '@/core/karmakanda/groups';
 import { commonStrings } from '@/lib/i18n/common-strings';
@@ -16,24 +17,33 @@ import { Entries } from './Entries';
 import { SwasthaniCard } from './swasthani/SwasthaniCard';
 import { UnreviewedBadge } from './UnreviewedBadge';
 
+/** The header, the search field and the badge. */
+const LEAST_ABOVE = 150;
+
 function Shelves() {
   const t = useStrings(karmakandaStrings);
   const ids = usePreference('favourites');
-  const favourites = CATALOG.filter(({ id }) => ids.includes(id));
+  const shelves = [
+    { title: t.favourites, entries: CATALOG.filter(({ id }) => ids.includes(id)) },
+    ...GROUPS.map((group) => ({
+      title: t.groups[group],
+      entries: CATALOG.filter((entry) => entry.group === group),
+    })),
+  ].filter(({ entries }) => entries.length > 0);
+  const sections = shelves.map(({ title, entries }) => (
+    <Section key={title} title={title}>
+      <Entries entries={entries} />
+    </Section>
+  ));
   return (
     <>
       <UnreviewedBadge />
       <SwasthaniCard />
-      {favourites.length > 0 && (
-        <Section title={t.favourites}>
-          <Entries entries={favourites} />
-        </Section>
+      {useFirstScreenful(
+        sections,
+        LEAST_ABOVE,
+        (place) => HEADING_HEIGHT + ROW_HEIGHT * shelves[place]!.entries.length,
       )}
-      {GROUPS.map((group) => (
-        <Section key={group} title={t.groups[group]}>
-          <Entries entries={CATALOG.filter((entry) => entry.group === group)} />
-        </Section>
-      ))}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, type ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LastLinkKeeper } from '@/components/tools/last-link';
 import { ToolMenu } from '@/components/tools/ToolMenu';
+import { ListsScrollView } from '@/components/ui/first-screenful';
 import { View } from '@/components/ui/View';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
@@ -120,7 +121,7 @@ export function Screen({
           </View>
         )}
         {scroll ? (
-          <ScrollView
+          <ListsScrollView
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -137,7 +138,7 @@ export function Screen({
             ) : (
               children
             )}
-          </ScrollView>
+          </ListsScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

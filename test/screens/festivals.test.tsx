@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createStandIns } from '../stand-ins/services';
-import { openApp, press, settle } from '../support/open-app';
+import { openApp, press, scrollDown, settle } from '../support/open-app';
 
 const button = (name) => screen.getByRole('button', { name });
 
@@ -12,6 +12,7 @@ async function search(text) {
 describe('the holiday list', () => {
   test('gives each holiday its scope, lists undated ones, and names its source', async () => {
     await openApp('/holidays');
+    await scrollDown();
     expect(button(/Haritalika Teej/)).toHaveTextContent(/14 September 2026.*Women/);
     expect(button(/Indra Jatra/)).toHaveTextContent(/Kathmandu Valley/);
     expect(button(/Dashain holiday/)).toHaveTextContent(/Nationwide.*7 days, to 6 Kartik/);
@@ -27,11 +28,13 @@ describe('the holiday list', () => {
     await openApp('/holidays');
     await press('Holidays for: All');
     await press('Women', 'radio');
+    await scrollDown();
     expect(screen.queryByText('Indra Jatra')).toBeNull();
     await press('Next year');
     await press('Expected holidays');
     expect(screen.getByText(/notice for 2084 is not out yet/)).toBeTruthy();
     await press('Close');
+    await scrollDown();
     expect(button(/Dashain holiday/)).toHaveTextContent(/Nationwide.*Expected/);
     expect(screen.queryByText('Indra Jatra')).toBeNull();
     await press(/Haritalika Teej/);
@@ -45,6 +48,7 @@ describe('the holiday list', () => {
     await openApp(`/holidays${query}`);
     expect(screen.getByText(message)).toBeTruthy();
     await press(action);
+    await scrollDown();
     expect(button(/Dashain holiday/)).toBeTruthy();
   });
 });

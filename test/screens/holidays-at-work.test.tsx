@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import storedGroups from '../fixtures/stored/holiday-groups-v1.json';
 import { createStandIns } from '../stand-ins/services';
-import { openApp, press } from '../support/open-app';
+import { openApp, press, scrollDown } from '../support/open-app';
 
 const button = (name) => screen.getByRole('button', { name });
 
@@ -10,6 +10,7 @@ describe('a group’s holidays', () => {
     await openApp('/holidays');
     await press('Holidays for: All');
     await press('Schools and colleges', 'radio');
+    await scrollDown();
     expect(button(/Basanta Panchami/)).toHaveTextContent(/Schools and colleges/);
     expect(button(/Dashain holiday/)).toHaveTextContent(/Nationwide/);
     expect(screen.getAllByText(/^(Hill|Terai) districts$/)).toHaveLength(2);
@@ -18,6 +19,7 @@ describe('a group’s holidays', () => {
 
   test('hold one Holi where the group is in one region', async () => {
     await openApp('/holidays?scope=kathmandu-valley');
+    await scrollDown();
     expect(screen.getByText('Hill districts')).toBeTruthy();
     expect(screen.queryByText('Terai districts')).toBeNull();
   });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import stored from '../fixtures/stored/karmakanda-v1.json';
 import { createStandIns } from '../stand-ins/services';
-import { openApp, press, settle } from '../support/open-app';
+import { openApp, press, scrollDown, settle } from '../support/open-app';
 
 async function type(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -26,6 +26,7 @@ test('a text is found as people type it, and stays a favourite', async () => {
 
   screen.unmount();
   await openApp('/karmakanda', services);
+  await scrollDown();
   expect(screen.getByRole('heading', { name: 'Favourites' })).toBeTruthy();
   expect(screen.getAllByRole('button', { name: /Bratabandha/ })).toHaveLength(2);
 });
@@ -50,6 +51,7 @@ test('the size, Roman letters and ticks are remembered', async () => {
 test('a rite and its festival link both ways, and only the text keeps the screen awake', async () => {
   const { system } = await openApp('/karmakanda');
   expect(system.keepAwake).not.toHaveBeenCalled();
+  await scrollDown();
   await press(/Laxmi Puja/);
   const release = system.keepAwake.mock.results[0].value;
   expect(release).not.toHaveBeenCalled();

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { HeroCard } from '@/components/art/HeroCard';
 import { Medallion } from '@/components/art/Motif';
 import { goBack, Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { RowsCard, Section } from '@/components/ui/Card';
+import { useFirstScreenful } from '@/components/ui/first-screenful';
 import { LeadingBox } from '@/components/ui/LeadingBox';
 import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import type { DayNumber } from '@/core/dates/types';
 import {
   allChapters,
@@ -82,6 +83,21 @@ function ChapterRow({ chapter, day, isRead }: { chapter: number; day?: DayNumber
   );
 }
 
+/** The header, the hero, the badge, the puja's row and the heading. */
+const LEAST_ABOVE = 400;
+
+function Chapters({ month, read }: { month?: SwasthaniMonth; read: readonly number[] }) {
+  const rows = allChapters().map((chapter) => (
+    <ChapterRow
+      key={chapter}
+      chapter={chapter}
+      day={month && dayOfChapter(month, chapter)}
+      isRead={read.includes(chapter)}
+    />
+  ));
+  return <RowsCard inset="box">{useFirstScreenful(rows, LEAST_ABOVE)}</RowsCard>;
+}
+
 /** The month at a glance: the chapter to read now, the count, and each chapter with its evening. */
 export function SwasthaniScreen() {
   const t = useStrings(swasthaniStrings);
@@ -103,16 +119,7 @@ export function SwasthaniScreen() {
       <Entries entries={relatedTo(entry)} />
       <Section title={t.chapters}>
         <Count />
-        <RowsCard inset="box">
-          {allChapters().map((chapter) => (
-            <ChapterRow
-              key={chapter}
-              chapter={chapter}
-              day={month && dayOfChapter(month, chapter)}
-              isRead={read.includes(chapter)}
-            />
-          ))}
-        </RowsCard>
+        <Chapters month={month} read={read} />
       </Section>
     </Screen>
   );

@@ -1,7 +1,8 @@
-import { useRef } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { SectionHeading } from '@/components/ui/Card';
+import { useFirstScreenful } from '@/components/ui/first-screenful';
+import { View } from '@/components/ui/View';
 import { feedingMonthOn } from '@/core/almanac/muhurat/pasni';
 import type { Muhurat } from '@/core/almanac/muhurat/types';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
@@ -11,6 +12,7 @@ import { muhuratStrings } from '@/lib/muhurat/strings';
 import type { Finder } from '@/lib/muhurat/use-finder';
 import type { Party } from '@/lib/muhurat/use-party';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
+import { useLayout } from '@/lib/theme/use-theme';
 import { AwaitingTown } from '../AwaitingTown';
 import { MuhuratCard } from '../MuhuratCard';
 import { YearCard } from './YearCard';
@@ -21,6 +23,15 @@ interface YearDaysProps {
   onShortlisted(): void;
   /** Asks the screen to bring this far down its content into view. */
   onReveal(top: number): void;
+}
+
+/** The least heights of a card, of a month's row, and of all else that lies above the cards. */
+const LEAST = { card: 100, month: 44, above: 280 };
+
+function Cards({ monthCount, children }: { monthCount: number; children: ReactElement[] }) {
+  const inRow = useLayout().isTablet ? 2 : 1;
+  const cards = useFirstScreenful(children, LEAST.above + monthCount * LEAST.month, () => LEAST.card / inRow);
+  return <View className="-m-[5px] flex-row flex-wrap">{cards}</View>;
 }
 
 /** The year by month, then the cards of one month: at first, that of the next date. */
@@ -65,7 +76,7 @@ export function YearDays({ finder, party, onShortlisted, onReveal }: YearDaysPro
           }
         />
         {atVenue ? (
-          <View className="-m-[5px] flex-row flex-wrap">
+          <Cards monthCount={months.length}>
             {passedLast.map((muhurat) => (
               <View key={muhurat.id} className="w-full p-[5px] md:w-1/2">
                 <MuhuratCard
@@ -76,7 +87,7 @@ export function YearDays({ finder, party, onShortlisted, onReveal }: YearDaysPro
                 />
               </View>
             ))}
-          </View>
+          </Cards>
         ) : (
           <AwaitingTown retry={finder.retry} />
         )}
