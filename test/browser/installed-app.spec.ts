@@ -29,6 +29,13 @@ const update = (page) =>
     return installing.state;
   });
 
+const noteReplacement = (page) =>
+  page.evaluate(() =>
+    navigator.serviceWorker.addEventListener('controllerchange', () => (window.replaced = true)),
+  );
+const replacementState = (page) =>
+  page.evaluate(() => window.replaced && navigator.serviceWorker.controller.state);
+
 test('once opened, the app installs and starts with no network at all', async ({ page, context }) => {
   const site = await startSite();
   await page.goto(site.url);
@@ -63,16 +70,10 @@ test('a new version leaves an open window working, and runs from the next openin
   // The next version no longer has the script of one ritual text.
   rmSync(`${folder}/${scriptNamed(folder, 'mahamrityunjaya-')}`);
   await writeServiceWorker(folder);
-  await page.evaluate(() =>
-    navigator.serviceWorker.addEventListener('controllerchange', () => (window.replaced = true)),
-  );
+  await noteReplacement(page);
   const other = await context.newPage();
   await other.goto(site.url);
-  await expect
-    .poll(() => page.evaluate(() => window.replaced && navigator.serviceWorker.controller.state), {
-      timeout: 60_000,
-    })
-    .toBe('activated');
+  await expect.poll(() => replacementState(page), { timeout: 60_000 }).toBe('activated');
   await other.close();
 
   await page.getByRole('tab', { name: 'Tools' }).click();
@@ -123,10 +124,12 @@ test('a visit in the middle of an upload keeps no wrong file', async ({ page }, 
   write(script, code.slice(0, code.length / 2));
   expect(await update(page)).toBe('redundant');
 
+  await noteReplacement(page);
   write(script, code);
   await expect(async () => {
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await expectToOpen('Next');
+    expect(await replacementState(page)).toBe('activated');
   }).toPass({ timeout: 60_000 });
+  await expectToOpen('Next');
   site.close();
 });

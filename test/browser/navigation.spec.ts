@@ -5,7 +5,7 @@ const title = (page) => page.getByRole('heading', { level: 1 });
 
 async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
-  await expect(title(page)).toHaveText(name);
+  await expect(title(page)).toHaveText(name === 'Calendar' ? /^\w+ 2083/ : name);
 }
 
 for (const link of ['/forex', '/day/2083-07-04']) {
