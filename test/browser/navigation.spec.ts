@@ -26,14 +26,14 @@ test('a month, a year and a typed date outlast a visit to another tab', async ({
   await openTab(page, 'Calendar');
   await button(page, 'Next month').click();
   await openTab(page, 'Tools');
-  await button(page, 'Holidays').click();
+  await button(page, /^Holidays/).click();
   await button(page, 'Previous year').click();
 
   await openTab(page, 'Calendar');
   await expect(button(page, /^Magh 2083/)).toBeVisible();
   await expect(page).toHaveURL('/calendar?month=2083-10');
   await openTab(page, 'Tools');
-  await button(page, 'Holidays').click();
+  await button(page, /^Holidays/).click();
   await expect(page).toHaveURL('/holidays?year=2082');
   await page.goBack();
   await button(page, 'Converter').click();
