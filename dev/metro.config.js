@@ -1,4 +1,1 @@
-const metroConfig = require('../metro.shared');
-const withoutUnusedCode = require('../scripts/without-unused-code');
-
-module.exports = withoutUnusedCode(metroConfig(__dirname));
+module.exports = require('../metro.shared')(__dirname);
