@@ -26,10 +26,10 @@ export function expoIn({ project = ROOT, env = {} }, ...args: string[]): string 
 export const expo = (...args: string[]) => expoIn({}, ...args);
 
 /** Exports phone bundles, which needs no native SDK, and returns their folder. */
-export function exportForPhones(...options: string[]): string {
+export function exportForPhones(env: Record<string, string>, ...options: string[]): string {
   const output = path.join(ROOT, 'build/phones');
   // React Native ships no Hermes compiler for Linux on Arm.
   const lacksCompiler = process.platform === 'linux' && process.arch !== 'x64';
-  expo('export', '--output-dir', output, ...options, ...(lacksCompiler ? ['--no-bytecode'] : []));
+  expoIn({ env }, 'export', '--output-dir', output, ...options, ...(lacksCompiler ? ['--no-bytecode'] : []));
   return output;
 }
