@@ -16,5 +16,5 @@ export function runInSlices<Progress, Result>(
   return () => clearTimeout(timer);
 }
 
-/** Lets a busy sign appear before work that cannot be cut into slices. */
-export const afterDrawing = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+/** For work that awaits between its slices: lets the screen draw and take taps. */
+export const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));

@@ -75,6 +75,32 @@ test('whatever is written reads back with its value and type', async () => {
   );
 });
 
+test('long sheets are written and read in slices, with every row in its place', async () => {
+  const long = Array.from({ length: 1700 }, (_, at) =>
+    at > 390 && at < 1210
+      ? []
+      : [at < 1300 ? at : new Date(at * 86_400_000), `<c r="A${at}" t="s"><v>1`, 'same'],
+  );
+  const sheets = [
+    { name: 'Empty', rows: [] },
+    { name: 'Long', rows: long },
+    { name: 'Short', rows: [['same', 'last']] },
+  ];
+  const [written, read] = [[], []];
+  const file = await writeWorkbook(sheets, (share) => written.push(share));
+  const { workbook } = await listFromFile('list', file, (share) => read.push(share));
+  const unpadded = (rows) => rows.map((row) => row.filter((cell) => cell !== null));
+  expect(workbook.sheets.map(({ name, rows }) => ({ name, rows: unpadded(rows) }))).toEqual(sheets);
+  for (const shares of [written, read]) expect(new Set(shares).size).toBeGreaterThan(4);
+});
+
+test('reads rows that are written with a prefix and over several lines', async () => {
+  const file = await withRows(
+    '<x:row r="1"/>\n<x:row r="2">\n <x:c t="s" r="B2">\n  <x:v>0</x:v>\n </x:c>\n</x:row>',
+  );
+  expect((await listFromFile('list', file)).workbook.sheets[0].rows[1]).toEqual([null, 'text']);
+});
+
 test('a formula gives its last result, and an error its text', async () => {
   const file = await withRows(
     '<row r="1"><c r="A1"><f>1+1</f><v>2</v></c><c r="B1" t="e"><v>#N/A</v></c></row>',

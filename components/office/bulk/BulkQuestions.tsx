@@ -1,6 +1,5 @@
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { View } from '@/components/ui/View';
 import { likeliestColumn } from '@/core/office/bulk/columns';
 import type { BulkChoices } from '@/core/office/bulk/reading';
 import type { Sheet } from '@/core/office/bulk/sheet';
@@ -11,6 +10,7 @@ import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useConversion } from '@/lib/office/bulk/use-conversion';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { BulkResults } from './BulkResults';
+import { Progress } from './Progress';
 import { Question } from './Question';
 
 const ERAS: readonly Era[] = ['BS', 'AD'];
@@ -113,30 +113,8 @@ function Conversion({ sheet, workbook, choices, onOrder }: ConversionProps) {
         (step.done ? (
           <BulkResults list={{ sheet, workbook, choices, result: step.value }} />
         ) : (
-          <Progress share={step.value} />
+          <Progress label={t.converting} share={step.value} />
         ))}
     </>
-  );
-}
-
-function Progress({ share }: { share: number }) {
-  const t = useStrings(bulkStrings);
-  const f = useFormat();
-  const percent = Math.round(share * 100);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t.converting}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      className="mt-3 gap-2"
-    >
-      <Text tone="soft">{`${t.converting} · ${f.number(percent)}%`}</Text>
-      <View className="h-2 overflow-hidden rounded-full bg-hairline">
-        <View className="h-2 bg-brand" style={{ width: `${percent}%` }} />
-      </View>
-    </View>
   );
 }

@@ -8,10 +8,12 @@ import { Pill } from '@/components/ui/Tiles';
 import { View } from '@/components/ui/View';
 import { asCsv, asWorkbook, type ConvertedList } from '@/lib/office/bulk/files';
 import { bulkStrings } from '@/lib/office/bulk/strings';
+import { useProgress } from '@/lib/office/bulk/use-progress';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useAction } from '@/lib/query/use-action';
 import { useServices } from '@/lib/runtime/runtime';
 import { useCopyText } from '@/lib/sharing/use-sharing';
+import { Progress } from './Progress';
 import { ResultTable } from './ResultTable';
 
 export function BulkResults({ list }: { list: ConvertedList }) {
@@ -20,8 +22,9 @@ export function BulkResults({ list }: { list: ConvertedList }) {
   const { sharing } = useServices();
   const copy = useCopyText();
   const [wantsFlagged, setWantsFlagged] = useState(false);
+  const [share, onProgress] = useProgress();
   const saving = useAction(
-    async (makeFile: typeof asCsv) => sharing.saveFile(await makeFile(list)),
+    async (makeFile: typeof asWorkbook) => sharing.saveFile(await makeFile(list, onProgress)),
     t.notSaved,
   );
 
@@ -59,6 +62,7 @@ export function BulkResults({ list }: { list: ConvertedList }) {
           onPress={() => saving.start(asCsv)}
         />
       </View>
+      {saving.pendingInput === asWorkbook && <Progress label={t.saving} share={share} />}
       <Text variant="caption" tone="soft">
         {workbook ? `${t.takeHint} ${t.noFormatting}` : t.takeHint}
       </Text>

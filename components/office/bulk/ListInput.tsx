@@ -10,8 +10,9 @@ import { MAX_MEGABYTES } from '@/core/office/bulk/sheet';
 import { listFromFile, type ListSource } from '@/lib/office/bulk/list';
 import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
-import { afterDrawing } from '@/lib/runtime/run-in-slices';
+import { useProgress } from '@/lib/office/bulk/use-progress';
 import { useServices, useToast } from '@/lib/runtime/runtime';
+import { Progress } from './Progress';
 
 /** A text field that holds more than this is slow to draw and to type in. */
 const LONGEST_EDITABLE = 10_000;
@@ -33,10 +34,10 @@ export function ListInput({ source, lines, onType, onReplace }: ListInputProps) 
   const { filePicker } = useServices();
   const toast = useToast();
   const onError = () => toast({ message: t.notOpened, tone: 'error' });
+  const [share, onProgress] = useProgress();
   const reading = useMutation({
     async mutationFn({ name, content }: { name: string; content: Uint8Array }) {
-      await afterDrawing();
-      onReplace(await listFromFile(name, content));
+      onReplace(await listFromFile(name, content, onProgress));
     },
     onError,
     gcTime: 0,
@@ -62,6 +63,8 @@ export function ListInput({ source, lines, onType, onReplace }: ListInputProps) 
       });
     };
   }
+
+  if (reading.isPending) return <Progress label={t.opening} share={share} />;
 
   if (source.name)
     return (
@@ -92,12 +95,7 @@ export function ListInput({ source, lines, onType, onReplace }: ListInputProps) 
         autoCorrect={false}
         inputClassName="max-h-60 min-h-36"
       />
-      <Button
-        label={t.openFile}
-        icon="folder-open-outline"
-        busy={reading.isPending}
-        onPress={() => openFile().catch(onError)}
-      />
+      <Button label={t.openFile} icon="folder-open-outline" onPress={() => openFile().catch(onError)} />
     </View>
   );
 }

@@ -1,11 +1,22 @@
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import {
+  elementsOf,
+  isSheetPart,
+  moveRows,
+  SLICE_ROWS,
+  STRINGS_END,
+  STRINGS_PART,
+  STRINGS_START,
+  type OnProgress,
+} from './slices';
 import type { CellValue, Workbook, WorkbookLimits, WorkbookProblem } from './types';
 
-const isXml = ({ name }: { name: string }) => /\.xml(?:\.rels)?$/.test(name);
+const holdsValues = ({ name }: { name: string }) =>
+  isSheetPart(name) || /^xl\/(?:_rels\/)?(?!calcChain)[^/]+\.(?:xml|rels)$/.test(name);
 
-/** A cell that holds something, past column Z or row 99,999. */
-const FAR_CELL = / r="(?=[A-Z]{2}|[A-Z]\d{6})([A-Z]+)(\d+)"[^>/]*>(?!\s*<\/)/g;
+/** A cell that holds something, with its column and row. */
+const FILLED_CELL = / r="([A-Z]+)(\d+)"[^>/]*>(?!\s*<\/)/g;
 const FORMULA = /<(?:\w+:)?f[ >]/;
 
 /** The library reads a cell of this type, such as #N/A, as an empty one. */
@@ -19,50 +30,91 @@ function unzippedBytes(bytes: Uint8Array): number {
   let total = 0;
   unzipSync(bytes, {
     filter(part) {
-      if (isXml(part)) total += part.originalSize;
+      if (holdsValues(part)) total += part.originalSize;
       return false;
     },
   });
   return total;
 }
 
-/** The library fills a sheet out to its farthest cell, so the limits are checked before it runs. */
-function limitPassed(xml: string, { rows, columns }: WorkbookLimits): WorkbookProblem | undefined {
-  for (const [, letters, row] of xml.matchAll(FAR_CELL)) {
-    if (columnNumber(letters!) > columns) return { kind: 'too-many-columns' };
-    if (Number(row) > rows) return { kind: 'too-many-rows' };
+/** A sheet's filled rows, gathered by their slice. */
+async function sliceSheet(
+  xml: string,
+  limits: WorkbookLimits,
+  pause: () => unknown,
+): Promise<string[] | WorkbookProblem> {
+  const slices: string[] = [];
+  for (const [count, row] of elementsOf(xml, 'row').entries()) {
+    if (count % (10 * SLICE_ROWS) === 0) await pause();
+    const [, letters, number] = [...row.matchAll(FILLED_CELL)].at(-1) ?? [];
+    if (!letters) continue;
+    if (columnNumber(letters) > limits.columns) return { kind: 'too-many-columns' };
+    if (Number(number) > limits.rows) return { kind: 'too-many-rows' };
+    const slice = Math.floor((Number(number) - 1) / SLICE_ROWS);
+    slices[slice] = (slices[slice] ?? '') + row;
   }
-  return undefined;
+  return slices;
 }
 
-async function readParts(parts: Unzipped, limits: WorkbookLimits): Promise<Workbook | WorkbookProblem> {
+async function readParts(
+  parts: Unzipped,
+  limits: WorkbookLimits,
+  onProgress: OnProgress,
+): Promise<Workbook | WorkbookProblem> {
   if (!parts['xl/workbook.xml']) return { kind: 'not-xlsx' };
+  const names = Object.keys(parts);
+  const stringsPart = names.find((name) => /sharedStrings/i.test(name)) ?? STRINGS_PART;
+  const strings = elementsOf(strFromU8(parts[stringsPart] ?? new Uint8Array()), 'si');
+
   let hasFormulas = false;
-  for (const name of Object.keys(parts).filter((part) => part.startsWith('xl/worksheets/'))) {
+  const sliced = new Map<string, string[]>();
+  for (const name of names.filter(isSheetPart)) {
+    await onProgress(0);
     const xml = strFromU8(parts[name]!);
-    const problem = limitPassed(xml, limits);
-    if (problem) return problem;
     hasFormulas ||= FORMULA.test(xml);
-    if (xml.includes('t="e"')) parts[name] = strToU8(xml.replace(ERROR_TYPE, '$1str"'));
+    const slices = await sliceSheet(xml, limits, () => onProgress(0));
+    if (!Array.isArray(slices)) return slices;
+    sliced.set(name, slices);
   }
-  // The library inflates large parts in a worker, which phones lack. Parts that are only stored need none.
-  const stored = zipSync(parts, { level: 0 });
-  const sheets = await readXlsxFile(stored.buffer as ArrayBuffer, { trim: false });
-  return {
-    kind: 'workbook',
-    hasFormulas,
-    sheets: sheets.map(({ sheet, data }) => ({ name: sheet, rows: data as CellValue[][] })),
-  };
+
+  function readSlice(slice: number) {
+    const [small, used] = [{ ...parts }, [] as string[]];
+    for (const [name, slices] of sliced) {
+      const rows = moveRows(slices[slice] ?? '', -slice * SLICE_ROWS, (index) => {
+        if (index >= strings.length) throw new RangeError('A cell points past the last string.');
+        return used.push(strings[index]!) - 1;
+      });
+      small[name] = strToU8(
+        `<worksheet><sheetData>${rows.replace(ERROR_TYPE, '$1str"')}</sheetData></worksheet>`,
+      );
+    }
+    small[stringsPart] = strToU8(STRINGS_START + used.join('') + STRINGS_END);
+    // The library inflates large parts in a worker, which phones lack. Parts that are only stored need none.
+    return readXlsxFile(zipSync(small, { level: 0 }).buffer as ArrayBuffer, { trim: false });
+  }
+
+  const sheets: { name: string; rows: CellValue[][] }[] = [];
+  const count = Math.max(1, ...Array.from(sliced.values(), (slices) => slices.length));
+  for (let slice = 0; slice < count; slice++) {
+    await onProgress(slice / count);
+    (await readSlice(slice)).forEach(({ sheet, data }, index) => {
+      const { rows } = (sheets[index] ??= { name: sheet, rows: [] });
+      while (data.length > 0 && rows.length < slice * SLICE_ROWS) rows.push([]);
+      rows.push(...(data as CellValue[][]));
+    });
+  }
+  return { kind: 'workbook', hasFormulas, sheets };
 }
 
 /** The values of every sheet of an .xlsx file. */
 export async function readWorkbook(
   bytes: Uint8Array,
   limits: WorkbookLimits,
+  onProgress: OnProgress = () => {},
 ): Promise<Workbook | WorkbookProblem> {
   try {
     if (unzippedBytes(bytes) > limits.unzippedBytes) return { kind: 'too-large-unzipped' };
-    return await readParts(unzipSync(bytes, { filter: isXml }), limits);
+    return await readParts(unzipSync(bytes, { filter: holdsValues }), limits, onProgress);
   } catch {
     return { kind: 'damaged-workbook' };
   }

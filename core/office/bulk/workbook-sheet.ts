@@ -3,7 +3,7 @@ import { cellText } from '../../files/workbook/cell-text';
 import type { CellValue, Worksheet } from '../../files/workbook/types';
 import { widen, type BulkResult } from './convert';
 import type { BulkChoices } from './reading';
-import { MAX_ROWS, surveySheet, type Sheet, type SheetProblem } from './sheet';
+import { MAX_COLUMNS, MAX_ROWS, surveySheet, type Sheet, type SheetProblem } from './sheet';
 
 export function openWorksheet({ rows }: Worksheet): Sheet | SheetProblem {
   function* asText(): Generator<CsvRow> {
@@ -14,9 +14,10 @@ export function openWorksheet({ rows }: Worksheet): Sheet | SheetProblem {
     }
   }
   const sheet = surveySheet(asText, rows.length);
-  return sheet.kind === 'sheet' && rows.length > MAX_ROWS + sheet.headerLine
-    ? { kind: 'too-many-rows' }
-    : sheet;
+  if (sheet.kind !== 'sheet') return sheet;
+  if (rows.length > MAX_ROWS + sheet.headerLine) return { kind: 'too-many-rows' };
+  // In a CSV, a row wider than the others may have a stray separator. Here it is only wider.
+  return { ...sheet, width: MAX_COLUMNS };
 }
 
 /** A CSV has no types. Short plain numbers become numbers; "007" and phone numbers stay text. */

@@ -1,4 +1,5 @@
 import { CSV_MIME_TYPE } from '@/core/files/csv/write';
+import type { OnProgress } from '@/core/files/workbook/slices';
 import type { BulkResult } from '@/core/office/bulk/convert';
 import type { BulkChoices } from '@/core/office/bulk/reading';
 import type { Sheet } from '@/core/office/bulk/sheet';
@@ -21,10 +22,13 @@ export async function asCsv({ choices, result }: ConvertedList): Promise<FileToS
 }
 
 /** A workbook keeps its other sheets. */
-export function asWorkbook({ sheet, choices, result, workbook }: ConvertedList): Promise<FileToSave> {
+export function asWorkbook(
+  { sheet, choices, result, workbook }: ConvertedList,
+  onProgress: OnProgress,
+): Promise<FileToSave> {
   const name = nameOf(choices);
   const original = workbook?.sheets[workbook.chosen];
   const rows = convertedRows(sheet, choices, result, original);
   const sheets = workbook?.sheets.map((each) => (each === original ? { ...each, rows } : each));
-  return workbookFile(name, sheets ?? [{ name, rows }]);
+  return workbookFile(name, sheets ?? [{ name, rows }], onProgress);
 }

@@ -1,3 +1,4 @@
+import type { OnProgress } from '@/core/files/workbook/slices';
 import type { Workbook } from '@/core/files/workbook/types';
 import {
   MAX_COLUMNS,
@@ -31,13 +32,17 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const OLD_OFFICE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
 /** Goes by a file's content, since chat apps rename files. A workbook opens at its first sheet with dates. */
-export async function listFromFile(name: string, bytes: Uint8Array): Promise<ListSource> {
+export async function listFromFile(
+  name: string,
+  bytes: Uint8Array,
+  onProgress?: OnProgress,
+): Promise<ListSource> {
   const beginsWith = (signature: number[]) => signature.every((byte, at) => bytes[at] === byte);
   if (beginsWith(OLD_OFFICE_SIGNATURE)) return { name, text: '', refusal: { kind: 'old-workbook' } };
   if (!beginsWith(ZIP_SIGNATURE)) return { name, text: new TextDecoder().decode(bytes) };
 
   const { readWorkbook } = await import('@/core/files/workbook/library');
-  const workbook = await readWorkbook(bytes, LIMITS);
+  const workbook = await readWorkbook(bytes, LIMITS, onProgress);
   if (workbook.kind !== 'workbook') return { name, text: '', refusal: workbook };
   const dated = workbook.sheets.findIndex((worksheet) => {
     const sheet = openWorksheet(worksheet);
