@@ -39,7 +39,7 @@ export const forexStrings = defineStrings({
     },
   },
   ne: {
-    unavailable: 'अफलाइन भएकाले विनिमय दर उपलब्ध छैन।',
+    unavailable: 'अफलाइन हेर्न मिल्ने विनिमय दर छैन।',
     refresh: 'दर अद्यावधिक गर्नुहोस्',
     currency: 'मुद्रा',
     rupees: 'ने.रु.',
