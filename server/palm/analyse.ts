@@ -23,7 +23,7 @@ export async function analyse(models: HandModels, picture: Picture, chosen: Hand
   if (palmLength(palm.landmarks) < LEAST_PALM) return { handFound: false, reason: 'too-far' };
 
   const { hand } = palm;
-  const landmarks = await steadyLandmarks(models.landmarks, picture, palm.landmarks);
+  const landmarks = await steadyLandmarks(models, picture, palm.landmarks);
   const toShares = ({ x, y }: Point) => ({ x: share(x, picture.width), y: share(y, picture.height) });
   const chart = chartFrame(landmarks);
   const traced = traceLines(picture, chart);

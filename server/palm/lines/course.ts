@@ -5,8 +5,6 @@ import type { TracedLine } from './trace';
 
 /** Where a line passes one station of its corridor, by all the paths that are nearly as good as the best. */
 export interface Waypoint extends Point {
-  /** The share of them that end here. */
-  ends: number;
   /** From 1, where the best path passes, towards 0, where only poor ones do. */
   presence: number;
 }
@@ -41,13 +39,9 @@ function bestThrough({ lanes, firstEnd }: Corridor, { scores, gains }: Path): Fl
  */
 export function courseOf({ name, path }: TracedLine): Waypoint[] {
   const corridor = CORRIDORS[name];
-  const { stations, lanes, firstEnd } = corridor;
+  const { stations, lanes } = corridor;
   const through = bestThrough(corridor, path);
   const weigh = (score: number) => Math.exp((score - path.score) / SOFTNESS);
-  const steps = lanes * SWERVES;
-  const endings = stations.map((_, at) =>
-    at < firstEnd ? 0 : weigh(Math.max(...path.scores.subarray(at * steps, (at + 1) * steps))),
-  );
 
   return stations.flatMap((station, at) => {
     const weights = Array.from(through.subarray(at * lanes, (at + 1) * lanes), weigh);
@@ -56,7 +50,6 @@ export function courseOf({ name, path }: TracedLine): Waypoint[] {
     const middle = sum(weights.map((weight, lane) => weight * lane)) / total;
     return {
       ...pointAt(station, middle),
-      ends: endings[at]! / sum(endings),
       presence: Math.max(...weights),
     };
   });

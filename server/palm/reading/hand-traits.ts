@@ -23,7 +23,7 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
       },
     },
     high: {
-      hands: 6,
+      hands: 5,
       en: {
         seen: 'The fingers are long for the palm',
         meaning: 'attention to detail',
@@ -41,7 +41,7 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
     typical: 98.4,
     margin: 2.7,
     low: {
-      hands: 6,
+      hands: 5,
       en: {
         seen: 'The ring finger, Surya’s, is longer than the index',
         meaning: 'creativity',
@@ -54,7 +54,7 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
       },
     },
     high: {
-      hands: 5,
+      hands: 6,
       en: {
         seen: 'The index finger, Guru’s, is longer than the ring finger',
         meaning: 'leadership',
@@ -85,7 +85,7 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
       },
     },
     high: {
-      hands: 5,
+      hands: 6,
       en: {
         seen: 'The little finger, Budha’s, is long',
         meaning: 'eloquence',

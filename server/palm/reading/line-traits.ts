@@ -16,7 +16,7 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
       ne: { seen: 'रेखा औंलाहरूमुनि लगभग तेर्सो गएको छ', meaning: 'संयम', you: 'माया बोलीले भन्दा व्यवहारले देखाउनुहुन्छ' },
     },
     high: {
-      hands: 8,
+      hands: 7,
       en: {
         seen: 'It climbs steeply towards the fingers',
         meaning: 'an expressive nature',
@@ -34,7 +34,7 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
     typical: 34.1,
     margin: 2.7,
     low: {
-      hands: 6,
+      hands: 9,
       en: {
         seen: 'It runs across the palm',
         meaning: 'a practical mind',
@@ -47,32 +47,13 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
       },
     },
     high: {
-      hands: 9,
+      hands: 8,
       en: {
         seen: 'It slopes towards the wrist',
         meaning: 'imagination',
         you: 'You can picture things long before they exist',
       },
       ne: { seen: 'रेखा नाडीतिर ढल्केको छ', meaning: 'कल्पनाशीलता', you: 'तपाईंको मनमा नयाँ-नयाँ कल्पना फुरिरहन्छन्' },
-    },
-  },
-  // A line that seems short may only have faded in the photo, so shortness is never claimed.
-  headReach: {
-    part: 'head',
-    typical: 120.6,
-    margin: 9.7,
-    high: {
-      hands: 7,
-      en: {
-        seen: 'It is long, and reaches well past the middle of the palm',
-        meaning: 'thorough thinking',
-        you: 'You like to think a question through to its end',
-      },
-      ne: {
-        seen: 'यो लामो छ र हत्केलाको बीचभन्दा निकै पर पुगेको छ',
-        meaning: 'गहिरो सोचविचार',
-        you: 'कुराको जरैसम्म पुगेर सोच्ने तपाईंको बानी छ',
-      },
     },
   },
   lifeArc: {

@@ -43,12 +43,9 @@ function slope(course: readonly Waypoint[], from: number, to: number): number {
   return (Math.atan2(b.y - a.y, b.x - a.x) * 180) / Math.PI;
 }
 
-/** Where the head line leaves the edge of the palm, on the chart. */
-const HEAD_START = { x: 50, y: 70 };
-
 /**
- * In chart pixels and degrees. A faint line may be only partly traced, and is not measured. Nor is the life
- * line's length, which people take for their lifespan.
+ * In chart pixels and degrees. A faint line may be only partly traced, and is not measured. Nor is any
+ * line's length: where a crease fades out depends on the JPEG, and people take the life line's for their lifespan.
  */
 export function measureLines(lines: readonly TracedLine[]) {
   const clear = (name: LineName) => lines.find((line) => line.name === name && line.clarity === 'clear');
@@ -58,12 +55,6 @@ export function measureLines(lines: readonly TracedLine[]) {
   return {
     heartRise: heart && slope(heart, 115, 150),
     headSlope: head && slope(head, 90, 130),
-    headReach:
-      head &&
-      distance(
-        HEAD_START,
-        weightedPoint(head, ({ ends }) => ends),
-      ),
     lifeArc: life && crossing(life, 'y', 140, 15).x,
     fateScore: clear('fate')?.score,
   };
