@@ -85,8 +85,6 @@ test.describe('on a touch screen', () => {
 });
 
 test('the picker reaches a year that the pack lacks', async ({ page, open }) => {
-  // A press that begins just as the sheet starts to rise would end beside its button.
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await open('/calendar?month=2130-12');
   await button(page, /Choose a month/).click();
   await button(page, 'Next year').click();
