@@ -51,6 +51,7 @@ test('a reminder survives a reload, rings as a real notification, and its tap op
   await button(page, 'Done').click();
   await button(page, 'Save').dblclick();
   await expect(button(page, /<b>Puja/)).toHaveCount(1);
+  await expect(page).toHaveURL('/reminders');
 
   await page.reload();
   await expect(button(page, /<b>Puja/)).toContainText('11:30 am');
