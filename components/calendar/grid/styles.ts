@@ -29,7 +29,7 @@ const disc = (size: number, backgroundColor: string) => ({
 
 /** What is inside a cell. Today's has one colour for everything. */
 function inkStyles({ colours, dark, scale, language, roomy, room }: Look, only?: string) {
-  const { type } = growing(scale, room);
+  const { type, points } = growing(scale, room);
   const words = roomy ? { size: 12, line: 18 } : { size: 11, line: 16 };
   // A word may be a hair wider than a narrow cell, and must not break.
   const place: TextStyle = roomy ? {} : { textAlign: 'center', marginHorizontal: -6 };
@@ -53,6 +53,13 @@ function inkStyles({ colours, dark, scale, language, roomy, room }: Look, only?:
     crowdedNumeral: { ...large.type({ size: 18, line: 24 }, 'bold'), marginTop: -2, marginBottom: -2.5 },
     crowdedTithi: { ...soft, ...place, marginBottom: -3.5 },
     own: { ...bookmark(only ?? colours.brand), marginVertical: 1.5 },
+    ownAlone: {
+      ...bookmark(only ?? colours.brand),
+      position: 'absolute',
+      top: 4.5,
+      right: '50%',
+      marginRight: points(9),
+    },
     muhurat: { ...disc(7, only ?? colours.green), marginVertical: 3 },
     fullMoon: {
       ...disc(12, colours.gold),
