@@ -53,13 +53,13 @@ function headedIn(row: CsvRow, sample: readonly CsvRow[]): SplitDate[] {
 /** Without headings only year, month, day is safe to assume, and only where nothing else is a date. */
 function unheaded(sample: readonly CsvRow[]): SplitDate[] {
   const columns = cellsByColumn(sample);
-  if (columns.some((cells) => mostly(cells, isDate))) return [];
   const kinds = [isYear, isUpTo(12), isUpTo(32)];
-  return columns.flatMap((cells, first) =>
+  const found = columns.flatMap((cells, first) =>
     cells.every(isYear) && kinds.every((fits, part) => mostly(columns[first + part], fits))
       ? { parts: threeFrom(first), column: first + 2 }
       : [],
   );
+  return found.length > 0 && columns.some((cells) => mostly(cells, isDate)) ? [] : found;
 }
 
 /** A header lies within this many filled rows of the top. */

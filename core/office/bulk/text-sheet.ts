@@ -33,6 +33,7 @@ export function openSheet(source: string): Sheet | SheetProblem {
   const guessed = splitBy();
   if (guessed.kind !== 'sheet') return guessed;
   if (rows > MAX_ROWS + guessed.headerLine) return { kind: 'too-many-rows' };
+  if (guessed.width > 1 && guessed.dates > 0.9 * SAMPLE_ROWS) return guessed;
   // A date can hold what looks like a separator: "Baisakh 18, 2078" in a plain list, or "२०७८|१|१८".
   let best = guessed;
   for (const delimiter of text.includes('|') ? ([',', ';', '\t'] as const) : (['\t'] as const)) {
