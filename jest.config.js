@@ -16,7 +16,8 @@ const uncompiled = [
 ];
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, a file's first test waits for Babel to compile the whole app.
+  testTimeout: 360_000,
   projects: [
     {
       displayName: 'node',
