@@ -20,6 +20,9 @@ function readVersion(sources: string): number {
   return row.version;
 }
 
+/** A line for each year lets a diff show which years an edit touched. */
+export const packText = (pack: Pack) => `${JSON.stringify(pack).replaceAll('{"year":', '\n$&')}\n`;
+
 /** The text of the pack that a folder of source tables gives: the same bytes each time. */
 export function buildPack(sources: string): string {
   const version = readVersion(sources);
@@ -38,8 +41,7 @@ export function buildPack(sources: string): string {
     eclipses: buildEclipses(context),
     planets: buildPlanets(context),
   };
-  // A line for each year lets a diff show which years an edit touched.
-  const text = `${JSON.stringify(pack).replaceAll('{"year":', '\n$&')}\n`;
+  const text = packText(pack);
   validatePack(JSON.parse(text));
   return text;
 }

@@ -2,12 +2,13 @@ import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { addDays, type DayNumber } from '@/core/dates/types';
 import type { OwnEvents } from '@/core/reminders/own-events';
 import { modelsOf, type MonthModel, type MonthModels } from '@/lib/calendar/month-model';
-import { canReach, holds, monthAfter, type Month } from '@/lib/calendar/months';
+import { canReach, holds, monthAfter, rangeOf, type Month } from '@/lib/calendar/months';
 import type { MonthState } from '@/lib/calendar/use-chosen-month';
 import { useShownMonth, type MonthActions } from '@/lib/calendar/use-shown-month';
 import { useDayContext } from '@/lib/day/use-day';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { useFormat } from '@/lib/i18n/use-i18n';
+import { useIsAwaited } from '@/lib/packs/bundled';
 import { useOwnEvents } from '@/lib/reminders/use-own-events';
 import { useEclipseMarks } from '@/lib/patro/use-eclipse-marks';
 import { runInSlices } from '@/lib/runtime/run-in-slices';
@@ -16,7 +17,7 @@ import { useGridStyles, type GridStyles } from './grid/styles';
 
 interface Shown {
   readonly month: Month;
-  /** Missing for a month that the pack lacks. */
+  /** Missing for a month that the pack lacks, or that a browser is still fetching. */
   readonly model?: MonthModel;
   readonly models: MonthModels;
   readonly eclipses: ReadonlyMap<DayNumber, string>;
@@ -66,10 +67,10 @@ export function ShownMonth({ state, width, children }: ShownMonthProps) {
   const styles = useGridStyles(width, f.language);
   const { roomy } = styles;
   const models = useMemo(() => modelsOf({ context, f, own, today, roomy }), [context, f, own, roomy, today]);
-  const model = models(month);
-  usePreparedNeighbours(own, model);
-  const eclipses = useEclipseMarks(model ?? { firstDay: startDay, lastDay: startDay });
   const { calendar } = context.almanac;
+  const model = useIsAwaited(rangeOf(calendar, month)) ? undefined : models(month);
+  usePreparedNeighbours(own, model);
+  const eclipses = useEclipseMarks(model);
 
   const shown = useMemo(
     () => ({

@@ -1,8 +1,11 @@
+import { AwaitedYears } from '@/components/packs/AwaitedYears';
 import { EmptyState } from '@/components/ui/States';
 import { SwipePages } from '@/components/ui/swipe/SwipePages';
 import type { DayNumber } from '@/core/dates/types';
-import { monthAfter } from '@/lib/calendar/months';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { monthAfter, rangeOf } from '@/lib/calendar/months';
 import { commonStrings } from '@/lib/i18n/common-strings';
+import { isAwaited } from '@/lib/packs/bundled';
 import { MonthGrid } from './grid/MonthGrid';
 import { useMonthActions, useShown } from './ShownMonth';
 
@@ -15,10 +18,13 @@ export interface SlidingMonthsProps {
 /** The shown month's grid, with its neighbours a swipe away. */
 export function SlidingMonths({ selected, withBadge, onPress }: SlidingMonthsProps) {
   const { month, models, eclipses, hasPrevious, hasNext, styles, f } = useShown();
+  const { calendar } = useAlmanac();
   return (
     <SwipePages name="month" hasPrevious={hasPrevious} hasNext={hasNext} onStep={useMonthActions().step}>
       {(offset) => {
-        const model = models(monthAfter(month, offset));
+        const page = monthAfter(month, offset);
+        if (isAwaited(rangeOf(calendar, page))) return <AwaitedYears />;
+        const model = models(page);
         return model ? (
           <MonthGrid
             model={model}

@@ -1,4 +1,5 @@
 import { MonthPanel } from '@/components/calendar/MonthPanel';
+import { AwaitedYears } from '@/components/packs/AwaitedYears';
 import { PlaceButton } from '@/components/places/PlaceButton';
 import { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
 import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
@@ -10,6 +11,7 @@ import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { homeStrings } from '@/lib/home/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useIsAwaited } from '@/lib/packs/bundled';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
 import { useToday } from '@/lib/time/use-time';
@@ -32,6 +34,7 @@ export function HomeScreen() {
   const f = useFormat();
   const today = useToday();
   const hasToday = useAlmanac().calendar.hasDay(today);
+  const isAwaited = useIsAwaited({ firstDay: today, lastDay: today });
   const withMonth = useLayout().isWide && hasToday;
   const horoscope = (
     <Later>
@@ -42,7 +45,9 @@ export function HomeScreen() {
     <Screen kind="tab" width="full" title={withMonth ? null : <HomeHeader />}>
       <View className="gap-3 md:flex-row md:items-start md:gap-5 lg:pt-4">
         <View className={classes('gap-3', withMonth ? 'w-[376px]' : 'md:flex-1')}>
-          {hasToday ? (
+          {hasToday && isAwaited ? (
+            <AwaitedYears />
+          ) : hasToday ? (
             <Today today={today} />
           ) : (
             <EmptyState icon="time-outline" message={`${yearUnavailable} ${t.wrongClock(f.ad(today))}`} />

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { AwaitedYears } from '@/components/packs/AwaitedYears';
 import { openTab } from '@/components/shell/TabBar';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Rows';
@@ -19,7 +20,7 @@ export function NextRemindersCard() {
   const shifted = useShifts().length > 0;
   const next = useAgenda().next.slice(0, 3);
   const question = useOpenQuestion(next);
-  if (status === 'loading') return null;
+  if (status === 'loading') return <AwaitedYears message="remindersNotLoaded" meanwhile={null} />;
 
   const warning =
     (status === 'failed' && t.notLoaded) ||

@@ -4,17 +4,24 @@ import { EmptyState, Skeleton } from '@/components/ui/States';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { faultStrings } from '@/lib/i18n/fault-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
+import { loadWholePack } from '@/lib/packs/bundled';
 import type * as screens from './later-screens';
 import { Screen } from './Screen';
 
 /** Outlives the runtime, so that Settings stays in view through "Delete all local data". */
 let loaded: typeof screens | undefined;
 
+/** They may read any year, so they come with the whole pack. */
+async function loadScreens() {
+  [loaded] = await Promise.all([import('./later-screens'), loadWholePack()]);
+  return loaded;
+}
+
 /** Like any query, this one is tried again when the connection returns. */
 const useLaterScreens = () =>
   useQuery({
     queryKey: ['later-screens'],
-    queryFn: async () => (loaded = await import('./later-screens')),
+    queryFn: loadScreens,
     initialData: loaded,
     // Looking through the module would run the code of every screen.
     structuralSharing: false,

@@ -1,5 +1,6 @@
 import { requestPinWidget, requestWidgetUpdate } from 'react-native-android-widget';
 import { dayContextOf } from '@/lib/day/context';
+import { loadWholePack } from '@/lib/packs/bundled';
 import type { Services } from '@/lib/services/services';
 import type { WidgetSource } from '@/lib/services/widgets';
 import { startRuntime } from '@/lib/startup/start-runtime';
@@ -44,7 +45,7 @@ export const add = (widget: HomeWidget) => requestPinWidget({ widgetName: NATIVE
 
 async function storedSource(services: Services) {
   const runtime = await startRuntime(services, () => undefined);
-  await dayContextOf(runtime).loaded;
+  await Promise.all([dayContextOf(runtime).loaded, loadWholePack()]);
   return widgetSource(runtime);
 }
 

@@ -1,8 +1,8 @@
-import bundledPack from '@/assets/pack.json';
 import { keyIdOf } from '@/core/api/pack-manifest';
 import { openPack } from '@/core/almanac/pack/open';
 import type { Almanac } from '@/core/almanac/pack/types';
 import type { Services } from '@/lib/services/services';
+import { bundledPack } from './bundled';
 import { fromStoredPack, STORED_PACK } from './stored-pack';
 
 /** Its signature and schema were checked when it came. The digest shows that it is still the same bytes. */

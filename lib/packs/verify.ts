@@ -1,6 +1,5 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { asciiToBytes, hexToBytes } from '@noble/curves/utils.js';
-import bundledPack from '@/assets/pack.json';
 import { isPublicKey, keyIdOf, manifestText } from '@/core/api/pack-manifest';
 import type { SignedPack } from '@/core/api/packs';
 import { FIRST_RELEASE, PackError, type PackProblem } from '@/core/almanac/pack/format';
@@ -9,6 +8,7 @@ import { checkPack } from '@/core/almanac/pack/schema';
 import type { Almanac } from '@/core/almanac/pack/types';
 import { runInSlices } from '../runtime/run-in-slices';
 import type { PackTrust } from '../services/pack-trust';
+import { bundledPack } from './bundled';
 
 export type PackRefusal = PackProblem | 'unknown-key' | 'bad-signature' | 'not-newer' | 'lost-years';
 

@@ -1,6 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { loadWholePack } from '@/lib/packs/bundled';
 
-export const loadPatro = async () => ({ ...(await import('./patro')) });
+/** The planets' columns are in the rest of the pack. */
+export async function loadPatro() {
+  const [patro] = await Promise.all([import('./patro'), loadWholePack()]);
+  return { ...patro };
+}
 
 export type Patro = Awaited<ReturnType<typeof loadPatro>>;
 

@@ -1,16 +1,18 @@
 import { shallow } from 'zustand/shallow';
 
 import { DAY_MS } from '@/core/dates/types';
+import type { Present } from '@/core/reminders/agenda';
 import { chooseNotifications, YEAR_MS } from '@/core/reminders/plan';
-import { notificationIdOf } from '@/core/reminders/reminder';
+import { notificationIdOf, type Reminder } from '@/core/reminders/reminder';
 import { reviewDates } from '@/core/reminders/shifts';
 import { dayContextOf } from '@/lib/day/context';
 import { formatterOf } from '@/lib/i18n/use-i18n';
+import { isPackWhole } from '@/lib/packs/bundled';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { TEST_NOTICE_ID, type Notice, type Notifications } from '@/lib/services/notifications';
 
 import { morningNotice, ringNotice } from './notices';
-import { expectedDatesOf, morningOf } from './records';
+import { expectedDatesOf, morningOf, storedRemindersOf } from './records';
 import { remindersOf } from './store';
 import { reminderStrings } from './strings';
 
@@ -41,11 +43,23 @@ async function reviewExpectedDates(runtime: Runtime) {
   const { load, store, update } = expectedDatesOf(runtime);
   const context = dayContextOf(runtime);
   await context.loaded;
-  if (!(await load())) return;
-  const { reminders } = remindersOf(runtime).store.getState();
+  if (!isPackWhole() || !(await load())) return;
+  const reminders = storedRemindersOf(runtime).store.getState().items;
   const { today } = runtime.present.getState();
   const reviewed = reviewDates(store.getState(), reminders, context.store.getState(), today);
   if (reviewed && reviewed !== store.getState()) await update(reviewed);
+}
+
+/** While a browser fetches the rest of the pack, a reminder that needs it must not silence the others. */
+function datable(reminders: readonly Reminder[], present: Present) {
+  if (isPackWhole()) return reminders;
+  return reminders.filter((reminder) => {
+    try {
+      return chooseNotifications([reminder], undefined, Infinity, present);
+    } catch {
+      return false;
+    }
+  });
 }
 
 /**
@@ -55,7 +69,7 @@ async function reviewExpectedDates(runtime: Runtime) {
 export async function reconcile(runtime: Runtime): Promise<void> {
   const { notifications, clock } = runtime.services;
   const { store } = remindersOf(runtime);
-  const { status, reminders, unreadableIds } = store.getState();
+  const { status, items: reminders, unreadableIds } = storedRemindersOf(runtime).store.getState();
   // Storage that cannot be read is not an empty list.
   if (status !== 'ready') return;
 
@@ -85,7 +99,7 @@ export async function reconcile(runtime: Runtime): Promise<void> {
   const present = { ...dayContext.store.getState(), now, zone };
   const granted = permission === 'granted';
   const { rings, mornings } = granted
-    ? chooseNotifications(reminders, enabled ? time : undefined, room, present)
+    ? chooseNotifications(datable(reminders, present), enabled ? time : undefined, room, present)
     : { rings: [], mornings: [] };
   const f = formatterOf(runtime);
   const done = await makePending(notifications, managed, [

@@ -1,16 +1,18 @@
 import { shallow } from 'zustand/shallow';
 
 import { dayContextOf } from '@/lib/day/context';
+import { isPackWhole, packRest } from '@/lib/packs/bundled';
 import { perRuntime } from '@/lib/runtime/runtime';
 
 import { nameChannels, reconcile } from './reconcile';
-import { morningOf } from './records';
+import { morningOf, storedRemindersOf } from './records';
 import { remindersOf } from './store';
 
 /** Decides when the reconciler runs: one run at a time, and once more if anything changed meanwhile. */
 export const schedulerOf = perRuntime((runtime) => {
   const { services, settings, present } = runtime;
   const { store, load } = remindersOf(runtime);
+  const stored = storedRemindersOf(runtime).store;
   const morning = morningOf(runtime).store;
   const dayContext = dayContextOf(runtime).store;
   const reportFailure = () => store.setState({ unscheduled: true });
@@ -32,7 +34,8 @@ export const schedulerOf = perRuntime((runtime) => {
   const refresh = () => load().then(run);
 
   const inputs = () => [
-    store.getState().reminders,
+    stored.getState().items,
+    isPackWhole(),
     morning.getState(),
     dayContext.getState(),
     settings.store.getState().language,
@@ -59,7 +62,7 @@ export const schedulerOf = perRuntime((runtime) => {
         void run();
       }
       const stops = [
-        ...[store, morning, dayContext, settings.store, present].map((source) =>
+        ...[stored, packRest, morning, dayContext, settings.store, present].map((source) =>
           source.subscribe(runIfChanged),
         ),
         services.clock.onResume(refresh),

@@ -1,4 +1,5 @@
 import { dayContextOf } from '@/lib/day/context';
+import { loadWholePack } from '@/lib/packs/bundled';
 import { follow } from '@/lib/runtime/follow';
 import type { Runtime } from '@/lib/runtime/runtime';
 import { widgetSource } from './source';
@@ -17,6 +18,6 @@ export function keepWidgetsFresh(runtime: Runtime) {
       present.getState().zone,
       present.getState().today,
     ],
-    () => context.loaded.then(() => widgets.show(widgetSource(runtime))),
+    () => Promise.all([context.loaded, loadWholePack()]).then(() => widgets.show(widgetSource(runtime))),
   );
 }

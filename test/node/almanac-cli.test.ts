@@ -2,7 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { BUNDLED_PACK, SOURCES } from '@/almanac/bundled';
+import { BUNDLED_PACK, BUNDLED_PIECES, SOURCES } from '@/almanac/bundled';
+import { splitPack } from '@/almanac/pieces';
 
 const folder = mkdtempSync(join(tmpdir(), 'almanac-cli-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -17,6 +18,8 @@ test('the bundled pack is what the sources give; if not, run `npm run almanac --
   const out = join(folder, 'fresh.json');
   expect(almanac(['build', '--out', out], 'Pacific/Kiritimati')).toMatchObject({ status: 0, stderr: '' });
   expect(readFileSync(out).equals(readFileSync(BUNDLED_PACK))).toBe(true);
+  for (const [piece, text] of Object.entries(splitPack(readFileSync(out, 'utf8'))))
+    expect(readFileSync(BUNDLED_PIECES[piece], 'utf8') === text).toBe(true);
   expect(statSync(out).size).toBeLessThan(1_500_000);
 });
 

@@ -1,8 +1,18 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { openPackFile } from '@/almanac/bundled';
+import { BUNDLED_PIECES, openPackFile } from '@/almanac/bundled';
+import { openPack } from '@/core/almanac/pack/open';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { NEPAL_ZONE } from '@/core/dates/zone';
+import { comingUp, seasonUnderWay } from '@/core/day/coming-up';
+import { dayAt } from '@/core/day/day';
+import { eclipsesNear } from '@/core/day/eclipses-near';
+import { muhuratsOf } from '@/core/day/muhurats';
+import { paranasOf } from '@/core/day/parana';
+import { chaptersOn } from '@/core/karmakanda/swasthani-month';
+import { mainCityOf } from '@/core/places/main-city';
 import { ownEventsOf } from '@/core/reminders/own-events';
+import { listedDays } from '@/lib/calendar/month-list';
 import { modelsOf } from '@/lib/calendar/month-model';
 import { seasonsOf } from '@/lib/calendar/month-seasons';
 import { inOtherEra, linkedMonth, monthAfter, monthHolding, monthLink } from '@/lib/calendar/months';
@@ -91,3 +101,25 @@ test('the pack’s first AD year begins in the middle of April', () => {
   expect(months).toHaveLength(9);
   expect(months[0].days[0].numeral).toBe('13');
 });
+
+test.each([undefined, 'America/Los_Angeles', 'Australia/Sydney'])(
+  'the head of the pack holds all that Home and Calendar read for its near days, in %s',
+  (zone) => {
+    const head = JSON.parse(readFileSync(BUNDLED_PIECES.head, 'utf8'));
+    const early = { almanac: openPack(head), city: zone && mainCityOf(zone, 0) };
+    const earlyModels = modelsOf({ ...inputs, context: early, roomy: true });
+    for (let number = head.nearDays.firstDay; number <= head.nearDays.lastDay; number++) {
+      const day = dayAt(early, number);
+      expect(() => {
+        const model = earlyModels(monthHolding(calendar, 'BS', number));
+        return [
+          day.date.day === 1 && [seasonsOf(model), listedDays(model, new Map()), eclipsesNear(early, model)],
+          seasonUnderWay(day, comingUp(day)),
+          muhuratsOf(day),
+          paranasOf(day),
+          chaptersOn(early.almanac, number),
+        ];
+      }).not.toThrow();
+    }
+  },
+);

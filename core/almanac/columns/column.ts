@@ -6,6 +6,15 @@ const MORE = 32;
 const DIGIT_VALUES = new Int8Array(128).fill(-1);
 for (let value = 0; value < DIGITS.length; value++) DIGIT_VALUES[DIGITS.charCodeAt(value)] = value;
 
+/** Stands for a column of the app's own pack until it is loaded; see `pack/pieces.ts`. */
+export const AWAITED = '?';
+
+/** Every reader of a column goes through this, so that an awaited one never passes for an empty one. */
+export function loaded(column: string): string {
+  if (column === AWAITED) throw new RangeError('This year of the calendar has not been downloaded yet.');
+  return column;
+}
+
 /** Whole numbers as Base64 VLQ, the code of source maps: one character up to ±15, two up to ±511. */
 export function encodeIntegers(values: readonly number[]): string {
   let text = '';
@@ -18,7 +27,8 @@ export function encodeIntegers(values: readonly number[]): string {
   return text;
 }
 
-export function decodeIntegers(text: string): number[] {
+export function decodeIntegers(column: string): number[] {
+  const text = loaded(column);
   const values: number[] = [];
   let sum = 0;
   let weight = 1;
@@ -71,7 +81,7 @@ export function encodeSpans(
 }
 
 export function decodeSpans(text: string, origin: Instant): { labels: string[]; bounds: Moments } {
-  const colon = text.indexOf(':');
+  const colon = loaded(text).indexOf(':');
   if (colon < 1) throw new RangeError('A column of spans has no labels.');
   return { labels: text.slice(0, colon).split(','), bounds: decodeMoments(text.slice(colon + 1), origin) };
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { asInstant, DAY_MS, type Instant, type Interval } from '../../dates/types';
 import { cached } from './cached';
-import { decodeIntegers, encodeIntegers } from './column';
+import { AWAITED, decodeIntegers, encodeIntegers } from './column';
 
 /** Four years. Blocks count from 1970, so that a pack which moves a new year moves no event. */
 const BLOCK_MS = 1461 * DAY_MS;
@@ -59,18 +59,20 @@ function decodeBlock({ unit, values }: EventColumn, text: string, block: number)
   return rows;
 }
 
+const textsOf = ({ blocks }: EventColumn) => blocks.split(' ');
+
 export const allEvents = (column: EventColumn) =>
-  column.blocks.split(' ').flatMap((text, index) => decodeBlock(column, text, column.firstBlock + index));
+  textsOf(column).flatMap((text, index) => decodeBlock(column, text, column.firstBlock + index));
 
 /** Gives the events of any interval, in order. A block is decoded when it is first asked for. */
 export function openEvents(column: EventColumn): (interval: Interval) => EventRow[] {
-  let texts: string[] | undefined;
+  let count: number | undefined;
   let rowsOf: ((block: number) => EventRow[]) | undefined;
   return ({ start, end }) => {
     const { firstBlock } = column;
-    texts ??= column.blocks.split(' ');
-    rowsOf ??= cached((block: number) => decodeBlock(column, texts![block - firstBlock]!, block));
-    const last = Math.min(blockOf(end), firstBlock + texts.length - 1);
+    count ??= textsOf(column).length;
+    rowsOf ??= cached((block: number) => decodeBlock(column, textsOf(column)[block - firstBlock]!, block));
+    const last = Math.min(blockOf(end), firstBlock + count - 1);
     const found: EventRow[] = [];
     for (let block = Math.max(blockOf(start - 1), firstBlock); block <= last; block++)
       found.push(...rowsOf(block).filter(({ at }) => at >= start && at < end));
@@ -78,13 +80,28 @@ export function openEvents(column: EventColumn): (interval: Interval) => EventRo
   };
 }
 
+/** The column's `blocks`, with each one awaited unless it touches `kept`. */
+export function awaitedBlocks(column: EventColumn, kept?: Interval): string {
+  const isKept = (block: number) => kept && block >= blockOf(kept.start) && block <= blockOf(kept.end);
+  return textsOf(column)
+    .map((text, index) => (isKept(column.firstBlock + index) ? text : AWAITED))
+    .join(' ');
+}
+
 /** A pack's own blocks, between the bundled ones that lie before and after them. */
 export function fillEvents(own: EventColumn, bundled: EventColumn): EventColumn {
-  const mine = own.blocks.split(' ');
-  const blocks = bundled.blocks.split(' ');
   const offset = own.firstBlock - bundled.firstBlock;
-  if (own.unit !== bundled.unit || own.values !== bundled.values || offset < 0 || offset > blocks.length)
-    return own;
-  blocks.splice(offset, mine.length, ...mine);
-  return { ...own, firstBlock: bundled.firstBlock, blocks: blocks.join(' ') };
+  const fits = own.unit === bundled.unit && own.values === bundled.values;
+  if (!fits || offset < 0 || offset > textsOf(bundled).length) return own;
+  return {
+    unit: own.unit,
+    values: own.values,
+    firstBlock: bundled.firstBlock,
+    // Joined when read, since the bundled blocks may still be awaited.
+    get blocks() {
+      const [mine, blocks] = [textsOf(own), textsOf(bundled)];
+      blocks.splice(offset, mine.length, ...mine);
+      return blocks.join(' ');
+    },
+  };
 }

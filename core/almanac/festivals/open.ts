@@ -3,7 +3,7 @@ import { weekdayOf } from '../../dates/gregorian';
 import type { DayNumber } from '../../dates/types';
 import { packInstant } from '../../dates/zone';
 import { cached } from '../columns/cached';
-import { encodeIntegers } from '../columns/column';
+import { encodeIntegers, loaded } from '../columns/column';
 import type { AlmanacBase } from '../panchanga/types';
 import { decodeFestivals, decodeHolidays } from './columns';
 import type { FestivalsSection, HolidaysSection } from './schema';
@@ -62,7 +62,7 @@ export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBa
       const first = from < calendar.firstDay ? calendar.firstYear : calendar.toBs(from).year;
       for (let year = first; year <= calendar.lastYear; year++) {
         // A column without the festival's code need not be decoded, which spares every year for an Eid.
-        if (!section.years.at(year - calendar.firstYear)!.includes(code)) continue;
+        if (!loaded(section.years.at(year - calendar.firstYear)!).includes(code)) continue;
         const found = byFestival(year)
           .get(id)
           ?.find(({ day }) => day >= from);
