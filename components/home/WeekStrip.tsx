@@ -1,3 +1,4 @@
+import { memo, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Card } from '@/components/ui/Card';
@@ -37,11 +38,11 @@ interface WeekDayProps {
   day: Day;
   isToday: boolean;
   hasEvent: boolean;
-  onPress(): void;
 }
 
-function WeekDay({ day, isToday, hasEvent, onPress }: WeekDayProps) {
+const WeekDay = memo(function WeekDay({ day, isToday, hasEvent }: WeekDayProps) {
   const f = useFormat();
+  const openDay = useOpenDay();
   const { number, date } = day;
   const off = dayOffOf(day);
   const shown = [
@@ -60,7 +61,7 @@ function WeekDay({ day, isToday, hasEvent, onPress }: WeekDayProps) {
   return (
     <Touch
       aria-label={spokenLabel(label.filter(Boolean).join(', '), shown)}
-      onPress={onPress}
+      onPress={() => openDay(number)}
       className={classes(
         'min-h-[62px] flex-1 items-center justify-center rounded-lg pb-0.5 pt-1',
         isToday ? 'bg-brand' : off.holiday === 'mine' && !off.expected && 'bg-red-wash',
@@ -85,13 +86,13 @@ function WeekDay({ day, isToday, hasEvent, onPress }: WeekDayProps) {
       {off.holiday && !isToday && <HolidayFoot {...off} />}
     </Touch>
   );
-}
+});
 
 /** Seven days from today, so that a Saturday shows Monday's holiday. */
 export function WeekStrip({ today }: { today: Day }) {
   const t = useStrings(homeStrings);
   const own = useOwnEvents();
-  const openDay = useOpenDay();
+  const days = useMemo(() => DAYS_AHEAD.flatMap((count) => dayAfter(today, count) ?? []), [today]);
   const narrow = useWindowDimensions().width < LEAST_ROOMY_WINDOW;
   return (
     <Card
@@ -100,13 +101,12 @@ export function WeekStrip({ today }: { today: Day }) {
       aria-label={t.week}
       className={classes('flex-row p-1', narrow && '-mx-3 px-0')}
     >
-      {DAYS_AHEAD.flatMap((count) => dayAfter(today, count) ?? []).map((day) => (
+      {days.map((day) => (
         <WeekDay
           key={day.number}
           day={day}
           isToday={day.number === today.number}
           hasEvent={own.has(day.number) || officeEntriesOf(day).some(({ kind }) => kind === 'event')}
-          onPress={() => openDay(day.number)}
         />
       ))}
     </Card>

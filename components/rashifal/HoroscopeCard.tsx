@@ -92,7 +92,8 @@ function DailyCard({ sign }: { sign: number }) {
 export function HoroscopeCard() {
   const t = useStrings(rashifalStrings);
   const sign = useSetting('homeSign');
-  const [choosing, setChoosing] = useState(false);
+  // Undefined until the first tap, which keeps the sheet's code out of start-up.
+  const [choosing, setChoosing] = useState<boolean>();
   return (
     <>
       {sign ? (
@@ -107,7 +108,7 @@ export function HoroscopeCard() {
           />
         </RowsCard>
       )}
-      <HomeSignSheet visible={choosing} onClose={() => setChoosing(false)} />
+      {choosing !== undefined && <HomeSignSheet visible={choosing} onClose={() => setChoosing(false)} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 
 import { IconBox } from '@/components/ui/LeadingBox';
 import { Row } from '@/components/ui/Rows';
@@ -35,7 +35,7 @@ type Props = Pick<ComponentProps<typeof Row>, 'onPress'> &
   };
 
 /** When a reminder next falls, on the user's own clock, and why. */
-export function ReminderRow({ item, brief, ...touch }: Props) {
+export const ReminderRow = memo(function ReminderRow({ item, brief, ...touch }: Props) {
   const t = useStrings(reminderStrings);
   const f = useFormat();
   const today = useToday();
@@ -109,4 +109,4 @@ export function ReminderRow({ item, brief, ...touch }: Props) {
       {note}
     </Row>
   );
-}
+});

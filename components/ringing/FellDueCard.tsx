@@ -49,6 +49,6 @@ function DueList({ due, onDismiss }: { due: readonly DueEvent[]; onDismiss(): vo
 /** The reminders whose time came since the app was last open. On most days it draws nothing. */
 export function FellDueCard() {
   const { store, dismiss } = fellDueOf(useRuntime());
-  const { due } = useStore(store);
-  return due.length > 0 ? <DueList due={due} onDismiss={dismiss} /> : null;
+  const due = useStore(store, (state) => state.due.length > 0 && state.due);
+  return due && <DueList due={due} onDismiss={dismiss} />;
 }

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { Platform, Text as NativeText, type TextProps } from 'react-native';
-import { withSharedStyles } from '@/lib/theme/shared-styles';
-
-const Text = withSharedStyles(NativeText);
+import { Platform, Text, type TextProps } from 'react-native';
+import { useStyled } from '@/lib/theme/use-styled';
 
 /**
  * Text that shrinks to one line. Android also shrinks text that already fits, at some densities
@@ -10,9 +8,8 @@ const Text = withSharedStyles(NativeText);
  */
 export function FittedText(props: TextProps) {
   const [shrinks, setShrinks] = useState(Platform.OS !== 'android');
-  return shrinks ? (
-    <Text numberOfLines={1} adjustsFontSizeToFit {...props} />
-  ) : (
-    <Text onTextLayout={({ nativeEvent }) => setShrinks(nativeEvent.lines.length > 1)} {...props} />
-  );
+  const fitting: TextProps = shrinks
+    ? { numberOfLines: 1, adjustsFontSizeToFit: true }
+    : { onTextLayout: ({ nativeEvent }) => setShrinks(nativeEvent.lines.length > 1) };
+  return useStyled(Text, { ...fitting, ...props });
 }

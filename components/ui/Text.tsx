@@ -1,11 +1,8 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
-import { withSharedStyles } from '@/lib/theme/shared-styles';
 import { useEnlarged } from '@/lib/theme/text-size';
+import { useStyled } from '@/lib/theme/use-styled';
 import { FittedText } from './FittedText';
-
-const Flowing = withSharedStyles(NativeText);
-const Fitted = Platform.OS === 'web' ? Flowing : FittedText;
 
 const VARIANTS = {
   date: 'text-date font-bold',
@@ -52,11 +49,12 @@ export interface TextProps extends NativeTextProps {
 
 /** All the app's text. It follows the chosen text size, to at most 1.2× in the grid and tab bar. */
 export function Text({ variant = 'body', tone = 'ink', level, fit, className, ...props }: TextProps) {
-  const sized = useEnlarged({
+  const sized = useEnlarged<NativeTextProps>({
     maxFontSizeMultiplier: variant === 'cell' || variant === 'numeral' ? 1.2 : undefined,
     className: classes('max-w-full', VARIANTS[variant], TONES[tone], className),
+    ...(level && { role: 'heading', 'aria-level': level }),
     ...props,
   });
-  const Drawn = fit ? Fitted : Flowing;
-  return <Drawn {...(level && { role: 'heading', 'aria-level': level })} {...sized} />;
+  const flowing = useStyled(NativeText, sized);
+  return fit && Platform.OS !== 'web' ? <FittedText {...sized} /> : flowing;
 }

@@ -1,9 +1,8 @@
 import type { KeyboardEvent } from 'react';
 import { Platform, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { classes } from '@/lib/theme/classes';
-import { SHARES_STYLES, withSharedStyles } from '@/lib/theme/shared-styles';
+import { SHARES_STYLES, useStyled } from '@/lib/theme/use-styled';
 
-const Surface = withSharedStyles(Pressable);
 const DIMMED = { opacity: 0.8 };
 
 export interface TouchProps extends Omit<PressableProps, 'onPress' | 'style'>, Pick<ViewProps, 'style'> {
@@ -24,14 +23,12 @@ export function Touch({ role = 'button', className, onPress, ...props }: TouchPr
   const dimming: PressableProps | false = SHARES_STYLES && {
     style: ({ pressed }) => [pressed && DIMMED, props.style],
   };
-  return (
-    <Surface
-      role={role}
-      onPress={onPress && (() => onPress())}
-      className={classes(!SHARES_STYLES && 'active:opacity-80', props.disabled && 'opacity-40', className)}
-      {...spaceBar}
-      {...props}
-      {...dimming}
-    />
-  );
+  return useStyled<PressableProps>(Pressable, {
+    role,
+    onPress: onPress && (() => onPress()),
+    className: classes(!SHARES_STYLES && 'active:opacity-80', props.disabled && 'opacity-40', className),
+    ...spaceBar,
+    ...props,
+    ...dimming,
+  });
 }

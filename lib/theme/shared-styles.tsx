@@ -9,75 +9,69 @@ import {
   useMemo,
   useState,
   type ComponentType,
-  type ElementType,
   type ReactNode,
 } from 'react';
-import { Platform, useWindowDimensions, type PressableProps, type ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
-/** The props that a class list stands for. */
+/** What a class list stands for. The style is empty until it has been read. */
 interface Look {
-  style?: ViewStyle;
+  readonly style: ViewStyle;
+  isRead?: true;
 }
-type Looks = Map<string, Look>;
-type Styled = Pick<PressableProps, 'className' | 'style' | 'cssInterop'>;
+
+interface Styled {
+  className?: string;
+  style?: unknown;
+}
 
 /** The default serves the screen for a failed start, which lies outside the theme. */
-const LooksContext = createContext<{ looks: Looks }>({ looks: new Map() });
+const LooksContext = createContext({ edition: '', looks: new Map<string, Look>() });
 
-/** While developing, each view is left to NativeWind, so that a newly written class shows at once. */
-export const SHARES_STYLES = Platform.OS !== 'web' && process.env.NODE_ENV !== 'development';
+function applyRem(size: number) {
+  rem.set(size);
+  return size;
+}
 
 /** Sets a phone's rem, and forgets the known looks whenever a class may have come to mean something else. */
 export function SharedStyles({ remSize, children }: { remSize: number; children: ReactNode }) {
   const { colorScheme } = useColorScheme();
   const { width } = useWindowDimensions();
-  const [appliedRem, setAppliedRem] = useState(() => rem.get());
-  useLayoutEffect(() => {
-    rem.set(remSize);
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- NativeWind has no hook for its rem.
-    setAppliedRem(remSize);
-  }, [remSize]);
-  const known = useMemo(
-    () => ({ colorScheme, width, appliedRem, looks: new Map() }),
-    [colorScheme, width, appliedRem],
-  );
+  // The first is set before anything is drawn, or a user of large text would have Home drawn twice.
+  const [appliedRem, setAppliedRem] = useState(() => applyRem(remSize));
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- NativeWind has no hook for its rem.
+  useLayoutEffect(() => setAppliedRem(applyRem(remSize)), [remSize]);
+  const edition = `${colorScheme} ${width} ${appliedRem}`;
+  const known = useMemo(() => ({ edition, looks: new Map() }), [edition]);
   return <LooksContext value={known}>{children}</LooksContext>;
 }
 
-/** Draws nothing. It notes what NativeWind makes of its `className`. */
+function fill(look: Look, style?: ViewStyle) {
+  Object.assign(look.style, style);
+  look.isRead = true;
+}
+
+/** Draws nothing. It fills a look with what NativeWind makes of its `className`. */
 const LookReader = cssInterop(
-  function LookReader({ name, looks, ...look }: Look & { name: string; looks: Looks }) {
-    looks.set(name, look);
+  function LookReader({ look, style }: { look: Look; style?: ViewStyle }) {
+    if (!look.isRead) fill(look, style);
     return null;
   },
   { className: 'style' },
 );
 
-function over(base: Look['style'], style: Styled['style']): Styled['style'] {
-  if (typeof style === 'function') return (state) => [base, style(state)];
+/** A Pressable's style may be a function of its state. */
+function over(base: ViewStyle, style: unknown) {
+  if (typeof style === 'function') return (state: unknown) => [base, style(state)];
   return style ? [base, style] : base;
 }
 
-/** One of React Native's components, with shared looks. It takes no class of one view's state, like `focus:`. */
-export function withSharedStyles<Component extends ElementType>(component: Component): Component {
-  if (!SHARES_STYLES) return component;
-  const Plain = component as ComponentType<Styled>;
-
-  function Drawn({ looks, name, props }: { looks: Looks; name: string; props: Styled }) {
-    const look = looks.get(name);
-    // A Pressable hands `cssInterop` on to the view inside it.
-    return <Plain {...look} {...props} cssInterop={false} style={over(look?.style, props.style)} />;
-  }
-
-  return function Shared(props: Styled) {
-    const { looks } = use(LooksContext);
-    const name = props.className ?? '';
-    // React renders these two in order, so the look is known by the time that it is needed.
-    return (
-      <>
-        {!looks.has(name) && <LookReader key={name} className={name} name={name} looks={looks} />}
-        <Drawn looks={looks} name={name} props={props} />
-      </>
-    );
-  } as unknown as Component;
+/** Draws one of React Native's components with the shared look of its classes. */
+export function useSharedStyle<Props extends Styled>(Component: ComponentType<Props>, props: Props) {
+  const { edition, looks } = use(LooksContext);
+  const name = props.className ?? '';
+  let look = looks.get(name);
+  if (!look) looks.set(name, (look = { style: {} }));
+  const view = <Component key="view" {...props} style={over(look.style, props.style)} />;
+  // React renders these two in order, so the style is filled in before the view needs it.
+  return look.isRead ? view : [<LookReader key={`${edition} ${name}`} className={name} look={look} />, view];
 }
