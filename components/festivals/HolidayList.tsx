@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { ScrollView } from 'react-native';
+import { Blank, HEADING_HEIGHT } from '@/components/ui/first-screenful';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { addDays, consecutiveDays, type DayNumber } from '@/core/dates/types';
 import { holidayRuns } from '@/core/almanac/festivals/holiday-runs';
@@ -12,7 +13,6 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useStartDay } from '@/lib/time/use-time';
 import { useContentStyle } from '../shell/Screen';
 import { RowsCard, Section } from '../ui/Card';
-import { HEADING_HEIGHT } from '../ui/first-screenful';
 import { Text } from '../ui/Text';
 import { View } from '../ui/View';
 import { HolidayRow } from './HolidayRow';
@@ -69,7 +69,7 @@ export function HolidayList({ year, scope }: HolidayListProps) {
               </RowsCard>
             </Section>
           ) : (
-            <View style={{ height: heights[place] }} />
+            <Blank height={heights[place]!} />
           )}
         </View>
       ))}

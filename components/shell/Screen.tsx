@@ -114,7 +114,7 @@ export function Screen({
     <Page hasHero={!!hero} onBack={back}>
       {kind === 'tool' && <LastLinkKeeper />}
       {kind === 'tool' && isWide && <ToolMenu />}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView cssInterop={false} behavior="padding" style={{ flex: 1 }}>
         {!hero && header.title !== null && (
           <View className="w-full self-center" style={{ maxWidth }}>
             <Header {...header} onBack={back} />

@@ -1,5 +1,24 @@
-import { createContext, use, useState, type ReactElement, type Ref } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+/** @jsxImportSource react */
+import {
+  createContext,
+  use,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  AccessibilityInfo,
+  Dimensions,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 
 /** A browser's own Find and Print read the whole page, so there every list is drawn at once. */
 export const DRAWS_LISTS_WHOLE = Platform.OS === 'web';
@@ -8,16 +27,50 @@ export const DRAWS_LISTS_WHOLE = Platform.OS === 'web';
 export const ROW_HEIGHT = 58;
 export const HEADING_HEIGHT = 44;
 
-const WholeContext = createContext(true);
+/** Draws the rest of the page. It is missing once the page is whole. */
+const DrawRestContext = createContext<(() => void) | undefined>(undefined);
 
 /** Tells the long lists inside it when the user first scrolls. */
 export function ListsScrollView({ children, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const [isWhole, setWhole] = useState(DRAWS_LISTS_WHOLE);
+  const drawAll = useCallback(() => setWhole(true), []);
+  const drawRest = isWhole ? undefined : drawAll;
   return (
-    <ScrollView {...props} onScroll={isWhole ? undefined : () => setWhole(true)}>
-      <WholeContext value={isWhole}>{children}</WholeContext>
+    <ScrollView {...props} onScroll={drawRest}>
+      <DrawRestContext value={drawRest}>{children}</DrawRestContext>
     </ScrollView>
   );
+}
+
+/** Holds the place of what is not yet drawn. It gives way at once to a screen reader, or if it would show. */
+export function Blank({ height }: { height: number }) {
+  const drawRest = use(DrawRestContext);
+  const view = useRef<View>(null);
+  function giveWay() {
+    view.current?.measureInWindow((_left, top, width) => {
+      if (width > 0 && top < Dimensions.get('window').height) drawRest?.();
+    });
+    void AccessibilityInfo.isScreenReaderEnabled().then((enabled) => enabled && drawRest?.());
+  }
+  return (
+    <View ref={view} testID="undrawn" onLayout={drawRest && giveWay} style={{ width: '100%', height }} />
+  );
+}
+
+/** Room for the first scroll to run on, while a part is drawn. */
+const USUAL_PART = 240;
+
+/**
+ * A part of a page that begins at least `top` points under the window's top. If that is out of sight, a phone
+ * draws it at the first scroll, and a browser straight after the rest.
+ */
+export function FurtherDown({ top, children }: { top: number; children: ReactNode }) {
+  const isWhole = !use(DrawRestContext);
+  const inSight = top < Dimensions.get('window').height;
+  // Turning the phone on its side must not take away a part, whose sheet may be open.
+  const [openedInSight] = useState(inSight);
+  const isDue = useDeferredValue(openedInSight || isWhole, openedInSight ? undefined : false);
+  return inSight || isDue ? children : <Blank height={USUAL_PART} />;
 }
 
 /** How many parts of those heights it takes to fill the room. At least one, for a screen reader to scroll to. */
@@ -38,8 +91,8 @@ export function useFirstScreenful(
 ): readonly ReactElement[] {
   const room = useWindowDimensions().height - above;
   const heights = parts.map((_, place) => heightOf(place));
-  const count = use(WholeContext) ? parts.length : partsToFill(room, heights);
+  const count = use(DrawRestContext) ? partsToFill(room, heights) : parts.length;
   if (count === parts.length) return parts;
   const height = heights.slice(count).reduce((sum, each) => sum + each);
-  return [...parts.slice(0, count), <View key="rest" style={{ width: '100%', height }} />];
+  return [...parts.slice(0, count), <Blank key="rest" height={height} />];
 }

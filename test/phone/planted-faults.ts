@@ -28,6 +28,12 @@ const FAULTS: Record<string, [find: RegExp, put: string, check: Check, says: Reg
   ],
   'a page that is too wide': [/maxWidth: WIDTHS\[width\]/, 'minWidth: 400', visiting('/privacy'), /too wide/],
   'a page that is too low': [/maxWidth: WIDTHS\[width\]/, 'height: 200', visiting('/privacy'), /too tall/],
+  'a part left undrawn in sight': [
+    /function FurtherDown\([^)]*\) \{/,
+    '$& arguments[0].top = Infinity;',
+    visiting('/settings'),
+    /left blank/,
+  ],
   'a Back button that does nothing': [
     /DEVICE_BACK_EVENT = /,
     "$& 'unheard' + ",

@@ -8,6 +8,7 @@ import { responseTo } from './native/expo-modules';
 import { HANDSETS, linkTo, startPhone, type Phone, type PhoneOptions } from './phone';
 import { PAGES, TABS } from './routes';
 import { usedDisk } from './used-disk';
+import { flatten, inSight, isUndrawn } from './views';
 
 /** Starts the bundle under test on a fresh phone. */
 export type Start = (options?: Partial<PhoneOptions>) => Promise<Phone>;
@@ -27,11 +28,13 @@ export async function visitScreens(phone: Phone, paths: string[]) {
       await phone.open('/');
       const home = phone.text();
       await phone.open(path);
+      const checkLayout = () => findOverflow(phone.roots(), phone.device.options.screen).forEach(note);
+      if (flatten(inSight(phone.roots())).some(isUndrawn)) checkLayout();
       await phone.scroll();
       const text = phone.text();
       if (!text || (path !== '/' && text === home)) note('it did not open');
       if (Object.values(faultStrings).some((t) => text.includes(t.noSuchPage))) note('there is no such page');
-      findOverflow(phone.roots(), phone.device.options.screen).forEach(note);
+      checkLayout();
       if (TABS.includes(path)) continue;
       await phone.back();
       if (phone.text() === text || hasLeft(phone)) note('Back did not close it');

@@ -6,6 +6,8 @@ export const flatten = (views: NativeView[]): NativeView[] =>
 export const isField = ({ type }: NativeView) => type.includes('TextInput');
 export const isParagraph = ({ type }: NativeView) => /^RCT(Selectable)?Text$/.test(type);
 export const isModal = ({ type }: NativeView) => type.endsWith('ModalHostView');
+/** Stands in for a part of a page until the first scroll. */
+export const isUndrawn = ({ props }: NativeView) => props.testID === 'undrawn';
 const holdsScreens = ({ type }: NativeView) => /^RNSScreen(Stack|(Navigation)?Container)$/.test(type);
 
 export function textOf(view: NativeView): string {

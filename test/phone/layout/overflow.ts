@@ -1,7 +1,7 @@
 import type { Node } from 'yoga-layout';
 import type { DeviceOptions } from '../native/device';
 import type { NativeView } from '../native/fabric';
-import { flatten, inSight, isField, isModal, isParagraph, labelOf, textOf } from '../views';
+import { flatten, inSight, isField, isModal, isParagraph, isUndrawn, labelOf, textOf } from '../views';
 import { styleSetters } from './styles';
 import { loadShaper, wrap, type Word } from './text';
 
@@ -98,11 +98,13 @@ export async function loadOverflowFinder() {
       yield `${nameOf(view)} is ${Math.round(downwards)} too tall`;
   }
 
-  function* faultsIn(box: Box, windowWidth: number): Generator<string> {
-    if (box.words) yield* textFaults(box, box.words, windowWidth);
+  function* faultsIn(box: Box, screen: DeviceOptions['screen'], top = 0): Generator<string> {
+    if (box.words) yield* textFaults(box, box.words, screen.width);
+    if (isUndrawn(box.view) && top < screen.height)
+      yield `the page is left blank from ${Math.round(top)} down`;
     for (const child of box.children) {
       yield* spillFaults(child, box);
-      yield* faultsIn(child, windowWidth);
+      yield* faultsIn(child, screen, top + child.node.getComputedTop());
     }
   }
 
@@ -113,7 +115,7 @@ export async function loadOverflowFinder() {
     return [shown, ...sheets.map((sheet) => sheet.children)].flatMap((children) => {
       const window = build({ tag: 0, type: 'Window', props: {}, children, fiber: null }, screen);
       window.node.calculateLayout(screen.width, screen.height, yoga.Direction.LTR);
-      const faults = [...faultsIn(window, screen.width)];
+      const faults = [...faultsIn(window, screen)];
       window.node.freeRecursive();
       return faults;
     });
