@@ -17,7 +17,7 @@ import { tithiTitle } from '@/lib/day/words/tithi-lines';
 import { festivalStrings } from '@/lib/festivals/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
-import { useToday } from '@/lib/time/use-time';
+import { useNowOn, useToday } from '@/lib/time/use-time';
 import { DayMoon } from './DayMoon';
 import { FestivalBell } from './FestivalBell';
 import { HolidayPill } from './HolidayPill';
@@ -30,6 +30,7 @@ const SKY = 'flex-row flex-wrap content-center items-center gap-x-2 gap-y-3 pl-5
 export function TithiHero({ day }: { day: Day }) {
   const f = useFormat();
   const away = f.daysAway(day.number - useToday());
+  const now = useNowOn(day.number);
   const month = lunarMonthWords(day, f);
   return (
     <HeroCard testID="hero" className={classes(SKY, 'min-h-[116px] py-4 pr-5')}>
@@ -39,7 +40,7 @@ export function TithiHero({ day }: { day: Day }) {
           {tithiTitle(day, f)}
         </Text>
         <Text variant="caption" tone="hero-soft">
-          {elementWords(day, 'tithi', f).details?.join(', ')}
+          {elementWords(day, 'tithi', f, { now }).details?.join(', ')}
         </Text>
         <RunningTithi day={day} tone="white" />
         <HolidayPill day={day} />

@@ -10,8 +10,10 @@ import { dayStrings } from '@/lib/day/strings';
 import { cityTithiLine } from '@/lib/day/words/city-tithi';
 import { elementWords, varaWords } from '@/lib/day/words/elements';
 import { inOneLine, type FactWords } from '@/lib/day/words/fact';
+import { tileWords } from '@/lib/day/words/running';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { classes } from '@/lib/theme/classes';
+import { useNowOn } from '@/lib/time/use-time';
 import { DayMoon } from './DayMoon';
 import { RunningTithi } from './RunningTithi';
 
@@ -51,14 +53,14 @@ function Tile({ label, value, details, about, picture, children }: TileProps) {
 export function ElementTiles({ day, withTithi = true }: { day: Day; withTithi?: boolean }) {
   const t = useStrings(dayStrings);
   const f = useFormat();
-  const karana = elementWords(day, 'karana', f);
+  const now = useNowOn(day.number);
   const inCity = cityTithiLine(day, f);
   return (
     <Card testID="elements" className="p-1.5">
       <FactTiles>
         {withTithi && (
           <Tile
-            {...elementWords(day, 'tithi', f)}
+            {...elementWords(day, 'tithi', f, { now })}
             about={t.about.tithi}
             picture={
               <LeadingBox round ground="night" size={50}>
@@ -69,14 +71,11 @@ export function ElementTiles({ day, withTithi = true }: { day: Day; withTithi?: 
             <RunningTithi day={day} tone="brand" />
           </Tile>
         )}
-        {(['nakshatra', 'yoga'] as const).map((series) => (
-          <Tile key={series} {...elementWords(day, series, f, { withNext: false })} about={t.about[series]} />
-        ))}
-        {/* A day has two or three karanas. The tile gives the first, and its sheet gives them all. */}
+        <Tile {...tileWords(day, 'nakshatra', f, now)} about={t.about.nakshatra} />
+        <Tile {...tileWords(day, 'yoga', f, now)} about={t.about.yoga} />
         <Tile
-          {...karana}
-          details={karana.details?.slice(0, 1)}
-          about={`${t.about.karana}\n\n${inOneLine(karana)}`}
+          {...tileWords(day, 'karana', f, now)}
+          about={`${t.about.karana}\n\n${inOneLine(elementWords(day, 'karana', f))}`}
         />
         <Tile {...varaWords(day, f)} details={[t.untilNextSunrise]} about={t.about.vara} />
       </FactTiles>

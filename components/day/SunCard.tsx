@@ -19,19 +19,21 @@ function PlaceColumn({ place, clock, facts }: PlaceFacts) {
           {clock}
         </Text>
       </View>
-      {facts.map(({ kind, label, value, hint, inNepal }) => (
-        <View key={kind}>
-          <Text variant="caption" tone="soft">
-            {[label, hint, inNepal].filter(Boolean).join(' · ')}
-          </Text>
-          <Text variant="label">{value}</Text>
-        </View>
-      ))}
+      {facts
+        .filter(({ kind }) => kind !== 'rahuKaal')
+        .map(({ kind, label, value, hint, inNepal }) => (
+          <View key={kind}>
+            <Text variant="caption" tone="soft">
+              {[label, hint, inNepal].filter(Boolean).join(' · ')}
+            </Text>
+            <Text variant="label">{value}</Text>
+          </View>
+        ))}
     </View>
   );
 }
 
-/** Away from Kathmandu: the city's sun, and beside it Kathmandu's on the user's clock. */
+/** Away from Kathmandu: the city's sun, and beside it Kathmandu's on the user's clock. Rahu kaal is in the full patro. */
 export function SunCard({ day }: { day: Day }) {
   const t = useStrings(dayStrings);
   const f = useFormat();

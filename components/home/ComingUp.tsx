@@ -51,7 +51,7 @@ function ComingRow({ coming: { day, ownDay, name, kept }, today }: { coming: Com
       aside={isOff && away <= SOON ? <Pill tone="red" label={f.daysAway(away)} /> : f.daysAway(away)}
       onPress={() => (kept ? openFestival(kept) : openDay(day.number))}
     >
-      {kept && <KeptNotes context={day} kept={kept} variant="caption" />}
+      {kept && <KeptNotes context={day} kept={kept} dated variant="caption" />}
     </Row>
   );
 }

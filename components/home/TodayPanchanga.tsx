@@ -7,7 +7,7 @@ import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { citySun, kathmanduSun } from '@/core/day/sun';
 import { dayStrings } from '@/lib/day/strings';
-import { elementWords } from '@/lib/day/words/elements';
+import { tileWords } from '@/lib/day/words/running';
 import { ownSunWords } from '@/lib/day/words/sun';
 import { homeStrings } from '@/lib/home/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -26,6 +26,7 @@ function RahuKaalTile({ day }: { day: Day }) {
 export function TodayPanchanga({ day }: { day: Day }) {
   const t = useStrings(homeStrings);
   const f = useFormat();
+  const now = useNow();
   return (
     <View className="-mt-2">
       <View className="-mr-2 flex-row flex-wrap items-center justify-between pl-0.5">
@@ -37,8 +38,8 @@ export function TodayPanchanga({ day }: { day: Day }) {
       <Card className="p-1.5" onPress={() => router.navigate('/panchanga')}>
         <FactTiles>
           {(['nakshatra', 'yoga', 'karana'] as const).map((series) => {
-            const { label, value, details } = elementWords(day, series, f);
-            return <FactTile key={series} label={label} value={value} hint={details?.[0]} />;
+            const { label, value, details } = tileWords(day, series, f, now);
+            return <FactTile key={series} label={label} value={value} hint={details?.join('\n')} />;
           })}
           <RahuKaalTile day={day} />
         </FactTiles>

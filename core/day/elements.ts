@@ -1,4 +1,5 @@
 import type { Series, Span } from '../almanac/panchanga/types';
+import type { Instant } from '../dates/types';
 import type { Day } from './day';
 import { sunriseToSunrise } from './sun';
 
@@ -27,4 +28,13 @@ export function courseOf(day: Day, series: Series): Course {
     next: later.find(({ end }) => end > whole.end),
     lastsAllDay: atSunrise.end > whole.end,
   };
+}
+
+/**
+ * What runs now, if it is not the one that names today. Far west of Nepal, that one can end before
+ * the day begins; far east, it may not begin until noon.
+ */
+export function otherRunning(today: Day, series: Series, now: Instant): Span | undefined {
+  const { start, end } = courseOf(today, series).atSunrise;
+  return now < start || now >= end ? today.almanac.panchanga.at(series, now) : undefined;
 }

@@ -1,4 +1,4 @@
-import { abhijit, daylightOf, rahuKaal } from '../almanac/panchanga/day-parts';
+import { daylightOf, rahuKaal } from '../almanac/panchanga/day-parts';
 import { weekdayOf } from '../dates/gregorian';
 import { addDays, type Interval } from '../dates/types';
 import { citySunTimes } from '../places/city-sun';
@@ -12,7 +12,6 @@ export const KATHMANDU_ID = 'np-kathmandu';
 export interface SunDay extends SunTimes {
   /** These are parts of daylight, so they need both a sunrise and a sunset. */
   readonly rahuKaal?: Interval;
-  readonly abhijit?: Interval;
 }
 
 /** A patro's day: from its sunrise in Kathmandu to the next. */
@@ -27,7 +26,7 @@ function withParts(times: SunTimes, { number }: Day): SunDay {
   const { sunrise: start, sunset: end } = times;
   if (start === undefined || end === undefined) return times;
   const daylight = { start, end };
-  return { ...times, rahuKaal: rahuKaal(daylight, weekdayOf(number)), abhijit: abhijit(daylight) };
+  return { ...times, rahuKaal: rahuKaal(daylight, weekdayOf(number)) };
 }
 
 export function kathmanduSun(day: Day): SunDay {

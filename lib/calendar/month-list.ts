@@ -30,13 +30,17 @@ function officeNames({ day }: Cell, { firstDay, month, inputs: { f } }: MonthMod
   });
 }
 
+/** A line for each other day in the city. It names its festivals, unless all the row's move together. */
 function cityLines({ day, occasions }: Cell, f: Formatter): string[] {
   if (!day.city) return [];
-  return festivalsOf(day).flatMap((inNepal) => {
+  const moved = new Map<string, string[]>();
+  for (const inNepal of festivalsOf(day)) {
     const line = isNeededOnWaking(inNepal.festival) && otherDayLine(day, keptAt(day, inNepal), f);
-    if (!line) return [];
-    return occasions.length > 1 ? `${line} (${f.name(inNepal.festival.name)})` : line;
-  });
+    if (line) moved.set(line, [...(moved.get(line) ?? []), f.name(inNepal.festival.name)]);
+  }
+  return [...moved].map(([line, names]) =>
+    names.length < occasions.length ? `${line} (${names.join(', ')})` : line,
+  );
 }
 
 export function listedDays(model: MonthModel, eclipses: ReadonlyMap<DayNumber, string>): ListedDay[] {

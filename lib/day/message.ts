@@ -20,9 +20,7 @@ type Paragraph = readonly (FactWords | string | undefined)[];
 
 const sunParagraph = ({ place, clock, facts }: PlaceFacts): Paragraph => [
   `${place} (${clock})`,
-  ...facts
-    .filter(({ kind }) => kind !== 'abhijit')
-    .map(({ label, value, hint }) => ({ label, value: hint ? `${value} (${hint})` : value })),
+  ...facts.map(({ label, value, hint }) => ({ label, value: hint ? `${value} (${hint})` : value })),
 ];
 
 const paragraphsOf = (day: Day, f: Formatter): Paragraph[] => [

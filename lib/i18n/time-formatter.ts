@@ -48,8 +48,8 @@ export function createTimeFormatter({ language, hourCycle, zone, today, digits, 
 
   function timeSeenFrom(instant: Instant, day: DayNumber): string {
     const shown = wallClock(instant, zone);
-    const isTomorrow = day === today && shown.day === day + 1;
-    return isTomorrow ? t.tomorrow(clockOnDate(shown.minute)) : time(instant, day);
+    if (day !== today || Math.abs(shown.day - day) !== 1) return time(instant, day);
+    return (shown.day > day ? t.tomorrow : t.yesterday)(clockOnDate(shown.minute));
   }
 
   return {
@@ -76,6 +76,8 @@ export function createTimeFormatter({ language, hourCycle, zone, today, digits, 
     },
     /** "until 5:30 am tomorrow" when `day` is today; on another day, "until 26 Poush, 5:30 am". */
     until: (instant: Instant, day: DayNumber) => t.until(timeSeenFrom(instant, day)),
+    /** "ended 11:25 pm yesterday", in the same way. */
+    ended: (instant: Instant, day: DayNumber) => t.ended(timeSeenFrom(instant, day)),
     /** "from 9:08 am", in the same way. */
     from: (instant: Instant, day: DayNumber) => t.from(timeSeenFrom(instant, day)),
   };

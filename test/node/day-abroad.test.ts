@@ -10,7 +10,7 @@ import { timelineOf } from '@/core/day/timeline';
 import { WORLD_CITIES } from '@/core/places/world';
 import { dayMessage } from '@/lib/day/message';
 import { morningFestivalLines, otherDayLine } from '@/lib/day/words/both-days';
-import { runningTithiWords } from '@/lib/day/words/running-tithi';
+import { runningTithiLine } from '@/lib/day/words/running';
 import { saitLines } from '@/lib/day/words/saits';
 import { createFormatter } from '@/lib/i18n/formatter';
 import { csvFile, icsFile } from '@/lib/print/files';
@@ -110,12 +110,17 @@ test.each([
   expect(saitLines(context, nextKept(context, 'vijaya-dashami', dayOf(date)), f, dayOf(date))).toEqual(lines);
 });
 
-test('the running tithi is named only once the day’s own has ended', () => {
+test('the running tithi is named only while it is not the day’s own', () => {
   const { f, on } = userIn('New York');
   const day = on('2027-10-09');
   const { tithiEnd } = almanac.entry(day.number);
-  expect(runningTithiWords(day, tithiEnd - 1, f)).toBeUndefined();
-  expect(runningTithiWords(day, tithiEnd, f).line).toMatch(/^Now Dashami, until .*1:29 am/);
+  expect(runningTithiLine(day, tithiEnd - 1, f)).toBeUndefined();
+  expect(runningTithiLine(day, tithiEnd, f)).toMatch(/^Now Dashami, until .*1:29 am/);
+
+  const sydney = userIn('Sydney');
+  const at = (time) =>
+    runningTithiLine(sydney.on('2027-01-09'), Date.parse(`2027-01-09T${time}+11:00`), sydney.f);
+  expect([at('08:00'), at('09:00')]).toEqual(['Now Pratipada, until 8:46 am', undefined]);
 });
 
 test('today’s timeline holds now, and day and night fill it in turn, anywhere and on any clock', () => {

@@ -123,3 +123,11 @@ test.each([undefined, 'America/Los_Angeles', 'Australia/Sydney'])(
     }
   },
 );
+
+test('abroad, festivals that move together share one line in the month’s list', () => {
+  const abroad = modelsOf({ ...inputs, context: { almanac, city: mainCityOf('America/New_York') } });
+  const rows = listedDays(abroad(monthHolding(calendar, 'BS', today)), new Map());
+  expect(rows.find(({ title }) => title === 'Yomari Punhi · Udhauli').detail).toBe(
+    '24 Dec · Public holiday\nIn New York: Wed 23 Dec',
+  );
+});

@@ -29,7 +29,7 @@ describe('Home', () => {
 
     await resumeAt(phone, '2027-01-11T10:00+05:45');
     expect(part('hero')).toHaveTextContent(
-      /Shukla Tritiyauntil 7:10 amNow Chaturthi, until 8:25 am tomorrow/,
+      /Shukla Tritiyaended 7:10 amNow Chaturthi, until 8:25 am tomorrow/,
     );
     expect(part('today-occasions')).toHaveTextContent(/Prithvi JayantiHoliday: NationwideToday/);
     expect(buttonsIn('coming-up')).toHaveLength(2);
@@ -54,13 +54,11 @@ describe('Home', () => {
 
   test('in New York gives both tika days before, on the city’s day and on Nepal’s', async () => {
     const phone = await openApp('/', inNewYork('2027-10-05T10:00-04:00'));
-    expect(part('coming-up')).toHaveTextContent(
-      /Expected holiday.*Sun 10 Oct in New York, Mon 11 Oct in Nepal/,
-    );
+    expect(part('coming-up')).toHaveTextContent(/Mon, 24 Ashwin · Expected holidayIn New York: Sun 10 Oct/);
     expect(button('All of Dashain')).toBeTruthy();
     await resumeAt(phone, '2027-10-09T10:00-04:00');
     expect(part('hero')).toHaveTextContent(
-      /^Vijaya DashamiTika is today in New York.*New YorkTodaySat 9 OctNepalTomorrowSun 10 OctSait not yet announced.*Ashwin 22.*Shukla Navami.*Now Dashami/,
+      /^Vijaya DashamiTika is today in New York.*New YorkTodaySat 9 OctNepalTomorrowSun 10 OctSait not yet announced.*Ashwin 22.*Shukla Navamiended 11:25 pm yesterdayNow Dashami/,
     );
     await resumeAt(phone, '2027-10-10T10:00-04:00');
     expect(part('hero')).toHaveTextContent(/Tika is today in Nepal.*New YorkYesterday/);
@@ -128,7 +126,18 @@ describe('Day Detail', () => {
   test('abroad has the city’s timeline, with now on it before dawn, and Kathmandu’s sun converted', async () => {
     await openApp('/day/2084-06-22', inNewYork('2027-10-09T03:00-04:00'));
     expect(part('timeline')).toHaveTextContent(/Sunrise7:02 amSunset6:24 pm.*Now$/);
-    expect(part('sun-times')).toHaveTextContent(/KathmanduNew York timeSunrise · 21 Ashwin8:16 pm/);
+    expect(part('sun-times')).toHaveTextContent(
+      /KathmanduNew York timeSunrise · 21 Ashwin8:16 pmSunset[^R]*$/,
+    );
+  });
+
+  test('on today, says which elements have ended and which run now', async () => {
+    await openApp('/panchanga', inNewYork('2027-01-09T20:00-05:00'));
+    expect(part('elements')).toHaveTextContent(
+      /Dwitiyaended 6:45 pmNow Tritiya, until 8:25 pm tomorrow.*Uttara Ashadhaended 12:59 am Now Shravana.*Balavaended 5:47 am Now Taitila/,
+    );
+    await press('Previous day');
+    expect(part('elements')).not.toHaveTextContent(/ended|Now/);
   });
 
   test('keeps its caveats behind one badge', async () => {

@@ -1,6 +1,7 @@
 import { karanaName, nakshatraName, rashiName, tithiName, yogaName } from '@/core/almanac/panchanga/names';
 import { lunarDateName } from '@/core/almanac/panchanga/lunar-date';
 import type { Span } from '@/core/almanac/panchanga/types';
+import type { Instant } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';
 import { courseOf } from '@/core/day/elements';
 import { lunarMonthOf } from '@/core/day/tithi';
@@ -43,16 +44,20 @@ export type NamedSeries = keyof typeof NAMES;
 export const spanName = (series: NamedSeries, { number }: Span, f: Formatter) =>
   f.name(NAMES[series](number));
 
-/** What holds at sunrise and when it ends, then whatever follows before the next sunrise. */
+/**
+ * What holds at sunrise and when it ends, then whatever follows before the next sunrise.
+ * If it has ended by `now`, only what is over is told: a screen says what runs now on a line of its own.
+ */
 export function elementWords(
   day: Day,
   series: NamedSeries,
   f: Formatter,
-  { withNext = true } = {},
+  { withNext = true, now }: { withNext?: boolean; now?: Instant } = {},
 ): FactWords {
   const t = elementStrings[f.language];
   const { atSunrise, skipped, next } = courseOf(day, series);
-  const until = ({ end }: Span) => endWords(day, end, f);
+  const isOver = ({ end }: Span) => !!now && end <= now;
+  const isTold = (span: Span) => !isOver(atSunrise) || isOver(span);
   const followedBy = (span: Span) => t.followedBy(spanName(series, span, f));
   return {
     label: t[series],
@@ -61,9 +66,9 @@ export function elementWords(
         ? f.name(lunarDateName(lunarMonthOf(day), atSunrise.number))
         : spanName(series, atSunrise, f),
     details: [
-      until(atSunrise),
-      ...skipped.map((span) => `${followedBy(span)} ${until(span)}`),
-      ...(next && withNext ? [followedBy(next)] : []),
+      endWords(day, atSunrise.end, f, now),
+      ...skipped.filter(isTold).map((span) => `${followedBy(span)} ${endWords(day, span.end, f)}`),
+      ...(next && withNext && isTold(next) ? [followedBy(next)] : []),
     ],
   };
 }

@@ -15,10 +15,13 @@ const strings = defineStrings({
 export const ghadiPalaWords = ({ ghadi, pala }: GhadiPala, f: Formatter) =>
   strings[f.language].length(f.number(ghadi), f.number(pala));
 
-/** An element's end: "until 9:08 am" or, by the user's setting, "until 5 ghadi 28 pala" after the city's sunrise. */
-export function endWords(day: Day, end: Instant, f: Formatter): string {
+/**
+ * An element's end: "until 9:08 am", or "ended 9:08 am" if that is before `now`.
+ * By the user's setting it is "until 5 ghadi 28 pala" after the city's sunrise, as a patro prints it.
+ */
+export function endWords(day: Day, end: Instant, f: Formatter, now?: Instant): string {
   const since = f.ghadiPala && sinceSunrise(day, end);
-  if (!since) return f.until(end, day.number);
+  if (!since) return (now && end <= now ? f.ended : f.until)(end, day.number);
   const length = ghadiPalaWords(since, f);
   return strings[f.language].until(since.day === day.number ? length : `${f.bsShort(since.day)}, ${length}`);
 }

@@ -12,7 +12,6 @@ const strings = defineStrings({
     sunrise: 'Sunrise',
     sunset: 'Sunset',
     rahuKaal: 'Rahu kaal',
-    abhijit: 'Abhijit',
     none: 'None',
     staysUp: 'The sun stays up',
     staysDown: 'The sun stays down',
@@ -24,7 +23,6 @@ const strings = defineStrings({
     sunrise: 'सूर्योदय',
     sunset: 'सूर्यास्त',
     rahuKaal: 'राहुकाल',
-    abhijit: 'अभिजित्',
     none: 'हुँदैन',
     staysUp: 'घाम अस्ताउँदैन',
     staysDown: 'घाम उदाउँदैन',
@@ -34,7 +32,7 @@ const strings = defineStrings({
 });
 
 export interface SunFact {
-  readonly kind: 'sunrise' | 'sunset' | 'rahuKaal' | 'abhijit';
+  readonly kind: 'sunrise' | 'sunset' | 'rahuKaal';
   readonly label: string;
   readonly value: string;
   /** The date where it is not the day's own, or why there is no time. */
@@ -71,7 +69,6 @@ function factsOf(sun: SunDay, day: DayNumber, zone: string, f: Formatter): SunFa
     fact('sunrise', sun.sunrise),
     fact('sunset', sun.sunset),
     fact('rahuKaal', sun.rahuKaal?.start, sun.rahuKaal?.end),
-    fact('abhijit', sun.abhijit?.start, sun.abhijit?.end),
   ];
 }
 

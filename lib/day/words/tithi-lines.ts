@@ -1,5 +1,5 @@
+import type { Instant } from '@/core/dates/types';
 import type { Day } from '@/core/day/day';
-import { tithiOf } from '@/core/day/tithi';
 import type { Formatter } from '@/lib/i18n/formatter';
 import { elementWords } from './elements';
 import { tithiWords } from './tithi';
@@ -11,5 +11,5 @@ export function tithiTitle(day: Day, f: Formatter): string {
 }
 
 /** When the day's tithi ends; then any skipped tithi, which no other day will show. */
-export const tithiEndLines = (day: Day, f: Formatter) =>
-  (elementWords(day, 'tithi', f).details ?? []).slice(0, tithiOf(day).skipped ? 2 : 1);
+export const tithiEndLines = (day: Day, f: Formatter, now?: Instant) =>
+  elementWords(day, 'tithi', f, { withNext: false, now }).details ?? [];
