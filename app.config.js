@@ -108,7 +108,12 @@ module.exports = {
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true, NSLocationDefaultAccuracyReduced: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocationDefaultAccuracyReduced: true,
+      // Async Storage stays out of backups unless told, so a new iPhone would have no reminders or family.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: id,

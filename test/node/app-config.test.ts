@@ -62,6 +62,10 @@ test('iOS asks for the calendar, the camera, one photo and the location in use, 
   }
 });
 
+test('an iPhone’s backup holds what the user stored', () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
 test('iOS has the scene life cycle that Xcode 27 requires', () => {
   expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
 });
