@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -77,6 +78,16 @@ describe('the phone’s calendar', () => {
     native.granted = true;
     await toggle(/Show my reminders/);
     expect(native.calendars).toEqual([]);
+  });
+
+  test('on iOS, is found by its stored id after the user has renamed it', async () => {
+    const { storage, phoneCalendar } = withCalendar(createStandIns());
+    const id = readFileSync('test/fixtures/stored/own-calendar-id-v1.txt', 'utf8');
+    const renamed = Object.assign(native.add({ title: 'Home' }), { id });
+    storage.items.set('own-calendar-id', id);
+    await phoneCalendar.requestAccess();
+    await phoneCalendar.keep([{ title: 'Puja', path: '/reminders', when: { start: Date.now() } }]);
+    expect([native.calendars.length, renamed.events.size]).toEqual([1, 1]);
   });
 
   test('on Android, keeps whole days in UTC, mends a duplicate and spares what is not ours', async () => {
