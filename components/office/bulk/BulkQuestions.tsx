@@ -1,4 +1,5 @@
 import { Notice } from '@/components/ui/States';
+import { Progress } from '@/components/ui/Progress';
 import { Text } from '@/components/ui/Text';
 import { likeliestColumn } from '@/core/office/bulk/columns';
 import type { BulkChoices } from '@/core/office/bulk/reading';
@@ -10,7 +11,6 @@ import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useConversion } from '@/lib/office/bulk/use-conversion';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { BulkResults } from './BulkResults';
-import { Progress } from './Progress';
 import { Question } from './Question';
 
 const ERAS: readonly Era[] = ['BS', 'AD'];

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Choices';
+import { Progress } from '@/components/ui/Progress';
 import { Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { Pill } from '@/components/ui/Tiles';
@@ -13,7 +14,6 @@ import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useAction } from '@/lib/query/use-action';
 import { useServices } from '@/lib/runtime/runtime';
 import { useCopyText } from '@/lib/sharing/use-sharing';
-import { Progress } from './Progress';
 import { ResultTable } from './ResultTable';
 
 export function BulkResults({ list }: { list: ConvertedList }) {

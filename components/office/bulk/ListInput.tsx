@@ -3,6 +3,7 @@ import { Platform, type TextInput } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
+import { Progress } from '@/components/ui/Progress';
 import { Row } from '@/components/ui/Rows';
 import { View } from '@/components/ui/View';
 import { XLSX_MIME_TYPE } from '@/core/files/workbook/types';
@@ -12,7 +13,6 @@ import { bulkStrings } from '@/lib/office/bulk/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useProgress } from '@/lib/office/bulk/use-progress';
 import { useServices, useToast } from '@/lib/runtime/runtime';
-import { Progress } from './Progress';
 
 /** A text field that holds more than this is slow to draw and to type in. */
 const LONGEST_EDITABLE = 10_000;
