@@ -20,23 +20,25 @@ function YearOfEclipses({ patro, year }: { patro: Patro; year: number }) {
   const t = useStrings(patroStrings);
   const context = useDayContext();
   const today = useStartDay();
-  const { seen, unseen, later } = useMemo(() => {
+  const { inFull, others, later } = useMemo(() => {
     const { calendar } = context.almanac;
     const days = calendar.year(year);
     const all = patro.eclipsesIn(context, days);
-    const noneLeft =
-      calendar.toBs(today).year === year && !all.some((each) => each.seen && each.day >= today);
+    const isThisYear = calendar.toBs(today).year === year;
+    // This year's past eclipses would push the next one out of sight. Last night's may still be on.
+    const inFull = all.filter((each) => each.seen && !(isThisYear && each.day < today - 1));
     return {
-      seen: all.filter((each) => each.seen),
-      unseen: all.filter((each) => !each.seen),
+      inFull,
+      others: all.filter((each) => !inFull.includes(each)),
       later:
-        noneLeft &&
+        isThisYear &&
+        !inFull.some((each) => each.day >= today) &&
         patro.nextSeenEclipse(context, { firstDay: addDays(days.lastDay, 1), lastDay: calendar.lastDay }),
     };
   }, [patro, context, year, today]);
   return (
     <>
-      {seen.map((eclipse) => (
+      {inFull.map((eclipse) => (
         <EclipseCard key={eclipse.day} patro={patro} eclipse={eclipse} />
       ))}
       {later && (
@@ -44,10 +46,10 @@ function YearOfEclipses({ patro, year }: { patro: Patro; year: number }) {
           <EclipseCard patro={patro} eclipse={later} />
         </Section>
       )}
-      {unseen.length > 0 && (
-        <Section title={seen.length > 0 ? t.others : t.noneSeen}>
+      {others.length > 0 && (
+        <Section title={[...inFull, ...others].some((each) => each.seen) ? t.others : t.noneSeen}>
           <RowsCard inset="box">
-            {unseen.map((eclipse) => (
+            {others.map((eclipse) => (
               <EclipseRow key={eclipse.day} patro={patro} eclipse={eclipse} />
             ))}
           </RowsCard>

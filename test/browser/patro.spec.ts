@@ -61,6 +61,15 @@ test('the present choghadiya and hora are marked, and ends follow the ghadi sett
 test.describe('in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
+  test('the next eclipse leads, with its AD year, and this year’s past ones are rows', async ({
+    page,
+    open,
+  }) => {
+    await open('/eclipses');
+    await expect(page.getByTestId('eclipse')).toContainText('11 January 2028');
+    await expect(button(page, /Partial solar eclipse/)).toContainText('148 days ago');
+  });
+
   test('eclipses are the city’s own', async ({ page, open }) => {
     await open('/eclipses?year=2080');
     await expect(page.getByTestId('eclipse').last()).toContainText(

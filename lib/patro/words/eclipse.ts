@@ -74,7 +74,7 @@ export function eclipseWords(
   const place = placeName(context, f);
   const named = {
     title: `${t.kinds[(seen ?? world).kind]} ${t.eclipses[world.body]}`,
-    date: `${f.weekday(day)}, ${f.bs(day)} · ${f.adShort(day)}`,
+    date: `${f.weekday(day)}, ${f.bs(day)}\n${f.ad(day)}`,
   };
   if (!seen)
     return {
