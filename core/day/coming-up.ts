@@ -32,6 +32,17 @@ function nextFestival(today: Day, wanted: (festival: Festival) => boolean): Comi
   return kept && asComing(today, kept);
 }
 
+/** The first day, from today on, that a holiday gives the user off. */
+export function firstHolidayFrom(today: Day): Day | undefined {
+  for (
+    let day: Day | undefined = today;
+    day && day.number <= today.number + FURTHEST_AHEAD;
+    day = dayAfter(day)
+  )
+    if (dayOffOf(day).holiday === 'mine') return day;
+  return undefined;
+}
+
 /** The next holiday that the user has off. More days of today's own are no news. */
 function nextHoliday(today: Day): Coming | undefined {
   const running = dayOffOf(today);

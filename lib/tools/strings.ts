@@ -62,7 +62,7 @@ export const toolStrings = defineStrings({
       office: 'आफ्नै बिदा र कार्यक्रम',
       dateTools: 'उमेर, कार्यदिन',
       bulkConvert: 'मितिको पूरै सूची',
-      print: 'भित्तेपात्रो, सूची',
+      print: 'भित्ते पात्रो, सूची',
     },
   },
 });
@@ -85,7 +85,7 @@ export const SEARCH_WORDS: ByTool<readonly string[]> = {
     'दशा',
     'साढेसाती',
   ],
-  karmakanda: ['ritual', 'पूजा', 'श्राद्ध', 'सङ्कल्प'],
+  karmakanda: ['ritual', 'पूजा', 'श्राद्ध', 'सङ्कल्प', 'स्वस्थानी', 'आरती', 'स्तोत्र'],
   greetings: ['greeting card', 'wishes'],
   converter: ['date converter', 'Nepali date', 'English date'],
   rashifal: ['horoscope', 'zodiac'],

@@ -1,7 +1,8 @@
-import { NATIONAL } from '@/core/almanac/festivals/types';
 import { CEREMONY_NAMES } from '@/core/almanac/muhurat/names';
 import { rashiName } from '@/core/almanac/panchanga/names';
+import { firstHolidayFrom } from '@/core/day/coming-up';
 import type { Day } from '@/core/day/day';
+import { dayOffOf } from '@/core/day/holidays';
 import { nextKeptWhere } from '@/core/day/kept';
 import { tithiOf } from '@/core/day/tithi';
 import { tithiWords } from '@/lib/day/words/tithi';
@@ -49,14 +50,12 @@ function nextFestival(today: Day, f: Formatter): Subtitle | undefined {
 
 function nextHoliday(today: Day, f: Formatter): Subtitle | undefined {
   const t = toolStrings[f.language];
-  const next = thisYearAndNext(today)
-    .flatMap((year) => today.almanac.holidays.inYear(year))
-    .find(({ day, scope }) => scope.id === NATIONAL && day !== undefined && day >= today.number);
-  if (next?.day === undefined) return undefined;
-  if (next.basis === 'expected') return { text: t.expectedHoliday(f.bsShort(next.day)) };
-  const away = next.day - today.number;
-  if (away >= 7) return { text: t.nextHoliday(f.bsShort(next.day)) };
-  return { text: t.dayOff(away < 2 ? f.daysAway(away) : f.weekday(next.day)), red: true };
+  const next = firstHolidayFrom(today);
+  if (!next) return undefined;
+  if (dayOffOf(next).expected) return { text: t.expectedHoliday(f.bsShort(next.number)) };
+  const away = next.number - today.number;
+  if (away >= 7) return { text: t.nextHoliday(f.bsShort(next.number)) };
+  return { text: t.dayOff(away < 2 ? f.daysAway(away) : f.weekday(next.number)), red: true };
 }
 
 function horoscope(f: Formatter, sign: number, rating?: number): Subtitle {

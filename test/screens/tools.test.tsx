@@ -4,7 +4,9 @@ import { bsDate } from '@/core/dates/types';
 import { dayAt } from '@/core/day/day';
 import { createFormatter } from '@/lib/i18n/formatter';
 import { liveSubtitles } from '@/lib/tools/subtitles';
+import { createStandIns } from '../stand-ins/services';
 import { openApp, press } from '../support/open-app';
+import { sampleText } from '../support/stored-samples';
 
 const tile = (name) => screen.getByRole('button', { name });
 
@@ -28,6 +30,13 @@ test('a tile promises no holiday or wedding date that is not published', () => {
   expect(on(calendar.lastDay).muhurat).toBeUndefined();
 });
 
+test('the holidays’ tile follows an office that works through Monday’s', async () => {
+  const phone = createStandIns();
+  phone.storage.items.set('holiday-groups', sampleText('office-v1'));
+  await openApp('/tools', phone);
+  expect(tile('Holidays')).toHaveTextContent(/Wednesday is off/);
+});
+
 test('the search finds a tool by what it does, in either script, and hands a festival on', async () => {
   await openApp('/tools');
   await press('Search tools');
@@ -37,11 +46,14 @@ test('the search finds a tool by what it does, in either script, and hands a fes
     ['साइत', 'Muhurat'],
     ['bibaha', 'Muhurat'],
     ['age', 'Date tools'],
+    ['swasthani', 'Karmakanda'],
   ]) {
     type(typed);
     expect(tile(tool)).toBeTruthy();
     expect(screen.queryByText('Palm Reader')).toBeNull();
   }
+  type('dashain');
+  expect(screen.queryByText(/^Muhurat|No tool/)).toBeNull();
   type('chhath');
   await press('Look for “chhath” in festivals');
   expect(screen).toHavePathname('/festivals');
