@@ -96,7 +96,6 @@ test('guna milan takes two names without saving anyone, but not a name and a bir
   const phone = await withFamily('/family/match');
   await press(/^Bride/);
   await press(/आशा/, 'radio');
-  await press('Done');
   await press(/^Groom/);
   await press('Name', 'radio');
   await type('Nwaran name', 'Tek');
@@ -114,6 +113,8 @@ test('guna milan takes two names without saving anyone, but not a name and a bir
     /Varna.*Vashya.*Tara.*Yoni.*maitri.*Gana.*Bhakuta.*Nadi.*8 of 8/,
   );
   expect(saved(phone, 'person')).toHaveLength(5);
+  await press(/Wedding dates for the two/);
+  expect(screen.getByText(/^Best for both/)).toBeVisible();
 });
 
 test('a person picks the rashifal’s sign', async () => {

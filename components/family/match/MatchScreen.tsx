@@ -1,4 +1,7 @@
+import { router } from 'expo-router';
 import { goBack, Screen } from '@/components/shell/Screen';
+import { RowsCard } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Rows';
 import { EmptyState, Notice } from '@/components/ui/States';
 import { comparableStars } from '@/core/family/match';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
@@ -26,6 +29,15 @@ export function MatchScreen() {
       {bride && groom && !stars && <Notice message={t.mixed} />}
       {stars && <MatchResult {...stars} names={`${bride.name} · ${groom.name}`} />}
       {stars && bride.person && groom.person && <MangalikPair bride={bride.person} groom={groom.person} />}
+      {bride && groom && (
+        <RowsCard>
+          <Row
+            icon="sparkles-outline"
+            title={t.weddingDates}
+            onPress={() => router.push('/muhurat?ceremony=bibaha')}
+          />
+        </RowsCard>
+      )}
     </Screen>
   );
 }

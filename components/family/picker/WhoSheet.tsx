@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/States';
 import { useSheetState } from '@/components/ui/use-sheet-state';
 import { View } from '@/components/ui/View';
 import { nakshatraName, rashiName } from '@/core/almanac/panchanga/names';
+import type { Star } from '@/core/family/star';
 import { pickerStrings } from '@/lib/family/strings/picker';
 import { useFamily, useSomeone, type Who } from '@/lib/family/use-family';
 import { starLine } from '@/lib/family/words/star';
@@ -21,6 +22,9 @@ const WAYS = ['person', 'rashi', 'name'] as const;
 type Way = (typeof WAYS)[number];
 
 const wayOf = ({ personId, nwaranName }: Who): Way => (personId ? 'person' : nwaranName ? 'name' : 'rashi');
+
+/** Nothing more will be asked of such a person, so choosing them closes the sheet. */
+const isSettled = (star?: Star) => star?.nakshatras.length === 1 && star.rashis.length === 1;
 
 export interface WhoChoice {
   value: Who | undefined;
@@ -93,7 +97,7 @@ export function WhoSheet({
               detail={member.star ? starLine(member.star, f) : t.nothingKnown}
               disabled={!member.star}
               selected={member.person.id === who.personId}
-              onPress={() => setWho({ personId: member.person.id })}
+              onPress={() => (isSettled(member.star) ? finish : setWho)({ personId: member.person.id })}
             />
           ))}
         </RowsCard>

@@ -3,7 +3,7 @@ import { defineStrings } from '@/lib/i18n/strings';
 /** The list of people, and the form that adds one. */
 export const familyStrings = defineStrings({
   en: {
-    welcome: 'Everyone’s china, in your pocket',
+    welcome: 'Everyone’s birth chart, in your pocket',
     welcomeText:
       'Add a birth to see its rashi, chart, dashas and birthday by tithi. A nwaran name is enough to start.',
     private: 'Birth details stay on this device. There is no sign-in.',
@@ -23,9 +23,9 @@ export const familyStrings = defineStrings({
     clear: (field: string) => `Clear: ${field}`,
     needsDate: 'Give the date too, or clear the time and place.',
     inFuture: 'This date has not come yet.',
-    china: 'From the china',
+    china: 'From the cheena',
     chinaHint:
-      'What your china says overrules the calculation. With no birth date, this or a nwaran name is enough.',
+      'What your cheena (written birth chart) says overrules the calculation. With no birth date, this or a nwaran name is enough.',
     moon: 'Rashi and nakshatra',
     asCalculated: 'Not given',
     forRites: 'For rites',

@@ -6,6 +6,7 @@ export const matchStrings = defineStrings({
     summary: 'The eight kootas, from two births or two names',
     groom: 'Groom',
     bride: 'Bride',
+    weddingDates: 'Wedding dates for the two',
     choose: 'Choose the two. A rashi or a nwaran name is enough, and no one is saved.',
     mixed:
       'A birth is matched with a birth, and a name with a name. Give both nwaran names, or both births or rashis.',
@@ -41,6 +42,7 @@ export const matchStrings = defineStrings({
     summary: 'जन्म वा नामबाट अष्टकूट मिलान',
     groom: 'वर',
     bride: 'वधू',
+    weddingDates: 'दुवैलाई जुर्ने विवाहका साइत',
     choose: 'वर र वधू छान्नुहोस्। राशि वा न्वारनको नाम भए पुग्छ, विवरण सुरक्षित गर्नु पर्दैन।',
     mixed: 'जन्मसँग जन्म र नामसँग नाम मात्र मिलाइन्छ। दुवैको न्वारनको नाम, नभए दुवैको जन्म वा राशि राख्नुहोस्।',
     by: { birth: 'जन्मअनुसार मिलान', name: 'न्वारनको नामअनुसार मिलान' },

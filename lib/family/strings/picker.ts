@@ -9,7 +9,7 @@ export const pickerStrings = defineStrings({
     rashi: 'Rashi',
     nakshatra: 'Nakshatra',
     nakshatraIfKnown: 'Nakshatra, if you know it',
-    whichRashi: 'Which rashi does the china give?',
+    whichRashi: 'Which rashi does the cheena give?',
     whichSyllable: 'Which letter does it start with?',
     nwaranName: 'Nwaran name',
     nwaranHint: 'The name given at the naming rite, which is often not the everyday one.',
