@@ -32,10 +32,12 @@ type Props = Pick<ComponentProps<typeof Row>, 'onPress'> &
     item: AgendaItem;
     /** Two lines, for Home. */
     brief?: boolean;
+    /** In a third of a wide Home, where the count of days has no room. */
+    narrow?: boolean;
   };
 
 /** When a reminder next falls, on the user's own clock, and why. */
-export const ReminderRow = memo(function ReminderRow({ item, brief, ...touch }: Props) {
+export const ReminderRow = memo(function ReminderRow({ item, brief, narrow, ...touch }: Props) {
   const t = useStrings(reminderStrings);
   const f = useFormat();
   const today = useToday();
@@ -88,13 +90,19 @@ export const ReminderRow = memo(function ReminderRow({ item, brief, ...touch }: 
       skipNote(reminder, skippedYears(context, reminder, today, 1), f),
     );
   const soon = away >= 0 && away <= SOON_DAYS;
+  const countdown = soon ? (
+    <Pill tone="saffron" label={f.daysAway(away)} />
+  ) : (
+    (brief || near) && f.daysAway(away)
+  );
   return (
     <Row
       {...touch}
       title={title}
       detail={when}
       leading={<DateBlock day={day} />}
-      aside={soon ? <Pill tone="saffron" label={f.daysAway(away)} /> : (brief || near) && f.daysAway(away)}
+      aside={!narrow && countdown}
+      trailing={narrow ? false : undefined}
     >
       {!!why && (
         <Text variant="caption" tone="soft">
