@@ -40,7 +40,7 @@ function SectionRow({ plan }: { plan: SectionPlan }) {
     >
       {titles.length > 0 && (
         <Text variant="caption" tone="soft">
-          {titles.slice(0, TITLES_SHOWN).join(', ') + (titles.length > TITLES_SHOWN ? ', …' : '')}
+          {titles.slice(0, TITLES_SHOWN).join(' · ') + (titles.length > TITLES_SHOWN ? ' · …' : '')}
         </Text>
       )}
     </Row>

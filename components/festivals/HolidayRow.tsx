@@ -26,30 +26,32 @@ export const HolidayRow = memo(function HolidayRow({ run }: { run: HolidayRun<Li
       ? [first, addDays(first, days - 1)]
           .map((end) => `${f.weekdayShort(end)}, ${f.adShort(end)}`)
           .join(' – ')
-      : `${f.weekday(first)}, ${f.ad(first)}`;
+      : `${f.weekdayShort(first)}, ${f.adShort(first)}`;
+  // Most days are the nation's, so only the others' scope stands out.
+  const national = !entry && scope.id === NATIONAL;
+  const pills = [
+    !national && (
+      <Pill key="scope" tone={isOff ? 'red' : entry ? 'brand' : 'soft'} label={f.name(scope.name)} />
+    ),
+    basis === 'expected' && <Pill key="basis" tone="saffron" label={t.expected} />,
+    basis === 'reported' && <Pill key="basis" tone="soft" label={t.reported} />,
+    day !== undefined && days > 1 && (
+      <Pill key="length" label={`${t.days(f.number(days))}, ${t.until(f.bsShort(addDays(day, days - 1)))}`} />
+    ),
+  ].filter(Boolean);
   return (
     <Row
       title={listedName(run, f)}
+      detail={[day !== undefined && when(day), national && f.name(scope.name)].filter(Boolean).join(' · ')}
       trailing={motif ? <MotifBox name={motif} /> : false}
       {...(day === undefined
         ? { leading: <NoDateBlock /> }
         : {
             leading: <DateBlock day={day} holiday={isOff} />,
-            detail: when(day),
             onPress: () => openDay(day),
           })}
     >
-      <View className="mt-1 flex-row flex-wrap gap-1.5">
-        <Pill
-          tone={isOff && basis !== 'expected' ? 'red' : entry ? 'brand' : 'soft'}
-          label={f.name(scope.name)}
-        />
-        {basis === 'expected' && <Pill tone="saffron" label={t.expected} />}
-        {basis === 'reported' && <Pill tone="soft" label={t.reported} />}
-        {day !== undefined && days > 1 && (
-          <Pill label={`${t.days(f.number(days))}, ${t.until(f.bsShort(addDays(day, days - 1)))}`} />
-        )}
-      </View>
+      {pills.length > 0 && <View className="mt-1 flex-row flex-wrap gap-1.5">{pills}</View>}
     </Row>
   );
 });

@@ -43,6 +43,8 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
   const received = formatAmount(convert(amount, rate, direction));
   const sign = (code: string) => (code === RUPEE ? t.rupees : code);
   const money = (code: string, value: string) => `${sign(code)} ${f.digits(value)}`;
+  const unitRate = `${money(rate.currency, `${rate.unit}`)} = ${money(RUPEE, formatPrice(rate[price]))}`;
+  const sumIsRate = !error && from !== RUPEE && amount === sample;
 
   return (
     <>
@@ -50,8 +52,7 @@ export function Calculator({ rates, rate, onChoose }: CalculatorProps) {
         className="flex-row flex-wrap items-center gap-2 px-5 py-4"
         foot={
           <Text variant="caption" tone="hero-soft" className="px-1">
-            {t.price[price]}: {money(rate.currency, `${rate.unit}`)} ={' '}
-            {money(RUPEE, formatPrice(rate[price]))}
+            {sumIsRate ? t.price[price] : `${t.price[price]}: ${unitRate}`}
           </Text>
         }
       >

@@ -97,7 +97,7 @@ const RateRow = memo(function RateRow({ rate, move, chosen, pinned, onChoose, on
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text variant="label">{currency}</Text>
             {chosen && <Icon name="checkmark-circle" tone="brand" size={16} />}
-            {move !== undefined && <Move by={move} />}
+            {!!move && <Move by={move} />}
           </View>
         </Columns>
       </Touch>

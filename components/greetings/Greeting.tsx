@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { View } from '@/components/ui/View';
-import { LANGUAGES, type Language } from '@/core/text/language';
+import { LANGUAGE_OPTIONS, type Language } from '@/core/text/language';
 import { useDayContext } from '@/lib/day/use-day';
 import { greetingCard, type Occasion } from '@/lib/greetings/card';
 import { greetingSenderOf, LONGEST_SENDER } from '@/lib/greetings/sender';
@@ -81,12 +81,7 @@ export function Greeting({ occasion }: { occasion: Occasion }) {
         </View>
       </View>
       <View className="max-w-[540px] shrink grow basis-[17rem] gap-3">
-        <Segments
-          label={t.language}
-          options={LANGUAGES.map((value) => ({ value, label: t.languages[value] }))}
-          value={language}
-          onChange={setLanguage}
-        />
+        <Segments label={t.language} options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />
         <Field
           label={t.sender}
           placeholder={t.senderExample}

@@ -54,7 +54,7 @@ export function CityList({ label, chosenId, onChoose, rowsAbove }: CityListProps
           renderItem={({ item: city }) => (
             <OptionRow
               title={f.name(city.name)}
-              detail={f.name(city.region)}
+              detail={city.region.en !== city.name.en && f.name(city.region)}
               selected={city.id === chosenId}
               className="-mt-px border-t border-hairline"
               onPress={() => onChoose(city)}

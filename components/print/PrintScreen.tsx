@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { isoMonth } from '@/core/dates/iso';
+import { LANGUAGE_OPTIONS } from '@/core/text/language';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
@@ -48,11 +49,6 @@ export function PrintScreen() {
   );
 }
 
-const LANGUAGES = [
-  { value: 'ne', label: 'नेपाली' },
-  { value: 'en', label: 'English' },
-] as const;
-
 function Chooser({ selection }: { selection: Selection }) {
   const t = useStrings(printStrings);
   const context = usePrintContext(selection.language);
@@ -75,7 +71,7 @@ function Chooser({ selection }: { selection: Selection }) {
       <Text tone="soft">{t.subjects[selection.what].detail}</Text>
       <Segments
         label={t.language}
-        options={LANGUAGES}
+        options={LANGUAGE_OPTIONS}
         value={context.f.language}
         onChange={(language) => change({ language })}
       />

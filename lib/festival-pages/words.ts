@@ -33,7 +33,11 @@ const scopesOf = (holidays: readonly Holiday[], f: Formatter) =>
 function dayFacts(context: DayContext, kept: KeptFestival, f: Formatter, name?: string): PageFact[] {
   const t = pageStrings[f.language];
   const days = bothDays(context, kept, f);
-  if (!days) return [{ label: name ?? t.date, value: withWeekday(kept.day, f), stressed: true }];
+  if (!days) {
+    // A festival's own page has its date just above.
+    const value = name ? withWeekday(kept.day, f) : f.weekday(kept.day);
+    return [{ label: name ?? t.weekday, value, stressed: true }];
+  }
   return [days.nepal, days.city].map((each) => ({
     label: name ? t.mainIn(name, each.place) : t.inPlace(each.place),
     value: each.date,

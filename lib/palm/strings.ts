@@ -159,7 +159,7 @@ export const palmStrings = defineStrings({
     lineNames: { heart: 'हृदय रेखा', head: 'मस्तिष्क रेखा', life: 'जीवन रेखा', fate: 'भाग्य रेखा' },
     lineLabels: { heart: 'हृदय', head: 'मस्तिष्क', life: 'जीवन', fate: 'भाग्य' },
     fingers: 'औंलाहरू',
-    thumb: 'बूढी औंला',
+    thumb: 'बुढी औंला',
     saved: 'फलादेश सुरक्षित भयो',
     notSaved: 'फलादेश सुरक्षित हुन सकेन। केही ठाउँ खाली गरेर फेरि प्रयास गर्नुहोस्।',
     leaveTitle: 'यो फलादेश सुरक्षित गर्ने?',

@@ -2,7 +2,7 @@ import { defineStrings } from '@/lib/i18n/strings';
 
 export const settingsStrings = defineStrings({
   en: {
-    you: 'Sign and place',
+    you: 'Place and rashi',
     about: 'About',
     version: (version: string) => `Ghadipala ${version}`,
     erase: 'Delete all local data',
@@ -12,7 +12,7 @@ export const settingsStrings = defineStrings({
     eraseConfirm: 'Delete everything',
   },
   ne: {
-    you: 'राशि र ठाउँ',
+    you: 'ठाउँ र राशि',
     about: 'एपबारे',
     version: (version) => `घडीपला ${version}`,
     erase: 'सबै डेटा मेटाउनुहोस्',

@@ -1,14 +1,8 @@
-import type { Language } from '@/core/text/language';
+import { LANGUAGE_OPTIONS, type Language } from '@/core/text/language';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { usualNumerals } from '@/lib/runtime/settings';
 import { useUpdateSettings } from '@/lib/runtime/use-settings';
 import { displayStrings } from './display-strings';
-
-// Each is written in itself, so that it can be found from the other.
-const OPTIONS = [
-  { value: 'ne', label: 'नेपाली' },
-  { value: 'en', label: 'English' },
-] as const;
 
 /** The props of a choice of language. Numerals go along with it, unless the user has set them apart. */
 export function useLanguageChoice() {
@@ -16,7 +10,7 @@ export function useLanguageChoice() {
   const update = useUpdateSettings();
   return {
     label: useStrings(displayStrings).language,
-    options: OPTIONS,
+    options: LANGUAGE_OPTIONS,
     value: f.language,
     onChange: (language: Language) =>
       update({

@@ -24,7 +24,7 @@ test('a card is saved offline as a 1080 PNG, with its title as the page itself w
   await page.getByRole('button', { name: 'Send a greeting' }).click();
   await page.locator('canvas').waitFor();
   await context.setOffline(true);
-  await page.getByRole('radio', { name: 'Nepali' }).click();
+  await page.getByRole('radio', { name: 'नेपाली' }).click();
   const card = await savedCard(page);
   expect(card.suggestedFilename()).toBe('vijaya-dashami-2084.png');
   expect(await sharp(await card.path()).metadata()).toMatchObject({

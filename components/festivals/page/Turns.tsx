@@ -12,13 +12,20 @@ import { pageStrings } from '@/lib/festival-pages/strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { TurnDates } from '../TurnDates';
 
-/** A festival's days in one year. Each opens Day Detail. */
+/** A festival's days in one year. Each opens Day Detail. The hero has given a single day's date. */
 export function TurnsOfYear({ year, turns }: { year: number; turns: readonly KeptFestival[] }) {
   const t = useStrings(pageStrings);
   const f = useFormat();
   const context = useDayContext();
   const openDay = useOpenDay();
-  if (turns.length === 0) return null;
+  const [first] = turns;
+  if (!first) return null;
+  if (turns.length === 1)
+    return (
+      <RowsCard>
+        <Row icon="moon-outline" title={t.openDay} onPress={() => openDay(first.day)} />
+      </RowsCard>
+    );
   return (
     <Section title={t.daysIn(f.number(year))}>
       <RowsCard inset="box">
