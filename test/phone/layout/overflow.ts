@@ -102,6 +102,8 @@ export async function loadOverflowFinder() {
     if (box.words) yield* textFaults(box, box.words, screen.width);
     if (isUndrawn(box.view) && top < screen.height)
       yield `the page is left blank from ${Math.round(top)} down`;
+    // Such a list scrolls itself to its place, which takes a phone.
+    if (box.view.props.maintainVisibleContentPosition) top = Infinity;
     for (const child of box.children) {
       yield* spillFaults(child, box);
       yield* faultsIn(child, screen, top + child.node.getComputedTop());
