@@ -2,12 +2,13 @@ import { readFileSync } from 'node:fs';
 import { BUNDLED_PIECES, openPackFile } from '@/almanac/bundled';
 import { isoDate } from '@/core/dates/iso';
 import { packInstant } from '@/core/dates/zone';
+import { toTithiKey } from '@/core/reminders/tithi-key';
 import { expect, test } from '../support/browser';
 import { aReminder } from '../support/reminders';
 
 const REST = '**/pack-rest-*.js';
 const { nearDays } = JSON.parse(readFileSync(BUNDLED_PIECES.head, 'utf8'));
-const { calendar } = openPackFile();
+const { calendar, entry } = openPackFile();
 const today = nearDays.firstDay + 400;
 const now = packInstant(today, 10 * 60);
 
@@ -91,7 +92,8 @@ test.describe('reminders', () => {
         title: 'Far',
         bsDate: '2040-07-10',
         repeat: 'monthlyTithi',
-        tithiKey: '06-10',
+        tithiKey: toTithiKey({ month: 6, tithi: entry(today).tithiNumber, adhik: false }),
+        time: '11:00',
         rite: 'puja',
         moves: [{ from: '2041-06-18', to: '2041-06-19' }],
       }),
@@ -118,7 +120,7 @@ test.describe('reminders', () => {
     await page.unroute(REST);
     await page.getByRole('button', { name: 'Retry' }).last().click();
     await expect(page.getByTestId('next-reminders')).toContainText('Far');
-    for (let fortnight = 0; fortnight < 2; fortnight++) await page.clock.fastForward(16 * 24 * 3600 * 1000);
+    await page.clock.fastForward('30:00');
     await expect.poll(rung).toEqual(['Near', 'Far']);
   });
 });
