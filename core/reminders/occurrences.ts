@@ -119,6 +119,30 @@ function movedDates(calendar: Calendar, moves: readonly Move[], inYear: DaysOfYe
   return moved;
 }
 
+/** All that does not depend on which days are asked for. */
+function prepare(almanac: Almanac, rule: Rule) {
+  const { calendar } = almanac;
+  const first = fromIsoDate('BS', rule.bsDate)!;
+  const inYear = yearly(almanac, rule, first);
+  return {
+    almanac,
+    inYear,
+    start: firstDayOf(calendar, rule, first) ?? calendar.firstDay,
+    end: (rule.until ? savedDay(calendar, rule.until) : undefined) ?? END_OF_TIME,
+    lastYearReached: first.year + (YEARS_REACHED[rule.repeat] ?? Infinity),
+    moved: rule.moves && movedDates(calendar, rule.moves, inYear),
+  };
+}
+
+/** The list, the calendar and the notifications all ask about the same reminders. */
+const prepared = new WeakMap<Rule, ReturnType<typeof prepare>>();
+
+function preparedFor(almanac: Almanac, rule: Rule) {
+  let known = prepared.get(rule);
+  if (known?.almanac !== almanac) prepared.set(rule, (known = prepare(almanac, rule)));
+  return known;
+}
+
 /** A rule's days from `from` to `to`, both included, in order: the first `count` that `wanted` takes. */
 export function occurrencesBetween(
   context: DayContext,
@@ -129,15 +153,8 @@ export function occurrencesBetween(
   wanted?: (occurrence: Occurrence) => boolean,
 ): Occurrence[] {
   const { calendar } = context.almanac;
-  const first = fromIsoDate('BS', rule.bsDate)!;
-  const inYear = yearly(placeOf(context, rule), rule, first);
-  const start = firstDayOf(calendar, rule, first) ?? calendar.firstDay;
-  const end = (rule.until ? savedDay(calendar, rule.until) : undefined) ?? END_OF_TIME;
-  const lastYear = Math.min(
-    yearOf(calendar, addDays(earliest(to, end), SAME_YEAR_DAYS)),
-    first.year + (YEARS_REACHED[rule.repeat] ?? Infinity),
-  );
-  const moved = rule.moves && movedDates(calendar, rule.moves, inYear);
+  const { inYear, start, end, lastYearReached, moved } = preparedFor(placeOf(context, rule), rule);
+  const lastYear = Math.min(yearOf(calendar, addDays(earliest(to, end), SAME_YEAR_DAYS)), lastYearReached);
   const found: Occurrence[] = [];
   // A lunar year runs on into the next BS year, and a moved date can lie further on still.
   for (

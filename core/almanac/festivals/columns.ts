@@ -32,6 +32,14 @@ export function decodeFestivals(column: string, firstDay: DayNumber): FestivalEn
   return entries;
 }
 
+/** Whether the column has each place. */
+export function placesListed(column: string, places: number): Uint8Array {
+  const numbers = decodeIntegers(column);
+  const listed = new Uint8Array(places);
+  for (let at = 1; at < numbers.length; at += 2) listed[numbers[at]!] = 1;
+  return listed;
+}
+
 /** A year's column holds triples: the day of the year from 1 (0 when undated), a place, and a basis. */
 export function encodeHolidays(
   entries: readonly HolidayEntry[],

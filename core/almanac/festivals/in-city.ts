@@ -77,14 +77,28 @@ export function festivalsInCity(
   const keptOn = (nepalDay: DayNumber, id: string) =>
     keptFor(nepalDay).find(({ festival }) => festival.id === id);
 
+  /** A Vaishnava fast is found by way of the Smarta one. */
+  const leaderOf = (id: string) => festivals.byId(id)?.vaishnavaOf ?? id;
+
   return {
     ...festivals,
     on: cached((day: DayNumber) => between(day, day), DAYS_KEPT),
     inYear: cached((bsYear: number) =>
       calendar.hasYear(bsYear) ? between(calendar.year(bsYear).firstDay, calendar.year(bsYear).lastDay) : [],
     ),
+    daysOf(id, bsYear) {
+      if (!calendar.hasYear(bsYear)) return [];
+      const { firstDay, lastDay } = calendar.year(bsYear);
+      const isWithin = (margin: number) => (each: FestivalDay) =>
+        each.day >= firstDay - margin && each.day <= lastDay + margin;
+      return [bsYear - 1, bsYear, bsYear + 1]
+        .flatMap((year) => festivals.daysOf(leaderOf(id), year))
+        .filter(isWithin(FURTHEST_SHIFT))
+        .flatMap(({ day }) => keptOn(day, id) ?? [])
+        .filter(isWithin(0));
+    },
     next(id, from) {
-      const leader = festivals.byId(id)?.vaishnavaOf ?? id;
+      const leader = leaderOf(id);
       let inNepal = festivals.next(leader, addDays(from, -FURTHEST_SHIFT));
       for (; inNepal; inNepal = festivals.next(leader, addDays(inNepal.day, 1))) {
         const own = keptOn(inNepal.day, id);

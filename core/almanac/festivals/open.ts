@@ -3,9 +3,8 @@ import { weekdayOf } from '../../dates/gregorian';
 import type { DayNumber } from '../../dates/types';
 import { packInstant } from '../../dates/zone';
 import { cached } from '../columns/cached';
-import { encodeIntegers, loaded } from '../columns/column';
 import type { AlmanacBase } from '../panchanga/types';
-import { decodeFestivals, decodeHolidays } from './columns';
+import { decodeFestivals, decodeHolidays, placesListed } from './columns';
 import type { FestivalsSection, HolidaysSection } from './schema';
 import type { FestivalDay, Festivals, Holiday, Holidays } from './types';
 
@@ -50,22 +49,27 @@ export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBa
   let places: Map<string, number> | undefined;
   const placeOf = (id: string) =>
     (places ??= new Map(section.list.map((each, at) => [each.id, at]))).get(id) ?? -1;
+  const listed: Uint8Array[] = [];
+
+  function daysOf(id: string, bsYear: number): readonly FestivalDay[] {
+    if (!calendar.hasYear(bsYear)) return NONE;
+    const index = bsYear - calendar.firstYear;
+    // A year without the festival is not laid out, which spares nearly every year for an Eid.
+    listed[index] ??= placesListed(section.years.at(index)!, section.list.length);
+    return listed[index][placeOf(id)] ? byFestival(bsYear).get(id)! : NONE;
+  }
 
   return {
     all: () => section.list,
     byId: (id) => section.list[placeOf(id)],
     on,
     inYear,
+    daysOf,
     next(id, from) {
       if (from > calendar.lastDay || placeOf(id) < 0) return undefined;
-      const code = encodeIntegers([placeOf(id)]);
       const first = from < calendar.firstDay ? calendar.firstYear : calendar.toBs(from).year;
       for (let year = first; year <= calendar.lastYear; year++) {
-        // A column without the festival's code need not be decoded, which spares every year for an Eid.
-        if (!loaded(section.years.at(year - calendar.firstYear)!).includes(code)) continue;
-        const found = byFestival(year)
-          .get(id)
-          ?.find(({ day }) => day >= from);
+        const found = daysOf(id, year).find(({ day }) => day >= from);
         if (found) return found;
       }
       return undefined;

@@ -75,6 +75,8 @@ export interface Festivals {
   /** Highest rank first. */
   on(day: DayNumber): readonly FestivalDay[];
   inYear(bsYear: number): readonly FestivalDay[];
+  /** One festival's days in a year. Much cheaper than searching `inYear`. */
+  daysOf(id: string, bsYear: number): readonly FestivalDay[];
   /** Its first day on or after `from`. */
   next(id: string, from: DayNumber): FestivalDay | undefined;
 }
