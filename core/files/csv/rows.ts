@@ -36,12 +36,9 @@ export function breaksBetween(text: string, from: number, to: number): number {
 function findDelimiter(text: string): Delimiter {
   let best: Delimiter = ',';
   let mostRows = 0;
-  for (const delimiter of DELIMITERS) {
-    const sample = Papa.parse<string[]>(text.slice(0, WINDOW), {
-      delimiter,
-      newline: '\n',
-      preview: SAMPLE_ROWS,
-    });
+  const top = text.slice(0, WINDOW);
+  for (const delimiter of DELIMITERS.filter((each) => top.includes(each))) {
+    const sample = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: SAMPLE_ROWS });
     const rowsOfWidth: number[] = [];
     for (const { length } of sample.data) {
       const rows = (rowsOfWidth[length] = (rowsOfWidth[length] ?? 0) + 1);
@@ -53,6 +50,18 @@ function findDelimiter(text: string): Delimiter {
 
 function rowOf(line: number, untrimmed: string[], strayQuote: boolean): CsvRow {
   return { line, cells: untrimmed.map((cell) => cell.trim()), untrimmed, strayQuote };
+}
+
+/** As `line.split`, which takes twice as long on short lines. */
+function cellsOf(line: string, separator: string): string[] {
+  const cells: string[] = [];
+  let start = 0;
+  for (let end = line.indexOf(separator); end !== -1; end = line.indexOf(separator, start)) {
+    cells.push(line.slice(start, end));
+    start = end + 1;
+  }
+  cells.push(line.slice(start));
+  return cells;
 }
 
 function endOfLine(text: string, from: number): number {
@@ -91,14 +100,19 @@ export function* readRows(source: string, delimiter?: Delimiter): Generator<CsvR
   let line = declared ? 2 : 1;
 
   while (position < text.length) {
-    const read = parseWellQuoted(text.slice(position, endOfLine(text, position + WINDOW)), separator, line);
-    yield* read.rows;
-    position += read.length;
-    line = read.nextLine;
-    if (read.rows.length > 0) continue;
-    // A stray quote would swallow the rows below it, so its line is taken alone.
     const end = endOfLine(text, position);
-    yield rowOf(line++, text.slice(position, end).replace('\n', '').split(separator), true);
-    position = end;
+    const own = text.slice(position, text[end - 1] === '\n' ? end - 1 : end);
+    const hasQuote = own.includes('"');
+    const read =
+      hasQuote && parseWellQuoted(text.slice(position, endOfLine(text, position + WINDOW)), separator, line);
+    if (read && read.rows.length > 0) {
+      yield* read.rows;
+      position += read.length;
+      line = read.nextLine;
+    } else {
+      // Most lines have no quote. A stray one would swallow the rows below it, so its line is taken alone too.
+      yield rowOf(line++, cellsOf(own, separator), hasQuote);
+      position = end;
+    }
   }
 }

@@ -4,6 +4,8 @@ export type Cells = readonly string[];
 
 export const CSV_MIME_TYPE = 'text/csv';
 
+export const LINE_END = '\r\n';
+
 /** Excel reads a file as UTF-8 only when it begins with this mark. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -24,19 +26,20 @@ export const needsGuard = (cell: string) => FORMULA.test(cell) || cell.search(IN
 /** A cell without any of these is written as it stands, which is most cells and several times faster. */
 const NEEDS_CARE = /[",;\t\r\n\uFEFF]|^[\s=+\-@＝＋－＠]| $/;
 
-function writeCell(cell: string, delimiter: string): string {
+/** Quoted where it must be. A formula gets a leading apostrophe. */
+export function writeCell(cell: string, delimiter: ',' | '\t'): string {
   if (cell === '' || !NEEDS_CARE.test(cell)) return cell;
   const quotes = /[;\t]/.test(cell);
   return Papa.unparse([[cell.replace(INNER_FORMULA, "$&'")]], { delimiter, quotes, escapeFormulae: FORMULA });
 }
 
-/** Rows as lines, each ended; with tabs they paste into a spreadsheet. Formulas get a leading apostrophe. */
+/** Rows as lines, each ended; with tabs they paste into a spreadsheet. */
 export function writeRows(rows: readonly Cells[], delimiter: ',' | '\t'): string {
   const lines = rows.map((cells) => {
     let line = writeCell(cells[0] ?? '', delimiter);
     for (let place = 1; place < cells.length; place++)
       line += delimiter + writeCell(cells[place]!, delimiter);
-    return `${line}\r\n`;
+    return line + LINE_END;
   });
   return lines.join('');
 }

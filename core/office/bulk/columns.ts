@@ -18,12 +18,12 @@ export interface SheetColumn {
 /** Records hold these years in both eras. An earlier one points to AD, and a later one to BS. */
 const SHARED_YEARS = { first: 1970, last: 2050 };
 
-/** Such as a name. It has no year, so its words need not be looked up. */
-const ONLY_LETTERS = /^[a-z\u0900-\u0963 ]*$/i;
+/** A name or a serial number, which is no date and need not be parsed. */
+const NAME_OR_COUNT = /^(?:[a-z\u0900-\u0963 ]*|[\d०-९]{1,7})$/i;
 
 /** Written as a date, whether or not that date exists. */
 export function isDate(cell: string): boolean {
-  if (ONLY_LETTERS.test(cell)) return false;
+  if (NAME_OR_COUNT.test(cell)) return false;
   const parsed = parseDate(cell, 'BS');
   return !isDateProblem(parsed) || parsed.kind !== 'unreadable';
 }

@@ -1,7 +1,7 @@
 import { isBlank, type CsvRow } from '../../files/csv/rows';
-import { BYTE_ORDER_MARK, needsGuard, writeRows, type Cells } from '../../files/csv/write';
+import { BYTE_ORDER_MARK, LINE_END, needsGuard, writeCell, type Cells } from '../../files/csv/write';
 import type { DateProblem } from '../../dates/errors';
-import { weekdayOf } from '../../dates/gregorian';
+import { dayToAd, weekdayOf } from '../../dates/gregorian';
 import { isoDate } from '../../dates/iso';
 import type { DayNumber } from '../../dates/types';
 import type { Almanac } from '../../almanac/pack/types';
@@ -13,9 +13,11 @@ import type { Sheet } from './sheet';
 const PREVIEW_ROWS = 50;
 const BATCH_ROWS = 200;
 
+type Added = readonly [date: string, weekday: string, note: string];
+
 /** The user's language, for the three columns that are added. */
 export interface BulkWords {
-  readonly headings: readonly [date: string, weekday: string, note: string];
+  readonly headings: Added;
   readonly weekdays: readonly string[];
   readonly notes: Readonly<Record<CellFault | Doubt | 'disputed' | 'provisional', string>>;
   explain(problem: DateProblem): string;
@@ -55,7 +57,7 @@ export interface BulkResult {
   csv: string;
 }
 
-const NOTHING_ADDED = ['', '', ''] as const;
+const NOTHING_ADDED: Added = ['', '', ''];
 
 /** The row with the added cells after its date. */
 export function widen<Cell>(row: readonly Cell[], column: number, added: Cells): (Cell | string)[] {
@@ -63,6 +65,27 @@ export function widen<Cell>(row: readonly Cell[], column: number, added: Cells):
   while (cells.length <= column) cells.push('');
   cells.splice(column + 1, 0, ...added);
   return cells;
+}
+
+function shownRow(
+  { line, cells }: CsvRow,
+  column: number,
+  [date, weekday, note]: Added,
+  flagged: boolean,
+): BulkRow {
+  const others = flagged ? cells.filter((cell, index) => cell && index !== column) : [];
+  return { line, input: cells[column] ?? '', date, weekday, note, flagged, otherCells: others.join(' · ') };
+}
+
+/** Writes a row's added cells. Weekdays and notes repeat, so each is checked and quoted only once. */
+function addedWriter(delimiter: ',' | '\t'): (added: Added) => string {
+  const known = new Map<string, string>();
+  function next(cell: string) {
+    let written = known.get(cell);
+    if (!written) known.set(cell, (written = delimiter + writeCell(cell, delimiter)));
+    return written;
+  }
+  return (added) => writeCell(added[0], delimiter) + next(added[1]) + next(added[2]);
 }
 
 /**
@@ -100,39 +123,45 @@ export function* convertSheet(
   }
   const doubtsAbout = findDoubts(readings.filter((reading) => !!reading));
 
-  function answer(day: DayNumber, doubts: readonly Doubt[]) {
+  function answer(day: DayNumber, doubts: readonly Doubt[]): Added {
     result.converted++;
     if (doubts.length > 0) result.doubtful++;
     const bs = calendar.toBs(day);
     const { months } = almanac.status(bs.year);
-    const notes = months === 'published' ? doubts : [...doubts, months];
-    return {
-      date: isoDate(era === 'AD' ? bs : calendar.toDate('AD', day)),
-      weekday: words.weekdays[weekdayOf(day)]!,
-      note: notes.map((note) => words.notes[note]).join(' '),
-      flagged: doubts.length > 0,
-    };
+    let note = months === 'published' ? '' : words.notes[months];
+    if (doubts.length > 0) note = [...doubts.map((doubt) => words.notes[doubt]), note].join(' ').trimEnd();
+    return [isoDate(era === 'AD' ? bs : dayToAd(day)), words.weekdays[weekdayOf(day)]!, note];
   }
 
-  function refusal(cause: DateProblem | CellFault, input: string) {
+  function refusal(cause: DateProblem | CellFault, input: string): Added {
     result.failed++;
     if (typeof cause === 'object' && cause.kind === 'ambiguous-order') result.ambiguous ??= input;
-    const note = typeof cause === 'string' ? words.notes[cause] : words.explain(cause);
-    return { date: '', weekday: '', note, flagged: true };
+    return ['', '', typeof cause === 'string' ? words.notes[cause] : words.explain(cause)];
   }
 
-  function addedTo({ line, cells }: CsvRow, reading?: Reading): Cells {
-    if (!reading) return line === sheet.headerLine ? words.headings : NOTHING_ADDED;
+  function addedTo(row: CsvRow, reading?: Reading): Added {
+    if (!reading) return row.line === sheet.headerLine ? words.headings : NOTHING_ADDED;
     const { found } = reading;
-    const input = cells[column] ?? '';
-    const added = typeof found === 'number' ? answer(found, doubtsAbout(reading)) : refusal(found, input);
-    const keepIn = (list: BulkRow[]) => {
-      const others = added.flagged ? cells.filter((cell, index) => cell && index !== column) : [];
-      list.push({ line, input, ...added, otherCells: others.join(' · ') });
-    };
-    if (result.firstRows.length < PREVIEW_ROWS) keepIn(result.firstRows);
-    if (added.flagged) keepIn(result.flaggedRows);
-    return [added.date, added.weekday, added.note];
+    const doubts = doubtsAbout(reading);
+    const added = typeof found === 'number' ? answer(found, doubts) : refusal(found, row.cells[column] ?? '');
+    const flagged = typeof found !== 'number' || doubts.length > 0;
+    if (result.firstRows.length < PREVIEW_ROWS) result.firstRows.push(shownRow(row, column, added, flagged));
+    if (flagged) result.flaggedRows.push(shownRow(row, column, added, flagged));
+    return added;
+  }
+
+  const [betweenCommas, betweenTabs] = [addedWriter(','), addedWriter('\t')];
+
+  function csvLine({ line, untrimmed }: CsvRow, added: Added): string {
+    let text = '';
+    for (let place = 0; place < untrimmed.length || place <= column; place++) {
+      const cell = untrimmed[place] ?? '';
+      const written = writeCell(cell, ',');
+      if (written !== cell && needsGuard(cell)) (result.guarded ??= { cells: 0, firstLine: line }).cells++;
+      text += place > 0 ? `,${written}` : written;
+      if (place === column) text += `,${betweenCommas(added)}`;
+    }
+    return text;
   }
 
   const clipboard: string[] = [];
@@ -141,13 +170,9 @@ export function* convertSheet(
     if (start > 0) yield (1 + start / rows.length) / 2;
     const batch = rows.slice(start, start + BATCH_ROWS);
     const added = batch.map((row, index) => addedTo(row, readings[start + index]));
-    const widened = batch.map((row, index) => widen(row.untrimmed, column, added[index]!));
     result.added.push(...added);
-    clipboard.push(writeRows(added, '\t'));
-    csv.push(writeRows(widened, ','));
-    for (const { line, untrimmed } of batch)
-      for (const cell of untrimmed)
-        if (needsGuard(cell)) (result.guarded ??= { cells: 0, firstLine: line }).cells++;
+    clipboard.push(added.map(betweenTabs).join(LINE_END), LINE_END);
+    csv.push(batch.map((row, index) => csvLine(row, added[index]!)).join(LINE_END), LINE_END);
   }
   return { ...result, clipboard: clipboard.join(''), csv: csv.join('') };
 }

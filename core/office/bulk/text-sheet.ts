@@ -17,8 +17,7 @@ function withoutEmptyEnd(text: string): string {
 /** A spreadsheet numbers rows, however many lines their cells hold. */
 function* numberedRows(text: string, delimiter?: Delimiter): Generator<CsvRow> {
   let line = 0;
-  for (const { cells, untrimmed, strayQuote } of readRows(text, delimiter))
-    yield { line: ++line, cells, untrimmed, strayQuote };
+  for (const row of readRows(text, delimiter)) yield row.line === ++line ? row : { ...row, line };
 }
 
 /** Opens a CSV file or a pasted list. */
