@@ -24,21 +24,12 @@ function narrowFace(cell: Cell, { frame }: GridStyles, ink: Ink, eclipse?: strin
   const crowded = cell.skippedTithi && cell.name;
   const tithi = crowded ? ink.crowdedTithi : ink.tithi;
   const numeral = numeralStyle(cell, ink);
-  // Every day of a busy month can have a bookmark, so that alone gets no row of marks around it.
-  const hasRow = cell.muhurat || cell.moon || eclipse;
   return (
     <>
-      {!!cell.own && !hasRow && <View style={ink.ownAlone} />}
-      {hasRow ? (
-        <View style={frame.marks}>
-          {!!cell.own && <View style={ink.own} />}
-          {words(cell.otherDate, ink.date)}
-          {cell.muhurat && <View style={ink.muhurat} />}
-          {skyMark(cell, ink, eclipse)}
-        </View>
-      ) : (
-        words(cell.otherDate, ink.dateAlone)
-      )}
+      {!!cell.own && <View style={ink.own} />}
+      {words(cell.otherDate, ink.date)}
+      {cell.muhurat && <View style={ink.muhurat} />}
+      {skyMark(cell, ink, eclipse)}
       {words(cell.numeral, crowded ? [numeral, ink.crowdedNumeral] : numeral)}
       {words(cell.tithi, tithi)}
       {words(cell.skippedTithi, tithi)}

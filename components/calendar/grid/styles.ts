@@ -29,10 +29,10 @@ const disc = (size: number, backgroundColor: string) => ({
 
 /** What is inside a cell. Today's has one colour for everything. */
 function inkStyles({ colours, dark, scale, language, roomy, room }: Look, only?: string) {
-  const { type, points } = growing(scale, room);
+  const { type } = growing(scale, room);
   const words = roomy ? { size: 12, line: 18 } : { size: 11, line: 16 };
   // A word may be a hair wider than a narrow cell, and must not break.
-  const place: TextStyle = roomy ? {} : { textAlign: 'center', marginHorizontal: -6 };
+  const place: TextStyle = roomy ? {} : { textAlign: 'center', width: '124%', marginHorizontal: '-12%' };
   // Neighbouring English tithis would touch. Spacing would break Devanagari's headline.
   if (!roomy && language === 'en') place.letterSpacing = -0.45;
   const soft = { ...type(words), color: only ?? colours.soft };
@@ -41,7 +41,6 @@ function inkStyles({ colours, dark, scale, language, roomy, room }: Look, only?:
   const large = growing(scale, roomy ? room : MOST_GROWTH);
   return StyleSheet.create({
     date: soft,
-    dateAlone: { ...soft, ...place },
     tithi: { ...soft, ...place },
     name: { ...name, color: only ?? colours.saffron },
     redName: { ...name, color: only ?? colours.red },
@@ -53,13 +52,6 @@ function inkStyles({ colours, dark, scale, language, roomy, room }: Look, only?:
     crowdedNumeral: { ...large.type({ size: 18, line: 24 }, 'bold'), marginTop: -2, marginBottom: -2.5 },
     crowdedTithi: { ...soft, ...place, marginBottom: -3.5 },
     own: { ...bookmark(only ?? colours.brand), marginVertical: 1.5 },
-    ownAlone: {
-      ...bookmark(only ?? colours.brand),
-      position: 'absolute',
-      top: 4.5,
-      right: '50%',
-      marginRight: points(9),
-    },
     muhurat: { ...disc(7, only ?? colours.green), marginVertical: 3 },
     fullMoon: {
       ...disc(12, colours.gold),
@@ -115,6 +107,18 @@ function bandStyles({ colours, dark, roomy }: Look) {
   });
 }
 
+const ROOMY_FACE = { paddingHorizontal: 7, paddingBottom: 2, borderWidth: 2, borderColor: 'transparent' };
+
+/** The small date and its marks share the first line. Each word is as wide as the cell, and takes its own. */
+const NARROW_FACE = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  justifyContent: 'center',
+  alignItems: 'flex-start',
+  alignContent: 'flex-start',
+  columnGap: 2.5,
+} as const;
+
 function frameStyles({ colours, scale, roomy, room }: Look) {
   const { type } = growing(scale, room);
   // A third of a cell's height is its numeral, which may grow further than its words.
@@ -130,7 +134,7 @@ function frameStyles({ colours, scale, roomy, room }: Look) {
     marginVertical: 3,
     paddingTop: 3,
     borderRadius: 12,
-    ...(roomy && { paddingHorizontal: 7, paddingBottom: 2, borderWidth: 2, borderColor: 'transparent' }),
+    ...(roomy ? ROOMY_FACE : NARROW_FACE),
   };
   const rule = { borderTopWidth: 1, borderTopColor: colours.hairline };
   return StyleSheet.create({
@@ -143,7 +147,6 @@ function frameStyles({ colours, scale, roomy, room }: Look) {
     cell,
     today: { ...cell, backgroundColor: colours.brand },
     selected: { ...cell, boxShadow: `inset 0 0 0 2px ${colours.brand}` },
-    marks: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'center', gap: 2.5 },
     top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 3 },
     atEnd: { marginLeft: 'auto' },
     names: { marginTop: 'auto', paddingTop: 2 },
