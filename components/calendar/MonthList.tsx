@@ -65,17 +65,15 @@ function listLook(colours: Record<ColourRole, string>, scale: number) {
   };
 }
 
-/** The least heights of a week of the grid, and of all else that lies above the list. */
-const LEAST = { week: 75, above: 200 };
-
 interface MonthListProps {
   days: readonly ListedDay[];
-  weekCount: number;
+  /** How far under the window's top it begins, at least. */
+  above: number;
   onPress(day: DayNumber): void;
 }
 
 /** A row for each of the month's days on which something happens. */
-export function MonthList({ days, weekCount, onPress }: MonthListProps) {
+export function MonthList({ days, above, onPress }: MonthListProps) {
   const colours = useColours();
   const scale = use(TextScaleContext);
   const look = useMemo(() => listLook(colours, scale), [colours, scale]);
@@ -105,7 +103,7 @@ export function MonthList({ days, weekCount, onPress }: MonthListProps) {
   });
   return (
     <View testID="month-list" style={styles.card}>
-      {useFirstScreenful(rows, LEAST.above + weekCount * LEAST.week)}
+      {useFirstScreenful(rows, above)}
     </View>
   );
 }

@@ -40,14 +40,17 @@ export function nextSeason(context: DayContext, season: FestivalSeason, today: D
   return run && !isOver(run.days.at(-1)!, today) ? run : seasonIn(context, season, year + 1);
 }
 
+/** Two of the longest months. No season lasts one. */
+const FAR_DAYS = 64;
+
 export function seasonsInMonth(context: DayContext, { year, month }: YearMonth): SeasonRun[] {
   const { almanac } = context;
   const { firstDay, days } = almanac.calendar.month(year, month);
+  const newYear = almanac.calendar.year(year).firstDay;
   return almanac.seasons.flatMap((season) => {
-    // Nepal's days decide, so the city's are worked out only for a season that shows.
-    const run = seasonIn({ almanac }, season, year);
-    return run && run.firstDay < firstDay + days && run.lastDay >= firstDay
-      ? seasonIn(context, season, year)!
-      : [];
+    // Most months lie far from a season's main day, and need none of its others.
+    const main = almanac.festivals.next(season.main, newYear);
+    const run = main && Math.abs(main.day - firstDay) <= FAR_DAYS && seasonIn(context, season, year);
+    return run && run.firstDay < firstDay + days && run.lastDay >= firstDay ? run : [];
   });
 }

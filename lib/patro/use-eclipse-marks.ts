@@ -1,25 +1,42 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import type { DayNumber } from '@/core/dates/types';
+import type { DayContext } from '@/core/day/day';
 import { eclipsesNear, type DayRange } from '@/core/day/eclipses-near';
-import { useDayContext } from '@/lib/day/use-day';
-import { useFormat } from '@/lib/i18n/use-i18n';
-import { usePatro } from './use-patro';
+import type { Formatter } from '@/lib/i18n/formatter';
+import { useOnline } from '@/lib/query/use-online';
+import { letScreenDraw } from '@/lib/runtime/run-in-slices';
+import { loadPatro } from './use-patro';
 
-const NONE: ReadonlyMap<DayNumber, string> = new Map();
+type Marks = ReadonlyMap<DayNumber, string>;
 
-/** The name of each eclipse that the city sees in some days, by its day. Most months load nothing for it. */
-export function useEclipseMarks(days?: DayRange): ReadonlyMap<DayNumber, string> {
-  const { firstDay, lastDay } = days ?? {};
-  const context = useDayContext();
-  const f = useFormat();
-  const possible = !!days && eclipsesNear(context, days).some(({ kind }) => kind !== 'penumbral');
-  const patro = usePatro(possible).data;
-  // New days are drawn first, and their search follows.
-  const isDue = useDeferredValue(possible && firstDay) === firstDay;
-  return useMemo(() => {
-    if (!patro || !isDue || firstDay === undefined || lastDay === undefined) return NONE;
-    const seen = patro.eclipsesIn(context, { firstDay, lastDay }).filter((eclipse) => eclipse.seen);
-    if (seen.length === 0) return NONE;
-    return new Map(seen.map((eclipse) => [eclipse.day, patro.eclipseWords(eclipse, context, f).title]));
-  }, [patro, isDue, context, firstDay, lastDay, f]);
+/** Some days, with the place and the language that they are shown for. */
+type Days = DayRange & { readonly inputs: { readonly context: DayContext; readonly f: Formatter } };
+
+const NONE: Marks = new Map();
+
+async function marksOf(days: Days): Promise<Marks> {
+  const { context, f } = days.inputs;
+  const [patro] = await Promise.all([loadPatro(), letScreenDraw()]);
+  const seen = patro.eclipsesIn(context, days).filter((eclipse) => eclipse.seen);
+  return new Map(seen.map((eclipse) => [eclipse.day, patro.eclipseWords(eclipse, context, f).title]));
+}
+
+/**
+ * The name of each eclipse that the city sees in some days, by its day. The days are drawn first, and again
+ * only if it sees one. Most months load nothing for it.
+ */
+export function useEclipseMarks(days?: Days): Marks {
+  const [found, setFound] = useState<{ days: Days; marks: Marks }>();
+  // A browser that could not fetch the ephemeris tries again when it is back online.
+  const online = useOnline();
+  useEffect(() => {
+    if (!days || eclipsesNear(days.inputs.context, days).every(({ kind }) => kind === 'penumbral')) return;
+    let wanted = true;
+    marksOf(days).then(
+      (marks) => wanted && marks.size > 0 && setFound({ days, marks }),
+      () => undefined,
+    );
+    return () => void (wanted = false);
+  }, [days, online]);
+  return found && found.days === days ? found.marks : NONE;
 }

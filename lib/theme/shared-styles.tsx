@@ -59,19 +59,13 @@ const LookReader = cssInterop(
   { className: 'style' },
 );
 
-/** A Pressable's style may be a function of its state. */
-function over(base: ViewStyle, style: unknown) {
-  if (typeof style === 'function') return (state: unknown) => [base, style(state)];
-  return style ? [base, style] : base;
-}
-
 /** Draws one of React Native's components with the shared look of its classes. */
 export function useSharedStyle<Props extends Styled>(Component: ComponentType<Props>, props: Props) {
   const { edition, looks } = use(LooksContext);
   const name = props.className ?? '';
   let look = looks.get(name);
   if (!look) looks.set(name, (look = { style: {} }));
-  const view = <Component key="view" {...props} style={over(look.style, props.style)} />;
+  const view = <Component key="view" {...props} style={props.style ? [look.style, props.style] : look.style} />;
   // React renders these two in order, so the style is filled in before the view needs it.
   return look.isRead ? view : [<LookReader key={`${edition} ${name}`} className={name} look={look} />, view];
 }

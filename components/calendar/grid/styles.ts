@@ -8,6 +8,7 @@ import { bookmark, columns, growing, pressable } from '../plain-styles';
 /** The cell's width for which tithis and short names are made. In a narrower one they shrink. */
 const NARROW_CELL = 51;
 const ROOMY_CELL = 100;
+const CELL_HEIGHT = 81;
 const MOST_GROWTH = 1.4;
 
 interface Look {
@@ -130,7 +131,7 @@ function frameStyles({ colours, scale, roomy, room }: Look) {
   };
   const cell = {
     width: columns(1),
-    minHeight: height(roomy ? 104 : 81),
+    minHeight: height(roomy ? 104 : CELL_HEIGHT),
     marginVertical: 3,
     paddingTop: 3,
     borderRadius: 12,
@@ -180,6 +181,8 @@ function gridStyles(look: Look) {
   const frame = frameStyles(look);
   return {
     roomy: look.roomy,
+    /** At least. */
+    weekHeight: CELL_HEIGHT * Math.min(look.scale, look.room, 1) + 7,
     frame,
     bands: bandStyles(look),
     ink: inkStyles(look),
