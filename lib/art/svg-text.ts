@@ -14,9 +14,14 @@ function gradientText(gradient: Gradient): string {
   return `<defs><${tag} id="${idOf(gradient)}"${direction}>${stops.join('')}</${tag}></defs>`;
 }
 
-function shapeText({ fill = 'none', ...rest }: Shape): string {
+function shapeText({ fill = 'none', transform, ...rest }: Shape): string {
   const plain = typeof fill === 'string';
-  const attributes = Object.entries({ ...rest, fill: plain ? fill : `url(#${idOf(fill)})` })
+  const matrix = transform && `matrix(${transform.map((value) => Math.round(value * 1e5) / 1e5).join(' ')})`;
+  const attributes = Object.entries({
+    ...rest,
+    transform: matrix,
+    fill: plain ? fill : `url(#${idOf(fill)})`,
+  })
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${value}"`);
   return `${plain ? '' : gradientText(fill)}<path ${attributes.join(' ')}/>`;

@@ -1,6 +1,6 @@
 import { INKS } from '@/lib/art/drawing/inks';
-import { circle } from '@/lib/art/drawing/paths';
-import { placed, type Drawing, type Shape } from '@/lib/art/drawing/shapes';
+import { circle, point } from '@/lib/art/drawing/paths';
+import { matrixOf, moved, placed, type Drawing, type Shape } from '@/lib/art/drawing/shapes';
 import { halo, toran } from '@/lib/art/festive';
 import { motif, type MotifName } from '@/lib/art/motif';
 import { MARK } from '@/lib/theme/mark';
@@ -39,18 +39,20 @@ const SCENES: Partial<Record<MotifName, Scene>> = {
 
 const PETALS = 16;
 
-const petals = (reach: number, offset: number, fill: string) =>
-  Array.from({ length: PETALS }, (_, place) =>
-    placed([{ d: `M-18-88Q-21 ${12 - reach} 0 ${-reach}Q21 ${12 - reach} 18-88z`, fill }], {
-      turn: ((place + offset) * 360) / PETALS,
-    }),
-  ).flat();
+function petals(reach: number, offset: number, fill: string): Shape {
+  const outlines = Array.from({ length: PETALS }, (_, place) => {
+    const turn = matrixOf({ turn: ((place + offset) * 360) / PETALS });
+    const at = (x: number, y: number) => point(...moved(turn, x, y));
+    return `M${at(-18, -88)}Q${at(-21, 12 - reach)} ${at(0, -reach)}Q${at(21, 12 - reach)} ${at(18, -88)}z`;
+  });
+  return { d: outlines.join(''), fill };
+}
 
 /** The motif in a ring of red and gold petals, centred on the origin. */
 const lotus = (name: MotifName, night: boolean): Shape[] => [
   ...(night ? halo(0, 0, 92) : []),
-  ...petals(120, 0.5, INKS.red),
-  ...petals(113, 0, INKS.gold),
+  petals(120, 0.5, INKS.red),
+  petals(113, 0, INKS.gold),
   { d: circle(0, 0, 93), fill: night ? INKS.night : INKS.white, stroke: INKS.gold, strokeWidth: 2 },
   { d: circle(0, 0, 86), stroke: INKS.gold, strokeWidth: 1.8, strokeDasharray: '0.01 7.495' },
   ...placed(motif(name, { line: night ? INKS.cream : INKS.teal }).shapes, { x: -64, y: -66, scale: 4 / 3 }),

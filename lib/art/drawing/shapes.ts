@@ -4,6 +4,9 @@ export interface Gradient {
   stops: readonly { offset: number; colour: string; opacity?: number }[];
 }
 
+/** The numbers of SVG's `matrix()`. Written as text, a phone would have to parse them for every path. */
+export type Matrix = [a: number, b: number, c: number, d: number, x: number, y: number];
+
 /** One SVG path. It has no fill unless given one, and its strokes have round ends and corners. */
 export interface Shape {
   d: string;
@@ -13,7 +16,7 @@ export interface Shape {
   strokeWidth?: number;
   strokeDasharray?: string;
   opacity?: number;
-  transform?: string;
+  transform?: Matrix;
 }
 
 /** A picture as plain data, so that screens, shared cards, widgets and printouts draw the same one. */
@@ -33,14 +36,35 @@ export interface Placement {
   scaleY?: number;
 }
 
+export function matrixOf({ x = 0, y = 0, turn = 0, scale = 1, scaleY = scale }: Placement): Matrix {
+  const cos = Math.cos((turn * Math.PI) / 180);
+  const sin = Math.sin((turn * Math.PI) / 180);
+  return [cos * scale, sin * scale, -sin * scaleY, cos * scaleY, x, y];
+}
+
+/** `inner` first, then `outer`. */
+const combined = (outer: Matrix, inner: Matrix): Matrix => [
+  outer[0] * inner[0] + outer[2] * inner[1],
+  outer[1] * inner[0] + outer[3] * inner[1],
+  outer[0] * inner[2] + outer[2] * inner[3],
+  outer[1] * inner[2] + outer[3] * inner[3],
+  ...moved(outer, inner[4], inner[5]),
+];
+
+export const moved = (by: Matrix, x: number, y: number): [x: number, y: number] => [
+  by[0] * x + by[2] * y + by[4],
+  by[1] * x + by[3] * y + by[5],
+];
+
+/** A turn of so many degrees about a point. */
+export const turned = (turn: number, x: number, y: number) =>
+  combined(matrixOf({ x, y, turn }), matrixOf({ x: -x, y: -y }));
+
 /** Moves shapes into a larger drawing. */
-export function placed(
-  shapes: readonly Shape[],
-  { x = 0, y = 0, turn = 0, scale = 1, scaleY = scale }: Placement,
-): Shape[] {
-  const move = `translate(${x} ${y}) rotate(${turn}) scale(${scale} ${scaleY})`;
+export function placed(shapes: readonly Shape[], placement: Placement): Shape[] {
+  const move = matrixOf(placement);
   return shapes.map((shape) => ({
     ...shape,
-    transform: shape.transform ? `${move} ${shape.transform}` : move,
+    transform: shape.transform ? combined(move, shape.transform) : move,
   }));
 }

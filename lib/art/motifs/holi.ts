@@ -1,17 +1,17 @@
-import type { Shape } from '../drawing/shapes';
+import { turned, type Shape } from '../drawing/shapes';
 
 export const holi = (line: string, accent: string): Shape[] => [
-  { d: 'M6 55h40v10H6z', fill: accent, stroke: line, strokeWidth: 2.6, transform: 'rotate(-58 24 60)' },
-  { d: 'M12 65l6-10M21 65l6-10M30 65l6-10', stroke: line, strokeWidth: 2, transform: 'rotate(-58 24 60)' },
-  { d: 'M42 53v14M6 53v14M6 60H-4', stroke: line, strokeWidth: 3, transform: 'rotate(-58 24 60)' },
+  { d: 'M6 55h40v10H6z', fill: accent, stroke: line, strokeWidth: 2.6, transform: turned(-58, 24, 60) },
+  { d: 'M12 65l6-10M21 65l6-10M30 65l6-10', stroke: line, strokeWidth: 2, transform: turned(-58, 24, 60) },
+  { d: 'M42 53v14M6 53v14M6 60H-4', stroke: line, strokeWidth: 3, transform: turned(-58, 24, 60) },
   {
     d: 'M46 56c4 3 6 2 10-2v12c-4-4-6-5-10-2z',
     fill: line,
     stroke: line,
     strokeWidth: 2,
-    transform: 'rotate(-58 24 60)',
+    transform: turned(-58, 24, 60),
   },
-  { d: 'M-11 60a4 4 0 1 0 8 0a4 4 0 1 0 -8 0z', fill: line, transform: 'rotate(-58 24 60)' },
+  { d: 'M-11 60a4 4 0 1 0 8 0a4 4 0 1 0 -8 0z', fill: line, transform: turned(-58, 24, 60) },
   { d: 'M43 27C47 16 55 9 66 8M48 31c9-7 20-8 29-1', stroke: accent, strokeWidth: 3 },
   { d: 'M46 28c8-10 20-13 32-9M39 25c-1-6 0-11 2-15', stroke: line, strokeWidth: 2.4 },
   {

@@ -1,4 +1,4 @@
-import type { Shape } from '../drawing/shapes';
+import { turned, type Shape } from '../drawing/shapes';
 
 export const shivaratri = (line: string, accent: string): Shape[] => [
   { d: 'M48 30v62', stroke: line, strokeWidth: 3 },
@@ -12,25 +12,25 @@ export const shivaratri = (line: string, accent: string): Shape[] => [
     fill: accent,
     stroke: line,
     strokeWidth: 2.6,
-    transform: 'rotate(-10 48 68)',
+    transform: turned(-10, 48, 68),
   },
-  { d: 'M32 62l16 6l16-6M32 74l16-6l16 6', stroke: line, strokeWidth: 1.3, transform: 'rotate(-10 48 68)' },
+  { d: 'M32 62l16 6l16-6M32 74l16-6l16 6', stroke: line, strokeWidth: 1.3, transform: turned(-10, 48, 68) },
   {
     d: 'M29 56a4 12 0 1 0 0 24a4 12 0 1 0 0-24zM67 56a4 12 0 1 0 0 24a4 12 0 1 0 0-24z',
     fill: line,
     stroke: line,
     strokeWidth: 2.6,
-    transform: 'rotate(-10 48 68)',
+    transform: turned(-10, 48, 68),
   },
   {
     d: 'M48 68C45 84 30 90 19 82M48 68c3-16 20-22 31-12',
     stroke: line,
     strokeWidth: 1.6,
-    transform: 'rotate(-10 48 68)',
+    transform: turned(-10, 48, 68),
   },
   {
     d: 'M77.5 58a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0 -7 0zM13.5 80a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0 -7 0z',
     fill: accent,
-    transform: 'rotate(-10 48 68)',
+    transform: turned(-10, 48, 68),
   },
 ];
