@@ -6,7 +6,8 @@ import {
   type NativeSyntheticEvent,
   type ScrollView,
 } from 'react-native';
-import { DRAWS_LISTS_WHOLE, partsToFill } from '../ui/first-screenful';
+import { partsToFill } from '@/lib/theme/parts-to-fill';
+import { DRAWS_LISTS_WHOLE } from '../ui/first-screenful';
 
 const HOLD_STILL = { minIndexForVisible: 0 };
 

@@ -1,11 +1,13 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { ScrollView } from 'react-native';
 import { useContentStyle } from '@/components/shell/Screen';
 import { View } from '@/components/ui/View';
+import type { KarmakandaText } from '@/core/karmakanda/open';
 import type { RiteListItem } from '@/lib/karmakanda/rows';
 import { useGrowingList } from '@/lib/karmakanda/use-growing-list';
 import { About } from './About';
 import { Materials } from './Materials';
+import { useReading } from './reading';
 import { SankalpaCard } from './SankalpaCard';
 import { StepHeading, VerseBlock } from './Steps';
 import { ChapterEnd, ChapterStart, Paragraph, StoryLanguage } from './swasthani/ChapterParts';
@@ -35,6 +37,14 @@ const RowView = memo(function RowView({ row }: { row: RiteListItem }) {
   }
 });
 
+/** As on a wide screen at the smallest size, where no line wraps. */
+function leastHeight(row: RiteListItem, { materials }: KarmakandaText): number {
+  if (row.kind === 'about') return 150;
+  if (row.kind === 'materials') return 120 + 45 * materials.length;
+  if (row.kind === 'verse') return 30 + 28 * row.verse.lines.length;
+  return 70;
+}
+
 interface ReaderListProps {
   rows: readonly RiteListItem[];
   /** The row to open at. Later values are ignored. */
@@ -44,7 +54,9 @@ interface ReaderListProps {
 
 export function ReaderList({ rows, startAt, onPlace }: ReaderListProps) {
   const content = useContentStyle();
-  const { from, to, arrived, onRowLayout, scrollProps } = useGrowingList(rows.length, startAt, (index) =>
+  const { text } = useReading();
+  const heights = useMemo(() => rows.map((row) => leastHeight(row, text)), [rows, text]);
+  const { from, to, arrived, onRowLayout, scrollProps } = useGrowingList(heights, startAt, (index) =>
     onPlace(rows[index]!.key),
   );
 

@@ -19,6 +19,7 @@ import {
   View,
   type ScrollViewProps,
 } from 'react-native';
+import { partsToFill } from '@/lib/theme/parts-to-fill';
 
 /** A browser's own Find and Print read the whole page, so there every list is drawn at once. */
 export const DRAWS_LISTS_WHOLE = Platform.OS === 'web';
@@ -71,13 +72,6 @@ export function FurtherDown({ top, children }: { top: number; children: ReactNod
   const [openedInSight] = useState(inSight);
   const isDue = useDeferredValue(openedInSight || isWhole, openedInSight ? undefined : false);
   return inSight || isDue ? children : <Blank height={USUAL_PART} />;
-}
-
-/** How many parts of those heights it takes to fill the room. At least one, for a screen reader to scroll to. */
-export function partsToFill(room: number, heights: readonly number[]): number {
-  let filled = 0;
-  const last = heights.findIndex((height) => (filled += height) >= room);
-  return last < 0 ? heights.length : last + 1;
 }
 
 /**

@@ -11,10 +11,13 @@ export function nextMuhurat(
 ): Muhurat | undefined {
   if (!calendar.hasDay(from)) return undefined;
   const { year } = calendar.toBs(from);
-  return [year, year + 1]
-    .filter((each) => calendar.hasYear(each))
-    .flatMap((each) => muhurats.published(each, ceremonyOf(rite)))
-    .find((muhurat) => muhurat.rite === rite && muhurat.day >= from);
+  const firstIn = (each: number) =>
+    calendar.hasYear(each)
+      ? muhurats
+          .published(each, ceremonyOf(rite))
+          .find((muhurat) => muhurat.rite === rite && muhurat.day >= from)
+      : undefined;
+  return firstIn(year) ?? firstIn(year + 1);
 }
 
 /** The next day of each festival, soonest first. */

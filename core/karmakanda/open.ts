@@ -1,19 +1,14 @@
-import * as z from 'zod/mini';
 import { ceremonyOf, type Ceremony } from '../almanac/muhurat/types';
 import type { Bilingual } from '../text/language';
-import {
-  chapterSchema,
-  sankalpaSchema,
-  sharedStepsSchema,
-  textSchema,
-  verseFileSchema,
-  type CatalogEntry,
-  type Procedure,
-  type SankalpaWording,
-  type SharedSteps,
-  type Verse,
-  type VerseFile,
-  type WrittenStep,
+import type {
+  CatalogEntry,
+  Procedure,
+  SankalpaWording,
+  SharedSteps,
+  Verse,
+  VerseFile,
+  WrittenStep,
+  WrittenText,
 } from './schema';
 
 type Load = () => Promise<{ default: unknown }>;
@@ -62,11 +57,10 @@ export interface KarmakandaText extends CatalogEntry {
   readonly chapter?: number;
 }
 
-async function read<T>(name: string, load: Load | undefined, schema: z.ZodMiniType<T>): Promise<T> {
+/** The files ship with the app, so a test checks them against their schemas, and no reader waits for that. */
+async function read<T>(name: string, load: Load | undefined): Promise<T> {
   if (!load) throw new Error(`There is no file ${name}.json.`);
-  const result = schema.safeParse((await load()).default);
-  if (!result.success) throw new Error(`${name}.json:\n${z.prettifyError(result.error)}`);
-  return result.data;
+  return (await load()).default as T;
 }
 
 /** Puts shared steps in place. Their materials follow the rite's own. */
@@ -116,11 +110,11 @@ function passageOf(reference: string, file: VerseFile): Passage {
   return { reference, verses, source, vernacular: file.vernacular };
 }
 
-/** Loads a text with its shared steps and verses. A fault in a file is thrown with the file's name. */
+/** Loads a text with its shared steps and verses. A reference that leads nowhere is thrown by name. */
 export async function openText(entry: CatalogEntry, files: LibraryFiles): Promise<KarmakandaText> {
   const [text, shared] = await Promise.all([
-    read(`texts/${entry.id}`, files.texts[entry.id], textSchema),
-    read('shared-steps', files.sharedSteps, sharedStepsSchema),
+    read<WrittenText>(`texts/${entry.id}`, files.texts[entry.id]),
+    read<SharedSteps>('shared-steps', files.sharedSteps),
   ]);
   const { purpose, occasion, intention, departed } = text;
   const { materials, steps } = expand(text, shared);
@@ -129,9 +123,13 @@ export async function openText(entry: CatalogEntry, files: LibraryFiles): Promis
 
   const names = [...new Set(steps.flatMap((step) => step.recite ?? []).map(fileOf))];
   const [verseFiles, sankalpa] = await Promise.all([
-    Promise.all(names.map((name) => read(`verses/${name}`, files.verses[name], verseFileSchema))),
+    Promise.all(names.map((name) => read<VerseFile>(`verses/${name}`, files.verses[name]))),
     intention
-      ? read('sankalpa', files.sankalpa, sankalpaSchema).then((wording) => ({ wording, intention, departed }))
+      ? read<SankalpaWording>('sankalpa', files.sankalpa).then((wording) => ({
+          wording,
+          intention,
+          departed,
+        }))
       : undefined,
   ]);
 
@@ -153,7 +151,7 @@ export async function openChapter(
 ): Promise<KarmakandaText> {
   const [text, story] = await Promise.all([
     openText(entry, files),
-    read(`swasthani/chapter-${number}`, files.chapters[number - 1], chapterSchema),
+    read<Bilingual[]>(`swasthani/chapter-${number}`, files.chapters[number - 1]),
   ]);
   const [opening, ...closing] = text.body;
   return { ...text, chapter: number, body: [opening!, { title, story, passages: [] }, ...closing] };

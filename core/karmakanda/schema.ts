@@ -122,6 +122,7 @@ export type CatalogEntry = z.infer<typeof catalogSchema>[number];
 export type Verse = z.infer<typeof verseSchema>;
 export type VerseFile = z.infer<typeof verseFileSchema>;
 export type WrittenStep = z.infer<typeof stepSchema>;
+export type WrittenText = z.infer<typeof textSchema>;
 export type SharedSteps = z.infer<typeof sharedStepsSchema>;
 export type Procedure = SharedSteps[string];
 export type SankalpaWording = z.infer<typeof sankalpaSchema>;

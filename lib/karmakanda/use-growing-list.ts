@@ -7,9 +7,8 @@ import {
   type NativeSyntheticEvent,
   type ScrollView,
 } from 'react-native';
+import { partsToFill } from '@/lib/theme/parts-to-fill';
 
-/** Rows average more than this many points, even on a wide screen at the smallest size. */
-const SHORT_ROW = 70;
 const REST_MS = 200;
 
 /** A row that shows less than this many points has been read. */
@@ -24,12 +23,18 @@ const HOLD_STILL = { minIndexForVisible: 0 };
  * A FlatList can open at a row of unknown height only by drawing every row before it, and in a browser it
  * loses its measurements when rows are added above.
  */
-export function useGrowingList(count: number, startAt: number, onPlace: (index: number) => void) {
+export function useGrowingList(
+  leastHeights: readonly number[],
+  startAt: number,
+  onPlace: (index: number) => void,
+) {
   const screen = useWindowDimensions().height;
-  const batch = Math.ceil(screen / SHORT_ROW);
+  const count = leastHeights.length;
+  const screenAfter = (row: number) => row + partsToFill(screen, leastHeights.slice(row));
+  const screenBefore = (row: number) => row - partsToFill(screen, leastHeights.slice(0, row).reverse());
   const ref = useRef<ScrollView>(null);
   const [start] = useState(startAt);
-  const [{ from, to }, setDrawn] = useState({ from: Math.max(start - batch, 0), to: start + batch });
+  const [{ from, to }, setDrawn] = useState(() => ({ from: screenBefore(start), to: screenAfter(start) }));
   const [arrived, setArrived] = useState(start === 0);
   const heights = useRef<number[]>([]);
   const scrolled = useRef({ above: 0, below: 0 });
@@ -47,9 +52,11 @@ export function useGrowingList(count: number, startAt: number, onPlace: (index: 
   }, [from]);
 
   function fillBelow(contentHeight: number) {
+    // A text that has just opened needs no screenful in reserve.
+    const wanted = scrolled.current.above > 0 ? 2 * screen : screen;
     // A screen that another one covers has no height.
-    if (to < count && contentHeight > 0 && contentHeight - scrolled.current.above < 2 * screen)
-      setDrawn({ from, to: to + batch });
+    if (to < count && contentHeight > 0 && contentHeight - scrolled.current.above < wanted)
+      setDrawn({ from, to: screenAfter(to) });
   }
 
   function rowAtTop() {
@@ -72,7 +79,7 @@ export function useGrowingList(count: number, startAt: number, onPlace: (index: 
     const { height } = nativeEvent.contentSize;
     if (height === 0) return;
     scrolled.current = { above: y, below: height - y };
-    if (from > 0 && y < screen) setDrawn({ from: Math.max(from - batch, 0), to });
+    if (from > 0 && y < screen) setDrawn({ from: screenBefore(from), to });
     else fillBelow(height);
     clearTimeout(resting.current);
     const atEnd = to >= count && height - y - nativeEvent.layoutMeasurement.height < SLIVER;

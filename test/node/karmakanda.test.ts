@@ -10,6 +10,7 @@ import { CATALOG } from '@/lib/karmakanda/catalog';
 import { BUNDLED_FILES } from '@/lib/karmakanda/files';
 import { rowsOf } from '@/lib/karmakanda/rows';
 import { findTexts } from '@/lib/karmakanda/search';
+import { checked } from '../support/checked-texts';
 
 const almanac = openPackFile();
 const entryOf = (id) => CATALOG.find((entry) => entry.id === id);
@@ -20,7 +21,7 @@ const namesIn = (folder) =>
 
 let texts, passages;
 beforeAll(async () => {
-  texts = await Promise.all(CATALOG.map((entry) => openText(entry, BUNDLED_FILES)));
+  texts = await Promise.all(CATALOG.map((entry) => openText(entry, checked(BUNDLED_FILES))));
   passages = texts.flatMap(({ body }) => body.flatMap((step) => step.passages));
 });
 
@@ -186,7 +187,7 @@ describe('a slip in a data file is named', () => {
       ...BUNDLED_FILES,
       [folder]: { ...BUNDLED_FILES[folder], [name]: edited(BUNDLED_FILES[folder][name], edit) },
     };
-    await expect(openText(entryOf('gita'), files)).rejects.toThrow(message);
+    await expect(openText(entryOf('gita'), checked(files))).rejects.toThrow(message);
   });
 });
 

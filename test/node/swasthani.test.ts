@@ -5,11 +5,12 @@ import { entryById } from '@/lib/karmakanda/catalog';
 import { BUNDLED_FILES } from '@/lib/karmakanda/files';
 import { rowsOf } from '@/lib/karmakanda/rows';
 import { chapterTitle } from '@/lib/karmakanda/swasthani/chapters';
+import { checked } from '../support/checked-texts';
 
 const almanac = openPackFile();
 const day = (iso) => almanac.calendar.dayOfIso(iso);
 const open = (number, files = BUNDLED_FILES) =>
-  openChapter(entryById('swasthani'), { number, title: chapterTitle(number) }, files);
+  openChapter(entryById('swasthani'), { number, title: chapterTitle(number) }, checked(files));
 
 test('2083 has thirty evenings, and the last takes two chapters', () => {
   expect(nextSwasthaniMonth(almanac, day('2083-01-01'))).toEqual({
