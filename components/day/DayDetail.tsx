@@ -1,12 +1,13 @@
 import { RiteLink } from '@/components/karmakanda/RiteLink';
 import { FullPatro } from '@/components/patro/FullPatro';
 import { PatroCards } from '@/components/patro/PatroCards';
-import { Later } from '@/components/ui/Later';
+import { FurtherDown, ROW_HEIGHT } from '@/components/ui/first-screenful';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { holidaysOf } from '@/core/day/holidays';
 import { leadingFestival } from '@/core/day/leading';
+import { muhuratsOf } from '@/core/day/muhurats';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { DayActions } from './DayActions';
 import { DayBadge } from './DayBadge';
@@ -15,6 +16,9 @@ import { DayFestivalHero, TithiHero } from './DayHero';
 import { ElementTiles } from './ElementTiles';
 import { SunCard } from './SunCard';
 import { Timeline } from './timeline/Timeline';
+
+/** Least heights. Above the tiles lie the header, the hero and the buttons. */
+const LEAST = { above: 280, heroFoot: 60, tile: 82, timeline: 295 };
 
 function DateHeading({ day: { date, number } }: { day: Day }) {
   const f = useFormat();
@@ -31,6 +35,9 @@ function DateHeading({ day: { date, number } }: { day: Day }) {
 /** All that is known of a day. It is `dated` beside the grid, where no header names it. */
 export function DayDetail({ day, dated }: { day: Day; dated?: boolean }) {
   const lead = leadingFestival(day);
+  const withTithi = !!lead || holidaysOf(day).length > 0;
+  const tilesTop = LEAST.above + (lead ? LEAST.heroFoot : 0) + muhuratsOf(day).length * ROW_HEIGHT;
+  const timelineTop = tilesTop + (withTithi ? 3 : 2) * LEAST.tile;
   return (
     <>
       {dated && <DateHeading day={day} />}
@@ -38,14 +45,18 @@ export function DayDetail({ day, dated }: { day: Day; dated?: boolean }) {
       <DayEvents day={day} />
       <DayActions day={day} />
       <PatroCards day={day} />
-      <ElementTiles day={day} withTithi={!!lead || holidaysOf(day).length > 0} />
-      <Later>
+      <FurtherDown top={tilesTop}>
+        <ElementTiles day={day} withTithi={withTithi} />
+      </FurtherDown>
+      <FurtherDown top={timelineTop}>
         <Timeline day={day} />
+      </FurtherDown>
+      <FurtherDown top={timelineTop + LEAST.timeline}>
         <SunCard day={day} />
         {lead && <RiteLink festival={lead.festival.id} />}
         <FullPatro day={day} />
         <DayBadge day={day} />
-      </Later>
+      </FurtherDown>
     </>
   );
 }

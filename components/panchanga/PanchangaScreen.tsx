@@ -10,7 +10,7 @@ import { Screen } from '@/components/shell/Screen';
 import { SourceBadge } from '@/components/sources/SourceBadge';
 import { Button } from '@/components/ui/Button';
 import { DateSheet } from '@/components/ui/date-sheet/DateSheet';
-import { Later } from '@/components/ui/Later';
+import { FurtherDown } from '@/components/ui/first-screenful';
 import { Notice } from '@/components/ui/States';
 import { Stepper } from '@/components/ui/Stepper';
 import { dayToAd } from '@/core/dates/gregorian';
@@ -26,6 +26,9 @@ import { useStartDay, useToday } from '@/lib/time/use-time';
 
 const show = (date?: BsDate) => router.setParams({ date: date && isoDate(date) });
 
+/** The least height of the header, the stepper, the tiles and the timeline. */
+const UNDER_TIMELINE = 698;
+
 function DayPanchanga({ day }: { day: Day }) {
   const t = useStrings(dayStrings);
   const f = useFormat();
@@ -33,12 +36,12 @@ function DayPanchanga({ day }: { day: Day }) {
     <>
       <ElementTiles day={day} />
       <Timeline day={day} />
-      <Later>
+      <FurtherDown top={UNDER_TIMELINE}>
         <PatroCards day={day} />
         <SunCard day={day} />
-        <FullPatro day={day} />
+        <FullPatro day={day} top={UNDER_TIMELINE} />
         <SourceBadge year={day.date.year} notes={[t.timesIn(f.zoneLabel)]} />
-      </Later>
+      </FurtherDown>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { RowsCard, Section } from '@/components/ui/Card';
+import { FurtherDown, HEADING_HEIGHT } from '@/components/ui/first-screenful';
 import { Fold } from '@/components/ui/Fold';
 import { Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -91,17 +92,25 @@ function Folds(part: PartProps) {
   );
 }
 
+interface FullPatroProps {
+  day: Day;
+  /** How far down the window it begins, at least. */
+  top?: number;
+}
+
 /** All that a priest reads in a printed patro, for the user's city, folded away. */
-export function FullPatro({ day }: { day: Day }) {
+export function FullPatro({ day, top = 0 }: FullPatroProps) {
   const t = useStrings(patroStrings);
   const f = useFormat();
   const print = () =>
     router.navigate(`/print?what=day&month=${isoMonth(day.date.year, day.date.month)}&day=${day.date.day}`);
   return (
     <Section title={t.title} link={{ label: t.printDay, icon: 'print-outline', onPress: print }}>
-      <WithPatro meanwhile={<Skeleton blocks={['h-[296px]']} />}>
-        {(patro) => <Folds patro={patro} day={day} f={f} />}
-      </WithPatro>
+      <FurtherDown top={top + HEADING_HEIGHT}>
+        <WithPatro meanwhile={<Skeleton blocks={['h-[296px]']} />}>
+          {(patro) => <Folds patro={patro} day={day} f={f} />}
+        </WithPatro>
+      </FurtherDown>
     </Section>
   );
 }

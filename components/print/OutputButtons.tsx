@@ -9,10 +9,14 @@ import { useAction } from '@/lib/query/use-action';
 import { useServices } from '@/lib/runtime/runtime';
 import type { PrintJob } from '@/lib/services/printer';
 
-export function PrintButtons({ job }: { job: PrintJob }) {
+/** A `job` that no preview shows comes as a function, so that it is made only when it is asked for. */
+export function PrintButtons({ job }: { job: PrintJob | (() => PrintJob) }) {
   const t = useStrings(printStrings);
   const { print, sharePdf } = useServices().printer;
-  const { start, pendingInput } = useAction((output: typeof print) => output(job), t.notPrinted);
+  const { start, pendingInput } = useAction(
+    (output: typeof print) => output(typeof job === 'function' ? job() : job),
+    t.notPrinted,
+  );
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 import { FamilySigns } from '@/components/family/picker/FamilySigns';
 import { LastUpdated, NotDownloaded } from '@/components/query/DownloadStatus';
@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { rashiName } from '@/core/almanac/panchanga/names';
 import { nameSyllables } from '@/core/almanac/panchanga/rashi-names';
-import { PERIOD_NAMES, PERIODS } from '@/core/api/rashifal-period';
+import { PERIOD_NAMES, PERIODS, type Period } from '@/core/api/rashifal-period';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { rashifalStrings } from '@/lib/rashifal/strings';
@@ -25,6 +25,44 @@ import { useReducedMotion } from '@/lib/theme/use-theme';
 import { ReadingCards } from './ReadingCards';
 import { SignGrid } from './SignGrid';
 import { VerdictHero } from './VerdictHero';
+
+interface ChoicesProps {
+  period: Period;
+  sign: number;
+  page: RefObject<ScrollView | null>;
+}
+
+const Choices = memo(function Choices({ period, sign, page }: ChoicesProps) {
+  const t = useStrings(rashifalStrings);
+  const f = useFormat();
+  const signsHeight = useRef(0);
+  const { height } = useWindowDimensions();
+  const still = useReducedMotion();
+
+  function choose(chosen: number) {
+    router.setParams({ sign: `${chosen}` });
+    // With large text or on a small phone the signs fill the screen, and a tap would seem to do nothing.
+    if (signsHeight.current > height / 2)
+      page.current?.scrollTo({ y: signsHeight.current, animated: !still });
+  }
+
+  return (
+    <>
+      <FamilySigns value={sign} onChange={choose} />
+      <View onLayout={({ nativeEvent }) => (signsHeight.current = nativeEvent.layout.height)}>
+        <Card className="overflow-hidden p-0">
+          <CardTabs
+            label={t.period}
+            options={PERIODS.map((value) => ({ value, label: f.name(PERIOD_NAMES[value]) }))}
+            value={period}
+            onChange={(chosen) => router.setParams({ period: chosen })}
+          />
+          <SignGrid value={sign} onChange={choose} />
+        </Card>
+      </View>
+    </>
+  );
+});
 
 export function RashifalScreen() {
   const common = useStrings(commonStrings);
@@ -40,16 +78,6 @@ export function RashifalScreen() {
   const { reading, download } = useReadingOfAll(period, sign);
 
   const page = useRef<ScrollView>(null);
-  const signsHeight = useRef(0);
-  const { height } = useWindowDimensions();
-  const still = useReducedMotion();
-
-  function choose(chosen: number) {
-    router.setParams({ sign: `${chosen}` });
-    // With large text or on a small phone the signs fill the screen, and a tap would seem to do nothing.
-    if (signsHeight.current > height / 2)
-      page.current?.scrollTo({ y: signsHeight.current, animated: !still });
-  }
 
   function share({ date, verdict, text }: Reading) {
     const title = `${t.titleFor(f.name(rashiName(sign)))} · ${date}`;
@@ -67,18 +95,7 @@ export function RashifalScreen() {
         )
       }
     >
-      <FamilySigns value={sign} onChange={choose} />
-      <View onLayout={({ nativeEvent }) => (signsHeight.current = nativeEvent.layout.height)}>
-        <Card className="overflow-hidden p-0">
-          <CardTabs
-            label={t.period}
-            options={PERIODS.map((value) => ({ value, label: f.name(PERIOD_NAMES[value]) }))}
-            value={period}
-            onChange={(chosen) => router.setParams({ period: chosen })}
-          />
-          <SignGrid value={sign} onChange={choose} />
-        </Card>
-      </View>
+      <Choices period={period} sign={sign} page={page} />
       {reading && <VerdictHero sign={sign} reading={reading} />}
       {reading && <ReadingCards reading={reading} />}
       {!reading && download.busy && <Skeleton blocks={['h-32', 'h-64']} />}

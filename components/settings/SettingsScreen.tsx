@@ -4,6 +4,7 @@ import { GhadiPalaSetting } from '@/components/patro/GhadiPalaSetting';
 import { PhoneCalendarSettings } from '@/components/phone-calendar/PhoneCalendarSettings';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { Screen } from '@/components/shell/Screen';
+import { FurtherDown } from '@/components/ui/first-screenful';
 import { WidgetSettings } from '@/components/widgets/WidgetSettings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
@@ -20,13 +21,18 @@ export function SettingsScreen() {
       <GhadiPalaSetting />
       <AppearanceSettings />
       <PlaceSettings />
-      <ReminderSettings />
-      <PhoneCalendarSettings />
-      <WidgetSettings />
-      <BackupSettings />
-      <PackSettings />
-      <AboutSettings />
-      <EraseButton />
+      <FurtherDown top={860}>
+        <ReminderSettings />
+      </FurtherDown>
+      <FurtherDown top={1100}>
+        {' '}
+        <PhoneCalendarSettings />
+        <WidgetSettings />
+        <BackupSettings />
+        <PackSettings />
+        <AboutSettings />
+        <EraseButton />
+      </FurtherDown>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { createElement, memo } from 'react';
+import { createElement, memo, useState } from 'react';
 import { EmptyState, Skeleton } from '@/components/ui/States';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { faultStrings } from '@/lib/i18n/fault-strings';
@@ -49,16 +49,21 @@ function NotLoaded({ retry }: { retry(): void }) {
   );
 }
 
+function Awaited({ name }: { name: keyof typeof screens }) {
+  const { data, isError, refetch } = useLaterScreens();
+  if (data) return createElement(data[name]);
+  if (isError) return <NotLoaded retry={() => void refetch()} />;
+  return (
+    <Screen title={null}>
+      <Skeleton blocks={['my-3 h-8 w-1/2', 'h-40', 'h-24']} />
+    </Screen>
+  );
+}
+
 /** A route for a screen that a browser gets after the first one. It ignores the router's redrawing. */
 export function laterScreen(name: keyof typeof screens) {
   return memo(function LaterScreen() {
-    const { data, isError, refetch } = useLaterScreens();
-    if (data) return createElement(data[name]);
-    if (isError) return <NotLoaded retry={() => void refetch()} />;
-    return (
-      <Screen title={null}>
-        <Skeleton blocks={['my-3 h-8 w-1/2', 'h-40', 'h-24']} />
-      </Screen>
-    );
+    const [atHand] = useState(() => loaded);
+    return atHand ? createElement(atHand[name]) : <Awaited name={name} />;
   });
 }

@@ -2,6 +2,7 @@ import { LeadPassage, Passages } from '@/components/about/Passages';
 import { Screen } from '@/components/shell/Screen';
 import { RowsCard, Section } from '@/components/ui/Card';
 import { sequence } from '@/components/ui/date-sheet/Grids';
+import { FurtherDown } from '@/components/ui/first-screenful';
 import { Row } from '@/components/ui/Rows';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
@@ -37,21 +38,23 @@ export function SourcesScreen() {
         </RowsCard>
       )}
       <Passages passages={t.passages} />
-      {ASPECTS.map((aspect) => (
-        <Section key={aspect} title={t[aspect]}>
-          <RowsCard>
-            {[...new Set(years.map((status) => status[aspect]))].map((value) => (
-              <Row
-                key={value}
-                title={t.statuses[value]}
-                detail={f.digits(
-                  yearRuns(years.filter((status) => status[aspect] === value).map(({ year }) => year)),
-                )}
-              />
-            ))}
-          </RowsCard>
-        </Section>
-      ))}
+      <FurtherDown top={860}>
+        {ASPECTS.map((aspect) => (
+          <Section key={aspect} title={t[aspect]}>
+            <RowsCard>
+              {[...new Set(years.map((status) => status[aspect]))].map((value) => (
+                <Row
+                  key={value}
+                  title={t.statuses[value]}
+                  detail={f.digits(
+                    yearRuns(years.filter((status) => status[aspect] === value).map(({ year }) => year)),
+                  )}
+                />
+              ))}
+            </RowsCard>
+          </Section>
+        ))}
+      </FurtherDown>
     </Screen>
   );
 }

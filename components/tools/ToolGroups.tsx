@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { Card, Section } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -17,12 +17,10 @@ import { useLastLink } from './last-link';
 import { ToolBox } from './ToolBox';
 import { TOOL_GROUPS, type GroupKey, type Tool } from './tools';
 
-function useSubtitles() {
+function useSubtitles(rating: number | undefined) {
   const { subtitles } = useStrings(toolStrings);
   const f = useFormat();
   const sign = useSetting('homeSign');
-  const { reading } = useReading('daily', sign);
-  const rating = reading?.current ? reading.verdict?.rating : undefined;
   const day = useDay(useStartDay());
   // A wrong clock can put today outside the pack.
   const known = useToday() === day.number;
@@ -82,10 +80,10 @@ function Tile({ tool, group, subtitle, columns, upright }: TileProps) {
   );
 }
 
-export function ToolGroups() {
+const Groups = memo(function Groups({ rating }: { rating: number | undefined }) {
   const t = useStrings(toolStrings);
   const { isTablet } = useLayout();
-  const subtitleOf = useSubtitles();
+  const subtitleOf = useSubtitles(rating);
   return TOOL_GROUPS.map(([group, tools]) => {
     // The almanac's tiles always keep the room for their news.
     const columns = group === 'almanac' && !isTablet ? 2 : columnsFor(tools.length, isTablet);
@@ -100,4 +98,10 @@ export function ToolGroups() {
       </Section>
     );
   });
+});
+
+/** Only the rating is handed on, so that the tiles are not drawn again at each step of a download. */
+export function ToolGroups() {
+  const { reading } = useReading('daily', useSetting('homeSign'));
+  return <Groups rating={reading?.current ? reading.verdict?.rating : undefined} />;
 }

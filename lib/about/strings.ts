@@ -1,7 +1,7 @@
 import { defineStrings } from '@/lib/i18n/strings';
 
 const LIBRARIES =
-  'React, React Native, Expo, NativeWind, Tailwind CSS, TanStack Query, XState, Zustand, Zod, axios, noble-curves, Papa Parse, read-excel-file, write-excel-file, fflate, big.js, Sanscript, Ionicons, Gesture Handler, Reanimated, react-native-svg, react-native-android-widget, react-native-webview, react-native-view-shot, react-native-android-widget, react-native-uuid, Async Storage, Astronomy Engine, Fastify, Piscina, Workbox (MIT); MediaPipe Hands, LiteRT, sharp, prom-client, idb-keyval (Apache); lru-cache (Blue Oak); libvips (LGPL); tz-lookup (Creative Commons Zero); Noto Sans Devanagari (SIL Open Font License)';
+  'React, React Native, Expo, NativeWind, Tailwind CSS, TanStack Query, XState, Zustand, Zod, axios, noble-curves, Papa Parse, read-excel-file, write-excel-file, fflate, big.js, Sanscript, Ionicons, Gesture Handler, Reanimated, react-native-svg, react-native-android-widget, react-native-webview, react-native-view-shot, react-native-uuid, Async Storage, Astronomy Engine, Fastify, Piscina, Workbox (MIT); MediaPipe Hands, LiteRT, sharp, prom-client, idb-keyval (Apache); lru-cache (Blue Oak); libvips (LGPL); tz-lookup (Creative Commons Zero); Noto Sans Devanagari (SIL Open Font License)';
 
 export const aboutStrings = defineStrings({
   en: {

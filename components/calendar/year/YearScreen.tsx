@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { openTab } from '@/components/shell/TabBar';
 import { Card } from '@/components/ui/Card';
+import { useFirstScreenful } from '@/components/ui/first-screenful';
 import { EmptyState, Notice } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -23,38 +24,48 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useSetting } from '@/lib/runtime/use-settings';
 import { classes } from '@/lib/theme/classes';
+import { useLayout } from '@/lib/theme/use-theme';
 import { useStartDay, useToday } from '@/lib/time/use-time';
 import { YearBadge } from '../YearBadge';
 import { SmallGrid, useSmallGridStyles } from './SmallGrid';
 
+const LEAST = { above: 120, frame: 92, week: 21, festivals: 22 };
+
+const leastHeight = ({ column, days, festivals }: SmallMonth) =>
+  LEAST.frame + Math.ceil((column + days.length) / 7) * LEAST.week + (festivals ? LEAST.festivals : 0);
+
 function Months({ months }: { months: readonly SmallMonth[] }) {
   const language = useSetting('language');
   const styles = useSmallGridStyles();
+  const { isTablet } = useLayout();
+  // A phone has two in a row, so the second stands for both. A tablet shows most of the year at once.
+  const heightOf = (place: number) => (isTablet || place % 2 === 0 ? 0 : leastHeight(months[place]!));
+  const cards = months.map((each) => (
+    <Card
+      key={each.month.month}
+      onPress={() => openTab(`/calendar?month=${monthLink(each.month)}`)}
+      className={classes(
+        'min-w-[8.5rem] grow basis-2/5 px-1.5 py-2.5 md:min-w-[11rem] md:basis-[22%] md:px-3',
+        each.days.some(({ kind }) => kind === 'today') && 'border-brand',
+      )}
+    >
+      <Text variant="heading" className="px-1.5">
+        {each.name}
+      </Text>
+      <Text variant="small" tone="soft" className="px-1.5">
+        {each.span}
+      </Text>
+      <SmallGrid month={each} language={language} styles={styles} />
+      {!!each.festivals && (
+        <Text variant="small" tone="saffron" className="px-1.5 pt-1.5 font-semibold">
+          {each.festivals}
+        </Text>
+      )}
+    </Card>
+  ));
   return (
     <View className="flex-row flex-wrap gap-2 md:gap-3">
-      {months.map((each) => (
-        <Card
-          key={each.month.month}
-          onPress={() => openTab(`/calendar?month=${monthLink(each.month)}`)}
-          className={classes(
-            'min-w-[8.5rem] grow basis-2/5 px-1.5 py-2.5 md:min-w-[11rem] md:basis-[22%] md:px-3',
-            each.days.some(({ kind }) => kind === 'today') && 'border-brand',
-          )}
-        >
-          <Text variant="heading" className="px-1.5">
-            {each.name}
-          </Text>
-          <Text variant="small" tone="soft" className="px-1.5">
-            {each.span}
-          </Text>
-          <SmallGrid month={each} language={language} styles={styles} />
-          {!!each.festivals && (
-            <Text variant="small" tone="saffron" className="px-1.5 pt-1.5 font-semibold">
-              {each.festivals}
-            </Text>
-          )}
-        </Card>
-      ))}
+      {useFirstScreenful(cards, LEAST.above, heightOf)}{' '}
     </View>
   );
 }

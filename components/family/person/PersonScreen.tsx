@@ -4,6 +4,7 @@ import { HeroCard, HeroFacts } from '@/components/art/HeroCard';
 import { PrintButtons } from '@/components/print/OutputButtons';
 import { goBack, Screen } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
+import { FurtherDown } from '@/components/ui/first-screenful';
 import { Notice, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
@@ -19,6 +20,7 @@ import { birthLines, mainFacts } from '@/lib/family/words/birth';
 import { runningDasha } from '@/lib/family/words/periods';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
+import { useLayout } from '@/lib/theme/use-theme';
 import { useNow } from '@/lib/time/use-time';
 import { Initial } from '../Initial';
 import { WithPerson } from '../WithPerson';
@@ -29,6 +31,9 @@ import { DeletePerson } from './DeletePerson';
 import { ElderRites } from './ElderRites';
 import { NewbornRites } from './NewbornRites';
 import { Periods, RunningDasha } from './Periods';
+
+/** Least heights. Above the chart lie the header and the hero. */
+const LEAST = { above: 280, chart: 380, dasha: 110, section: 200 };
 
 function Hero({ profile, chart }: { profile: Profile; chart?: BirthChart }) {
   const f = useFormat();
@@ -76,6 +81,8 @@ function PersonPage({ person }: { person: Person }) {
   // With no chart, the facts move up to take its place.
   const facts = star && <BirthFacts profile={profile} skies={skies} onEdit={edit.onPress} />;
   const birthdays = birth && <Birthdays person={person} birth={birth} />;
+  const { isTablet } = useLayout();
+  const underChart = LEAST.above + (moon ? LEAST.chart : 0) + (dasha ? LEAST.dasha : 0);
   return (
     <Screen
       width="cards"
@@ -96,14 +103,16 @@ function PersonPage({ person }: { person: Person }) {
           {skies && !chart && <Notice message={t.polar} />}
           {chart && <ChartCard chart={chart} stressed={dasha?.lord} />}
           {dasha && <RunningDasha {...dasha} />}
-          {moon ? birthdays : facts}
+          <FurtherDown top={underChart}>{moon ? birthdays : facts}</FurtherDown>
         </View>
         <View className="gap-3 md:flex-1">
-          {moon ? facts : birthdays}
-          <Periods profile={profile} chart={chart} />
-          {birth && <ElderRites birth={birth} />}
-          {birth && chart && <PrintButtons job={chinaSheet({ ...profile, birth }, chart, now, f)} />}
-          <DeletePerson person={person} />
+          <FurtherDown top={isTablet ? 0 : underChart + LEAST.section}>
+            {moon ? facts : birthdays}
+            <Periods profile={profile} chart={chart} />
+            {birth && <ElderRites birth={birth} />}
+            {birth && chart && <PrintButtons job={() => chinaSheet({ ...profile, birth }, chart, now, f)} />}
+            <DeletePerson person={person} />
+          </FurtherDown>
         </View>
       </View>
     </Screen>

@@ -1,6 +1,7 @@
 import { Art } from '@/components/art/Art';
 import { useOpenDay } from '@/components/day/use-open-day';
 import { Card, Section } from '@/components/ui/Card';
+import { useFirstScreenful } from '@/components/ui/first-screenful';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { View } from '@/components/ui/View';
@@ -28,6 +29,12 @@ const BEADS = {
   between: [{ d: circle(13, 13, 3.5), fill: INKS.gold }],
 };
 
+/** The least heights of a step, and of all that lies above the first. */
+const LEAST = { above: 440, step: 56 };
+
+/** How far down the window the days end, at least. */
+export const footOfDays = ({ days }: SeasonRun) => LEAST.above + days.length * LEAST.step;
+
 /** The season's days, strung like a garland. */
 export function DayByDay({ run }: { run: SeasonRun }) {
   const t = useStrings(pageStrings);
@@ -40,6 +47,16 @@ export function DayByDay({ run }: { run: SeasonRun }) {
   const inOneMonth = month === calendar.toBs(steps.at(-1)!.lastDay).month;
   const [holiday] = seasonHolidays(context, run);
   const expected = holiday?.basis === 'expected';
+  const rows = steps.map((step, place) => (
+    <Step
+      key={place}
+      step={step}
+      run={run}
+      withMonth={!inOneMonth}
+      first={place === 0}
+      last={place === steps.length - 1}
+    />
+  ));
   return (
     <Section
       title={inOneMonth ? t.dayByDayIn(f.month('BS', month)) : t.dayByDay}
@@ -54,18 +71,7 @@ export function DayByDay({ run }: { run: SeasonRun }) {
         )
       }
     >
-      <Card className="p-1.5">
-        {steps.map((step, place) => (
-          <Step
-            key={place}
-            step={step}
-            run={run}
-            withMonth={!inOneMonth}
-            first={place === 0}
-            last={place === steps.length - 1}
-          />
-        ))}
-      </Card>
+      <Card className="p-1.5">{useFirstScreenful(rows, LEAST.above, () => LEAST.step)} </Card>
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import { SeasonCards } from '@/components/calendar/SeasonCards';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
 import { Card } from '@/components/ui/Card';
+import { FurtherDown, ROW_HEIGHT } from '@/components/ui/first-screenful';
 import { Text } from '@/components/ui/Text';
 import type { Festival } from '@/core/almanac/festivals/types';
 import { dayAt } from '@/core/day/day';
@@ -22,6 +23,9 @@ import { useStartDay, useToday } from '@/lib/time/use-time';
 import { PageHero } from './PageHero';
 import { Actions, MissingYear, PageBadge, Reading, Sait, ShareDates } from './parts';
 import { OtherYears, TurnsOfYear } from './Turns';
+
+/** The least heights of the sky with the buttons, and of the facts, the story or the season's card. */
+const LEAST = { above: 380, card: 105 };
 
 export function FestivalScreen() {
   const f = useFormat();
@@ -51,6 +55,8 @@ function FestivalPage({ festival, linkedYear }: { festival: Festival; linkedYear
   const awaited = festival.dating === 'announced' && year >= calendar.toBs(startDay).year;
   const noDay = linkedYear === undefined ? words.noLaterDate : t.notIn(f.number(year));
   const smarta = kept && vaishnavasFastNextDay(dayAt(context, kept.day), festival);
+  const underTurns =
+    LEAST.above + [kept, festival.about, run].filter(Boolean).length * LEAST.card + turns.length * ROW_HEIGHT;
 
   return (
     <Screen
@@ -79,9 +85,11 @@ function FestivalPage({ festival, linkedYear }: { festival: Festival; linkedYear
       {kept && <Sait kept={kept} />}
       {run && <SeasonCards seasons={[seasonCardWords(context, run, f)]} />}
       <TurnsOfYear year={year} turns={turns} />
-      <Reading ids={[festival.id]} />
-      <OtherYears id={festival.id} year={year} />
-      <PageBadge year={year} days={kept ? [kept] : []} />
+      <FurtherDown top={underTurns}>
+        <Reading ids={[festival.id]} />
+        <OtherYears id={festival.id} year={year} />
+        <PageBadge year={year} days={kept ? [kept] : []} />
+      </FurtherDown>
     </Screen>
   );
 }

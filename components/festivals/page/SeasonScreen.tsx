@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/shell/Screen';
+import { FurtherDown } from '@/components/ui/first-screenful';
 import { nextSeason, seasonIn } from '@/core/day/seasons';
 import { motifOf } from '@/lib/art/festival-motif';
 import { useDayContext } from '@/lib/day/use-day';
@@ -9,7 +10,7 @@ import { seasonCountdown, seasonFacts, seasonMessage } from '@/lib/festival-page
 import { spanWithYear } from '@/lib/calendar/spans';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { useToday } from '@/lib/time/use-time';
-import { DayByDay } from './DayByDay';
+import { DayByDay, footOfDays } from './DayByDay';
 import { PageHero } from './PageHero';
 import { Actions, MissingYear, PageBadge, Reading, Sait, ShareDates } from './parts';
 import { OtherYears } from './Turns';
@@ -48,10 +49,12 @@ export function SeasonScreen() {
     >
       <Actions festival={run.main.festival} year={run.year} />
       <DayByDay run={run} />
-      <Sait kept={run.main} />
-      <Reading ids={season.days.map(({ festival }) => festival)} />
-      <OtherYears id={season.main} year={run.year} name={f.name(season.mainName)} />
-      <PageBadge year={run.year} days={run.days} />
+      <FurtherDown top={footOfDays(run)}>
+        <Sait kept={run.main} />
+        <Reading ids={season.days.map(({ festival }) => festival)} />
+        <OtherYears id={season.main} year={run.year} name={f.name(season.mainName)} />
+        <PageBadge year={run.year} days={run.days} />
+      </FurtherDown>
     </Screen>
   );
 }

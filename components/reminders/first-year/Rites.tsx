@@ -72,7 +72,9 @@ export function Rites({ rule, onChange }: RuleProps) {
         onPress={() => shareText(firstYearText(rule, context, f))}
       />
       <PrintButtons
-        job={firstYearPrintout(rule, createPrintContext({ almanac: context.almanac, city: context.city }, f))}
+        job={() =>
+          firstYearPrintout(rule, createPrintContext({ almanac: context.almanac, city: context.city }, f))
+        }
       />
     </>
   );
