@@ -26,7 +26,7 @@ export const HolidayRow = memo(function HolidayRow({ run }: { run: HolidayRun<Li
       ? [first, addDays(first, days - 1)]
           .map((end) => `${f.weekdayShort(end)}, ${f.adShort(end)}`)
           .join(' – ')
-      : `${f.weekdayShort(first)}, ${f.adShort(first)}`;
+      : f.adLine(first);
   // Most days are the nation's, so only the others' scope stands out.
   const national = !entry && scope.id === NATIONAL;
   const pills = [

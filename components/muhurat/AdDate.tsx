@@ -3,7 +3,6 @@ import type { DayNumber } from '@/core/dates/types';
 import { isWeeklyDayOff } from '@/core/day/holidays';
 import { useDayContext } from '@/lib/day/use-day';
 import { useFormat } from '@/lib/i18n/use-i18n';
-import { adLine } from '@/lib/muhurat/wording';
 
 /** "Sat, 19 Jun 2027", in red on a weekend. */
 export function AdDate({ day }: { day: DayNumber }) {
@@ -11,7 +10,7 @@ export function AdDate({ day }: { day: DayNumber }) {
   const isWeekend = isWeeklyDayOff({ ...useDayContext(), number: day });
   return (
     <Text variant="caption" tone={isWeekend ? 'red' : 'soft'}>
-      {adLine(day, f)}
+      {f.adLine(day)}
     </Text>
   );
 }

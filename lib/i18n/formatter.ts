@@ -54,6 +54,7 @@ export function createFormatter({
   const date = (value: CivilDate) => `${dayAndMonth(value)} ${digits(`${value.year}`)}`;
   const bsOrAd = (day: DayNumber) => (calendar.hasDay(day) ? calendar.toBs(day) : dayToAd(day));
   const bsShort = (day: DayNumber) => dayAndMonth(bsOrAd(day));
+  const weekdayShort = (day: DayNumber) => weekdayShortName(weekdayOf(day))[language];
 
   function adShort(day: DayNumber) {
     const ad = dayToAd(day);
@@ -111,10 +112,12 @@ export function createFormatter({
     ad: (day: DayNumber) => date(dayToAd(day)),
     /** "7 Jan" or "७ जनवरी". */
     adShort,
+    /** "Mon, 19 Apr 2027". */
+    adLine: (day: DayNumber) => `${weekdayShort(day)}, ${adShort(day)} ${digits(`${dayToAd(day).year}`)}`,
     /** "23 Poush" or "7 Jan". */
     short: (era: Era, day: DayNumber) => (era === 'BS' ? bsShort(day) : adShort(day)),
     weekday: (day: DayNumber) => weekdayName(weekdayOf(day))[language],
-    weekdayShort: (day: DayNumber) => weekdayShortName(weekdayOf(day))[language],
+    weekdayShort,
     ...createTimeFormatter({ language, hourCycle, zone, today, digits, dayName: bsShort }),
     /** "Today", "Tomorrow", "In 12 days", "3 days ago". */
     daysAway: (days: number) => digits(words.daysAway(days)),

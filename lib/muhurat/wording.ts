@@ -1,6 +1,5 @@
 import { isoDate, isoTime } from '@/core/dates/iso';
 import type { Calendar } from '@/core/dates/calendar';
-import { dayToAd } from '@/core/dates/gregorian';
 import type { DayNumber, Instant, Interval } from '@/core/dates/types';
 import { isNepalZone, wallClock } from '@/core/dates/zone';
 import { CEREMONY_NAMES, windowReason } from '@/core/almanac/muhurat/names';
@@ -16,10 +15,6 @@ import type { Venue } from './venue';
 /** "Bibaha, 4 Magh 2083". */
 export const subjectOf = ({ rite, day }: Pick<Muhurat, 'rite' | 'day'>, f: Formatter) =>
   `${f.name(CEREMONY_NAMES[rite])}, ${f.bs(day)}`;
-
-/** "Mon, 19 Apr 2027". */
-export const adLine = (day: DayNumber, f: Formatter) =>
-  `${f.weekdayShort(day)}, ${f.adShort(day)} ${f.number(dayToAd(day).year)}`;
 
 /** A possible day says so wherever it goes: in a message, in a reminder. */
 function withStanding(text: string, { standing }: Pick<Muhurat, 'standing'>, f: Formatter): string {

@@ -13,7 +13,7 @@ describe('the holiday list', () => {
   test('gives each holiday its scope, lists undated ones, and names its source', async () => {
     await openApp('/holidays');
     await scrollDown();
-    expect(button(/Haritalika Teej/)).toHaveTextContent(/14 September 2026.*Women/);
+    expect(button(/Haritalika Teej/)).toHaveTextContent(/14 Sep 2026.*Women/);
     expect(button(/Indra Jatra/)).toHaveTextContent(/Kathmandu Valley/);
     expect(button(/Dashain holiday/)).toHaveTextContent(/Nationwide.*7 days, to 6 Kartik/);
     expect(button(/Guru Nanak/)).toHaveTextContent(/Date as reported/);

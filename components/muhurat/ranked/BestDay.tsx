@@ -12,7 +12,7 @@ import { rankingStrings } from '@/lib/muhurat/ranking-strings';
 import { byPerson, checksSummary, scoreOf } from '@/lib/muhurat/ranking-words';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { useVenue } from '@/lib/muhurat/venue';
-import { adLine, muhuratMessage, windowHours } from '@/lib/muhurat/wording';
+import { muhuratMessage, windowHours } from '@/lib/muhurat/wording';
 import { useShareText } from '@/lib/sharing/use-sharing';
 import { StarButton } from '../StarButton';
 import { CheckMarks } from './Checks';
@@ -77,7 +77,7 @@ export function BestDay({ muhurat, window, checks, passed, tag, onPress, onShort
           {f.bsShort(muhurat.day)}
         </Text>
         <Text tone="hero-soft" className="-mt-1">
-          {adLine(muhurat.day, f)}
+          {f.adLine(muhurat.day)}
         </Text>
         <Text variant="label" tone="white">
           {windowHours(window, muhurat.day, f)}
