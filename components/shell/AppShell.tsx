@@ -11,6 +11,7 @@ import { PhotoSweeper } from '@/components/palm/PhotoSweeper';
 import { ReadingsKeeper } from '@/components/rashifal/ReadingsKeeper';
 import { ReminderScheduler } from '@/components/reminders/ReminderScheduler';
 import { View } from '@/components/ui/View';
+import { DaysProvider } from '@/lib/day/DaysProvider';
 import { WordsProvider } from '@/lib/i18n/WordsProvider';
 import { QueryProvider } from '@/lib/query/QueryProvider';
 import { RuntimeContext } from '@/lib/runtime/runtime';
@@ -72,10 +73,12 @@ export const AppShell = memo(function AppShell() {
     <RuntimeContext key={started.generation} value={started.runtime}>
       <Themed>
         <QueryProvider>
-          <WordsProvider>
-            <Frame />
-            <BackgroundWork />
-          </WordsProvider>
+          <DaysProvider>
+            <WordsProvider>
+              <Frame />
+              <BackgroundWork />
+            </WordsProvider>
+          </DaysProvider>
         </QueryProvider>
       </Themed>
     </RuntimeContext>

@@ -4,25 +4,27 @@ import { useNavigationBuilder } from 'expo-router/react-navigation';
 import { memo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Screen, ScreenContainer } from 'react-native-screens';
+import { PackInTurn } from './PackInTurn';
 
 /** A browser's Back retraces the tabs. Android's goes to Home, also from a tab that a link opened. */
 const BACK = Platform.OS === 'web' ? 'history' : 'firstRoute';
 
 interface TabPageProps {
   route: object;
+  place: number;
   inFront: boolean;
   render(): ReactNode;
 }
 
 /** A tab is drawn at its first visit, and then kept. Not frozen, since React would never stop rendering. */
 const TabPage = memo(
-  function TabPage({ inFront, render }: TabPageProps) {
+  function TabPage({ place, inFront, render }: TabPageProps) {
     const [visited, setVisited] = useState(inFront);
     if (inFront && !visited) setVisited(true);
     if (!visited) return null;
     return (
       <Screen enabled activityState={inFront ? 2 : 0} aria-hidden={!inFront} style={StyleSheet.absoluteFill}>
-        {render()}
+        <PackInTurn turn={inFront ? 0 : place + 1}>{render()}</PackInTurn>
       </Screen>
     );
   },
@@ -42,6 +44,7 @@ function TabNavigator(props: { children: ReactNode }) {
           <TabPage
             key={route.key}
             route={route}
+            place={place}
             inFront={place === state.index}
             render={descriptors[route.key]!.render}
           />

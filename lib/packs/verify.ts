@@ -6,7 +6,7 @@ import { FIRST_RELEASE, PackError, type PackProblem } from '@/core/almanac/pack/
 import { openPack } from '@/core/almanac/pack/open';
 import { checkPack } from '@/core/almanac/pack/schema';
 import type { Almanac } from '@/core/almanac/pack/types';
-import { runInSlices } from '../runtime/run-in-slices';
+import { letScreenDraw, runInSlices } from '../runtime/run-in-slices';
 import type { PackTrust } from '../services/pack-trust';
 import { bundledPack } from './bundled';
 
@@ -39,6 +39,8 @@ export async function verifyPack(
 ): Promise<Almanac | PackRefusal> {
   const key = trust.keys.find((trusted) => isPublicKey(trusted) && keyIdOf(trusted) === signed.keyId);
   if (!key) return 'unknown-key';
+  // Reading the download was one long step, and the signature is another.
+  await letScreenDraw();
   const manifest = asciiToBytes(manifestText(signed));
   if (!ed25519.verify(hexToBytes(signed.signature), manifest, hexToBytes(key), { zip215: false })) {
     return 'bad-signature';

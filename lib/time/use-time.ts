@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { clampDay, type DayNumber } from '@/core/dates/types';
+import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 /** The civil date in the chosen zone. A wrong clock can put it outside the pack. */
@@ -16,6 +17,6 @@ export const useNowOn = (day: DayNumber) =>
 
 /** Today, or the nearest day that the pack covers: where pickers and lists start. */
 export function useStartDay() {
-  const calendar = useStore(useRuntime().pack, (pack) => pack.almanac.calendar);
+  const { calendar } = useAlmanac();
   return clampDay(useToday(), calendar);
 }
