@@ -36,9 +36,10 @@ const browserGlobals = [
   'window',
 ].map((name) => ({ name, message: 'Only browsers have this. See `withBrowserBranch` in eslint.config.js.' }));
 
-/** The files that may name those globals, behind a check of `Platform.OS`. */
+/** The files that may name those globals, behind a check of `Platform.OS` or as a web twin. */
 const withBrowserBranch = [
   'device/**',
+  '**/*.web.tsx',
   'components/shell/Themed.tsx',
   'components/shell/use-leave-guard.ts',
   'components/reminders/form/LeaveGuard.tsx',

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { RowsCard, SectionHeading } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Rows';
 import { EmptyState } from '@/components/ui/States';
+import { PanRoot } from '@/components/ui/swipe/Pan';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { wallClock } from '@/core/dates/zone';
@@ -121,7 +121,7 @@ export function RemindersScreen() {
         <IconButton variant="primary" icon="add-outline" label={t.add} className="mr-2" onPress={add} />
       }
     >
-      <GestureHandlerRootView>
+      <PanRoot style={{ flex: 1 }}>
         <FlatList
           data={lines}
           keyExtractor={(line) => (typeof line === 'string' ? line : line.reminder.notificationId)}
@@ -155,7 +155,7 @@ export function RemindersScreen() {
           }
           ListFooterComponent={found ? undefined : Footer}
         />
-      </GestureHandlerRootView>
+      </PanRoot>
     </Screen>
   );
 }

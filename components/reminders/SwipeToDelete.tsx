@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Animated, Platform, Pressable } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { PanGesture } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/Icon';
+import { PanArea } from '@/components/ui/swipe/Pan';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { View } from '@/components/ui/View';
@@ -44,18 +45,18 @@ export function SwipeToDelete({ testID, className, onDelete, children }: SwipeTo
     if (!(await onDelete())) slideTo(0);
   }
 
-  const pan = Gesture.Pan()
-    .withTestId(testID)
-    .runOnJS(true)
-    .activeOffsetX([-12, 12])
-    .failOffsetY([-12, 12])
-    .onStart(() => setUncovered(true))
-    .onUpdate(({ translationX }) => offset.setValue(Math.min(rest + translationX, 0)))
-    .onEnd(({ translationX }, completed) => {
-      const pulled = completed ? -(rest + translationX) : 0;
-      if (pulled > FULL_SWIPE) void remove();
-      else slideTo(pulled > BUTTON_WIDTH / 3 ? -BUTTON_WIDTH : 0);
-    });
+  const setUp = (pan: PanGesture) =>
+    pan
+      .withTestId(testID)
+      .activeOffsetX([-12, 12])
+      .failOffsetY([-12, 12])
+      .onStart(() => setUncovered(true))
+      .onUpdate(({ translationX }) => offset.setValue(Math.min(rest + translationX, 0)))
+      .onEnd(({ translationX }, completed) => {
+        const pulled = completed ? -(rest + translationX) : 0;
+        if (pulled > FULL_SWIPE) void remove();
+        else slideTo(pulled > BUTTON_WIDTH / 3 ? -BUTTON_WIDTH : 0);
+      });
 
   return (
     <View className={classes('overflow-hidden', className)}>
@@ -69,14 +70,14 @@ export function SwipeToDelete({ testID, className, onDelete, children }: SwipeTo
           </Touch>
         </View>
       )}
-      <GestureDetector gesture={pan} touchAction="pan-y">
+      <PanArea setUp={setUp}>
         <Animated.View style={{ transform: [{ translateX: offset }] }}>
           <View className="bg-card">{children(!uncovered)}</View>
           {uncovered && (
             <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={() => slideTo(0)} />
           )}
         </Animated.View>
-      </GestureDetector>
+      </PanArea>
     </View>
   );
 }

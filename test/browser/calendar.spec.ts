@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser';
+import { expect, swipesReady, test } from '../support/browser';
 
 const button = (page, name) => page.getByRole('button', { name });
 
@@ -53,6 +53,7 @@ test('dragging turns the month without opening a day, and the leaf returns to to
   open,
 }) => {
   await open('/calendar');
+  await swipesReady(page);
   async function drag(from, to) {
     await page.mouse.move(from, 350);
     await page.mouse.down();
@@ -74,6 +75,7 @@ test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
   test('a swipe turns the month', async ({ page, context, open }) => {
     await open('/calendar');
+    await swipesReady(page);
     const input = await context.newCDPSession(page);
     const touch = (type, x?) =>
       input.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: 350 }] : [] });

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser';
+import { expect, swipesReady, test } from '../support/browser';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -17,6 +17,7 @@ test('a day opens from Home with its actions in view, swipes to others, and Back
   await open('/');
   await button(page, /^Monday, 27 Poush/).click();
   await expect(button(page, 'Add reminder')).toBeInViewport({ ratio: 1 });
+  await swipesReady(page);
   await drag(300, 80);
   await expect(page).toHaveURL('/day/2083-09-28');
   await expect(page.getByRole('heading', { name: 'Shukla Chaturthi' })).toBeInViewport();

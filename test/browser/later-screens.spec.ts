@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser';
+import { expect, swipesReady, test } from '../support/browser';
 
 const SCREENS = '**/later-screens-*.js';
 
@@ -26,3 +26,22 @@ for (const way of ['Retry', 'reconnecting']) {
     await expect(page.getByRole('radio', { name: 'Dark' })).toBeVisible();
   });
 }
+
+test('the month works before swiping has come, and then keeps its elements and the focus', async ({
+  page,
+  open,
+}) => {
+  const held = [];
+  await page.route('**/PanDetector-*.js', (route) => held.push(route));
+  await open('/calendar');
+  await page.getByRole('button', { name: /^Next month/ }).click();
+  const day = page.getByTestId('month-grid').getByRole('button', { name: /^5 Magh 2083/ });
+  await day.focus();
+  const [element, box] = [await day.elementHandle(), await day.boundingBox()];
+
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await swipesReady(page);
+  expect(await element.evaluate((each) => each === document.activeElement)).toBe(true);
+  expect(await day.boundingBox()).toEqual(box);
+});

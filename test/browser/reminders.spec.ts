@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import axe from 'axe-core';
 import ICAL from 'ical.js';
 
-import { expect, test } from '../support/browser';
+import { expect, swipesReady, test } from '../support/browser';
 import { aReminder } from '../support/reminders';
 
 const BACKUP = 'test/fixtures/stored/reminders-backup-v1.json';
@@ -70,6 +70,7 @@ test('a short swipe shows Delete, a long one deletes, and Undo brings it back', 
   await store(page, [aReminder()]);
   await open('/reminders');
   const row = button(page, /Puja/);
+  await swipesReady(page);
   await drag(page, row, 100);
   await button(page, 'Delete').click();
   await expect(row).toHaveCount(0);
@@ -149,6 +150,7 @@ test('the list, the tithi form and its sheets have no accessibility violation', 
   await store(page, JSON.parse(readFileSync(BACKUP, 'utf8')).reminders);
   await open('/reminders');
   await page.evaluate(axe.source);
+  await swipesReady(page);
   await drag(page, button(page, /Aama/), 100);
   await expectNoViolation();
   await button(page, /बुबाको/).click();

@@ -4,6 +4,9 @@ import { startSite } from './site';
 
 export { expect };
 
+/** Gesture Handler follows the first screen, and marks the views that it watches. */
+export const swipesReady = (page) => page.locator('[style*="touch-action: pan-y"]:visible').first().waitFor();
+
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   site: async ({}, provide) => {

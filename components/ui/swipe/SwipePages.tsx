@@ -1,9 +1,9 @@
 /** @jsxImportSource react */
 import { createContext, memo, use, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from '@/lib/theme/use-theme';
 import { createDrag, type Drag, type DragSetting, type Pages } from './drag';
+import { PanArea, PanRoot } from './Pan';
 
 /** Draws the page that lies so many after the shown one. */
 type DrawPage = (offset: number) => ReactNode;
@@ -49,8 +49,8 @@ interface TrackProps extends Pages {
 const Track = memo(function Track({ drag, current, neighbour, width, onWidth }: TrackProps) {
   const offsets = neighbour ? [Math.min(neighbour, 0), Math.max(neighbour, 0)] : [0];
   const track = (
-    <GestureHandlerRootView style={styles.window}>
-      <GestureDetector gesture={drag.gesture} touchAction="pan-y">
+    <PanRoot style={styles.window}>
+      <PanArea setUp={drag.setUp}>
         {/* This view stays put, so a quick second swipe lands on it while the pages still slide. */}
         <View
           collapsable={false}
@@ -66,8 +66,8 @@ const Track = memo(function Track({ drag, current, neighbour, width, onWidth }: 
             />
           ))}
         </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+      </PanArea>
+    </PanRoot>
   );
   return Platform.OS === 'web' ? <div onClickCapture={drag.onClickCapture}>{track}</div> : track;
 });

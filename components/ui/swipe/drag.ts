@@ -1,6 +1,6 @@
 import type { MouseEvent } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import type { PanGesture } from 'react-native-gesture-handler';
 
 const TURNING_DISTANCE = 48;
 const TURNING_SPEED = 500;
@@ -62,23 +62,23 @@ export function createDrag(initial: DragSetting, onPages: (pages: Pages) => void
     }).start(({ finished }) => finished && draw(pages.current, 0));
   }
 
-  const gesture = Gesture.Pan()
-    .withTestId(`${initial.name}-swipe`)
-    .runOnJS(true)
-    .activeOffsetX([-16, 16])
-    .failOffsetY([-16, 16])
-    .onUpdate(({ translationX }) => follow(translationX))
-    .onEnd(({ translationX, velocityX }, finished) => {
-      // A flick back the way that it came calls the turn off.
-      const flicked = Math.abs(velocityX) > TURNING_SPEED;
-      const turns = flicked ? velocityX * translationX > 0 : Math.abs(translationX) > TURNING_DISTANCE;
-      release(finished && turns ? sideUncovered(translationX) : 0);
-    });
+  const setUp = (pan: PanGesture) =>
+    pan
+      .withTestId(`${initial.name}-swipe`)
+      .activeOffsetX([-16, 16])
+      .failOffsetY([-16, 16])
+      .onUpdate(({ translationX }) => follow(translationX))
+      .onEnd(({ translationX, velocityX }, finished) => {
+        // A flick back the way that it came calls the turn off.
+        const flicked = Math.abs(velocityX) > TURNING_SPEED;
+        const turns = flicked ? velocityX * translationX > 0 : Math.abs(translationX) > TURNING_DISTANCE;
+        release(finished && turns ? sideUncovered(translationX) : 0);
+      });
 
   return {
     name: initial.name,
     position,
-    gesture,
+    setUp,
     update: (next: DragSetting) => void (setting = next),
     /** A mouse drag ends on the button where it began, and would also click it. */
     onClickCapture: (event: MouseEvent) => dragged && event.stopPropagation(),
