@@ -4,6 +4,7 @@ import { PlaceButton } from '@/components/places/PlaceButton';
 import { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
 import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
 import { Screen } from '@/components/shell/Screen';
+import { FurtherDown } from '@/components/ui/first-screenful';
 import { Later } from '@/components/ui/Later';
 import { EmptyState } from '@/components/ui/States';
 import { View } from '@/components/ui/View';
@@ -12,6 +13,7 @@ import { homeStrings } from '@/lib/home/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { useIsAwaited } from '@/lib/packs/bundled';
+import { useSetting } from '@/lib/runtime/use-settings';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
 import { useToday } from '@/lib/time/use-time';
@@ -25,6 +27,20 @@ function HomeHeader() {
       <Wordmark />
       <PlaceButton />
     </View>
+  );
+}
+
+/** The least heights of what lies above the reminders on a phone: always, and at times. */
+const ABOVE = { always: 650, welcome: 110, horoscope: 60 };
+
+function Reminders({ underToday }: { underToday: boolean }) {
+  const welcome = useSetting('welcomed') ? 0 : ABOVE.welcome;
+  const horoscope = useSetting('homeSign') ? ABOVE.horoscope : 0;
+  const { isTablet } = useLayout();
+  return (
+    <FurtherDown top={underToday && !isTablet ? ABOVE.always + welcome + horoscope : 0}>
+      <NextRemindersCard />
+    </FurtherDown>
   );
 }
 
@@ -56,9 +72,7 @@ export function HomeScreen() {
         </View>
         <View className="gap-3 md:flex-1">
           {withMonth ? <MonthPanel /> : horoscope}
-          <Later>
-            <NextRemindersCard />
-          </Later>
+          <Reminders underToday={hasToday && !isAwaited} />
         </View>
       </View>
     </Screen>

@@ -5,7 +5,8 @@ import { useStyled } from '@/lib/theme/use-styled';
 
 const DIMMED = { opacity: 0.8 };
 
-export interface TouchProps extends Omit<PressableProps, 'onPress' | 'onPressIn' | 'onPressOut' | 'style'>, Pick<ViewProps, 'style'> {
+export interface TouchProps
+  extends Omit<PressableProps, 'onPress' | 'onPressIn' | 'onPressOut' | 'style'>, Pick<ViewProps, 'style'> {
   onPress?: () => void;
 }
 

@@ -65,7 +65,9 @@ export function useSharedStyle<Props extends Styled>(Component: ComponentType<Pr
   const name = props.className ?? '';
   let look = looks.get(name);
   if (!look) looks.set(name, (look = { style: {} }));
-  const view = <Component key="view" {...props} style={props.style ? [look.style, props.style] : look.style} />;
+  const view = (
+    <Component key="view" {...props} style={props.style ? [look.style, props.style] : look.style} />
+  );
   // React renders these two in order, so the style is filled in before the view needs it.
   return look.isRead ? view : [<LookReader key={`${edition} ${name}`} className={name} look={look} />, view];
 }
