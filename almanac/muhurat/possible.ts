@@ -24,7 +24,7 @@ export function possibleDays(
     if (closed.some((season) => season(panchanga, day, thresholds))) continue;
     // On a sankranti, the Sun spends part of the day in the sign of the month next door.
     const moments = judgeDay(almanac, rite, day).filter(
-      ({ start }) => !months || months.includes(panchanga.at('sunSign', start).number),
+      ({ stretch }) => !months || months.includes(panchanga.at('sunSign', stretch.start).number),
     );
     const windows = windowsWith(moments, FORGIVEN);
     if (fromSunrise && windows[0]?.start !== panchanga.sunrise(day)) continue;

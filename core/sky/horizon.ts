@@ -21,10 +21,12 @@ const halfArc = (declination: number, { latitude }: Place) =>
 export function lagnaStarts(after: Instant, place: Place): { sign: number; start: Instant }[] {
   if (Math.abs(place.latitude) >= 90 - TILT / DEGREE) return [];
   const meridian = SiderealTime(new Date(after)) * 15 + place.longitude;
+  const [mesha, cosTilt, sinTilt] = [ayanamsa(after), Math.cos(TILT), Math.sin(TILT)];
   return Array.from({ length: 12 }, (_, index) => {
-    const tropical = (index * 30 + ayanamsa(after)) * DEGREE;
-    const ascension = Math.atan2(Math.sin(tropical) * Math.cos(TILT), Math.cos(tropical)) / DEGREE;
-    const declination = Math.asin(Math.sin(tropical) * Math.sin(TILT)) / DEGREE;
+    const tropical = (index * 30 + mesha) * DEGREE;
+    const sine = Math.sin(tropical);
+    const ascension = Math.atan2(sine * cosTilt, Math.cos(tropical)) / DEGREE;
+    const declination = Math.asin(sine * sinTilt) / DEGREE;
     const toTurn = (ascension - halfArc(declination, place) - meridian + 1080) % 360;
     return { sign: index + 1, start: addMs(after, (toTurn / DEGREES_PER_DAY) * DAY_MS) };
   }).sort((a, b) => a.start - b.start);

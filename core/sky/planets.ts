@@ -1,4 +1,12 @@
-import { Body, GeoVector, RotateVector, Rotation_EQJ_ECL, SphereFromVector } from 'astronomy-engine';
+import {
+  Body,
+  GeoVector,
+  HelioVector,
+  RotateVector,
+  Rotation_EQJ_ECL,
+  SphereFromVector,
+  Vector,
+} from 'astronomy-engine';
 import { DAY_MS, type Instant } from '../dates/types';
 import { signOf, withinCircle, type Graha } from './grahas';
 
@@ -30,13 +38,26 @@ function rahu(instant: Instant): number {
   return 125.0445479 - 1934.1362891 * t + 0.0020754 * t * t - ayanamsa(instant);
 }
 
+/** The ecliptic of J2000 is fixed to the stars, so the ayanamsa of that one moment serves for all time. */
+const longitudeOf = (position: Vector) =>
+  withinCircle(SphereFromVector(RotateVector(TO_J2000_ECLIPTIC, position)).lon - LAHIRI_AT_J2000);
+
 /** Degrees from the start of Mesha, by modern astronomy, as seen from the Earth's centre. */
 export function siderealLongitude(graha: Graha, instant: Instant): number {
   if (graha === 'rahu') return withinCircle(rahu(instant));
   if (graha === 'ketu') return withinCircle(rahu(instant) + 180);
-  // The ecliptic of J2000 is fixed to the stars, so the ayanamsa of that one moment serves for all time.
-  const position = RotateVector(TO_J2000_ECLIPTIC, GeoVector(BODIES[graha], new Date(instant), true));
-  return withinCircle(SphereFromVector(position).lon - LAHIRI_AT_J2000);
+  return longitudeOf(GeoVector(BODIES[graha], new Date(instant), true));
+}
+
+/** The most degrees by which `roughLongitude` is out. */
+export const ROUGH_ERROR = 0.02;
+
+/** Takes no account of light's travel, which is two thirds of the work. */
+export function roughLongitude(graha: Exclude<Graha, 'sun' | 'moon'>, instant: Instant): number {
+  if (graha === 'rahu' || graha === 'ketu') return siderealLongitude(graha, instant);
+  const earth = HelioVector(Body.Earth, new Date(instant));
+  const { x, y, z, t } = HelioVector(BODIES[graha], earth.t);
+  return longitudeOf(new Vector(x - earth.x, y - earth.y, z - earth.z, t));
 }
 
 /** 1 is Mesha. */

@@ -1,6 +1,7 @@
 import { agniVasa, isBhadra } from '../../almanac/panchanga/vasa';
 import { GRAHAS, type Graha } from '../../sky/grahas';
-import type { Stretch } from './stretches';
+import type { Arc } from './planet-places';
+import { houseOf, standsOn, type Stretch } from './stretches';
 
 /** Something that a good moment has to meet. */
 export type Condition = (stretch: Stretch) => boolean;
@@ -22,7 +23,7 @@ export const noneOf: typeof oneOf = (element, numbers) => (stretch) => !numbers.
 export const keptOut =
   (grahas: readonly Graha[], houses: readonly number[]): Condition =>
   (stretch) =>
-    grahas.every((graha) => !houses.includes(stretch.house(graha)));
+    grahas.every((graha) => !houses.includes(houseOf(graha, stretch)));
 
 export const emptyHouse = (house: number) => keptOut(GRAHAS, [house]);
 
@@ -48,11 +49,20 @@ const FACING: Readonly<Record<number, number>> = {
   27: 12,
 };
 
+const arcOf = (nakshatra: number): Arc =>
+  nakshatra === ABHIJIT.number ? ABHIJIT : { from: ((nakshatra - 1) * 360) / 27, to: (nakshatra * 360) / 27 };
+
 /** No malefic stands in the Moon's nakshatra (yuti) or in the one that faces it (vedha). */
-export const unafflicted: Condition = (stretch) =>
-  MALEFICS.every((graha) => {
-    const longitude = stretch.longitude(graha);
-    const own = Math.floor((longitude * 27) / 360) + 1;
-    const inDiagram = longitude >= ABHIJIT.from && longitude < ABHIJIT.to ? ABHIJIT.number : own;
-    return own !== stretch.nakshatra && inDiagram !== FACING[stretch.nakshatra];
-  });
+export const unafflicted: Condition = (stretch) => {
+  const own = arcOf(stretch.nakshatra);
+  const opposite = FACING[stretch.nakshatra];
+  const facing = opposite && arcOf(opposite);
+  return !MALEFICS.some(
+    (graha) =>
+      standsOn(graha, own, stretch) ||
+      // In the diagram, Abhijit takes its degrees from the two nakshatras that it overlaps.
+      (facing &&
+        standsOn(graha, facing, stretch) &&
+        (facing === ABHIJIT || !standsOn(graha, ABHIJIT, stretch))),
+  );
+};

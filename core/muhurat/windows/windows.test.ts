@@ -1,16 +1,16 @@
 import { MINUTE_MS } from '../../dates/types';
-import { bitsOfRules } from '../../almanac/muhurat/columns';
-import { bestWindows } from './windows';
+import { bestWindows, JudgedMoment } from './windows';
 
 /** A day of parts, each [minutes, lagna, ...broken rules]; gives the windows in minutes. */
 function best(...parts) {
   let end = 0;
-  const moments = parts.map(([minutes, lagna, ...broken]) => ({
-    start: end,
-    end: (end += minutes * MINUTE_MS),
-    lagna,
-    broken: bitsOfRules(broken),
-  }));
+  const moments = parts.map(
+    ([minutes, lagna, ...broken]) =>
+      new JudgedMoment(
+        { start: end, end: (end += minutes * MINUTE_MS), lagna },
+        Object.fromEntries(broken.map((rule) => [rule, () => false])),
+      ),
+  );
   const { windows, relaxed } = bestWindows(0, moments);
   return {
     relaxed,

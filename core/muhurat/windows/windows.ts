@@ -17,16 +17,34 @@ import {
 } from '../../almanac/muhurat/types';
 import type { AlmanacBase, Panchanga } from '../../almanac/panchanga/types';
 import { KATHMANDU, type Place } from '../../sky/sun-times';
-import { stretchesOf } from './stretches';
-import { RULES } from './rules';
+import { stretchesOf, type Stretch } from './stretches';
+import { RULES, type RiteRules } from './rules';
 
 /** These choose the hour but not the day: published lists are full of days on which they cannot be kept. */
 export const FORGIVEN: readonly WindowRule[] = ['houses', 'yoga'];
 
-interface JudgedMoment extends Interval {
-  readonly lagna: number;
-  /** The rules that it breaks, as bits. */
-  readonly broken: number;
+/** A stretch of a day, tried against each rule only when the answer matters. */
+export class JudgedMoment {
+  readonly stretch: Stretch;
+  private readonly conditions: RiteRules['window'];
+  /** Rules, as bits. */
+  private tried = 0;
+  private broken = 0;
+
+  constructor(stretch: Stretch, conditions: RiteRules['window']) {
+    this.stretch = stretch;
+    this.conditions = conditions;
+  }
+
+  /** The weightiest rules are tried first: they need no planet. */
+  breaksAny(rules: number): boolean {
+    for (let place = WINDOW_RULES.length - 1; place >= 0 && !(this.broken & rules); place--) {
+      const bit = (1 << place) & rules & ~this.tried;
+      if (bit && this.conditions[WINDOW_RULES[place]!]?.(this.stretch) === false) this.broken |= bit;
+      this.tried |= bit;
+    }
+    return (this.broken & rules) !== 0;
+  }
 }
 
 function hoursOf(panchanga: Panchanga, rite: Rite, day: DayNumber): Interval {
@@ -51,20 +69,18 @@ export function judgeDay(
   place: Place = KATHMANDU,
 ): JudgedMoment[] {
   const conditions = RULES[rite].window;
-  return stretchesOf(almanac, day, hoursOf(almanac.panchanga, rite, day), place).map((stretch) => ({
-    start: stretch.start,
-    end: stretch.end,
-    lagna: stretch.lagna,
-    broken: bitsOfRules(WINDOW_RULES.filter((rule) => conditions[rule]?.(stretch) === false)),
-  }));
+  return stretchesOf(almanac, day, hoursOf(almanac.panchanga, rite, day), place).map(
+    (stretch) => new JudgedMoment(stretch, conditions),
+  );
 }
 
 /** The windows that break no rule but the relaxed ones. */
 export function windowsWith(moments: readonly JudgedMoment[], relaxed: readonly WindowRule[]): TimeWindow[] {
   const kept = ~bitsOfRules(relaxed);
   const windows: { start: Instant; end: Instant; lagnas: number[] }[] = [];
-  for (const { start, end, lagna, broken } of moments) {
-    if (broken & kept) continue;
+  for (const moment of moments) {
+    if (moment.breaksAny(kept)) continue;
+    const { start, end, lagna } = moment.stretch;
     const last = windows.at(-1);
     if (last?.end === start) {
       last.end = end;
