@@ -1,18 +1,12 @@
 import { weekdayOf } from '../dates/gregorian';
 import { type Instant, nearestMinute } from '../dates/types';
-import { moonriseIn, moonsetIn } from '../sky/moon-times';
+import { moonriseIn, moonTimesIn } from '../sky/moon-times';
 import { oncePerDay, type Day } from './day';
 import { localDayOf, placeOf } from './local-day';
 import { chaturthiNear, isChaurchan } from './moon-fast';
 
 /** Between the city's sunrise and its next. About once a month a day lacks the one, and another the other. */
-export const moonTimesOf = oncePerDay((day) => {
-  const [moonrise, moonset] = [moonriseIn, moonsetIn].map((search) => {
-    const found = search(placeOf(day), localDayOf(day).whole);
-    return found && nearestMinute(found);
-  });
-  return { moonrise, moonset };
-});
+export const moonTimesOf = oncePerDay((day) => moonTimesIn(placeOf(day), localDayOf(day).whole));
 
 export interface MoonFast {
   readonly fast: 'sankashti' | 'mangalChauthi' | 'karwaChauth' | 'chaurchan';

@@ -10,8 +10,8 @@ export const exactPath =
     GeoVector(body, new Date(at), true);
 
 /**
- * The curve through four evenly spaced places, by Lagrange's formula. Over nine hours even the Moon keeps to
- * it, so a search can ask it dozens of times for the price of those four.
+ * The curve through four evenly spaced places, by Lagrange's formula. Over a day even the Moon keeps within a
+ * second of arc or two, so a search can ask it dozens of times for the price of those four.
  */
 export function pathDuring(body: Body, { start, end }: Interval): Path {
   const step = (end - start) / 3;
