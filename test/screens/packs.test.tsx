@@ -44,6 +44,21 @@ test('a double tap installs a newer pack once, and it is there after a restart',
   expect(services.api.calls).toContain(`pack after ${NEXT.version}`);
 });
 
+test.each([0, 2000])('a tab that was hidden during an update shows it %i ms later', async (wait) => {
+  const renamed = nextPack(({ festivals }) => {
+    festivals.list.find(({ id }) => id === 'maghe-sankranti').name.en = 'Maghi Parba';
+  });
+  await openApp('/', offering(renamed));
+  await press('Settings', 'tab');
+  fireEvent.press(screen.getByRole('button', { name: 'Check for updates' }));
+  await settle(100);
+  expectVersion(renamed.version);
+  await settle(wait);
+  fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
+  await settle(0);
+  expect(screen.getByTestId('coming-up')).toHaveTextContent(/Maghi Parba/);
+});
+
 test('any key on the list will do', async () => {
   const { privateKey } = generateKeyPairSync('ed25519');
   const { keys } = createPackTrust(`${TEST_PACK_KEY}, ${publicKeyOf(privateKey).toUpperCase()}`);
