@@ -24,7 +24,7 @@ export function StarButton({ muhurat, variant, onShortlisted }: StarButtonProps)
     if (saved && !starred) onShortlisted?.();
   }
 
-  const name = `${t.shortlist}: ${subjectOf(muhurat, f)}`;
+  const name = `${t.addToShortlist}: ${subjectOf(muhurat, f)}`;
   const star = {
     role: 'checkbox',
     'aria-checked': starred,
@@ -32,7 +32,13 @@ export function StarButton({ muhurat, variant, onShortlisted }: StarButtonProps)
     onPress: () => void toggle(),
   } as const;
   return variant ? (
-    <Button {...star} variant={variant} label={t.shortlist} aria-label={name} className="grow basis-[7rem]" />
+    <Button
+      {...star}
+      variant={variant}
+      label={t.addToShortlist}
+      aria-label={name}
+      className="grow basis-[7rem]"
+    />
   ) : (
     <IconButton {...star} label={name} />
   );

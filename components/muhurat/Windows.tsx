@@ -34,7 +34,7 @@ export function Windows({ muhurat, onPress }: { muhurat: HeldMuhurat; onPress():
         </View>
       ))}
       {muhurat.windows.length === 0 && (
-        <Text variant="caption" tone="soft">
+        <Text variant="caption" tone="soft" className="py-1.5">
           {t.noWindow(name)}
         </Text>
       )}

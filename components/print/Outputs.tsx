@@ -111,6 +111,7 @@ export function CalendarOutput(props: OutputProps) {
   return (
     <>
       <ChoiceChips
+        fill
         label={t.layout}
         options={LAYOUTS.map((value) => ({ value, label: t.layouts[value] }))}
         value={layout}

@@ -61,6 +61,7 @@ function Chooser({ selection }: { selection: Selection }) {
           <Chip
             key={what}
             role="radio"
+            className="grow basis-[9.5rem]"
             icon={OUTPUTS[what].icon}
             label={t.subjects[what].title}
             selected={what === selection.what}

@@ -11,6 +11,7 @@ import { followEverywhere } from '@/lib/reminders/save';
 import { schedulerOf } from '@/lib/reminders/scheduler';
 import { reminderStrings } from '@/lib/reminders/strings';
 import { useOpenQuestion, useReminders, useShifts } from '@/lib/reminders/use-reminders';
+import { headline } from '@/lib/reminders/wording';
 import { useRuntime } from '@/lib/runtime/runtime';
 
 /** Says why nothing will ring. It does not ask for permission before there is something to ring for. */
@@ -67,8 +68,7 @@ export function PlaceQuestion({ upcoming }: { upcoming: readonly AgendaItem[] })
 
   const { reminder, days } = question;
   const city = f.name(question.city.name);
-  const title =
-    reminder.repeat === 'majorFestivals' && days.festival ? f.name(days.festival.name) : reminder.title;
+  const title = headline({ reminder, occurrence: { ...days, day: days.nepal } }, f);
   return (
     <Card className="gap-2">
       <Text variant="label">{t.daysDiffer(title, f.ad(days.nepal), city, f.ad(days.city))}</Text>

@@ -24,12 +24,24 @@ export const scoreOf = (checks: readonly Check[], f: Formatter) =>
 export function checksSummary(checks: readonly Check[], f: Formatter): string {
   const t = rankingStrings[f.language];
   const people = byPerson(checks);
-  const findings = people.flatMap(({ who, own }) =>
+  const weak = checks.filter(({ verdict }) => verdict === 'weak');
+  const shared = weak.filter((one) => weak.some((other) => other !== one && other.subject === one.subject));
+  const findingsOf = (name: string, own: readonly Check[]) =>
     (['weak', 'puja', 'unsure'] as const).flatMap((verdict) => {
-      const names = own.filter((check) => check.verdict === verdict).map((check) => checkName(check, f));
-      return names.length > 0 ? t.findings[verdict](inASeries(names, t.and), who.name, names.length > 1) : [];
-    }),
-  );
+      const names = [
+        ...new Set(own.filter((check) => check.verdict === verdict).map((check) => checkName(check, f))),
+      ];
+      return names.length > 0 ? t.findings[verdict](inASeries(names, t.and), name, names.length > 1) : [];
+    });
+  const findings = [
+    ...findingsOf(t.both, shared),
+    ...people.flatMap(({ who, own }) =>
+      findingsOf(
+        who.name,
+        own.filter((check) => !shared.includes(check)),
+      ),
+    ),
+  ];
   return findings.join(' · ') || (people.length === 1 ? t.goodFor(people[0]!.who.name) : t.goodForBoth);
 }
 

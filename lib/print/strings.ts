@@ -12,7 +12,7 @@ export const printStrings = defineStrings({
       muhurats: { title: 'Muhurats', detail: 'A year’s days for one ceremony, as a file' },
     },
     layout: 'How much to print',
-    layouts: { month: 'Month', year: 'Year on one sheet', twelve: '12 months' },
+    layouts: { month: 'Month', year: 'Year sheet', twelve: '12 months' },
     language: 'Language of the printout or file',
     preview: 'Preview',
     sheet: (number: string, count: string) => `Sheet ${number} of ${count}`,

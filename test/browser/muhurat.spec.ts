@@ -165,7 +165,7 @@ test('a bad link says what is wrong and leads on', async ({ page, open }) => {
   await radio(page, 'Other').click();
   await expect(page.getByText('Calendar data for this year is not available yet.')).toBeVisible();
   await button(page, 'Show this year').click();
-  await expect(cards(page).first()).toContainText('Opening a business');
+  await expect(cards(page).first()).toContainText('Business opening');
   await page.getByRole('checkbox', { name: 'Griha pravesh', exact: true }).click();
   await expect(cards(page)).toHaveText([/4 Mar 2027/]);
 });

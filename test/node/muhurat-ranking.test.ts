@@ -13,6 +13,8 @@ import { findCities } from '@/core/places/world';
 import { signOf } from '@/core/sky/grahas';
 import { lagnaDegree } from '@/core/sky/lagna';
 import { KATHMANDU } from '@/core/sky/sun-times';
+import { createFormatter } from '@/lib/i18n/formatter';
+import { checksSummary } from '@/lib/muhurat/ranking-words';
 
 const almanac = openPackFile();
 const { calendar, panchanga, muhurats } = almanac;
@@ -124,4 +126,13 @@ test('a first-born is told of Jestha and the birth month', () => {
   const inMonth = (month) => weddings.find(({ day }) => calendar.toBs(day).month === month);
   expect(firstBornCustoms(almanac, inMonth(2), bride)).toEqual(['jestha', 'month']);
   expect(firstBornCustoms(almanac, inMonth(8), bride)).toEqual([]);
+});
+
+test('what is weak for both of a couple is said once', () => {
+  const f = createFormatter({ language: 'en', numerals: 'latin', zone: 'Asia/Kathmandu', calendar });
+  const [asha, bibek] = [{ name: 'Asha' }, { name: 'Bibek' }];
+  const weak = (who, subject) => ({ who, subject, verdict: 'weak' });
+  expect(checksSummary([weak(asha, 'jupiter'), weak(asha, 'tara'), weak(bibek, 'tara')], f)).toBe(
+    'Tara is weak for both · Jupiter is weak for Asha',
+  );
 });

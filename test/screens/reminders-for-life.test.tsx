@@ -106,6 +106,12 @@ describe('in New York', () => {
     expect(saved(phone).map(({ follows }) => follows)).toEqual(['city', 'city']);
   });
 
+  test('the question about a first year names the rite that has two days', async () => {
+    const year = Object.values(samples).find(({ repeat }) => repeat === 'firstYear');
+    await openApp('/reminders', abroad({ ...year, follows: undefined }));
+    expect(screen.getByText(/^“Hajurbuwa · .*asik.*” .* in Nepal/)).toBeTruthy();
+  });
+
   test('a stored reminder keeps Nepal’s day until the user chooses, and can then differ', async () => {
     const tika = aReminder({ repeat: 'festival', festivalId: 'vijaya-dashami' });
     const phone = await openApp('/reminders', abroad(tika));

@@ -11,7 +11,7 @@ export const CEREMONY_NAMES: Record<Ceremony | Rite, Bilingual> = {
   other: { ne: 'अन्य', en: 'Other' },
   'griha-pravesh': { ne: 'गृहप्रवेश', en: 'Griha pravesh' },
   'griha-arambha': { ne: 'गृहारम्भ', en: 'Griha arambha' },
-  byapar: { ne: 'व्यापार आरम्भ', en: 'Opening a business' },
+  byapar: { ne: 'व्यापार आरम्भ', en: 'Business opening' },
   mundan: { ne: 'मुण्डन', en: 'Mundan' },
 };
 

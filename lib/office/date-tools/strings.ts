@@ -105,7 +105,7 @@ export const dateToolStrings = defineStrings({
     weeklyOffPassed: 'बीचमा परेका साप्ताहिक बिदा',
     aboutAnswer: 'यो हिसाबबारे',
     badges: {
-      provisional: 'अनुमानित साल',
+      provisional: 'अनुमानित पात्रो',
       disputed: 'पात्रोपिच्छे फरक',
       unknown: 'केही बिदा थाहा छैनन्',
       expected: 'सम्भावित बिदा पनि घटाइएका छन्',
