@@ -47,6 +47,7 @@ test('the Rudri is drawn as it is read, and keeps its place', async ({ page, ope
 
   await jumpTo(page, 'Shatarudriya');
   const verse = page.getByText('प्रमुञ्च धन्वनस्त्वम');
+  await page.getByTestId('verse').last().scrollIntoViewIfNeeded();
   // It can reach the top only once the rows after it are drawn.
   await expect(async () => {
     await verse.evaluate((element) => element.scrollIntoView());
