@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type UnzipFileInfo, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import {
   elementsOf,
@@ -25,16 +25,39 @@ const ERROR_TYPE = /(<(?:\w+:)?c [^<>]*t=")e"/g;
 const columnNumber = (letters: string) =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
+/** How many are searched for between two pauses. */
+const AT_ONCE = { rows: 2000, strings: 10_000 };
+
 /** Read from the archive's directory, with nothing unzipped. */
-function unzippedBytes(bytes: Uint8Array): number {
-  let total = 0;
+function listParts(bytes: Uint8Array): UnzipFileInfo[] {
+  const listed: UnzipFileInfo[] = [];
   unzipSync(bytes, {
     filter(part) {
-      if (holdsValues(part)) total += part.originalSize;
+      if (holdsValues(part)) listed.push(part);
       return false;
     },
   });
-  return total;
+  return listed;
+}
+
+const isLarge = ({ originalSize }: UnzipFileInfo) => originalSize > 100_000;
+
+/** Each large part is unzipped by itself, after a pause. */
+async function unzipParts(bytes: Uint8Array, listed: UnzipFileInfo[], pause: () => unknown) {
+  const parts = unzipSync(bytes, { filter: (part) => holdsValues(part) && !isLarge(part) });
+  for (const name of new Set(listed.filter(isLarge).map((part) => part.name))) {
+    await pause();
+    Object.assign(parts, unzipSync(bytes, { filter: (part) => part.name === name }));
+  }
+  return parts;
+}
+
+async function readStrings(part: Uint8Array | undefined, pause: () => unknown): Promise<string[]> {
+  const strings: string[] = [];
+  await pause();
+  for (const text of elementsOf(part ? strFromU8(part) : '', 'si'))
+    if (strings.push(text) % AT_ONCE.strings === 0) await pause();
+  return strings;
 }
 
 /** A sheet's filled rows, gathered by their slice. */
@@ -44,8 +67,9 @@ async function sliceSheet(
   pause: () => unknown,
 ): Promise<string[] | WorkbookProblem> {
   const slices: string[] = [];
-  for (const [count, row] of elementsOf(xml, 'row').entries()) {
-    if (count % (10 * SLICE_ROWS) === 0) await pause();
+  let count = 0;
+  for (const row of elementsOf(xml, 'row')) {
+    if (count++ % AT_ONCE.rows === 0) await pause();
     const [, letters, number] = [...row.matchAll(FILLED_CELL)].at(-1) ?? [];
     if (!letters) continue;
     if (columnNumber(letters) > limits.columns) return { kind: 'too-many-columns' };
@@ -64,7 +88,7 @@ async function readParts(
   if (!parts['xl/workbook.xml']) return { kind: 'not-xlsx' };
   const names = Object.keys(parts);
   const stringsPart = names.find((name) => /sharedStrings/i.test(name)) ?? STRINGS_PART;
-  const strings = elementsOf(strFromU8(parts[stringsPart] ?? new Uint8Array()), 'si');
+  const strings = await readStrings(parts[stringsPart], () => onProgress(0));
 
   let hasFormulas = false;
   const sliced = new Map<string, string[]>();
@@ -113,8 +137,10 @@ export async function readWorkbook(
   onProgress: OnProgress = () => {},
 ): Promise<Workbook | WorkbookProblem> {
   try {
-    if (unzippedBytes(bytes) > limits.unzippedBytes) return { kind: 'too-large-unzipped' };
-    return await readParts(unzipSync(bytes, { filter: holdsValues }), limits, onProgress);
+    const listed = listParts(bytes);
+    const unzippedBytes = listed.reduce((sum, { originalSize }) => sum + originalSize, 0);
+    if (unzippedBytes > limits.unzippedBytes) return { kind: 'too-large-unzipped' };
+    return await readParts(await unzipParts(bytes, listed, () => onProgress(0)), limits, onProgress);
   } catch {
     return { kind: 'damaged-workbook' };
   }

@@ -12,9 +12,10 @@ export type OnProgress = (share: number) => unknown;
 export const isSheetPart = (name: string) => /^xl\/worksheets\/[^/]+\.xml$/.test(name);
 
 /** Each element of that name, whole. Some programs write a prefix, as in `<x:row>`. */
-export function elementsOf(xml: string, name: 'row' | 'si'): string[] {
+export function* elementsOf(xml: string, name: 'row' | 'si'): Generator<string> {
   const tag = `(?:\\w+:)?${name}`;
-  return xml.match(new RegExp(`<${tag}(?:\\s[^<>]*?)?(?:/>|>[^]*?</${tag}>)`, 'g')) ?? [];
+  for (const [element] of xml.matchAll(new RegExp(`<${tag}(?:\\s[^<>]*?)?(?:/>|>[^]*?</${tag}>)`, 'g')))
+    yield element;
 }
 
 const ROW_NUMBER = /(<(?:\w+:)?(?:row|c)\s(?:[^<>]*\s)?r="[A-Z]*)(\d+)/g;

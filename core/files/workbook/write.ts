@@ -84,8 +84,8 @@ export async function writeWorkbook(
       await onProgress(rowCount / total);
       const slice = rows.slice(first, first + SLICE_ROWS).map((row) => row.map(cellOf));
       const parts = await partsOf(writeXlsxFile([ONE_OF_EACH_STYLE, ...slice]));
-      const written = elementsOf(parts[sheetPart(0)]!, 'row').slice(1);
-      const used = elementsOf(parts[STRINGS_PART]!, 'si');
+      const written = [...elementsOf(parts[sheetPart(0)]!, 'row')].slice(1);
+      const used = [...elementsOf(parts[STRINGS_PART]!, 'si')];
       sheet.write(moveRows(written.join(''), first - 1, (at) => stringCount + at));
       strings.write(used.join(''));
       rowCount += slice.length;
