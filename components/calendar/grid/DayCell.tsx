@@ -27,7 +27,7 @@ function narrowFace(cell: Cell, { frame }: GridStyles, ink: Ink, eclipse?: strin
   return (
     <>
       {!!cell.own && <View style={ink.own} />}
-      {words(cell.otherDate, ink.date)}
+      {words(cell.otherDate, cell.otherDate.includes(' ') ? ink.dateWithMonth : ink.date)}
       {cell.muhurat && <View style={ink.muhurat} />}
       {skyMark(cell, ink, eclipse)}
       {words(cell.numeral, crowded ? [numeral, ink.crowdedNumeral] : numeral)}

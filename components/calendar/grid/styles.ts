@@ -42,6 +42,7 @@ function inkStyles({ colours, dark, scale, language, roomy, room }: Look, only?:
   const large = growing(scale, roomy ? room : MOST_GROWTH);
   return StyleSheet.create({
     date: soft,
+    dateWithMonth: { ...soft, ...place },
     tithi: { ...soft, ...place },
     name: { ...name, color: only ?? colours.saffron },
     redName: { ...name, color: only ?? colours.red },
@@ -117,7 +118,7 @@ const NARROW_FACE = {
   justifyContent: 'center',
   alignItems: 'flex-start',
   alignContent: 'flex-start',
-  columnGap: 2.5,
+  columnGap: 2,
 } as const;
 
 function frameStyles({ colours, scale, roomy, room }: Look) {
