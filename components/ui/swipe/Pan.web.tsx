@@ -37,11 +37,12 @@ function createHolder() {
 export function PanArea({ setUp, children }: PanProps) {
   const loaded = useDetector();
   const [holder] = useState(() => (loaded ? undefined : createHolder()));
-  const view = holder ? <div style={{ display: 'contents' }} ref={holder.moveInto} /> : children;
+  const { element, moveInto } = holder ?? {};
+  const view = holder ? <div style={{ display: 'contents' }} ref={moveInto} /> : children;
   return (
     <>
       {loaded ? <loaded.PanDetector setUp={setUp}>{view}</loaded.PanDetector> : view}
-      {holder && createPortal(children, holder.element)}
+      {element && createPortal(children, element)}
     </>
   );
 }
