@@ -61,7 +61,7 @@ function Chooser({ selection }: { selection: Selection }) {
           <Chip
             key={what}
             role="radio"
-            className="grow basis-[9.5rem]"
+            className="grow basis-[9.5rem] px-1"
             icon={OUTPUTS[what].icon}
             label={t.subjects[what].title}
             selected={what === selection.what}

@@ -33,7 +33,7 @@ const TABS = [
 ] as const;
 
 /** The ritual reader is a plain page, and a form is left by Save or Back. */
-const WITHOUT_TABS = /^\/((karmakanda|reminder)\/.|first-year|family\/edit)/;
+const WITHOUT_TABS = /^\/(karmakanda\/(?!swasthani$).|reminder\/.|first-year|family\/edit)/;
 
 export const useHasTabs = () => !WITHOUT_TABS.test(usePathname());
 

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { CivilDate, Era } from '@/core/dates/types';
 import { isUnfinished, wasPasted } from '@/core/dates/typing';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
+import { useFormat } from '@/lib/i18n/use-i18n';
 import { useKeptState } from '@/lib/runtime/use-kept-state';
 import { useStartDay } from '@/lib/time/use-time';
 import { withText, withTextSoFar, type Entry } from './entry';
@@ -13,7 +14,7 @@ const PAUSE_MS = 1000;
 export function useConverter() {
   const { calendar } = useAlmanac();
   const startDay = useStartDay();
-  const linked = String(useLocalSearchParams().date ?? '');
+  const linked = useFormat().digits(String(useLocalSearchParams().date ?? ''));
   const [kept, keep] = useKeptState<Entry>('converter.entry');
   const given = kept && !linked ? kept : withText(calendar, calendar.toBs(startDay), linked);
 

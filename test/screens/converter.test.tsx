@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { createStandIns } from '../stand-ins/services';
 import { openApp, press, settle } from '../support/open-app';
 
 const field = () => screen.getByLabelText('Type or paste a date');
@@ -63,4 +64,10 @@ test('half a date has no result, and is an error once the field is left', async 
   expect(screen.queryByRole('alert')).toBeNull();
   fireEvent(field(), 'blur');
   expect(screen.getByRole('alert')).toHaveTextContent(/could not be read/);
+});
+
+test('a day’s date arrives in the user’s numerals', async () => {
+  await openApp('/converter?date=2083-10-01', createStandIns({ language: 'ne' }));
+  expect(screen.getByDisplayValue('२०८३-१०-०१')).toBeTruthy();
+  expect(result()).toHaveTextContent(/१५ जनवरी २०२७/);
 });

@@ -83,3 +83,10 @@ test('the annual shraddha names one person', async () => {
   await press('Mother', 'radio');
   expect(screen.getByText(/^अमुकगोत्रायाः अस्मन्मातुः/)).toBeTruthy();
 });
+
+test('the list of chapters keeps the tabs, which only a chapter hides', async () => {
+  await openApp('/karmakanda/swasthani');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeTruthy();
+  await press(/Read chapter 1/);
+  expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+});
