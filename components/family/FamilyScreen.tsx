@@ -4,6 +4,7 @@ import { Medallion } from '@/components/art/Motif';
 import { Screen } from '@/components/shell/Screen';
 import { Button, IconButton } from '@/components/ui/Button';
 import { RowsCard } from '@/components/ui/Card';
+import { useFirstScreenful } from '@/components/ui/first-screenful';
 import { Row } from '@/components/ui/Rows';
 import { Notice, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -50,6 +51,13 @@ function MemberRow({ person, star }: Member) {
   );
 }
 
+const HEADER_HEIGHT = 80;
+
+function Members({ members }: { members: readonly Member[] }) {
+  const rows = members.map((member) => <MemberRow key={member.person.id} {...member} />);
+  return <RowsCard inset="box">{useFirstScreenful(rows, HEADER_HEIGHT)}</RowsCard>;
+}
+
 function Welcome() {
   const t = useStrings(familyStrings);
   const { add } = useStrings(pickerStrings);
@@ -88,13 +96,7 @@ export function FamilyScreen() {
       )}
       {unreadableIds.length > 0 && <Notice message={t.unreadable(f.number(unreadableIds.length))} />}
       {status === 'ready' && members.length === 0 && <Welcome />}
-      {members.length > 0 && (
-        <RowsCard inset="box">
-          {members.map((member) => (
-            <MemberRow key={member.person.id} {...member} />
-          ))}
-        </RowsCard>
-      )}
+      {members.length > 0 && <Members members={members} />}
       <RowsCard>
         <Row
           icon="heart-outline"

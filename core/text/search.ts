@@ -52,6 +52,12 @@ function scoreByWords(index: Index, words: readonly string[]): number[] | undefi
   return totals.some(matchesAll) ? totals.map((total) => (matchesAll(total) ? total : 0)) : totals;
 }
 
+/** Items often share a name, as reminders do their repeat, and it is worked out once. */
+function indexOf(names: readonly (readonly string[])[]): Index {
+  const forms = new Map([...new Set(names.flat())].map((name) => [name, formsOf(name)]));
+  return names.map((own) => own.map((name) => forms.get(name)!));
+}
+
 /** As `createSearch`, but keeps equal fits together, for a caller that orders them itself. */
 export function createGroupedSearch<T>(
   items: readonly T[],
@@ -62,7 +68,7 @@ export function createGroupedSearch<T>(
     if (!query.trim()) return [[...items]];
     const forms = formsOf(query.slice(0, LONGEST_QUERY));
     if (!forms.written.joined) return [];
-    index ??= items.map((item) => namesOf(item).map(formsOf));
+    index ??= indexOf(items.map(namesOf));
     const scores =
       scoreWholeQuery(index, forms) ??
       scoreByWords(index, forms.written.words.slice(0, MOST_WORDS)) ??

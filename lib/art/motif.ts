@@ -56,16 +56,17 @@ export function motif(name: MotifName, { line = INKS.teal, accent = INKS.gold }:
   return { width: 96, height: 96, shapes: MOTIFS[name]()(isAlwaysRed(name) ? INKS.red : line, accent) };
 }
 
+const DISC = [
+  { d: rosette(60, 60, 54.5, 24, 8), fill: INKS.gold },
+  { d: circle(60, 60, 52), fill: INKS.paper },
+  { d: circle(60, 60, 48.5), stroke: INKS.gold, strokeWidth: 1.3, strokeDasharray: '0.01 4.22' },
+];
+
 /** A paper disc with a scalloped gold rim, empty or bearing a motif. */
 export function medallion(name?: MotifName, inks?: MotifInks): Drawing {
   return {
     width: 120,
     height: 120,
-    shapes: [
-      { d: rosette(60, 60, 54.5, 24, 8), fill: INKS.gold },
-      { d: circle(60, 60, 52), fill: INKS.paper },
-      { d: circle(60, 60, 48.5), stroke: INKS.gold, strokeWidth: 1.3, strokeDasharray: '0.01 4.22' },
-      ...(name ? placed(motif(name, inks).shapes, { x: 24, y: 22.8, scale: 0.75 }) : []),
-    ],
+    shapes: [...DISC, ...(name ? placed(motif(name, inks).shapes, { x: 24, y: 22.8, scale: 0.75 }) : [])],
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { Almanac } from '@/core/almanac/pack/types';
 import type { Clues, Person } from '@/core/family/person';
 import { starOf, type Star } from '@/core/family/star';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
@@ -14,6 +15,20 @@ export interface Member {
   readonly star: Star | undefined;
 }
 
+/** Every picker on a screen asks for the same list, so its stars are worked out once. */
+const known = new WeakMap<readonly Person[], { almanac: Almanac; members: Member[] }>();
+
+function membersOf(people: readonly Person[], almanac: Almanac): Member[] {
+  const last = known.get(people);
+  if (last?.almanac === almanac) return last.members;
+  const members = people
+    .map((person) => ({ person, added: Date.parse(person.createdAt) }))
+    .sort((a, b) => a.added - b.added || (a.person.id < b.person.id ? -1 : 1))
+    .map(({ person }) => ({ person, star: starOf(almanac, person) }));
+  known.set(people, { almanac, members });
+  return members;
+}
+
 /** The saved people, in the order in which they were added. */
 export function useFamily() {
   const almanac = useAlmanac();
@@ -22,13 +37,7 @@ export function useFamily() {
     if (people.store.getState().status !== 'ready') void people.load();
   }, [people]);
   const { status, items, unreadableIds } = useStore(people.store);
-  const members = useMemo(
-    () =>
-      [...items]
-        .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1))
-        .map((person): Member => ({ person, star: starOf(almanac, person) })),
-    [items, almanac],
-  );
+  const members = membersOf(items, almanac);
   return { status, members, unreadableIds, reload: people.load };
 }
 

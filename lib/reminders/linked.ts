@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useStore } from 'zustand';
 
 import type { Present } from '@/core/reminders/agenda';
 import { settled, type Draft } from '@/core/reminders/draft';
@@ -8,12 +7,12 @@ import { reminderSchema, type Reminder } from '@/core/reminders/reminder';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { dayContextOf } from '@/lib/day/context';
 import { formatterOf } from '@/lib/i18n/use-i18n';
-import { perRuntime, useRuntime, type Runtime } from '@/lib/runtime/runtime';
+import { perRuntime, type Runtime } from '@/lib/runtime/runtime';
 
 import { dayChoiceOf } from './records';
 import { announceSaved, stamped } from './save';
 import { remindersOf } from './store';
-import { saveOrReport } from './use-reminders';
+import { saveOrReport, useReminders } from './use-reminders';
 
 const presentOf = (runtime: Runtime): Present => ({
   ...dayContextOf(runtime).store.getState(),
@@ -61,9 +60,8 @@ export async function addReminder(runtime: Runtime, link: ReminderLink): Promise
 /** For a bell: the reminder that a link already has, and the way to its form or to a new one's. */
 export function useLinkedReminder(link: ReminderLink) {
   const almanac = useAlmanac();
-  const { store } = remindersOf(useRuntime());
   return {
-    reminder: useStore(store, ({ reminders }) => existingFor(link, reminders, almanac)),
+    reminder: existingFor(link, useReminders('reminders'), almanac),
     open: () => router.navigate({ pathname: '/reminder/new', params: link }),
   };
 }
