@@ -49,17 +49,13 @@ export function HolidayList({ year, scope }: HolidayListProps) {
 
   const runsByMonth = months.map((month) => runs.filter((run) => monthOf(run) === month));
   const heights = runsByMonth.map(({ length }) => HEADING_HEIGHT + length * LEAST_ROW);
-  const start = upcoming ? months.indexOf(monthOf(upcoming)) : 0;
-  const { isDrawn, onStartLayout, scrollProps } = useListOpenedAt(start, heights);
+  const start = upcoming ? months.indexOf(monthOf(upcoming)) : undefined;
+  const { isDrawn, onLayoutOf, scrollProps } = useListOpenedAt(start, heights);
 
   return (
     <ScrollView {...scrollProps} tabIndex={0} contentContainerStyle={[content, { paddingTop: 8, gap: 12 }]}>
       {months.map((month, place) => (
-        <View
-          key={month}
-          collapsable={false}
-          onLayout={upcoming && place === start ? onStartLayout : undefined}
-        >
+        <View key={month} collapsable={false} onLayout={onLayoutOf(place)}>
           {isDrawn(place) ? (
             <Section title={month === UNDATED ? t.undated : f.month('BS', month)}>
               <RowsCard>

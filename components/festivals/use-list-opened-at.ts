@@ -1,27 +1,42 @@
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import {
+  Platform,
   useWindowDimensions,
   type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollView,
 } from 'react-native';
+import { useDrawRest } from '@/components/ui/first-screenful';
 import { partsToFill } from '@/lib/theme/parts-to-fill';
-import { DRAWS_LISTS_WHOLE } from '../ui/first-screenful';
 
 const HOLD_STILL = { minIndexForVisible: 0 };
 
 /**
- * Scrolls a list to its part `start`. Until the user scrolls on, it draws only a screenful from there and the
+ * Scrolls a list to a part, if given. Until the user scrolls on, it draws only a screenful from there and the
  * part before, which holds the list still while the blanks above are filled.
  */
-export function useListOpenedAt(start: number, leastHeights: readonly number[]) {
+export function useListOpenedAt(opensAt: number | undefined, leastHeights: readonly number[]) {
+  const jumps = opensAt !== undefined;
+  const start = opensAt ?? 0;
   const ref = useRef<ScrollView>(null);
   const openedAt = useRef<number>(undefined);
-  const [isWhole, setWhole] = useState(DRAWS_LISTS_WHOLE);
+  const drawRest = useDrawRest();
+  const isWhole = !drawRest;
+  const scrolledBy = useRef(0);
+  const isPlaced = useRef(false);
   const end = start + partsToFill(useWindowDimensions().height, leastHeights.slice(start));
   // Such a list may stop short of its place, and show earlier parts.
   const endsInSight = end === leastHeights.length;
+
+  // Browsers lack `maintainVisibleContentPosition`, and report a layout only once it has been shown.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'web' || !jumps || isPlaced.current) return;
+    isPlaced.current = isWhole;
+    const parts = (ref.current!.getInnerViewNode() as HTMLElement).children;
+    openedAt.current = (parts[start] as HTMLElement).offsetTop;
+    ref.current!.scrollTo({ y: openedAt.current + scrolledBy.current, animated: false });
+  }, [isWhole, jumps, start]);
 
   function onStartLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (openedAt.current !== undefined) return;
@@ -30,12 +45,13 @@ export function useListOpenedAt(start: number, leastHeights: readonly number[]) 
   }
 
   function onScroll({ nativeEvent: { contentOffset } }: NativeSyntheticEvent<NativeScrollEvent>) {
-    if (Math.abs(contentOffset.y - (openedAt.current ?? 0)) > 1) setWhole(true);
+    scrolledBy.current = contentOffset.y - (openedAt.current ?? 0);
+    if (Math.abs(scrolledBy.current) > 1) drawRest?.();
   }
 
   return {
     isDrawn: (place: number) => isWhole || endsInSight || (place >= start - 1 && place < end),
-    onStartLayout,
+    onLayoutOf: (place: number) => (place === opensAt ? onStartLayout : undefined),
     scrollProps: {
       ref,
       onScroll: isWhole ? undefined : onScroll,

@@ -1,9 +1,11 @@
 /** @jsxImportSource react */
 import {
   createContext,
+  startTransition,
   use,
   useCallback,
   useDeferredValue,
+  useEffect,
   useRef,
   useState,
   type ReactElement,
@@ -21,7 +23,7 @@ import {
 } from 'react-native';
 import { partsToFill } from '@/lib/theme/parts-to-fill';
 
-/** A browser's own Find and Print read the whole page, so there every list is drawn at once. */
+/** A browser's own Find and Print read the whole page, so there the rest follows the first screen unasked. */
 export const DRAWS_LISTS_WHOLE = Platform.OS === 'web';
 
 /** The least heights of a Row and of a section's heading. */
@@ -31,11 +33,20 @@ export const HEADING_HEIGHT = 44;
 /** Draws the rest of the page. It is missing once the page is whole. */
 const DrawRestContext = createContext<(() => void) | undefined>(undefined);
 
+/** Gives the way to draw the rest of a page, until that has been done. A screen reader gets it at once. */
+export function useDrawRest() {
+  const [isWhole, setWhole] = useState(false);
+  const drawRest = useCallback(() => setWhole(true), []);
+  useEffect(() => {
+    if (DRAWS_LISTS_WHOLE) startTransition(drawRest);
+    else void AccessibilityInfo.isScreenReaderEnabled().then((enabled) => enabled && drawRest());
+  }, [drawRest]);
+  return isWhole ? undefined : drawRest;
+}
+
 /** Tells the long lists inside it when the user first scrolls. */
 export function ListsScrollView({ children, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
-  const [isWhole, setWhole] = useState(DRAWS_LISTS_WHOLE);
-  const drawAll = useCallback(() => setWhole(true), []);
-  const drawRest = isWhole ? undefined : drawAll;
+  const drawRest = useDrawRest();
   return (
     <ScrollView {...props} onScroll={drawRest}>
       <DrawRestContext value={drawRest}>{children}</DrawRestContext>
@@ -43,7 +54,7 @@ export function ListsScrollView({ children, ...props }: ScrollViewProps & { ref?
   );
 }
 
-/** Holds the place of what is not yet drawn. It gives way at once to a screen reader, or if it would show. */
+/** Holds the place of what is not yet drawn. It gives way at once if it would show. */
 export function Blank({ height }: { height: number }) {
   const drawRest = use(DrawRestContext);
   const view = useRef<View>(null);
@@ -51,7 +62,6 @@ export function Blank({ height }: { height: number }) {
     view.current?.measureInWindow((_left, top, width) => {
       if (width > 0 && top < Dimensions.get('window').height) drawRest?.();
     });
-    void AccessibilityInfo.isScreenReaderEnabled().then((enabled) => enabled && drawRest?.());
   }
   return (
     <View ref={view} testID="undrawn" onLayout={drawRest && giveWay} style={{ width: '100%', height }} />
@@ -70,7 +80,7 @@ export function FurtherDown({ top, children }: { top: number; children: ReactNod
   const inSight = top < Dimensions.get('window').height;
   // Turning the phone on its side must not take away a part, whose sheet may be open.
   const [openedInSight] = useState(inSight);
-  const isDue = useDeferredValue(openedInSight || isWhole, openedInSight ? undefined : false);
+  const isDue = useDeferredValue(openedInSight || isWhole, isWhole && !openedInSight ? false : undefined);
   return inSight || isDue ? children : <Blank height={USUAL_PART} />;
 }
 
