@@ -69,39 +69,48 @@ export function isFromDeath({ calendar, panchanga }: Almanac, rule: Rule): boole
   return wasPast && tithisTouching(panchanga, day).some(({ key }) => key === rule.tithiKey);
 }
 
-export function eachLunarYear(almanac: Almanac, rule: Rule, first: BsDate): DaysOfYear {
+/** A year's days so soon after a death that the barakhi may be among them. */
+function soonAfterDeath(almanac: Almanac, rule: Rule, usual: DaysOfYear, deathDay: number, year: number) {
   const date = fromTithiKey(rule.tithiKey!);
-  const part = decidingPart(rule);
   const lunar = rule.monthRule !== 'calendar';
-  const usual = lunar ? inLunarMonth(almanac, date, part) : inCalendarMonth(almanac, rule, first);
-  const ownDay = dayInYear(almanac.calendar, first, first.year) ?? -Infinity;
-  const isFirst = (day: DayNumber) => day > ownDay + SAME_YEAR_DAYS && day < ownDay + LONGEST_YEAR_DAYS;
+  const inAdhik = inLunarMonth(almanac, { ...date, adhik: true }, decidingPart(rule));
+  const isFirst = (day: DayNumber) => day > deathDay + SAME_YEAR_DAYS && day < deathDay + LONGEST_YEAR_DAYS;
 
-  const afterDeath: DaysOfYear = (year) =>
-    usual(year)
+  const annualIn: DaysOfYear = (each) =>
+    usual(each)
       // The tithi of a death often runs on into the next day, which is no anniversary of it.
-      .filter(({ day }) => day > ownDay + SAME_YEAR_DAYS)
+      .filter(({ day }) => day > deathDay + SAME_YEAR_DAYS)
       // The barakhi alone is kept in the adhik month, where the death's month is doubled.
-      .flatMap((found) =>
-        lunar && isFirst(found.day) ? inLunarMonth(almanac, { ...date, adhik: true }, part)(year) : found,
-      );
+      .flatMap((found) => (lunar && isFirst(found.day) ? inAdhik(each) : found));
+  const days = annualIn(year);
 
   /** Sorha begins after the barakhi, unless the family keeps it sooner, or has given that one a day. */
-  function keepsSorhaOn(day: DayNumber, year: number) {
-    const beforeBarakhi = [...afterDeath(year), ...afterDeath(year + 1)].some(
+  function keepsSorhaOn(day: DayNumber) {
+    const beforeBarakhi = [...days, ...annualIn(year + 1)].some(
       (annual) => isFirst(annual.day) && day < annual.day,
     );
-    if (!beforeBarakhi && day > ownDay + SAME_YEAR_DAYS) return true;
+    if (!beforeBarakhi && day > deathDay + SAME_YEAR_DAYS) return true;
     const isMoved = rule.moves?.some(({ sorha, from }) => sorha && from.startsWith(`${year}`));
-    return day > ownDay && (rule.firstSorha || isMoved);
+    return day > deathDay && (rule.firstSorha || isMoved);
   }
 
+  const sorha = rule.sorha && sorhaIn(almanac, date.tithi, year, days[0]?.day);
+  return sorha && keepsSorhaOn(sorha.day) ? [...days, sorha] : days;
+}
+
+export function eachLunarYear(almanac: Almanac, rule: Rule, first: BsDate): DaysOfYear {
+  const date = fromTithiKey(rule.tithiKey!);
+  const usual =
+    rule.monthRule === 'calendar'
+      ? inCalendarMonth(almanac, rule, first)
+      : inLunarMonth(almanac, date, decidingPart(rule));
+  const ownDay = dayInYear(almanac.calendar, first, first.year) ?? -Infinity;
+
   return (year) => {
-    const nearDeath = year <= first.year + 2 && isFromDeath(almanac, rule);
-    const days = nearDeath
-      ? afterDeath(year)
-      : usual(year).filter(({ day }) => day >= ownDay - SAME_YEAR_DAYS);
+    const isSoon = year <= first.year + 2;
+    if (isSoon && isFromDeath(almanac, rule)) return soonAfterDeath(almanac, rule, usual, ownDay, year);
+    const days = isSoon ? usual(year).filter(({ day }) => day >= ownDay - SAME_YEAR_DAYS) : usual(year);
     const sorha = rule.sorha && sorhaIn(almanac, date.tithi, year, days[0]?.day);
-    return sorha && (!nearDeath || keepsSorhaOn(sorha.day, year)) ? [...days, sorha] : days;
+    return sorha ? [...days, sorha] : days;
   };
 }

@@ -66,17 +66,19 @@ type Years = Map<number, readonly Occurrence[]>;
 const workedOut = new WeakMap<Almanac, Map<string, Years>>();
 
 function rememberedYears(almanac: Almanac, name: string): Years {
-  if (!workedOut.has(almanac)) workedOut.set(almanac, new Map());
-  const rules = workedOut.get(almanac)!;
-  if (!rules.has(name)) rules.set(name, new Map());
-  return rules.get(name)!;
+  let rules = workedOut.get(almanac);
+  if (!rules) workedOut.set(almanac, (rules = new Map<string, Years>()));
+  let years = rules.get(name);
+  if (!years) rules.set(name, (years = new Map()));
+  return years;
 }
 
 /** Reminders with the same rule share its days, which are worked out once for a pack and a place. */
 export function shared(almanac: Almanac, name: string, inYear: DaysOfYear): DaysOfYear {
   const years = rememberedYears(almanac, name);
   return (year) => {
-    if (!years.has(year)) years.set(year, inYear(year));
-    return years.get(year)!;
+    let days = years.get(year);
+    if (!days) years.set(year, (days = inYear(year)));
+    return days;
   };
 }
