@@ -18,7 +18,10 @@ export const isOnArc = (longitude: number, { from, to }: Arc) => longitude >= fr
 /** More degrees than a rough reading and a reading between midnights can differ by. */
 const DOUBT = ROUGH_ERROR + 0.04;
 
-const lastRead: Partial<Record<Planet, { at: Instant; longitude: number }>> = {};
+/** If a reading this fresh leaves a doubt, another rough one would too. */
+const FRESH_DAYS = 0.25;
+
+const lastRead: Partial<Record<Planet, { days: number; longitude: number }>> = {};
 
 const dailyLongitudes = new Map<string, number>();
 
@@ -36,25 +39,25 @@ function longitudeAt(planet: Planet, days: number): number {
   return (from + motion * (days - day) + 360) % 360;
 }
 
-/** A longitude on the same side of every edge as the planet. `toEdge` gives the degrees to the nearest one. */
-function nearEnough(planet: Planet, instant: Instant, toEdge: (longitude: number) => number): number {
-  const last = lastRead[planet];
-  const daysOld = last ? Math.abs(instant - last.at) / DAY_MS : Infinity;
-  if (last && toEdge(last.longitude) > DOUBT + TOP_SPEED[planet] * daysOld) return last.longitude;
-  if (daysOld < 0.25) return longitudeAt(planet, instant / DAY_MS);
-  lastRead[planet] = { at: instant, longitude: roughLongitude(planet, instant) };
-  return nearEnough(planet, instant, toEdge);
-}
-
-const toEdgeOfSign = (longitude: number) => 15 - Math.abs((longitude % 30) - 15);
-
-export const planetSign = (planet: Planet, instant: Instant) =>
-  signOf(nearEnough(planet, instant, toEdgeOfSign));
-
-export function isPlanetOnArc(planet: Planet, instant: Instant, arc: Arc): boolean {
+/** The degrees to the nearer end of the arc or, without one, of the sign. */
+function toEdge(longitude: number, arc?: Arc): number {
+  if (!arc) return 15 - Math.abs((longitude % 30) - 15);
   const half = (arc.to - arc.from) / 2;
-  const longitude = nearEnough(planet, instant, (each) =>
-    Math.abs(Math.abs(((each - arc.from - half + 540) % 360) - 180) - half),
-  );
-  return isOnArc(longitude, arc);
+  return Math.abs(Math.abs(((longitude - arc.from - half + 540) % 360) - 180) - half);
 }
+
+/** A longitude on the same side of those ends as the planet. */
+function nearEnough(planet: Planet, instant: Instant, arc?: Arc): number {
+  const days = instant / DAY_MS;
+  const last = lastRead[planet];
+  const age = last ? Math.abs(days - last.days) : Infinity;
+  if (last && toEdge(last.longitude, arc) > DOUBT + TOP_SPEED[planet] * age) return last.longitude;
+  if (age < FRESH_DAYS) return longitudeAt(planet, days);
+  lastRead[planet] = { days, longitude: roughLongitude(planet, instant) };
+  return nearEnough(planet, instant, arc);
+}
+
+export const planetSign = (planet: Planet, instant: Instant) => signOf(nearEnough(planet, instant));
+
+export const isPlanetOnArc = (planet: Planet, instant: Instant, arc: Arc) =>
+  isOnArc(nearEnough(planet, instant, arc), arc);

@@ -23,12 +23,15 @@ import { RULES, type RiteRules } from './rules';
 /** These choose the hour but not the day: published lists are full of days on which they cannot be kept. */
 export const FORGIVEN: readonly WindowRule[] = ['houses', 'yoga'];
 
+/** The weightiest rules are also the cheapest to try, since they need no planet. */
+const WEIGHTIEST_FIRST = WINDOW_RULES.map((rule) => ({ rule, bit: bitsOfRules([rule]) })).reverse();
+
 /** A stretch of a day, tried against each rule only when the answer matters. */
 export class JudgedMoment {
   readonly stretch: Stretch;
   private readonly conditions: RiteRules['window'];
-  /** Rules, as bits. */
-  private tried = 0;
+  /** The rules tried so far, as bits. */
+  private kept = 0;
   private broken = 0;
 
   constructor(stretch: Stretch, conditions: RiteRules['window']) {
@@ -36,14 +39,17 @@ export class JudgedMoment {
     this.conditions = conditions;
   }
 
-  /** The weightiest rules are tried first: they need no planet. */
   breaksAny(rules: number): boolean {
-    for (let place = WINDOW_RULES.length - 1; place >= 0 && !(this.broken & rules); place--) {
-      const bit = (1 << place) & rules & ~this.tried;
-      if (bit && this.conditions[WINDOW_RULES[place]!]?.(this.stretch) === false) this.broken |= bit;
-      this.tried |= bit;
+    if (this.broken & rules) return true;
+    for (const { rule, bit } of WEIGHTIEST_FIRST) {
+      if (!(bit & rules & ~this.kept)) continue;
+      if (this.conditions[rule]?.(this.stretch) === false) {
+        this.broken |= bit;
+        return true;
+      }
+      this.kept |= bit;
     }
-    return (this.broken & rules) !== 0;
+    return false;
   }
 }
 
