@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { ScrollView } from 'react-native';
-import { Blank, HEADING_HEIGHT } from '@/components/ui/first-screenful';
+import { Blank, HEADING_HEIGHT, ROW_HEIGHT } from '@/components/ui/first-screenful';
 import { weekdayOf } from '@/core/dates/gregorian';
 import { addDays, consecutiveDays, type DayNumber } from '@/core/dates/types';
 import { holidayRuns } from '@/core/almanac/festivals/holiday-runs';
@@ -20,8 +20,8 @@ import { useListOpenedAt } from './use-list-opened-at';
 
 const UNDATED = 0;
 
-/** A name, a date and a line of pills. */
-const LEAST_ROW = 80;
+/** The header, the year and the badge. */
+const LEAST_ABOVE = 150;
 
 interface HolidayListProps {
   year: number;
@@ -48,9 +48,9 @@ export function HolidayList({ year, scope }: HolidayListProps) {
   const weekend = consecutiveDays(monday, 7).filter((number) => isWeeklyDayOff({ almanac, office, number }));
 
   const runsByMonth = months.map((month) => runs.filter((run) => monthOf(run) === month));
-  const heights = runsByMonth.map(({ length }) => HEADING_HEIGHT + length * LEAST_ROW);
+  const heights = runsByMonth.map(({ length }) => HEADING_HEIGHT + length * ROW_HEIGHT);
   const start = upcoming ? months.indexOf(monthOf(upcoming)) : undefined;
-  const { isDrawn, onLayoutOf, scrollProps } = useListOpenedAt(start, heights);
+  const { isDrawn, onLayoutOf, scrollProps } = useListOpenedAt(start, LEAST_ABOVE, heights);
 
   return (
     <ScrollView {...scrollProps} tabIndex={0} contentContainerStyle={[content, { paddingTop: 8, gap: 12 }]}>

@@ -16,7 +16,7 @@ const HOLD_STILL = { minIndexForVisible: 0 };
  * Scrolls a list to a part, if given. Until the user scrolls on, it draws only a screenful from there and the
  * part before, which holds the list still while the blanks above are filled.
  */
-export function useListOpenedAt(opensAt: number | undefined, leastHeights: readonly number[]) {
+export function useListOpenedAt(opensAt: number | undefined, above: number, leastHeights: readonly number[]) {
   const jumps = opensAt !== undefined;
   const start = opensAt ?? 0;
   const ref = useRef<ScrollView>(null);
@@ -25,7 +25,7 @@ export function useListOpenedAt(opensAt: number | undefined, leastHeights: reado
   const isWhole = !drawRest;
   const scrolledBy = useRef(0);
   const isPlaced = useRef(false);
-  const end = start + partsToFill(useWindowDimensions().height, leastHeights.slice(start));
+  const end = start + partsToFill(useWindowDimensions().height - above, leastHeights.slice(start));
   // Such a list may stop short of its place, and show earlier parts.
   const endsInSight = end === leastHeights.length;
 

@@ -11,7 +11,7 @@ test('a search from the Calendar finds next year’s Dashain in either script', 
   }
   await page.getByRole('button', { name: /Vijaya Dashami/ }).click();
   await expect(page).toHaveURL('/festival/vijaya-dashami?year=2084');
-  await page.getByRole('button', { name: /Sunday.*10 October 2027/ }).click();
+  await page.getByRole('button', { name: 'The day’s panchanga' }).click();
   await expect(page).toHaveURL(/\/day\/2084-06-/);
   await expect(page.getByTestId('hero')).toContainText('Expected holiday');
 });

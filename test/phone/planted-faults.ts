@@ -31,7 +31,7 @@ const FAULTS: Record<string, [find: RegExp, put: string, check: Check, says: Reg
   'a part left undrawn in sight': [
     /function FurtherDown\([^)]*\) \{/,
     '$& arguments[0].top = Infinity;',
-    visiting('/settings'),
+    visiting('/day/2083-07-04'),
     /left blank/,
   ],
   'a Back button that does nothing': [
