@@ -28,7 +28,7 @@ interface HolidayListProps {
   scope: HolidayScope | undefined;
 }
 
-/** A year's holidays by month. This year's list opens at the month of the next one. */
+/** A year's holidays by month. This year's list opens at the month of the next one, or else the last. */
 export function HolidayList({ year, scope }: HolidayListProps) {
   const t = useStrings(festivalStrings);
   const f = useFormat();
@@ -43,7 +43,8 @@ export function HolidayList({ year, scope }: HolidayListProps) {
   const monthOf = ({ day }: { day?: DayNumber }) => (day === undefined ? UNDATED : calendar.toBs(day).month);
   const months = [...new Set(runs.map(monthOf))];
   const thisYear = calendar.toBs(today).year;
-  const upcoming = year === thisYear && runs.find(({ day, days }) => day !== undefined && day + days > today);
+  const dated = runs.filter(({ day }) => day !== undefined);
+  const upcoming = year === thisYear && (dated.find(({ day, days }) => day! + days > today) ?? dated.at(-1));
   const monday = addDays(today, 1 - weekdayOf(today));
   const weekend = consecutiveDays(monday, 7).filter((number) => isWeeklyDayOff({ almanac, office, number }));
 

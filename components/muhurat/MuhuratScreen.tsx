@@ -9,7 +9,7 @@ import { View } from '@/components/ui/View';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
-import { readSelection } from '@/lib/muhurat/selection';
+import { readSelection, yearToOpen } from '@/lib/muhurat/selection';
 import { useShortlist } from '@/lib/muhurat/shortlist';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { useVenue } from '@/lib/muhurat/venue';
@@ -25,14 +25,17 @@ export function MuhuratScreen() {
   const common = useStrings(commonStrings);
   const { f, isOnUsersClock } = useVenue();
   const toast = useToast();
-  const { calendar } = useAlmanac();
+  const almanac = useAlmanac();
+  const { calendar } = almanac;
   const scroller = useRef<ScrollView>(null);
   const starred = useShortlist().length;
   const [shortlistOpen, setShortlistOpen] = useState(false);
   const openShortlist = () => setShortlistOpen(true);
 
-  const thisYear = calendar.toBs(useStartDay()).year;
-  const { ceremony, year } = readSelection(useLocalSearchParams(), calendar, thisYear);
+  const today = useStartDay();
+  const { ceremony, year } = readSelection(useLocalSearchParams(), calendar, (each) =>
+    yearToOpen(almanac, each, today),
+  );
 
   // Under large text the town moves below the heading.
   const title = (
@@ -71,7 +74,7 @@ export function MuhuratScreen() {
         <EmptyState
           icon="sparkles-outline"
           message={common.yearUnavailable}
-          action={{ label: t.showThisYear, onPress: () => showYear(thisYear) }}
+          action={{ label: t.showThisYear, onPress: () => showYear(calendar.toBs(today).year) }}
         />
       )}
       {ceremony && !!year && (

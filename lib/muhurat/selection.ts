@@ -1,6 +1,7 @@
 import type { Calendar } from '@/core/dates/calendar';
 import { CEREMONIES, type Ceremony, type Muhurat } from '@/core/almanac/muhurat/types';
 import type { Almanac } from '@/core/almanac/pack/types';
+import type { DayNumber } from '@/core/dates/types';
 import { toLatinDigits } from '@/core/text/digits';
 
 type Parameter = string | string[] | undefined;
@@ -14,11 +15,12 @@ const plain = (parameter: Parameter) =>
 export function readSelection(
   link: { ceremony?: Parameter; year?: Parameter },
   calendar: Calendar,
-  thisYear: number,
+  usualYear: (ceremony: Ceremony) => number,
 ): { ceremony?: Ceremony; year?: number } {
-  const year = plain(link.year) || `${thisYear}`;
+  const ceremony = CEREMONIES.find((each) => each === (plain(link.ceremony) || 'bibaha'));
+  const year = plain(link.year) || `${usualYear(ceremony ?? 'bibaha')}`;
   return {
-    ceremony: CEREMONIES.find((ceremony) => ceremony === (plain(link.ceremony) || 'bibaha')),
+    ceremony,
     year: /^\d+$/.test(year) && calendar.hasYear(Number(year)) ? Number(year) : undefined,
   };
 }
@@ -33,6 +35,15 @@ export function listedDays(
   const published = muhurats.published(year, ceremony);
   const isAwaited = year > thisYear || status(year).panchanga === 'provisional';
   return published.length === 0 && isAwaited ? muhurats.possible(year, ceremony) : published;
+}
+
+/** This year, or the next once this year's dates have all passed, as weddings have by Chaitra. */
+export function yearToOpen(almanac: Almanac, ceremony: Ceremony, today: DayNumber): number {
+  const { year } = almanac.calendar.toBs(today);
+  const last = listedDays(almanac, ceremony, year, year).at(-1);
+  // Yesterday's window may lie after midnight.
+  const isOver = last && last.day < today - 1 && almanac.calendar.hasYear(year + 1);
+  return isOver && listedDays(almanac, ceremony, year + 1, year).length > 0 ? year + 1 : year;
 }
 
 export interface MuhuratMonth {

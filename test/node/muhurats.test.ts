@@ -195,11 +195,11 @@ describe('a child’s feeding months', () => {
 
 describe('a link to the Muhurat screen', () => {
   test('is read in any case and either digits, with defaults for what it leaves out', () => {
-    expect(readSelection({ ceremony: ' Pasni', year: '२०८२' }, calendar, 2083)).toEqual({
+    expect(readSelection({ ceremony: ' Pasni', year: '२०८२' }, calendar, () => 2083)).toEqual({
       ceremony: 'pasni',
       year: 2082,
     });
-    expect(readSelection({}, calendar, 2083)).toEqual({ ceremony: 'bibaha', year: 2083 });
+    expect(readSelection({}, calendar, () => 2083)).toEqual({ ceremony: 'bibaha', year: 2083 });
   });
 
   test('never yields a ceremony or year that the pack lacks', () => {
@@ -210,7 +210,7 @@ describe('a link to the Muhurat screen', () => {
     );
     fc.assert(
       fc.property(fc.record({ ceremony: parameter, year: parameter }), (link) => {
-        const { ceremony, year } = readSelection(link, calendar, 2083);
+        const { ceremony, year } = readSelection(link, calendar, () => 2083);
         return (
           [undefined, ...CEREMONIES].includes(ceremony) && (year === undefined || calendar.hasYear(year))
         );

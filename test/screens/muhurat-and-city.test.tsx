@@ -60,7 +60,7 @@ test('last night’s wedding day stays in the list until its window has closed',
 });
 
 test('a year whose dates are all behind us says so', async () => {
-  await openApp('/muhurat', createStandIns({ now: '2027-04-01T12:00+05:45' }));
+  await openApp('/muhurat?year=2083', createStandIns({ now: '2027-04-01T12:00+05:45' }));
   expect(screen.getByText('All of these dates have passed.')).toBeTruthy();
 });
 
@@ -94,4 +94,11 @@ test('a damaged city leaves Kathmandu’s times', async () => {
   );
   expect(screen.getByTestId('timeline')).toHaveTextContent(/^Sunrise6:57 am/);
   expect(screen.queryByText('Dallas')).toBeNull();
+});
+
+test('once the year’s weddings are over, Muhurat opens on the next year’s', async () => {
+  await openApp('/muhurat', createStandIns({ now: '2027-03-20T10:00+05:45' }));
+  expect(screen.getByText('2084')).toBeTruthy();
+  await press('Bratabandha', 'radio');
+  expect(screen.getByText('2083')).toBeTruthy();
 });
