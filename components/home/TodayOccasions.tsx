@@ -24,7 +24,7 @@ export function TodayOccasions({ day }: { day: Day }) {
           key={listed.id}
           day={day}
           listed={listed}
-          aside={listed.kept?.differs ? undefined : today}
+          aside={(listed.kept?.cityDay ?? day.number) === day.number && today}
         />
       ))}
       {entries.map((entry, index) => (

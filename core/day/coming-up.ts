@@ -73,7 +73,7 @@ export function comingUp(today: Day): Coming[] {
   return all
     .filter((each) => each !== undefined)
     .filter(({ name }, index, list) => list.findIndex((each) => each.name === name) === index)
-    .sort((a, b) => a.ownDay - b.ownDay);
+    .sort((a, b) => a.ownDay - b.ownDay || a.day.number - b.day.number);
 }
 
 /** The season that has begun, and has one of these festivals still to come. */

@@ -1,3 +1,4 @@
+import { greatestFirst } from '../almanac/festivals/greatest';
 import type { CityFestivalDay } from '../almanac/festivals/in-city';
 import { FURTHEST_SHIFT } from '../almanac/festivals/city-days';
 import type { Festival, FestivalDay } from '../almanac/festivals/types';
@@ -42,7 +43,7 @@ export const keptFestivals = oncePerDay((day): readonly KeptFestival[] => {
   const cityOnly = inCity.filter((each) => each.inNepal.day !== number).map(inBothPlaces);
   if (cityOnly.length === 0) return inNepal;
   const placeOf = ({ festival }: KeptFestival) => almanac.festivals.all().indexOf(festival);
-  return [...inNepal, ...cityOnly].sort((a, b) => placeOf(a) - placeOf(b));
+  return [...inNepal, ...cityOnly].sort((a, b) => greatestFirst(a, b) || placeOf(a) - placeOf(b));
 });
 
 /** Nothing in Nepal, or where the days agree. */

@@ -66,9 +66,6 @@ const TOO_LONG = /.{27}|\S{13}/;
 /** A longer tithi would run under the motif. */
 const LETTERS_BESIDE_MOTIF = 9;
 
-/** When one of these shares its day, as Laxmi Puja often does with Kukur Tihar, the cell bears its name. */
-const NAMED_FIRST = new Set(['vijaya-dashami', 'laxmi-puja', 'bhai-tika', 'chhath', 'teej']);
-
 function remindersLine({ number }: Day, { own, f }: MonthInputs): string | undefined {
   if (!own.has(number)) return undefined;
   const events = own.few(number, REMINDERS_NAMED + 1);
@@ -122,9 +119,8 @@ export function cellOf(day: Day, month: Month, inputs: MonthInputs): Cell {
     .map(({ festival }) => festival)
     .filter(isNeededOnWaking);
   const occasions = occasionsWithEkadashi(day, festivals, f);
-  const first = festivals.find(({ id }) => NAMED_FIRST.has(id));
   const today = isToday ? commonStrings[f.language].today : undefined;
-  const fullName = first ? f.name(first.name) : (occasions[0] ?? off.ruling?.name ?? today);
+  const fullName = occasions[0] ?? off.ruling?.name ?? today;
   const reminders = remindersLine(day, inputs);
 
   let own = reminders;
@@ -150,7 +146,7 @@ export function cellOf(day: Day, month: Month, inputs: MonthInputs): Cell {
     otherDate: namesMonth && inMonth ? withMonth(other, inputs) : f.number(other.day),
     tithi: tithis[0],
     skippedTithi: tithis[1],
-    name: fullName && nameInCell(fullName, first ? [first] : festivals, inputs),
+    name: fullName && nameInCell(fullName, festivals, inputs),
     motif:
       roomy && !isToday && !skipped && tithis[0].length <= LETTERS_BESIDE_MOTIF
         ? motifInCell(festivals)

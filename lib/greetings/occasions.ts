@@ -1,3 +1,4 @@
+import { greatestFirst } from '@/core/almanac/festivals/greatest';
 import type { Festival } from '@/core/almanac/festivals/types';
 import type { DayNumber } from '@/core/dates/types';
 import type { DayContext } from '@/core/day/day';
@@ -23,4 +24,4 @@ export const comingOccasions = (context: DayContext, today: DayNumber): Occasion
     .all()
     .filter(hasGreeting)
     .map((festival) => occasionOf(context, festival, today))
-    .sort((a, b) => dayOf(a) - dayOf(b));
+    .sort((a, b) => dayOf(a) - dayOf(b) || greatestFirst(a, b));

@@ -42,9 +42,8 @@ function nextFestival(today: Day, f: Formatter): Subtitle | undefined {
     ({ cityDay }) => cityDay >= number,
   );
   if (!next || next.unsettled) return undefined;
-  const { shortName, name } = next.festival;
   return {
-    text: toolStrings[f.language].festivalIn(f.name(shortName ?? name), f.daysAway(next.cityDay - number)),
+    text: toolStrings[f.language].festivalIn(f.name(next.festival.name), f.daysAway(next.cityDay - number)),
   };
 }
 

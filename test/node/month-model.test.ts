@@ -83,7 +83,7 @@ test('Kartik 2083 has one band for Dashain, and names Laxmi Puja on the day that
   const kartik = models(linkedMonth('2083-07'));
   expect(kartik.weeks[0].bands).toEqual([{ column: 0, length: 6, mine: true, expected: false }]);
   expect(kartik.cells[21].name).toMatch(/^Laxmi/);
-  expect(kartik.cells[21].label).toMatch(/Kukur Tihar.*Laxmi Puja/);
+  expect(kartik.cells[21].label).toMatch(/Laxmi Puja, Kukur Tihar/);
   expect(kartik.cells.filter(({ moon }) => moon).map(({ numeral, moon }) => `${numeral} ${moon}`)).toEqual([
     '9 fullMoon',
     '23 newMoon',

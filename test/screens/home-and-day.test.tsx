@@ -74,6 +74,20 @@ describe('Home', () => {
     expect(button(/Send a greeting/)).toBeNull();
   });
 
+  test('leads with Laxmi Puja on a day that it shares with Kukur Tihar, as the grid and the day’s page do', async () => {
+    const phone = await openApp('/', createStandIns({ now: '2026-11-07T08:00+05:45' }));
+    expect(part('coming-up')).toHaveTextContent(/^Laxmi Puja/);
+    await resumeAt(phone, '2026-11-08T08:00+05:45');
+    expect(part('hero')).toHaveTextContent(/^Laxmi Puja/);
+    expect(part('today-occasions')).toHaveTextContent(/Kukur Tihar.*Today/);
+    screen.unmount();
+    await openApp('/day/2083-07-22');
+    expect(part('hero')).toHaveTextContent(/^Laxmi Puja/);
+    screen.unmount();
+    await openApp('/', inNewYork('2027-10-28T18:00-04:00'));
+    expect(part('hero')).toHaveTextContent(/^Laxmi Puja/);
+  });
+
   test('follows the office: a holiday that it works through is not coming, and its vacation is', async () => {
     const phone = await openApp('/', schoolPhone('2027-01-09T10:00+05:45'));
     expect(part('coming-up')).toHaveTextContent(/^29PoushWinter break.*In 4 days/);

@@ -6,6 +6,7 @@ import type { LocalSun } from '../observance/local-sun';
 import type { LunarCalendar } from '../observance/observance';
 import { cityDating, FURTHEST_SHIFT, type CityDay } from './city-days';
 import type { CitySaitsSection } from './city-saits';
+import { greatestFirst } from './greatest';
 import type { FestivalDay, Festivals } from './types';
 
 /** A festival on the city's own day, with the city's own sait if one was announced. */
@@ -71,7 +72,9 @@ export function festivalsInCity(
     const found: CityFestivalDay[] = [];
     for (let day = addDays(firstDay, -FURTHEST_SHIFT); day <= lastDay + FURTHEST_SHIFT; day++)
       for (const each of keptFor(day)) if (each.day >= firstDay && each.day <= lastDay) found.push(each);
-    return found.sort((a, b) => a.day - b.day || list.indexOf(a.festival) - list.indexOf(b.festival));
+    return found.sort(
+      (a, b) => a.day - b.day || greatestFirst(a, b) || list.indexOf(a.festival) - list.indexOf(b.festival),
+    );
   }
 
   const keptOn = (nepalDay: DayNumber, id: string) =>

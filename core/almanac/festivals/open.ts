@@ -5,6 +5,7 @@ import { packInstant } from '../../dates/zone';
 import { cached } from '../columns/cached';
 import type { AlmanacBase } from '../panchanga/types';
 import { decodeFestivals, decodeHolidays, placesListed } from './columns';
+import { greatestFirst } from './greatest';
 import type { FestivalsSection, HolidaysSection } from './schema';
 import type { FestivalDay, Festivals, Holiday, Holidays } from './types';
 
@@ -43,7 +44,7 @@ export function openFestivals(section: FestivalsSection, { calendar }: AlmanacBa
       const at = days.findIndex((each) => each.day === day && each.festival.id === id);
       if (at >= 0) days[at] = { ...days[at]!, sait: packInstant(day, minute) };
     }
-    return days;
+    return days.sort((a, b) => a.day - b.day || greatestFirst(a, b));
   });
   const byFestival = cached((bsYear: number) => grouped(inYear(bsYear), ({ festival }) => festival.id));
   let places: Map<string, number> | undefined;
