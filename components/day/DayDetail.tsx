@@ -7,6 +7,7 @@ import { View } from '@/components/ui/View';
 import type { Day } from '@/core/day/day';
 import { holidaysOf } from '@/core/day/holidays';
 import { leadingFestival } from '@/core/day/leading';
+import { listedOn } from '@/core/day/listed';
 import { muhuratsOf } from '@/core/day/muhurats';
 import { useFormat } from '@/lib/i18n/use-i18n';
 import { DayActions } from './DayActions';
@@ -14,11 +15,11 @@ import { DayBadge } from './DayBadge';
 import { DayEvents } from './DayEvents';
 import { DayFestivalHero, TithiHero } from './DayHero';
 import { ElementTiles } from './ElementTiles';
-import { SunCard } from './SunCard';
+import { SUN_CARD_HEIGHT, SunCard } from './SunCard';
 import { Timeline } from './timeline/Timeline';
 
 /** Least heights. Above the tiles lie the header, the hero and the buttons. */
-const LEAST = { above: 280, heroFoot: 60, tile: 82, timeline: 295 };
+const LEAST = { above: 280, heroFoot: 80, tile: 82, timeline: 295 };
 
 function DateHeading({ day: { date, number } }: { day: Day }) {
   const f = useFormat();
@@ -36,8 +37,11 @@ function DateHeading({ day: { date, number } }: { day: Day }) {
 export function DayDetail({ day, dated }: { day: Day; dated?: boolean }) {
   const lead = leadingFestival(day);
   const withTithi = !!lead || holidaysOf(day).length > 0;
-  const tilesTop = LEAST.above + (lead ? LEAST.heroFoot : 0) + muhuratsOf(day).length * ROW_HEIGHT;
+  const hasOthers = listedOn(day).some(({ id }) => id !== lead?.festival.id);
+  const rowCount = (hasOthers ? 1 : 0) + muhuratsOf(day).length;
+  const tilesTop = LEAST.above + (lead ? LEAST.heroFoot : 0) + rowCount * ROW_HEIGHT;
   const timelineTop = tilesTop + (withTithi ? 3 : 2) * LEAST.tile;
+  const underTimeline = timelineTop + LEAST.timeline;
   return (
     <>
       {dated && <DateHeading day={day} />}
@@ -51,10 +55,10 @@ export function DayDetail({ day, dated }: { day: Day; dated?: boolean }) {
       <FurtherDown top={timelineTop}>
         <Timeline day={day} />
       </FurtherDown>
-      <FurtherDown top={timelineTop + LEAST.timeline}>
+      <FurtherDown top={underTimeline}>
         <SunCard day={day} />
         {lead && <RiteLink festival={lead.festival.id} />}
-        <FullPatro day={day} />
+        <FullPatro day={day} top={underTimeline + (day.city ? SUN_CARD_HEIGHT : 0)} />
         <DayBadge day={day} />
       </FurtherDown>
     </>

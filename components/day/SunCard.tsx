@@ -33,6 +33,9 @@ function PlaceColumn({ place, clock, facts }: PlaceFacts) {
   );
 }
 
+/** At least, with its heading. */
+export const SUN_CARD_HEIGHT = 200;
+
 /** Away from Kathmandu: the city's sun, and beside it Kathmandu's on the user's clock. Rahu kaal is in the full patro. */
 export function SunCard({ day }: { day: Day }) {
   const t = useStrings(dayStrings);

@@ -43,7 +43,8 @@ export function FestivalsScreen() {
   );
   const eclipses = eclipsesAskedFor(query);
   const provisional = matches.some(
-    ({ next }) => next && almanac.status(almanac.calendar.toBs(next.day).year).panchanga === 'provisional',
+    ({ day }) =>
+      day !== undefined && almanac.status(almanac.calendar.toBs(day).year).panchanga === 'provisional',
   );
   const list = useRef<FlatList<KeptMatch>>(null);
 
@@ -57,8 +58,8 @@ export function FestivalsScreen() {
     const match = matches[index];
     if (!match) return undefined;
     if (query) return '';
-    if (!match.next) return t.withoutDate;
-    const { year, month } = almanac.calendar.toBs(match.next.day);
+    if (match.day === undefined) return t.withoutDate;
+    const { year, month } = almanac.calendar.toBs(match.day);
     return `${f.month('BS', month)} ${f.number(year)}`;
   }
 

@@ -1,8 +1,9 @@
 import { useCallback, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { LastUpdated, NotDownloaded } from '@/components/query/DownloadStatus';
 import { Screen, useContentStyle } from '@/components/shell/Screen';
 import { IconButton } from '@/components/ui/Button';
+import { ListsScrollView } from '@/components/ui/first-screenful';
 import { QuietBadge } from '@/components/ui/QuietBadge';
 import { Notice, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -65,7 +66,7 @@ function Rates({ table, download }: { table: LatestRates; download: Downloaded<u
   );
 
   return (
-    <ScrollView
+    <ListsScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[content, { gap: 12 }]}
@@ -96,6 +97,6 @@ function Rates({ table, download }: { table: LatestRates; download: Downloaded<u
         onPin={togglePin}
       />
       <QuietBadge label={t.basis} notes={[t.source]} />
-    </ScrollView>
+    </ListsScrollView>
   );
 }

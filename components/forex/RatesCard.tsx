@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { useFirstScreenful } from '@/components/ui/first-screenful';
 import { Icon } from '@/components/ui/Icon';
 import { spokenLabel } from '@/components/ui/spoken-label';
 import { Text, type TextProps } from '@/components/ui/Text';
@@ -28,8 +29,21 @@ interface RatesCardProps extends RowActions {
   isPinned(rate: Rate): boolean;
 }
 
+/** The least heights of a row, and of the header, the calculator and the heading above them. */
+const LEAST = { above: 560, row: 52 };
+
 export function RatesCard({ rates, previous, chosen, isPinned, ...actions }: RatesCardProps) {
   const t = useStrings(forexStrings);
+  const rows = rates.map((rate) => (
+    <RateRow
+      key={rate.currency}
+      rate={rate}
+      move={moveSince(previous, rate)}
+      chosen={rate === chosen}
+      pinned={isPinned(rate)}
+      {...actions}
+    />
+  ));
   return (
     <Card className="overflow-hidden p-0">
       {/* Each row speaks its own column names. */}
@@ -40,16 +54,7 @@ export function RatesCard({ rates, previous, chosen, isPinned, ...actions }: Rat
           </Text>
         </Columns>
       </View>
-      {rates.map((rate) => (
-        <RateRow
-          key={rate.currency}
-          rate={rate}
-          move={moveSince(previous, rate)}
-          chosen={rate === chosen}
-          pinned={isPinned(rate)}
-          {...actions}
-        />
-      ))}
+      {useFirstScreenful(rows, LEAST.above, () => LEAST.row)}{' '}
     </Card>
   );
 }

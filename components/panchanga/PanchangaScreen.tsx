@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { DayPages, useDaySteps } from '@/components/day/DayPages';
 import { ElementTiles } from '@/components/day/ElementTiles';
-import { SunCard } from '@/components/day/SunCard';
+import { SUN_CARD_HEIGHT, SunCard } from '@/components/day/SunCard';
 import { Timeline } from '@/components/day/timeline/Timeline';
 import { FullPatro } from '@/components/patro/FullPatro';
 import { PatroCards } from '@/components/patro/PatroCards';
@@ -39,7 +39,7 @@ function DayPanchanga({ day }: { day: Day }) {
       <FurtherDown top={UNDER_TIMELINE}>
         <PatroCards day={day} />
         <SunCard day={day} />
-        <FullPatro day={day} top={UNDER_TIMELINE} />
+        <FullPatro day={day} top={UNDER_TIMELINE + (day.city ? SUN_CARD_HEIGHT : 0)} />
         <SourceBadge year={day.date.year} notes={[t.timesIn(f.zoneLabel)]} />
       </FurtherDown>
     </>

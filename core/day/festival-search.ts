@@ -6,6 +6,9 @@ import { differingFestivals, keptAt, type KeptFestival } from './kept';
 
 export interface KeptMatch {
   readonly festival: Festival;
+  /** Its next day in Nepal. */
+  readonly day?: DayNumber;
+  /** With the city's day, which is worked out only for the matches that are shown. */
   readonly next?: KeptFestival;
 }
 
@@ -19,5 +22,14 @@ export function festivalSearchAt(context: DayContext, today: DayNumber): (query:
     keptLate.find(({ festival }) => from === today && festival.id === id) ?? festivals.next(id, from);
   const search = createFestivalSearch({ calendar, festivals: { ...festivals, next } }, today);
   return (query) =>
-    search(query).map((match) => ({ ...match, next: match.next && keptAt(context, match.next) }));
+    search(query).map(({ festival, next: inNepal }) => {
+      let kept: KeptFestival | undefined;
+      return {
+        festival,
+        day: inNepal?.day,
+        get next() {
+          return inNepal && (kept ??= keptAt(context, inNepal));
+        },
+      };
+    });
 }

@@ -25,7 +25,7 @@ import { Actions, MissingYear, PageBadge, Reading, Sait, ShareDates } from './pa
 import { OtherYears, TurnsOfYear } from './Turns';
 
 /** The least heights of the sky with the buttons, and of the facts, the story or the season's card. */
-const LEAST = { above: 380, card: 105 };
+const LEAST = { above: 345, card: 78 };
 
 export function FestivalScreen() {
   const f = useFormat();
