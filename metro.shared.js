@@ -6,6 +6,18 @@ const appConfig = require('./app.config');
 // Expo's switch for an app without native tabs. It leaves their 1 MB icon font out of the Android build.
 process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
 
+/** Every screen needs these, so a file asks for them once, and not at each of thousands of uses. */
+const ALWAYS_LOADED = [
+  'react',
+  'react/jsx-runtime',
+  'react-native',
+  'react-native-css-interop/jsx-runtime',
+  '@/components/ui/Text',
+  '@/components/ui/View',
+  '@/core/dates/types',
+  '@/lib/i18n/use-i18n',
+];
+
 /** The bundler's settings, the same for the production project and the one in dev/. */
 module.exports = function metroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
@@ -23,7 +35,8 @@ module.exports = function metroConfig(projectRoot) {
   config.transformer.minifierConfig.output.ascii_only = false;
   // A module runs when it is first used, so start-up pays only for the first screen.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    // Babel turns imports into less code than Expo's own step, which gives every export a getter.
+    transform: { experimentalImportSupport: false, inlineRequires: true, nonInlinedRequires: ALWAYS_LOADED },
   });
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),

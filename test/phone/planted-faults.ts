@@ -30,7 +30,7 @@ const FAULTS: Record<string, [find: RegExp, put: string, check: Check, says: Reg
   'a page that is too low': [/maxWidth: WIDTHS\[width\]/, 'height: 200', visiting('/privacy'), /too tall/],
   'a part left undrawn in sight': [
     /function FurtherDown\([^)]*\) \{/,
-    '$& arguments[0].top = Infinity;',
+    '$& top = Infinity;',
     visiting('/day/2083-07-04'),
     /left blank/,
   ],
