@@ -51,10 +51,10 @@ export function yearsWithoutDay(almanac: Almanac, rule: Rule, today: DayNumber, 
   );
 }
 
-const inLunarMonth = (almanac: Almanac, date: LunarDate, part: DayPart) =>
-  shared(almanac, `${part} ${toTithiKey(date)}`, (year) =>
-    on(observanceDay(almanac, year, { ...date, part })),
-  );
+function inLunarMonth(almanac: Almanac, { month, tithi, adhik }: LunarDate, part: DayPart): DaysOfYear {
+  const kept = { month, tithi, adhik, part };
+  return shared(almanac, `${part} ${toTithiKey(kept)}`, (year) => on(observanceDay(almanac, year, kept)));
+}
 
 /**
  * Whether a shraddha's date is that of the death. Early ones do not say; theirs is if it was already past

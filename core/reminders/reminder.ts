@@ -111,7 +111,8 @@ export const reminderSchema = z.pipe(
     z.refine(({ repeat, death }) => repeat !== 'firstYear' || !!death, { path: ['death'] }),
   ),
   // A reminder has a notification for each coming date; the id of each begins with this.
-  z.transform((reminder) => ({ ...reminder, notificationId: notificationIdOf(reminder.id) })),
+  // A spread would give each reminder a shape of its own in V8, and slow every reading of its fields.
+  z.transform((reminder) => Object.assign(reminder, { notificationId: notificationIdOf(reminder.id) })),
 );
 
 export type Reminder = z.output<typeof reminderSchema>;
