@@ -23,8 +23,8 @@ export interface Day extends DayContext {
 }
 
 /** Throws a `DateError` for a day that the pack lacks. */
-export function dayAt(context: DayContext, number: DayNumber): Day {
-  return { ...context, number, date: context.almanac.calendar.toBs(number) };
+export function dayAt({ almanac, office, city }: DayContext, number: DayNumber): Day {
+  return { almanac, office, city, number, date: almanac.calendar.toBs(number) };
 }
 
 export function monthAt(context: DayContext, { year, month }: YearMonth): Day[] {

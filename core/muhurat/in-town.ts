@@ -28,19 +28,21 @@ function hasEclipseAtNight({ eclipses }: Almanac, panchanga: Panchanga, day: Day
     .some(({ umbra }) => umbra && touchesNight(panchanga, day, umbra));
 }
 
+const withoutWindows = (muhurat: Muhurat, town: City) => ({ ...muhurat, town, windows: [], relaxed: [] });
+
 /** The same date's windows by a town's own sunrise and lagna. */
 export function heldInTown(almanac: Almanac, muhurat: Muhurat, town: City): HeldMuhurat {
   const { day, rite } = muhurat;
-  const withoutWindows = { ...muhurat, town, windows: [], relaxed: [] };
+  const { calendar, status } = almanac;
   const panchanga = underSunOf(town, almanac.panchanga, day);
-  if (!panchanga) return withoutWindows;
-  const { windows, relaxed } = bestWindows(day, judgeDay({ ...almanac, panchanga }, rite, day, town));
+  if (!panchanga) return withoutWindows(muhurat, town);
+  const { windows, relaxed } = bestWindows(day, judgeDay({ calendar, panchanga, status }, rite, day, town));
 
   // A list vouches for its dates in Nepal. Abroad the date holds other hours, and may miss the nakshatra.
   if (muhurat.standing === 'possible' || !isNepalZone(town.zone)) {
     const mayRelax = [...FORGIVEN, ...muhurat.relaxed];
     if (relaxed.some((rule) => !mayRelax.includes(rule)) || hasEclipseAtNight(almanac, panchanga, day))
-      return withoutWindows;
+      return withoutWindows(muhurat, town);
   }
   const sunset = panchanga.sunset(day);
   return {

@@ -20,7 +20,8 @@ import {
 export function withElements(panchanga: Panchanga, window: TimeWindow): MuhuratWindow {
   const during = (series: 'nakshatra' | 'tithi') =>
     panchanga.during(series, window).map(({ number }) => number);
-  return { ...window, nakshatras: during('nakshatra'), tithis: during('tithi') };
+  const { start, end, lagnas } = window;
+  return { start, end, lagnas, nakshatras: during('nakshatra'), tithis: during('tithi') };
 }
 
 function toMuhurat(
@@ -32,7 +33,8 @@ function toMuhurat(
   const first = windows[0]!;
   const bsDate = isoDate(calendar.toBs(found.day));
   return {
-    ...found,
+    day: found.day,
+    relaxed: found.relaxed,
     id: `${bsDate}-${rite}`,
     bsDate,
     ceremony: ceremonyOf(rite),
