@@ -6,7 +6,8 @@ import type { HandModels } from './hand/models';
 import { steadyLandmarks } from './hand/steady';
 import { chartFrame } from './lines/chart';
 import { traceLines } from './lines/trace';
-import { contains, type Picture } from './picture';
+import { contains, exposure, type Picture } from './picture';
+import { planesOf } from './planes';
 import { measureHand, measureLines } from './reading/measures';
 import { writePart, writePortrait } from './reading/write';
 
@@ -23,10 +24,11 @@ export async function analyse(models: HandModels, picture: Picture, chosen: Hand
   if (palmLength(palm.landmarks) < LEAST_PALM) return { handFound: false, reason: 'too-far' };
 
   const { hand } = palm;
-  const landmarks = await steadyLandmarks(models, picture, palm.landmarks);
+  const planes = planesOf(picture);
+  const landmarks = await steadyLandmarks(models, planes, exposure(picture), palm.landmarks);
   const toShares = ({ x, y }: Point) => ({ x: share(x, picture.width), y: share(y, picture.height) });
   const chart = chartFrame(landmarks);
-  const traced = traceLines(picture, chart);
+  const traced = traceLines(planes, chart);
   if (traced.filter(({ name, clarity }) => name !== 'fate' && clarity === 'clear').length < 2)
     return { handFound: false, reason: palmLength(landmarks) < SMALL_PALM ? 'too-far' : 'too-soft' };
 

@@ -63,23 +63,3 @@ export function resample({ width, height, rgb }: Picture, frame: Frame, { size, 
   }
   return square;
 }
-
-const SAMPLES = 3;
-
-/** As `resample`, but each point is the mean of the area that it covers, in which a JPEG's noise cancels out. */
-export function resampleFinely(picture: Picture, { origin, right, down }: Frame, sampling: Sampling) {
-  const { size } = sampling;
-  const shorter = ({ x, y }: Point) => ({ x: x / SAMPLES, y: y / SAMPLES });
-  const fineFrame = { origin, right: shorter(right), down: shorter(down) };
-  const fine = resample(picture, fineFrame, { ...sampling, size: size * SAMPLES });
-  const square = new Float32Array(size * size * 3);
-  for (let row = 0, from = 0; row < size * SAMPLES; row++) {
-    const rowStart = Math.floor(row / SAMPLES) * size;
-    for (let column = 0; column < size * SAMPLES; column++) {
-      const at = (rowStart + Math.floor(column / SAMPLES)) * 3;
-      for (let channel = 0; channel < 3; channel++)
-        square[at + channel]! += fine[from++]! / (SAMPLES * SAMPLES);
-    }
-  }
-  return square;
-}

@@ -35,6 +35,7 @@ const FOLDED: Digit[] = [
 /** Shade that runs up the palm where a fate line would. */
 export const SHADES = {
   'the hollow of the hand': { path: 'M432 600h34v220h-34z', softness: 8 },
+  'a narrow band of shade': { path: 'M440 600h16v220h-16z', softness: 9 },
   'the edge of a shadow': { path: 'M428 420H700V900H458z', softness: 2 },
 };
 

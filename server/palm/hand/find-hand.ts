@@ -1,10 +1,10 @@
 import type { Hand, NoHandReason } from '@/core/api/palm';
 import { distance, mean } from '../geometry';
-import { exposure, type Picture } from '../picture';
+import { exposure, resample, type Picture } from '../picture';
 import { cropAround, type Crop } from './crop';
 import { detectHands } from './detector';
 import { FINGERS, handIfPalm, jointsOf, palmLength, WRIST, type Landmarks } from './joints';
-import { sightHand, type Sighting } from './landmarker';
+import { sightHand, type Sighting, type View } from './landmarker';
 import type { HandModels } from './models';
 
 /** The detector's views, as zoom and angle. It misses a palm that fills its input, hence the wide ones. */
@@ -77,9 +77,10 @@ export async function findPalm(models: HandModels, picture: Picture): Promise<Op
   const gain = exposure(picture);
   const centre = { x: picture.width / 2, y: picture.height / 2 };
   const side = Math.max(picture.width, picture.height);
+  const sharpView: View = (frame, size) => resample(picture, frame, { size, gain, outside: 'edge' });
   const landmarkers: Landmarkers = {
-    glance: (crop) => sightHand(models.roughLandmarks, picture, gain, crop),
-    look: (crop) => sightHand(models.landmarks, picture, gain, crop),
+    glance: (crop) => sightHand(models.roughLandmarks, sharpView, crop),
+    look: (crop) => sightHand(models.landmarks, sharpView, crop),
   };
   let refusal: NoHandReason | undefined;
 

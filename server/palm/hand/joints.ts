@@ -28,7 +28,7 @@ export function jointsOf(landmarks: Landmarks, digit: Digit) {
   return DIGITS[digit].map((index) => landmarks[index]) as [Point, Point, Point, Point];
 }
 
-/** From the wrist to the middle finger's knuckle: the unit of every measure of the hand. */
+/** From the wrist to the middle finger's knuckle. */
 export function palmLength(landmarks: Landmarks): number {
   return distance(landmarks[WRIST]!, landmarks[DIGITS.middle[0]]!);
 }

@@ -1,5 +1,4 @@
-import { place } from '../geometry';
-import { resample, type Picture } from '../picture';
+import { place, type Frame } from '../geometry';
 import { frameOf, type Crop } from './crop';
 import { handIfPalm, LANDMARK_LABELS, type Landmarks } from './joints';
 import type { Model } from './litert';
@@ -14,17 +13,12 @@ export interface Sighting {
   palmChance: number;
 }
 
-export async function sightHand(
-  model: Model,
-  picture: Picture,
-  gain: number,
-  crop: Crop,
-  sample = resample,
-): Promise<Sighting> {
+/** Makes a model's input from the part of the photo that a frame places. */
+export type View = (frame: Frame, size: number) => Float32Array<ArrayBuffer>;
+
+export async function sightHand(model: Model, view: View, crop: Crop): Promise<Sighting> {
   const frame = frameOf(crop, SIZE);
-  const [xyz, presence, handedness] = await model(
-    sample(picture, frame, { size: SIZE, gain, outside: 'edge' }),
-  );
+  const [xyz, presence, handedness] = await model(view(frame, SIZE));
   const inCrop = LANDMARK_LABELS.map((_, at) => ({ x: xyz![at * 3]!, y: xyz![at * 3 + 1]! }));
   const rightChance = handedness![0]!;
   return {

@@ -14,8 +14,6 @@ export interface Path {
   lanes: number[];
   /** What each step of the corridor earns. */
   gains: Float32Array;
-  /** The score of the best path that ends with each step. */
-  scores: Float32Array;
 }
 
 /**
@@ -69,5 +67,5 @@ export function bestPath(corridor: Corridor, evidence: Float32Array, ceilings: F
   const nodes = steps.map((step) => Math.floor(step / swerves));
   nodes.unshift(nodes[0]! - lanes - ((steps[0]! % swerves) - maxSwerve));
   const start = Math.floor(nodes[0]! / lanes);
-  return { score, start, lanes: nodes.map((node) => node % lanes), gains, scores };
+  return { score, start, lanes: nodes.map((node) => node % lanes), gains };
 }

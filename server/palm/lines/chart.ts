@@ -7,9 +7,8 @@ import type { Landmarks } from '../hand/joints';
  */
 export const CHART = 256;
 
-/** Where the wrist, the base of the thumb and the four knuckles lie on the chart. */
+/** Where the base of the thumb and the four knuckles lie on the chart. The wrist wanders too much to pin it. */
 const PINS = [
-  { landmark: 0, x: 116, y: 234 },
   { landmark: 1, x: 52, y: 197 },
   { landmark: 5, x: 73, y: 47 },
   { landmark: 9, x: 116, y: 44 },

@@ -8,7 +8,7 @@ const STRIDE = 6;
 export const MAX_SWERVE = 6;
 export const SWERVES = 2 * MAX_SWERVE + 1;
 /** How many points of each step are looked up in the relief. */
-const PROBES = 4;
+export const PROBES = 4;
 
 export interface Station {
   /** Where lane 0 is. */
@@ -119,20 +119,9 @@ export const CORRIDORS: Record<LineName, Corridor> = {
   fate: corridor({
     xs: [140, 136, 128, 120],
     ys: [218, 170, 120, 54],
-    halfWidth: 24,
+    halfWidth: 30,
     headings: [240, 300],
     span: [0.55, 0.4],
     breakEven: 1.15,
   }),
 };
-
-/** How much each step of a corridor looks like a piece of a crease: about 1 on bare skin, and 4 at most. */
-export function evidenceIn({ probes }: Corridor, depth: (index: number) => number): Float32Array {
-  const evidence = new Float32Array(probes.length / PROBES);
-  for (let step = 0, at = 0; step < evidence.length; step++) {
-    let total = 0;
-    for (let probe = 0; probe < PROBES; probe++) total += Math.sqrt(depth(probes[at++]!));
-    evidence[step] = total / PROBES;
-  }
-  return evidence;
-}

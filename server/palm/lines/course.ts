@@ -1,56 +1,65 @@
 import { sum, type Point } from '../geometry';
-import { MAX_TURN, TURN_COST, type Path } from './best-path';
+import { MAX_TURN, TURN_COST } from './best-path';
 import { CORRIDORS, MAX_SWERVE, pointAt, SWERVES, type Corridor } from './corridors';
 import type { TracedLine } from './trace';
 
-/** Where a line passes one station of its corridor, by all the paths that are nearly as good as the best. */
+/** Where a line passes one station of its corridor. */
 export interface Waypoint extends Point {
-  /** From 1, where the best path passes, towards 0, where only poor ones do. */
-  presence: number;
+  /** Greater where more of the good paths pass, and small beyond the ends of the crease. */
+  weight: number;
 }
 
-/** A path that scores this much less than another counts 1/e as much. */
-const SOFTNESS = 2;
+/** A path weighs e to the power of its score. Longer paths are also more in number, which a toll offsets. */
+const STEP_TOLL = 0.5;
+const TURN_WEIGHTS = Float64Array.from({ length: 2 * MAX_TURN + 1 }, (_, at) =>
+  Math.exp(-STEP_TOLL - TURN_COST * (at - MAX_TURN) ** 2),
+);
 
-/** The score of the best path through each node, from that of the best way to it and the best way on. */
-function bestThrough({ lanes, firstEnd }: Corridor, { scores, gains }: Path): Float32Array {
-  const onward = new Float32Array(scores.length).fill(-Infinity);
-  const through = new Float32Array(scores.length / SWERVES).fill(-Infinity);
-  for (let step = scores.length - 1; step >= 0; step--) {
-    if (scores[step] === -Infinity) continue;
-    const [node, swerve] = [Math.floor(step / SWERVES), (step % SWERVES) - MAX_SWERVE];
+/** The summed weight of all the paths through each node, by the forward-backward algorithm. */
+function weightsThrough({ lanes, lastStart, firstEnd }: Corridor, gains: Float32Array): Float64Array {
+  const [swerves, maxSwerve, maxTurn] = [SWERVES, MAX_SWERVE, MAX_TURN];
+  const nodes = gains.length / swerves;
+  // The paths that end with each step, and those that go on from it.
+  const arriving = new Float64Array(gains.length);
+  const leaving = new Float64Array(gains.length).fill(1, firstEnd * lanes * swerves);
+  const through = new Float64Array(nodes);
+
+  function visit(node: number, forwards: boolean) {
     const lane = node % lanes;
-    let best = node >= firstEnd * lanes ? 0 : -Infinity;
-    const widest = Math.min(swerve + MAX_TURN, MAX_SWERVE, lanes - 1 - lane);
-    for (let next = Math.max(swerve - MAX_TURN, -MAX_SWERVE, -lane); next <= widest; next++) {
-      const to = (node + lanes + next) * SWERVES + MAX_SWERVE + next;
-      if (to < scores.length)
-        best = Math.max(best, onward[to]! + gains[to]! - TURN_COST * (next - swerve) ** 2);
+    const widest = Math.min(maxSwerve, lane);
+    for (let swerve = Math.max(-maxSwerve, lane - lanes + 1); swerve <= widest; swerve++) {
+      const step = node * swerves + maxSwerve + swerve;
+      const straight = step - (lanes + swerve) * swerves;
+      const earned = Math.exp(gains[step]!);
+      if (forwards && node < (lastStart + 1) * lanes) arriving[step] = earned;
+      const sharpest = Math.min(maxTurn, maxSwerve - swerve);
+      for (let turn = Math.max(-maxTurn, -maxSwerve - swerve); turn <= sharpest; turn++) {
+        const link = TURN_WEIGHTS[turn + maxTurn]! * earned;
+        if (forwards) arriving[step]! += link * arriving[straight + turn]!;
+        else leaving[straight + turn]! += link * leaving[step]!;
+      }
+      if (!forwards) through[node]! += arriving[step]! * leaving[step]!;
     }
-    onward[step] = best;
-    through[node] = Math.max(through[node]!, scores[step]! + best);
   }
+
+  for (let node = lanes; node < nodes; node++) visit(node, true);
+  for (let node = nodes - 1; node >= lanes; node--) visit(node, false);
   return through;
 }
 
 /**
  * The course on which a line is measured. The single best path jumps when a speck tips the balance between
- * two near equals; a weighted mean of all the good ones moves only a little.
+ * two near equals; a weighted mean of all paths moves only a little.
  */
 export function courseOf({ name, path }: TracedLine): Waypoint[] {
   const corridor = CORRIDORS[name];
   const { stations, lanes } = corridor;
-  const through = bestThrough(corridor, path);
-  const weigh = (score: number) => Math.exp((score - path.score) / SOFTNESS);
+  const through = weightsThrough(corridor, path.gains);
 
   return stations.flatMap((station, at) => {
-    const weights = Array.from(through.subarray(at * lanes, (at + 1) * lanes), weigh);
-    const total = sum(weights);
-    if (total === 0) return [];
-    const middle = sum(weights.map((weight, lane) => weight * lane)) / total;
-    return {
-      ...pointAt(station, middle),
-      presence: Math.max(...weights),
-    };
+    const weights = Array.from(through.subarray(at * lanes, (at + 1) * lanes));
+    const weight = sum(weights);
+    if (weight === 0) return [];
+    return { ...pointAt(station, sum(weights.map((each, lane) => each * lane)) / weight), weight };
   });
 }

@@ -2,15 +2,15 @@ import type { HandMeasures } from './measures';
 import type { Trait } from './traits';
 
 /** It is read only as part of the hand's type. */
-export const PALM_WIDTH = { typical: 61.9, margin: 3.8 };
+export const PALM_WIDTH = { typical: 75, margin: 4.7 };
 
 export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait> = {
   fingerLength: {
     part: 'fingers',
-    typical: 87.4,
-    margin: 4.7,
+    typical: 113.8,
+    margin: 6.4,
     low: {
-      hands: 6,
+      hands: 5,
       en: {
         seen: 'The fingers are short for the palm',
         meaning: 'quick action',
@@ -23,7 +23,7 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
       },
     },
     high: {
-      hands: 5,
+      hands: 7,
       en: {
         seen: 'The fingers are long for the palm',
         meaning: 'attention to detail',
@@ -38,10 +38,10 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
   },
   indexToRing: {
     part: 'fingers',
-    typical: 98.4,
-    margin: 2.7,
+    typical: 98.1,
+    margin: 2.6,
     low: {
-      hands: 5,
+      hands: 4,
       en: {
         seen: 'The ring finger, Surya’s, is longer than the index',
         meaning: 'creativity',
@@ -54,7 +54,7 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
       },
     },
     high: {
-      hands: 6,
+      hands: 5,
       en: {
         seen: 'The index finger, Guru’s, is longer than the ring finger',
         meaning: 'leadership',
@@ -67,10 +67,10 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
       },
     },
   },
-  littleToRing: {
+  littleLength: {
     part: 'fingers',
-    typical: 80.3,
-    margin: 2.5,
+    typical: 79.6,
+    margin: 2.8,
     low: {
       hands: 7,
       en: {
@@ -85,7 +85,7 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
       },
     },
     high: {
-      hands: 6,
+      hands: 3,
       en: {
         seen: 'The little finger, Budha’s, is long',
         meaning: 'eloquence',
@@ -100,30 +100,30 @@ export const HAND_TRAITS: Record<Exclude<keyof HandMeasures, 'palmWidth'>, Trait
   },
   thumbLength: {
     part: 'thumb',
-    typical: 57.6,
-    margin: 4,
+    typical: 113.2,
+    margin: 6.7,
     low: {
-      hands: 3,
+      hands: 5,
       en: {
-        seen: 'The thumb is short for the palm',
+        seen: 'The thumb is short beside the fingers',
         meaning: 'an easy-going nature',
         you: 'You are easy company, and quick to meet others halfway',
       },
       ne: {
-        seen: 'हत्केलाको तुलनामा बुढी औंला छोटो छ',
+        seen: 'अरू औंलाको अनुपातमा बुढी औंला छोटो छ',
         meaning: 'मिलनसार स्वभाव',
         you: 'जोसँग पनि सजिलै घुलमिल हुन सक्नुहुन्छ',
       },
     },
     high: {
-      hands: 4,
+      hands: 8,
       en: {
-        seen: 'The thumb is long for the palm',
+        seen: 'The thumb is long beside the fingers',
         meaning: 'a strong will',
         you: 'Once you have made up your mind, you see it through',
       },
       ne: {
-        seen: 'हत्केलाको तुलनामा बुढी औंला लामो छ',
+        seen: 'अरू औंलाको अनुपातमा बुढी औंला लामो छ',
         meaning: 'प्रबल इच्छाशक्ति',
         you: 'एक पटक अठोट गरेपछि काम पूरा गरेरै छोड्नुहुन्छ',
       },

@@ -4,10 +4,10 @@ import type { Trait } from './traits';
 export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
   heartRise: {
     part: 'heart',
-    typical: 33.5,
-    margin: 2.9,
+    typical: 35.5,
+    margin: 3,
     low: {
-      hands: 8,
+      hands: 9,
       en: {
         seen: 'It runs nearly level below the fingers',
         meaning: 'composure',
@@ -16,7 +16,7 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
       ne: { seen: 'रेखा औंलाहरूमुनि लगभग तेर्सो गएको छ', meaning: 'संयम', you: 'माया बोलीले भन्दा व्यवहारले देखाउनुहुन्छ' },
     },
     high: {
-      hands: 7,
+      hands: 5,
       en: {
         seen: 'It climbs steeply towards the fingers',
         meaning: 'an expressive nature',
@@ -31,10 +31,10 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
   },
   headSlope: {
     part: 'head',
-    typical: 34.1,
-    margin: 2.7,
+    typical: 31.5,
+    margin: 2.5,
     low: {
-      hands: 9,
+      hands: 3,
       en: {
         seen: 'It runs across the palm',
         meaning: 'a practical mind',
@@ -47,7 +47,7 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
       },
     },
     high: {
-      hands: 8,
+      hands: 11,
       en: {
         seen: 'It slopes towards the wrist',
         meaning: 'imagination',
@@ -56,10 +56,41 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
       ne: { seen: 'रेखा नाडीतिर ढल्केको छ', meaning: 'कल्पनाशीलता', you: 'तपाईंको मनमा नयाँ-नयाँ कल्पना फुरिरहन्छन्' },
     },
   },
+  headGap: {
+    part: 'head',
+    typical: 31.9,
+    margin: 3.2,
+    low: {
+      hands: 12,
+      en: {
+        seen: 'It keeps close to the heart line',
+        meaning: 'careful judgement',
+        you: 'You weigh things well before you give your word',
+      },
+      ne: {
+        seen: 'यो हृदय रेखाको नजिकै छ',
+        meaning: 'होसियारी',
+        you: 'राम्ररी विचार गरेर मात्र वचन दिनुहुन्छ',
+      },
+    },
+    high: {
+      hands: 6,
+      en: {
+        seen: 'A wide space parts it from the heart line',
+        meaning: 'open-mindedness',
+        you: 'You give a fair hearing even to those who disagree with you',
+      },
+      ne: {
+        seen: 'यो र हृदय रेखाबीचको ठाउँ फराकिलो छ',
+        meaning: 'उदार विचार',
+        you: 'आफूसँग नमिल्ने विचार पनि ध्यान दिएर सुन्नुहुन्छ',
+      },
+    },
+  },
   lifeArc: {
     part: 'life',
-    typical: 107.3,
-    margin: 4.5,
+    typical: 107.1,
+    margin: 5,
     low: {
       hands: 6,
       en: {
@@ -74,7 +105,7 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
       },
     },
     high: {
-      hands: 11,
+      hands: 7,
       en: {
         seen: 'It sweeps wide around the thumb',
         meaning: 'enthusiasm for new places',
@@ -93,7 +124,7 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
     typical: 0,
     margin: 0,
     high: {
-      hands: 5,
+      hands: 7,
       en: {
         seen: 'A crease runs up the middle of the palm',
         meaning: 'a steady course in work',

@@ -1,6 +1,6 @@
 import type { LineName } from '@/core/api/palm';
-import { distance, pathLength, sum, type Point } from '../geometry';
-import { DIGITS, jointsOf, palmLength, type Digit, type Landmarks } from '../hand/joints';
+import { centroid, distance, mean, pathLength, sum, type Point } from '../geometry';
+import { DIGITS, FINGERS, jointsOf, type Digit, type Landmarks } from '../hand/joints';
 import { courseOf, type Waypoint } from '../lines/course';
 import type { TracedLine } from '../lines/trace';
 
@@ -8,18 +8,26 @@ import type { TracedLine } from '../lines/trace';
 const isWhole = (digit: Digit, inFrame: readonly boolean[]) =>
   DIGITS[digit].slice(1).every((joint) => inFrame[joint]);
 
-/** Proportions, as percentages. The thumb's angle is left out: it tells of the pose, not of the hand. */
+/**
+ * Proportions, as percentages. None uses the wrist, which the model places by its crop as much as by the hand.
+ * The thumb's angle is left out too: it tells of the pose, not of the hand.
+ */
 export function measureHand(landmarks: Landmarks, inFrame: readonly boolean[]) {
-  const palm = palmLength(landmarks);
-  const length = (digit: Digit, fromJoint = 0) =>
-    isWhole(digit, inFrame) ? pathLength(jointsOf(landmarks, digit).slice(fromJoint)) : undefined;
+  const base = (digit: Digit) => jointsOf(landmarks, digit)[0];
+  const width = distance(base('index'), base('little'));
+  const height = distance(base('thumb'), centroid(FINGERS.map(base)));
+  const length = (...digits: Digit[]) =>
+    digits.every((digit) => isWhole(digit, inFrame))
+      ? mean(digits.map((digit) => pathLength(jointsOf(landmarks, digit))))
+      : undefined;
   const percent = (part?: number, whole?: number) => (part && whole ? (100 * part) / whole : undefined);
+  const longFingers = length('index', 'middle', 'ring');
   return {
-    palmWidth: percent(distance(jointsOf(landmarks, 'index')[0], jointsOf(landmarks, 'little')[0]), palm),
-    fingerLength: percent(length('middle'), palm),
+    palmWidth: percent(width, height),
+    fingerLength: percent(longFingers, mean([width, height])),
     indexToRing: percent(length('index'), length('ring')),
-    littleToRing: percent(length('little'), length('ring')),
-    thumbLength: percent(length('thumb', 1), palm),
+    littleLength: percent(length('little'), longFingers),
+    thumbLength: percent(length('thumb'), longFingers),
   };
 }
 
@@ -33,7 +41,7 @@ function weightedPoint(course: readonly Waypoint[], weigh: (point: Waypoint) => 
 function crossing(course: readonly Waypoint[], axis: keyof Point, at: number, stretch = 10): Point {
   return weightedPoint(
     course,
-    (point) => point.presence * Math.exp(-(((point[axis] - at) / stretch) ** 2) / 2),
+    (point) => point.weight * Math.exp(-(((point[axis] - at) / stretch) ** 2) / 2),
   );
 }
 
@@ -54,7 +62,8 @@ export function measureLines(lines: readonly TracedLine[]) {
     .map((line) => line && courseOf(line));
   return {
     heartRise: heart && slope(heart, 115, 150),
-    headSlope: head && slope(head, 90, 130),
+    headSlope: head && slope(head, 80, 130),
+    headGap: head && heart && crossing(head, 'x', 125).y - crossing(heart, 'x', 125).y,
     lifeArc: life && crossing(life, 'y', 140, 15).x,
     fateScore: clear('fate')?.score,
   };

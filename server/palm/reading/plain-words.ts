@@ -1,4 +1,5 @@
 import type { Bilingual } from '@/core/text/language';
+import type { LineMeasures } from './measures';
 import type { Part } from './traits';
 
 const UNCLEAR: Bilingual = {
@@ -20,10 +21,26 @@ export const UNMEASURED: Record<Part, Bilingual> = {
     ne: 'फोटोबाहिर परेका औंलाहरू नापिएनन्।',
   },
   thumb: {
-    en: 'The thumb reaches outside this photo, so it was not measured.',
-    ne: 'बुढी औंला फोटोबाहिर परेकाले नापिएन।',
+    en: 'Part of the hand is outside this photo, so the thumb was not measured.',
+    ne: 'हातको केही भाग फोटोबाहिर परेकाले बुढी औंला नापिएन।',
   },
 };
+
+/** What a line that takes the middle way tells of a person. It fills the portrait of a hand with few traits. */
+export const BALANCED = {
+  lifeArc: {
+    en: 'You enjoy setting out as much as coming home',
+    ne: 'घुमफिर र घरपरिवार दुवैमा उत्तिकै रमाउनुहुन्छ',
+  },
+  headSlope: {
+    en: 'You can dream and still keep your feet on the ground',
+    ne: 'सपना देख्नुहुन्छ, तर व्यवहार बिर्सनुहुन्न',
+  },
+  heartRise: {
+    en: 'You know when to speak your heart and when to wait',
+    ne: 'मनको कुरा कहिले भन्ने, कहिले पर्खने भन्ने राम्ररी जान्नुहुन्छ',
+  },
+} satisfies Partial<Record<keyof LineMeasures, Bilingual>>;
 
 /** What is said of a part in which nothing stands out. It claims nothing of the person. */
 export const USUAL: Record<Part, Bilingual> = {
@@ -42,7 +59,7 @@ export const USUAL: Record<Part, Bilingual> = {
   fate: UNMEASURED.fate,
   fingers: { en: 'The fingers are in even proportion.', ne: 'औंलाहरूको अनुपात मिलेको छ।' },
   thumb: {
-    en: 'The thumb is in proportion to the palm, neither short nor long.',
-    ne: 'बुढी औंला हत्केलासँग सुहाउँदो छ: न छोटो, न लामो।',
+    en: 'The thumb is in proportion to the fingers, neither short nor long.',
+    ne: 'बुढी औंला अरू औंलासँग सुहाउँदो छ: न छोटो, न लामो।',
   },
 };

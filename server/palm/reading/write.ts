@@ -4,7 +4,7 @@ import { HAND_TRAITS, PALM_WIDTH } from './hand-traits';
 import { handType } from './hand-types';
 import { LINE_TRAITS } from './line-traits';
 import type { Measures } from './measures';
-import { UNMEASURED, USUAL } from './plain-words';
+import { BALANCED, UNMEASURED, USUAL } from './plain-words';
 import { sideOf, type Claim, type Part } from './traits';
 
 export const TRAITS = { ...LINE_TRAITS, ...HAND_TRAITS };
@@ -42,7 +42,8 @@ export function writePart(part: Part, measures: Measures): Bilingual {
 
   function write(language: Language): string {
     const words = claims.map((claim) => claim[language]);
-    const missed = measured.length < names.length ? ` ${UNMEASURED[part][language]}` : '';
+    const missed =
+      part === 'fingers' && measured.length < names.length ? ` ${UNMEASURED[part][language]}` : '';
     if (words.length === 0) return USUAL[part][language] + missed;
     const seen = words.map(({ seen }) => seen);
     return `${sentences(language, seen)}${missed}\n${TRADITION[language](words.map(({ meaning }) => meaning))}`;
@@ -57,10 +58,14 @@ export function writePortrait(measures: Measures): PalmAnalysis['portrait'] {
     sideOf(TRAITS.fingerLength, measures.fingerLength),
   );
   const beyondType = NAMES.filter((name) => name !== 'fingerLength');
-  const rarest = claimsOf(beyondType, measures)
+  const rarestFirst = claimsOf(beyondType, measures)
     .sort((a, b) => a.hands - b.hands)
-    .slice(0, PORTRAIT_TRAITS);
+    .map(({ en, ne }) => ({ en: en.you, ne: ne.you }));
+  const balanced = (Object.keys(BALANCED) as (keyof typeof BALANCED)[])
+    .filter((name) => measures[name] !== undefined && !sideOf(TRAITS[name], measures[name]))
+    .map((name) => BALANCED[name]);
+  const told = [...rarestFirst, ...balanced].slice(0, PORTRAIT_TRAITS);
   const write = (language: Language) =>
-    sentences(language, [type[language].nature, ...rarest.map((claim) => claim[language].you)]);
+    sentences(language, [type[language].nature, ...told.map((words) => words[language])]);
   return { title: type.en.title, titleNe: type.ne.title, text: write('en'), textNe: write('ne') };
 }
