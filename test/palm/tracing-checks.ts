@@ -18,7 +18,7 @@ export function medianGap(points: readonly Point[], path: readonly Point[]): num
   return gaps.sort((a, b) => a - b)[gaps.length >> 1] ?? Infinity;
 }
 
-/** Three checks that tell tracing from a template, using nothing but a photo and the answer to it. */
+/** Checks that tell tracing from a template, using nothing but a photo and the answer to it. */
 export async function tracingChecks(photo: Uint8Array, analysis: PalmAnalysis) {
   const { data, info } = await sharp(photo)
     .autoOrient()
@@ -110,6 +110,16 @@ export async function tracingChecks(photo: Uint8Array, analysis: PalmAnalysis) {
         const source = unwarp(point);
         return [0, 1, 2].map((channel) => sample(source, channel));
       }),
+
+    /** Shade up the middle of the palm. `darkness` takes a distance from there, in chart pixels. */
+    shaded(darkness: (aside: number) => number) {
+      const foot = place(chart, { x: 140, y: 218 });
+      const up = minus(place(chart, { x: 124, y: 54 }), foot);
+      return repaint((point, at) => {
+        const left = 1 - darkness(cross(minus(point, foot), up) / cross(chart.right, up));
+        return [at, at + 1, at + 2].map((byte) => left * data[byte]!);
+      });
+    },
 
     /** Whether a line of the original photo moved with the skin in the warped one. */
     followed({ name, points }: Line, warpedLines: Line[]): boolean {
