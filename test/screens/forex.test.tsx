@@ -4,7 +4,7 @@ import { Modal } from 'react-native';
 import savedCopy from '../fixtures/stored/cache-forex-v2.json';
 import { RATES } from '../stand-ins/replies';
 import { createStandIns } from '../stand-ins/services';
-import { openApp, press, settle } from '../support/open-app';
+import { openApp, press, scrollDown, settle } from '../support/open-app';
 import { sampleText } from '../support/stored-samples';
 
 const USD_ROW = 'USD, US dollar, Unit 1, Buy 151.44, Sell 152.04';
@@ -148,6 +148,7 @@ test('the stored samples of moves and of a chart open whole', async () => {
   services.storage.items.set('cache.forex.USD', sampleText('cache-forex-history-v2'));
   await openApp('/forex', services);
   await settle();
+  await scrollDown();
   expect(screen.getAllByLabelText(/, Move /)).toHaveLength(22);
   expect(screen.getByLabelText(/^From 151.44 to 148.67/)).toBeTruthy();
   await press(/^EUR, /, 'radio');
@@ -172,6 +173,7 @@ test.each([1, 2])('opens a copy of version %i whole, with a clock outside the pa
   services.storage.items.set('cache.forex', sample(`cache-forex-v${version}.json`));
   services.storage.items.set('forex', sample('forex-preferences-v1.json'));
   await openApp('/forex', services);
+  await scrollDown();
   expect(listed()).toHaveLength(22);
   expect(listed().slice(0, 3)).toEqual(['AUD', 'QAR', 'INR']);
   expect(screen.getByText('NPR 41.55')).toBeTruthy();
