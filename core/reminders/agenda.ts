@@ -130,3 +130,19 @@ export function agendaOf(reminders: readonly Reminder[], present: Present) {
   past.sort((a, b) => b.occurrence.day - a.occurrence.day);
   return { next, upcoming: next.filter(({ over }) => !over), undated, past };
 }
+
+export type Agenda = ReturnType<typeof agendaOf>;
+
+/** Whether the agenda of `then` is still that of `now`: the date and clock are the same, and nothing has rung. */
+export function stillHolds({ next }: Agenda, then: Present, now: Instant): boolean {
+  if (now === then.now) return true;
+  const { zone } = then;
+  const today = wallClock(now, zone).day;
+  if (today !== wallClock(then.now, zone).day || offsetAt(now, zone) !== offsetAt(then.now, zone))
+    return false;
+  const present = { ...then, now };
+  return next.every(
+    ({ reminder, occurrence: { day } }) =>
+      day > today + 1 || isAhead(reminder, day, then) === isAhead(reminder, day, present),
+  );
+}

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { agendaOf, type AgendaItem, type Present } from '@/core/reminders/agenda';
+import type { DayContext } from '@/core/day/day';
+import { agendaOf, stillHolds, type Agenda, type AgendaItem, type Present } from '@/core/reminders/agenda';
 import { openQuestion } from '@/core/reminders/place';
 import { MAX_REMINDERS, type Reminder } from '@/core/reminders/reminder';
 import { useDayContext } from '@/lib/day/use-day';
@@ -26,10 +27,29 @@ export function usePresent(): Present {
   return useMemo(() => ({ ...context, now, zone }), [context, now, zone]);
 }
 
+type Agendas = WeakMap<readonly Reminder[], { agenda: Agenda; present: Present }>;
+
+/** Home and the list share one agenda, and most minutes leave it as it was. */
+const agendas = new WeakMap<DayContext, Agendas>();
+
+function sharedAgenda(
+  reminders: readonly Reminder[],
+  context: DayContext,
+  { now, zone }: Pick<Present, 'now' | 'zone'>,
+) {
+  const known: Agendas = agendas.get(context) ?? new WeakMap();
+  const last = known.get(reminders);
+  if (last?.present.zone === zone && stillHolds(last.agenda, last.present, now)) return last.agenda;
+  const present = { ...context, now, zone };
+  const agenda = agendaOf(reminders, present);
+  agendas.set(context, known.set(reminders, { agenda, present }));
+  return agenda;
+}
+
 export function useAgenda() {
   const reminders = useReminders('reminders');
-  const present = usePresent();
-  return useMemo(() => agendaOf(reminders, present), [reminders, present]);
+  const context = useDayContext();
+  return useStore(useRuntime().present, (clock) => sharedAgenda(reminders, context, clock));
 }
 
 export function useOpenQuestion(items: readonly AgendaItem[]) {
