@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { FilePicker, PickedFile, PickOptions } from '@/lib/services/file-picker';
 
 async function pick<Content>(
@@ -8,7 +9,7 @@ async function pick<Content>(
 ): Promise<PickedFile<Content>> {
   const asset = (await getDocumentAsync({ type: mimeTypes, base64: false })).assets?.[0];
   if (!asset) return { kind: 'cancelled' };
-  const file = asset.file ?? new File(asset.uri);
+  const file = Platform.OS === 'web' ? asset.file! : new File(asset.uri);
   try {
     if (file.size > maxBytes) return { kind: 'too-large', name: asset.name };
     return { kind: 'picked', name: asset.name, content: await read(file) };
