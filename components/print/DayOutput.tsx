@@ -8,13 +8,13 @@ import { dayStrings } from '@/lib/day/strings';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import type { Patro } from '@/lib/patro/use-patro';
-import type { PrintContext } from '@/lib/print/page';
+import { printPage, type PrintContext } from '@/lib/print/page';
 import { PrintButtons } from './OutputButtons';
 import type { OutputProps } from './Outputs';
 import { Preview } from './Preview';
 
 function DaySheet({ patro, context, day }: { patro: Patro; context: PrintContext; day: DayNumber }) {
-  const job = useMemo(() => patro.daySheet(context, day), [patro, context, day]);
+  const job = useMemo(() => printPage(...patro.daySheet(context, day)), [patro, context, day]);
   return (
     <>
       <Preview job={job} />

@@ -21,8 +21,8 @@ import { sunAndMoonFacts } from './words/sun-and-moon';
 import { choghadiyaTable, horaTable, lagnaTable } from './words/tables';
 import { goodAndBadTimes, vasaFacts } from './words/times';
 import { markup, type Markup } from '@/lib/print/html';
-import { eventsMarkup } from '@/lib/print/month';
-import { printPage, type PrintContext } from '@/lib/print/page';
+import { eventsMarkup } from '@/lib/print/events';
+import type { printPage, PrintContext } from '@/lib/print/page';
 
 const strings = defineStrings({
   en: {
@@ -91,8 +91,11 @@ function occasionLines(day: Day, f: Formatter): Markup[] {
   ];
 }
 
-/** One day's whole patro, for a temple's wall. It hangs where it was made, so it keeps that city's clock. */
-export function daySheet(printed: PrintContext, number: DayNumber) {
+/**
+ * One day's whole patro, for a temple's wall. It hangs where it was made, so it keeps that city's clock.
+ * The screen hands this to `printPage`, whose words would otherwise stand in front of a browser's first screen.
+ */
+export function daySheet(printed: PrintContext, number: DayNumber): Parameters<typeof printPage> {
   const day = dayAt(printed.dayContext, number);
   const f = createFormatter({ ...printed.f, zone: zoneOf(day), calendar: day.almanac.calendar });
   const t = patroStrings[f.language];
@@ -100,7 +103,7 @@ export function daySheet(printed: PrintContext, number: DayNumber) {
     label: mark ? `${name} (${mark})` : name,
     value: `${sign} ${value}`,
   }));
-  return printPage(
+  return [
     { ...printed, f },
     {
       name: `patro-${isoDate(day.date)}`,
@@ -116,5 +119,5 @@ ${section(t.sunAndMoon, tiles(sunAndMoonFacts(day, f)))}
 <div class="row">${section(t.times, list([...goodAndBadTimes(day, f), ...vasaFacts(day, f)]))}${section(t.grahas, list([...grahas, ...astaFacts(day, f)]))}</div>
 <div class="row">${[lagnaTable, choghadiyaTable, horaTable].map((tableOf) => table(tableOf(day, f)))}</div>`,
     },
-  );
+  ];
 }

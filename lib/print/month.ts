@@ -4,10 +4,8 @@ import { addDays } from '@/core/dates/types';
 import { monthAt, type Day } from '@/core/day/day';
 import { festivalMayMove } from '@/core/day/festivals';
 import { dayOffOf, holidaysOf } from '@/core/day/holidays';
-import type { EventWords } from '@/lib/day/words/occasions';
 import { holidayStrings } from '@/lib/festivals/holiday-words';
 import { festivalStrings } from '@/lib/festivals/strings';
-import { markup, type Markup } from './html';
 import type { PrintContext } from './page';
 
 export const monthTitle = ({ f }: PrintContext, month: BsMonth) =>
@@ -37,14 +35,6 @@ export function holidayClass(day: Day) {
   const { holiday, expected } = dayOffOf(day);
   return holiday === 'mine' && (expected ? 'expected' : 'holiday');
 }
-
-/** A day's festivals, then its holidays in bold. The sheet's styles put the word after an expected one. */
-export const eventsMarkup = (events: readonly EventWords[]): Markup[] =>
-  events.map(({ name, isHoliday, groups, expected, entry }) =>
-    isHoliday
-      ? markup`<span class="red ${expected && 'expected'}"><b>${name}</b>${groups.length > 0 && ` (${groups.join(', ')})`}</span>`
-      : markup`<span class="${entry && 'own'}">${name}</span>`,
-  );
 
 /** Nothing, in a year whose holiday notice is out. */
 function holidayCautions({ almanac: { holidays }, t }: PrintContext, year: number): string[] {

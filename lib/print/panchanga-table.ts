@@ -14,8 +14,9 @@ import { elementStrings, spanName, type NamedSeries } from '@/lib/day/words/elem
 import { eventWords } from '@/lib/day/words/occasions';
 import { lunarMonthWords, tithiWords } from '@/lib/day/words/tithi';
 import { anandadiName } from '@/core/almanac/panchanga/cycle-names';
+import { eventsMarkup } from './events';
 import { markup } from './html';
-import { adSpan, eventsMarkup, monthCautions, monthTitle, printedDays } from './month';
+import { adSpan, monthCautions, monthTitle, printedDays } from './month';
 import { printPage, type PrintContext } from './page';
 
 const CSS = `

@@ -9,10 +9,10 @@ import { tithiOf } from '@/core/day/tithi';
 import { otherDaysNotes } from '@/lib/day/words/both-days';
 import { eventWords, type EventWords } from '@/lib/day/words/occasions';
 import { tithiWords } from '@/lib/day/words/tithi';
+import { eventsMarkup } from './events';
 import { markup } from './html';
 import {
   adSpan,
-  eventsMarkup,
   holidayClass,
   monthCautions,
   monthsOf,
