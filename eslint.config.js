@@ -41,6 +41,7 @@ const withBrowserBranch = [
   'device/**',
   '**/*.web.tsx',
   'components/shell/Themed.tsx',
+  'components/shell/use-fonts.ts',
   'components/shell/use-leave-guard.ts',
   'components/reminders/form/LeaveGuard.tsx',
 ];

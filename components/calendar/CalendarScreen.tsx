@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { DayDetail } from '@/components/day/DayDetail';
 import { useOpenDay } from '@/components/day/use-open-day';
+import { LaterPart } from '@/components/shell/later-screen';
 import { Screen } from '@/components/shell/Screen';
 import { LastLinkKeeper } from '@/components/tools/last-link';
-import { Notice } from '@/components/ui/States';
+import { Notice, Skeleton } from '@/components/ui/States';
 import { View } from '@/components/ui/View';
 import type { DayNumber } from '@/core/dates/types';
 import { calendarStrings } from '@/lib/calendar/strings';
@@ -72,7 +72,9 @@ function MonthInCard() {
       </View>
       {beside && (
         <View className="w-[376px] gap-3">
-          <DayDetail dated day={beside} />
+          <LaterPart meanwhile={<Skeleton blocks={['h-40', 'h-24']} />}>
+            {({ DayDetail }) => <DayDetail dated day={beside} />}
+          </LaterPart>
         </View>
       )}
     </View>

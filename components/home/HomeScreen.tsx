@@ -1,11 +1,10 @@
 import { MonthPanel } from '@/components/calendar/MonthPanel';
 import { AwaitedYears } from '@/components/packs/AwaitedYears';
 import { PlaceButton } from '@/components/places/PlaceButton';
-import { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
 import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
+import { LaterPart } from '@/components/shell/later-screen';
 import { Screen } from '@/components/shell/Screen';
 import { FurtherDown } from '@/components/ui/first-screenful';
-import { Later } from '@/components/ui/Later';
 import { EmptyState } from '@/components/ui/States';
 import { View } from '@/components/ui/View';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
@@ -52,11 +51,7 @@ export function HomeScreen() {
   const hasToday = useAlmanac().calendar.hasDay(today);
   const isAwaited = useIsAwaited({ firstDay: today, lastDay: today });
   const withMonth = useLayout().isWide && hasToday;
-  const horoscope = (
-    <Later>
-      <HoroscopeCard />
-    </Later>
-  );
+  const horoscope = <LaterPart>{({ HoroscopeCard }) => <HoroscopeCard />}</LaterPart>;
   return (
     <Screen kind="tab" width="full" title={withMonth ? null : <HomeHeader />}>
       <View className="gap-3 md:flex-row md:items-start md:gap-5 lg:pt-4">

@@ -1,6 +1,5 @@
 import { SwasthaniCard } from '@/components/karmakanda/swasthani/SwasthaniCard';
-import { PatroCards } from '@/components/patro/PatroCards';
-import { FellDueCard } from '@/components/ringing/FellDueCard';
+import { LaterPart } from '@/components/shell/later-screen';
 import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import type { DayNumber } from '@/core/dates/types';
@@ -44,17 +43,13 @@ export function Today({ today }: { today: DayNumber }) {
     <>
       {festival ? <FestivalHero day={day} kept={festival} /> : <SkyHero day={day} />}
       <NepalDate today={today} />
-      <Later>
-        <FellDueCard />
-      </Later>
+      <LaterPart>{({ FellDueCard }) => <FellDueCard />}</LaterPart>
       {!welcomed && <FirstRunCard />}
       {!festival && <TodayOccasions day={day} />}
       {isWide ? <TodayPanchanga day={day} /> : <WeekStrip today={day} />}
       {festival && <TodayOccasions day={day} />}
       <SwasthaniCard />
-      <Later>
-        <PatroCards day={day} ahead />
-      </Later>
+      <LaterPart>{({ PatroCards }) => <PatroCards day={day} ahead />}</LaterPart>
       <ComingUp today={day} />
       <Later>
         <HomeBadge day={day} />

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useLaterScreens } from '@/components/shell/later-screen';
 import { EmptyState, Skeleton } from '@/components/ui/States';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { faultStrings } from '@/lib/i18n/fault-strings';
 import { useStrings } from '@/lib/i18n/use-i18n';
-import { packRest, tryForWholePack } from '@/lib/packs/bundled';
+import { packRest } from '@/lib/packs/bundled';
 
 interface AwaitedYearsProps {
   /** What to say if the download fails. */
@@ -17,7 +18,7 @@ function NotLoaded({ message = 'yearNotLoaded' }: AwaitedYearsProps) {
     <EmptyState
       icon="cloud-offline-outline"
       message={useStrings(faultStrings)[message]}
-      action={{ label: useStrings(commonStrings).retry, onPress: tryForWholePack }}
+      action={{ label: useStrings(commonStrings).retry, onPress: useLaterScreens(false).retry }}
     />
   );
 }

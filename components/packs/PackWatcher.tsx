@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { MINUTE_MS } from '@/core/dates/types';
-import { tryForWholePack } from '@/lib/packs/bundled';
 import { packUpdatesOf } from '@/lib/packs/updates';
 import { onChanceToConnect } from '@/lib/query/connection';
 import { useRuntime } from '@/lib/runtime/runtime';
@@ -11,13 +10,9 @@ const PAUSE_MS = 5000;
 /** For the office computer that never closes the page. */
 const WHILE_OPEN_MS = 60 * MINUTE_MS;
 
-/** Whenever the app opens or reconnects, loads the rest of its own pack, and looks for a new one if that is due. */
+/** Quietly looks for a new pack, if one is due, whenever the app opens or reconnects. */
 export function PackWatcher() {
   const runtime = useRuntime();
-  useEffect(() => {
-    void tryForWholePack();
-    return onChanceToConnect(runtime.services, tryForWholePack);
-  }, [runtime]);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     function checkSoon() {

@@ -14,11 +14,11 @@ export function WithPatro({
   children(patro: Patro): ReactNode;
 }) {
   const t = useStrings(patroStrings);
-  const { retry } = useStrings(commonStrings);
-  const { data, isError, refetch } = usePatro();
-  if (data) return children(data);
-  return isError ? (
-    <Notice error message={t.notLoaded} action={{ label: retry, onPress: () => void refetch() }} />
+  const common = useStrings(commonStrings);
+  const { code, failed, retry } = usePatro();
+  if (code) return children(code);
+  return failed ? (
+    <Notice error message={t.notLoaded} action={{ label: common.retry, onPress: retry }} />
   ) : (
     meanwhile
   );

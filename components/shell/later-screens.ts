@@ -37,3 +37,11 @@ export { SourcesScreen } from '@/components/sources/SourcesScreen';
 export { ToolsScreen } from '@/components/tools/ToolsScreen';
 export { WidgetsScreen } from '@/components/widgets/WidgetsScreen';
 export { NotFoundScreen } from './NotFoundScreen';
+
+// What Home and Calendar can open without. They draw these through `LaterPart`.
+export { DayDetail } from '@/components/day/DayDetail';
+export { PatroCards } from '@/components/patro/PatroCards';
+export { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
+export { FellDueCard } from '@/components/ringing/FellDueCard';
+export { QueryProvider } from '@/lib/query/QueryProvider';
+export { BackgroundWork } from './BackgroundWork';

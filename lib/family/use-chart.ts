@@ -5,15 +5,15 @@ import { usePatro } from '@/lib/patro/use-patro';
 
 /** A person's chart, and the Sun and Moon by both methods. Only a known time of birth loads the ephemeris. */
 export function useChart(profile: Profile | undefined) {
-  const { data, isError, refetch } = usePatro(!!profile?.moon);
+  const { code: patro, failed, retry } = usePatro(!!profile?.moon);
   const drawn = useMemo(() => {
-    if (!data || !profile?.moon || profile.birth?.at === undefined) return undefined;
+    if (!patro || !profile?.moon || profile.birth?.at === undefined) return undefined;
     const { at, place = KATHMANDU, modern } = profile.birth;
-    const skies = { patro: data.patroSky(profile.almanac, at), modern: data.modernSky(at) };
+    const skies = { patro: patro.patroSky(profile.almanac, at), modern: patro.modernSky(at) };
     const sky = { sun: (modern ?? skies.patro).sun, moon: profile.moon.longitude };
-    return { skies, chart: data.birthChart(at, place, sky) };
-  }, [data, profile]);
-  return { ...drawn, isError, retry: () => void refetch() };
+    return { skies, chart: patro.birthChart(at, place, sky) };
+  }, [patro, profile]);
+  return { ...drawn, isError: failed, retry };
 }
 
 export type Skies = NonNullable<ReturnType<typeof useChart>['skies']>;

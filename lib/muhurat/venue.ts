@@ -67,7 +67,7 @@ export function useAtVenue(needed = true): { atVenue?: AtVenue; retry?: () => vo
   const almanac = useAlmanac();
   const { town } = useVenue();
   const rules = usePatro(needed && !!town);
-  const heldInTown = rules.data?.heldInTown;
+  const heldInTown = rules.code?.heldInTown;
   const atVenue = useMemo((): AtVenue | undefined => {
     if (!town) return (muhurat) => heldInKathmandu(almanac, muhurat);
     if (!heldInTown) return undefined;
@@ -76,5 +76,5 @@ export function useAtVenue(needed = true): { atVenue?: AtVenue; retry?: () => vo
       return workedOut.get(muhurat)!;
     };
   }, [almanac, town, heldInTown]);
-  return { atVenue, retry: !atVenue && rules.isError ? () => void rules.refetch() : undefined };
+  return { atVenue, retry: !atVenue && rules.failed ? rules.retry : undefined };
 }

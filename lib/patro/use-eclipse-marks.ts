@@ -3,8 +3,9 @@ import type { DayNumber } from '@/core/dates/types';
 import type { DayContext } from '@/core/day/day';
 import { eclipsesNear, type DayRange } from '@/core/day/eclipses-near';
 import type { Formatter } from '@/lib/i18n/formatter';
-import { useOnline } from '@/lib/query/use-online';
+import { onChanceToConnect } from '@/lib/query/connection';
 import { letScreenDraw } from '@/lib/runtime/run-in-slices';
+import { useServices } from '@/lib/runtime/runtime';
 import { loadPatro } from './use-patro';
 
 type Marks = ReadonlyMap<DayNumber, string>;
@@ -27,16 +28,25 @@ async function marksOf(days: Days): Promise<Marks> {
  */
 export function useEclipseMarks(days?: Days): Marks {
   const [found, setFound] = useState<{ days: Days; marks: Marks }>();
-  // A browser that could not fetch the ephemeris tries again when it is back online.
-  const online = useOnline();
+  const services = useServices();
   useEffect(() => {
     if (!days || eclipsesNear(days.inputs.context, days).every(({ kind }) => kind === 'penumbral')) return;
     let wanted = true;
-    marksOf(days).then(
-      (marks) => wanted && marks.size > 0 && setFound({ days, marks }),
-      () => undefined,
-    );
-    return () => void (wanted = false);
-  }, [days, online]);
+    const find = () =>
+      marksOf(days).then(
+        (marks) => {
+          stopTrying();
+          if (wanted && marks.size > 0) setFound({ days, marks });
+        },
+        () => undefined,
+      );
+    // A browser that could not fetch the ephemeris tries again when it is back online.
+    const stopTrying = onChanceToConnect(services, find);
+    void find();
+    return () => {
+      wanted = false;
+      stopTrying();
+    };
+  }, [days, services]);
   return found && found.days === days ? found.marks : NONE;
 }

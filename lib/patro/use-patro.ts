@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { loadWholePack } from '@/lib/packs/bundled';
+import { laterCode } from '@/lib/query/later-code';
 
 /** The planets' columns are in the rest of the pack. */
 export async function loadPatro() {
@@ -10,11 +10,4 @@ export async function loadPatro() {
 export type Patro = Awaited<ReturnType<typeof loadPatro>>;
 
 /** Loads the ephemeris and the priest's words once they are `needed`, and keeps them. */
-export const usePatro = (needed = true) =>
-  useQuery({
-    queryKey: ['patro'],
-    queryFn: loadPatro,
-    enabled: needed,
-    staleTime: Infinity,
-    gcTime: Infinity,
-  });
+export const usePatro = laterCode(loadPatro);

@@ -14,7 +14,13 @@ const clientOf = perRuntime(
     }),
 );
 
+/** Every one of these gives the runtime's one client. */
 export function QueryProvider({ children }: { children: ReactNode }) {
+  return <QueryClientProvider client={clientOf(useRuntime())}>{children}</QueryClientProvider>;
+}
+
+/** Tries failed queries again when the app returns to the front or reconnects. */
+export function useQueriesFollowNetwork() {
   const runtime = useRuntime();
   const client = clientOf(runtime);
   const { network } = runtime.services;
@@ -31,5 +37,4 @@ export function QueryProvider({ children }: { children: ReactNode }) {
       }),
     [client, runtime],
   );
-  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

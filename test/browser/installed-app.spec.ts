@@ -53,7 +53,7 @@ test('once opened, the app installs and starts with no network at all', async ({
     .poll(() => page.evaluate(() => [...document.fonts].filter(({ status }) => status === 'loaded').length))
     .toBe(4);
   await page.goto(`${site.url}/karmakanda/mahamrityunjaya`);
-  await expect(page.getByText(/त्र्यम्बकं यजामहे/).first()).toBeAttached();
+  await expect(page.getByText(/अपवित्रः पवित्रो वा/).first()).toBeAttached();
 });
 
 test('a new version leaves an open window working, and runs from the next opening', async ({

@@ -70,8 +70,11 @@ test.describe('on a wide screen abroad', () => {
       await expect(page.getByText(/Your reminders show once/)).toBeVisible();
       await expect(page.getByTestId('coming-up')).toBeVisible();
       await page.getByRole('tab', { name: 'Calendar' }).click();
-      await expect(page.getByRole('button', { name: 'Convert' })).toBeVisible();
-      await expect(page.getByRole('alert').first()).toBeVisible();
+      await expect(
+        page.getByTestId('month-grid').last().getByRole('button', { name: /Today/ }),
+      ).toBeVisible();
+      // The day beside the month comes with the other screens.
+      await expect(page.getByText(/^Connect to the internet and try again/)).toBeVisible();
       await expect(page.getByText(ANY_FAULT)).toHaveCount(0);
     });
   }

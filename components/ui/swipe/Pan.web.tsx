@@ -1,21 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
+import { laterCode } from '@/lib/query/later-code';
 import type { PanProps } from './PanDetector';
 
 /** In a browser Gesture Handler's root is a plain view. */
 export const PanRoot = View;
 
 /** With Reanimated, which it brings along, Gesture Handler weighs 200 kB gzipped, so it follows the first screen. */
-const useDetector = () =>
-  useQuery({
-    queryKey: ['pan-detector'],
-    queryFn: async () => ({ PanDetector: (await import('./PanDetector')).PanDetector }),
-    enabled: useDeferredValue(true, false),
-    staleTime: Infinity,
-    gcTime: Infinity,
-  }).data;
+const useDetector = laterCode(() => import('./PanDetector'));
 
 /** An element without a box, which can move from one parent to the next and keep the keyboard's focus. */
 function createHolder() {
@@ -35,7 +28,7 @@ function createHolder() {
  * lives in a portal, and its elements are moved into the detector as they are.
  */
 export function PanArea({ setUp, children }: PanProps) {
-  const loaded = useDetector();
+  const loaded = useDetector(useDeferredValue(true, false)).code;
   const [holder] = useState(() => (loaded ? undefined : createHolder()));
   const { element, moveInto } = holder ?? {};
   const view = holder ? <div style={{ display: 'contents' }} ref={moveInto} /> : children;
