@@ -17,7 +17,7 @@ export const OFFLINE_TOURS = {
     await open('/family/match');
     await press(`${words(matchStrings).bride}:`);
     await press('आशा', 'radio');
-    await closeSheet(done);
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
     await press(`${words(matchStrings).groom}:`);
     await press('हजुरबुबा', 'radio');
     await inspect('choosing someone');

@@ -1,4 +1,3 @@
-import { commonStrings } from '@/lib/i18n/common-strings';
 import { rankingStrings } from '@/lib/muhurat/ranking-strings';
 import { muhuratStrings } from '@/lib/muhurat/strings';
 import { storeFamily } from '../../support/family';
@@ -7,14 +6,14 @@ export const OFFLINE_TOURS = {
   async muhurats({ page, visit, inspect, press, words }) {
     const t = words(muhuratStrings);
     await visit('/muhurat');
-    await press(t.shortlist, 'checkbox');
+    await press(t.addToShortlist, 'checkbox');
     await page.getByText(t.shortlisted).waitFor();
     await press(t.shortlist);
     await inspect('shortlist');
     await visit('/day/2083-10-12');
   },
 
-  async 'muhurats for a couple'({ page, open, inspect, press, closeSheet, words }) {
+  async 'muhurats for a couple'({ page, open, inspect, press, words }) {
     const t = words(rankingStrings);
     await storeFamily(page);
     await open('/muhurat');
@@ -22,7 +21,7 @@ export const OFFLINE_TOURS = {
     for (const [role, name] of Object.entries({ bride: 'आशा', groom: 'विवेक' })) {
       await press(`${t.roles[role]}:`);
       await press(name, 'radio');
-      await closeSheet(words(commonStrings).done);
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
     }
     await inspect('ranked days');
     await page.getByTestId('ranked-day').first().click();
