@@ -15,35 +15,43 @@ const TURN_WEIGHTS = Float64Array.from({ length: 2 * MAX_TURN + 1 }, (_, at) =>
   Math.exp(-STEP_TOLL - TURN_COST * (at - MAX_TURN) ** 2),
 );
 
-/** The summed weight of all the paths through each node, by the forward-backward algorithm. */
-function weightsThrough({ lanes, lastStart, firstEnd }: Corridor, gains: Float32Array): Float64Array {
+/**
+ * One half of the forward-backward algorithm: for each step, the summed weight of the paths that end with it,
+ * or of those that go on from it.
+ */
+function sweep({ lanes, lastStart, firstEnd }: Corridor, earned: Float64Array, forwards: boolean) {
   const [swerves, maxSwerve, maxTurn] = [SWERVES, MAX_SWERVE, MAX_TURN];
-  const nodes = gains.length / swerves;
-  // The paths that end with each step, and those that go on from it.
-  const arriving = new Float64Array(gains.length);
-  const leaving = new Float64Array(gains.length).fill(1, firstEnd * lanes * swerves);
-  const through = new Float64Array(nodes);
+  const nodes = earned.length / swerves;
+  const weights = new Float64Array(earned.length);
+  if (!forwards) weights.fill(1, firstEnd * lanes * swerves);
 
-  function visit(node: number, forwards: boolean) {
+  for (let done = 0; done < nodes - lanes; done++) {
+    const node = forwards ? lanes + done : nodes - 1 - done;
     const lane = node % lanes;
     const widest = Math.min(maxSwerve, lane);
     for (let swerve = Math.max(-maxSwerve, lane - lanes + 1); swerve <= widest; swerve++) {
       const step = node * swerves + maxSwerve + swerve;
       const straight = step - (lanes + swerve) * swerves;
-      const earned = Math.exp(gains[step]!);
-      if (forwards && node < (lastStart + 1) * lanes) arriving[step] = earned;
+      if (forwards && node < (lastStart + 1) * lanes) weights[step] = earned[step]!;
       const sharpest = Math.min(maxTurn, maxSwerve - swerve);
       for (let turn = Math.max(-maxTurn, -maxSwerve - swerve); turn <= sharpest; turn++) {
-        const link = TURN_WEIGHTS[turn + maxTurn]! * earned;
-        if (forwards) arriving[step]! += link * arriving[straight + turn]!;
-        else leaving[straight + turn]! += link * leaving[step]!;
+        const link = TURN_WEIGHTS[turn + maxTurn]! * earned[step]!;
+        if (forwards) weights[step]! += link * weights[straight + turn]!;
+        else weights[straight + turn]! += link * weights[step]!;
       }
-      if (!forwards) through[node]! += arriving[step]! * leaving[step]!;
     }
   }
+  return weights;
+}
 
-  for (let node = lanes; node < nodes; node++) visit(node, true);
-  for (let node = nodes - 1; node >= lanes; node--) visit(node, false);
+/** The summed weight of all the paths through each node. */
+function weightsThrough(corridor: Corridor, gains: Float32Array): Float64Array {
+  const swerves = SWERVES;
+  const earned = new Float64Array(gains).map(Math.exp);
+  const [arriving, leaving] = [sweep(corridor, earned, true), sweep(corridor, earned, false)];
+  const through = new Float64Array(gains.length / swerves);
+  for (let step = 0; step < gains.length; step++)
+    through[(step / swerves) | 0]! += arriving[step]! * leaving[step]!;
   return through;
 }
 

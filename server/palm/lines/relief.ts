@@ -90,7 +90,8 @@ export interface Relief {
 export function reliefOf(planes: Planes, chart: Frame): Relief {
   const skin = findSkin(planes, chart);
   // The logarithm makes a crease as deep in shade as in light.
-  const logLight = meansOver(planes.light, chart, SIZE, 1).map((light) => Math.log(light + 10));
+  const logLight = meansOver(planes.light, chart, SIZE, 1);
+  for (let at = 0; at < logLight.length; at++) logLight[at] = Math.log(logLight[at]! + 10);
   const [fine, broad] = [blur(logLight, FINE), blur(logLight, BROAD)];
   const grain = grainOf(broad, BROAD, skin);
 
