@@ -68,7 +68,7 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
         you: 'You weigh things well before you give your word',
       },
       ne: {
-        seen: 'यो हृदय रेखाको नजिकै छ',
+        seen: 'हृदय रेखासँगको दूरी कम छ',
         meaning: 'होसियारी',
         you: 'राम्ररी विचार गरेर मात्र वचन दिनुहुन्छ',
       },
@@ -81,7 +81,7 @@ export const LINE_TRAITS: Record<keyof LineMeasures, Trait> = {
         you: 'You give a fair hearing even to those who disagree with you',
       },
       ne: {
-        seen: 'यो र हृदय रेखाबीचको ठाउँ फराकिलो छ',
+        seen: 'हृदय रेखासँगको दूरी बढी छ',
         meaning: 'उदार विचार',
         you: 'आफूसँग नमिल्ने विचार पनि ध्यान दिएर सुन्नुहुन्छ',
       },
