@@ -41,6 +41,11 @@ test('a birth abroad is read on that city’s clock, and typed details are not l
 
 test('a person fills in the sankalpa', async ({ page, open }) => {
   await open('/karmakanda/mahamrityunjaya');
+  await page.getByRole('button', { name: 'Contents' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /sankalpa/i })
+    .click();
   await page.getByRole('button', { name: karmakandaStrings.en.editSankalpa }).click();
   await page.getByRole('radio', { name: 'आशा' }).click();
   await page.getByRole('button', { name: 'Done' }).click();

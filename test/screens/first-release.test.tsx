@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import palm from '../fixtures/stored/palm-reading-v1.json';
 import backup from '../fixtures/stored/reminders-backup-v1.json';
 import reminders from '../fixtures/stored/reminders-v1.json';
-import { openApp, press } from '../support/open-app';
+import { openApp, press, scrollDown } from '../support/open-app';
 import { phoneWith, ringDays, savedKeys } from '../support/reminder-phone';
 import { sampleText } from '../support/stored-samples';
 
@@ -60,6 +60,7 @@ test('all that the first release stored shows on the screens, together', async (
   expect(ringDays(phone)).toEqual(expect.arrayContaining(['2083-09-26', '2083-10-10', '2083-11-08']));
 
   await reopen('/forex', phone);
+  await scrollDown();
   const rates = screen.getAllByLabelText(/^[A-Z]{3}, /).map(({ props }) => props.accessibilityLabel);
   expect(rates).toHaveLength(22);
   expect(rates.slice(0, 2).join()).toMatch(/^AUD.*QAR/);
