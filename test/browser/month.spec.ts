@@ -14,6 +14,7 @@ const store = (page, records) =>
 test('a month names its festivals, counts its holidays and leads to its seasons', async ({ page, open }) => {
   await open('/calendar?month=2083-07');
   await expect(cell(page, /^4 Kartik 2083.*Vijaya Dashami, Public holiday/)).toHaveText(/^214Dashami.*Tika$/);
+  await expect(cell(page, /^3 Kartik/)).toHaveText('203Navami');
   await expect(cell(page, /^15 Kartik/)).toContainText('1 Nov');
   await expect(row(page, /Vijaya Dashami/)).toContainText('21 Oct · Public holiday');
   await expect(button(page, '12 holidays')).toBeVisible();

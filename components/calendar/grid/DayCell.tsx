@@ -20,6 +20,10 @@ const numeralStyle = ({ off }: Cell, ink: Ink) => (off.isOff ? ink.redNumeral : 
 const festivalName = ({ name, off }: Cell, ink: Ink) =>
   words(name, off.holiday === 'mine' ? ink.redName : ink.name);
 
+/** A short name such as Navami already tells the tithi. */
+const narrowTithi = ({ tithi, name, skippedTithi }: Cell) =>
+  name === tithi && !skippedTithi ? undefined : tithi;
+
 function narrowFace(cell: Cell, { frame }: GridStyles, ink: Ink, eclipse?: string) {
   const crowded = cell.skippedTithi && cell.name;
   const tithi = crowded ? ink.crowdedTithi : ink.tithi;
@@ -31,7 +35,7 @@ function narrowFace(cell: Cell, { frame }: GridStyles, ink: Ink, eclipse?: strin
       {cell.muhurat && <View style={ink.muhurat} />}
       {skyMark(cell, ink, eclipse)}
       {words(cell.numeral, crowded ? [numeral, ink.crowdedNumeral] : numeral)}
-      {words(cell.tithi, tithi)}
+      {words(narrowTithi(cell), tithi)}
       {words(cell.skippedTithi, tithi)}
       {festivalName(cell, ink)}
     </>
@@ -75,7 +79,7 @@ function roomyFace(cell: Cell, { frame }: GridStyles, ink: Ink, eclipse?: string
 const wordsShown = (cell: Cell, roomy: boolean) =>
   (roomy
     ? [cell.numeral, cell.nextMonth, cell.otherDate, cell.tithi, cell.skippedTithi, cell.name, cell.own]
-    : [cell.otherDate, cell.numeral, cell.tithi, cell.skippedTithi, cell.name]
+    : [cell.otherDate, cell.numeral, narrowTithi(cell), cell.skippedTithi, cell.name]
   ).filter(Boolean) as string[];
 
 interface DayCellProps {
