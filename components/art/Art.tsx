@@ -1,10 +1,9 @@
 import { memo, useId, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { SvgProps } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, RadialGradient, Stop, type SvgProps } from 'react-native-svg';
 import { View } from '@/components/ui/View';
 import type { Drawing, Gradient, Shape } from '@/lib/art/drawing/shapes';
 import { classes } from '@/lib/theme/classes';
-import { Defs, LinearGradient, Path, RadialGradient, Stop, Svg } from './svg';
 
 function GradientPath({ gradient, ...path }: Omit<Shape, 'fill'> & { gradient: Gradient }) {
   // A browser looks an id up in the whole page, and draws nothing if it finds one on a hidden screen.

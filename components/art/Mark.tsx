@@ -1,6 +1,6 @@
+import Svg, { Path, Rect } from 'react-native-svg';
 import { INKS } from '@/lib/art/drawing/inks';
 import { MARK } from '@/lib/theme/mark';
-import { Path, Rect, Svg } from './svg';
 
 /** The app's icon. */
 export function Mark({ size }: { size: number }) {
