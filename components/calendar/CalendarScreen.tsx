@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useOpenDay } from '@/components/day/use-open-day';
-import { LaterPart } from '@/components/shell/later-screen';
+import { LaterPart } from '@/components/shell/LaterPart';
 import { Screen } from '@/components/shell/Screen';
 import { LastLinkKeeper } from '@/components/tools/last-link';
 import { Notice, Skeleton } from '@/components/ui/States';

@@ -1,7 +1,6 @@
 /** @jsxImportSource react */
 import { use, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { DateSheet } from '@/components/ui/date-sheet/DateSheet';
 import { Icon } from '@/components/ui/Icon';
 import { otherEra, type CivilDate } from '@/core/dates/types';
 import { shortMonthName, spanIn } from '@/lib/calendar/months';
@@ -9,6 +8,7 @@ import { commonStrings } from '@/lib/i18n/common-strings';
 import { TextScaleContext } from '@/lib/theme/text-size';
 import typeScale from '@/lib/theme/type-scale.json';
 import { useColours } from '@/lib/theme/use-theme';
+import { MonthSheet } from './MonthSheet';
 import { growing, pressable } from './plain-styles';
 import { useMonthActions, useShown } from './ShownMonth';
 
@@ -52,10 +52,8 @@ export function MonthTitle() {
   const sheet = useMemo(
     () =>
       picker && (
-        <DateSheet
+        <MonthSheet
           visible={picker.open}
-          mode="month"
-          pastEnds
           value={picker.from}
           onDone={show}
           onClose={() => setPicker({ ...picker, open: false })}

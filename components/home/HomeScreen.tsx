@@ -2,7 +2,7 @@ import { MonthPanel } from '@/components/calendar/MonthPanel';
 import { AwaitedYears } from '@/components/packs/AwaitedYears';
 import { PlaceButton } from '@/components/places/PlaceButton';
 import { NextRemindersCard } from '@/components/reminders/NextRemindersCard';
-import { LaterPart } from '@/components/shell/later-screen';
+import { LaterPart } from '@/components/shell/LaterPart';
 import { Screen } from '@/components/shell/Screen';
 import { FurtherDown } from '@/components/ui/first-screenful';
 import { EmptyState } from '@/components/ui/States';

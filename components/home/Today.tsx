@@ -1,5 +1,4 @@
-import { SwasthaniCard } from '@/components/karmakanda/swasthani/SwasthaniCard';
-import { LaterPart } from '@/components/shell/later-screen';
+import { LaterPart } from '@/components/shell/LaterPart';
 import { Later } from '@/components/ui/Later';
 import { Text } from '@/components/ui/Text';
 import type { DayNumber } from '@/core/dates/types';
@@ -48,7 +47,7 @@ export function Today({ today }: { today: DayNumber }) {
       {!festival && <TodayOccasions day={day} />}
       {isWide ? <TodayPanchanga day={day} /> : <WeekStrip today={day} />}
       {festival && <TodayOccasions day={day} />}
-      <SwasthaniCard />
+      <LaterPart>{({ SwasthaniCard }) => <SwasthaniCard />}</LaterPart>
       <LaterPart>{({ PatroCards }) => <PatroCards day={day} ahead />}</LaterPart>
       <ComingUp today={day} />
       <Later>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useLaterScreens } from '@/components/shell/later-screen';
+import { useLaterScreens } from '@/components/shell/LaterPart';
 import { EmptyState, Skeleton } from '@/components/ui/States';
 import { commonStrings } from '@/lib/i18n/common-strings';
 import { faultStrings } from '@/lib/i18n/fault-strings';

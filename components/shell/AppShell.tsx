@@ -9,7 +9,7 @@ import { RuntimeContext } from '@/lib/runtime/runtime';
 import { useStartedRuntime } from '@/lib/startup/use-started-runtime';
 import { useLayout } from '@/lib/theme/use-theme';
 import { CrashScreen } from './CrashScreen';
-import { useLaterScreens } from './later-screen';
+import { useLaterScreens } from './LaterPart';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 import { Themed } from './Themed';

@@ -4,12 +4,12 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, type ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LastLinkKeeper } from '@/components/tools/last-link';
-import { ToolMenu } from '@/components/tools/ToolMenu';
 import { ListsScrollView } from '@/components/ui/first-screenful';
 import { View } from '@/components/ui/View';
 import { classes } from '@/lib/theme/classes';
 import { useLayout } from '@/lib/theme/use-theme';
 import { Header, HeroHeader, type HeaderProps } from './Header';
+import { LaterPart } from './LaterPart';
 import { usePinnedBar } from './pinned-bar';
 import { useHasTabs, useTabBarTop } from './TabBar';
 import { useSystemBack } from './use-system-back';
@@ -113,7 +113,7 @@ export function Screen({
   return (
     <Page hasHero={!!hero} onBack={back}>
       {kind === 'tool' && <LastLinkKeeper />}
-      {kind === 'tool' && isWide && <ToolMenu />}
+      {kind === 'tool' && isWide && <LaterPart>{({ ToolMenu }) => <ToolMenu />}</LaterPart>}
       <KeyboardAvoidingView cssInterop={false} behavior="padding" style={{ flex: 1 }}>
         {!hero && header.title !== null && (
           <View className="w-full self-center" style={{ maxWidth }}>

@@ -38,10 +38,14 @@ export { ToolsScreen } from '@/components/tools/ToolsScreen';
 export { WidgetsScreen } from '@/components/widgets/WidgetsScreen';
 export { NotFoundScreen } from './NotFoundScreen';
 
-// What Home and Calendar can open without. They draw these through `LaterPart`.
+// What the shell, Home and Calendar can open without. They draw these through `LaterPart`.
 export { DayDetail } from '@/components/day/DayDetail';
+export { SwasthaniCard } from '@/components/karmakanda/swasthani/SwasthaniCard';
 export { PatroCards } from '@/components/patro/PatroCards';
+export { PlaceChoices } from '@/components/places/PlaceChoices';
 export { HoroscopeCard } from '@/components/rashifal/HoroscopeCard';
 export { FellDueCard } from '@/components/ringing/FellDueCard';
+export { ToolMenu } from '@/components/tools/ToolMenu';
+export { DateSheet } from '@/components/ui/date-sheet/DateSheet';
 export { QueryProvider } from '@/lib/query/QueryProvider';
 export { BackgroundWork } from './BackgroundWork';

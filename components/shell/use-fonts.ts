@@ -22,7 +22,10 @@ function usePhoneFonts() {
   return loaded || !!error;
 }
 
-/** expo-font rewrites its style sheet for each font, so a browser would ask for the earlier ones again. */
+/**
+ * expo-font rewrites its style sheet for each font. Where the host has files revalidated, a browser then
+ * asks for the earlier fonts again as it draws, and the first screen has no words until they are back.
+ */
 function useBrowserFonts() {
   const [settled, setSettled] = useState(false);
   useEffect(() => {

@@ -45,3 +45,19 @@ test('the month works before swiping has come, and then keeps its elements and t
   expect(await element.evaluate((each) => each === document.activeElement)).toBe(true);
   expect(await day.boundingBox()).toEqual(box);
 });
+
+for (const [sheet, path, opener, content] of [
+  ['month picker', '/calendar', /Choose a month/, 'Done'],
+  ['list of cities', '/', /change the city/, /^Kathmandu/],
+]) {
+  test(`the ${sheet} says that it is not downloaded, and Retry fills it`, async ({ page, open }) => {
+    await page.route(SCREENS, (route) => route.abort());
+    await open(path);
+    await page.getByRole('button', { name: opener }).click();
+    const retry = page.getByRole('dialog').getByRole('button', { name: 'Retry' });
+    await retry.waitFor();
+    await page.unroute(SCREENS);
+    await retry.click();
+    await expect(page.getByRole('dialog').getByText(content).first()).toBeVisible();
+  });
+}
