@@ -1,5 +1,5 @@
 import { INKS } from '@/lib/art/drawing/inks';
-import { circle, rosette, sparkle } from '@/lib/art/drawing/paths';
+import { circle, point, rosette, sparkle } from '@/lib/art/drawing/paths';
 import { placed, type Shape } from '@/lib/art/drawing/shapes';
 import { halo, kite } from '@/lib/art/festive';
 import { himal } from '@/lib/art/himal';
@@ -34,32 +34,34 @@ const hanging = (x: number, y: number): Shape[] => [
 
 export const hangingStars = () => onBothSides([...hanging(54, 184), ...hanging(108, 124)]);
 
-const lamp = (): Shape[] => [
-  ...halo(0, -14, 12),
-  { d: 'M0-25Q12-8 0-4Q-12-8 0-25z', fill: INKS.marigold },
-  { d: 'M0-15Q5-6 0-4Q-5-6 0-15z', fill: INKS.white },
-  { d: 'M-21-2Q0 2 21-2Q18 13 0 13T-21-2z', fill: INKS.gold },
+/** Copies of one figure that do not touch, as a path for each of its parts. A phone pays for every path. */
+const together = (copies: readonly Shape[][]): Shape[] =>
+  copies[0]!.map((part, place) => ({ ...part, d: copies.map((copy) => copy[place]!.d).join('') }));
+
+const lamp = (x: number, y: number): Shape[] => [
+  ...halo(x, y - 14, 12),
+  { d: `M${point(x, y - 25)}q12 17 0 21q-12-4 0-21z`, fill: INKS.marigold },
+  { d: `M${point(x, y - 15)}q5 9 0 11q-5-2 0-11z`, fill: INKS.white },
+  { d: `M${point(x - 21, y - 2)}q21 4 42 0q-3 15-21 15t-21-15z`, fill: INKS.gold },
 ];
 
 export const lamps = () =>
-  [-3, -2, -1, 0, 1, 2, 3].flatMap((place) =>
-    placed(lamp(), { x: SIDE / 2 + place * 72, y: 484 - 2.2 * place ** 2 }),
-  );
+  together([-3, -2, -1, 0, 1, 2, 3].map((place) => lamp(SIDE / 2 + place * 72, 484 - 2.2 * place ** 2)));
 
-const flower = (x: number, y: number, radius: number, fill: string): Shape[] => [
-  { d: rosette(x, y, radius, 10, radius * 0.34), fill },
-  { d: rosette(x, y, radius * 0.55, 8, radius * 0.24), fill: INKS.rust, opacity: 0.25 },
-  { d: circle(x, y, radius * 0.24), fill: INKS.rust },
-];
+const flowers = (fill: string, ...places: [x: number, y: number, radius: number][]) =>
+  together(
+    places.map(([x, y, radius]) => [
+      { d: rosette(x, y, radius, 10, radius * 0.34), fill },
+      { d: rosette(x, y, radius * 0.55, 8, radius * 0.24), fill: INKS.rust, opacity: 0.25 },
+      { d: circle(x, y, radius * 0.24), fill: INKS.rust },
+    ]),
+  );
 
 export const marigolds = () =>
   onBothSides([
     { d: 'M54 26V196M108 38V124', stroke: INKS.darkLeaf, strokeWidth: 1 },
-    ...[64, 96, 128, 160].flatMap((y, place) => flower(54, y, 7, place % 2 ? INKS.gold : INKS.marigold)),
-    ...flower(54, 198, 12, INKS.marigold),
-    ...flower(108, 64, 7, INKS.gold),
-    ...flower(108, 92, 7, INKS.marigold),
-    ...flower(108, 126, 10, INKS.gold),
+    ...flowers(INKS.marigold, [54, 64, 7], [54, 128, 7], [54, 198, 12], [108, 92, 7]),
+    ...flowers(INKS.gold, [54, 96, 7], [54, 160, 7], [108, 64, 7], [108, 126, 10]),
   ]);
 
 const splash = (x: number, y: number, radius: number, fill: string): Shape[] => [
