@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import type { DayNumber } from '@/core/dates/types';
-import { nextFestivalDays, nextMuhurat } from '@/core/karmakanda/next-dates';
+import { nextFestivalDays } from '@/core/karmakanda/next-dates';
 import { useAlmanac } from '@/lib/almanac/use-almanac';
 import { useFormat, useStrings } from '@/lib/i18n/use-i18n';
 import { relatedTo } from '@/lib/karmakanda/catalog';
@@ -25,7 +25,7 @@ function NextDates() {
   const { ceremony, muhurat: rite, festivals = [] } = useReading().text;
   const festivalDays = nextFestivalDays(almanac, festivals, today);
   if (!rite && festivalDays.length === 0) return null;
-  const muhurat = rite && nextMuhurat(almanac, rite, today);
+  const muhurat = rite && almanac.muhurats.nextPublished(rite, today);
   const inYear = muhurat ? `&year=${almanac.calendar.toBs(muhurat.day).year}` : '';
   const dated = (day: DayNumber) => `${f.bs(day)} · ${f.adShort(day)} · ${f.daysAway(day - today)}`;
   return (

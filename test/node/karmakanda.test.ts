@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import fc from 'fast-check';
 import { openPackFile } from '@/almanac/bundled';
-import { nextFestivalDays, nextMuhurat } from '@/core/karmakanda/next-dates';
+import { nextFestivalDays } from '@/core/karmakanda/next-dates';
 import { openText } from '@/core/karmakanda/open';
 import { toRoman } from '@/core/karmakanda/roman';
 import { catalogSchema } from '@/core/karmakanda/schema';
@@ -255,9 +255,9 @@ describe('links', () => {
 
   test('the next muhurat is the first of its own rite, even in the next year', () => {
     const [first] = almanac.muhurats.published(2083, 'other').filter(({ rite }) => rite === 'griha-pravesh');
-    expect(nextMuhurat(almanac, 'griha-pravesh', from - 1).id).toBe(first.id);
-    expect(nextMuhurat(almanac, 'griha-pravesh', first.day).id).toBe(first.id);
-    expect(nextMuhurat(almanac, 'bibaha', almanac.calendar.lastDay)).toBeUndefined();
+    expect(almanac.muhurats.nextPublished('griha-pravesh', from - 1).id).toBe(first.id);
+    expect(almanac.muhurats.nextPublished('griha-pravesh', first.day).id).toBe(first.id);
+    expect(almanac.muhurats.nextPublished('bibaha', almanac.calendar.lastDay)).toBeUndefined();
   });
 });
 

@@ -78,6 +78,16 @@ export function openMuhurats({ lists }: MuhuratsSection, base: AlmanacBase): Muh
       )[0];
     },
     published: (year, ceremony) => inOrder(listsOf(year, ceremony).filter((list) => list.source)),
+    nextPublished(rite, from) {
+      if (!calendar.hasDay(from)) return undefined;
+      const { year } = calendar.toBs(from);
+      const ofRite = [year, year + 1].flatMap(publishedIn).filter((list) => list.rite === rite);
+      const [day] = ofRite
+        .flatMap(daysOf)
+        .filter((each) => each >= from)
+        .sort((a, b) => a - b);
+      return day === undefined ? undefined : onDay(ofRite, day)[0];
+    },
     possible: (year, ceremony) => inOrder(listsOf(year, ceremony).filter((list) => !list.source)),
     sources: (year, ceremony) => listsOf(year, ceremony).flatMap((list) => list.source ?? []),
     isMarked: (day) =>

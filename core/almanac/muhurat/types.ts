@@ -88,6 +88,8 @@ export interface Muhurats {
   /** The day's published muhurats. */
   on(day: DayNumber): readonly Muhurat[];
   published(bsYear: number, ceremony: Ceremony): readonly Muhurat[];
+  /** A rite's first published day from that one on, in its year or the next. */
+  nextPublished(rite: Rite, from: DayNumber): Muhurat | undefined;
   /** Days found by rule alone. The pack has them only where it has no published list, and for some years. */
   possible(bsYear: number, ceremony: Ceremony): readonly Muhurat[];
   /** Published or possible. */
