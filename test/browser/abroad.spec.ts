@@ -23,6 +23,8 @@ test.describe('in New York', () => {
     await open('/', { now });
     await expect(shown(page, '7:02 am')).toBeVisible();
     await expect(shown(page, /Now Dashami/)).toBeVisible();
+    // This card comes with the rest of the app.
+    await button(page, /Choose your rashi/).waitFor();
     await context.setOffline(true);
     await choose(page, 'New York: change the city', 'dallas', 'Dallas');
     await expect(button(page, 'Dallas: change the city')).toBeVisible();

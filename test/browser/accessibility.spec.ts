@@ -1,6 +1,7 @@
 import { DESKTOP, englishLeft, fitFaults, SMALL_PHONE, view, wcagFaults } from '../accessibility/checks';
 import { OFFLINE_TOURS, ONLINE_TOURS } from '../accessibility/all-tours';
 import { userOf } from '../accessibility/user';
+import { swipesReady } from '../support/browser';
 import { expect, test } from './backend';
 
 // Between them, the two users see each layout in each theme.
@@ -87,6 +88,7 @@ for (const [reducedMotion, slides] of [
     await page.emulateMedia({ reducedMotion });
     await open('/calendar');
     await page.getByRole('heading', { name: 'Festivals and holidays' }).waitFor();
+    await swipesReady(page);
     await page.mouse.move(300, 350);
     await page.mouse.down();
     await page.mouse.move(100, 350, { steps: 10 });

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser';
+import { expect, swipesReady, test } from '../support/browser';
 import { sampleText } from '../support/stored-samples';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -91,6 +91,7 @@ test('the next month shows only while a drag uncovers it', async ({ page, open }
   const beside = page.getByTestId('month-beside');
   await page.getByTestId('month-list').waitFor();
   await expect(beside).toHaveCount(0);
+  await swipesReady(page);
   await page.mouse.move(300, 350);
   await page.mouse.down();
   await page.mouse.move(100, 350, { steps: 10 });

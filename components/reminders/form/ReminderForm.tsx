@@ -25,7 +25,7 @@ export function ReminderForm({ initial, saved }: { initial: Draft; saved?: Remin
       <Field
         ref={titleInput}
         label={t.title}
-        placeholder={t.titleExample}
+        hint={t.titleExample}
         enterKeyHint="done"
         value={draft.title}
         error={form.titleError}
