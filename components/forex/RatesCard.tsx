@@ -54,7 +54,7 @@ export function RatesCard({ rates, previous, chosen, isPinned, ...actions }: Rat
           </Text>
         </Columns>
       </View>
-      {useFirstScreenful(rows, LEAST.above, () => LEAST.row)}{' '}
+      {useFirstScreenful(rows, LEAST.above, () => LEAST.row)}
     </Card>
   );
 }

@@ -25,7 +25,6 @@ export function SettingsScreen() {
         <ReminderSettings />
       </FurtherDown>
       <FurtherDown top={1100}>
-        {' '}
         <PhoneCalendarSettings />
         <WidgetSettings />
         <BackupSettings />

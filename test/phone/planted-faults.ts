@@ -34,6 +34,12 @@ const FAULTS: Record<string, [find: RegExp, put: string, check: Check, says: Reg
     visiting('/day/2083-07-04'),
     /left blank/,
   ],
+  'a space outside any text': [
+    /function FurtherDown\([^)]*\) \{/,
+    "$& children = ' ';",
+    visiting('/day/2083-07-04'),
+    /outside a Text/,
+  ],
   'a Back button that does nothing': [
     /DEVICE_BACK_EVENT = /,
     "$& 'unheard' + ",

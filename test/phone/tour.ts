@@ -5,6 +5,7 @@ import { faultStrings } from '@/lib/i18n/fault-strings';
 import { loadOverflowFinder } from './layout/overflow';
 import type { Platform } from './native/device';
 import { responseTo } from './native/expo-modules';
+import type { NativeView } from './native/fabric';
 import { HANDSETS, linkTo, startPhone, type Phone, type PhoneOptions } from './phone';
 import { PAGES, TABS } from './routes';
 import { usedDisk } from './used-disk';
@@ -17,6 +18,10 @@ const overflowFinder = loadOverflowFinder();
 
 const hasLeft = ({ device }: Phone) =>
   device.callsTo('DeviceEventManager.invokeDefaultBackPressHandler').length > 0;
+
+/** A browser shows such text, even a stray space, but a phone cannot. */
+const holdsBareText = ({ type, children }: NativeView) =>
+  !/Text/.test(type) && children.some((child) => child.type === 'RCTRawText');
 
 /** Opens each path from Home and comes back. It reports all that is wrong at once. */
 export async function visitScreens(phone: Phone, paths: string[]) {
@@ -35,6 +40,7 @@ export async function visitScreens(phone: Phone, paths: string[]) {
       if (!text || (path !== '/' && text === home)) note('it did not open');
       if (Object.values(faultStrings).some((t) => text.includes(t.noSuchPage))) note('there is no such page');
       checkLayout();
+      if (flatten(phone.roots()).some(holdsBareText)) note('some text lies outside a Text');
       if (TABS.includes(path)) continue;
       await phone.back();
       if (phone.text() === text || hasLeft(phone)) note('Back did not close it');

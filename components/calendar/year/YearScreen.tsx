@@ -65,7 +65,7 @@ function Months({ months }: { months: readonly SmallMonth[] }) {
   ));
   return (
     <View className="flex-row flex-wrap gap-2 md:gap-3">
-      {useFirstScreenful(cards, LEAST.above, heightOf)}{' '}
+      {useFirstScreenful(cards, LEAST.above, heightOf)}
     </View>
   );
 }

@@ -31,7 +31,7 @@ export function FamilySigns({ value, onChange }: { value: number; onChange(sign:
   if (signs.length === 0) return null;
   return (
     <View role="group" aria-label={t.fromFamily} className="flex-row flex-wrap gap-1.5">
-      {shown}{' '}
+      {shown}
     </View>
   );
 }

@@ -71,7 +71,7 @@ export function DayByDay({ run }: { run: SeasonRun }) {
         )
       }
     >
-      <Card className="p-1.5">{useFirstScreenful(rows, LEAST.above, () => LEAST.step)} </Card>
+      <Card className="p-1.5">{useFirstScreenful(rows, LEAST.above, () => LEAST.step)}</Card>
     </Section>
   );
 }
