@@ -4,6 +4,7 @@ import { medianGap } from '../palm/tracing-checks';
 import { expect, test } from './backend';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
+const portrait = (page) => page.getByRole('heading', { name: /^An? \w+ hand$/ });
 
 async function pick(page, buffer, mimeType = 'image/jpeg') {
   const chooser = page.waitForEvent('filechooser');
@@ -15,6 +16,21 @@ async function submit(page, photo) {
   await button(page, 'Agree and continue').click();
   await page.getByRole('radio', { name: 'Left hand' }).click();
   await pick(page, photo);
+}
+
+/** Turning the window draws the photo anew, so this waits until it has its place and fits its frame. */
+async function resize(page, size) {
+  await page.setViewportSize(size);
+  const layout = () =>
+    portrait(page).evaluate((heading) => {
+      const drawing = document.querySelector('[data-testid=palm-photo]').ownerSVGElement;
+      const [frame, view] = [drawing.getBoundingClientRect(), drawing.viewBox.baseVal];
+      return {
+        beside: frame.right <= heading.getBoundingClientRect().left,
+        fitted: Math.abs(frame.height - (frame.width * view.height) / view.width) < 2,
+      };
+    });
+  await expect.poll(layout).toEqual({ beside: size.width > size.height, fitted: true });
 }
 
 /** The palm reader's records, and the bytes of every stored file. */
@@ -46,7 +62,7 @@ test('a clear hand gets an overlay and three sections, and once saved opens with
   for (const name of ['Lines', 'Fingers', 'Thumb'])
     await expect(page.getByRole('heading', { name })).toBeVisible();
 
-  await expect(page.getByRole('heading', { name: /^An? \w+ hand$/ })).toBeInViewport();
+  await expect(portrait(page)).toBeInViewport();
   await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
   await expect(overlay).toHaveText('HeartHeadLifeFate');
 
@@ -101,7 +117,7 @@ test('a large, turned photo loses its size and metadata, and its lines lie on it
     [820, 1180],
     [1280, 800],
   ]) {
-    await page.setViewportSize({ width, height });
+    await resize(page, { width, height });
     for (const [name, crease] of Object.entries(CREASES)) {
       // Where the line is on the screen, as shares of where the photo is on the screen.
       const shares = await page
