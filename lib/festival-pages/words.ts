@@ -53,7 +53,7 @@ export function festivalFacts(context: DayContext, kept: KeptFestival, f: Format
   if (year < holidays.firstYear) return facts;
   const declared = holidays.hasNotice(year);
   const own = widestOf(holidaysFor(context, kept));
-  // Mha Puja has no holiday of its own, but Tihar's gives its day off.
+  // Devkota Jayanti has no holiday of its own, but Tihar's gives its day off.
   const widest = own[0] ?? holidays.declaredOrExpectedOn(kept.day).find(({ scope }) => scope.id === NATIONAL);
   if (!widest) return [...facts, { label: t.dayOff, value: declared ? t.noneGiven : t.noneExpected }];
   const label = declared ? t.dayOff : t.expectedOff;

@@ -58,7 +58,8 @@ test('a day of mourning has a page and other years, but no greeting', async () =
 test.each([
   ['/festival/eid-al-fitr?year=2084', 'Date not announced yet'],
   ['/festival/teej?year=2083', 'Women'],
-  ['/festival/mha-puja?year=2084', 'Tihar holiday'],
+  ['/festival/devkota-jayanti?year=2084', 'Tihar holiday'],
+  ['/season/tihar?year=2084', 'Newar families honour the self'],
   ['/festival/teej?year=2083.5', /not available yet/],
   ['/season/tihar?year=2131', /not available yet/],
   ['/greetings?festival=gai-jatra', /remembrance, so it has no greeting card/],
