@@ -27,8 +27,6 @@ export function seasonIn(context: DayContext, season: FestivalSeason, year: numb
     const inNepal = inYear.find(({ festival }) => festival.id === id);
     return inNepal ? { ...keptAt(context, inNepal), ...words } : [];
   });
-  // In some years Mha Puja comes a day before Govardhan Puja.
-  days.sort((a, b) => a.day - b.day);
   const main = days.find(({ festival }) => festival.id === season.main);
   return main && { season, year, days, main, firstDay: days[0]!.day, lastDay: days.at(-1)!.day };
 }

@@ -11,7 +11,7 @@ const seasonsSchema = z.lazy(() =>
       /** The festival of its main day, and the word by which people ask for that day: "Tika". */
       main: z.string(),
       mainName: bilingual,
-      /** In their usual order. */
+      /** In order. */
       days: z.array(
         z.object({
           festival: z.string(),
